@@ -1,0 +1,26 @@
+import { expect, test } from "vitest";
+import { createSearch } from "./search";
+
+const search = createSearch((record) => [record.name]);
+const find = (names, query) =>
+  search(
+    names.map((name) => ({ name })),
+    query,
+  ).map((r) => r.name);
+
+test("ignores case and accents, đ included", () => {
+  expect(find(["Đặng Thu", "Lan"], "dang")).toEqual(["Đặng Thu"]);
+});
+
+test("ranks the typed accents first", () => {
+  expect(find(["Dương", "Đường"], "đường")).toEqual(["Đường", "Dương"]);
+});
+
+test("reads either place of the tone mark as the same word", () => {
+  expect(find(["hoa", "hòa"], "hoà")).toEqual(["hòa", "hoa"]);
+});
+
+test("needs every word, in any order, as the start of a word", () => {
+  expect(find(["Gửi báo giá", "Báo cáo", "Thông báo"], "gi bao")).toEqual(["Gửi báo giá"]);
+  expect(find(["Thông báo"], "ong")).toEqual([]);
+});

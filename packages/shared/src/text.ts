@@ -1,0 +1,18 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const TONE_MARKS = /[\u0300\u0301\u0303\u0309\u0323]/g;
+const WORD = /[\p{L}\p{N}\p{M}]+/gu;
+
+/** Lower case without accents, đ included: the form in which every search compares. */
+export function fold(text: string): string {
+  return text.toLowerCase().normalize("NFD").replace(COMBINING_MARKS, "").replaceAll("đ", "d");
+}
+
+export function foldedWords(text: string): string[] {
+  return fold(text).match(WORD) ?? [];
+}
+
+/** Lower-case words that keep their accents, with the tone last so that "hoà" equals "hòa". */
+export function accentedWords(text: string): string[] {
+  const words = text.toLowerCase().normalize("NFD").match(WORD) ?? [];
+  return words.map((word) => word.replace(TONE_MARKS, "") + (word.match(TONE_MARKS)?.[0] ?? ""));
+}
