@@ -1,0 +1,114 @@
+import type { PersonalDefinition, PersonalDraft } from "@nhip/shared/personal/define";
+import { obtain } from "../maps";
+import type { Collection, Identified } from "../records/collection";
+import type { Disk } from "../storage/disk";
+import { PERSONAL_LOCK, PersonalCollection } from "./personalCollection";
+
+/** Records by the name of their definition. */
+export type PersonalData = Record<string, readonly Identified[]>;
+
+interface Generations {
+  current: number;
+  /** What the last restore replaced. */
+  previous: number | null;
+}
+
+const FIRST: Generations = { current: 0, previous: null };
+/** One in use, one to undo to, and one to write the next restore into. */
+const SLOTS = [0, 1, 2];
+const RECORDS_PER_WRITE = 500;
+
+/** One user's personal records. A restore writes a new generation of them and flips one pointer. */
+export class PersonalStore {
+  private readonly collections = new Map<string, PersonalCollection<Identified, unknown>>();
+  private readonly pointerTable: string;
+  private generations = FIRST;
+
+  static async open(disk: Disk, userId: string): Promise<PersonalStore> {
+    const store = new PersonalStore(disk, userId);
+    await disk.reread([{ table: store.pointerTable, id: "generations" }]);
+    return store;
+  }
+
+  private constructor(
+    private readonly disk: Disk,
+    readonly userId: string,
+  ) {
+    this.pointerTable = `${userId}/personal`;
+    disk.watch<Generations>(this.pointerTable, ([change]) => this.follow(change?.value ?? FIRST));
+  }
+
+  collection<T extends Identified, Input>(
+    definition: PersonalDefinition<T, Input>,
+  ): Collection<T, PersonalDraft<Input>> {
+    const make = () =>
+      new PersonalCollection<Identified, unknown>(this.disk, this.folder(), definition);
+    return obtain(this.collections, definition.name, make) as unknown as PersonalCollection<
+      T,
+      Input
+    >;
+  }
+
+  /** Everything of these kinds, as it stood at one moment. */
+  readAll(definitions: readonly PersonalDefinition[]): Promise<PersonalData> {
+    return this.disk.exclusively(PERSONAL_LOCK, async () => {
+      const data: PersonalData = {};
+      for (const { name } of definitions) data[name] = await this.disk.values(this.folder() + name);
+      return data;
+    });
+  }
+
+  /** Replaces all personal records with validated ones, in one step that `undoReplace` takes back. */
+  replaceAll(
+    definitions: readonly PersonalDefinition[],
+    data: PersonalData,
+    onProgress?: (fraction: number) => void,
+  ): Promise<void> {
+    return this.disk.exclusively(PERSONAL_LOCK, async () => {
+      const { current, previous } = this.generations;
+      const next = SLOTS.find((slot) => slot !== current && slot !== previous) as number;
+      const changes = definitions.flatMap(({ name, shelf }) =>
+        (data[name] ?? []).map((record) => ({
+          table: this.folder(next) + name,
+          id: record.id,
+          shelf: shelf?.(record),
+          value: record,
+        })),
+      );
+      await this.disk.drop(this.folder(next));
+      for (let done = 0; done < changes.length; done += RECORDS_PER_WRITE) {
+        onProgress?.(done / changes.length);
+        await this.disk.write(changes.slice(done, done + RECORDS_PER_WRITE));
+      }
+      await this.point({ current: next, previous: current });
+      onProgress?.(1);
+      // Only frees space; a slot is emptied again before it is used.
+      if (previous !== null) await this.disk.drop(this.folder(previous)).catch(() => {});
+    });
+  }
+
+  canUndoReplace(): boolean {
+    return this.generations.previous !== null;
+  }
+
+  undoReplace(): Promise<void> {
+    return this.disk.exclusively(PERSONAL_LOCK, async () => {
+      const { previous } = this.generations;
+      if (previous !== null) await this.point({ current: previous, previous: null });
+    });
+  }
+
+  private point(generations: Generations): Promise<void> {
+    return this.disk.write([{ table: this.pointerTable, id: "generations", value: generations }]);
+  }
+
+  private follow(generations: Generations): void {
+    const hasMoved = generations.current !== this.generations.current;
+    this.generations = generations;
+    if (hasMoved) this.collections.forEach((collection) => collection.moveTo(this.folder()));
+  }
+
+  private folder(generation = this.generations.current): string {
+    return `${this.pointerTable}/${generation}/`;
+  }
+}

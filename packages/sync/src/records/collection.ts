@@ -1,0 +1,31 @@
+export interface Identified {
+  id: string;
+}
+
+/** Records are immutable: an unchanged one keeps its identity, and so does an unchanged array. */
+export interface ReadonlyCollection<T extends Identified> {
+  /** From memory. `find` also looks on the disk. */
+  get(id: string): T | undefined;
+  find(id: string): Promise<T | undefined>;
+  /** From memory, in no set order. Complete once that shelf, or everything, is loaded. */
+  all(shelf?: string): readonly T[];
+  /** Reads a shelf, or everything, once; memory then follows every change. Returns `all(shelf)`. */
+  load(shelf?: string): Promise<readonly T[]>;
+  isLoaded(shelf?: string): boolean;
+  /** The shelves that hold a record, in ascending order. */
+  shelves(): Promise<string[]>;
+  subscribe(listener: () => void): () => void;
+}
+
+/** Each edit is validated, resolves once it is on disk, and else rejects with a readable message. */
+export interface Collection<
+  T extends Identified,
+  Draft = Omit<T, "id">,
+> extends ReadonlyCollection<T> {
+  create(draft: Draft): Promise<T>;
+  /** All or none. */
+  createMany(drafts: readonly Draft[]): Promise<T[]>;
+  update(id: string, changedFields: Partial<T>): Promise<T>;
+  remove(id: string): Promise<void>;
+  removeMany(ids: readonly string[]): Promise<void>;
+}

@@ -1,0 +1,133 @@
+import { Listeners } from "../listeners";
+import { obtain } from "../maps";
+import type { Change, Disk } from "../storage/disk";
+import type { Identified, ReadonlyCollection } from "./collection";
+
+/** A shelf's name, or `undefined` for the whole table. */
+type Part = string | undefined;
+
+/** The part of one stored table that has been asked for, kept in memory and up to date. */
+export class Table<T extends Identified> implements ReadonlyCollection<T> {
+  private readonly stored = new Map<string, T>();
+  private readonly shown = new Map<string, T>();
+  private readonly lists = new Map<Part, readonly T[]>();
+  private readonly loads = new Map<Part, Promise<unknown>>();
+  private readonly loaded = new Set<Part>();
+  private readonly listeners = new Listeners();
+  private unwatch: () => void;
+
+  constructor(
+    protected readonly disk: Disk,
+    protected name: string,
+    protected readonly shelfOf: (record: T) => string = () => "",
+  ) {
+    this.unwatch = this.watch();
+  }
+
+  readonly subscribe = this.listeners.add;
+
+  get(id: string): T | undefined {
+    return this.shown.get(id);
+  }
+
+  async find(id: string): Promise<T | undefined> {
+    if (!this.stored.has(id) && !this.isLoaded()) await this.reread([id]);
+    return this.get(id);
+  }
+
+  all(shelf?: string): readonly T[] {
+    return obtain(this.lists, shelf, () => {
+      const records = [...this.shown.values()];
+      return shelf === undefined ? records : records.filter((one) => this.shelfOf(one) === shelf);
+    });
+  }
+
+  async load(shelf?: string): Promise<readonly T[]> {
+    while (!this.isLoaded(shelf)) await obtain(this.loads, shelf, () => this.read(shelf));
+    return this.all(shelf);
+  }
+
+  isLoaded(shelf?: string): boolean {
+    return this.loaded.has(undefined) || this.loaded.has(shelf);
+  }
+
+  async shelves(): Promise<string[]> {
+    return (await this.disk.shelves(this.name)).sort();
+  }
+
+  /** The change that stores a record. */
+  put(record: T): Change {
+    return { table: this.name, id: record.id, shelf: this.shelfOf(record), value: record };
+  }
+
+  /** The change that removes a record. */
+  erase(id: string): Change {
+    return { table: this.name, id, value: null };
+  }
+
+  /** What is shown for a stored record, or for the lack of one. */
+  protected present(_id: string, stored: T | undefined): T | undefined {
+    return stored;
+  }
+
+  protected reread(ids: string[]): Promise<void> {
+    return this.disk.reread(ids.map((id) => ({ table: this.name, id })));
+  }
+
+  /** Works out again what is shown for these ids. */
+  protected refresh(ids: Iterable<string>, mustNotify = false): void {
+    let changed = false;
+    for (const id of ids) {
+      const before = this.shown.get(id);
+      const after = this.present(id, this.stored.get(id));
+      if (isSame(before, after)) continue;
+      changed = true;
+      if (after) this.shown.set(id, after);
+      else this.shown.delete(id);
+      if (this.lists.size === 0) continue;
+      this.lists.delete(undefined);
+      if (before) this.lists.delete(this.shelfOf(before));
+      if (after) this.lists.delete(this.shelfOf(after));
+    }
+    if (changed || mustNotify) this.listeners.emit();
+  }
+
+  /** Forgets everything, and mirrors another stored table from now on. */
+  protected switchTo(name: string): void {
+    this.unwatch();
+    this.name = name;
+    this.unwatch = this.watch();
+    for (const held of [this.stored, this.shown, this.lists, this.loaded]) held.clear();
+    this.listeners.emit();
+  }
+
+  private async read(shelf: Part): Promise<void> {
+    const { name } = this;
+    const receive = (records: T[]): void => {
+      if (name !== this.name) return;
+      const fresh = records.filter(({ id }) => !this.stored.has(id));
+      for (const record of fresh) this.stored.set(record.id, record);
+      this.loaded.add(shelf);
+      this.refresh(
+        fresh.map(({ id }) => id),
+        true,
+      );
+    };
+    await this.disk.values(name, shelf, receive).finally(() => this.loads.delete(shelf));
+  }
+
+  private watch(): () => void {
+    return this.disk.watch<T>(this.name, (changes) => {
+      for (const { id, value } of changes) {
+        if (value) this.stored.set(id, value);
+        else this.stored.delete(id);
+      }
+      this.refresh(changes.map(({ id }) => id));
+    });
+  }
+}
+
+export function isSame(one: unknown, other: unknown): boolean {
+  if (one === other) return true;
+  return one !== undefined && other !== undefined && JSON.stringify(one) === JSON.stringify(other);
+}
