@@ -13,6 +13,8 @@ const COMMIT_KEY = "nhip-journal";
 const PART_PREFIX = "nhip-journal-";
 /** Android cannot read back a value of more than about 2 MB, and a character takes up to 3 bytes. */
 const PART_LENGTH = 400_000;
+/** AsyncStorage's `multiGet` takes time quadratic in the number of keys. */
+const KEYS_PER_READ = 250;
 
 /**
  * Makes a batch all-or-none. It is first written whole to a journal, which one key commits, and
@@ -44,8 +46,11 @@ export class Journal {
 
   /** The values of keys that exist. */
   async read(keys: string[]): Promise<string[]> {
-    if (keys.length === 0) return [];
-    const found = new Map(await this.store.multiGet(keys));
+    const found = new Map<string, string | null>();
+    for (let done = 0; done < keys.length; done += KEYS_PER_READ) {
+      const entries = await this.store.multiGet(keys.slice(done, done + KEYS_PER_READ));
+      for (const [key, value] of entries) found.set(key, value);
+    }
     return keys.map((key) => {
       const value = this.unfinished.get(key) ?? found.get(key);
       if (typeof value !== "string") throw new Error(`No value was read for ${key}`);

@@ -1,0 +1,13 @@
+import { addNetworkStateListener } from "expo-network";
+import { AppState } from "react-native";
+
+/** The device joined or left a network. Whether the server answers is known only by asking it. */
+export function onConnectionChange(listener: (isConnected: boolean) => void): void {
+  addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
+}
+
+export function onReturnToApp(listener: () => void): void {
+  AppState.addEventListener("change", (state) => {
+    if (state === "active") listener();
+  });
+}

@@ -1,0 +1,1 @@
+export const ownServer: string | null = location.origin;
