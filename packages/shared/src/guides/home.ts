@@ -1,0 +1,3 @@
+import type { Guides } from "./guide";
+
+export const homeGuides: Guides = {};
