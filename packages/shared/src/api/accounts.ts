@@ -1,0 +1,160 @@
+import { z } from "zod";
+import { email, id, instant, optionalEmail, optionalText, text } from "../fields";
+import { LOCALES } from "../locale";
+import { normalizePhone } from "../phone";
+import { problem } from "../problems";
+import { ROLES } from "../records/viewer";
+import { LIMITS } from "./limits";
+
+const name = text(LIMITS.name);
+const code = text(200);
+const typedPassword = z.string().normalize("NFC").min(1).max(LIMITS.passwordMax);
+export const newPassword = z
+  .string()
+  .normalize("NFC")
+  .min(LIMITS.passwordMin)
+  .max(LIMITS.passwordMax);
+
+const loginPhone = optionalText(60)
+  .refine(
+    (value) => value === null || normalizePhone(value) !== undefined,
+    problem({ en: "Enter a number like 0912 345 678", vi: "Hãy nhập số dạng 0912 345 678" }),
+  )
+  .transform((value) => value && (normalizePhone(value) ?? value));
+const loginEmail = optionalEmail.transform((value) => value && value.toLowerCase());
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return /^[A-Za-z]/.test(new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone);
+  } catch {
+    return false;
+  }
+}
+
+const timeZone = text(60).refine(
+  isTimeZone,
+  problem({
+    en: "Enter a time zone like Asia/Ho_Chi_Minh",
+    vi: "Hãy nhập múi giờ dạng Asia/Ho_Chi_Minh",
+  }),
+);
+
+export const setupBody = z.object({ code, companyName: name, name, email, password: newPassword });
+export const signInBody = z.object({ login: text(254), password: typedPassword });
+export const passwordBody = z.object({ current: typedPassword, password: newPassword });
+export const codeBody = z.object({ code });
+export const acceptBody = z.object({ code, password: newPassword });
+
+/** A new email or phone is a new way to sign in, so it needs `password`. */
+export const profileBody = z
+  .object({
+    name,
+    email: loginEmail,
+    phone: loginPhone,
+    locale: z.enum(LOCALES),
+    password: typedPassword,
+  })
+  .partial();
+
+/** `image` is a PNG, JPEG or WebP as a base64 data URI. */
+export const avatarBody = z.object({ image: z.string() });
+
+export const companyBody = z.object({ name, parentGroupId: id, timeZone: timeZone.optional() });
+export const companyChanges = z.object({ name, timeZone }).partial();
+
+export const invitationBody = z
+  .object({
+    companyId: id,
+    name,
+    email: loginEmail.optional(),
+    phone: loginPhone.optional(),
+    role: z.enum(ROLES),
+    teamId: id.nullable().optional(),
+  })
+  .refine(
+    (body) => body.email || body.phone,
+    problem(
+      { en: "Enter an email or a phone number", vi: "Hãy nhập email hoặc số điện thoại" },
+      "email",
+    ),
+  );
+
+export const memberChanges = z.object({ role: z.enum(ROLES), teamId: id.nullable() }).partial();
+
+export const tokenReply = z.object({ token: z.string() });
+export const linkReply = z.object({ code: z.string(), url: z.string(), expiresAt: instant });
+
+const user = z.object({
+  id,
+  name: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  /** A path on the server, which needs no token. */
+  avatarUrl: z.string().nullable(),
+  locale: z.enum(LOCALES),
+});
+
+export const company = z.object({
+  id,
+  name: z.string(),
+  parentGroupId: id.nullable(),
+  timeZone: z.string(),
+});
+
+const membership = z.object({ companyId: id, role: z.enum(ROLES), teamId: id.nullable() });
+
+export const member = membership.extend({
+  id,
+  userId: id,
+  name: z.string(),
+  avatarUrl: z.string().nullable(),
+  /** A manager or admin of the parent company, who is no member of this one. Pulls alone give them. */
+  inherited: z.boolean(),
+});
+
+export const me = z.object({
+  user,
+  /** Direct ones only; `viewerOf` adds what the parent company gives. */
+  memberships: z.array(membership),
+  /** The whole group, parent first. */
+  companies: z.array(company),
+  /** Names for old tasks and comments. */
+  formerMembers: z.array(z.object({ companyId: id, userId: id, name: z.string() })),
+  now: instant,
+  demo: z.literal(true).optional(),
+});
+
+export const invitation = membership.extend({
+  id,
+  name: z.string(),
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  expiresAt: instant,
+});
+
+export const codeInfo = z.object({
+  kind: z.enum(["invitation", "reset"]),
+  name: z.string(),
+  login: z.string(),
+  companyName: z.string().nullable(),
+  /** The login has an account, so accepting takes its password, not a new one. */
+  needsCurrentPassword: z.boolean(),
+});
+
+export const health = z.object({
+  status: z.literal("ok"),
+  needsSetup: z.boolean(),
+  now: instant,
+  demo: z.literal(true).optional(),
+});
+
+export type User = z.output<typeof user>;
+export type Company = z.output<typeof company>;
+export type Membership = z.output<typeof membership>;
+export type Member = z.output<typeof member>;
+export type Me = z.output<typeof me>;
+export type Invitation = z.output<typeof invitation>;
+export type CodeInfo = z.output<typeof codeInfo>;
+export type Health = z.output<typeof health>;
+export type TokenReply = z.output<typeof tokenReply>;
+export type LinkReply = z.output<typeof linkReply>;

@@ -1,0 +1,114 @@
+import { v5 } from "uuid";
+import { addDays, addMonths, type Day, daysBetween, endOfMonth, weekdayOf } from "../days";
+import type { Repeat, Task } from "../records/task";
+import { isEvent, isOpen } from "./rules";
+import { dayIn, shiftDays, type When } from "./when";
+
+type Dated = Pick<Task, "start" | "due" | "repeat" | "status" | "calendarKind">;
+
+export interface Occurrence {
+  firstDay: Day;
+  lastDay: Day;
+  start: When | null;
+  due: When | null;
+}
+
+function dayOfMonth(repeat: Repeat, anchor: Day): number {
+  const own = Number(anchor.slice(8));
+  return anchor === endOfMonth(anchor) ? Math.max(own, repeat.monthDay ?? own) : own;
+}
+
+/** The first day after `after` in the series that begins on `anchor`, if the series lasts so long. */
+export function nextRepeatDay(repeat: Repeat, anchor: Day, after: Day): Day | undefined {
+  let day = addDays(after, 1);
+  if (repeat.every === "week") {
+    const weekdays = repeat.weekdays.length > 0 ? repeat.weekdays : [weekdayOf(anchor)];
+    while (!weekdays.includes(weekdayOf(day))) day = addDays(day, 1);
+  } else if (repeat.every === "month") {
+    const inMonthOf = (some: Day): Day => {
+      const last = endOfMonth(some);
+      return addDays(last, Math.min(0, dayOfMonth(repeat, anchor) - Number(last.slice(8))));
+    };
+    day = inMonthOf(day) > after ? inMonthOf(day) : inMonthOf(addMonths(day, 1));
+  }
+  return day > (repeat.until ?? "2999-12-31") ? undefined : day;
+}
+
+/** The task's own dates, before any repeat. */
+export function firstOccurrence(
+  { start, due }: Pick<Task, "start" | "due">,
+  timeZone: string,
+): Occurrence | undefined {
+  const first = start ?? due;
+  if (!first) return undefined;
+  return { firstDay: dayIn(first, timeZone), lastDay: dayIn(due ?? first, timeZone), start, due };
+}
+
+function shifted(occurrence: Occurrence, count: number, timeZone: string): Occurrence {
+  return {
+    firstDay: addDays(occurrence.firstDay, count),
+    lastDay: addDays(occurrence.lastDay, count),
+    start: occurrence.start && shiftDays(occurrence.start, count, timeZone),
+    due: occurrence.due && shiftDays(occurrence.due, count, timeZone),
+  };
+}
+
+/** An open meeting or trip recurs by itself. Anything else repeats by being completed. */
+function recurrenceOf(task: Dated): Repeat | null {
+  return isEvent(task) && isOpen(task) ? task.repeat : null;
+}
+
+/** The occurrences that touch a range of days, both ends included, in order. */
+export function occurrences(task: Dated, from: Day, to: Day, timeZone: string): Occurrence[] {
+  const first = firstOccurrence(task, timeZone);
+  if (!first || first.firstDay > to) return [];
+  const found = first.lastDay >= from ? [first] : [];
+  const repeat = recurrenceOf(task);
+  if (!repeat) return found;
+  const tooEarly = addDays(from, -daysBetween(first.firstDay, first.lastDay) - 1);
+  let day: Day | undefined = tooEarly > first.firstDay ? tooEarly : first.firstDay;
+  while ((day = nextRepeatDay(repeat, first.firstDay, day)) && day <= to) {
+    found.push(shifted(first, daysBetween(first.firstDay, day), timeZone));
+  }
+  return found;
+}
+
+/** The last day that any occurrence touches: null for an endless series, undefined if undated. */
+export function finalDay(task: Dated, timeZone: string): Day | null | undefined {
+  const first = firstOccurrence(task, timeZone);
+  const repeat = recurrenceOf(task);
+  if (!first || !repeat) return first?.lastDay;
+  if (repeat.until === null) return null;
+  const lastOnes = occurrences(task, addDays(repeat.until, -31), repeat.until, timeZone);
+  return (lastOnes.at(-1) ?? first).lastDay;
+}
+
+/** The id of the record that follows this one, the same whoever completes the task. */
+export function successorId(id: string): string {
+  return v5(id, "6e686970-7265-4065-a174-000000000000");
+}
+
+/**
+ * The dates of the task that follows a completed one. It counts from the task's own date, so that
+ * finishing late skips no period; an undated task counts from the day it was done.
+ */
+export function nextDates(
+  task: Dated & Pick<Task, "completedAt">,
+  timeZone: string,
+): Pick<Task, "start" | "due" | "repeat"> | undefined {
+  const { repeat, completedAt } = task;
+  if (!repeat || !completedAt) return undefined;
+  const current =
+    firstOccurrence(task, timeZone) ??
+    firstOccurrence({ start: null, due: dayIn(completedAt, timeZone) }, timeZone)!;
+  const anchor = isEvent(task) ? current.firstDay : current.lastDay;
+  const day = nextRepeatDay(repeat, anchor, anchor);
+  if (!day) return undefined;
+  const { start, due } = shifted(current, daysBetween(anchor, day), timeZone);
+  const isMonthly = repeat.every === "month";
+  return {
+    start,
+    due,
+    repeat: isMonthly ? { ...repeat, monthDay: dayOfMonth(repeat, anchor) } : repeat,
+  };
+}

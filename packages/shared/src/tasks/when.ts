@@ -1,0 +1,76 @@
+import { tzOffset } from "@date-fns/tz";
+import { z } from "zod";
+import { addDays, type Day } from "../days";
+import { day, instant } from "../fields";
+import { problem } from "../problems";
+
+export const DEFAULT_TIME_ZONE = "Asia/Ho_Chi_Minh";
+
+/** A plain date, or an instant. */
+export type When = string;
+
+const REAL_DATE = problem({ en: "Enter a real date", vi: "Hãy nhập một ngày có thật" });
+const isInRange = (value: string): boolean =>
+  value >= "1900" && value < "3000" && value.length <= 40;
+
+export const boundedDay = day.refine(isInRange, REAL_DATE);
+export const boundedInstant = instant.refine(isInRange, REAL_DATE);
+
+export const when = z
+  .string()
+  .refine(
+    (value) => isInRange(value) && (isPlainDay(value) ? day : instant).safeParse(value).success,
+    REAL_DATE,
+  )
+  .meta({ anyOf: [{ format: "date" }, { format: "date-time" }] });
+
+export function isPlainDay(value: When): boolean {
+  return value.length === 10;
+}
+
+const QUARTER_HOUR_MS = 900_000;
+const offsets = new Map<string, number>();
+
+/** Asking `Intl` is slow, and clocks change only on a quarter hour. */
+function offsetMs(timeZone: string, time: number): number {
+  const key = `${Math.floor(time / QUARTER_HOUR_MS)}${timeZone}`;
+  let offset = offsets.get(key);
+  if (offset === undefined) {
+    if (offsets.size > 20_000) offsets.clear();
+    offsets.set(key, (offset = Math.round(tzOffset(timeZone, new Date(time)) * 60_000)));
+  }
+  return offset;
+}
+
+/** The calendar date of a plain date, an instant or epoch milliseconds, in a time zone. */
+export function dayIn(value: When | number, timeZone: string): Day {
+  if (typeof value === "string" && isPlainDay(value)) return value;
+  const time = typeof value === "string" ? Date.parse(value) : value;
+  return new Date(time + offsetMs(timeZone, time)).toISOString().slice(0, 10);
+}
+
+/** The first instant at which the zone's clocks show `wallTime` or later. */
+function instantAt(wallTime: number, timeZone: string): number {
+  const before = wallTime - offsetMs(timeZone, wallTime - 86_400_000);
+  const after = wallTime - offsetMs(timeZone, wallTime + 86_400_000);
+  const first = Math.min(before, after);
+  return first + offsetMs(timeZone, first) >= wallTime ? first : Math.max(before, after);
+}
+
+/** Epoch milliseconds at which a plain date begins, or of an instant. */
+export function startOf(value: When, timeZone: string): number {
+  return isPlainDay(value) ? instantAt(Date.parse(value), timeZone) : Date.parse(value);
+}
+
+/** The first millisecond after a plain date or an instant. */
+export function endOf(value: When, timeZone: string): number {
+  return isPlainDay(value) ? startOf(addDays(value, 1), timeZone) : Date.parse(value) + 1;
+}
+
+/** Moves by whole days. An instant keeps its time on the zone's clocks. */
+export function shiftDays(value: When, count: number, timeZone: string): When {
+  if (isPlainDay(value)) return addDays(value, count);
+  const time = Date.parse(value);
+  const wallTime = time + offsetMs(timeZone, time) + count * 86_400_000;
+  return new Date(instantAt(wallTime, timeZone)).toISOString();
+}
