@@ -15,6 +15,14 @@ const MESSAGES = {
     vi: "Dữ liệu trên máy được lưu bằng phiên bản Nhịp mới hơn. Hãy cập nhật ứng dụng để mở.",
   },
   gone: { en: "This item no longer exists.", vi: "Mục này không còn nữa." },
+  otherServer: {
+    en: "This account was used on this device with another server address. Sign in with the password that you last used here.",
+    vi: "Tài khoản này từng dùng trên máy với một địa chỉ máy chủ khác. Hãy đăng nhập bằng mật khẩu dùng lần cuối trên máy này.",
+  },
+  locked: {
+    en: "That is not the email, phone or password last used on this device.",
+    vi: "Email, số điện thoại hoặc mật khẩu không khớp với lần đăng nhập gần nhất trên máy này.",
+  },
   signedOut: { en: "Sign in first.", vi: "Bạn cần đăng nhập trước." },
 } satisfies Record<string, Bilingual>;
 

@@ -1,8 +1,9 @@
 import type { PersonalDefinition, PersonalDraft } from "@nhip/shared/personal/define";
+import { check } from "@nhip/shared/problems";
 import { LocalError } from "../errors";
 import type { Collection, Identified } from "../records/collection";
 import { Table } from "../records/table";
-import { givenFields, validate } from "../records/validate";
+import { givenFields, valid } from "../records/validate";
 import type { Disk } from "../storage/disk";
 
 export const PERSONAL_LOCK = "personal";
@@ -61,6 +62,6 @@ export class PersonalCollection<T extends Identified, Input>
   }
 
   private validate(value: unknown): T {
-    return validate(this.definition.schema, value, this.disk.device.locale());
+    return valid(check(this.definition.schema, value, this.disk.device.locale()));
   }
 }

@@ -7,6 +7,8 @@ export interface ReadonlyCollection<T extends Identified> {
   /** From memory. `find` also looks on the disk. */
   get(id: string): T | undefined;
   find(id: string): Promise<T | undefined>;
+  /** Whether `get` has the final word on this id. */
+  isKnown(id: string): boolean;
   /** From memory, in no set order. Complete once that shelf, or everything, is loaded. */
   all(shelf?: string): readonly T[];
   /** Reads a shelf, or everything, once; memory then follows every change. Returns `all(shelf)`. */

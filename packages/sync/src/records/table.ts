@@ -8,7 +8,8 @@ type Part = string | undefined;
 
 /** The part of one stored table that has been asked for, kept in memory and up to date. */
 export class Table<T extends Identified> implements ReadonlyCollection<T> {
-  private readonly stored = new Map<string, T>();
+  /** `undefined` marks an id that is known to have no record. */
+  private readonly stored = new Map<string, T | undefined>();
   private readonly shown = new Map<string, T>();
   private readonly lists = new Map<Part, readonly T[]>();
   private readonly loads = new Map<Part, Promise<unknown>>();
@@ -31,8 +32,12 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
   }
 
   async find(id: string): Promise<T | undefined> {
-    if (!this.stored.has(id) && !this.isLoaded()) await this.reread([id]);
+    if (!this.isKnown(id)) await this.reread([id]);
     return this.get(id);
+  }
+
+  isKnown(id: string): boolean {
+    return this.stored.has(id) || this.shown.has(id) || this.isLoaded();
   }
 
   all(shelf?: string): readonly T[] {
@@ -55,6 +60,11 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
     return (await this.disk.shelves(this.name)).sort();
   }
 
+  /** Straight from the disk, without unsent edits and without keeping them in memory. */
+  readStored(shelf?: string): Promise<T[]> {
+    return this.disk.values(this.name, shelf);
+  }
+
   /** The change that stores a record. */
   put(record: T): Change {
     return { table: this.name, id: record.id, shelf: this.shelfOf(record), value: record };
@@ -70,7 +80,7 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
     return stored;
   }
 
-  protected reread(ids: string[]): Promise<void> {
+  reread(ids: string[]): Promise<void> {
     return this.disk.reread(ids.map((id) => ({ table: this.name, id })));
   }
 
@@ -118,11 +128,12 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
 
   private watch(): () => void {
     return this.disk.watch<T>(this.name, (changes) => {
-      for (const { id, value } of changes) {
-        if (value) this.stored.set(id, value);
-        else this.stored.delete(id);
-      }
-      this.refresh(changes.map(({ id }) => id));
+      const isNews = changes.some(({ id }) => !this.isKnown(id));
+      for (const { id, value } of changes) this.stored.set(id, value ?? undefined);
+      this.refresh(
+        changes.map(({ id }) => id),
+        isNews,
+      );
     });
   }
 }

@@ -1,10 +1,7 @@
-import type { Locale } from "@nhip/shared/locale";
-import { check } from "@nhip/shared/problems";
-import type { z } from "zod";
+import type { Checked } from "@nhip/shared/problems";
 import { InvalidRecordError } from "../errors";
 
-export function validate<T>(schema: z.ZodType<T>, value: unknown, locale: Locale): T {
-  const result = check(schema, value, locale);
+export function valid<T>(result: Checked<T>): T {
   if (!result.ok) throw new InvalidRecordError(result.problems);
   return result.value;
 }

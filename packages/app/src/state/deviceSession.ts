@@ -1,0 +1,23 @@
+import { CallMonitor } from "@nhip/sync/api/callMonitor";
+import { Session } from "@nhip/sync/session/session";
+import { newId } from "../services/ids";
+import { hashPassword } from "../services/passwordHash";
+import { secureStore } from "../services/secureStore";
+import { storage } from "../services/storage";
+import { tabs } from "../services/tabs";
+import { showToast } from "../services/toast";
+import { t } from "../strings/sync";
+import { currentLocale } from "./preferences";
+
+export const CHOSEN_COMPANY = "chosenCompany";
+
+export const calls = new CallMonitor(() => showToast(t("slow")));
+
+/** The sync package, joined to this device. Screens use `session.ts`, `records.ts` and `sync.ts`. */
+export const session = new Session({
+  device: { storage, tabs, newId, now: () => Date.now(), locale: currentLocale },
+  secrets: secureStore,
+  hashPassword,
+  watch: calls.watch,
+  prepare: (account) => account.values.find(CHOSEN_COMPANY),
+});

@@ -1,0 +1,36 @@
+import { followedReadonly, followedSubscription } from "@nhip/sync/records/followed";
+import { useSyncExternalStore } from "react";
+import { session } from "./deviceSession";
+
+export const syncStatus$ = session.reports.status$;
+
+export const refusedEdits = followedReadonly(
+  () => session.current?.company.refused,
+  session.switches.add,
+);
+
+const onOutboxChange = followedSubscription(
+  (listener) => session.current?.company.outbox.changes.add(listener),
+  session.switches.add,
+);
+
+/** Whether an edit to this record is still waiting for the server. */
+export function useUnsent(id: string): boolean {
+  return useSyncExternalStore(onOutboxChange, () =>
+    Boolean(session.current?.company.outbox.editsOf(id).length),
+  );
+}
+
+export function useWaitingCount(): number {
+  return useSyncExternalStore(onOutboxChange, () => session.current?.company.outbox.size ?? 0);
+}
+
+export async function dismissRefused(ids: string[]): Promise<void> {
+  await session.signedIn().company.dismissRefused(ids);
+}
+
+/** Brings a task that is too old to be on the phone into the store, so that it can be edited. */
+export async function adoptTask(id: string): Promise<void> {
+  const { company, syncer } = session.signedIn();
+  if (!(await company.records("tasks").find(id))) await syncer.adoptTask(id);
+}

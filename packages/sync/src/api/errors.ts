@@ -1,0 +1,34 @@
+import type { ErrorBody, ErrorCode } from "@nhip/shared/api/errors";
+import type { Bilingual, Locale } from "@nhip/shared/locale";
+
+/** The server's own answer. Its message is already in the user's language. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly field?: string;
+
+  constructor(
+    readonly status: number,
+    { code, message, field }: ErrorBody["error"],
+  ) {
+    super(message);
+    this.code = code;
+    this.field = field;
+  }
+
+  /** The request itself is turned down, so sending it again would not help. */
+  get isRefusal(): boolean {
+    return this.status < 500 && ![401, 408, 429].includes(this.status);
+  }
+}
+
+const UNREACHABLE: Bilingual = {
+  en: "Cannot reach the server. This needs a connection.",
+  vi: "Không kết nối được máy chủ. Thao tác này cần có mạng.",
+};
+
+/** No answer from the server. The request may or may not have arrived. */
+export class UnreachableError extends Error {
+  constructor(locale: Locale, cause?: unknown) {
+    super(UNREACHABLE[locale], { cause });
+  }
+}

@@ -1,0 +1,128 @@
+import { checkChanges, checkDraft, checkRules, withPartners } from "@nhip/shared/records/edits";
+import type { ChangesOf, DraftOf, RecordOf, ResourceName } from "@nhip/shared/records/resources";
+import { LocalError } from "../errors";
+import type { Collection } from "../records/collection";
+import { Table } from "../records/table";
+import { givenFields, valid } from "../records/validate";
+import type { Disk } from "../storage/disk";
+import { type Edit, labelOf, type NewEdit, withEdits } from "./edit";
+import type { Outbox } from "./outbox";
+import { shelfOf } from "./shelves";
+import type { Standing } from "./standing";
+
+export interface Surroundings {
+  disk: Disk;
+  userId: string;
+  outbox: Outbox;
+  standing: Standing;
+}
+
+/** One resource in all the user's companies: confirmed records, with unsent edits laid over them. */
+export class CompanyCollection<R extends ResourceName>
+  extends Table<RecordOf<R>>
+  implements Collection<RecordOf<R>, DraftOf<R>>
+{
+  constructor(
+    private readonly type: R,
+    private readonly around: Surroundings,
+  ) {
+    const { disk, userId, outbox } = around;
+    super(disk, `${userId}/records/${type}`, (record) => shelfOf(type, record, userId));
+    outbox.changes.add((edits) => {
+      const ids = edits.filter((edit) => edit.type === type).map((edit) => edit.recordId);
+      this.refresh(ids);
+      // Another tab's edit may bring a record from a shelf that is not loaded to one that is.
+      const unknown = ids.filter((id) => !this.isKnown(id));
+      if (unknown.length > 0) this.reread(unknown).catch(() => {});
+    });
+  }
+
+  async create(draft: DraftOf<R>): Promise<RecordOf<R>> {
+    const [record] = await this.createMany([draft]);
+    return record as RecordOf<R>;
+  }
+
+  createMany(drafts: readonly DraftOf<R>[]): Promise<RecordOf<R>[]> {
+    return this.editing(async () => {
+      const { newId, locale } = this.disk.device;
+      const planned = drafts.map((draft) => {
+        const { id = newId(), ...fields } = valid(checkDraft(this.type, draft, locale()));
+        return this.plan("create", id, fields);
+      });
+      await this.around.outbox.add(planned.map(({ edit }) => edit));
+      return planned.map(({ record }) => record);
+    });
+  }
+
+  update(id: string, changedFields: Partial<RecordOf<R>>): Promise<RecordOf<R>> {
+    return this.editing(async () => {
+      const locale = this.disk.device.locale();
+      const before = await this.find(id);
+      if (!before) throw new LocalError("gone", locale);
+      const given = givenFields({ ...changedFields, updatedAt: undefined });
+      const changes: ChangesOf<R> = valid(checkChanges(this.type, given, locale));
+      if (Object.keys(changes).length === 0) return before;
+      const fields = withPartners(this.type, before, changes);
+      const { edit, record } = this.plan("update", id, fields, before);
+      await this.around.outbox.add([edit]);
+      return record;
+    });
+  }
+
+  remove(id: string): Promise<void> {
+    return this.removeMany([id]);
+  }
+
+  removeMany(ids: readonly string[]): Promise<void> {
+    return this.editing(async () => {
+      const records = await Promise.all([...new Set(ids)].map((id) => this.find(id)));
+      await this.around.outbox.add(
+        records.flatMap((record) => (record ? this.draft("remove", record.id, {}, record) : [])),
+      );
+    });
+  }
+
+  protected override present(id: string, stored?: RecordOf<R>): RecordOf<R> | undefined {
+    const edits = this.around.outbox.editsOf(id).filter((edit) => edit.type === this.type);
+    return withEdits<R>(stored, edits, this.around.userId);
+  }
+
+  /** An edit, with the record that it makes once that has passed the rules across fields. */
+  private plan(
+    kind: Edit["kind"],
+    recordId: string,
+    fields: object,
+    before?: RecordOf<R>,
+  ): { edit: NewEdit; record: RecordOf<R> } {
+    const edit = this.draft(kind, recordId, fields, before);
+    const record = withEdits<R>(before, [edit], this.around.userId) as RecordOf<R>;
+    const timeZone = this.around.standing.timeZoneOf(record.companyId);
+    valid(checkRules(this.type, record, timeZone, this.disk.device.locale()));
+    return { edit, record };
+  }
+
+  private draft(
+    kind: Edit["kind"],
+    recordId: string,
+    fields: object,
+    before?: RecordOf<R>,
+  ): NewEdit {
+    // Later than all that the user saw, so that a slow clock cannot make their edit lose to it.
+    const time = Math.max(
+      this.around.standing.now(),
+      before ? Date.parse(before.updatedAt) + 1 : 0,
+    );
+    return {
+      kind,
+      type: this.type,
+      recordId,
+      fields: { ...fields },
+      stamp: new Date(time).toISOString(),
+      label: labelOf(before ?? fields),
+    };
+  }
+
+  private editing<Result>(job: () => Promise<Result>): Promise<Result> {
+    return this.disk.exclusively("outbox", job);
+  }
+}

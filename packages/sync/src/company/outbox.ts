@@ -1,0 +1,86 @@
+import { Listeners } from "../listeners";
+import type { Change, Disk } from "../storage/disk";
+import type { Edit, NewEdit } from "./edit";
+
+/** The user's unsent edits, on disk, in the order made. */
+export class Outbox {
+  /** Told which edits came or went. */
+  readonly changes = new Listeners<Edit[]>();
+  /** Told when this tab has stored new edits. */
+  readonly additions = new Listeners();
+  private readonly byId = new Map<string, Edit>();
+  private readonly byRecord = new Map<string, Edit[]>();
+  private readonly table: string;
+  private lastOrder = 0;
+
+  constructor(
+    private readonly disk: Disk,
+    userId: string,
+  ) {
+    this.table = `${userId}/outbox`;
+    disk.watch<Edit>(this.table, (changes) => this.follow(changes));
+  }
+
+  async load(): Promise<void> {
+    await this.disk.values<Edit>(this.table, undefined, (edits) =>
+      this.follow(edits.map((edit) => ({ id: edit.id, value: edit }))),
+    );
+  }
+
+  get size(): number {
+    return this.byId.size;
+  }
+
+  list(): Edit[] {
+    return [...this.byId.values()].sort(byOrder);
+  }
+
+  editsOf(recordId: string): readonly Edit[] {
+    return this.byRecord.get(recordId) ?? [];
+  }
+
+  /** Asks the disk, since another tab may have sent the edit a moment ago. */
+  async isWaiting({ id }: Edit): Promise<boolean> {
+    await this.disk.reread([{ table: this.table, id }]);
+    return this.byId.has(id);
+  }
+
+  async add(edits: NewEdit[]): Promise<void> {
+    const { newId, now } = this.disk.device;
+    // The clock orders edits across tabs; the last order keeps them in line if it is set back.
+    const first = Math.max(this.lastOrder + 1, now());
+    await this.disk.write(
+      edits.map((edit, index) => {
+        const id = newId();
+        return { table: this.table, id, value: { ...edit, id, order: first + index } };
+      }),
+    );
+    this.additions.emit();
+  }
+
+  /** The change that takes an edit out. */
+  erase({ id }: Edit): Change {
+    return { table: this.table, id, value: null };
+  }
+
+  private follow(changes: Pick<Change<Edit>, "id" | "value">[]): void {
+    const touched: Edit[] = [];
+    for (const { id, value } of changes) {
+      const edit = value ?? this.byId.get(id);
+      if (!edit || (value && this.byId.has(id))) continue;
+      const others = this.editsOf(edit.recordId).filter((other) => other.id !== id);
+      const edits = value ? [...others, value].sort(byOrder) : others;
+      if (value) this.byId.set(id, value);
+      else this.byId.delete(id);
+      if (edits.length > 0) this.byRecord.set(edit.recordId, edits);
+      else this.byRecord.delete(edit.recordId);
+      this.lastOrder = Math.max(this.lastOrder, edit.order);
+      touched.push(edit);
+    }
+    if (touched.length > 0) this.changes.emit(touched);
+  }
+}
+
+export function byOrder(one: Edit, other: Edit): number {
+  return one.order - other.order;
+}

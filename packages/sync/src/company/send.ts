@@ -1,0 +1,54 @@
+import type { ApiClient } from "../api/client";
+import { ApiError } from "../api/errors";
+import { type CompanyStore, type Held, isPulledBy } from "./companyStore";
+import { type Edit, type RefusedEdit, withDependents } from "./edit";
+
+/**
+ * Sends the waiting edits in order, and stops at the first that must be tried again. An edit leaves
+ * the outbox in the same write that stores its confirmed record, or lists it as refused.
+ */
+export async function sendOutbox(
+  store: CompanyStore,
+  api: ApiClient,
+  onRefused: (edit: RefusedEdit) => void,
+): Promise<void> {
+  for (const edit of store.outbox.list()) {
+    if (!(await store.outbox.isWaiting(edit))) continue;
+    try {
+      await confirm(store, edit, await request(api, edit));
+    } catch (error) {
+      if (!(error instanceof ApiError && error.isRefusal)) throw error;
+      await refuse(store, edit, error.message);
+      onRefused({ ...edit, reason: error.message });
+    }
+  }
+}
+
+async function request(api: ApiClient, edit: Edit): Promise<Held | null> {
+  const { kind, type, recordId } = edit;
+  const options = { idempotencyKey: edit.id };
+  const body = { ...edit.fields, updatedAt: edit.stamp };
+  if (kind === "create") return api.post(`/${type}`, { ...body, id: recordId }, options);
+  if (kind === "update") return api.patch(`/${type}/${recordId}`, body, options);
+  await api.delete(`/${type}/${recordId}`, options);
+  return null;
+}
+
+function confirm(store: CompanyStore, edit: Edit, record: Held | null): Promise<void> {
+  // A record that no pull follows would stay on the phone for ever.
+  const isFollowed = record && isPulledBy(store.standing.companyIds(), edit.type, record);
+  return store.disk.write([
+    store.confirm({ type: edit.type, id: edit.recordId }, isFollowed ? record : null),
+    store.outbox.erase(edit),
+  ]);
+}
+
+function refuse(store: CompanyStore, refused: Edit, reason: string): Promise<void> {
+  const others = store.outbox.list().filter(({ id }) => id !== refused.id);
+  return store.disk.write(
+    withDependents(refused, others).flatMap((edit) => [
+      store.refused.put({ ...edit, reason }),
+      store.outbox.erase(edit),
+    ]),
+  );
+}

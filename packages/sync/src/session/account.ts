@@ -1,0 +1,20 @@
+import { CompanyStore } from "../company/companyStore";
+import { LocalValues } from "../personal/localValues";
+import { PersonalStore } from "../personal/personalStore";
+import type { Disk } from "../storage/disk";
+
+/** Everything that this device keeps for one user. Its tables' names start with their id. */
+export interface Account {
+  userId: string;
+  company: CompanyStore;
+  personal: PersonalStore;
+  values: LocalValues;
+}
+
+export async function openAccount(disk: Disk, userId: string): Promise<Account> {
+  const [company, personal] = await Promise.all([
+    CompanyStore.open(disk, userId),
+    PersonalStore.open(disk, userId),
+  ]);
+  return { userId, company, personal, values: new LocalValues(disk, userId) };
+}

@@ -1,0 +1,203 @@
+import { observable } from "@legendapp/state";
+import type { Me, TokenReply } from "@nhip/shared/api/accounts";
+import { ApiClient, type ClientOptions } from "../api/client";
+import type { Profile } from "../company/standing";
+import { exchangeLock, NEVER_SYNCED, Syncer, type SyncReports } from "../company/syncer";
+import type { Device } from "../device";
+import { LocalError } from "../errors";
+import { Listeners } from "../listeners";
+import { obtain } from "../maps";
+import { createQueue } from "../queue";
+import { Disk } from "../storage/disk";
+import { openFormat } from "../storage/format";
+import { type Account, openAccount } from "./account";
+import { type Credential, Credentials } from "./credentials";
+import { type HashPassword, KnownUsers } from "./knownUsers";
+import type { SecretStore } from "./secretStore";
+
+export interface SessionOptions extends Pick<ClientOptions, "adapter" | "watch"> {
+  device: Device;
+  secrets: SecretStore;
+  hashPassword: HashPassword;
+  /** Reads what the first screen needs, before the status turns to "signedIn". */
+  prepare?(account: Account): Promise<unknown>;
+}
+
+export interface SessionState {
+  status: "starting" | "signedOut" | "signedIn";
+  me: Profile | null;
+  /** The server signed in to, or the last one. */
+  address: string | null;
+  /** The server ended the last sign-in. */
+  hasExpired: boolean;
+  /** Why the device's data could not be opened. Nobody can sign in until `start` succeeds. */
+  failure: string | null;
+}
+
+export interface SignedIn extends Account {
+  credential: Credential;
+  syncer: Syncer;
+}
+
+type Entrance = "/auth/sign-in" | "/auth/accept" | "/setup";
+
+/** Who is using the app, and their data. */
+export class Session {
+  readonly state$ = observable<SessionState>({
+    status: "starting",
+    me: null,
+    address: null,
+    hasExpired: false,
+    failure: null,
+  });
+  readonly reports: SyncReports = {
+    status$: observable({ ...NEVER_SYNCED }),
+    pulls: new Listeners(),
+    refusals: new Listeners(),
+  };
+  /** Told whenever `current` changes. */
+  readonly switches = new Listeners();
+  readonly disk: Disk;
+  readonly knownUsers: KnownUsers;
+  current?: SignedIn;
+  private readonly credentials: Credentials;
+  private readonly accounts = new Map<string, Promise<Account>>();
+  private readonly inTurn = createQueue();
+
+  constructor(private readonly options: SessionOptions) {
+    this.disk = new Disk(options.device);
+    this.knownUsers = new KnownUsers(this.disk, options.hashPassword);
+    this.credentials = new Credentials(this.disk, options.secrets);
+    this.credentials.onChange(() => void this.start());
+  }
+
+  /** Takes up the stored sign-in, with no network. It never rejects: see `failure`. */
+  start(): Promise<void> {
+    return this.inTurn(async () => {
+      try {
+        await this.checkFormat();
+        const { address, credential } = await this.credentials.read();
+        this.state$.assign({ address, failure: null });
+        if (!credential) this.switchTo(undefined);
+        else if (credential.token !== this.current?.credential.token) await this.resume(credential);
+      } catch (error) {
+        this.state$.failure.set((error as Error).message);
+        this.switchTo(undefined);
+      }
+    });
+  }
+
+  /** For calls that need no token, or with the one that this address issued. */
+  client(address: string, token?: string, onUnauthorized?: () => void): ApiClient {
+    const { device, adapter, watch } = this.options;
+    return new ApiClient({ address, token, onUnauthorized, locale: device.locale, adapter, watch });
+  }
+
+  /** Signs in through any of the routes that answer with a token. */
+  async enter<Body extends { password: string }>(
+    address: string,
+    entrance: Entrance,
+    body: Body,
+  ): Promise<void> {
+    await this.checkFormat();
+    const { token } = await this.client(address).post<TokenReply>(entrance, body);
+    const me = await this.client(address, token).get<Me>("/me");
+    const userId = me.user.id;
+
+    // Any server can claim any user's id, so a new address must not open their data by itself.
+    const known = await this.knownUsers.get(userId);
+    if (
+      known &&
+      known.address !== address &&
+      !(await this.knownUsers.knows(known, body.password))
+    ) {
+      throw new LocalError("otherServer", this.disk.device.locale());
+    }
+    if (this.current) await this.signOut();
+    const { company } = await this.open(userId);
+    await exchangeLock(company, () => company.receiveMe(me));
+    await this.knownUsers.remember(userId, address, body.password);
+    await this.credentials.save({ userId, address, token });
+    await this.start();
+  }
+
+  /** Works offline too. The user's personal data and unsent edits stay for their next sign-in. */
+  async signOut(): Promise<void> {
+    const { address, token } = this.signedIn().credential;
+    this.client(address, token)
+      .post("/auth/sign-out", {}, { quiet: true })
+      .catch(() => {});
+    await this.leave(address);
+  }
+
+  async changePassword(current: string, password: string): Promise<void> {
+    const { syncer, userId, credential } = this.signedIn();
+    await syncer.api.post("/auth/password", { current, password });
+    await this.knownUsers.remember(userId, credential.address, password);
+  }
+
+  /** Deletes the account on the server, and then all that this device keeps for it. */
+  async deleteAccount(): Promise<void> {
+    const { syncer, userId, credential, company } = this.signedIn();
+    await syncer.api.delete("/me");
+    await this.leave(credential.address);
+    this.state$.hasExpired.set(false);
+    await exchangeLock(company, () => this.disk.drop(`${userId}/`));
+    await this.knownUsers.forget(userId);
+    this.accounts.delete(userId);
+  }
+
+  signedIn(): SignedIn {
+    if (!this.current) throw new LocalError("signedOut", this.disk.device.locale());
+    return this.current;
+  }
+
+  open(userId: string): Promise<Account> {
+    return obtain(this.accounts, userId, async () => {
+      const account = await openAccount(this.disk, userId).catch((error) => {
+        this.accounts.delete(userId);
+        throw error;
+      });
+      account.company.standing.changes.add(() => this.state$.me.set(this.profile()));
+      return account;
+    });
+  }
+
+  /** iOS keeps the keychain through a reinstall, so a first run clears the old token. */
+  private checkFormat(): Promise<void> {
+    return openFormat(this.disk, () => this.credentials.forgetToken());
+  }
+
+  private async resume(credential: Credential): Promise<void> {
+    const { userId, address, token } = credential;
+    if (this.current) this.switchTo(undefined);
+    const account = await this.open(userId);
+    const api = this.client(address, token, () => {
+      if (api.isClosed) return;
+      api.isClosed = true;
+      this.state$.hasExpired.set(true);
+      this.leave(address).catch(() => this.switchTo(undefined));
+    });
+    const syncer = new Syncer(account.company, api, this.reports);
+    await Promise.all([syncer.loadStatus(), this.options.prepare?.(account)]);
+    this.state$.hasExpired.set(false);
+    this.switchTo({ ...account, credential, syncer });
+  }
+
+  private async leave(address: string): Promise<void> {
+    await this.credentials.clear(address);
+    await this.start();
+  }
+
+  private switchTo(next: SignedIn | undefined): void {
+    const former = this.current;
+    if (former) former.syncer.api.isClosed = true;
+    this.current = next;
+    this.state$.assign({ status: next ? "signedIn" : "signedOut", me: this.profile() });
+    if (former !== next) this.switches.emit();
+  }
+
+  private profile(): Profile | null {
+    return this.current?.company.standing.profile ?? null;
+  }
+}
