@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { DateInput } from "./DateInput";
+import { Field } from "./Field";
+import type { FieldProps } from "./useRecordForm";
+
+interface Props<Typed extends FieldValues> extends FieldProps<Typed> {
+  mode?: "date" | "time";
+  optional?: boolean;
+}
+
+export function DateField<Typed extends FieldValues>({
+  form,
+  name,
+  label,
+  hint,
+  mode = "date",
+  optional,
+}: Props<Typed>): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <DateInput
+        mode={mode}
+        label={label}
+        value={field.value ?? null}
+        onChange={field.onChange}
+        optional={optional}
+        invalid={fieldState.invalid}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { Input, type InputProps } from "../kit/Input";
+import { Field } from "./Field";
+import type { FieldProps } from "./useRecordForm";
+
+type Props<Typed extends FieldValues> = FieldProps<Typed> & Omit<InputProps, "value" | "onChange">;
+
+export function TextField<Typed extends FieldValues>({
+  form,
+  name,
+  label,
+  hint,
+  ...rest
+}: Props<Typed>): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
+  return (
+    <Field label={label} hint={hint} error={fieldState.error}>
+      <Input
+        {...rest}
+        ref={ref}
+        label={label}
+        value={value ?? ""}
+        onChange={onChange}
+        invalid={fieldState.invalid}
+      />
+    </Field>
+  );
+}

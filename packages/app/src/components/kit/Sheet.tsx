@@ -1,0 +1,117 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect, useRef } from "react";
+import { View } from "react-native";
+import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { useDismissKey } from "../../hooks/useDismissKey";
+import { common } from "../../strings/common";
+import { GUTTER } from "../../ui/theme";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { Row } from "./Layout";
+import { InSheet } from "./sheetContext";
+
+interface Props {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+}
+
+export function Sheet({ open, ...rest }: Props): ReactNode {
+  return open ? <OpenSheet {...rest} /> : null;
+}
+
+function OpenSheet({ onClose, title, children }: Omit<Props, "open">): ReactNode {
+  const sheet = useRef<BottomSheetModal>(null);
+  const { rt } = useUnistyles();
+  useDismissKey(onClose);
+  useEffect(() => {
+    const modal = sheet.current;
+    modal?.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      onDismiss={onClose}
+      stackBehavior="push"
+      topInset={rt.insets.top + 24}
+      animationConfigs={ANIMATION}
+      keyboardBlurBehavior="restore"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Grabber}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View role="dialog" aria-modal aria-label={title} style={styles.content}>
+          <Row>
+            <AppText role="heading" variant="heading" grow>
+              {title}
+            </AppText>
+            <IconButton icon="close" tone="muted" label={common("close")} onPress={onClose} />
+          </Row>
+          <InSheet value>{children}</InSheet>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const ANIMATION = { duration: 200 };
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    />
+  );
+}
+
+function Background(_props: BottomSheetBackgroundProps): ReactNode {
+  return <View style={styles.background} />;
+}
+
+function Grabber(): ReactNode {
+  return <View style={styles.grabber} />;
+}
+
+const styles = StyleSheet.create((theme, rt) => ({
+  background: {
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: "none",
+    borderTopLeftRadius: theme.radius.sheet,
+    borderTopRightRadius: theme.radius.sheet,
+    borderTopWidth: 1,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.canvas,
+    boxShadow: theme.shadow,
+  },
+  grabber: {
+    alignSelf: "center",
+    width: 40,
+    height: 5,
+    marginTop: 10,
+    marginBottom: 4,
+    borderRadius: 3,
+    backgroundColor: theme.colors.border,
+  },
+  content: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: rt.insets.bottom + 20 },
+}));

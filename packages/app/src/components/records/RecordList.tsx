@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { common } from "../../strings/common";
+import { EmptyState, type EmptyStateProps } from "../kit/EmptyState";
+import { List, type ListProps } from "../kit/List";
+import { Skeleton } from "../kit/Skeleton";
+import { LoadFailure } from "./LoadFailure";
+
+export interface Loading {
+  status: "loading" | "ready" | "failed";
+  retry: () => unknown;
+}
+
+interface Props<Item> extends Omit<ListProps<Item>, "keyOf" | "empty"> {
+  /** What `useRecords` returned. */
+  source: Loading;
+  /** True when a search or a filter may be why the list is empty. */
+  filtered?: boolean;
+  empty: EmptyStateProps;
+}
+
+/** A list of records with its loading, failed, empty and no-match states. */
+export function RecordList<Item extends { id: string }>({
+  source,
+  filtered,
+  empty,
+  items,
+  ...list
+}: Props<Item>): ReactNode {
+  const placeholders = {
+    loading: <Skeleton />,
+    failed: <LoadFailure retry={source.retry} />,
+    ready: filtered ? (
+      <EmptyState
+        icon="search-outline"
+        title={common("noMatches")}
+        hint={common("noMatchesHint")}
+      />
+    ) : (
+      <EmptyState {...empty} />
+    ),
+  };
+  return (
+    <List
+      {...list}
+      items={source.status === "failed" ? [] : items}
+      keyOf={idOf}
+      empty={placeholders[source.status]}
+    />
+  );
+}
+
+function idOf(item: { id: string }): string {
+  return item.id;
+}

@@ -1,0 +1,50 @@
+import { now$ } from "../../state/clock";
+import type { NotificationPermission, Notifier } from "./notifierTypes";
+import type { Reminder } from "./reminder";
+
+// A page cannot schedule notifications, so reminders come only while it is open.
+let waiting: readonly Reminder[] = [];
+let openRoute: ((href: string) => void) | undefined;
+
+function permission(): NotificationPermission {
+  if (!("Notification" in window)) return "denied";
+  return Notification.permission === "default" ? "undetermined" : Notification.permission;
+}
+
+async function show({ id, title, body, href }: Omit<Reminder, "at">): Promise<void> {
+  if (permission() !== "granted") return;
+  const options = { body, tag: id, icon: "/icon.svg" };
+  // Chrome on Android refuses the constructor, and shows notifications only from a service worker.
+  if (/Android/.test(navigator.userAgent))
+    return (await navigator.serviceWorker.ready).showNotification(title, options);
+  new Notification(title, options).addEventListener("click", () => {
+    window.focus();
+    openRoute?.(href);
+  });
+}
+
+now$.onChange(({ value: now }) => {
+  const due = waiting.filter(({ at }) => at <= now);
+  waiting = waiting.filter(({ at }) => at > now);
+  due.forEach((reminder) => void show(reminder));
+});
+
+export const notifier: Notifier = {
+  asksUnprompted: false,
+  permission: async () => permission(),
+  async askPermission() {
+    if (permission() === "undetermined") await Notification.requestPermission();
+    return permission();
+  },
+  show,
+  async schedule(reminders) {
+    waiting = reminders;
+  },
+  async clear() {
+    waiting = [];
+  },
+  onOpen(listener) {
+    openRoute = listener;
+    return () => (openRoute = undefined);
+  },
+};

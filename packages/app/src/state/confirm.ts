@@ -1,0 +1,34 @@
+import { observable, ObservableHint } from "@legendapp/state";
+import { common } from "../strings/common";
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+export const question$ = observable<Question | undefined>();
+let resolveQuestion: ((confirmed: boolean) => void) | undefined;
+
+export function answerQuestion(confirmed: boolean): void {
+  resolveQuestion?.(confirmed);
+  question$.set(undefined);
+}
+
+/** Asks in the app's own dialog, since `Alert.alert` does nothing on the web. */
+export function confirm(question: Question): Promise<boolean> {
+  resolveQuestion?.(false);
+  question$.set(ObservableHint.opaque(question));
+  return new Promise((resolve) => (resolveQuestion = resolve));
+}
+
+export function confirmDelete(name: string, message = common("deleteMessage")): Promise<boolean> {
+  return confirm({
+    title: common("deleteTitle", { name }),
+    message,
+    confirmLabel: common("delete"),
+    destructive: true,
+  });
+}

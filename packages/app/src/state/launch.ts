@@ -1,0 +1,21 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { observable } from "@legendapp/state";
+import { keepOfflineCopy } from "../services/offlineCopy";
+import { showError } from "../services/toast";
+import { followAppearance } from "../ui/appearance";
+import { startClock } from "./clock";
+import { loadPreferences } from "./preferences";
+import { startSession } from "./session";
+
+export const themed$ = observable(false);
+
+/** Everything that happens once, before the first screen. */
+export async function launch(): Promise<void> {
+  startClock();
+  void Ionicons.loadFont().catch(console.warn);
+  await loadPreferences().catch(showError);
+  followAppearance();
+  themed$.set(true);
+  await startSession();
+  keepOfflineCopy();
+}
