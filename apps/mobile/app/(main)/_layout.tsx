@@ -1,0 +1,4 @@
+export {
+  MainLayout as default,
+  mainSettings as unstable_settings,
+} from "@nhip/app/screens/MainLayout";

@@ -1,0 +1,3 @@
+// Themes must exist before any route's styles are made.
+import "@nhip/app/ui/unistyles";
+import "expo-router/entry";
