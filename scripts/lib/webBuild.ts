@@ -1,0 +1,53 @@
+import { join } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { MOBILE, ROOT, run } from "./run";
+
+const DIST = join(MOBILE, "dist");
+const STAMP = join(MOBILE, ".expo", "web-build-sources");
+const SOURCES = [
+  "bun.lock",
+  "scripts/lib/webBuild.ts",
+  "packages/*/src/**",
+  "apps/mobile/*.{ts,js}",
+  "apps/mobile/{app,assets,public}/**",
+];
+
+async function hashSources(): Promise<string> {
+  const hasher = new Bun.CryptoHasher("sha256").update(process.env.NHIP_MAPS_KEY ?? "");
+  const paths = SOURCES.flatMap((pattern) => [...new Bun.Glob(pattern).scanSync(ROOT)]);
+  for (const path of paths.filter((name) => !/\.test\.|\.d\.ts$/.test(name)).sort()) {
+    hasher.update(path).update(await Bun.file(join(ROOT, path)).bytes());
+  }
+  return hasher.digest("hex");
+}
+
+async function writeServiceWorker(): Promise<void> {
+  await run(["node", join(ROOT, "scripts", "lib", "serviceWorker.mjs"), DIST]);
+}
+
+async function precompress(): Promise<void> {
+  for (const path of new Bun.Glob("**/*.{js,html,css,ttf,svg}").scanSync({
+    cwd: DIST,
+    absolute: true,
+  })) {
+    const bytes = await Bun.file(path).bytes();
+    await Bun.write(`${path}.gz`, gzipSync(bytes));
+    await Bun.write(
+      `${path}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+    );
+  }
+}
+
+/** Exports the web app to apps/mobile/dist, unless that already matches the sources. */
+export async function buildWeb(): Promise<void> {
+  const hash = await hashSources();
+  const stamp = Bun.file(STAMP);
+  const isBuilt = (await stamp.exists()) && (await Bun.file(join(DIST, "sw.js")).exists());
+  if (isBuilt && (await stamp.text()) === hash) return;
+  console.error("Building the web app. The first time takes a few minutes.");
+  await run(["expo", "export", "--platform", "web"], { cwd: MOBILE });
+  await writeServiceWorker();
+  await precompress();
+  await Bun.write(STAMP, hash);
+}
