@@ -1,3 +1,4 @@
+import type { Edit } from "@nhip/sync/company/edit";
 import { followedReadonly, followedSubscription } from "@nhip/sync/records/followed";
 import { useSyncExternalStore } from "react";
 import { session } from "./deviceSession";
@@ -23,6 +24,10 @@ export function useUnsent(id: string): boolean {
 
 export function useWaitingCount(): number {
   return useSyncExternalStore(onOutboxChange, () => session.current?.company.outbox.size ?? 0);
+}
+
+export function useWaitingEdits(): readonly Edit[] {
+  return useSyncExternalStore(onOutboxChange, () => session.current?.company.outbox.list()) ?? [];
 }
 
 export async function dismissRefused(ids: string[]): Promise<void> {

@@ -11,3 +11,24 @@ export function readServerAddress(typed: string): string | undefined {
     return undefined;
   }
 }
+
+export interface CodeLink {
+  server: string;
+  code: string;
+}
+
+/** An invitation or reset link, from the web (`/accept?code=`) or the app (`nhip://accept?…`). */
+export function readCodeLink(typed: string): CodeLink | undefined {
+  // A link is often pasted with the chat message around it.
+  const [link] = /(?:https?|nhip):\/\/[^\s?]*accept\?\S*[\w-]/i.exec(typed) ?? [];
+  if (!link) return undefined;
+  const query = new URLSearchParams(link.slice(link.indexOf("?")));
+  const isAppLink = /^nhip:/i.test(link);
+  const server = readServerAddress(isAppLink ? (query.get("server") ?? "") : link);
+  const code = query.get("code");
+  return server && code ? { server, code } : undefined;
+}
+
+export function appLink(link: CodeLink): string {
+  return `nhip://accept?${new URLSearchParams({ ...link })}`;
+}

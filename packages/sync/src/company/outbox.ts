@@ -11,6 +11,7 @@ export class Outbox {
   private readonly byId = new Map<string, Edit>();
   private readonly byRecord = new Map<string, Edit[]>();
   private readonly table: string;
+  private sorted?: Edit[];
   private lastOrder = 0;
 
   constructor(
@@ -31,8 +32,9 @@ export class Outbox {
     return this.byId.size;
   }
 
-  list(): Edit[] {
-    return [...this.byId.values()].sort(byOrder);
+  /** The same array until the outbox changes. */
+  list(): readonly Edit[] {
+    return (this.sorted ??= [...this.byId.values()].sort(byOrder));
   }
 
   editsOf(recordId: string): readonly Edit[] {
@@ -75,6 +77,7 @@ export class Outbox {
       if (edits.length > 0) this.byRecord.set(edit.recordId, edits);
       else this.byRecord.delete(edit.recordId);
       this.lastOrder = Math.max(this.lastOrder, edit.order);
+      this.sorted = undefined;
       touched.push(edit);
     }
     if (touched.length > 0) this.changes.emit(touched);

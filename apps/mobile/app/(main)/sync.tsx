@@ -1,0 +1,1 @@
+export { Sync as default } from "@nhip/app/screens/sync/Sync";

@@ -1,0 +1,56 @@
+import { acceptBody, type CodeInfo } from "@nhip/shared/api/accounts";
+import { LIMITS } from "@nhip/shared/api/limits";
+import { appLink, type CodeLink } from "@nhip/sync/api/address";
+import type { ReactNode } from "react";
+import { Linking } from "react-native";
+import { ownServer } from "../../services/serverAddress";
+import { accept } from "../../state/entrance";
+import { t } from "../../strings/account";
+import { TextField } from "../forms/TextField";
+import { useRecordForm } from "../forms/useRecordForm";
+import { Banner } from "../kit/Banner";
+import { Button } from "../kit/Button";
+import { EntranceScreen } from "./EntranceScreen";
+import { leaveEntrance } from "./leaveEntrance";
+import { SubmitButton } from "./SubmitButton";
+import { useSubmit } from "./useSubmit";
+
+export function AcceptForm({ link, info }: { link: CodeLink; info: CodeInfo }): ReactNode {
+  const form = useRecordForm(acceptBody, { code: link.code, password: "" });
+  const submission = useSubmit(form, (body) => accept(link.server, body).then(leaveEntrance));
+  const { name, login, companyName, needsCurrentPassword } = info;
+  const isReset = info.kind === "reset";
+  const hint = isReset ? "resetHint" : needsCurrentPassword ? "joinExistingHint" : "joinHint";
+
+  return (
+    <EntranceScreen
+      leading="none"
+      guide="accept"
+      title={isReset ? t("resetTitle") : t("joinTitle", { company: companyName ?? "" })}
+      hint={t(hint, { name, login })}
+    >
+      {/* Anyone can send a link, so a phone says where the password is about to go. */}
+      {!ownServer && (
+        <Banner tone="muted" icon="server-outline" text={t("onServer", { address: link.server })} />
+      )}
+      <TextField
+        form={form}
+        name="password"
+        kind="password"
+        label={t(isReset ? "newPassword" : "password")}
+        hint={needsCurrentPassword ? undefined : t("passwordHint", { min: LIMITS.passwordMin })}
+        autoComplete={needsCurrentPassword ? "current-password" : "new-password"}
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label={t(isReset ? "savePassword" : "join")} {...submission} />
+      {ownServer ? (
+        <Button
+          look="quiet"
+          icon="phone-portrait-outline"
+          label={t("openInApp")}
+          onPress={() => Linking.openURL(appLink(link))}
+        />
+      ) : null}
+    </EntranceScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { text } from "@nhip/shared/fields";
+import { problem } from "@nhip/shared/problems";
+import { readCodeLink } from "@nhip/sync/api/address";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { z } from "zod";
+import { t } from "../../strings/account";
+import { TextField } from "../forms/TextField";
+import { useRecordForm } from "../forms/useRecordForm";
+import { EntranceScreen } from "./EntranceScreen";
+import { SubmitButton } from "./SubmitButton";
+import { useSubmit } from "./useSubmit";
+
+const schema = z.object({
+  link: text(2000)
+    .transform(readCodeLink)
+    .refine(
+      Boolean,
+      problem({
+        en: "Paste the whole link, from https:// to its end",
+        vi: "Hãy dán đầy đủ link, từ https:// đến hết",
+      }),
+    ),
+});
+
+export function PasteLink(): ReactNode {
+  const form = useRecordForm(schema, { link: "" });
+  const submission = useSubmit(form, async ({ link }) => router.setParams({ ...link }));
+  return (
+    <EntranceScreen guide="accept" title={t("linkTitle")} hint={t("linkHint")}>
+      <TextField
+        form={form}
+        name="link"
+        kind="code"
+        inputMode="url"
+        label={t("link")}
+        onSubmitEditing={submission.submit}
+      />
+      <SubmitButton label={t("continue")} {...submission} />
+    </EntranceScreen>
+  );
+}

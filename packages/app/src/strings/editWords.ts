@@ -1,0 +1,81 @@
+import { defineStrings } from "./define";
+
+/** Resources, and the fields and values whose names say what an edit was about. */
+const en = {
+  projects: "Project",
+  tasks: "Task",
+  "task-types": "Task type",
+  comments: "Comment",
+  "checklist-items": "Checklist item",
+  teams: "Team",
+  "prospect-companies": "Potential company",
+  "prospect-contacts": "Contact",
+  needs: "Need",
+  listings: "Listing",
+  vehicles: "Vehicle",
+  "maintenance-items": "Maintenance",
+  "sales-scripts": "Sales script",
+  "handbook-articles": "Handbook article",
+  "directory-entries": "Directory entry",
+  projectId: "Project changed",
+  assigneeId: "Assignee changed",
+  participantIds: "Participants changed",
+  repeat: "Repeat changed",
+  important: "Importance changed",
+  start: "Start",
+  due: "Due",
+  dueDate: "Due",
+  status: "Status",
+  todo: "To do",
+  doing: "In progress",
+  done: "Done",
+  cancelled: "Cancelled",
+  pending: "Pending",
+  open: "Open",
+  won: "Won",
+  lost: "Lost",
+};
+
+export type EditWord = keyof typeof en;
+
+export function isEditWord(word: unknown): word is EditWord {
+  return typeof word === "string" && Object.hasOwn(en, word);
+}
+
+export const editWord = defineStrings("editWords", {
+  en,
+  vi: {
+    projects: "Dự án",
+    tasks: "Công việc",
+    "task-types": "Loại công việc",
+    comments: "Bình luận",
+    "checklist-items": "Đầu việc",
+    teams: "Phòng ban",
+    "prospect-companies": "Công ty tiềm năng",
+    "prospect-contacts": "Người liên hệ",
+    needs: "Nhu cầu",
+    listings: "Tin cộng sinh",
+    vehicles: "Xe",
+    "maintenance-items": "Lịch bảo dưỡng",
+    "sales-scripts": "Kịch bản bán hàng",
+    "handbook-articles": "Bài sổ tay",
+    "directory-entries": "Danh bạ",
+    projectId: "Đổi dự án",
+    assigneeId: "Đổi người phụ trách",
+    participantIds: "Đổi người tham gia",
+    repeat: "Đổi lịch lặp lại",
+    important: "Đổi mức quan trọng",
+    start: "Bắt đầu",
+    due: "Hạn",
+    dueDate: "Hạn",
+    status: "Trạng thái",
+    todo: "Cần làm",
+    doing: "Đang làm",
+    done: "Hoàn thành",
+    cancelled: "Đã hủy",
+    pending: "Chưa làm",
+    open: "Đang theo",
+    won: "Thành công",
+    lost: "Không thành",
+  },
+});
