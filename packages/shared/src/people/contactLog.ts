@@ -1,0 +1,20 @@
+import { type LogEntry, type Person, PERSON_LIMITS } from "./records";
+
+type Logged = Pick<Person, "log" | "lastContactAt">;
+
+/** An older contact never moves `lastContactAt` back. */
+export function withContact(person: Logged, entry: LogEntry): Logged {
+  const log = [entry, ...person.log].sort((a, b) => b.date.localeCompare(a.date));
+  // A full log gives up its oldest bare date. Notes are never dropped: the schema refuses instead.
+  const spare = log.findLastIndex(({ note }) => note === null);
+  if (log.length > PERSON_LIMITS.log && spare >= 0) log.splice(spare, 1);
+  const last = person.lastContactAt;
+  return { log, lastContactAt: last !== null && last > entry.date ? last : entry.date };
+}
+
+/** Removing the entry that set `lastContactAt` returns it to the one before. */
+export function withoutContact(person: Logged, entry: LogEntry): Logged {
+  const log = person.log.filter((other) => other !== entry);
+  const wasLast = person.lastContactAt === entry.date;
+  return { log, lastContactAt: wasLast ? (log[0]?.date ?? null) : person.lastContactAt };
+}
