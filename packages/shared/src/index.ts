@@ -1,1 +1,3 @@
 export { daysBetween } from "./days";
+export { nextOccurrence } from "./events/nextOccurrence";
+export { toLunar } from "./lunar/convert";

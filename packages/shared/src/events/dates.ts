@@ -1,0 +1,47 @@
+import type { Day } from "../days";
+import { hasLunarDate, toSolar } from "../lunar/convert";
+import { nextOccurrence } from "./nextOccurrence";
+import { type EventDate, lunarDateOf } from "./records";
+
+/** The solar day on which it first happened, where that is known. */
+export function firstDate(event: EventDate): Day | undefined {
+  const lunar = lunarDateOf(event);
+  if (!lunar) return event.date ?? undefined;
+  return lunar.year === null ? undefined : toSolar({ ...lunar, year: lunar.year });
+}
+
+/** Today counts. Undefined once an event that does not repeat has passed. */
+export function nextEventDate(event: EventDate, today: Day): Day | undefined {
+  const first = firstDate(event);
+  if (first && first >= today) return first;
+  if (!event.repeatYearly) return undefined;
+  const lunar = lunarDateOf(event);
+  if (lunar)
+    return hasLunarDate(today) ? nextOccurrence({ ...lunar, lunar: true }, today) : undefined;
+  if (!first) return undefined;
+  const [day, month] = [Number(first.slice(8)), Number(first.slice(5, 7))];
+  return nextOccurrence({ day, month, lunar: false }, today);
+}
+
+export interface DatedEvent<Event> {
+  event: Event;
+  date: Day;
+}
+
+const nextDates = new WeakMap<EventDate, { today: Day; date: Day | undefined }>();
+
+/** The events still to come, soonest first. */
+export function upcomingEvents<Event extends EventDate>(
+  events: readonly Event[],
+  today: Day,
+): DatedEvent<Event>[] {
+  return events
+    .flatMap((event) => {
+      let next = nextDates.get(event);
+      if (next?.today !== today) {
+        nextDates.set(event, (next = { today, date: nextEventDate(event, today) }));
+      }
+      return next.date ? [{ event, date: next.date }] : [];
+    })
+    .sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+}

@@ -1,0 +1,34 @@
+import type { Day } from "../days";
+import type { Exam } from "./records";
+
+function sortKey({ date, time }: Exam): string {
+  return `${date} ${time ?? "24:00"}`;
+}
+
+function byDate(a: Exam, b: Exam): number {
+  const [first, second] = [sortKey(a), sortKey(b)];
+  return first === second ? a.subject.localeCompare(b.subject) : first < second ? -1 : 1;
+}
+
+/** Soonest first; today counts. */
+export function upcomingExams(exams: readonly Exam[], today: Day): Exam[] {
+  return exams.filter(({ date }) => date >= today).sort(byDate);
+}
+
+/** Latest first. */
+export function pastExams(exams: readonly Exam[], today: Day): Exam[] {
+  return exams.filter(({ date }) => date < today).sort((a, b) => byDate(b, a));
+}
+
+export function examsOn(exams: readonly Exam[], date: Day): Exam[] {
+  return exams.filter((exam) => exam.date === date).sort(byDate);
+}
+
+/** Each member's next exam, soonest first. */
+export function nextExams(exams: readonly Exam[], today: Day): Exam[] {
+  const next = new Map<string, Exam>();
+  for (const exam of upcomingExams(exams, today)) {
+    if (!next.has(exam.memberId)) next.set(exam.memberId, exam);
+  }
+  return [...next.values()];
+}

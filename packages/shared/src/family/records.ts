@@ -1,0 +1,117 @@
+import { z } from "zod";
+import { clockTime, day, id, optionalText, text } from "../fields";
+import { definePersonal } from "../personal/define";
+import { problem } from "../problems";
+import type { TimeSpan } from "./clock";
+
+export const CLASS_KINDS = ["regular", "extra"] as const;
+export const EXAM_KINDS = ["test", "term", "transfer"] as const;
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const END_FIRST = {
+  en: "The end must be after the start",
+  vi: "Giờ kết thúc phải sau giờ bắt đầu",
+};
+const LAST_DAY_FIRST = {
+  en: "The last day cannot be before the first",
+  vi: "Ngày kết thúc không được trước ngày bắt đầu",
+};
+export const NO_MEMBER = { en: "Choose who this is for", vi: "Hãy chọn thành viên" };
+
+export const timesInOrder = z.refine<TimeSpan>(
+  ({ startTime, endTime }) => startTime < endTime,
+  problem(END_FIRST, "endTime"),
+);
+
+export const termInOrder = z.refine<Term>(
+  ({ termStart, termEnd }) => !termStart || !termEnd || termStart <= termEnd,
+  problem(LAST_DAY_FIRST, "termEnd"),
+);
+
+export const daysInOrder = z.refine<{ from: string; to: string }>(
+  ({ from, to }) => from <= to,
+  problem(LAST_DAY_FIRST, "to"),
+);
+
+export const memberId = z
+  .string()
+  .refine((value) => id.safeParse(value).success, problem(NO_MEMBER));
+const timeSpan = z.object({ startTime: clockTime, endTime: clockTime });
+
+export const breakFields = z.object({
+  /** The same for every member who shares the break. */
+  id,
+  name: text(60),
+  from: day,
+  to: day,
+  keepsExtra: z.boolean().default(false),
+});
+
+export const periodsSchema = z.object({
+  morning: z.array(timeSpan.check(timesInOrder)).max(6),
+  afternoon: z.array(timeSpan.check(timesInOrder)).max(6),
+});
+
+export const familyMemberSchema = z.object({
+  id,
+  name: text(60),
+  color: z.string().regex(/^#[0-9a-f]{6}$/i),
+  relation: z.string().normalize("NFC").trim().max(60).default(""),
+  /** Null until the usual bell times are changed. */
+  periods: periodsSchema.nullable().default(null),
+  breaks: z.array(breakFields.check(daysInOrder)).max(500).default([]),
+});
+
+export const movedToSchema = timeSpan.extend({ date: day }).check(timesInOrder);
+
+export const classFields = timeSpan.extend({
+  id,
+  memberId,
+  subject: text(60),
+  kind: z.enum(CLASS_KINDS),
+  weekday: z.int().min(1).max(7),
+  place: optionalText(120).default(null),
+  teacher: optionalText(60).default(null),
+  collector: optionalText(60).default(null),
+  termStart: day.nullable().default(null),
+  termEnd: day.nullable().default(null),
+  /** For a class held every other week: any day of a week in which it is held. */
+  alternateFrom: day.nullable().default(null),
+  /** For a one-off class: its date, which then decides alone. */
+  onlyOn: day.nullable().default(null),
+  /** Shared by the weekdays of one class, which are edited together. */
+  groupId: id.nullable().default(null),
+  /** Single lessons, cancelled or moved, by the date that they would have had. */
+  changes: z
+    .array(z.object({ date: day, movedTo: movedToSchema.nullable() }))
+    .max(1000)
+    .default([]),
+});
+
+export const classSchema = classFields.check(timesInOrder, termInOrder);
+
+export const examSchema = z.object({
+  id,
+  memberId,
+  subject: text(60),
+  examKind: z.enum(EXAM_KINDS),
+  date: day,
+  time: clockTime.nullable().default(null),
+  room: optionalText(60).default(null),
+  note: optionalText(2000).default(null),
+});
+
+export type FamilyMember = z.output<typeof familyMemberSchema>;
+export type SchoolBreak = z.output<typeof breakFields>;
+export type Periods = z.output<typeof periodsSchema>;
+export type ClassSession = z.output<typeof classFields>;
+export type MovedTo = z.output<typeof movedToSchema>;
+export type Exam = z.output<typeof examSchema>;
+export type Term = Pick<ClassSession, "termStart" | "termEnd">;
+
+export const familyMemberDefinition = definePersonal({
+  name: "members",
+  schema: familyMemberSchema,
+});
+export const classDefinition = definePersonal({ name: "classes", schema: classSchema });
+export const examDefinition = definePersonal({ name: "exams", schema: examSchema });
