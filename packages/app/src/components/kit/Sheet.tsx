@@ -29,17 +29,22 @@ export function Sheet({ open, ...rest }: Props): ReactNode {
 
 function OpenSheet({ onClose, title, children }: Omit<Props, "open">): ReactNode {
   const sheet = useRef<BottomSheetModal>(null);
+  // The library reports a dismissal after unmounting too, when another sheet may have opened.
+  const isOpen = useRef(false);
   const { rt } = useUnistyles();
   useDismissKey(onClose);
   useEffect(() => {
-    const modal = sheet.current;
-    modal?.present();
+    isOpen.current = true;
+    sheet.current?.present();
+    return () => {
+      isOpen.current = false;
+    };
   }, []);
 
   return (
     <BottomSheetModal
       ref={sheet}
-      onDismiss={onClose}
+      onDismiss={() => isOpen.current && onClose()}
       stackBehavior="push"
       topInset={rt.insets.top + 24}
       animationConfigs={ANIMATION}

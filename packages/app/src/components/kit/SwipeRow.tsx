@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { AppText } from "./AppText";
 import { SOFT_GROUNDS, type StatusTone } from "./Badge";
 import { Icon, type IconName } from "./Icon";
-import { type Action, Tap } from "./Tap";
+import { type Action, PressesIgnored, Tap } from "./Tap";
 
 export interface SwipeAction {
   label: string;
@@ -55,8 +55,7 @@ export function SwipeRow({
       onSwipeableOpenStartDrag={() => setUncovered(true)}
       onSwipeableClose={() => setUncovered(false)}
     >
-      {/* The release that ends a swipe must not also press the row. */}
-      <View style={uncovered && styles.covered}>{children}</View>
+      <PressesIgnored value={uncovered}>{children}</PressesIgnored>
     </Swipeable>
   );
 }
@@ -64,7 +63,6 @@ export function SwipeRow({
 const ACTION_WIDTH = 96;
 
 const styles = StyleSheet.create((theme) => ({
-  covered: { pointerEvents: "none" },
   actions: (count: number) => ({ width: count * ACTION_WIDTH, flexDirection: "row" }),
   action: (tone: StatusTone) => ({
     flex: 1,
