@@ -1,3 +1,4 @@
 export { daysBetween } from "./days";
 export { nextOccurrence } from "./events/nextOccurrence";
 export { toLunar } from "./lunar/convert";
+export { readVnd } from "./money/amounts";
