@@ -1,33 +1,90 @@
-import { foldedWords } from "../text";
-import type { Evidence, FinderInput, FinderPerson, FinderResult } from "./types";
+import { evidenceOf } from "./evidence";
+import { type Fit, fitsOf, joined } from "./fit";
+import { TRADES } from "./knowledge/trades";
+import type { Condition } from "./question/condition";
+import { writtenOf } from "./question/draft";
+import { readRequest, type Request } from "./question/readQuestion";
+import { type Profile, profileOf } from "./reading/profile";
+import { createSpeller, type Word } from "./reading/words";
+import type { FinderInput, FinderResult, Understood } from "./types";
 
 export type * from "./types";
 
-export function findPeople({ people, questions }: FinderInput): FinderResult {
-  const question = questions.at(-1) ?? "";
-  const words = foldedWords(question);
-  const pairs = words.length > 1 ? words.slice(1).map((word, at) => `${words[at]} ${word}`) : words;
-  const matches = people
-    .map((person) => ({
-      id: person.id,
-      evidence: piecesOf(person).filter(({ text }) =>
-        pairs.some((pair) => ` ${foldedWords(text).join(" ")} `.includes(` ${pair} `)),
-      ),
-    }))
-    .filter(({ evidence }) => evidence.length > 0);
+/** How far back a chain of follow-ups is read. */
+const MOST_QUESTIONS = 8;
+
+/** Answers "find someone who…" from the records alone. People must not be changed in place. */
+export function findPeople({ people, questions, today }: FinderInput): FinderResult {
+  const speller = createSpeller();
+  const profiles = people.map((person) => profileOf(person, speller));
+  const isKnownName = ({ spelling }: Word): boolean =>
+    profiles.some(({ words }) =>
+      words.some((word) => word.text === 0 && word.spelling.plain === spelling.plain),
+    );
+  const request = readRequest(questions.slice(-MOST_QUESTIONS), { today, speller, isKnownName });
+
+  const candidates = candidatesOf(request, profiles);
+  let fits = candidates;
+  const conditions = request.conditions.map((condition) => {
+    const wider =
+      condition.orElse && meeting(condition, fits).length === 0 ? condition.orElse : undefined;
+    const applied = wider && meeting(wider, fits).length > 0 ? wider : condition;
+    fits = meeting(applied, fits);
+    return applied;
+  });
   return {
-    matches,
-    understood: { trades: [], words: question, conditions: [], isFollowUp: false },
-    ruledOut: 0,
+    matches: fits
+      .sort(byRank)
+      .map(({ profile, ranges }) => ({
+        id: profile.person.id,
+        evidence: evidenceOf(profile, ranges),
+      })),
+    understood: understoodOf({ ...request, conditions }),
+    ruledOut: request.subjects.length > 0 ? candidates.length - fits.length : 0,
   };
 }
 
-function piecesOf(person: FinderPerson): Evidence[] {
-  return [
-    ...(["name", "title", "organization", "note"] as const).map((field) => ({
-      field,
-      text: person[field] ?? "",
-    })),
-    ...person.tags.map((text) => ({ field: "tags" as const, text })),
-  ];
+function candidatesOf({ subjects, conditions }: Request, profiles: readonly Profile[]): Fit[] {
+  if (subjects.length + conditions.length === 0) return [];
+  let fits = profiles.map((profile): Fit => ({ profile, score: 0, ranges: [] }));
+  for (const subject of subjects) {
+    const earlier = new Map(fits.map((fit) => [fit.profile, fit]));
+    fits = fitsOf(subject, [...earlier.keys()]).map((fit) =>
+      joined(earlier.get(fit.profile)!, fit)!,
+    );
+  }
+  return fits;
+}
+
+function meeting({ check }: Condition, fits: readonly Fit[]): Fit[] {
+  return fits.flatMap((fit) => {
+    const ranges = check(fit.profile);
+    return ranges ? [{ ...fit, ranges: [...fit.ranges, ...ranges] }] : [];
+  });
+}
+
+/** Scores within a tenth are one fit, which closeness and then the latest contact order. */
+function byRank(a: Fit, b: Fit): number {
+  const [first, second] = [a.profile.person, b.profile.person];
+  const [firstDay, secondDay] = [first.lastContactAt ?? "", second.lastContactAt ?? ""];
+  return (
+    Math.round(b.score * 10) - Math.round(a.score * 10) ||
+    second.closeness - first.closeness ||
+    Number(secondDay > firstDay) - Number(secondDay < firstDay)
+  );
+}
+
+function understoodOf({ subjects, conditions, isFollowUp }: Request): Understood {
+  const trades = new Set(
+    subjects.flatMap(({ wants }) => wants.main.map(({ cue }) => TRADES[cue.trade]!)),
+  );
+  const literal = subjects.flatMap(({ name, speciality, wants, chunks }): { words: Word[] }[] =>
+    name ? [name] : speciality ? [speciality] : wants.main.length === 0 ? chunks : [],
+  );
+  return {
+    trades: [...trades].slice(0, 3).map(({ vi, en }) => ({ vi, en })),
+    words: literal.map(({ words }) => writtenOf(words)).join(" ") || null,
+    conditions: conditions.map(({ label }) => label),
+    isFollowUp,
+  };
 }

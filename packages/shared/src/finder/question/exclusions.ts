@@ -1,0 +1,114 @@
+import { lineageOf } from "../reading/hierarchy";
+import { hitCovers, startOf } from "../reading/hits";
+import type { Profile } from "../reading/profile";
+import { covers, lengthOf, type Range } from "../reading/spans";
+import { isCapitalised, type Word } from "../reading/words";
+import { type Condition, holdsIf } from "./condition";
+import { type Draft, isOpen, spansOf, take, writtenOf } from "./draft";
+import { chunksOf, echoOf } from "./leftovers";
+import { matchName, takeName } from "./names";
+import { inPlaces, placeSpansOf } from "./places";
+import { hitsOf } from "./wants";
+
+/** Reads "không phải ở Hà Nội", "trừ anh Tuấn" and "not at Vietcombank". */
+export function takeExclusions(draft: Draft, isKnownName: (word: Word) => boolean): Condition[] {
+  return markersOf(draft).flatMap((marker) => {
+    if (!isOpen(draft, marker)) return [];
+    const scope = scopeAfter(draft, marker);
+    const inner = {
+      ...draft,
+      isTaken: draft.isTaken.map((isTaken, index) => isTaken || !covers(scope, index)),
+    };
+    const condition = exclusionOf(inner, scope, isKnownName);
+    if (condition) take(draft, { from: marker.from, to: scope.to });
+    return condition ? [condition] : [];
+  });
+}
+
+function markersOf(draft: Draft): Range[] {
+  // "Ngoài Hà Nội" is how the south says "in Hà Nội"; "ngoài Hà Nội ra" and "ngoài Sài Gòn" exclude.
+  const besides = spansOf(draft, "@besides").filter(({ to }) => {
+    const rest = draft.words
+      .slice(to, to + 6)
+      .map((word) => word.spelling.plain)
+      .join(" ");
+    return /\bra\b|^(?:anh|chi|ong|sai gon|sg|tp|hcm|tphcm|thanh pho)\b/.test(rest);
+  });
+  const negations = spansOf(draft, "@not").filter(
+    // A bare "not" after a subject tells a problem: "the printer is not working".
+    (span) => !spansOf(draft, "@notExclusion").some((other) => covers(other, span.from)),
+  );
+  return [...negations, ...besides].sort((a, b) => a.from - b.from || lengthOf(b) - lengthOf(a));
+}
+
+function scopeAfter(draft: Draft, marker: Range): Range {
+  const { clause } = draft.words[marker.from]!;
+  const stops = [...spansOf(draft, "@request"), ...spansOf(draft, "@scopeEnd")];
+  const places = placeSpansOf(draft).filter((span) => span.from >= marker.to);
+  let to = marker.to;
+  while (draft.words[to]?.clause === clause && !draft.isTaken[to]) {
+    const next = to;
+    if (next > marker.to && stops.some((span) => span.from === next)) break;
+    // A place is excluded only if it comes first: "không phải anh Nam ở Huế" still wants Huế.
+    if (places[0]?.from === next && next - marker.to > 2) break;
+    to++;
+  }
+  return { from: marker.to, to };
+}
+
+function exclusionOf(
+  draft: Draft,
+  scope: Range,
+  isKnownName: (word: Word) => boolean,
+): Condition | undefined {
+  const places = placeSpansOf(draft).filter(
+    (span) => span.from - scope.from < 3 || covers(scope, span.from),
+  );
+  if (
+    places[0] &&
+    places[0].from - scope.from < 3 &&
+    hitsOf(draft).every((hit) => startOf(hit) > places[0]!.from)
+  ) {
+    const { label, check } = inPlaces(places.map((span) => span.phrase.place!));
+    scope.to = places.at(-1)!.to;
+    return {
+      kind: "exclusion",
+      label: { vi: `không ${label.vi}`, en: `not ${label.en}` },
+      check: holdsIf((profile) => !check(profile)),
+    };
+  }
+  const written = writtenOf(draft.words.slice(scope.from, scope.to));
+  const test = testOf(draft, isKnownName);
+  if (!test) return undefined;
+  return {
+    kind: "exclusion",
+    label: { vi: `không phải ${written}`, en: `not ${written}` },
+    check: holdsIf((profile) => !test(profile)),
+  };
+}
+
+function testOf(
+  draft: Draft,
+  isKnownName: (word: Word) => boolean,
+): ((profile: Profile) => boolean) | undefined {
+  const name = takeName(draft, isKnownName);
+  if (name) return (profile) => (matchName(name, profile)?.fit ?? 0) > 0.7;
+  const hits = hitsOf(draft);
+  // A brand is excluded as it is written: "not Vietcombank" leaves the other banks in.
+  const trades = hits.filter(
+    (hit) => !isCapitalised(draft.words[hit.subject.from]!) || hit.cue.kind === "names",
+  );
+  const chunks = chunksOf(draft, (index) => trades.some((hit) => hitCovers(hit, index)));
+  const proper = chunks.filter((chunk) => trades.length === 0 || isCapitalised(chunk.words[0]!));
+  if (proper.length > 0) {
+    return (profile) =>
+      proper.some(
+        (chunk) =>
+          (echoOf(chunk, profile)?.share ?? 0) > 0.99 ||
+          (matchName(chunk, profile)?.fit ?? 0) > 0.7,
+      );
+  }
+  if (trades.length === 0) return undefined;
+  return ({ skills }) =>
+    skills.some(({ hit }) => trades.some(({ cue }) => lineageOf(hit.cue.trade).has(cue.trade)));
+}

@@ -1,0 +1,112 @@
+import { ABROAD, ENGLISH_PLACE_NAMES } from "../knowledge/places";
+import { liesIn } from "../reading/hierarchy";
+import { lexicon } from "../reading/lexicon";
+import { fieldAt, type Profile } from "../reading/profile";
+import { lengthOf, type Span, standsAlone } from "../reading/spans";
+import { isCapitalised } from "../reading/words";
+import type { Condition } from "./condition";
+import { type Draft, follows, isOpen, take } from "./draft";
+
+export interface PlaceReading {
+  conditions: Condition[];
+  /** Places that are mentioned but not required: "chở hàng đi Huế". They only raise a rank. */
+  mentioned: string[];
+}
+
+export function placeSpansOf(draft: Draft): Span[] {
+  return draft.spans.filter((span) => {
+    if (!span.phrase.place || !isOpen(draft, span) || !standsAlone(span, draft.spans)) return false;
+    const isIntroduced = follows(draft, span.from, "@at") || follows(draft, span.from, "@towards");
+    if (isIntroduced) return true;
+    if (span.likeness === "slip") return draft.words.length === span.to;
+    if (follows(draft, span.from, "@honorific")) return false;
+    // "Vinh" and "Mỹ" are also names, and "Anh" and "Ý" everyday words.
+    const word = draft.words[span.from]!;
+    return (
+      lengthOf(span) > 1 ||
+      !/[aeiouy]/.test(word.spelling.plain) ||
+      word.written.length > 4 ||
+      word.spelling.plain === "hue" ||
+      (isCapitalised(word) &&
+        span.from > 0 &&
+        !follows(draft, span.from, "@request") &&
+        liesIn(span.phrase.place, ABROAD))
+    );
+  });
+}
+
+/** `isAboutTravel`: a foreign place is then where to go, not where the person is. */
+export function takePlaces(
+  draft: Draft,
+  isAboutTravel: boolean,
+  isPartOfCue: (span: Span) => boolean,
+): PlaceReading {
+  const required: string[] = [];
+  const mentioned: string[] = [];
+  let isHometown = false;
+  for (const span of placeSpansOf(draft)) {
+    if (isPartOfCue(span)) continue;
+    const place = span.phrase.place!;
+    const isRequired = liesIn(place, ABROAD)
+      ? follows(draft, span.from, "@at") && !isAboutTravel
+      : !follows(draft, span.from, "@towards");
+    isHometown ||= follows(draft, span.from, "@hometown");
+    (isRequired ? required : mentioned).push(place);
+    take(draft, span);
+  }
+  const narrowest = required.filter(
+    (place) => !required.some((other) => other !== place && liesIn(other, place)),
+  );
+  return {
+    conditions: narrowest.length > 0 ? [inPlaces([...new Set(narrowest)], isHometown)] : [],
+    mentioned,
+  };
+}
+
+export function inPlaces(places: readonly string[], anywhereInRecord = false): Condition {
+  const [first = ""] = places;
+  const area = lexicon().areaOf.get(first) ?? "";
+  const isPartOfProvince =
+    places.length === 1 &&
+    !area.startsWith("miền") &&
+    liesIn(area, "Việt Nam") &&
+    !first.startsWith("miền");
+  return {
+    kind: "place",
+    label: {
+      vi: `ở ${places.join(" hoặc ")}`,
+      en: `in ${places.map((place) => ENGLISH_PLACE_NAMES[place] ?? place).join(" or ")}`,
+    },
+    check: (profile) => {
+      const spans =
+        anywhereInRecord || liesIn(first, ABROAD) ? profile.places : whereabouts(profile);
+      const found = spans.find((span) => places.some((place) => liesIn(span.phrase.place!, place)));
+      return found && [found];
+    },
+    orElse: isPartOfProvince ? somewhereIn(area) : undefined,
+  };
+}
+
+/** People known to be in a city, but not in which part of it. */
+function somewhereIn(city: string): Condition {
+  const { check, ...condition } = inPlaces([city]);
+  return {
+    ...condition,
+    orElse: undefined,
+    check: (profile) =>
+      whereabouts(profile).every((span) => span.phrase.place === city) ? check(profile) : undefined,
+  };
+}
+
+/** The city decides; other fields may narrow it, or stand in where it is missing. */
+function whereabouts(profile: Profile): Span[] {
+  const cities = profile.places.filter((span) => fieldAt(profile, span.from) === "city");
+  if (!profile.person.city) return profile.places;
+  const within = profile.places.filter((span) =>
+    cities.some(
+      (city) =>
+        span.phrase.place !== city.phrase.place && liesIn(span.phrase.place!, city.phrase.place!),
+    ),
+  );
+  return [...cities, ...within];
+}

@@ -1,0 +1,111 @@
+import type { Day } from "../../days";
+import { TRADES } from "../knowledge/trades";
+import { lineageOf } from "../reading/hierarchy";
+import { endOf, hitCovers, startOf } from "../reading/hits";
+import type { Speller, Word } from "../reading/words";
+import { takeCloseness } from "./closeness";
+import type { Condition } from "./condition";
+import { takeContact } from "./contact";
+import { type Draft, draftOf, spansOf } from "./draft";
+import { takeExclusions } from "./exclusions";
+import { type Chunk, chunksOf } from "./leftovers";
+import { type Name, takeName } from "./names";
+import { takePlaces } from "./places";
+import { hitsOf, type Wants, wantsOf } from "./wants";
+
+/** Who is asked for, apart from conditions. */
+export interface Subject {
+  wants: Wants;
+  name?: Name;
+  /** Every word that carries meaning. */
+  chunks: Chunk[];
+  /** Those that no wanted trade accounts for. */
+  leftovers: Chunk[];
+  /** An unknown speciality of a broad trade: "cờ vây" in "giáo viên cờ vây". */
+  speciality?: Chunk;
+  mentionedPlaces: string[];
+}
+
+export interface Request {
+  /** A person must fit them all. Empty if only conditions were given. */
+  subjects: Subject[];
+  conditions: Condition[];
+  isFollowUp: boolean;
+}
+
+export interface ReadingContext {
+  today: Day;
+  speller: Speller;
+  isKnownName: (word: Word) => boolean;
+}
+
+/** Reads the last question, and as many before it as it builds on. */
+export function readRequest(questions: readonly string[], context: ReadingContext): Request {
+  const draft = draftOf(questions.at(-1) ?? "", context.speller);
+  const request = readQuestion(draft, context);
+  const link = questions.length > 1 ? linkOf(request, draft) : undefined;
+  if (!link) return request;
+  const earlier = readRequest(questions.slice(0, -1), context);
+  const kept = earlier.conditions.filter(
+    ({ kind }) => kind === "exclusion" || !request.conditions.some((other) => other.kind === kind),
+  );
+  return {
+    subjects: link === "narrows" ? [...earlier.subjects, ...request.subjects] : request.subjects,
+    conditions: [...kept, ...request.conditions],
+    isFollowUp: true,
+  };
+}
+
+function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Request {
+  const conditions = [
+    ...takeContact(draft, today),
+    ...takeCloseness(draft),
+    ...takeExclusions(draft, isKnownName),
+  ];
+  const name = takeName(draft, isKnownName);
+  const hits = hitsOf(draft);
+  const isAboutTravel = hits.some(({ cue }) => lineageOf(cue.trade).has("crossBorder"));
+  const places = takePlaces(draft, isAboutTravel, (span) =>
+    hits.some((hit) => hit.spans.length > 1 && hitCovers(hit, span.from)),
+  );
+  const wants = wantsOf(draft);
+  const chunks = chunksOf(draft);
+  const leftovers = chunksOf(draft, (index) => wants.main.some((hit) => hitCovers(hit, index)));
+  const subject = {
+    wants,
+    name,
+    chunks,
+    leftovers,
+    speciality: specialityOf(wants, leftovers),
+    mentionedPlaces: places.mentioned,
+  };
+  const hasSubject =
+    name !== undefined || wants.main.length + chunks.length + places.mentioned.length > 0;
+  return {
+    subjects: hasSubject ? [subject] : [],
+    conditions: [...places.conditions, ...conditions],
+    isFollowUp: false,
+  };
+}
+
+function specialityOf({ main: [hit] }: Wants, leftovers: readonly Chunk[]): Chunk | undefined {
+  if (!hit || TRADES[hit.cue.trade]?.kind !== "broad") return undefined;
+  return leftovers.find(
+    (chunk) =>
+      (chunk.from >= endOf(hit) && chunk.from - endOf(hit) < 2) || chunk.to === startOf(hit),
+  );
+}
+
+/** "Ở Hà Nội thôi" narrows the last answer; "còn kế toán thì sao" swaps its trade. */
+function linkOf({ subjects, conditions }: Request, draft: Draft): "narrows" | "swaps" | undefined {
+  const has = (group: string): boolean => spansOf(draft, group).length > 0;
+  if (subjects.length > 0) {
+    if (has("@amongThem") || (has("@narrowing") && !has("@request") && draft.words.length < 8))
+      return "narrows";
+    return has("@whatAbout") ? "swaps" : undefined;
+  }
+  if (has("@amongThem") || has("@narrowing")) return "narrows";
+  const isWholeQuestion =
+    has("@everyone") || (has("@request") && conditions.some(({ kind }) => kind === "contact"));
+  return conditions.length > 0 && !isWholeQuestion ? "narrows" : undefined;
+}

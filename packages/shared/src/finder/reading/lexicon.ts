@@ -1,0 +1,119 @@
+import { GRAMMAR, SHORT_WORDS } from "../knowledge/grammar";
+import { GROUPS } from "../knowledge/groups";
+import { PLACES } from "../knowledge/places";
+import { TRADES } from "../knowledge/trades";
+import { createSpeller, type Spelling } from "./words";
+
+export const CUE_KINDS = ["names", "topics", "needs"] as const;
+
+export interface Cue {
+  trade: string;
+  kind: (typeof CUE_KINDS)[number];
+  /** For each part, the terms that can fill it. A term is a phrase's own text or a group's name. */
+  parts: string[][];
+}
+
+export interface Phrase {
+  text: string;
+  spellings: Spelling[];
+  terms: string[];
+  /** Cues whose last part this phrase fills. */
+  cues: Cue[];
+  place?: string;
+  /** It means something, unlike a phrase that is only grammar. */
+  isContent: boolean;
+  needsCapitals: boolean;
+}
+
+/** Phrases by the sounds of their words. */
+export interface Branch {
+  phrases?: Phrase[];
+  next?: Map<string, Branch>;
+}
+
+export interface Lexicon {
+  root: Branch;
+  /** Every word of every phrase, without accents. */
+  vocabulary: Set<string>;
+  shortWords: Set<string>;
+  areaOf: Map<string, string>;
+}
+
+let built: Lexicon | undefined;
+
+export function lexicon(): Lexicon {
+  return (built ??= build());
+}
+
+export function listOf(text: string | undefined): string[] {
+  return text ? text.split(/,\s+/) : [];
+}
+
+function build(): Lexicon {
+  const result: Lexicon = {
+    root: {},
+    vocabulary: new Set(),
+    shortWords: new Set(listOf(SHORT_WORDS)),
+    areaOf: new Map(),
+  };
+  const speller = createSpeller();
+  const phrases = new Map<string, Phrase>();
+  const groups = new Map<string, Phrase[]>();
+
+  function phraseOf(text: string, isContent = true): Phrase {
+    let phrase = phrases.get(text);
+    if (!phrase) {
+      const spellings = text.split(/[ '&.-]+/).map(speller);
+      const needsCapitals = text === text.toUpperCase() && text !== text.toLowerCase();
+      phrase = { text, spellings, terms: [text], cues: [], isContent, needsCapitals };
+      phrases.set(text, phrase);
+      plant(result, phrase);
+    }
+    return phrase;
+  }
+
+  function addCue(trade: string, kind: Cue["kind"], text: string): void {
+    const cue = { trade, kind, parts: text.split(" + ").map((part) => part.split("/")) };
+    for (const part of cue.parts) {
+      for (const term of part) {
+        const fillers = groups.get(term) ?? [phraseOf(term)];
+        if (part === cue.parts.at(-1)) for (const phrase of fillers) phrase.cues.push(cue);
+      }
+    }
+  }
+
+  function addGroups(lists: Record<string, string>, isContent: boolean): void {
+    for (const [name, list] of Object.entries(lists)) {
+      const members = listOf(list).map((text) => phraseOf(text, isContent));
+      for (const phrase of members) phrase.terms.push(`@${name}`);
+      groups.set(`@${name}`, members);
+    }
+  }
+
+  addGroups(GROUPS, true);
+  for (const [id, trade] of Object.entries(TRADES)) {
+    for (const label of new Set([trade.vi, trade.en])) addCue(id, "names", label);
+    for (const kind of CUE_KINDS) for (const text of listOf(trade[kind])) addCue(id, kind, text);
+  }
+  for (const [area, list] of Object.entries(PLACES)) {
+    for (const entry of listOf(list)) {
+      const [place = "", ...aliases] = entry.split("/");
+      result.areaOf.set(place, area);
+      for (const text of [place, ...aliases]) phraseOf(text).place = place;
+    }
+  }
+  addGroups(GRAMMAR, false);
+  return result;
+}
+
+function plant({ root, vocabulary }: Lexicon, phrase: Phrase): void {
+  let branch = root;
+  for (const { sound, plain } of phrase.spellings) {
+    vocabulary.add(plain);
+    branch.next ??= new Map();
+    let next = branch.next.get(sound);
+    if (!next) branch.next.set(sound, (next = {}));
+    branch = next;
+  }
+  (branch.phrases ??= []).push(phrase);
+}

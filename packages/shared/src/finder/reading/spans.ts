@@ -1,0 +1,131 @@
+import { type Branch, lexicon, type Phrase } from "./lexicon";
+import { hasAccent, type Word } from "./words";
+
+/** `guess` supplies accents that were left out; `slip` overrules what was written. */
+export type Likeness = "exact" | "guess" | "slip";
+
+export interface Range {
+  from: number;
+  /** One past the last word. */
+  to: number;
+}
+
+export interface Span extends Range {
+  phrase: Phrase;
+  likeness: Likeness;
+}
+
+/** Every known phrase in the words, overlapping ones included, in order of their first word. */
+export function findSpans(words: readonly Word[], allowSlips: boolean): Span[] {
+  const spans: Span[] = [];
+  const { root } = lexicon();
+  for (let from = 0; from < words.length; from++) {
+    const { clause } = words[from]!;
+    let branch: Branch | undefined = root;
+    for (let to = from + 1; words[to - 1]?.clause === clause; to++) {
+      branch = branch.next?.get(words[to - 1]!.spelling.sound);
+      if (!branch) break;
+      if (!branch.phrases) continue;
+      for (const phrase of branch.phrases) {
+        const likeness = likenessOf(phrase, words, from);
+        if (likeness && (allowSlips || likeness !== "slip"))
+          spans.push({ from, to, phrase, likeness });
+      }
+    }
+  }
+  return spans.filter((span) => span.likeness === "exact" || !hasBetterReading(span, spans, words));
+}
+
+export function isA(span: Span, group: string): boolean {
+  return span.phrase.terms.includes(group);
+}
+
+export function lengthOf({ from, to }: Range): number {
+  return to - from;
+}
+
+export function covers(range: Range, index: number): boolean {
+  return range.from <= index && index < range.to;
+}
+
+export function overlaps(a: Range, b: Range): boolean {
+  return a.from < b.to && b.from < a.to;
+}
+
+export function isWithin(range: Range, others: readonly Range[]): boolean {
+  for (let index = range.from; index < range.to; index++) {
+    if (!others.some((other) => covers(other, index))) return false;
+  }
+  return true;
+}
+
+/**
+ * No other phrase has a better claim to its words, as "kế toán" has to "toán" and "ngân hàng" to the
+ * first word of "hàng không". A phrase within the span and its `partners` is no rival.
+ */
+export function standsAlone(
+  span: Span,
+  spans: readonly Span[],
+  partners: readonly Span[] = [],
+): boolean {
+  for (const other of spans) {
+    if (other.from >= span.to) break;
+    if (!isEclipsedBy(span, other) || isWithin(other, [span, ...partners])) continue;
+    // "Bị sốt" says no more than "sốt".
+    if (
+      other.to === span.to &&
+      other.phrase.text === `bị ${span.phrase.text}` &&
+      partners.length > 1
+    )
+      continue;
+    if (isWithin(span, [other]) || !spans.some((third) => isEclipsedBy(other, third))) return false;
+  }
+  return true;
+}
+
+function isEclipsedBy(span: Span, other: Span): boolean {
+  if (!overlaps(span, other) || !other.phrase.isContent) return false;
+  const lead = lengthOf(other) - lengthOf(span);
+  return lead > 0 || (lead === 0 && other.from < span.from);
+}
+
+function likenessOf(phrase: Phrase, words: readonly Word[], from: number): Likeness | undefined {
+  const { spellings } = phrase;
+  let guesses = 0;
+  let slips = 0;
+  let misspelt = 0;
+  for (let at = 0; at < spellings.length; at++) {
+    const { spelling, written } = words[from + at]!;
+    const wanted = spellings[at]!;
+    if (phrase.needsCapitals && written !== written.toUpperCase()) return undefined;
+    if (spelling.exact === wanted.exact) continue;
+    if (spelling.plain !== wanted.plain) misspelt++;
+    else if (hasAccent(spelling)) slips++;
+    else guesses++;
+  }
+  if (guesses + slips + misspelt === 0) return "exact";
+  if (spellings.length === 1) {
+    const { isBare, spelling } = words[from]!;
+    const isTooCommon = phrase.isContent && lexicon().shortWords.has(spelling.plain);
+    return guesses === 1 && isBare && !isTooCommon ? "guess" : undefined;
+  }
+  if (slips + misspelt === 0) return "guess";
+  return phrase.isContent && misspelt < 2 && slips + misspelt < 3 ? "slip" : undefined;
+}
+
+function hasBetterReading(span: Span, spans: readonly Span[], words: readonly Word[]): boolean {
+  if (span.likeness === "guess" && words[span.from]!.isBare) return false;
+  // A word is not a slip if it makes sense as it was written.
+  return span.phrase.spellings.some(({ exact, plain }, at) => {
+    const { spelling, isBare } = words[span.from + at]!;
+    if (spelling.exact === exact || (isBare && spelling.plain === plain)) return false;
+    return spans.some(
+      (other) =>
+        other !== span &&
+        (other.likeness === "exact" || (isBare && other.likeness === "guess")) &&
+        covers(other, span.from + at) &&
+        (lengthOf(other) > 1 ||
+          (span.likeness === "slip" && isA(other, "@filler") && lengthOf(span) < 3)),
+    );
+  });
+}

@@ -1,0 +1,103 @@
+import { accentedWords, fold } from "../../text";
+
+export interface Spelling {
+  /** With its accents. */
+  exact: string;
+  /** Without them. */
+  plain: string;
+  /** The same for syllables that a speaker or a recogniser confuses: "sư" and "xư". */
+  sound: string;
+}
+
+export interface Word {
+  spelling: Spelling;
+  written: string;
+  offset: number;
+  /** Index of the text that holds the word. */
+  text: number;
+  clause: number;
+  /** Its text is Vietnamese typed without accents, so the word may stand for any accent. */
+  isBare: boolean;
+}
+
+export type Speller = (written: string) => Spelling;
+
+const TOKEN =
+  /[a-z0-9\u00c0-\u024f\u0300-\u036f\u1e00-\u1eff]+|[,;!?\n|()–—]|\s-\s|(?<!\b(?:tp|bs|dr|mr|ms|mrs|ts|ths|ls|kts|q|p))\.\s/gi;
+const BREAK = /^[\s,;!?|()–—.]/;
+const ACCENT = /[\u00c0-\u024f\u0300-\u036f\u1e00-\u1eff]/;
+const ENGLISH =
+  /\b(?:who|the [a-z]{5}|and|for|with|is|are|need|needs|someone|anyone|know|find|our|of|at|from|has|have)\b/i;
+const FINAL_Y = /^(s|k|l|m|t|h|v|qu)y(?![a-z])/;
+
+/** Spells each distinct word once. */
+export function createSpeller(): Speller {
+  const known = new Map<string, Spelling>();
+  return (written) => {
+    let spelling = known.get(written);
+    if (!spelling) known.set(written, (spelling = spell(written)));
+    return spelling;
+  };
+}
+
+export function readWords(texts: readonly string[], speller: Speller): Word[] {
+  const words: Word[] = [];
+  let clause = 0;
+  texts.forEach((source, text) => {
+    const isBare = !ACCENT.test(source) && !ENGLISH.test(source);
+    let offset = 0;
+    clause++;
+    for (const written of source.match(TOKEN) ?? []) {
+      offset = source.indexOf(written, offset);
+      if (BREAK.test(written)) clause++;
+      else words.push({ spelling: speller(written), written, offset, text, clause, isBare });
+      offset += written.length;
+    }
+  });
+  return words;
+}
+
+export function isCapitalised({ written }: Word): boolean {
+  return written[0] !== written[0]?.toLowerCase();
+}
+
+export function hasAccent({ exact, plain }: Spelling): boolean {
+  return exact !== plain;
+}
+
+/** Equal, or equal but for accents that one side left out. */
+export function isSameWord(a: Word, b: Word): boolean {
+  if (a.spelling.plain !== b.spelling.plain) return false;
+  return a.spelling.exact === b.spelling.exact || a.isBare || b.isBare;
+}
+
+function spell(written: string): Spelling {
+  const accented = ACCENT.test(written) ? accentedWords(written).join("") : written.toLowerCase();
+  const exact = singular(accented).replace(FINAL_Y, "$1i");
+  const plain = fold(exact);
+  return { exact, plain, sound: soundOf(plain) };
+}
+
+/** No Vietnamese syllable ends in s, so this touches English alone. */
+function singular(word: string): string {
+  if (word.length < 4 || !word.endsWith("s") || /(?:ss|us|is|news)$/.test(word)) return word;
+  if (word.length > 4 && word.endsWith("ies")) return `${word.slice(0, -3)}y`;
+  return word.slice(0, /(?:ss|sh|x|[^a]ch|oach)es$/.test(word) ? -2 : -1);
+}
+
+const SAME_ONSET: Record<string, string> = {
+  tr: "ch",
+  x: "s",
+  gi: "d",
+  r: "d",
+  z: "d",
+  l: "n",
+  k: "c",
+};
+
+function soundOf(plain: string): string {
+  return plain
+    .replace(/^(?:tr|x|gi(?=[aeou])|r|z|l|k(?!h))/, (onset) => SAME_ONSET[onset] ?? onset)
+    .replace(/n[gh]$/, "n")
+    .replace(/ch?$/, "t");
+}
