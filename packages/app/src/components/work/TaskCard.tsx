@@ -1,0 +1,68 @@
+import { can } from "@nhip/shared/records/rights";
+import type { Task } from "@nhip/shared/records/task";
+import { isEvent, isOpen } from "@nhip/shared/tasks/rules";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+import { useViewer } from "../../state/session";
+import { askAndComplete, openTask } from "../../state/work/actions";
+import { t } from "../../strings/work";
+import { Card } from "../kit/Card";
+import { Icon } from "../kit/Icon";
+import { Tap } from "../kit/Tap";
+import { KIND_ICONS } from "./taskLook";
+import { TaskSummary, type TaskSummaryProps } from "./TaskSummary";
+
+interface Props extends TaskSummaryProps {
+  onLongPress?: () => void;
+}
+
+/** Opens the task's detail, and its circle completes it. The task need not be on the phone. */
+export function TaskCard({ onLongPress, ...summary }: Props): ReactNode {
+  const { task } = summary;
+  return (
+    <View>
+      <Card onPress={() => openTask(task.id)} onLongPress={onLongPress} style={styles.card}>
+        <TaskSummary {...summary} />
+      </Card>
+      <Leading task={task} />
+    </View>
+  );
+}
+
+function Leading({ task }: { task: Task }): ReactNode {
+  const mayEdit = can(useViewer(task.companyId), "edit", "tasks", task);
+  if (isOpen(task) && !isEvent(task) && mayEdit)
+    return (
+      <Tap
+        role="checkbox"
+        aria-checked={false}
+        aria-label={t("markDone", { title: task.title })}
+        onPress={() => askAndComplete(task)}
+        style={styles.leading}
+      >
+        <Icon name="ellipse-outline" size={24} tone="muted" />
+      </Tap>
+    );
+  return (
+    <View style={[styles.leading, styles.inert]}>
+      {task.status === "done" && <Icon name="checkmark-circle" size={24} tone="success" />}
+      {task.status === "cancelled" && <Icon name="close-circle-outline" size={24} tone="muted" />}
+      {isOpen(task) && <Icon name={KIND_ICONS[task.calendarKind]} tone="accent" />}
+    </View>
+  );
+}
+
+const LEADING_WIDTH = 50;
+
+const styles = StyleSheet.create((theme) => ({
+  card: { flexDirection: "row", paddingLeft: LEADING_WIDTH },
+  leading: {
+    position: "absolute",
+    width: LEADING_WIDTH,
+    height: theme.type.strong.lineHeight + 30,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  inert: { pointerEvents: "none" },
+}));

@@ -1,0 +1,62 @@
+import { todaysTasks } from "@nhip/shared/work/groups";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useNow } from "../../state/clock";
+import { companyRecords, useRecords } from "../../state/records";
+import { useCompanies, useUser } from "../../state/session";
+import { t } from "../../strings/work";
+import { AppText } from "../kit/AppText";
+import { Button } from "../kit/Button";
+import { Card } from "../kit/Card";
+import { Icon } from "../kit/Icon";
+import { Column, Row } from "../kit/Layout";
+import { SectionLabel } from "../kit/SectionLabel";
+import { Skeleton } from "../kit/Skeleton";
+import { LoadFailure } from "../records/LoadFailure";
+import { TaskCard } from "./TaskCard";
+
+const MAX_CARDS = 4;
+
+/** The user's overdue and today's work, in all their companies. */
+export function TodayTasks(): ReactNode {
+  const companies = useCompanies();
+  const { records, status, retry } = useRecords(companyRecords("tasks"), "mine");
+  const { overdue, today } = todaysTasks(records, useUser().id, useNow(), companies);
+  if (companies.length === 0) return null;
+
+  // A backlog must not push today's own work out of sight.
+  const overdueShown = Math.max(MAX_CARDS / 2, MAX_CARDS - today.length);
+  const shown = [...overdue.slice(0, overdueShown), ...today].slice(0, MAX_CARDS);
+  const count = overdue.length + today.length;
+  const spansCompanies = new Set(shown.map((task) => task.companyId)).size > 1;
+
+  return (
+    <Column>
+      <SectionLabel>{t("todayTitle")}</SectionLabel>
+      {status === "loading" && <Skeleton cards={1} />}
+      {status === "failed" && <LoadFailure retry={retry} />}
+      {status === "ready" && count === 0 && (
+        <Card>
+          <Row gap={12}>
+            <Icon name="checkmark-done" tone="success" />
+            <AppText tone="muted">{t("todayEmpty")}</AppText>
+          </Row>
+        </Card>
+      )}
+      {shown.map((task) => (
+        <TaskCard
+          key={task.id}
+          task={task}
+          note={spansCompanies ? companies.find(({ id }) => id === task.companyId)?.name : ""}
+        />
+      ))}
+      {count > shown.length && (
+        <Button
+          look="soft"
+          label={t("seeAll", { count })}
+          onPress={() => router.push("/work/today")}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,23 @@
+import type { Day } from "@nhip/shared/days";
+import type { Task } from "@nhip/shared/records/task";
+import type { Occurrence } from "@nhip/shared/tasks/repeats";
+import { isEvent } from "@nhip/shared/tasks/rules";
+import { dayIn, type When } from "@nhip/shared/tasks/when";
+import { timeIn } from "@nhip/shared/work/clock";
+import { t } from "../../strings/work";
+import { formatNearDay } from "../../ui/format";
+
+export function whenText(when: When, today: Day, timeZone: string): string {
+  const day = formatNearDay(dayIn(when, timeZone), today);
+  return `${day} ${timeIn(when, timeZone) ?? ""}`.trimEnd();
+}
+
+/** A task's deadline, or the span of a meeting or trip. */
+export function datesText(task: Task, dates: Occurrence, today: Day, timeZone: string): string {
+  const { start, due, firstDay, lastDay } = dates;
+  const text = (when: When): string => whenText(when, today, timeZone);
+  if (!isEvent(task)) return due ? text(due) : t("from", { when: text(start ?? firstDay) });
+  if (!start || !due) return text(start ?? due ?? firstDay);
+  const end = firstDay === lastDay ? timeIn(due, timeZone) : text(due);
+  return end ? `${text(start)} – ${end}` : text(start);
+}

@@ -1,0 +1,29 @@
+import type { Task } from "@nhip/shared/records/task";
+import { router } from "expo-router";
+import { showToast } from "../../services/toast";
+import { t } from "../../strings/work";
+import { confirm } from "../confirm";
+import { companyRecords } from "../records";
+import { adoptTask } from "../sync";
+
+export function openTask(id: string): void {
+  router.push({ pathname: "/work/[id]", params: { id } });
+}
+
+/** Also for a task that came from the server and is not on the phone. */
+export async function changeTask(id: string, changes: Partial<Task>): Promise<void> {
+  await adoptTask(id);
+  await companyRecords("tasks").update(id, changes);
+}
+
+/** The one way to complete a task, so that every way asks first. */
+export async function askAndComplete(task: Task): Promise<void> {
+  const confirmed = await confirm({
+    title: t("completeTitle"),
+    message: task.repeat ? `${task.title}\n\n${t("completeRepeats")}` : task.title,
+    confirmLabel: t("complete"),
+  });
+  if (!confirmed) return;
+  await changeTask(task.id, { status: "done" });
+  showToast(t("completed"));
+}

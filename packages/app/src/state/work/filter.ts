@@ -1,0 +1,26 @@
+import { observable } from "@legendapp/state";
+import { useLayoutEffect } from "react";
+import { useCompany, useUser } from "../session";
+
+export interface WorkFilter {
+  /** Null for every project, and `NO_PROJECT` for tasks that have none. */
+  projectId: string | null;
+  assigneeId: string | null;
+  /** Pressing a task in the list selects it rather than opening it. */
+  selecting: boolean;
+}
+
+const UNFILTERED: WorkFilter = { projectId: null, assigneeId: null, selecting: false };
+
+export const workFilter$ = observable<WorkFilter>({ ...UNFILTERED });
+
+let filterOwner = "";
+
+/** A filter names one company's projects and people, so it ends with that company or user. */
+export function useFilterReset(): void {
+  const owner = `${useUser().id}/${useCompany()?.id}`;
+  useLayoutEffect(() => {
+    if (owner !== filterOwner) workFilter$.set({ ...UNFILTERED });
+    filterOwner = owner;
+  }, [owner]);
+}

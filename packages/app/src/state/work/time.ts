@@ -1,0 +1,16 @@
+import { useValue } from "@legendapp/state/react";
+import type { Company } from "@nhip/shared/api/accounts";
+import type { Day } from "@nhip/shared/days";
+import { dayIn, DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
+import { now$ } from "../clock";
+import { useMe } from "../session";
+
+export function timeZoneOf(companies: readonly Company[], companyId: string): string {
+  return companies.find(({ id }) => id === companyId)?.timeZone ?? DEFAULT_TIME_ZONE;
+}
+
+/** Work is dated by the company's clocks, wherever the phone is. */
+export function useCompanyDay(companyId: string): { today: Day; timeZone: string } {
+  const timeZone = timeZoneOf(useMe().companies, companyId);
+  return { today: useValue(() => dayIn(now$.get(), timeZone)), timeZone };
+}

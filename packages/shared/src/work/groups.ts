@@ -1,0 +1,70 @@
+import type { Task } from "../records/task";
+import { isEvent } from "../tasks/rules";
+import { groupOf, inListOrder, type Moment, momentIn, type TaskGroup } from "./placement";
+
+export const TASK_VIEWS = ["mine", "assigned", "overdue", "important"] as const;
+export type TaskView = (typeof TASK_VIEWS)[number];
+
+/** The user does it or, for a meeting or trip, called it or takes part. */
+function isMine(task: Task, userId: string): boolean {
+  if (task.assigneeId === userId) return true;
+  return isEvent(task) && (task.creatorId === userId || task.participantIds.includes(userId));
+}
+
+export function isInView(task: Task, view: TaskView, userId: string, moment: Moment): boolean {
+  switch (view) {
+    case "mine":
+      return isMine(task, userId);
+    case "assigned":
+      return task.assignedById === userId && task.assigneeId !== userId;
+    case "overdue":
+      return groupOf(task, moment) === "overdue";
+    case "important":
+      return task.important;
+  }
+}
+
+/** How much unfinished work each view holds. */
+export function countViews(
+  tasks: readonly Task[],
+  userId: string,
+  moment: Moment,
+): Record<TaskView, number> {
+  const unfinished = tasks.filter((task) => groupOf(task, moment) !== "done");
+  const count = (view: TaskView): number =>
+    unfinished.filter((task) => isInView(task, view, userId, moment)).length;
+  return {
+    mine: count("mine"),
+    assigned: count("assigned"),
+    overdue: count("overdue"),
+    important: count("important"),
+  };
+}
+
+/** Each group keeps the order given. */
+export function groupTasks(tasks: readonly Task[], moment: Moment): Record<TaskGroup, Task[]> {
+  const groups = { overdue: [], today: [], week: [], later: [], undated: [], done: [] } as Record<
+    TaskGroup,
+    Task[]
+  >;
+  for (const task of tasks) groups[groupOf(task, moment)].push(task);
+  return groups;
+}
+
+/** The user's own work for today, each task by its company's clocks. */
+export function todaysTasks(
+  tasks: readonly Task[],
+  userId: string,
+  now: number,
+  companies: readonly { id: string; timeZone: string }[],
+): Record<"overdue" | "today", Task[]> {
+  const moments = new Map(companies.map(({ id, timeZone }) => [id, momentIn(now, timeZone)]));
+  const momentOf = (task: Task): Moment => moments.get(task.companyId) as Moment;
+  const mine = tasks.filter((task) => moments.has(task.companyId) && isMine(task, userId));
+  const inGroup = (group: TaskGroup): Task[] =>
+    inListOrder(
+      mine.filter((task) => groupOf(task, momentOf(task)) === group),
+      momentOf,
+    );
+  return { overdue: inGroup("overdue"), today: inGroup("today") };
+}

@@ -1,0 +1,98 @@
+import { addDays, type Day, daysBetween, startOfWeek } from "../days";
+import type { Task } from "../records/task";
+import { firstOccurrence, nextRepeatDay, type Occurrence, occurrences } from "../tasks/repeats";
+import { isEvent, isOpen, lateFrom } from "../tasks/rules";
+import { dayIn, endOf, startOf } from "../tasks/when";
+
+export const TASK_GROUPS = ["overdue", "today", "week", "later", "undated", "done"] as const;
+export type TaskGroup = (typeof TASK_GROUPS)[number];
+
+/** The present, as a company's clocks show it. */
+export interface Moment {
+  now: number;
+  today: Day;
+  timeZone: string;
+}
+
+export function momentIn(now: number, timeZone: string): Moment {
+  return { now, today: dayIn(now, timeZone), timeZone };
+}
+
+/** A task's own dates; for a repeating meeting or trip, the ones under way or next. */
+export function currentOccurrence(
+  task: Task,
+  today: Day,
+  timeZone: string,
+): Occurrence | undefined {
+  const first = firstOccurrence(task, timeZone);
+  if (!first || first.lastDay >= today || !task.repeat) return first;
+  const tooEarly = addDays(today, -daysBetween(first.firstDay, first.lastDay) - 1);
+  const next = nextRepeatDay(task.repeat, first.firstDay, tooEarly);
+  const day = next && next > today ? next : today;
+  return occurrences(task, day, day, timeZone)[0] ?? first;
+}
+
+/** What one day decides about a task. Only being overdue can change within the day. */
+interface Placement {
+  today: Day;
+  timeZone: string;
+  group: TaskGroup;
+  order: number;
+  lateFrom: number;
+}
+
+const placements = new WeakMap<Task, Placement>();
+
+function placementOf(task: Task, { today, timeZone }: Moment): Placement {
+  const known = placements.get(task);
+  if (known?.today === today && known.timeZone === timeZone) return known;
+  const late = isOpen(task) ? lateFrom(task, timeZone) : null;
+  const placement = {
+    today,
+    timeZone,
+    lateFrom: late ?? Infinity,
+    ...place(task, today, timeZone),
+  };
+  placements.set(task, placement);
+  return placement;
+}
+
+function place(task: Task, today: Day, timeZone: string): Pick<Placement, "group" | "order"> {
+  if (!isOpen(task))
+    return { group: "done", order: -Date.parse(task.completedAt ?? task.updatedAt) };
+  const undated = { group: "undated", order: -Date.parse(task.createdAt) } as const;
+  const dates = currentOccurrence(task, today, timeZone);
+  if (!dates) return undated;
+  const { firstDay, lastDay, start, due } = dates;
+  if (isEvent(task)) {
+    const begins = startOf(start ?? due ?? firstDay, timeZone);
+    if (lastDay < today) return { group: "done", order: -begins };
+    return { group: groupOfDay(firstDay, today), order: begins };
+  }
+  if (!due && firstDay < today) return undated;
+  const group = firstDay === today ? "today" : groupOfDay(lastDay, today);
+  return { group, order: endOf(due ?? start ?? lastDay, timeZone) };
+}
+
+function groupOfDay(day: Day, today: Day): TaskGroup {
+  if (day <= today) return "today";
+  return daysBetween(startOfWeek(today), day) < 7 ? "week" : "later";
+}
+
+export function groupOf(task: Task, moment: Moment): TaskGroup {
+  const placement = placementOf(task, moment);
+  return moment.now >= placement.lateFrom ? "overdue" : placement.group;
+}
+
+/** Soonest first; finished and undated work newest first. Among equals, important work leads. */
+export function inListOrder(tasks: readonly Task[], momentOf: (task: Task) => Moment): Task[] {
+  return tasks
+    .map((task) => ({ task, order: placementOf(task, momentOf(task)).order }))
+    .sort(
+      (a, b) =>
+        a.order - b.order ||
+        Number(b.task.important) - Number(a.task.important) ||
+        (a.task.createdAt + a.task.id < b.task.createdAt + b.task.id ? -1 : 1),
+    )
+    .map(({ task }) => task);
+}
