@@ -33,12 +33,10 @@ export function findPeople({ people, questions, today }: FinderInput): FinderRes
     return applied;
   });
   return {
-    matches: fits
-      .sort(byRank)
-      .map(({ profile, ranges }) => ({
-        id: profile.person.id,
-        evidence: evidenceOf(profile, ranges),
-      })),
+    matches: fits.sort(byRank).map(({ profile, ranges }) => ({
+      id: profile.person.id,
+      evidence: evidenceOf(profile, ranges),
+    })),
     understood: understoodOf({ ...request, conditions }),
     ruledOut: request.subjects.length > 0 ? candidates.length - fits.length : 0,
   };

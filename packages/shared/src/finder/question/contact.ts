@@ -132,7 +132,7 @@ function periodIn(text: string, today: Day): [RegExpExecArray, Period] | undefin
     ["nam ngoai|(?<!the )last year", addDays(`${today.slice(0, 4)}-01-01`, -1)],
   ];
   const amount = AMOUNT.exec(text);
-  if (amount && !/^last/.test(amount[0])) return [amount, countedPeriod(amount, today)];
+  if (amount && !amount[0].startsWith("last")) return [amount, countedPeriod(amount, today)];
   for (const [source, start] of starts) {
     const found = pattern(source).exec(text);
     const date = start.split("-").reverse().join("/");

@@ -23,9 +23,9 @@ export interface Word {
 export type Speller = (written: string) => Spelling;
 
 const TOKEN =
-  /[a-z0-9\u00c0-\u024f\u0300-\u036f\u1e00-\u1eff]+|[,;!?\n|()–—]|\s-\s|(?<!\b(?:tp|bs|dr|mr|ms|mrs|ts|ths|ls|kts|q|p))\.\s/gi;
+  /[\u0300-\u036fa-z0-9\u00c0-\u024f\u1e00-\u1eff]+|[,;!?\n|()–—]|\s-\s|(?<!\b(?:tp|bs|dr|mr|ms|mrs|ts|ths|ls|kts|q|p))\.\s/gi;
 const BREAK = /^[\s,;!?|()–—.]/;
-const ACCENT = /[\u00c0-\u024f\u0300-\u036f\u1e00-\u1eff]/;
+const ACCENT = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]/;
 const ENGLISH =
   /\b(?:who|the [a-z]{5}|and|for|with|is|are|need|needs|someone|anyone|know|find|our|of|at|from|has|have)\b/i;
 const FINAL_Y = /^(s|k|l|m|t|h|v|qu)y(?![a-z])/;
