@@ -2,3 +2,4 @@ export { daysBetween } from "./days";
 export { nextOccurrence } from "./events/nextOccurrence";
 export { toLunar } from "./lunar/convert";
 export { readVnd } from "./money/amounts";
+export { readVCards } from "./people/vcards";
