@@ -1,3 +1,32 @@
 import type { Guides } from "./guide";
 
-export const homeGuides: Guides = {};
+export const homeGuides: Guides = {
+  home: {
+    en: `# Home
+Your day at a glance.
+
+- **Today** lists your tasks that are overdue, due or starting today, and today's meetings and trips, from all your companies. Tap one to open it.
+- The small cards count down to each child's next exam and to coming events.
+- The **bell** counts the people whom it is time to contact. The **inbox** holds new assignments and comments.
+- Reorder or hide modules in **Settings → Menu**.
+
+## Who sees what
+Work and the company modules are shared through your company's server. Family, events, network, money, places and chats stay on this device, so back them up in Settings.
+
+## Without a connection
+Keep working. Your edits wait on the device and are sent when the connection returns.`,
+    vi: `# Trang chủ
+Nhìn nhanh cả ngày của bạn.
+
+- **Hôm nay** gồm việc quá hạn, đến hạn hoặc bắt đầu hôm nay, cùng lịch họp và công tác trong ngày, ở mọi công ty của bạn. Chạm vào một việc để mở.
+- Các thẻ nhỏ đếm ngược tới kỳ thi gần nhất của từng con và các sự kiện sắp tới.
+- **Chuông** báo số người đã đến lúc liên lạc. **Hộp thư** chứa việc mới được giao và bình luận mới.
+- Sắp xếp hoặc ẩn bớt tiện ích trong **Cài đặt → Menu**.
+
+## Ai thấy gì
+Công việc và các mục của công ty được dùng chung qua máy chủ công ty. Lịch gia đình, sự kiện, quan hệ, thu chi, địa điểm và trò chuyện chỉ nằm trên máy này, nên bạn nhớ sao lưu trong Cài đặt.
+
+## Khi mất mạng
+Bạn cứ làm việc bình thường. Thay đổi được giữ trên máy và tự gửi khi có mạng lại.`,
+  },
+};

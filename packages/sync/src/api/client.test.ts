@@ -17,14 +17,20 @@ function clientAnswering(answer, options = {}) {
 }
 
 function refusing(status, code) {
-  return () => ({ status, data: JSON.stringify({ error: { code, message: "Why", field: "title" } }) });
+  return () => ({
+    status,
+    data: JSON.stringify({ error: { code, message: "Why", field: "title" } }),
+  });
 }
 
 test("sends the token and the language, and repeats an array's key", async () => {
   const { api, sent } = clientAnswering(() => ({ status: 200, data: '{"a":1}' }));
   expect(await api.get("/r", { params: { companyId: ["x", "y"], to: null } })).toEqual({ a: 1 });
   expect(sent[0].url).toBe("https://nhip.test/api/r?companyId=x&companyId=y");
-  expect(sent[0].headers).toMatchObject({ Authorization: "Bearer secret", "Accept-Language": "vi" });
+  expect(sent[0].headers).toMatchObject({
+    Authorization: "Bearer secret",
+    "Accept-Language": "vi",
+  });
 });
 
 test("the token cannot be sent to another server", async () => {
@@ -42,7 +48,9 @@ test.each([
   [429, "rate_limited", false],
   [503, "unavailable", false],
 ])("%d %s is a refusal: %s", async (status, code, isRefusal) => {
-  const error = await clientAnswering(refusing(status, code)).api.get("/r").catch((error) => error);
+  const error = await clientAnswering(refusing(status, code))
+    .api.get("/r")
+    .catch((error) => error);
   expect(error).toMatchObject({ status, code, message: "Why", field: "title", isRefusal });
 });
 

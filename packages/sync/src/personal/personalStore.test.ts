@@ -85,7 +85,10 @@ test("an edit changes one record's identity, and only its own shelf's array", as
 test("two edits at once both count", async () => {
   const { collection } = await launch();
   await collection.createMany(many(1));
-  await Promise.all([collection.update("n0", { text: "y" }), collection.update("n0", { month: "z" })]);
+  await Promise.all([
+    collection.update("n0", { text: "y" }),
+    collection.update("n0", { month: "z" }),
+  ]);
   expect(collection.get("n0")).toEqual({ id: "n0", month: "z", text: "y" });
 });
 
@@ -106,7 +109,9 @@ test("a restore replaces everything with progress, and can be undone after a res
   const again = await launch(keyValues);
   expect(again.store.canUndoReplace()).toBe(true);
   await again.store.undoReplace();
-  expect(await again.store.readAll([notes])).toEqual({ notes: [{ id: "mine", month: "m", text: "before" }] });
+  expect(await again.store.readAll([notes])).toEqual({
+    notes: [{ id: "mine", month: "m", text: "before" }],
+  });
 });
 
 test("a restore that is killed at any key leaves the old records or the new, never a mix", async () => {

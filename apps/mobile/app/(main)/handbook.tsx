@@ -1,0 +1,1 @@
+export { InternalHandbook as default } from "@nhip/app/screens/company/InternalHandbook";

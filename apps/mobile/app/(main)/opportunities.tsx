@@ -1,0 +1,1 @@
+export { Opportunities as default } from "@nhip/app/screens/company/Opportunities";

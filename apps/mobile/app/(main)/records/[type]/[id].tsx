@@ -1,0 +1,1 @@
+export { RecordDetail as default } from "@nhip/app/screens/company/RecordDetail";

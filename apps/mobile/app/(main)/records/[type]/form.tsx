@@ -1,0 +1,1 @@
+export { RecordForm as default } from "@nhip/app/screens/company/RecordForm";

@@ -1,0 +1,1 @@
+export { Scripts as default } from "@nhip/app/screens/company/Scripts";

@@ -1,0 +1,1 @@
+export { SpecialisedHandbook as default } from "@nhip/app/screens/company/SpecialisedHandbook";

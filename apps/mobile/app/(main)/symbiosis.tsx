@@ -1,0 +1,1 @@
+export { Symbiosis as default } from "@nhip/app/screens/company/Symbiosis";

@@ -1,0 +1,1 @@
+export { Vehicles as default } from "@nhip/app/screens/company/Vehicles";

@@ -1,0 +1,35 @@
+const { dirname, join } = require("node:path");
+
+const rootDir = dirname(dirname(__dirname));
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ["ios", "android"].map((platform) => {
+    const preset = require(`jest-expo/${platform}/jest-preset`);
+    const { watchPlugins: _, ...settings } = preset;
+    return {
+      ...settings,
+      rootDir,
+      roots: ["<rootDir>/apps/mobile", "<rootDir>/packages"],
+      testMatch: ["**/*.test.tsx"],
+      transform: {
+        ...preset.transform,
+        "\\.[jt]sx?$": [
+          "babel-jest",
+          {
+            configFile: join(__dirname, "babel.config.js"),
+            caller: { name: "metro", bundler: "metro", platform },
+          },
+        ],
+      },
+      transformIgnorePatterns: [
+        "node_modules/(?!(.*react-native|expo|@expo|@gorhom|@legendapp|standard-navigation|uuid))",
+      ],
+      moduleNameMapper: {
+        ...preset.moduleNameMapper,
+        "^@nhip/app/(.*)$": "<rootDir>/packages/app/src/$1",
+      },
+      setupFiles: [...preset.setupFiles, join(__dirname, "jest.setup.js")],
+    };
+  }),
+};

@@ -1,0 +1,38 @@
+import type { RecordOf } from "@nhip/shared/records/resources";
+import { companyRecords, memberRecords, useRecords } from "../../state/records";
+import { common } from "../../strings/common";
+import type { Option } from "../kit/Segmented";
+import type { PlainType } from "./kind";
+import { compareText } from "./ordering";
+
+type Options = Option<string | null>[];
+
+function byLabel(options: Options): Options {
+  return options.sort((first, second) => compareText(first.label, second.label));
+}
+
+export function orNone(options: Options): Options {
+  return [{ value: null, label: common("none") }, ...options];
+}
+
+export function useMemberOptions(companyId: string): Options {
+  const members = useRecords(memberRecords).records.filter(
+    (member) => member.companyId === companyId,
+  );
+  return byLabel(members.map(({ userId, name }) => ({ value: userId, label: name })));
+}
+
+/** A company's records as choices. One whose label is undefined is left out. */
+export function useRecordOptions<R extends PlainType>(
+  type: R,
+  companyId: string,
+  labelOf: (record: RecordOf<R>) => string | undefined,
+): Options {
+  const { records } = useRecords(companyRecords(type));
+  return byLabel(
+    records.flatMap((record) => {
+      const label = record.companyId === companyId && labelOf(record);
+      return label ? [{ value: record.id, label }] : [];
+    }),
+  );
+}

@@ -1,0 +1,127 @@
+import { addDays, type Day } from "@nhip/shared/days";
+import type { RecordOf } from "@nhip/shared/records/resources";
+import { createSearch } from "@nhip/shared/search";
+import type { ReactNode } from "react";
+import { today$, useToday } from "../../state/clock";
+import { confirm } from "../../state/confirm";
+import { companyRecords, useRecord } from "../../state/records";
+import { useViewer } from "../../state/session";
+import { t } from "../../strings/company";
+import { formatDay, formatNearDay } from "../../ui/format";
+import type { FieldsProps, Kind, RecordProps } from "../company/kind";
+import type { Rights } from "../company/kind";
+import { KindCard } from "../company/KindCard";
+import { orNone, useRecordOptions } from "../company/options";
+import { DateField } from "../forms/DateField";
+import { PickerField } from "../forms/PickerField";
+import { TextField } from "../forms/TextField";
+import { Badge } from "../kit/Badge";
+import type { SwipeAction } from "../kit/SwipeRow";
+import { Facts } from "../records/Facts";
+import { mayMaintain } from "./mayMaintain";
+
+const type = "maintenance-items";
+type Item = RecordOf<typeof type>;
+const items = companyRecords(type);
+const vehicles = companyRecords("vehicles");
+const TONES = { pending: "muted", overdue: "danger", done: "success" } as const;
+
+export function standingOf({ status, dueDate }: Item, today: Day): keyof typeof TONES {
+  return status === "pending" && dueDate < today ? "overdue" : status;
+}
+
+function Card({ record }: RecordProps<typeof type>): ReactNode {
+  const today = useToday();
+  const vehicle = useRecord(vehicles, record.vehicleId);
+  const standing = standingOf(record, today);
+  return (
+    <KindCard
+      type={type}
+      id={record.id}
+      title={record.title}
+      facts={[vehicle?.plate, formatNearDay(record.dueDate, today)]}
+      trailing={<Badge label={t(standing)} tone={TONES[standing]} />}
+    />
+  );
+}
+
+function Details({ record }: RecordProps<typeof type>): ReactNode {
+  const today = useToday();
+  const vehicle = useRecord(vehicles, record.vehicleId);
+  return (
+    <Facts
+      facts={[
+        [t("vehicle"), vehicle && `${vehicle.plate} · ${vehicle.model}`],
+        [t("dueDate"), formatDay(record.dueDate, "long")],
+        [t("status"), t(standingOf(record, today))],
+      ]}
+    />
+  );
+}
+
+function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
+  const viewer = useViewer(companyId);
+  const options = useRecordOptions("vehicles", companyId, (vehicle) =>
+    mayMaintain(viewer, vehicle) ? vehicle.plate : undefined,
+  );
+  return (
+    <>
+      <TextField form={form} name="title" label={t("work")} />
+      <PickerField
+        form={form}
+        name="vehicleId"
+        label={t("vehicle")}
+        options={mayMaintain(viewer) ? orNone(options) : options}
+      />
+      <DateField form={form} name="dueDate" label={t("dueDate")} />
+    </>
+  );
+}
+
+async function askAndFinish({ id, title }: Item): Promise<void> {
+  if (await confirm({ title: t("markDoneTitle", { name: title }), confirmLabel: t("markDone") }))
+    await items.update(id, { status: "done" });
+}
+
+function postpone({ id, dueDate }: Item): Promise<Item> {
+  const today = today$.peek();
+  return items.update(id, { dueDate: addDays(dueDate > today ? dueDate : today, 7) });
+}
+
+function actions(item: Item, { mayEdit }: Rights): SwipeAction[] {
+  if (!mayEdit) return [];
+  if (item.status === "done")
+    return [
+      {
+        label: t("reopen"),
+        icon: "refresh",
+        tone: "accent",
+        onPress: () => items.update(item.id, { status: "pending" }),
+      },
+    ];
+  return [
+    { label: t("markDone"), icon: "checkmark", tone: "success", onPress: () => askAndFinish(item) },
+    { label: t("postpone"), icon: "time-outline", tone: "warning", onPress: () => postpone(item) },
+  ];
+}
+
+/** Pending work first, soonest on top; then what is done, latest on top. */
+function compare(first: Item, second: Item): number {
+  if (first.status !== second.status) return first.status === "pending" ? -1 : 1;
+  return first.dueDate.localeCompare(second.dueDate) * (first.status === "pending" ? 1 : -1);
+}
+
+export const maintenanceKind: Kind<typeof type> = {
+  type,
+  icon: "construct-outline",
+  guide: "maintenance",
+  keepers: "byManagers",
+  titleOf: ({ title }) => title,
+  search: createSearch(({ title }) => [title]),
+  blank: ({ today }) => ({ title: "", vehicleId: null, dueDate: today, status: "pending" }),
+  compare,
+  actions,
+  Card,
+  Details,
+  Fields,
+};

@@ -1,0 +1,92 @@
+import { isManager } from "@nhip/shared/records/viewer";
+import { createSearch } from "@nhip/shared/search";
+import type { ReactNode } from "react";
+import { useViewer } from "../../state/session";
+import { useNames } from "../../state/work/names";
+import { t } from "../../strings/company";
+import { ContactFields } from "../company/ContactFields";
+import type { FieldsProps, Kind, RecordProps } from "../company/kind";
+import { KindCard } from "../company/KindCard";
+import { useMemberOptions } from "../company/options";
+import { Related } from "../company/Related";
+import { useRights } from "../company/useRights";
+import { PickerField } from "../forms/PickerField";
+import { TextField } from "../forms/TextField";
+import { ContactActions } from "../records/ContactActions";
+import { Facts } from "../records/Facts";
+import { needKind } from "./needKind";
+import { prospectContactKind } from "./prospectContactKind";
+
+const type = "prospect-companies";
+
+function Card({ record }: RecordProps<typeof type>): ReactNode {
+  const { memberName } = useNames();
+  return (
+    <KindCard
+      type={type}
+      id={record.id}
+      title={record.name}
+      facts={[record.industry, memberName(record.ownerId)]}
+    />
+  );
+}
+
+function Details({ record }: RecordProps<typeof type>): ReactNode {
+  const { id, companyId, phone, email } = record;
+  const { memberName } = useNames();
+  const { mayEdit } = useRights(type, record);
+  return (
+    <>
+      <ContactActions phone={phone} email={email} />
+      <Facts
+        facts={[
+          [t("industry"), record.industry],
+          [t("phone"), phone],
+          [t("email"), email],
+          [t("owner"), memberName(record.ownerId)],
+        ]}
+      />
+      <Related
+        title={t("itsContacts")}
+        kind={prospectContactKind}
+        link={{ companyId, prospectCompanyId: id }}
+        mayAdd={mayEdit}
+      />
+      <Related
+        title={t("needs")}
+        kind={needKind}
+        link={{ companyId, ownerType: "company", ownerId: id }}
+        mayAdd={mayEdit}
+      />
+    </>
+  );
+}
+
+function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
+  const members = useMemberOptions(companyId);
+  const viewer = useViewer(companyId);
+  return (
+    <>
+      <TextField form={form} name="name" label={t("name")} />
+      <TextField form={form} name="industry" label={t("industry")} />
+      <ContactFields form={form} />
+      {isManager(viewer) && (
+        <PickerField form={form} name="ownerId" label={t("owner")} options={members} />
+      )}
+    </>
+  );
+}
+
+export const prospectCompanyKind: Kind<typeof type> = {
+  type,
+  icon: "business-outline",
+  guide: "opportunities",
+  keepers: "bySales",
+  deleteMessage: "deleteCompany",
+  titleOf: ({ name }) => name,
+  search: createSearch(({ name, industry, phone, email }) => [name, industry, phone, email]),
+  blank: ({ userId }) => ({ name: "", industry: null, phone: null, email: null, ownerId: userId }),
+  Card,
+  Details,
+  Fields,
+};

@@ -1,0 +1,99 @@
+import { createSearch } from "@nhip/shared/search";
+import type { ReactNode } from "react";
+import { companyRecords, useRecord } from "../../state/records";
+import { t } from "../../strings/company";
+import { ContactFields } from "../company/ContactFields";
+import type { FieldsProps, Kind, RecordProps } from "../company/kind";
+import { openRecord } from "../company/kind";
+import { KindCard } from "../company/KindCard";
+import { orNone, useRecordOptions } from "../company/options";
+import { Related } from "../company/Related";
+import { useRights } from "../company/useRights";
+import { PickerField } from "../forms/PickerField";
+import { TextField } from "../forms/TextField";
+import { Avatar } from "../kit/Avatar";
+import { ListRow } from "../kit/ListRow";
+import { RowGroup } from "../kit/RowGroup";
+import { ContactActions } from "../records/ContactActions";
+import { Facts } from "../records/Facts";
+import { needKind } from "./needKind";
+
+const type = "prospect-contacts";
+const prospects = companyRecords("prospect-companies");
+
+function Card({ record }: RecordProps<typeof type>): ReactNode {
+  const prospect = useRecord(prospects, record.prospectCompanyId);
+  return (
+    <KindCard
+      type={type}
+      id={record.id}
+      title={record.name}
+      leading={<Avatar name={record.name} />}
+      facts={[record.title, prospect?.name]}
+    />
+  );
+}
+
+function Details({ record }: RecordProps<typeof type>): ReactNode {
+  const { id, companyId, phone, email } = record;
+  const prospect = useRecord(prospects, record.prospectCompanyId);
+  const { mayEdit } = useRights(type, record);
+  return (
+    <>
+      <ContactActions phone={phone} email={email} />
+      <Facts
+        facts={[
+          [t("jobTitle"), record.title],
+          [t("phone"), phone],
+          [t("email"), email],
+        ]}
+      />
+      <RowGroup title={t("company")}>
+        {prospect && (
+          <ListRow
+            icon="business-outline"
+            title={prospect.name}
+            onPress={() => openRecord("prospect-companies", prospect.id)}
+          />
+        )}
+      </RowGroup>
+      <Related
+        title={t("needs")}
+        kind={needKind}
+        link={{ companyId, ownerType: "contact", ownerId: id }}
+        mayAdd={mayEdit}
+      />
+    </>
+  );
+}
+
+function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
+  const companies = useRecordOptions("prospect-companies", companyId, ({ name }) => name);
+  return (
+    <>
+      <TextField form={form} name="name" label={t("name")} />
+      <TextField form={form} name="title" label={t("jobTitle")} />
+      <PickerField
+        form={form}
+        name="prospectCompanyId"
+        label={t("company")}
+        options={orNone(companies)}
+      />
+      <ContactFields form={form} />
+    </>
+  );
+}
+
+export const prospectContactKind: Kind<typeof type> = {
+  type,
+  icon: "person-outline",
+  guide: "opportunities",
+  keepers: "bySales",
+  deleteMessage: "deleteContact",
+  titleOf: ({ name }) => name,
+  search: createSearch(({ name, title, phone, email }) => [name, title, phone, email]),
+  blank: () => ({ name: "", title: null, prospectCompanyId: null, phone: null, email: null }),
+  Card,
+  Details,
+  Fields,
+};

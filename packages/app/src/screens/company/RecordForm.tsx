@@ -1,0 +1,66 @@
+import { id as recordId } from "@nhip/shared/fields";
+import { changedFields } from "@nhip/shared/records/edits";
+import { type DraftOf, type FieldsOf, resourceOf } from "@nhip/shared/records/resources";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { z } from "zod";
+import type { Kind, PlainType } from "../../components/company/kind";
+import { kindNamed } from "../../components/company/kinds";
+import { FormScreen } from "../../components/forms/FormScreen";
+import { useRecordForm } from "../../components/forms/useRecordForm";
+import { MissingRecord } from "../../components/records/MissingRecord";
+import { useToday } from "../../state/clock";
+import { companyRecords, useFoundRecord } from "../../state/records";
+import { useCompany, useUser } from "../../state/session";
+import { t } from "../../strings/company";
+import { NotFound } from "../NotFound";
+
+type Values = FieldsOf<PlainType> & { companyId: string | null };
+
+export function RecordForm(): ReactNode {
+  const { type, id, ...preset } = useLocalSearchParams<{ type: string; id?: string }>();
+  const kind = kindNamed(type);
+  return kind ? <Loader kind={kind} id={id} preset={preset} /> : <NotFound />;
+}
+
+function Loader({
+  kind,
+  id,
+  preset,
+}: {
+  kind: Kind<PlainType>;
+  id?: string;
+  preset: object;
+}): ReactNode {
+  const { record, ...source } = useFoundRecord(companyRecords(kind.type), id);
+  const chosenId = useCompany()?.id;
+  const userId = useUser().id;
+  const today = useToday();
+  if (!chosenId || (id && !record)) return <MissingRecord {...source} />;
+  const initial = record ?? { ...kind.blank({ userId, today }), companyId: chosenId, ...preset };
+  return <Editor kind={kind} id={id} initial={initial} companyId={initial.companyId ?? chosenId} />;
+}
+
+interface EditorProps {
+  kind: Kind<PlainType>;
+  id?: string;
+  initial: Values;
+  companyId: string;
+}
+
+function Editor({ kind, id, initial, companyId }: EditorProps): ReactNode {
+  // A colleague's edit that arrives meanwhile must not count as this user's change.
+  const [before] = useState(initial);
+  const schema = z.object({ ...resourceOf(kind.type).fields, companyId: recordId.nullable() });
+  const form = useRecordForm(schema as unknown as z.ZodType<Values, Values>, before);
+  const records = companyRecords(kind.type);
+  const save = (values: Values): Promise<unknown> =>
+    id
+      ? records.update(id, changedFields(before, values) as object)
+      : records.create(values as DraftOf<PlainType>);
+  return (
+    <FormScreen title={t(`${id ? "edit" : "add"}.${kind.type}`)} form={form} onSave={save}>
+      <kind.Fields form={form} companyId={companyId} isNew={!id} />
+    </FormScreen>
+  );
+}
