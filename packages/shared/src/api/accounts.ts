@@ -45,7 +45,7 @@ export const passwordBody = z.object({ current: typedPassword, password: newPass
 export const codeBody = z.object({ code });
 export const acceptBody = z.object({ code, password: newPassword });
 
-/** A new email or phone is a new way to sign in, so it needs `password`. */
+/** Replacing or removing an email or phone number needs `password`. */
 export const profileBody = z
   .object({
     name,

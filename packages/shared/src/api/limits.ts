@@ -17,6 +17,7 @@ export const LIMITS = {
   passwordMax: 200,
   requestsPerMinute: 6000,
   signInAttempts: 10,
+  guessesPerAddress: 200,
   signInWindowMinutes: 15,
   invitationDays: 7,
   resetLinkDays: 1,

@@ -1,0 +1,78 @@
+import type { LinkReply } from "@nhip/shared/api/accounts";
+import { LIMITS } from "@nhip/shared/api/limits";
+import type { Session } from "../db/driver";
+import { findOnce, runOnce } from "../db/statement";
+import type { CodeRow } from "../db/tables";
+import { Refusal } from "../http/refusal";
+import type { PublicCall } from "../http/route";
+import { type Account, administers, DAY_MS, loadAccount } from "./caller";
+import { digest, randomSecret } from "./secrets";
+
+export function invalidCode(): Refusal {
+  const words = {
+    en: "This link has expired or has already been used. Ask for a new one",
+    vi: "Liên kết đã hết hạn hoặc đã được dùng. Hãy xin liên kết mới",
+  };
+  return new Refusal("invalid_code", words, "code");
+}
+
+/** The address that links carry. */
+export function publicUrlOf({ services, request }: PublicCall): string {
+  if (services.options.publicUrl) return services.options.publicUrl;
+  const url = new URL(request.url);
+  if (request.headers.get("x-forwarded-proto") === "https") url.protocol = "https:";
+  return url.origin;
+}
+
+/** Makes the single-use link of an invitation, or of a reset if `userId` is given. */
+export async function issueCode(
+  tx: Session,
+  purpose: Partial<CodeRow>,
+  publicUrl: string,
+  now: number,
+): Promise<LinkReply> {
+  const { userId } = purpose;
+  if (userId) await runOnce(tx, (db) => db.deleteFrom("codes").where("userId", "=", userId));
+  const code = randomSecret();
+  const expiresAt = now + (userId ? LIMITS.resetLinkDays : LIMITS.invitationDays) * DAY_MS;
+  await runOnce(tx, (db) =>
+    db
+      .insertInto("codes")
+      .values({ ...purpose, id: crypto.randomUUID(), codeHash: digest(code), expiresAt }),
+  );
+  return {
+    code,
+    url: `${publicUrl}/accept?code=${code}`,
+    expiresAt: new Date(expiresAt).toISOString(),
+  };
+}
+
+/** A reset hands over the whole account, so the issuer must administer all of its companies. */
+export function mayReset(issuer: Account, { memberships }: Account): boolean {
+  return (
+    memberships.length > 0 && memberships.every(({ companyId }) => administers(issuer, companyId))
+  );
+}
+
+/** The code's row, if it is unused, unexpired, and its issuer could still issue it. */
+export async function findUsableCode(
+  session: Session,
+  code: string,
+  now: number,
+): Promise<CodeRow> {
+  const row = await findOnce(session, (db) =>
+    db
+      .selectFrom("codes")
+      .selectAll()
+      .where("codeHash", "=", digest(code))
+      .where("expiresAt", ">", now),
+  );
+  if (!row) throw invalidCode();
+  if (row.issuerId === null) return row;
+  const issuer = await loadAccount(session, row.issuerId);
+  const isAllowed = row.userId
+    ? mayReset(issuer, await loadAccount(session, row.userId))
+    : administers(issuer, row.companyId!);
+  if (!isAllowed) throw invalidCode();
+  return row;
+}

@@ -1,0 +1,130 @@
+import type { Member } from "@nhip/shared/api/accounts";
+import { viewerOf } from "@nhip/shared/records/viewer";
+import type { Session } from "../db/driver";
+import { findOnce, lookup, runOnce } from "../db/statement";
+import type { MembershipRow } from "../db/tables";
+import type { Transaction } from "../db/writer";
+import { Refusal } from "../http/refusal";
+import { findRow, insertRow, updateRow } from "../records/rows";
+import { accountsChanged, loadAccount } from "./caller";
+import { avatarUrl } from "./users";
+
+interface Place {
+  userId: string;
+  companyId: string;
+}
+
+const findMembership = lookup((db, p: Place) =>
+  db
+    .selectFrom("memberships")
+    .selectAll()
+    .where("userId", "=", p.userId)
+    .where("companyId", "=", p.companyId),
+);
+
+/** Whether the user holds a role in the company, directly or through its parent. */
+export async function holdsRole(session: Session, place: Place): Promise<boolean> {
+  return (await findMembership(session, place))?.hasLeft === 0;
+}
+
+/** Adds, changes or (with a null role) ends a membership. */
+export async function setMembership(
+  tx: Transaction,
+  place: Place,
+  { role, teamId }: Pick<MembershipRow, "role" | "teamId">,
+): Promise<void> {
+  const before = await findMembership(tx, place);
+  if (before?.role === "admin" && role !== "admin") await requireAnotherAdmin(tx, place);
+  await saveMembership(tx, place, { role, teamId, hasLeft: role ? 0 : 1 });
+  await publishMember(tx, place.userId);
+  if (before?.role === role) return;
+  await runOnce(tx, (db) =>
+    db
+      .updateTable("users")
+      .set((eb) => ({ rightsVersion: eb("rightsVersion", "+", 1) }))
+      .where("id", "=", place.userId),
+  );
+}
+
+/** Brings what phones pull about a user, in each company, into line with the account. */
+export async function publishMember(tx: Transaction, userId: string): Promise<void> {
+  accountsChanged(tx);
+  const account = await loadAccount(tx, userId);
+  for (const { id: companyId } of account.companies) {
+    const place = { userId, companyId };
+    const { role } = viewerOf(account, companyId);
+    if (!role && !(await findMembership(tx, place))) continue;
+    const own = await saveMembership(tx, place, { hasLeft: role ? 0 : 1 });
+    const member: Member | null = role && {
+      id: own.id,
+      ...place,
+      name: account.user.name,
+      avatarUrl: avatarUrl(account.user),
+      role: own.role ?? role,
+      teamId: own.teamId,
+      inherited: own.role === null,
+    };
+    const json = member && JSON.stringify(member);
+    const row = await findRow(tx, own);
+    if (row?.json === json) continue;
+    const seq = tx.nextSeq();
+    if (row) await updateRow(tx, { ...row, seq, json });
+    else
+      await insertRow(tx, {
+        n: seq,
+        id: own.id,
+        type: "members",
+        companyId,
+        feed: companyId,
+        seq,
+        json,
+      });
+  }
+}
+
+export async function leaveTeam(tx: Transaction, teamId: string): Promise<void> {
+  await runOnce(tx, (db) =>
+    db.updateTable("codes").set({ teamId: null }).where("teamId", "=", teamId),
+  );
+  const members = await runOnce(tx, (db) =>
+    db
+      .updateTable("memberships")
+      .set({ teamId: null })
+      .where("teamId", "=", teamId)
+      .returning("userId"),
+  );
+  for (const { userId } of members) await publishMember(tx, userId);
+}
+
+async function saveMembership(
+  tx: Transaction,
+  { userId, companyId }: Place,
+  values: Partial<MembershipRow> & { hasLeft: number },
+): Promise<MembershipRow> {
+  const saved = await findOnce(tx, (db) =>
+    db
+      .insertInto("memberships")
+      .values({ id: crypto.randomUUID(), userId, companyId, ...values })
+      .onConflict((conflict) => conflict.columns(["userId", "companyId"]).doUpdateSet(values))
+      .returningAll(),
+  );
+  return saved!;
+}
+
+/** The top company's admins are admins of its member companies too, so those always have one. */
+async function requireAnotherAdmin(tx: Session, { userId, companyId }: Place): Promise<void> {
+  const other = await findOnce(tx, (db) =>
+    db
+      .selectFrom("memberships")
+      .innerJoin("companies", "companies.id", "companyId")
+      .select("userId")
+      .where("role", "=", "admin")
+      .where("parentGroupId", "is", null)
+      .where((eb) => eb("userId", "!=", userId).or("companyId", "!=", companyId)),
+  );
+  if (other) return;
+  throw new Refusal("last_admin", {
+    en: "The company needs an admin. Make someone else an admin first",
+    vi: "Công ty cần ít nhất một quản trị viên. Hãy giao quyền quản trị cho người khác trước",
+  });
+}

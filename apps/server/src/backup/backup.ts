@@ -1,0 +1,59 @@
+import { createWriteStream } from "node:fs";
+import { rename, rm } from "node:fs/promises";
+import { pipeline } from "node:stream/promises";
+import { createGzip } from "node:zlib";
+import { sql, type SqlBool } from "kysely";
+import type { Driver, Session } from "../db/driver";
+import { FORMAT_VERSION } from "../db/migrations";
+import { runOnce } from "../db/statement";
+import { BACKUP_KIND, type Header, type Line, SAVED_TABLES, type SavedTable } from "./tables";
+
+const BATCH = 250;
+
+/** Saves one moment of the database while servers go on writing. The file appears when whole. */
+export async function backUp(db: Driver, path: string): Promise<void> {
+  const partial = `${path}.${process.pid}.partial`;
+  try {
+    await db.transaction("read", (snapshot) =>
+      pipeline(
+        lines(snapshot),
+        createGzip(),
+        createWriteStream(partial, { mode: 0o600, flags: "wx", flush: true }),
+      ),
+    );
+    await rename(partial, path);
+  } finally {
+    await rm(partial, { force: true });
+  }
+}
+
+async function* lines(snapshot: Session): AsyncGenerator<string> {
+  const line = (value: Header | Line): string => `${JSON.stringify(value)}\n`;
+  yield line({ kind: BACKUP_KIND, version: FORMAT_VERSION, createdAt: new Date().toISOString() });
+  for (const table of Object.keys(SAVED_TABLES) as SavedTable[]) {
+    let rows = await rowsAfter(snapshot, table, undefined);
+    while (rows.length > 0) {
+      yield line({ table, rows });
+      rows = await rowsAfter(snapshot, table, rows.at(-1));
+    }
+  }
+  yield line({ end: true });
+}
+
+function rowsAfter(
+  snapshot: Session,
+  table: SavedTable,
+  last: Record<string, unknown> | undefined,
+): Promise<Record<string, unknown>[]> {
+  const keys: string[] = SAVED_TABLES[table];
+  const columns = sql.join(keys.map((key) => sql.ref(key)));
+  const position = sql.join(keys.map((key) => last?.[key]));
+  return runOnce(snapshot, (db) =>
+    db
+      .selectFrom(table)
+      .selectAll()
+      .$if(last !== undefined, (query) => query.where(sql<SqlBool>`(${columns}) > (${position})`))
+      .orderBy(columns)
+      .limit(BATCH),
+  );
+}

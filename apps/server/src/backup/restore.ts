@@ -1,0 +1,68 @@
+import { createReadStream } from "node:fs";
+import { createInterface } from "node:readline";
+import { pipeline } from "node:stream";
+import { createGunzip } from "node:zlib";
+import type { Driver, Session } from "../db/driver";
+import { execute, migrate, refuseNewer } from "../db/migrations";
+import { findOnce, runOnce } from "../db/statement";
+import { everyTask } from "../tasks/recompute";
+import { indexTask } from "../tasks/search";
+import { BACKUP_KIND, type Header, type Line, SAVED_TABLES } from "./tables";
+
+const ALL_TABLES = ["meta", "format", "attempts", "search", ...Object.keys(SAVED_TABLES)];
+
+function damaged(path: string): Error {
+  return new Error(`${path} is not a whole Nhịp server backup. Nothing was changed.`);
+}
+
+async function* readLines(path: string): AsyncGenerator<unknown> {
+  const input = pipeline(createReadStream(path), createGunzip(), () => {});
+  try {
+    for await (const line of createInterface({ input })) yield JSON.parse(line);
+  } catch (error) {
+    throw (error as { syscall?: string }).syscall ? error : damaged(path);
+  }
+}
+
+/** Reads the whole file, and refuses one that is cut, altered, of another kind or too new. */
+export async function checkBackup(path: string): Promise<Header> {
+  let header: Header | undefined;
+  let last: unknown;
+  for await (last of readLines(path)) {
+    if (header) continue;
+    header = last as Header;
+    if (header?.kind !== BACKUP_KIND) throw damaged(path);
+    refuseNewer("backup", header.version);
+  }
+  if (!header || !Bun.deepEquals(last, { end: true })) throw damaged(path);
+  return header;
+}
+
+/**
+ * Replaces the whole database in one transaction. The tables are made anew, so they have a new
+ * epoch, which is how phones learn to reload.
+ */
+export async function restore(db: Driver, path: string): Promise<void> {
+  const { version } = await checkBackup(path);
+  await db.transaction("write", async (tx) => {
+    for (const table of ALL_TABLES) await execute(tx, `drop table ${table}`);
+    await migrate(tx, version);
+    for await (const line of readLines(path) as AsyncGenerator<Header | Line>) {
+      if ("table" in line) await runOnce(tx, (db) => db.insertInto(line.table).values(line.rows));
+    }
+    await migrate(tx);
+    await rebuildDerived(tx);
+  });
+}
+
+async function rebuildDerived(tx: Session): Promise<void> {
+  const companies = await runOnce(tx, (db) => db.selectFrom("companies").select(["id", "n"]));
+  for (const { id } of companies) {
+    for await (const [n, task] of everyTask(tx, id)) await indexTask(tx, n, task);
+  }
+  const latest = await findOnce(tx, (db) =>
+    db.selectFrom("records").select((eb) => eb.fn.max("seq").as("seq")),
+  );
+  const seq = Math.max(latest?.seq ?? 0, ...companies.map(({ n }) => n));
+  await runOnce(tx, (db) => db.updateTable("meta").set({ seq }));
+}

@@ -1,0 +1,25 @@
+import { program } from "commander";
+import { version } from "../package.json";
+import { printResetLink, restoreBackup, saveBackup, serve, serveDemo } from "./commands";
+
+program.name("nhip").description("The Nhịp server").version(version);
+
+program
+  .command("serve", { isDefault: true })
+  .description("run the server and the web app")
+  .action(serve);
+program.command("demo").description("run in memory, with an invented group").action(serveDemo);
+program
+  .command("backup <file>")
+  .description("save the database to a file, also while the server runs")
+  .action(saveBackup);
+program
+  .command("restore <file>")
+  .description("replace the database with a backup")
+  .action(restoreBackup);
+program
+  .command("reset-password <login>")
+  .description("print a link that sets a new password for an email or phone number")
+  .action(printResetLink);
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));

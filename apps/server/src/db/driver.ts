@@ -1,0 +1,28 @@
+export type Dialect = "sqlite" | "postgres";
+
+/** SQL for one dialect. Drivers prepare it once and keep it by identity. */
+export interface Sql {
+  text: string;
+  writes: boolean;
+  /** Set where PostgreSQL may reuse one plan for every call. */
+  name?: string;
+}
+
+/** Somewhere to run statements: the database at large, or a transaction. */
+export interface Session {
+  dialect: Dialect;
+  run(sql: Sql, values: unknown[]): Promise<unknown[]>;
+}
+
+export interface Driver extends Session {
+  /** Commits if `work` resolves. A `read` transaction sees one moment of the database. */
+  transaction<T>(mode: "read" | "write", work: (session: Session) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+/** The database cannot be reached or written just now: the caller should try again. */
+export class UnavailableError extends Error {
+  constructor(cause: Error & { code?: string }) {
+    super(`The database is unavailable (${cause.code ?? cause.message})`, { cause });
+  }
+}

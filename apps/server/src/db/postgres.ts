@@ -1,0 +1,58 @@
+import pg from "pg";
+import { type Driver, type Session, UnavailableError } from "./driver";
+
+/** Bad data, a broken constraint or bad SQL: trying again would not help. */
+const LASTING_FAULT = /^(22|23|42)/;
+
+const BEGIN = {
+  read: "begin isolation level repeatable read read only",
+  write: "begin isolation level read committed",
+};
+
+export function openPostgres(connectionString: string): Driver {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
+  // A lost connection also fails the query that meets it, which is where it is reported.
+  pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+
+  return {
+    ...sessionOn(pool),
+    async transaction(mode, work) {
+      const client = await pool.connect().catch(rethrow);
+      let isBroken = false;
+      try {
+        await client.query(BEGIN[mode]).catch(rethrow);
+        const result = await work(sessionOn(client));
+        await client.query("commit").catch(rethrow);
+        return result;
+      } catch (error) {
+        await client.query("rollback").catch(() => (isBroken = true));
+        throw error;
+      } finally {
+        client.release(isBroken);
+      }
+    },
+    close: () => pool.end(),
+  };
+}
+
+function sessionOn(client: pg.Pool | pg.PoolClient): Session {
+  return {
+    dialect: "postgres",
+    run: ({ text, name }, values) =>
+      client.query({ text, name, values }).then(({ rows }) => rows, rethrow),
+  };
+}
+
+function rethrow(error: Error): never {
+  const isLasting = error instanceof pg.DatabaseError && LASTING_FAULT.test(error.code ?? "");
+  throw isLasting ? error : new UnavailableError(error);
+}
+
+function ignore(): void {}

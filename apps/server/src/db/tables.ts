@@ -1,0 +1,117 @@
+import type { SyncType } from "@nhip/shared/api/sync";
+import type { Locale } from "@nhip/shared/locale";
+import type { CalendarKind, TaskStatus } from "@nhip/shared/records/task";
+import type { Role } from "@nhip/shared/records/viewer";
+
+/** Instants are epoch milliseconds, days are epoch days, and flags are 0 or 1. */
+export interface Tables {
+  format: { version: number };
+  meta: Meta;
+  users: UserRow;
+  avatars: { id: string; jpeg: string };
+  sessions: { tokenHash: string; userId: string; usedAt: number };
+  attempts: { key: string; count: number; expiresAt: number };
+  companies: {
+    id: string;
+    name: string;
+    parentGroupId: string | null;
+    timeZone: string;
+    n: number;
+  };
+  memberships: MembershipRow;
+  codes: CodeRow;
+  records: RecordRow & TaskColumns;
+  /** Who, besides managers, reads a private record. `lostAt` is the change that ended it. */
+  readers: { userId: string; n: number; lostAt: number | null };
+  history: { n: number; seq: number; userId: string; at: string; changes: string };
+  receipts: { userId: string; key: string; fingerprint: string; ids: string; at: number };
+  /** An empty locale serves every language. */
+  guides: { screenCode: string; locale: string; bodyMarkdown: string; updatedAt: string };
+}
+
+/** One row, which every write locks. That is what numbers changes in commit order. */
+export interface Meta {
+  /** The latest change number. */
+  seq: number;
+  /** Renewed by a restore. */
+  epoch: string;
+  /** Renewed when a user, company or membership changes. */
+  accountsVersion: string;
+  setupCode: string;
+}
+
+export interface UserRow {
+  id: string;
+  name: string;
+  email: string | null;
+  phone: string | null;
+  locale: Locale;
+  avatarId: string | null;
+  /** Null once the account is deleted. */
+  passwordHash: string | null;
+  rightsVersion: number;
+}
+
+export interface MembershipRow {
+  id: string;
+  companyId: string;
+  userId: string;
+  /** Null for someone who has left, or whose role comes from the parent company. */
+  role: Role | null;
+  teamId: string | null;
+  hasLeft: number;
+}
+
+export interface CodeRow {
+  id: string;
+  codeHash: string;
+  /** Null for the command line. */
+  issuerId: string | null;
+  expiresAt: number;
+  /** Set for a password reset. The remaining columns describe an invitation. */
+  userId: string | null;
+  companyId: string | null;
+  name: string | null;
+  email: string | null;
+  phone: string | null;
+  role: Role | null;
+  teamId: string | null;
+}
+
+export interface RecordRow {
+  /** The number of the change that created the record. */
+  n: number;
+  id: string;
+  type: SyncType;
+  companyId: string | null;
+  /** The pull that carries it: a company's id, or `GROUP_FEED`. */
+  feed: string;
+  /** The number of its latest change. */
+  seq: number;
+  parentN: number | null;
+  /** The record whose `readers` apply: itself or its task. Null if every member reads it. */
+  accessN: number | null;
+  stamps: string | null;
+  /** The record as the API gives it. Null is a tombstone. */
+  json: string | null;
+}
+
+export const GROUP_FEED = "group";
+
+/** What queries need of a task and the clock cannot change. Null in other records. */
+export interface TaskColumns {
+  projectId: string | null;
+  assigneeId: string | null;
+  taskType: string | null;
+  kind: CalendarKind | null;
+  status: TaskStatus | null;
+  reportDay: number | null;
+  doneDay: number | null;
+  doneLate: number | null;
+  /** Null unless the task is open. */
+  overdueFrom: number | null;
+  dueOrder: number | null;
+  closedAt: number | null;
+  firstDay: number | null;
+  finalDay: number | null;
+}

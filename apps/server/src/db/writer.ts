@@ -1,0 +1,107 @@
+import { type Driver, type Session, UnavailableError } from "./driver";
+import { lookup, statement } from "./statement";
+import type { Meta } from "./tables";
+
+export interface Transaction extends Session {
+  /** Takes the next change number. */
+  nextSeq(): number;
+  accountsVersion: string;
+}
+
+/** A job may be run again, so it must touch nothing but its transaction. */
+export type Write = <T>(work: (tx: Transaction) => Promise<T>) => Promise<T>;
+
+interface Job extends PromiseWithResolvers<unknown> {
+  work(tx: Transaction): Promise<unknown>;
+}
+
+const MAX_GROUP = 64;
+
+const lockMeta = lookup((db, _: void, dialect) =>
+  db
+    .selectFrom("meta")
+    .select(["seq", "accountsVersion"])
+    .$if(dialect === "postgres", (query) => query.forUpdate()),
+);
+
+const saveMeta = statement((db, p: Pick<Meta, "seq" | "accountsVersion">) =>
+  db.updateTable("meta").set({ seq: p.seq, accountsVersion: p.accountsVersion }),
+);
+
+/**
+ * Runs writes one after another. Those that arrive together share a transaction, and so one flush
+ * to disk; none is answered before that flush.
+ */
+export function createWriter(driver: Driver): { write: Write; idle(): Promise<void> } {
+  const waiting: Job[] = [];
+  let draining: Promise<void> | undefined;
+
+  async function drain(): Promise<void> {
+    do {
+      await new Promise(setImmediate);
+      waiting.unshift(...(await commit(driver, waiting.splice(0, MAX_GROUP))));
+    } while (waiting.length > 0);
+    draining = undefined;
+  }
+
+  return {
+    write<T>(work: (tx: Transaction) => Promise<T>) {
+      const job = { work, ...Promise.withResolvers<unknown>() };
+      waiting.push(job);
+      draining ??= drain();
+      return job.promise as Promise<T>;
+    },
+    idle: async () => draining,
+  };
+}
+
+/**
+ * Returns the jobs to run again. A job that fails before writing costs the others nothing; one that
+ * fails halfway rolls the group back, which is cheaper than a savepoint around every job.
+ */
+async function commit(driver: Driver, jobs: Job[]): Promise<Job[]> {
+  let spoiler: Job | undefined;
+  try {
+    const answers = await driver.transaction("write", async (session) => {
+      const before = (await lockMeta(session))!;
+      let seq = before.seq;
+      let isSpoiled = false;
+      const tx: Transaction = {
+        dialect: session.dialect,
+        accountsVersion: before.accountsVersion,
+        nextSeq: () => ++seq,
+        run(sql, values) {
+          isSpoiled ||= sql.writes;
+          return session.run(sql, values).catch((error: unknown) => {
+            isSpoiled = true;
+            throw error;
+          });
+        },
+      };
+      const answers: (() => void)[] = [];
+      for (const job of jobs) {
+        isSpoiled = false;
+        try {
+          const result = await job.work(tx);
+          answers.push(() => job.resolve(result));
+        } catch (error) {
+          if (isSpoiled) {
+            spoiler = job;
+            throw error;
+          }
+          answers.push(() => job.reject(error));
+        }
+      }
+      if (seq !== before.seq || tx.accountsVersion !== before.accountsVersion) {
+        await saveMeta(session, { seq, accountsVersion: tx.accountsVersion });
+      }
+      return answers;
+    });
+    for (const answer of answers) answer();
+    return [];
+  } catch (error) {
+    const failed = spoiler && !(error instanceof UnavailableError) ? [spoiler] : jobs;
+    for (const job of failed) job.reject(error);
+    return jobs.filter((job) => !failed.includes(job));
+  }
+}

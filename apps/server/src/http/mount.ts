@@ -1,0 +1,63 @@
+import { check } from "@nhip/shared/problems";
+import type { Context, Hono } from "hono";
+import { authenticate, callerIn } from "../accounts/caller";
+import type { Services } from "../services";
+import { readBody } from "./body";
+import { accepted, notFound } from "./refusal";
+import { reply, requestedLocale } from "./replies";
+import type { Call, Route } from "./route";
+
+export interface Bindings {
+  peerAddress?(request: Request): string | undefined;
+}
+
+export type App = Hono<{ Bindings: Bindings }>;
+
+const PARAMETER = /^[\w.-]{1,64}$/;
+const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
+
+/** Every API request takes this one path: token, rate, body, query, handler. */
+export function mountRoutes(app: App, routes: Route[], services: Services): void {
+  const { db } = services;
+  for (const route of routes) {
+    app.on(route.method, `/api${route.path}`, async (c) => {
+      const request = c.req.raw;
+      const now = services.now();
+      const locale = requestedLocale(c) ?? "en";
+      const caller = route.isPublic ? undefined : await authenticate(services, request, now);
+      if (caller) services.requestLimiter.take(caller.user.id, now);
+
+      const params: Record<string, string> = c.req.param();
+      if (!Object.values(params).every((value) => PARAMETER.test(value))) throw notFound();
+      const call: Call = {
+        services,
+        db,
+        request,
+        params,
+        locale,
+        now,
+        caller: caller!,
+        body: route.body && accepted(check(route.body, await readBody(c, route), locale)),
+        query: route.query && accepted(check(route.query, queryOf(c), locale)),
+        address: () => addressOf(request, c.env?.peerAddress?.(request) ?? ""),
+        write: (work) => db.write(async (tx) => work(tx, await callerIn(tx, caller!))),
+      };
+      return reply(await route.handle(call), route.status);
+    });
+  }
+}
+
+/** A parameter that is repeated becomes an array, and an empty one is left out. */
+function queryOf(c: Context): Record<string, unknown> {
+  const query: Record<string, unknown> = {};
+  for (const [key, values = []] of Object.entries(c.req.queries())) {
+    query[key] = values.length > 1 ? values : values[0] || undefined;
+  }
+  return query;
+}
+
+/** Only a proxy on the same machine is believed about where a request came from. */
+function addressOf(request: Request, peer: string): string {
+  const forwarded = LOOPBACK.test(peer) ? request.headers.get("x-forwarded-for") : null;
+  return forwarded?.split(",").at(-1)?.trim().slice(0, 64) ?? peer;
+}

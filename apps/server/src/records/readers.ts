@@ -1,0 +1,38 @@
+import type { AnyRecord } from "@nhip/shared/records/define";
+import { resourceOf, type ResourceName } from "@nhip/shared/records/resources";
+import type { Session } from "../db/driver";
+import { statement } from "../db/statement";
+import type { RecordRow, Tables } from "../db/tables";
+
+const saveReader = statement((db, p: Tables["readers"]) =>
+  db
+    .insertInto("readers")
+    .values({ userId: p.userId, n: p.n, lostAt: p.lostAt })
+    .onConflict((conflict) => conflict.columns(["userId", "n"]).doUpdateSet({ lostAt: p.lostAt })),
+);
+
+/** Whether only managers and some users read records of this type. */
+export function isPrivate(type: ResourceName): boolean {
+  const { read } = resourceOf(type).rights;
+  return read !== "members" && read !== "group";
+}
+
+function readersOf(type: ResourceName, record: AnyRecord | undefined): Set<string> {
+  const { read } = resourceOf(type).rights;
+  return new Set(record && typeof read === "function" ? read(record) : []);
+}
+
+/** Copies the rights' list of readers to where queries can use it. Says whether it changed. */
+export async function saveReaders(
+  tx: Session,
+  { n, seq, type }: RecordRow,
+  before: AnyRecord | undefined,
+  after: AnyRecord,
+): Promise<boolean> {
+  const readers = readersOf(type as ResourceName, after);
+  const changed = readers.symmetricDifference(readersOf(type as ResourceName, before));
+  for (const userId of changed) {
+    await saveReader(tx, { userId, n, lostAt: readers.has(userId) ? null : seq });
+  }
+  return changed.size > 0;
+}

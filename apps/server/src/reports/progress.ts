@@ -1,0 +1,115 @@
+import { type Counts, periodBefore, type Report, TREND_DAYS } from "@nhip/shared/api/report";
+import { REPORT_KINDS, type ReportQuery } from "@nhip/shared/api/taskQuery";
+import { addDays, type Day, daysBetween } from "@nhip/shared/days";
+import { percentDone } from "@nhip/shared/tasks/rules";
+import { dayNumber } from "../tasks/columns";
+import type { Dictionary, FactTable } from "./factTable";
+import { FLAGGED, SLOTS, tally } from "./tally";
+
+type Slots = number[];
+type Rows = Map<string | null, Slots>;
+
+const EARLIEST = -1_000_000;
+const LATEST = 4_000_000;
+
+function noSlots(): Slots {
+  return [0, 0, 0, 0, 0, 0, 0];
+}
+
+function addTo(sum: Slots, counts: ArrayLike<number>, offset = 0): void {
+  for (let slot = 0; slot < SLOTS; slot++) sum[slot]! += counts[offset + slot]!;
+}
+
+function addRows(rows: Rows, { values }: Dictionary, counts: Int32Array): void {
+  values.forEach((key, index) => {
+    let sum = rows.get(key);
+    if (!sum) rows.set(key, (sum = noSlots()));
+    addTo(sum, counts, index * SLOTS);
+  });
+}
+
+function countsOf(slots: Slots): Counts {
+  const all = (status: number): number => slots[status]! + slots[FLAGGED + status]!;
+  const counts: Counts = {
+    todo: all(0),
+    doing: all(1),
+    done: all(2),
+    cancelled: slots[3]!,
+    overdue: slots[FLAGGED]! + slots[FLAGGED + 1]!,
+    doneLate: slots[FLAGGED + 2]!,
+    percent: null,
+  };
+  counts.percent = percentDone(counts);
+  return counts;
+}
+
+function listRows<K extends string, V>(rows: Rows, field: K): (Counts & Record<K, V>)[] {
+  const listed = [];
+  for (const [key, slots] of rows) {
+    if (slots.some(Boolean)) listed.push(Object.assign(countsOf(slots), { [field]: key }));
+  }
+  return listed as (Counts & Record<K, V>)[];
+}
+
+/** The range itself, if it is at most a year. An open or longer one shows its latest year so far. */
+function trendRangeOf({ from, to }: ReportQuery, today: Day): { from: Day; to: Day } {
+  if (from && to && daysBetween(from, to) < TREND_DAYS) return { from, to };
+  const end = [to ?? today, today].sort()[0]!;
+  if (from && from > end) return { from, to: from };
+  return { from: [from ?? "0000-01-01", addDays(end, 1 - TREND_DAYS)].sort()[1]!, to: end };
+}
+
+/** `tables` are in the order of `query.companyId`. Companies combine by adding their counts. */
+export function progressReport(
+  query: ReportQuery,
+  tables: FactTable[],
+  now: number,
+  today: Day,
+): Report {
+  const { from, to } = query;
+  const before = from && to ? periodBefore(from, to) : undefined;
+  const trendRange = trendRangeOf(query, today);
+  const scope = {
+    ...query,
+    kinds: query.kinds ?? REPORT_KINDS,
+    from: from ? dayNumber(from) : EARLIEST,
+    to: to ? dayNumber(to) : LATEST,
+    previousFrom: before ? dayNumber(before.from) : LATEST,
+    trendFrom: dayNumber(trendRange.from),
+    trendTo: dayNumber(trendRange.to),
+    now,
+  };
+
+  const [projects, people, types]: [Rows, Rows, Rows] = [new Map(), new Map(), new Map()];
+  const [total, previous] = [noSlots(), noSlots()];
+  const trend = new Int32Array(TREND_DAYS);
+  let overdueBefore = 0;
+  const byCompany = tables.map((table, index) => {
+    const tallies = tally(table, scope);
+    addRows(projects, table.projects, tallies.byProject);
+    addRows(people, table.people, tallies.byPerson);
+    addRows(types, table.types, tallies.byType);
+    addTo(previous, tallies.previous);
+    tallies.trend.forEach((done, offset) => (trend[offset]! += done));
+    overdueBefore += tallies.overdueBefore;
+    const own = noSlots();
+    for (let at = 0; at < tallies.byType.length; at += SLOTS) addTo(own, tallies.byType, at);
+    addTo(total, own);
+    return { ...countsOf(own), companyId: query.companyId[index]! };
+  });
+
+  return {
+    total: countsOf(total),
+    byCompany,
+    byProject: listRows<"projectId", string | null>(projects, "projectId"),
+    byPerson: listRows<"assigneeId", string>(people, "assigneeId"),
+    byType: listRows<"type", string | null>(types, "type"),
+    trend: [...trend].flatMap((done, offset) =>
+      done > 0 ? { day: addDays(trendRange.from, offset), done } : [],
+    ),
+    trendRange,
+    previous: before ? { ...before, total: countsOf(previous) } : null,
+    overdueBefore,
+    generatedAt: new Date(now).toISOString(),
+  };
+}

@@ -1,0 +1,31 @@
+import { report } from "@nhip/shared/api/report";
+import { isManager } from "@nhip/shared/records/viewer";
+import { dayIn } from "@nhip/shared/tasks/when";
+import { requireRole, timeZoneOf } from "../accounts/caller";
+import { invalid } from "../http/refusal";
+import { route } from "../http/route";
+import { reportQuery } from "../tasks/filters";
+import { factsOf } from "./facts";
+import { progressReport } from "./progress";
+
+export const reportRoute = route({
+  method: "GET",
+  path: "/reports/progress",
+  summary: "Count tasks by company, project, person and type",
+  query: reportQuery,
+  reply: report,
+  async handle({ db, services, caller, query, now }) {
+    for (const companyId of query.companyId) requireRole(caller, companyId, isManager);
+    if (query.from && query.to && query.to < query.from) {
+      throw invalid("to", {
+        en: "The range cannot end before it starts",
+        vi: "Ngày kết thúc không được trước ngày bắt đầu",
+      });
+    }
+    const tables = await Promise.all(
+      query.companyId.map((companyId) => factsOf(db, services.facts, caller, companyId)),
+    );
+    const todays = query.companyId.map((companyId) => dayIn(now, timeZoneOf(caller, companyId)));
+    return progressReport(query, tables, now, todays.sort().at(-1)!);
+  },
+});

@@ -1,0 +1,49 @@
+import { LIMITS } from "@nhip/shared/api/limits";
+import { type Logger, pino } from "pino";
+import type { Account } from "./accounts/caller";
+import type { Database } from "./db/database";
+import { createLimiter, type Limiter } from "./http/limiter";
+import type { FactsCache } from "./reports/facts";
+
+export interface ServerOptions {
+  /** A PostgreSQL URL or a SQLite file. The default is in memory. */
+  database?: string;
+  /** The clock, in epoch milliseconds. */
+  now?: () => number;
+  setupCode?: string;
+  /** The address that links carry. The default is the one that each request came to. */
+  publicUrl?: string;
+  /** Requests a minute per user. */
+  rateLimit?: number;
+  /** The folder of the web build. */
+  webRoot?: string;
+  demo?: boolean;
+  /** Hashes passwords at the least cost, for tests. */
+  fastPasswords?: boolean;
+  log?: Logger;
+}
+
+/** What the routes of one server share. Whatever is kept in memory can be rebuilt from `db`. */
+export interface Services {
+  db: Database;
+  options: ServerOptions;
+  now(): number;
+  log: Logger;
+  requestLimiter: Limiter;
+  guessLimiter: Limiter;
+  accounts: Map<string, Account>;
+  facts: FactsCache;
+}
+
+export function createServices(db: Database, options: ServerOptions): Services {
+  return {
+    db,
+    options,
+    now: options.now ?? Date.now,
+    log: options.log ?? pino({ base: undefined }, process.stderr),
+    requestLimiter: createLimiter(options.rateLimit ?? LIMITS.requestsPerMinute, 60_000),
+    guessLimiter: createLimiter(LIMITS.guessesPerAddress, LIMITS.signInWindowMinutes * 60_000),
+    accounts: new Map(),
+    facts: new Map(),
+  };
+}

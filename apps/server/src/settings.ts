@@ -1,0 +1,60 @@
+import { homedir } from "node:os";
+import { join, resolve } from "node:path";
+import { z } from "zod";
+import { isPostgresUrl } from "./db/database";
+
+const whole = z.coerce.number({ error: "must be a whole number" }).int().min(0);
+
+const environment = z.object({
+  PORT: whole.max(65_535).default(4680),
+  HOST: z.string().default("127.0.0.1"),
+  NHIP_DATA_DIR: z.string().optional(),
+  NHIP_PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "must start with https:// or http://" })
+    .optional(),
+  DATABASE_URL: z.string().refine(isPostgresUrl, "must start with postgres://").optional(),
+  NHIP_SETUP_CODE: z.string().trim().optional(),
+  NHIP_RATE_LIMIT: whole.optional(),
+});
+
+export interface Settings {
+  port: number;
+  host: string;
+  dataDir: string;
+  database: string;
+  publicUrl?: string;
+  setupCode?: string;
+  rateLimit?: number;
+}
+
+function userDataDir(): string {
+  const { APPDATA, XDG_DATA_HOME } = process.env;
+  if (process.platform === "darwin") return join(homedir(), "Library/Application Support");
+  return (
+    (process.platform === "win32" ? APPDATA : XDG_DATA_HOME) || join(homedir(), ".local/share")
+  );
+}
+
+/** An empty variable counts as unset. */
+export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
+  const { data, error } = environment.safeParse(given);
+  if (error)
+    throw new Error(error.issues.map(({ path, message }) => `${path}: ${message}`).join("\n"));
+  const dataDir = resolve(data.NHIP_DATA_DIR ?? join(userDataDir(), "nhip"));
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir,
+    database: data.DATABASE_URL ?? join(dataDir, "nhip.sqlite"),
+    publicUrl: data.NHIP_PUBLIC_URL?.replace(/\/+$/, ""),
+    setupCode: data.NHIP_SETUP_CODE,
+    rateLimit: data.NHIP_RATE_LIMIT === 0 ? Infinity : data.NHIP_RATE_LIMIT,
+  };
+}
+
+/** Where a browser on this machine reaches the server. */
+export function localUrl(host: string, port: number): string {
+  const name = ["0.0.0.0", "::"].includes(host) ? "localhost" : host;
+  return `http://${name.includes(":") ? `[${name}]` : name}:${port}`;
+}

@@ -1,0 +1,89 @@
+import { LIMITS } from "@nhip/shared/api/limits";
+import { type Expression, sql, type SqlBool } from "kysely";
+import type { Session } from "../db/driver";
+import { type Builder, statement, type Statement } from "../db/statement";
+import { GROUP_FEED, type RecordRow } from "../db/tables";
+
+/** The changes numbered after `after`, up to and including `until`. */
+export interface Span {
+  feed: string;
+  userId: string;
+  after: number;
+  until: number;
+  /** In a full pull, tasks closed before this are left out, with their comments and checklists. */
+  windowStart: number;
+}
+
+export type ChangeRow = Pick<RecordRow, "seq" | "type" | "id" | "json">;
+
+const COLUMNS = ["records.seq", "records.type", "records.id"] as const;
+
+/** A query for the first rows of a span, from the tables in `source` and in that order. */
+function changesFrom(
+  source: string,
+  condition: (p: Span) => Expression<SqlBool>,
+  json = "records.json",
+): Statement<Span, ChangeRow> {
+  return statement((db: Builder, p: Span) =>
+    db
+      .selectFrom(sql.raw(source) as unknown as "records")
+      .select([...COLUMNS, sql.raw<string | null>(json).as("json")])
+      .where("records.feed", "=", p.feed)
+      .where("records.seq", ">", p.after)
+      .where("records.seq", "<=", p.until)
+      .where(condition(p))
+      .orderBy("records.seq")
+      .limit(sql.lit(LIMITS.syncPageItems + 1)),
+  );
+}
+
+const isCurrent = (p: Span): Expression<SqlBool> => sql`
+  records.json is not null and coalesce(
+    records."closedAt",
+    (select task."closedAt" from records as task where task.n = records."parentN"),
+    ${p.windowStart}
+  ) >= ${p.windowStart}`;
+
+const everyChange = changesFrom("records", () => sql`1 = 1`);
+const everythingCurrent = changesFrom("records", isCurrent);
+
+const publicChanges = changesFrom("records", () => sql`records."accessN" is null`);
+const publicCurrent = changesFrom(
+  "records",
+  () => sql`records."accessN" is null and records.json is not null`,
+);
+
+/** A former reader gets removals, but only of what existed while they could read it. */
+const ownChanges = changesFrom(
+  "records cross join readers",
+  (p) => sql`readers."userId" = ${p.userId} and readers.n = records."accessN"
+    and (readers."lostAt" is null or records.n < readers."lostAt")`,
+  `case when readers."lostAt" is null then records.json end`,
+);
+
+/** These start from the user's own records, so that their cost does not grow with the company. */
+const ownCurrent = ["records.n", `records."parentN"`].map((link) =>
+  changesFrom(
+    "readers cross join records",
+    (p) => sql`readers."userId" = ${p.userId} and readers."lostAt" is null
+      and ${sql.raw(link)} = readers.n and records."accessN" = readers.n and ${isCurrent(p)}`,
+  ),
+);
+
+/** The next changes that a user may see, in order. It gives more than a page if more follow. */
+export async function readChanges(
+  session: Session,
+  span: Span,
+  { isFullPull, seesAll }: { isFullPull: boolean; seesAll: boolean },
+): Promise<ChangeRow[]> {
+  if (span.after >= span.until) return [];
+  const shared = isFullPull ? publicCurrent : publicChanges;
+  const sources = seesAll
+    ? [isFullPull ? everythingCurrent : everyChange]
+    : [shared, ...(isFullPull ? ownCurrent : [ownChanges])];
+  const lists = await Promise.all([
+    shared(session, { ...span, feed: GROUP_FEED }),
+    ...sources.map((source) => source(session, span)),
+  ]);
+  return lists.flat().sort((a, b) => a.seq - b.seq);
+}

@@ -1,0 +1,72 @@
+import { member } from "@nhip/shared/api/accounts";
+import { LIMITS } from "@nhip/shared/api/limits";
+import { id, instant } from "@nhip/shared/fields";
+import { RESOURCE_NAMES, resourceOf } from "@nhip/shared/records/resources";
+import { isManager } from "@nhip/shared/records/viewer";
+import { windowStart } from "@nhip/shared/tasks/window";
+import { z } from "zod";
+import { type Caller, requireRole } from "../accounts/caller";
+import { companyQuery } from "../http/params";
+import { route } from "../http/route";
+import { readChanges } from "./changes";
+
+/** The seal, the last change given, and during a full pull the change at which it began. */
+const CURSOR = /^(\w+)\.(\d{1,15})(?:\.(\d{1,15}))?$/;
+
+/** A cursor holds only for one user, company, set of rights and epoch of the database. */
+function sealOf({ epoch, user }: Caller, companyId: string): string {
+  return Bun.hash.wyhash(`${epoch} ${user.id} ${user.rightsVersion} ${companyId}`).toString(36);
+}
+
+const change = z.object({
+  type: z.enum([...RESOURCE_NAMES, "members"]),
+  id,
+  record: z.union([z.null(), member, ...RESOURCE_NAMES.map((type) => resourceOf(type).record)]),
+});
+
+export const syncRoute = route({
+  method: "GET",
+  path: "/sync",
+  summary: "What changed in a company, and in the group's shared records, since a cursor",
+  query: companyQuery.extend({ cursor: z.string().max(200).optional() }),
+  reply: z.object({
+    changes: z.array(change),
+    cursor: z.string(),
+    more: z.boolean(),
+    reset: z.literal(true).optional(),
+    now: instant,
+  }),
+  async handle({ db, caller, query: { companyId, cursor }, now }) {
+    const viewer = requireRole(caller, companyId);
+    const seal = sealOf(caller, companyId);
+    const [, givenSeal, last, began] = CURSOR.exec(cursor ?? "") ?? [];
+    const holds = givenSeal === seal && Number(began ?? last) <= caller.seq;
+    const isFullPull = !holds || began !== undefined;
+    const until = holds && began ? Number(began) : caller.seq;
+
+    const rows = await readChanges(
+      db,
+      {
+        feed: companyId,
+        userId: viewer.userId,
+        after: holds ? Number(last) : 0,
+        until,
+        windowStart: windowStart(now),
+      },
+      { isFullPull, seesAll: isManager(viewer) },
+    );
+    const page = rows.slice(0, LIMITS.syncPageItems);
+    const isCut = rows.length > page.length;
+    const position = isCut ? [page.at(-1)!.seq, ...(isFullPull ? [until] : [])] : [until];
+    const rest = JSON.stringify({
+      cursor: [seal, ...position].join("."),
+      more: isCut || until < caller.seq,
+      reset: (cursor !== undefined && !holds) || undefined,
+      now: new Date(now),
+    });
+    const changes = page.map(
+      ({ type, id, json }) => `{"type":"${type}","id":"${id}","record":${json}}`,
+    );
+    return `{"changes":[${changes.join()}],${rest.slice(1)}`;
+  },
+});

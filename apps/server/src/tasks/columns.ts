@@ -1,0 +1,38 @@
+import type { Day } from "@nhip/shared/days";
+import type { Task } from "@nhip/shared/records/task";
+import { finalDay, firstOccurrence } from "@nhip/shared/tasks/repeats";
+import { isDoneLate, isOpen, lateFrom, reportDay } from "@nhip/shared/tasks/rules";
+import { dayIn, endOf } from "@nhip/shared/tasks/when";
+import { closedAt } from "@nhip/shared/tasks/window";
+import { DAY_MS } from "../accounts/caller";
+import type { TaskColumns } from "../db/tables";
+import { TASK_COLUMNS } from "../records/rows";
+
+/** Later than any date or instant that a task can have. */
+export const NEVER = 999_999_999_999_999;
+
+export const NO_TASK_COLUMNS = Object.fromEntries(TASK_COLUMNS.map((column) => [column, null]));
+
+export function dayNumber(day: Day): number {
+  return Date.parse(day) / DAY_MS;
+}
+
+export function taskColumns(task: Task, timeZone: string): TaskColumns {
+  const first = firstOccurrence(task, timeZone);
+  const final = finalDay(task, timeZone);
+  return {
+    projectId: task.projectId,
+    assigneeId: task.assigneeId,
+    taskType: task.type,
+    kind: task.calendarKind,
+    status: task.status,
+    reportDay: dayNumber(reportDay(task, timeZone)),
+    doneDay: task.completedAt === null ? null : dayNumber(dayIn(task.completedAt, timeZone)),
+    doneLate: Number(isDoneLate(task, timeZone)),
+    overdueFrom: isOpen(task) ? lateFrom(task, timeZone) : null,
+    dueOrder: task.due === null ? NEVER : endOf(task.due, timeZone),
+    closedAt: closedAt(task, timeZone),
+    firstDay: first ? dayNumber(first.firstDay) : null,
+    finalDay: first ? (final ? dayNumber(final) : NEVER) : null,
+  };
+}

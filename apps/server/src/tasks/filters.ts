@@ -1,0 +1,96 @@
+import { LIMITS } from "@nhip/shared/api/limits";
+import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
+import { day, id, optionalText, text } from "@nhip/shared/fields";
+import { CALENDAR_KINDS, TASK_STATUSES } from "@nhip/shared/records/task";
+import { type Expression, sql, type SqlBool } from "kysely";
+import { z } from "zod";
+import { flag, ids, listOf, pageQuery } from "../http/params";
+import type { Conditions } from "../records/list";
+import { dayNumber } from "./columns";
+
+export const reportQuery = z.object({
+  companyId: ids,
+  projectId: z.union([id, z.literal(NO_PROJECT)]).optional(),
+  from: day.optional(),
+  to: day.optional(),
+  kinds: listOf(CALENDAR_KINDS).optional(),
+  type: text(100).optional(),
+});
+
+export const taskQuery = reportQuery.extend({
+  ...pageQuery.shape,
+  assigneeId: id.optional(),
+  status: listOf(TASK_STATUSES).optional(),
+  noType: flag.optional(),
+  overdue: flag.optional(),
+  doneLate: flag.optional(),
+  completedFrom: day.optional(),
+  completedTo: day.optional(),
+  occursFrom: day.optional(),
+  occursTo: day.optional(),
+  q: optionalText(LIMITS.searchText).optional(),
+  sort: z.literal("due").optional(),
+});
+
+export type ParsedTaskQuery = z.output<typeof taskQuery>;
+
+/** Each filter is a condition with at most one parameter. */
+const FILTERS = {
+  projectId: (eb, value) => eb("projectId", "=", value),
+  noProject: (eb) => eb("projectId", "is", null),
+  assigneeId: (eb, value) => eb("assigneeId", "=", value),
+  type: (eb, value) => eb("taskType", "=", value),
+  noType: (eb) => eb("taskType", "is", null),
+  from: (eb, value) => eb("reportDay", ">=", value),
+  to: (eb, value) => eb("reportDay", "<=", value),
+  completedFrom: (eb, value) => eb("doneDay", ">=", value),
+  completedTo: (eb, value) => eb("doneDay", "<=", value),
+  occursFrom: (eb, value) => eb("finalDay", ">=", value),
+  occursTo: (eb, value) => eb("firstDay", "<=", value),
+  doneLate: (eb, value) => eb("doneLate", "=", value),
+  overdue: (eb, now) => eb("overdueFrom", "<=", now),
+  notOverdue: (eb, now) => eb("overdueFrom", "is", null).or("overdueFrom", ">", now),
+} satisfies Record<string, (eb: Conditions, value: never) => Expression<SqlBool>>;
+
+export type FilterValues = Partial<Record<keyof typeof FILTERS, string | number>>;
+
+/** What decides the text of the SQL. */
+export interface FilterShape extends Pick<ParsedTaskQuery, "status" | "kinds"> {
+  used: (keyof FilterValues)[];
+}
+
+export function filtersOf(query: ParsedTaskQuery, now: number): [FilterShape, FilterValues] {
+  const values: FilterValues = {};
+  if (query.projectId === NO_PROJECT) values.noProject = 1;
+  else if (query.projectId) values.projectId = query.projectId;
+  if (query.assigneeId) values.assigneeId = query.assigneeId;
+  if (query.type) values.type = query.type;
+  if (query.noType) values.noType = 1;
+  if (query.doneLate !== undefined) values.doneLate = Number(query.doneLate);
+  if (query.overdue !== undefined) values[query.overdue ? "overdue" : "notOverdue"] = now;
+  for (const name of [
+    "from",
+    "to",
+    "completedFrom",
+    "completedTo",
+    "occursFrom",
+    "occursTo",
+  ] as const) {
+    if (query[name]) values[name] = dayNumber(query[name]);
+  }
+  const used = Object.keys(values) as FilterShape["used"];
+  return [{ used, status: query.status, kinds: query.kinds }, values];
+}
+
+export function conditionsOf(
+  eb: Conditions,
+  { used, status, kinds }: FilterShape,
+  values: FilterValues,
+): Expression<SqlBool>[] {
+  const literals = <T>(list: T[]): Expression<T>[] => list.map((value) => sql.lit(value));
+  return [
+    ...used.map((name) => FILTERS[name](eb, values[name] as never)),
+    ...(status ? [eb("status", "in", literals(status))] : []),
+    ...(kinds ? [eb("kind", "in", literals(kinds))] : []),
+  ];
+}
