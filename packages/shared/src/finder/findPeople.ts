@@ -4,6 +4,9 @@ import { TRADES } from "./knowledge/trades";
 import type { Condition } from "./question/condition";
 import { writtenOf } from "./question/draft";
 import { readRequest, type Request } from "./question/readQuestion";
+import type { Wants } from "./question/wants";
+import { lineageOf } from "./reading/hierarchy";
+import { baseFormOf } from "./reading/inflection";
 import { type Profile, profileOf } from "./reading/profile";
 import { createSpeller, type Word } from "./reading/words";
 import type { FinderInput, FinderResult, Understood } from "./types";
@@ -15,13 +18,18 @@ const MOST_QUESTIONS = 8;
 
 /** Answers "find someone who…" from the records alone. People must not be changed in place. */
 export function findPeople({ people, questions, today }: FinderInput): FinderResult {
-  const speller = createSpeller();
+  const speller = createSpeller(baseFormOf);
   const profiles = people.map((person) => profileOf(person, speller));
-  const isKnownName = ({ spelling }: Word): boolean =>
+  const isUsed = ({ spelling }: Word, counts: (word: Word) => boolean): boolean =>
     profiles.some(({ words }) =>
-      words.some((word) => word.text === 0 && word.spelling.plain === spelling.plain),
+      words.some((word) => word.spelling.plain === spelling.plain && counts(word)),
     );
-  const request = readRequest(questions.slice(-MOST_QUESTIONS), { today, speller, isKnownName });
+  const request = readRequest(questions.slice(-MOST_QUESTIONS), {
+    today,
+    speller,
+    isKnownName: (asked) => isUsed(asked, (word) => word.text === 0),
+    isInRecords: (asked) => isUsed(asked, () => true),
+  });
 
   const candidates = candidatesOf(request, profiles);
   let fits = candidates;
@@ -37,7 +45,7 @@ export function findPeople({ people, questions, today }: FinderInput): FinderRes
       id: profile.person.id,
       evidence: evidenceOf(profile, ranges),
     })),
-    understood: understoodOf({ ...request, conditions }),
+    understood: understoodOf({ ...request, conditions }, fits[0]),
     ruledOut: request.subjects.length > 0 ? candidates.length - fits.length : 0,
   };
 }
@@ -72,17 +80,29 @@ function byRank(a: Fit, b: Fit): number {
   );
 }
 
-function understoodOf({ subjects, conditions, isFollowUp }: Request): Understood {
-  const trades = new Set(
-    subjects.flatMap(({ wants }) => wants.main.map(({ cue }) => TRADES[cue.trade]!)),
-  );
+function understoodOf(
+  { subjects, conditions, isFollowUp }: Request,
+  best: Fit | undefined,
+): Understood {
+  const trades = subjects
+    .flatMap(({ wants }) => tradesToName(wants, best))
+    .map((id) => TRADES[id]!);
   const literal = subjects.flatMap(({ name, speciality, wants, chunks }): { words: Word[] }[] =>
-    name ? [name] : speciality ? [speciality] : wants.main.length === 0 ? chunks : [],
+    name ? [name] : speciality ? [speciality] : wants.trades.length === 0 ? chunks : [],
   );
   return {
-    trades: [...trades].slice(0, 3).map(({ vi, en }) => ({ vi, en })),
+    trades: [...new Set(trades)].map(({ vi, en }) => ({ vi, en })),
     words: literal.map(({ words }) => writtenOf(words)).join(" ") || null,
     conditions: conditions.map(({ label }) => label),
     isFollowUp,
   };
+}
+
+/** A problem may point to several trades: the reply names the one that the best match has. */
+function tradesToName({ trades, isStory }: Wants, best: Fit | undefined): string[] {
+  if (!isStory) return trades.slice(0, 3);
+  const own = trades.find((trade) =>
+    best?.profile.skills.some(({ hit }) => lineageOf(hit.cue.trade).has(trade)),
+  );
+  return own ? [own] : trades.slice(0, 1);
 }

@@ -31,7 +31,15 @@ export function fitsOf(subject: Subject, profiles: readonly Profile[]): Fit[] {
       (fit) => joined(fit, tradeFit(wants.weights, fit.profile)) ?? [],
     );
     // In "bé Na bị sốt" the name is the patient's.
-    fits = withTrade.length > 0 ? withTrade : hit?.cue.kind === "needs" ? byTrade() : named;
+    fits =
+      withTrade.length > 0
+        ? withTrade
+        : wants.isStory && hit?.cue.kind === "needs"
+          ? byTrade()
+          : named;
+  } else if (wants.isStory) {
+    const retold = each((profile) => storyFit(chunks, profile));
+    fits = [...byTrade(), ...retold, ...each((profile) => fullNameFit(chunks, profile))];
   } else if (!hit) {
     fits = bestOf([...each((profile) => chunkAsName(chunks, profile)), ...byWords(chunks)]);
     if (chunks.length === 0) fits = each((profile) => placeFit(subject, profile));
@@ -62,7 +70,8 @@ export function fitsOf(subject: Subject, profiles: readonly Profile[]): Fit[] {
   const best = new Map<Profile, Fit>();
   for (const fit of fits)
     if (fit.score > (best.get(fit.profile)?.score ?? 0)) best.set(fit.profile, fit);
-  return [...best.values()].map((fit) => withContext(fit, subject));
+  const ranked = [...best.values()].map((fit) => withContext(fit, subject));
+  return wants.isStory ? bestOf(ranked, 0.35) : ranked;
 }
 
 export function joined(a: Fit, b: Fit | undefined): Fit | undefined {
@@ -70,9 +79,9 @@ export function joined(a: Fit, b: Fit | undefined): Fit | undefined {
 }
 
 /** Drops those far behind the best: a sound-alike name is no match beside the name itself. */
-function bestOf(fits: Fit[]): Fit[] {
+function bestOf(fits: Fit[], share = 0.55): Fit[] {
   const top = fits.reduce((most, fit) => Math.max(most, fit.score), 0);
-  return fits.filter((fit) => fit.score > top * 0.55);
+  return fits.filter((fit) => fit.score > top * share);
 }
 
 function tradeFit(weights: ReadonlyMap<string, number>, profile: Profile): Fit | undefined {
@@ -137,6 +146,16 @@ function wordFit(chunks: readonly Chunk[], profile: Profile, mustBeWhole = false
   return fit;
 }
 
+/** A problem told at length may share a phrase with the note of whoever solves it. */
+function storyFit(chunks: readonly Chunk[], profile: Profile): Fit | undefined {
+  const echoes = chunks
+    .flatMap((chunk) => echoOf(chunk, profile) ?? [])
+    .filter(({ run }) => run > 1);
+  if (echoes.length === 0) return undefined;
+  const score = echoes.reduce((sum, { run, weight }) => sum + run * weight * 0.12, 0);
+  return { profile, score, ranges: echoes.flatMap(({ ranges }) => ranges) };
+}
+
 function isTelling({ share, run }: Echo, { words }: Chunk, isAllThatWasAsked: boolean): boolean {
   if (run > 1) return share >= 0.5;
   const isLong = words.every((word) => word.spelling.plain.length > 4);
@@ -181,7 +200,7 @@ function withContext(fit: Fit, subject: Subject): Fit {
   for (const { subject: said, cue } of subject.wants.main) {
     const isEchoed =
       cue.kind !== "names" && profile.skills.some(({ hit }) => hit.subject.phrase === said.phrase);
-    if (isEchoed) return { ...result, score: result.score + 0.2 };
+    if (isEchoed) return { ...result, score: result.score + fit.score * 0.2 };
   }
   return result;
 }

@@ -22,6 +22,8 @@ export interface Trade {
   topics?: string;
   /** Problems that call for them. In a record these say nothing about its person's trade. */
   needs?: string;
+  /** Plain phrases that turn up when such a problem is told. They add up; one seldom decides. */
+  clues?: string;
 }
 
 export type Trades = Record<string, Trade>;

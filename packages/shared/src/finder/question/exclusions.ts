@@ -4,11 +4,11 @@ import type { Profile } from "../reading/profile";
 import { covers, lengthOf, type Range } from "../reading/spans";
 import { isCapitalised, type Word } from "../reading/words";
 import { type Condition, holdsIf } from "./condition";
+import { hitsOf } from "./cues";
 import { type Draft, isOpen, spansOf, take, writtenOf } from "./draft";
 import { chunksOf, echoOf } from "./leftovers";
 import { matchName, takeName } from "./names";
 import { inPlaces, placeSpansOf } from "./places";
-import { hitsOf } from "./wants";
 
 /** Reads "không phải ở Hà Nội", "trừ anh Tuấn" and "not at Vietcombank". */
 export function takeExclusions(draft: Draft, isKnownName: (word: Word) => boolean): Condition[] {

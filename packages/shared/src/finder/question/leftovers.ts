@@ -82,20 +82,24 @@ export function echoOf({ words }: Pick<Chunk, "words">, profile: Profile): Echo 
 
 function longestRun(words: readonly Word[], at: number, profile: Profile): Range | undefined {
   let best: Range | undefined;
-  const { plain } = words[at]!.spelling;
+  const { sound } = words[at]!.spelling;
   for (let from = 0; from < profile.words.length; from++) {
     const first = profile.words[from]!;
-    if (first.spelling.plain !== plain && !sharesStem(first, words[at]!)) continue;
+    if (first.spelling.sound !== sound && !sharesStem(first, words[at]!)) continue;
     if (
       profile.isAside[from] ||
       (first.text === 0 && first.written !== first.written.toLowerCase())
     )
       continue;
     let to = from;
+    let slips = 0;
     for (; profile.words[to]?.clause === first.clause && at + to - from < words.length; to++) {
       const [own, asked] = [profile.words[to]!, words[at + to - from]!];
-      if (!isSameWord(own, asked) && !sharesStem(own, asked)) break;
+      if (isSameWord(own, asked) || sharesStem(own, asked)) continue;
+      if (own.spelling.sound !== asked.spelling.sound || words.length > 3 || slips++ > 0) break;
     }
+    // A slip passes only inside a whole phrase.
+    if (slips > 0 && (to - from < words.length || words.length === 1)) continue;
     if (to - from > (best ? lengthOf(best) : 0)) best = { from, to };
   }
   return best;

@@ -6,12 +6,13 @@ import type { Speller, Word } from "../reading/words";
 import { takeCloseness } from "./closeness";
 import type { Condition } from "./condition";
 import { takeContact } from "./contact";
+import { hitsOf } from "./cues";
 import { type Draft, draftOf, spansOf } from "./draft";
 import { takeExclusions } from "./exclusions";
 import { type Chunk, chunksOf } from "./leftovers";
 import { type Name, takeName } from "./names";
 import { takePlaces } from "./places";
-import { hitsOf, type Wants, wantsOf } from "./wants";
+import { type Wants, wantsOf } from "./wants";
 
 /** Who is asked for, apart from conditions. */
 export interface Subject {
@@ -37,11 +38,12 @@ export interface ReadingContext {
   today: Day;
   speller: Speller;
   isKnownName: (word: Word) => boolean;
+  isInRecords: (word: Word) => boolean;
 }
 
 /** Reads the last question, and as many before it as it builds on. */
 export function readRequest(questions: readonly string[], context: ReadingContext): Request {
-  const draft = draftOf(questions.at(-1) ?? "", context.speller);
+  const draft = draftOf(questions.at(-1) ?? "", context.speller, context.isInRecords);
   const request = readQuestion(draft, context);
   const link = questions.length > 1 ? linkOf(request, draft) : undefined;
   if (!link) return request;
@@ -80,7 +82,7 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
     mentionedPlaces: places.mentioned,
   };
   const hasSubject =
-    name !== undefined || wants.main.length + chunks.length + places.mentioned.length > 0;
+    name !== undefined || wants.trades.length + chunks.length + places.mentioned.length > 0;
   return {
     subjects: hasSubject ? [subject] : [],
     conditions: [...places.conditions, ...conditions],
@@ -88,8 +90,11 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
   };
 }
 
-function specialityOf({ main: [hit] }: Wants, leftovers: readonly Chunk[]): Chunk | undefined {
-  if (!hit || TRADES[hit.cue.trade]?.kind !== "broad") return undefined;
+function specialityOf(
+  { main: [hit], isStory }: Wants,
+  leftovers: readonly Chunk[],
+): Chunk | undefined {
+  if (!hit || isStory || TRADES[hit.cue.trade]?.kind !== "broad") return undefined;
   return leftovers.find(
     (chunk) =>
       (chunk.from >= endOf(hit) && chunk.from - endOf(hit) < 2) || chunk.to === startOf(hit),

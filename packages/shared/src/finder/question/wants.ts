@@ -1,82 +1,94 @@
 import { TRADES } from "../knowledge/trades";
 import { lineageOf } from "../reading/hierarchy";
-import { endOf, findHits, type Hit, startOf } from "../reading/hits";
+import { endOf, type Hit, hitCovers, startOf } from "../reading/hits";
 import { listOf } from "../reading/lexicon";
-import { covers, isA } from "../reading/spans";
-import { type Draft, follows, isOpen, spansOf } from "./draft";
+import { type ScoredHit, scoredHitsOf } from "./cues";
+import { type Draft, spansOf } from "./draft";
+import { chunksOf } from "./leftovers";
+import { weighStory } from "./story";
 
 export interface Wants {
+  /** The question tells a problem instead of naming who is wanted. */
+  isStory: boolean;
+  /** The trades that are wanted, best first. */
+  trades: string[];
+  /** How well each of them, and each that can stand in, answers the question: from 0 to 1. */
+  weights: Map<string, number>;
   /** The cues that say who is wanted, best first. */
   main: Hit[];
-  /** How well each trade answers the question, from 0 to 1. */
-  weights: Map<string, number>;
   /** Other trades that the question mentions. They only raise a rank. */
   context: Hit[];
 }
 
-const KIND_SCORE = { names: 3, needs: 2.7, topics: 2 };
-const RELATED_WEIGHT = 0.6;
+const STAND_IN_WEIGHT = 0.6;
 
-export function hitsOf(draft: Draft): Hit[] {
-  const usable = draft.spans.filter((span) => span.phrase.isContent && isOpen(draft, span));
-  return findHits(draft.words, draft.spans, usable, { withNeeds: true, slack: 0 }).filter(
-    (hit) => hit.gap < 12 && !(hit.size === 1 && isFillerToo(draft, hit)),
-  );
+export function wantsOf(draft: Draft): Wants {
+  const hits = scoredHitsOf(draft);
+  const story = tellsAStory(draft, hits[0]) ? weighStory(draft, hits) : undefined;
+  if (story && (story.size > 0 || hits.length === 0)) {
+    const main = hits.filter(({ cue }) => (story.get(cue.trade) ?? 0) > 0.7);
+    return {
+      isStory: true,
+      trades: [...story.keys()],
+      weights: withStandIns(story),
+      main,
+      context: [],
+    };
+  }
+  const [top] = hits;
+  const main = top ? mainHits(hits, top, draft) : [];
+  const asked = new Map<string, number>();
+  for (const hit of main) {
+    const isEqual = hit.cue.kind === main[0]!.cue.kind && isAlternative(hit, main[0]!, draft);
+    if (!asked.has(hit.cue.trade)) asked.set(hit.cue.trade, isEqual ? 1 : 0.75);
+  }
+  const weights = withStandIns(asked);
+  // "Luật sư" was asked for by name, so the speciality that the rest suggests only ranks them.
+  if (
+    top &&
+    !weights.has(top.cue.trade) &&
+    !TRADES[top.cue.trade]?.kind &&
+    main[0]?.cue.kind !== "names"
+  ) {
+    weights.set(top.cue.trade, 0.5);
+  }
+  const context = hits.filter(({ cue }) => !asked.has(cue.trade));
+  return { isStory: false, trades: [...asked.keys()], weights, main, context };
 }
 
-/** A question often names several trades: in "mở nhà hàng, cần người vẽ logo" only one is wanted. */
-export function wantsOf(draft: Draft): Wants {
-  const hits = hitsOf(draft);
-  const scores = new Map(hits.map((hit) => [hit, scoreOf(hit, hits, draft)]));
-  const ranked = hits.sort((a, b) => scores.get(b)! - scores.get(a)!);
-  const [top] = ranked;
-  if (!top) return { main: [], weights: new Map(), context: [] };
+function tellsAStory(draft: Draft, top: ScoredHit | undefined): boolean {
+  const rest = chunksOf(draft, (index) => top !== undefined && hitCovers(top, index));
+  const size = rest.reduce((sum, { words }) => sum + words.length, 0);
+  if (top && !TRADES[top.cue.trade]?.kind) {
+    return top.cue.kind === "needs" || (top.cue.kind === "topics" && !top.isRequested && size > 1);
+  }
+  if (
+    top &&
+    TRADES[top.cue.trade]?.kind === "broad" &&
+    top.isRequested &&
+    rest.every(({ from }) => from >= endOf(top)) &&
+    size < 4
+  )
+    return false;
+  const isAskedOutright = spansOf(draft, "@request").some(({ to }) => to <= (rest[0]?.from ?? 0));
+  return isAskedOutright
+    ? size > 3 || (size > 2 && rest.length > 1)
+    : size > 0 && draft.isTaken.filter((isTaken) => !isTaken).length > 3;
+}
 
-  const narrower = ranked.filter(
-    (hit) =>
-      hit.cue.trade !== top.cue.trade &&
-      lineageOf(hit.cue.trade).has(top.cue.trade) &&
-      scores.get(hit)! > 0.5,
+/** The best cue, or the speciality of it that the question also gives, with its equals. */
+function mainHits(hits: readonly ScoredHit[], top: ScoredHit, draft: Draft): ScoredHit[] {
+  const narrower = hits.filter(
+    ({ cue, score }) =>
+      cue.trade !== top.cue.trade && lineageOf(cue.trade).has(top.cue.trade) && score > 0.5,
   );
   const best = narrower[0] ?? top;
-  const main = (narrower.length > 0 ? narrower : ranked).filter(
-    (hit) =>
-      hit === best ||
-      isAlternative(hit, best, draft) ||
-      (!lineageOf(best.cue.trade).has(hit.cue.trade) &&
-        !TRADES[hit.cue.trade]?.kind &&
-        scores.get(best)! - scores.get(hit)! <
-          (hit.cue.kind === "needs" && best.cue.kind !== "names" ? 1.5 : 0.35)),
-  );
-  const weights = new Map<string, number>();
-  function want(trade: string, weight: number): void {
-    weights.set(trade, Math.max(weight, weights.get(trade) ?? 0));
-  }
-  for (const hit of main) {
-    const isEqual = isAlternative(hit, best, draft) && hit.cue.kind === best.cue.kind;
-    const weight = hit === best || isEqual ? 1 : 0.75;
-    want(hit.cue.trade, weight);
-    for (const trade of listOf(TRADES[hit.cue.trade]?.or)) want(trade, weight * RELATED_WEIGHT);
-  }
-  // "Luật sư" was asked for by name, so the speciality that the problem suggests only ranks them.
-  if (best !== top && !TRADES[top.cue.trade]?.kind && best.cue.kind !== "names")
-    want(top.cue.trade, 0.5);
-  return {
-    main,
-    weights,
-    context: ranked.filter(
-      (hit) => !weights.has(hit.cue.trade) || weights.get(hit.cue.trade)! < 0.7,
-    ),
-  };
-}
-
-function isFillerToo(draft: Draft, { subject }: Hit): boolean {
-  return draft.spans.some(
-    (span) =>
-      isA(span, "@filler") &&
-      covers(span, subject.from) &&
-      (span.to - span.from > 1 || subject.likeness === "guess" || span.likeness === "guess"),
-  );
+  return (narrower.length > 0 ? narrower : hits).filter((hit) => {
+    if (isAlternative(hit, best, draft)) return true;
+    const isVaguer = lineageOf(best.cue.trade).has(hit.cue.trade) || TRADES[hit.cue.trade]?.kind;
+    const margin = hit.cue.kind === "needs" && best.cue.kind !== "names" ? 1.5 : 0.35;
+    return !isVaguer && best.score - hit.score < margin;
+  });
 }
 
 function isAlternative(hit: Hit, best: Hit, draft: Draft): boolean {
@@ -87,35 +99,12 @@ function isAlternative(hit: Hit, best: Hit, draft: Draft): boolean {
   );
 }
 
-function scoreOf(hit: Hit, hits: readonly Hit[], draft: Draft): number {
-  const kind = TRADES[hit.cue.trade]?.kind;
-  const [start, end] = [startOf(hit), endOf(hit)];
-  let score = KIND_SCORE[hit.cue.kind] + Math.min(hit.size, 5) * 0.15 - hit.gap * 0.06;
-  if (kind) score -= kind === "tie" ? 3 : 1.2;
-  if (hit.spans.some((span) => span.likeness === "slip")) score -= 1.2;
-  if (hit.size === 1 && hit.subject.likeness === "guess") score -= 0.5;
-
-  const specific = hits.filter((other) => !TRADES[other.cue.trade]?.kind);
-  const isRequested = spansOf(draft, "@request").some(
-    (request) =>
-      request.from <= start &&
-      start - request.to < 7 &&
-      draft.words[request.from]!.clause === draft.words[start]!.clause &&
-      !specific.some(
-        (other) =>
-          startOf(other) >= request.to && endOf(other) <= start && other.cue.kind !== "topics",
-      ),
-  );
-  if (isRequested) score += 1.1;
-  const isPurpose = spansOf(draft, "@purpose").some(
-    (span) =>
-      span.to <= start &&
-      start - span.to < 3 &&
-      specific.some((other) => endOf(other) <= span.from),
-  );
-  if (isPurpose) score -= 1;
-  const isOwn =
-    follows(draft, start, "@owner") || spansOf(draft, "@mine").some((span) => span.from === end);
-  if (isOwn && hit.cue.kind !== "needs") score -= 1.2;
-  return score;
+function withStandIns(asked: ReadonlyMap<string, number>): Map<string, number> {
+  const weights = new Map(asked);
+  for (const [trade, weight] of asked) {
+    for (const other of listOf(TRADES[trade]?.or)) {
+      weights.set(other, Math.max(weight * STAND_IN_WEIGHT, weights.get(other) ?? 0));
+    }
+  }
+  return weights;
 }

@@ -2,7 +2,7 @@ import { GRAMMAR, SHORT_WORDS } from "../knowledge/grammar";
 import { GROUPS } from "../knowledge/groups";
 import { PLACES } from "../knowledge/places";
 import { TRADES } from "../knowledge/trades";
-import { createSpeller, type Spelling } from "./words";
+import { createSpeller, hasAccent, type Spelling } from "./words";
 
 export const CUE_KINDS = ["names", "topics", "needs"] as const;
 
@@ -19,6 +19,8 @@ export interface Phrase {
   terms: string[];
   /** Cues whose last part this phrase fills. */
   cues: Cue[];
+  /** Trades that it hints at, each with its strength. */
+  clues?: Map<string, number>;
   place?: string;
   /** It means something, unlike a phrase that is only grammar. */
   isContent: boolean;
@@ -38,6 +40,9 @@ export interface Lexicon {
   shortWords: Set<string>;
   areaOf: Map<string, string>;
 }
+
+/** The thing without its trouble, as "trần nhà" is without "hỏng", is a weak clue. */
+const HALF_A_NEED = 0.5;
 
 let built: Lexicon | undefined;
 
@@ -77,8 +82,29 @@ function build(): Lexicon {
     for (const part of cue.parts) {
       for (const term of part) {
         const fillers = groups.get(term) ?? [phraseOf(term)];
-        if (part === cue.parts.at(-1)) for (const phrase of fillers) phrase.cues.push(cue);
+        if (part !== cue.parts.at(-1)) continue;
+        for (const phrase of fillers) {
+          phrase.cues.push(cue);
+          if (kind === "needs" && cue.parts.length > 1) addClue(trade, phrase, HALF_A_NEED);
+        }
       }
+    }
+  }
+
+  function addClue(trade: string, phrase: Phrase, strength: number): void {
+    (phrase.clues ??= new Map()).set(trade, strength);
+  }
+
+  /** "Bảo hộ lao động" is BHLĐ in an address book. Shorter initials stand for too many things. */
+  function addInitials(): void {
+    for (const { text, spellings, cues } of Array.from(phrases.values())) {
+      if (spellings.length < 4 || !spellings.some(hasAccent)) continue;
+      const initials = spellings.map(({ exact }) => exact[0]).join("");
+      const written = /[aeiouy]/.test(initials) ? initials.toUpperCase() : initials;
+      if (phrases.has(initials)) continue;
+      for (const { trade, kind, parts } of cues)
+        if (parts.length === 1 && kind !== "needs" && parts[0]![0] === text)
+          addCue(trade, kind, written);
     }
   }
 
@@ -102,7 +128,12 @@ function build(): Lexicon {
       for (const text of [place, ...aliases]) phraseOf(text).place = place;
     }
   }
+  addInitials();
   addGroups(GRAMMAR, false);
+  for (const [id, { clues }] of Object.entries(TRADES)) {
+    for (const text of listOf(clues))
+      for (const phrase of groups.get(text) ?? [phraseOf(text, false)]) addClue(id, phrase, 1);
+  }
   return result;
 }
 

@@ -131,9 +131,12 @@ function weightOf(hit: Hit, hits: readonly Hit[], profile: Profile): number {
   if (field === "title" || field === "tags" || field === "name") return weight;
   // The accountant of a hospital is an accountant first.
   const titled = hits.filter(
-    (other) => fieldAt(profile, other.subject.from) === "title" && !TRADES[other.cue.trade]?.kind,
+    (other) =>
+      (fieldAt(profile, other.subject.from) === "title" ||
+        (field !== "organization" && fieldAt(profile, other.subject.from) === "tags")) &&
+      !TRADES[other.cue.trade]?.kind,
   );
   const isSideline =
     titled.length > 0 && !titled.some((other) => areKindred(other.cue.trade, hit.cue.trade));
-  return isSideline ? weight * 0.75 : weight;
+  return isSideline ? weight * (hit.cue.kind === "names" ? 0.85 : 0.7) : weight;
 }

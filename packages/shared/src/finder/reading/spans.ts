@@ -70,7 +70,7 @@ export function standsAlone(
 ): boolean {
   for (const other of spans) {
     if (other.from >= span.to) break;
-    if (!isEclipsedBy(span, other) || isWithin(other, [span, ...partners])) continue;
+    if (!isEclipsedBy(span, other, spans) || isWithin(other, [span, ...partners])) continue;
     // "Bị sốt" says no more than "sốt".
     if (
       other.to === span.to &&
@@ -78,15 +78,31 @@ export function standsAlone(
       partners.length > 1
     )
       continue;
-    if (isWithin(span, [other]) || !spans.some((third) => isEclipsedBy(other, third))) return false;
+    if (isWithin(span, [other]) || !spans.some((third) => isEclipsedBy(other, third, spans)))
+      return false;
   }
   return true;
 }
 
-function isEclipsedBy(span: Span, other: Span): boolean {
+function isEclipsedBy(span: Span, other: Span, spans: readonly Span[]): boolean {
   if (!overlaps(span, other) || !other.phrase.isContent) return false;
+  if (other.likeness === "slip" && !span.phrase.isContent) return false;
+  const [first, second] = span.from < other.from ? [span, other] : [other, span];
+  if (first.from < second.from && first.to < second.to && yieldsTo(first, second, spans))
+    return span === first;
   const lead = lengthOf(other) - lengthOf(span);
   return lead > 0 || (lead === 0 && other.from < span.from);
+}
+
+/** "Bán xe nâng" reads better as "bán" and "xe nâng" than as "bán xe" and a stray "nâng". */
+function yieldsTo(first: Span, second: Span, spans: readonly Span[]): boolean {
+  return (
+    second.phrase.isContent &&
+    spans.some(
+      ({ from, to, phrase }) => from === first.from && to === second.from && phrase.isContent,
+    ) &&
+    !spans.some((span) => span.from === first.to && (span.to > second.to || isA(span, "@filler")))
+  );
 }
 
 function likenessOf(phrase: Phrase, words: readonly Word[], from: number): Likeness | undefined {
@@ -106,7 +122,8 @@ function likenessOf(phrase: Phrase, words: readonly Word[], from: number): Liken
   if (guesses + slips + misspelt === 0) return "exact";
   if (spellings.length === 1) {
     const { isBare, spelling } = words[from]!;
-    const isTooCommon = phrase.isContent && lexicon().shortWords.has(spelling.plain);
+    const isTooCommon =
+      (phrase.isContent || phrase.clues) && lexicon().shortWords.has(spelling.plain);
     return guesses === 1 && isBare && !isTooCommon ? "guess" : undefined;
   }
   if (slips + misspelt === 0) return "guess";

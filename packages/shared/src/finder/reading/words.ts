@@ -31,11 +31,11 @@ const ENGLISH =
 const FINAL_Y = /^(s|k|l|m|t|h|v|qu)y(?![a-z])/;
 
 /** Spells each distinct word once. */
-export function createSpeller(): Speller {
+export function createSpeller(baseFormOf?: (word: string) => string): Speller {
   const known = new Map<string, Spelling>();
   return (written) => {
     let spelling = known.get(written);
-    if (!spelling) known.set(written, (spelling = spell(written)));
+    if (!spelling) known.set(written, (spelling = spell(written, baseFormOf)));
     return spelling;
   };
 }
@@ -71,9 +71,9 @@ export function isSameWord(a: Word, b: Word): boolean {
   return a.spelling.exact === b.spelling.exact || a.isBare || b.isBare;
 }
 
-function spell(written: string): Spelling {
+function spell(written: string, baseFormOf = (word: string): string => word): Spelling {
   const accented = ACCENT.test(written) ? accentedWords(written).join("") : written.toLowerCase();
-  const exact = singular(accented).replace(FINAL_Y, "$1i");
+  const exact = baseFormOf(singular(accented)).replace(FINAL_Y, "$1i");
   const plain = fold(exact);
   return { exact, plain, sound: soundOf(plain) };
 }

@@ -8,6 +8,7 @@ export const BUSINESS: Trades = {
     topics: `nhân sự, hr, hcns, hành chính nhân sự, human resources, tiền lương, tính lương, c b, payroll,
       people operations`,
     needs: "bảng lương, thang lương, nội quy, kpi, lương thưởng, hợp đồng lao động",
+    clues: `lương, thưởng, nghỉ việc, chấm công, phúc lợi, đánh giá, kỷ luật, salary, turnover, benefits`,
   },
   recruiter: {
     vi: "người làm tuyển dụng",
@@ -19,6 +20,8 @@ export const BUSINESS: Trades = {
     needs: `tuyển, cần tuyển, tuyển người,
       tuyển + @staff/kế toán/giám đốc/trưởng phòng/kỹ sư/lập trình viên/sale, thiếu người,
       tìm việc, xin việc, hiring, recruit, hire + @staff, candidate`,
+    clues: `đăng tin, ứng viên, nộp, vị trí, phỏng vấn, nghỉ việc, thay thế, cv, trưởng phòng,
+      không ai nộp, vacancy, position, applicant, resigned, quit, fill, role`,
   },
   staffing: {
     vi: "người cung ứng lao động",
@@ -28,6 +31,7 @@ export const BUSINESS: Trades = {
     topics: `cung ứng lao động, cung ứng nhân lực, lao động thời vụ, cho thuê lao động,
       lao động phổ thông, staffing, manpower`,
     needs: "thiếu/tuyển + công nhân, thời vụ, temporary worker",
+    clues: `công nhân, thiếu người, vào vụ, cao điểm, tăng ca, đơn gấp, workers, seasonal, short handed`,
   },
   corporateTraining: {
     vi: "chuyên gia đào tạo",
@@ -36,6 +40,7 @@ export const BUSINESS: Trades = {
     topics: `đào tạo, kỹ năng mềm, kỹ năng lãnh đạo, khai vấn, thuyết trình, training, leadership,
       public speaking`,
     needs: "đào tạo/train + @staff/đội ngũ/sale/team",
+    clues: "kỹ năng, đội ngũ, quản lý cấp trung, chốt đơn, tập huấn, workshop, skills",
   },
   consultant: {
     vi: "chuyên gia tư vấn quản trị",
@@ -43,6 +48,7 @@ export const BUSINESS: Trades = {
     names: "cố vấn, mentor",
     topics: `tư vấn chiến lược, tư vấn quản trị, tư vấn doanh nghiệp, chiến lược, tái cấu trúc, strategy,
       consulting, restructuring, mckinsey, bcg`,
+    clues: "quy trình, bộ máy, thua lỗ, định hướng, rối, cơ cấu, process",
   },
   franchise: {
     vi: "chuyên gia nhượng quyền",

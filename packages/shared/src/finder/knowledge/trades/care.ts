@@ -7,6 +7,7 @@ export const CARE: Trades = {
     names: `giúp việc, ô sin, osin, oshin, quản gia, maid, domestic helper, helper, house cleaner`,
     topics: "dọn nhà, lau nhà, việc nhà, housekeeping, housework",
     needs: "nấu cơm",
+    clues: `bừa bộn, dọn dẹp, cơm nước, giặt giũ, lau dọn, theo giờ, đi chợ, không ai dọn, chores, tidy`,
   },
   nanny: {
     vi: "người trông trẻ",
@@ -15,6 +16,7 @@ export const CARE: Trades = {
     names: "bảo mẫu, vú em, babysitter, childminder",
     topics: "trông trẻ, giữ trẻ, trông bé, childcare, babysitting, babysit",
     needs: "trông/giữ/đón/look after/watch/mind + @child",
+    clues: "không ai trông, đi làm lại, hết thai sản, ở nhà với, đón con, maternity leave",
   },
   postnatal: {
     vi: "người chăm mẹ và bé sau sinh",
@@ -31,6 +33,8 @@ export const CARE: Trades = {
     topics: `dưỡng lão, viện dưỡng lão, nuôi bệnh, chăm bệnh,
       chăm/chăm sóc/trông/trông nom/care/look after + @elder, nursing home, elder care, home care`,
     needs: "nằm liệt, liệt giường, bedridden",
+    clues: `nằm viện, nằm một chỗ, già yếu, một mình, không ai chăm, túc trực, đút ăn, lẫn, tai biến,
+      frail, alone`,
   },
   vet: {
     vi: "bác sĩ thú y",
@@ -38,6 +42,7 @@ export const CARE: Trades = {
     names: "veterinarian, bs thú y, animal doctor, @doctor + @pet",
     topics: "thú y, veterinary, animal hospital, triệt sản",
     needs: "@ill/@hurt/tiêm/chích/tiêm phòng/chích ngừa/limping/vaccine + @pet/@livestock",
+    clues: "@pet, @livestock, bỏ ăn, ủ rũ, nằm một chỗ, dịch tả, ghẻ, ve, rụng lông, fleas",
   },
   petCare: {
     vi: "dịch vụ chăm sóc thú cưng",
@@ -45,11 +50,13 @@ export const CARE: Trades = {
     names: "pet sitter, dog walker",
     topics: `thú cưng, pet shop, petshop, pet, grooming, cắt tỉa lông,
       spa/khách sạn/hotel/tắm/trông/gửi/giữ/cắt lông/tỉa lông/boarding/groom/look after + @pet`,
+    clues: "@pet, lông, đi vắng, đi du lịch, về quê, fur, away",
   },
   dogTrainer: {
     vi: "người huấn luyện chó",
     en: "dog trainer",
     topics: "huấn luyện/dạy/train/training + @pet",
+    clues: "sủa, cắn, không nghe lời, đi bậy, phá, barking, bites, obey, leash",
   },
   breeder: {
     vi: "người nhân giống chó mèo",
@@ -62,6 +69,7 @@ export const CARE: Trades = {
     vi: "người chơi cá cảnh",
     en: "aquarium specialist",
     topics: "cá cảnh, cá koi, hồ koi, hồ cá, bể cá, thủy sinh, cá rồng, koi, aquarium, fish tank",
+    clues: "cá, nổi đầu, rêu, nước hồ, pond",
   },
   fengShui: {
     vi: "thầy phong thủy",
@@ -70,6 +78,8 @@ export const CARE: Trades = {
     topics: "phong thủy, feng shui, fengshui, xem ngày, coi ngày, xem hướng",
     needs: `ngày tốt, ngày đẹp, ngày lành, chọn ngày, giờ tốt, hướng nhà, hướng bếp, hướng bàn, hợp tuổi,
       hợp mệnh, xem tuổi, coi tuổi, động thổ, auspicious, lucky date, lucky day`,
+    clues: `hướng, tuổi, mệnh, khởi công, khai trương, xui, xui xẻo, lận đận, bàn thờ, kê, cất nóc,
+      ngày nào, giờ đẹp, hoàng đạo, bad luck, lucky`,
   },
   fortune: {
     vi: "thầy tử vi",
@@ -79,6 +89,7 @@ export const CARE: Trades = {
     topics: `tử vi, xem bói, coi bói, bói, tarot, thần số học, chiêm tinh, xem tướng, bát tự, kinh dịch,
       horoscope, astrology, numerology`,
     needs: "vận hạn, lá số",
+    clues: "vận, số mệnh, xui, năm tuổi, tam tai, tình duyên, sao xấu, đặt tên, destiny, luck",
   },
   ritual: {
     vi: "thầy cúng",
@@ -86,6 +97,7 @@ export const CARE: Trades = {
     or: "monk",
     names: "thầy pháp, cô đồng, shaman",
     topics: `cúng, đồ cúng, mâm cúng, hầu đồng, giải hạn, nhập trạch, vàng mã, đồ thờ, bàn thờ, lễ cúng`,
+    clues: `lễ, khấn, về nhà mới, động thổ, thần tài, thổ công, bát hương, vong, offering, altar`,
   },
   monk: {
     vi: "nhà sư",
@@ -94,6 +106,7 @@ export const CARE: Trades = {
     topics: `chùa, phật giáo, thiền viện, tịnh xá, cầu siêu, cầu an, tụng kinh, quy y, khóa tu, pagoda,
       buddhist, temple`,
     needs: "49 ngày",
+    clues: "tụng, kinh, siêu độ, lễ, thất, chanting, prayer",
   },
   priest: {
     vi: "linh mục",
@@ -110,11 +123,35 @@ export const CARE: Trades = {
       trại hòm, quan tài, hậu sự, bốc mộ, cải táng, lăng mộ, xây mộ, bia mộ, funeral, cremation,
       cemetery, burial`,
     needs: "qua đời, vừa mất, mới mất, có tang, người mất, từ trần, passed away",
+    clues: "mất, tang, chôn, mộ, liệm, hấp hối, tro cốt, viếng, died, grave, coffin, ashes",
   },
   matchmaker: {
     vi: "người mai mối",
     en: "matchmaker",
     names: "bà mối, ông mai, bà mai",
     topics: "mai mối, hẹn hò, dating",
+    clues: "ế, độc thân, chưa có người yêu, chưa lấy, single",
+  },
+  poultryHatchery: {
+    vi: "trại giống gia cầm",
+    en: "hatchery",
+    is: "animalFarming",
+    topics: "gà giống, vịt giống, heo giống, lợn giống, con giống, lò ấp",
+  },
+  birds: {
+    vi: "người chơi chim cảnh",
+    en: "bird keeper",
+    topics: "chim cảnh, chào mào, vẹt, gà chọi, gà đá, parrot",
+  },
+  horses: {
+    vi: "người nuôi ngựa",
+    en: "horse trainer",
+    topics: "ngựa, cưỡi ngựa, horse, horse riding, equestrian",
+  },
+  funeralMusic: {
+    vi: "đội nhạc hiếu",
+    en: "funeral band",
+    is: "funeral",
+    topics: "nhạc hiếu, kèn trống, kèn đám ma, nhạc lễ, phường bát âm",
   },
 };

@@ -15,6 +15,8 @@ export const CONSTRUCTION: Trades = {
     topics: `xây nhà, thi công xây dựng, xây lắp, xây thô, sửa nhà, sửa chữa nhà, cải tạo, xây xưởng,
       xây nhà xưởng, renovation, renovate, remodel`,
     needs: `xây/build/building + @home/nhà xưởng/kho/factory/warehouse, nâng tầng, lên tầng, cơi nới`,
+    clues: `xây, khởi công, đổ móng, đổ mái, xuống cấp, thêm tầng, thêm phòng, đập đi, build, extension,
+      storey`,
   },
   mason: {
     vi: "thợ hồ",
@@ -33,6 +35,7 @@ export const CONSTRUCTION: Trades = {
       giám sát thi công`,
     topics: "kết cấu, cầu đường, nền móng, địa chất, kiểm định công trình",
     needs: `nứt + tường/nhà/trần/dầm/cột, lún, sụt lún, nhà nghiêng, crack/cracked + wall/ceiling`,
+    clues: "nứt, móng, dầm, cột, nghiêng, chịu lực, crack, foundation, beam",
   },
   estimator: {
     vi: "kỹ sư dự toán",
@@ -47,6 +50,7 @@ export const CONSTRUCTION: Trades = {
     names: "kts",
     topics: "kiến trúc, architecture, thiết kế nhà, architectural",
     needs: "@design + @home, bản vẽ, floor plan, blueprint",
+    clues: `xây, kiểu nhà, mẫu nhà, bố trí, mặt tiền, phối cảnh, miếng đất, layout, plans, drawings`,
   },
   interior: {
     vi: "nhà thiết kế nội thất",
@@ -54,6 +58,8 @@ export const CONSTRUCTION: Trades = {
     names: "decorator",
     topics: "@design + nội thất/interior, nội thất, interior, decor, fit out",
     needs: "trang trí + @home/văn phòng/quán, decorate",
+    clues: `trống, bày, bố trí, phòng khách, phòng ngủ, nhận nhà, căn hộ mới, trang trí, phong cách,
+      living room, furnish, makeover`,
   },
   furniture: {
     vi: "người bán đồ nội thất",
@@ -69,6 +75,8 @@ export const CONSTRUCTION: Trades = {
     names: "woodworker, joiner, cabinet maker",
     topics: "mộc, xưởng mộc, đóng tủ, đóng bàn ghế, carpentry, woodwork",
     needs: "đóng/@fix/@broken + tủ/giường/kệ/bàn ghế/tủ bếp/cửa gỗ/bản lề",
+    clues: `gỗ, tủ, kệ, bản lề, cánh tủ, ngăn kéo, xệ, ọp ẹp, lung lay, shelf, shelves, wooden, drawer,
+      hinge, cupboard`,
   },
   upholstery: {
     vi: "thợ bọc ghế",
@@ -82,6 +90,7 @@ export const CONSTRUCTION: Trades = {
     names: "surveyor",
     topics: "đo đạc, trắc địa, đo vẽ, cắm mốc, land survey",
     needs: "đo đất, đo lại đất",
+    clues: "diện tích, ranh, mốc, đo, boundary, measure",
   },
   mep: {
     vi: "kỹ sư cơ điện",
@@ -121,7 +130,7 @@ export const CONSTRUCTION: Trades = {
   timber: {
     vi: "nhà cung cấp gỗ",
     en: "timber supplier",
-    topics: "gỗ, ván ép, gỗ công nghiệp, mdf, pallet, timber, lumber, plywood, wood",
+    topics: "gỗ, ván ép, gỗ công nghiệp, mdf, timber, lumber, plywood, wood",
   },
   paintSupplier: {
     vi: "đại lý sơn",
@@ -132,31 +141,33 @@ export const CONSTRUCTION: Trades = {
     vi: "đội san lấp và phá dỡ",
     en: "earthworks contractor",
     is: "construction",
-    topics: `san lấp, phá dỡ, ép cọc, khoan cọc, đào móng, khoan cắt bê tông, demolition, piling,
-      excavation`,
-    needs: "đập nhà, dỡ nhà",
+    topics: "san lấp, đào móng, khoan cắt bê tông, excavation",
   },
   heavyEquipment: {
     vi: "người cho thuê máy công trình",
     en: "heavy equipment supplier",
-    topics: `máy xúc, máy đào, xe cuốc, xe lu, máy công trình, giàn giáo, cốp pha, excavator, scaffolding`,
+    topics: "máy xúc, máy đào, xe cuốc, xe lu, máy công trình, excavator",
   },
   crane: {
     vi: "dịch vụ xe cẩu",
     en: "crane service",
     is: "heavyEquipment",
-    topics: "xe cẩu, cần cẩu, cẩu hàng, cẩu tháp, cầu trục, crane",
+    topics: `xe cẩu, cần cẩu, cẩu hàng, cẩu tháp, cầu trục, crane, cẩu, cẩu chuyên dùng, cẩu tự hành,
+      nâng hạ, di dời máy móc, siêu trường, siêu trọng, heavy lift, rigging`,
+    clues: "nhấc, nâng, tấn, lên cao, lên nóc, hạ, lift, hoist, ton, tonne, heavy",
   },
   forklift: {
     vi: "dịch vụ xe nâng",
     en: "forklift supplier",
     is: "heavyEquipment",
     topics: "xe nâng, forklift",
+    clues: "pallet, nâng hàng, dỡ hàng, bốc hàng, lên kệ, unload",
   },
   elevator: {
     vi: "người làm thang máy",
     en: "lift technician",
     topics: "thang máy, thang cuốn, elevator, escalator, lift",
+    clues: "kẹt thang, cabin, kẹt tầng, giữa tầng, between floors",
   },
   landscaping: {
     vi: "người làm sân vườn",
@@ -164,6 +175,7 @@ export const CONSTRUCTION: Trades = {
     names: "gardener, thợ làm vườn",
     topics: `sân vườn, cảnh quan, làm vườn, tiểu cảnh, hòn non bộ, cây xanh, cắt cỏ, tỉa cây, cắt tỉa,
       chặt cây, landscaping, landscape, garden, gardening, lawn`,
+    clues: "cỏ, sân, vườn, um tùm, cành, hàng cây, hedge, grass, yard, overgrown, branch",
   },
   pool: {
     vi: "người làm hồ bơi",
@@ -174,6 +186,7 @@ export const CONSTRUCTION: Trades = {
     vi: "chuyên gia đấu thầu",
     en: "tender specialist",
     topics: "đấu thầu, dự thầu, mời thầu, hồ sơ thầu, gói thầu, hsdt, hsmt, tender, bidding, bid",
+    clues: "thầu, đầu tư công, chào giá, hồ sơ năng lực",
   },
   realEstate: {
     vi: "môi giới bất động sản",
@@ -182,6 +195,8 @@ export const CONSTRUCTION: Trades = {
     topics: `bất động sản, bđs, nhà đất, địa ốc, đất nền, đất đai, real estate, realty, property,
       @sell/môi giới + @property`,
     needs: "@buy/@rent/tìm/find + @property, mua nhà, bán nhà, thuê nhà, tìm nhà",
+    clues: `miếng đất, lô đất, căn hộ, chung cư, rao bán, sang nhượng, ký gửi, ra riêng, mét vuông,
+      apartment, plot`,
   },
   officeLeasing: {
     vi: "người cho thuê văn phòng",
@@ -191,6 +206,7 @@ export const CONSTRUCTION: Trades = {
     topics: `thuê văn phòng, cho thuê văn phòng, văn phòng cho thuê, @rent + mặt bằng/office, mặt bằng,
       coworking, co working, văn phòng ảo, office space`,
     needs: "tìm văn phòng, văn phòng mới, new office",
+    clues: "văn phòng, chật, hết hạn thuê, mét vuông, chỗ ngồi, office, lease, outgrown",
   },
   industrialProperty: {
     vi: "người cho thuê nhà xưởng",
@@ -219,5 +235,77 @@ export const CONSTRUCTION: Trades = {
     en: "building manager",
     names: "ban quản trị, property manager, facility manager",
     topics: "ban quản lý, bql, quản lý tòa nhà, quản lý chung cư, vận hành tòa nhà",
+  },
+  demolition: {
+    vi: "đội phá dỡ",
+    en: "demolition contractor",
+    is: "earthworks",
+    topics: "phá dỡ, tháo dỡ, đập phá, demolition, demolish",
+    needs: "đập nhà, dỡ nhà, phá nhà, đập bỏ, knock down, tear down",
+  },
+  piling: {
+    vi: "đội ép cọc",
+    en: "piling contractor",
+    is: "earthworks",
+    topics: "ép cọc, khoan cọc, cọc nhồi, cọc bê tông, đóng cọc, cừ tràm, piling",
+  },
+  steelBuildings: {
+    vi: "nhà thầu kết cấu thép",
+    en: "steel building contractor",
+    is: "builder",
+    or: "builder",
+    topics: `kết cấu thép, nhà thép, nhà tiền chế, nhà thép tiền chế, khung thép, steel structure, prefab`,
+  },
+  roads: {
+    vi: "nhà thầu làm đường",
+    en: "road contractor",
+    is: "construction",
+    topics: "làm đường, thảm nhựa, nhựa đường, cầu đường, hạ tầng giao thông, asphalt, paving",
+  },
+  dredging: {
+    vi: "đơn vị nạo vét",
+    en: "dredging contractor",
+    is: "construction",
+    topics: "nạo vét, xáng cạp, hút bùn, hút cát, đào ao, dredging, dredge",
+  },
+  scaffolding: {
+    vi: "người cho thuê giàn giáo",
+    en: "scaffolder",
+    is: "heavyEquipment",
+    topics: "giàn giáo, dàn giáo, cốp pha, coppha, scaffolding, formwork",
+  },
+  insulation: {
+    vi: "người làm cách âm cách nhiệt",
+    en: "insulation contractor",
+    topics: `cách âm, cách nhiệt, chống nóng, tiêu âm, bảo ôn, soundproofing, soundproof, insulation,
+      acoustics`,
+    clues: "ồn, tiếng ồn, vang, nóng hầm, mái tôn, noise, echo",
+  },
+  lightningProtection: {
+    vi: "người làm chống sét",
+    en: "lightning protection installer",
+    or: "electrician",
+    topics: "chống sét, thu lôi, tiếp địa, lightning",
+    needs: "sét đánh",
+  },
+  ventilation: {
+    vi: "người làm thông gió",
+    en: "ventilation contractor",
+    or: "airconRepair",
+    topics: `thông gió, hút bụi công nghiệp, quạt công nghiệp, ống gió, hút khói, làm mát nhà xưởng,
+      ventilation, ductwork`,
+  },
+  stoneCarving: {
+    vi: "thợ điêu khắc đá",
+    en: "stone carver",
+    or: "stone",
+    names: "stonemason",
+    topics: "điêu khắc đá, tượng đá, chạm đá, khắc bia, đá mỹ nghệ, stone carving",
+  },
+  woodCarving: {
+    vi: "thợ chạm gỗ",
+    en: "woodcarver",
+    or: "carpenter",
+    topics: "điêu khắc gỗ, chạm khắc, tượng gỗ, đục gỗ, wood carving",
   },
 };

@@ -22,6 +22,8 @@ export const EDUCATION: Trades = {
     kind: "broad",
     topics: "dạy kèm, dạy thêm, luyện thi, tutoring",
     needs: "học thêm, học kém, ôn thi",
+    clues: `bài tập, học hành, điểm kém, điểm thấp, học lực, thi chuyển cấp, thi đại học, homework,
+      grades`,
   },
   maths: {
     vi: "giáo viên toán",
@@ -30,6 +32,8 @@ export const EDUCATION: Trades = {
     names: "@teach + toán/math/mathematics",
     topics: "toán, toán học, math, mathematics",
     needs: "@learn + toán/math, hình học, đại số, algebra, calculus",
+    clues: `phương trình, tích phân, đạo hàm, phân số, lượng giác, cửu chương, tính nhẩm, geometry,
+      equation, fraction`,
   },
   physics: {
     vi: "giáo viên vật lý",
@@ -38,6 +42,7 @@ export const EDUCATION: Trades = {
     names: "@teach + lý/vật lý/physics",
     topics: "vật lý, physics",
     needs: "@learn + lý/vật lý/physics",
+    clues: "điện xoay chiều, dao động, quang học, cơ học",
   },
   chemistry: {
     vi: "giáo viên hóa",
@@ -46,6 +51,7 @@ export const EDUCATION: Trades = {
     names: "@teach + hóa/hóa học/chemistry",
     topics: "hóa học, chemistry",
     needs: "@learn + hóa/hóa học/chemistry",
+    clues: "phản ứng, hữu cơ, hóa trị",
   },
   biology: {
     vi: "giáo viên sinh học",
@@ -61,6 +67,7 @@ export const EDUCATION: Trades = {
     names: "@teach + văn/ngữ văn/literature",
     topics: "ngữ văn, văn học, literature",
     needs: "@learn + văn/ngữ văn",
+    clues: "làm văn, bài văn, nghị luận, tập làm văn, essay",
   },
   history: {
     vi: "giáo viên lịch sử",
@@ -141,6 +148,7 @@ export const EDUCATION: Trades = {
       admission, thcs, thpt, trường cấp 2, trường cấp 3`,
     needs: `xin học, chuyển trường, chọn trường, xin vào trường, nhập học, trái tuyến, vào lớp 10,
       vào lớp 6, enrol, enroll`,
+    clues: "trường, lớp 1, lớp 6, lớp 10, học bạ, đúng tuyến",
   },
   principal: {
     vi: "hiệu trưởng",
@@ -163,6 +171,7 @@ export const EDUCATION: Trades = {
     is: "school",
     topics: `mầm non, mẫu giáo, nhà trẻ, montessori, kindergarten, preschool, daycare, nursery school`,
     needs: "gửi trẻ, gửi con",
+    clues: "đi lớp, đi trẻ, gửi, tuổi, bán trú",
   },
   lecturer: {
     vi: "giảng viên",
@@ -184,7 +193,10 @@ export const EDUCATION: Trades = {
     is: "crossBorder, education",
     names: "education consultant, education agent, admissions consultant",
     topics: "du học, học bổng, study abroad, studying abroad, overseas study, scholarship",
-    needs: "học/study/university/college + nước ngoài/abroad/overseas, study in",
+    needs: `học/study/university/college + nước ngoài/abroad/overseas, study in,
+      qua/sang/đi + học đại học/học thạc sĩ/học cấp 3/học tiếp`,
+    clues: `học đại học, học thạc sĩ, nước ngoài, bài luận, nộp hồ sơ, trường bên, university, college,
+      abroad, apply`,
   },
   careerAdvice: {
     vi: "chuyên gia hướng nghiệp",
@@ -196,5 +208,36 @@ export const EDUCATION: Trades = {
     vi: "thủ thư",
     en: "librarian",
     topics: "thư viện, library",
+  },
+  mentalMaths: {
+    vi: "giáo viên toán tư duy",
+    en: "mental maths teacher",
+    is: "tutor",
+    topics: "toán tư duy, soroban, bàn tính, kumon, abacus",
+  },
+  lifeSkills: {
+    vi: "giáo viên kỹ năng sống",
+    en: "life skills teacher",
+    is: "teacher",
+    topics: "kỹ năng sống, trại hè, summer camp",
+  },
+  handwriting: {
+    vi: "giáo viên luyện chữ",
+    en: "handwriting teacher",
+    is: "teacher",
+    topics: "luyện chữ, rèn chữ, chữ đẹp, handwriting",
+    needs: "chữ xấu, viết xấu, gà bới",
+  },
+  vocational: {
+    vi: "người dạy nghề",
+    en: "vocational trainer",
+    is: "education",
+    topics: "dạy nghề, trường nghề, cao đẳng nghề, trung cấp nghề, vocational",
+  },
+  drums: {
+    vi: "giáo viên trống",
+    en: "drum teacher",
+    is: "musicTeacher",
+    names: "@teach + trống/drum, drummer",
   },
 };

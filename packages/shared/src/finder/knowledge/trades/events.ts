@@ -9,6 +9,8 @@ export const EVENTS: Trades = {
       conference, exhibition`,
     needs: `tất niên, tân niên, year end party, gala, lễ khai trương, khánh thành, lễ kỷ niệm,
       kỷ niệm thành lập, tiệc công ty, tiệc cuối năm, company party, grand opening, anniversary`,
+    clues: `tiệc, khách mời, chương trình, buổi lễ, kỷ niệm, khai trương, ra mắt, tri ân, trăm khách,
+      party, ceremony, guests, celebration`,
   },
   teamBuilding: {
     vi: "người tổ chức team building",
@@ -24,6 +26,7 @@ export const EVENTS: Trades = {
     or: "events",
     topics: "cưới hỏi, tiệc cưới, đám cưới, ăn hỏi, đám hỏi, mâm quả, tráp, gia tiên, wedding",
     needs: "sắp cưới, lấy vợ, lấy chồng, cưới vợ, getting married",
+    clues: "cưới, hôn lễ, cô dâu, chú rể, rước dâu, cầu hôn, engaged, bride",
   },
   bridal: {
     vi: "tiệm áo cưới",
@@ -36,6 +39,7 @@ export const EVENTS: Trades = {
     names: "mc, em xi, emcee, presenter, host, master of ceremonies, hoạt náo viên",
     topics: "dẫn chương trình",
     needs: "dẫn + tiệc/đám cưới/sự kiện/gala/lễ",
+    clues: "dẫn, cầm mic, khuấy động, sân khấu, lên nói",
   },
   soundAndLight: {
     vi: "người làm âm thanh ánh sáng",
@@ -43,6 +47,7 @@ export const EVENTS: Trades = {
     names: "sound engineer",
     topics: `âm thanh, ánh sáng, âm thanh ánh sáng, sân khấu, màn hình led, loa, loa đài, dàn karaoke,
       nhà bạt, dựng rạp, audio, sound system, stage, led screen`,
+    clues: "mic, micro, đèn, hú, rè, speaker, microphone",
   },
   decorations: {
     vi: "người trang trí tiệc",
@@ -56,13 +61,15 @@ export const EVENTS: Trades = {
     is: "performer",
     names: "vocalist",
     topics: "ca hát, hát, sing",
+    clues: "tiết mục, góp vui, giọng, song",
   },
   musician: {
     vi: "nhạc công",
     en: "musician",
     is: "performer",
-    names: "nhạc sĩ, ban nhạc, band, dj, composer, pianist, guitarist, violinist",
+    names: "nhạc sĩ, ban nhạc, band, composer, pianist, guitarist, violinist",
     topics: "nhạc sống, hòa âm, phối khí, sáng tác, acoustic, saxophone, live music, chơi nhạc",
+    clues: "đàn, nhạc, tiết mục, music",
   },
   performer: {
     vi: "nghệ sĩ biểu diễn",
@@ -83,12 +90,14 @@ export const EVENTS: Trades = {
     is: "performer",
     names: "chú hề, clown",
     topics: "ảo thuật, xiếc, magic",
+    clues: "sinh nhật, thiếu nhi, trò, tricks",
   },
   lionDance: {
     vi: "đội múa lân",
     en: "lion dance troupe",
     is: "performer",
     topics: "múa lân, lân sư rồng, đoàn lân, đội lân, lion dance",
+    clues: "khai trương, trống, lân, trung thu, ông địa",
   },
   model: {
     vi: "người mẫu",
@@ -100,11 +109,56 @@ export const EVENTS: Trades = {
     en: "gift supplier",
     topics: `quà tặng, quà tết, giỏ quà, hộp quà, quà biếu, quà lưu niệm, kỷ niệm chương, quà, gift,
       hamper, souvenir, trophy`,
+    needs: "biếu, quà gì, tặng gì",
+    clues: "tặng, tri ân, tết, trung thu, đối tác, present",
   },
   instruments: {
     vi: "người bán và sửa nhạc cụ",
     en: "instrument dealer",
-    names: "piano tuner",
     topics: "nhạc cụ, lên dây, chỉnh dây, @sell/@buy/@fix/tune/tuning + đàn/piano/guitar",
+  },
+  weddingRentals: {
+    vi: "người cho thuê rạp và bàn ghế",
+    en: "marquee hire",
+    is: "events",
+    topics: `@rent + rạp/bàn ghế/nhà bạt/tent/marquee, rạp cưới, dựng rạp, phông rạp, che rạp, nhà bạt,
+      marquee`,
+  },
+  costumes: {
+    vi: "người cho thuê trang phục",
+    en: "costume hire",
+    topics: "@rent + trang phục/áo dài/costume, trang phục biểu diễn, mascot, costume",
+  },
+  dj: {
+    vi: "DJ",
+    en: "disc jockey",
+    is: "musician",
+    names: "đi dây, dj",
+  },
+  folkMusic: {
+    vi: "nghệ sĩ nhạc dân tộc",
+    en: "folk musician",
+    is: "musician",
+    topics: `đờn ca tài tử, cải lương, quan họ, ca trù, hát chèo, chầu văn, hát văn, vọng cổ, nhã nhạc,
+      ca huế, đàn tranh, đàn bầu, nhạc dân tộc, folk music`,
+  },
+  fireworks: {
+    vi: "người làm pháo hoa",
+    en: "fireworks provider",
+    topics: "pháo hoa, pháo điện, fireworks",
+  },
+  calligraphy: {
+    vi: "người viết thư pháp",
+    en: "calligrapher",
+    is: "artist",
+    names: "ông đồ",
+    topics: "thư pháp, xin chữ, câu đối, hán nôm, calligraphy",
+  },
+  pianoTuner: {
+    vi: "thợ lên dây đàn",
+    en: "piano tuner",
+    is: "instruments",
+    topics: "lên dây/chỉnh dây/tune/tuning + đàn/piano/đàn piano",
+    needs: "lạc tiếng, phô, out of tune",
   },
 };

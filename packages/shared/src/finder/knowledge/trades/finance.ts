@@ -7,12 +7,15 @@ export const FINANCE: Trades = {
     names: "kế toán trưởng, ktt, kế toán viên, bookkeeper, CPA, acca, financial controller",
     topics: `accounting, bookkeeping, sổ sách, báo cáo tài chính, bctc, hạch toán, financial statement`,
     needs: "công nợ, xuất hóa đơn, the books, our books, my books, balance sheet",
+    clues: `hóa đơn, chứng từ, số liệu, thu chi, lãi lỗ, lời lỗ, lệch, cuối năm, khóa sổ, sổ, invoice,
+      receipt, ledger, books, expenses`,
   },
   tax: {
     vi: "người rành về thuế",
     en: "tax adviser",
     names: "tax advisor, tax consultant, đại lý thuế, tư vấn thuế, chuyên gia thuế",
     topics: "thuế, tax, taxation, vat, gtgt, tncn, tndn, chuyển giá, transfer pricing",
+    needs: "@broken/thanh tra/kiểm tra + quyết toán",
   },
   taxFiling: {
     vi: "người làm quyết toán thuế",
@@ -24,6 +27,7 @@ export const FINANCE: Trades = {
       tax filing, tax refund`,
     needs: `nộp thuế, phạt thuế, truy thu, tờ khai thuế, nợ thuế, bị + thanh tra thuế/kiểm tra thuế,
       file/filing/audited + tax, tax audit`,
+    clues: "hóa đơn, kê khai, tờ khai, mã số thuế, chậm nộp, khấu trừ, underpaid, filing",
   },
   taxOffice: {
     vi: "cán bộ thuế",
@@ -38,6 +42,7 @@ export const FINANCE: Trades = {
     en: "auditor",
     topics: `kiểm toán, audit, auditing, big4, big 4, kpmg, deloitte, pwc, EY, kiểm soát nội bộ,
       assurance`,
+    clues: "thất thoát, gian lận, biển thủ, soát xét, rà soát, fraud, embezzling",
   },
   finance: {
     vi: "chuyên gia tài chính",
@@ -56,6 +61,7 @@ export const FINANCE: Trades = {
       vib, shb, ocb, msb, hsbc, shinhan, eximbank, seabank, thanh toán quốc tế, l c, trade finance`,
     needs: `mở tài khoản, thẻ tín dụng, gửi tiết kiệm, lãi suất, chuyển tiền, bảo lãnh, sao kê, mở lc,
       credit card, letter of credit, wire transfer, interest rate, open an account`,
+    clues: "tài khoản, thẻ, chuyển khoản, tiết kiệm, tiền gửi, atm, account, deposit, transfer",
   },
   lending: {
     vi: "cán bộ tín dụng",
@@ -67,6 +73,8 @@ export const FINANCE: Trades = {
       mortgage, lending, credit line`,
     needs: `vay tiền, vay + mua nhà/mua xe/ngân hàng, thiếu vốn, cần vốn, kẹt vốn, vốn lưu động,
       xoay vốn, xoay tiền, kẹt tiền, a loan, loan, borrow, working capital`,
+    clues: `vốn, tỷ, tiền, thiếu tiền, cần tiền, mượn, trả góp, lãi, cắm sổ, cầm sổ, cash, money,
+      finance, billion, overdraft`,
   },
   pawn: {
     vi: "tiệm cầm đồ",
@@ -86,6 +94,7 @@ export const FINANCE: Trades = {
     topics: `chứng khoán, CK, ctck, cổ phiếu, trái phiếu, ssi, vndirect, securities, stock, stock market,
       bond, ipo, niêm yết`,
     needs: "lên sàn, shares",
+    clues: "tiền nhàn rỗi, tiền dư, đầu tư, mã, danh mục, sinh lời, invest, portfolio, savings",
   },
   investor: {
     vi: "nhà đầu tư",
@@ -95,6 +104,7 @@ export const FINANCE: Trades = {
       capital, investment`,
     needs: `gọi vốn, rót vốn, góp vốn, huy động vốn, raise money, raise capital, raising, fundraising,
       funding, seed round, series a`,
+    clues: "vốn, ý tưởng, cổ phần, startup, khởi nghiệp, pitch, equity",
   },
   mergers: {
     vi: "chuyên gia mua bán sáp nhập",
@@ -113,7 +123,8 @@ export const FINANCE: Trades = {
     vi: "người làm bảo hiểm",
     en: "insurance agent",
     names: "actuary, underwriter, insurance broker",
-    topics: "bảo hiểm, insurance, insure, bảo việt, giám định tổn thất, tái bảo hiểm",
+    topics: "bảo hiểm, insurance, insure, bảo việt, tái bảo hiểm",
+    clues: `rủi ro, bồi thường, đền, lỡ, chẳng may, tái tục, claim, cover, coverage, policy, premium`,
   },
   lifeInsurance: {
     vi: "tư vấn bảo hiểm nhân thọ",
@@ -138,6 +149,7 @@ export const FINANCE: Trades = {
     names: "appraiser",
     topics: "thẩm định giá, định giá, valuation, appraisal",
     needs: "đáng giá bao nhiêu",
+    clues: "giá trị, trị giá, đáng giá, bao nhiêu tiền, worth",
   },
   eInvoice: {
     vi: "nhà cung cấp hóa đơn điện tử",
@@ -148,5 +160,38 @@ export const FINANCE: Trades = {
     vi: "người làm cổng thanh toán",
     en: "payments provider",
     topics: `cổng thanh toán, ví điện tử, máy pos, máy quẹt thẻ, fintech, payment gateway, vnpay, momo`,
+  },
+  treasury: {
+    vi: "cán bộ kho bạc",
+    en: "state treasury officer",
+    is: "government",
+    topics: "kho bạc, kbnn, state treasury",
+  },
+  leasing: {
+    vi: "người cho thuê tài chính",
+    en: "finance lessor",
+    or: "lending",
+    topics: "thuê tài chính, cho thuê tài chính, trả góp, equipment finance",
+  },
+  lossAdjuster: {
+    vi: "giám định viên tổn thất",
+    en: "loss adjuster",
+    is: "insurance",
+    names: "claims adjuster",
+    topics: "giám định tổn thất, giám định bồi thường, bồi thường bảo hiểm",
+  },
+  cargoSurveyor: {
+    vi: "giám định viên hàng hóa",
+    en: "cargo surveyor",
+    names: "marine surveyor, giám định viên",
+    topics: `giám định, giám định hàng hóa, giám định hàng hải, vinacontrol, sgs, cargo inspection,
+      draft survey, kiểm hàng, pre shipment inspection`,
+  },
+  gemologist: {
+    vi: "người giám định đá quý",
+    en: "gemmologist",
+    or: "jeweller",
+    names: "gemologist",
+    topics: "giám định/kiểm định/thẩm định/appraise/appraiser + kim cương/đá quý/diamond/gem",
   },
 };

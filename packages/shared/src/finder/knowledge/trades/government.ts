@@ -28,6 +28,8 @@ export const GOVERNMENT: Trades = {
     topics: "hình sự, an ninh kinh tế",
     needs: `bị trộm, mất trộm, mất cắp, bị cướp, bị giật, trình báo, tạm trú, hộ khẩu, thường trú,
       căn cước, cccd, vneid, bị đe dọa, bị lừa, stolen, robbed, burglary, theft, broken into`,
+    clues: `trộm, cướp, cạy cửa, đánh, hành hung, đe dọa, gây rối, mất xe, mất ví, thief, threatened,
+      assaulted`,
   },
   trafficPolice: {
     vi: "cảnh sát giao thông",
@@ -44,6 +46,8 @@ export const GOVERNMENT: Trades = {
     names: "lính cứu hỏa, firefighter",
     topics: `pccc, phòng cháy, chữa cháy, phòng cháy chữa cháy, báo cháy, cứu hỏa, fire safety,
       fire protection, fire alarm, fire extinguisher, sprinkler, fire inspection, fire prevention`,
+    clues: `cháy, bình cứu hỏa, nghiệm thu, thẩm duyệt, thoát hiểm, báo khói, hỏa hoạn, fire,
+      smoke detector`,
   },
   customsOffice: {
     vi: "cán bộ hải quan",
@@ -60,6 +64,7 @@ export const GOVERNMENT: Trades = {
       tn mt, sổ đỏ, sổ hồng, tách thửa, thổ cư, chuyển mục đích, land registry, land title,
       red book, pink book, land use`,
     needs: "sang tên, giấy tờ đất, giấy tờ nhà, title deed",
+    clues: "đất, thửa, sổ, làm sổ, ra sổ, lên thổ, plot",
   },
   buildingPermits: {
     vi: "cán bộ cấp phép xây dựng",
@@ -68,6 +73,7 @@ export const GOVERNMENT: Trades = {
     topics: `sở xây dựng, giấy phép xây dựng, phép xây dựng, gpxd, quản lý đô thị, trật tự xây dựng,
       hoàn công, quy hoạch, building permit, construction permit, urban planning, zoning`,
     needs: "xin phép xây, xây sai phép, xây không phép",
+    clues: "giấy phép, xin phép, cấp phép, xây, đình chỉ, permit",
   },
   businessRegistry: {
     vi: "cán bộ đăng ký kinh doanh",
@@ -83,6 +89,7 @@ export const GOVERNMENT: Trades = {
     topics: `bảo hiểm xã hội, bhxh, bhyt, bảo hiểm y tế, bảo hiểm thất nghiệp, social insurance,
       social security`,
     needs: "lương hưu, chốt sổ, chế độ thai sản, trợ cấp thất nghiệp, pension",
+    clues: "nghỉ hưu, về hưu, thai sản, đóng bảo hiểm, thất nghiệp, retire",
   },
   marketWatch: {
     vi: "cán bộ quản lý thị trường",
@@ -94,8 +101,8 @@ export const GOVERNMENT: Trades = {
   foodSafety: {
     vi: "người làm an toàn thực phẩm",
     en: "food safety specialist",
-    topics: `an toàn thực phẩm, attp, vsattp, công bố sản phẩm, kiểm nghiệm, kiểm dịch, haccp,
-      food safety, quarantine`,
+    topics: "an toàn thực phẩm, attp, vsattp, công bố sản phẩm, haccp, food safety",
+    clues: "vệ sinh thực phẩm, ngộ độc, công bố",
   },
   healthOffice: {
     vi: "cán bộ sở y tế",
@@ -120,7 +127,7 @@ export const GOVERNMENT: Trades = {
     en: "military officer",
     is: "government",
     names: "sĩ quan, quân nhân, đại tá, thượng tá, trung tá, thiếu tá, soldier",
-    topics: "quân đội, quân sự, biên phòng, hải quân, quân khu, army, military, navy",
+    topics: "quân đội, quân sự, hải quân, quân khu, army, military, navy",
     needs: "nghĩa vụ quân sự",
   },
   diplomat: {
@@ -163,5 +170,62 @@ export const GOVERNMENT: Trades = {
     vi: "người trong hiệp hội",
     en: "trade association contact",
     topics: `hiệp hội, vcci, phòng thương mại, xúc tiến thương mại, chamber of commerce, association`,
+  },
+  forestry: {
+    vi: "cán bộ kiểm lâm",
+    en: "forest ranger",
+    is: "government",
+    names: "forester",
+    topics: "kiểm lâm, lâm nghiệp, trồng rừng, vườn quốc gia, forestry",
+  },
+  weather: {
+    vi: "người làm khí tượng",
+    en: "meteorologist",
+    topics: "khí tượng, thủy văn, dự báo thời tiết, weather",
+  },
+  portAuthority: {
+    vi: "cán bộ cảng vụ",
+    en: "port authority officer",
+    is: "government",
+    names: "harbour master, harbor master",
+    topics: "cảng vụ, port authority",
+  },
+  borderGuard: {
+    vi: "bộ đội biên phòng",
+    en: "border guard",
+    is: "military",
+    topics: "biên phòng, cảnh sát biển, coast guard",
+  },
+  inspectorate: {
+    vi: "thanh tra viên",
+    en: "government inspector",
+    is: "government",
+    topics: "thanh tra, inspectorate",
+  },
+  industrialZones: {
+    vi: "cán bộ ban quản lý khu công nghiệp",
+    en: "industrial zone official",
+    is: "government",
+    topics: `ban quản lý khu công nghiệp, bql kcn, ban quản lý kcn, ban quản lý khu kinh tế,
+      bql khu kinh tế, hepza`,
+  },
+  transportOffice: {
+    vi: "cán bộ sở giao thông",
+    en: "transport department official",
+    is: "government",
+    topics: "sở giao thông, sở gtvt, bộ giao thông, phù hiệu xe",
+  },
+  farmOffice: {
+    vi: "cán bộ sở nông nghiệp",
+    en: "agriculture department official",
+    is: "government",
+    topics: `sở nông nghiệp, phòng nông nghiệp, bộ nông nghiệp, sở nn, mã số vùng trồng, mã vùng trồng,
+      ocop`,
+  },
+  cultureOffice: {
+    vi: "cán bộ sở văn hóa",
+    en: "culture department official",
+    is: "government",
+    topics: "sở văn hóa, sở du lịch, phòng văn hóa, bảo tàng, di sản, museum",
   },
 };

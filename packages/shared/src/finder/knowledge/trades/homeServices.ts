@@ -7,6 +7,8 @@ export const HOME_SERVICES: Trades = {
     names: "@fix + @wiring",
     topics: "điện nước, điện dân dụng, đi dây điện, electrical",
     needs: `@broken/@install + @wiring, nhảy + aptomat/át/cầu dao/cb, điện giật, short circuit, tripping`,
+    clues: `điện, đèn, mất điện, cúp điện, tối om, tóe lửa, xẹt lửa, mùi khét, nhấp nháy, quá tải, giật,
+      cầu chì, sparks, flicker, lights, tripped, plug`,
   },
   plumber: {
     vi: "thợ ống nước",
@@ -16,6 +18,8 @@ export const HOME_SERVICES: Trades = {
     needs: `@broken/@install/tắc/nghẹt/clogged/blocked/burst/dripping + @pipe, rò nước, rỉ nước,
       nước yếu, nước không lên, ngập nước, water leak,
       @broken + bình nóng lạnh/máy nước nóng/water heater`,
+    clues: `nước, vòi, ngập, lênh láng, tràn, rỉ, nhỏ giọt, không thoát, không xả, xả nước, tiền nước,
+      bục, water, flooded, flooding, dripping, flush, drain`,
   },
   drains: {
     vi: "thợ thông cống",
@@ -23,6 +27,8 @@ export const HOME_SERVICES: Trades = {
     or: "plumber",
     topics: `thông cống, thông tắc, thông nghẹt, hút hầm cầu, hút bể phốt, hầm cầu, bể phốt, septic`,
     needs: "tắc/nghẹt/trào/hôi/clogged/blocked + cống/bồn cầu/toilet/drain/sewer",
+    clues: `cống, mùi hôi, bốc mùi, không rút, không thoát, không trôi, trào ngược, dội, hố ga, smell,
+      sewage, overflowing, backed up`,
   },
   airconRepair: {
     vi: "thợ điện lạnh",
@@ -30,6 +36,8 @@ export const HOME_SERVICES: Trades = {
     names: "@fix + @aircon",
     topics: `điện lạnh, @aircon, hvac, kho lạnh công nghiệp, chiller, bơm gas, nạp gas, refrigeration`,
     needs: "@broken/@install/vệ sinh/not cooling/isn't cooling/not cold + @aircon",
+    clues: `không mát, không lạnh, nóng, nóng quá, hơi nóng, hầm, bật máy, cục nóng, dàn lạnh,
+      đóng tuyết, ngột ngạt, cooling, stuffy, warm air, hot air, boiling`,
   },
   applianceRepair: {
     vi: "thợ sửa đồ gia dụng",
@@ -38,6 +46,7 @@ export const HOME_SERVICES: Trades = {
     names: "@fix + @appliance/đồ gia dụng/điện gia dụng",
     topics: "@appliance",
     needs: "@broken/không vắt/không đông + @appliance",
+    clues: "không đông, không vắt, không lạnh, đồ ăn, ôi, ngăn đá, giặt, spin",
   },
   electronicsRepair: {
     vi: "thợ điện tử",
@@ -56,6 +65,8 @@ export const HOME_SERVICES: Trades = {
     names: "painter",
     topics: "sơn nhà, sơn tường, sơn bả, sơn nước, sơn sửa, quét vôi, thi công sơn, sơn epoxy",
     needs: `sơn lại, paint/repaint/painting/painted + @home/wall/office/room, bong tróc, tróc sơn`,
+    clues: `tường, bong, tróc, ố, bạc màu, phai màu, đổi màu, vẽ bậy, cũ kỹ, wall, peeling, faded,
+      colour, coat`,
   },
   waterproofing: {
     vi: "thợ chống thấm",
@@ -64,7 +75,10 @@ export const HOME_SERVICES: Trades = {
     names: "roofer",
     topics: "chống thấm, chống dột, waterproofing, roofing, mái tôn, lợp mái",
     needs: `thấm, dột, thấm nước, ẩm mốc, @broken/@fix + mái/mái nhà/trần nhà/sân thượng/roof/ceiling,
-      damp, mould, mold`,
+      damp, mould, mold,
+      nhỏ nước/nhỏ giọt/ố/loang/rỉ nước/ngấm/dripping/stain + trần/trần nhà/tường/mái/ceiling/wall`,
+    clues: `mưa, trần, trần nhà, ố, mốc, ngấm, nhỏ nước, nhỏ giọt, loang, sân thượng, hứng, tường, ẩm,
+      rain, ceiling, roof, seeping, stain`,
   },
   locksmith: {
     vi: "thợ khóa",
@@ -72,26 +86,31 @@ export const HOME_SERVICES: Trades = {
     names: "@fix + khóa/ổ khóa/lock",
     topics: "mở khóa, chìa khóa, khóa cửa, khóa vân tay, đánh chìa, làm chìa, két sắt",
     needs: "@broken/quên + khóa/ổ khóa/chìa/chìa khóa/lock/key, locked out, lost + key",
+    clues: `chìa, khóa, không mở được, không vào được, nhốt, quên mã, mật mã, két, sập cửa, key, lock,
+      locked, safe`,
   },
   glazier: {
     vi: "thợ nhôm kính",
     en: "glazier",
     topics: `nhôm kính, cửa nhôm, cửa kính, kính cường lực, vách kính, xingfa, aluminium, aluminum, glass`,
     needs: "@broken/@fix + kính/cửa sổ",
+    clues: "kính, cửa sổ, vỡ, bể, window, pane",
   },
   shutters: {
     vi: "thợ cửa cuốn",
     en: "roller door fitter",
     or: "welder",
     topics: `cửa cuốn, cửa kéo, cổng tự động, cửa tự động, roller shutter, roller door, garage door`,
+    clues: "cửa, kéo không lên, không cuốn, remote cửa, shutter",
   },
   welder: {
     vi: "thợ hàn",
     en: "welder",
-    names: "thợ sắt, blacksmith",
+    names: "thợ sắt",
     topics: `hàn xì, cửa sắt, cổng sắt, lan can, hàng rào, mái tôn, inox, sắt mỹ thuật, welding, railing,
       metalwork`,
     needs: "hàn lại, @broken/@fix + cổng/gate/fence",
+    clues: "sắt, gỉ, rỉ sét, bung mối, cổng, khung, chuồng cọp, gate, rusty, metal",
   },
   plaster: {
     vi: "thợ thạch cao",
@@ -107,6 +126,7 @@ export const HOME_SERVICES: Trades = {
     vi: "người làm rèm",
     en: "curtain maker",
     topics: "rèm, rèm cửa, màn cửa, mành, mái hiên, mái xếp, bạt che, curtain, blinds, awning",
+    clues: "nắng, chói, nắng chiếu, nắng hắt, che, cửa sổ, glare, sun",
   },
   bedding: {
     vi: "người bán chăn ga gối nệm",
@@ -124,6 +144,8 @@ export const HOME_SERVICES: Trades = {
     names: "@install + camera",
     topics: `camera, camera an ninh, camera giám sát, cctv, báo động, chống trộm, máy chấm công,
       security camera, alarm, access control`,
+    clues: `trộm, mất trộm, mất đồ, mất cắp, quan sát, theo dõi, giám sát, từ xa, ghi hình, xem lại,
+      qua điện thoại, monitor, footage, keep an eye, theft, stealing`,
   },
   smartHome: {
     vi: "người làm nhà thông minh",
@@ -135,22 +157,29 @@ export const HOME_SERVICES: Trades = {
     en: "solar installer",
     topics: `điện mặt trời, năng lượng mặt trời, pin mặt trời, áp mái, năng lượng tái tạo, điện gió,
       solar, renewable, wind power`,
+    clues: `tiền điện, hóa đơn điện, tiết kiệm điện, mái, tấm pin, tự phát điện, electricity bill,
+      power bill, panel, rooftop`,
   },
   generator: {
     vi: "người làm máy phát điện",
     en: "generator supplier",
     topics: "máy phát điện, máy phát, bộ lưu điện, generator",
+    needs: `cắt điện/cúp điện/mất điện/blackout/power cut/outage + vẫn phải/dự phòng/backup/keep running`,
+    clues: `cắt điện, cúp điện, mất điện, dự phòng, kva, blackout, power cut, backup power, outage`,
   },
   waterFilter: {
     vi: "người làm máy lọc nước",
     en: "water filter supplier",
-    topics: "lọc nước, máy lọc nước, lõi lọc, water filter, water purifier",
+    topics: `lọc nước, máy lọc nước, lõi lọc, water filter, water purifier, water filtration,
+      water treatment, xử lý nước, nước ro, reverse osmosis, purification`,
     needs: "nước phèn, nhiễm phèn, nước đục",
+    clues: "nước máy, nước giếng, phèn, cặn, đục, mùi clo, tanh, nhiễm mặn, vàng khè, tap water",
   },
   wells: {
     vi: "thợ khoan giếng",
     en: "well driller",
     topics: "khoan giếng, giếng khoan, đào giếng",
+    clues: "giếng, nước ngầm, nguồn nước, khô hạn, thiếu nước, borehole, groundwater",
   },
   pestControl: {
     vi: "dịch vụ diệt côn trùng",
@@ -160,6 +189,8 @@ export const HOME_SERVICES: Trades = {
       khử trùng, chống mối, pest control, pest, termite, fumigation`,
     needs: `bị mối, mối ăn, mối xông, có mối nhiều, tổ mối, chuột, gián, muỗi, kiến, rệp, cockroach, rat,
       mice, mosquito, bed bug, ants`,
+    clues: `mối, mọt, đục, đục rỗng, rỗng, ăn rỗng, gặm, cắn, bọ, ruồi, tổ ong, rắn, mùn, đùn đất,
+      bò đầy, insect, bug, infested, infestation, droppings, wasp, chewed, hollow`,
   },
   cleaning: {
     vi: "dịch vụ vệ sinh",
@@ -169,6 +200,7 @@ export const HOME_SERVICES: Trades = {
     topics: `vệ sinh công nghiệp, tổng vệ sinh, dọn dẹp, dọn vệ sinh, giặt thảm, giặt sofa, lau kính,
       cleaning`,
     needs: "vệ sinh/dọn/clean + văn phòng/nhà cửa/nhà xưởng/office/house",
+    clues: `bẩn, dơ, bụi, bừa bộn, dọn, lau, sau xây dựng, sạch, dirty, dust, mess, filthy, clean`,
   },
   laundry: {
     vi: "tiệm giặt ủi",
@@ -176,6 +208,7 @@ export const HOME_SERVICES: Trades = {
     names: "dry cleaner",
     topics: "giặt ủi, giặt là, giặt khô, giặt sấy, giặt hấp, giặt đồ, dry cleaning",
     needs: "giặt + vest/chăn/quần áo/áo",
+    clues: "giặt, ủi, vết bẩn, vết ố, dính, nhàu, stain, ironing, wash",
   },
   movers: {
     vi: "dịch vụ chuyển nhà",
@@ -186,6 +219,8 @@ export const HOME_SERVICES: Trades = {
       removals`,
     needs: `dời văn phòng, chuyển đồ, dọn sang, dọn qua,
       move/moving/relocate + house/office/apartment/furniture`,
+    clues: `chuyển, dời, đồ đạc, khiêng, khuân, nhà mới, trụ sở mới, chỗ mới, dọn đi, moving, move,
+      packing`,
   },
   handyman: {
     vi: "thợ sửa vặt",
@@ -197,8 +232,10 @@ export const HOME_SERVICES: Trades = {
   gasDelivery: {
     vi: "đại lý gas",
     en: "gas supplier",
-    topics: "giao gas, bình gas, đổi gas, bếp gas, gas, lpg",
+    topics: `giao gas, bình gas, đổi gas, bếp gas, gas, lpg, đổi ga, giao ga, đại lý ga, cooking gas,
+      gas cylinder`,
     needs: "hết gas, hết ga, bình ga",
+    clues: "bếp, đang nấu, tắt lửa, không lên lửa, stove",
   },
   drinkingWater: {
     vi: "người giao nước uống",
@@ -210,11 +247,13 @@ export const HOME_SERVICES: Trades = {
     vi: "người thu mua phế liệu",
     en: "scrap dealer",
     topics: `phế liệu, ve chai, đồng nát, thanh lý, đồ cũ, tái chế, scrap, recycling, second hand`,
+    clues: "sắt vụn, bỏ đi, đồng, giấy vụn, máy cũ, chất đống, junk, get rid of",
   },
   watchRepair: {
     vi: "thợ đồng hồ",
     en: "watchmaker",
     topics: "đồng hồ, watch, rolex, clock",
+    clues: "chạy chậm, chạy sai, đứng kim, lau dầu, dây cót",
   },
   cobbler: {
     vi: "thợ sửa giày",
@@ -228,5 +267,45 @@ export const HOME_SERVICES: Trades = {
     en: "security guard",
     names: "vệ sĩ, bodyguard, security company",
     topics: "bảo vệ, an ninh, security",
+    needs: `trực đêm, trực cổng, gác cổng, canh gác, canh kho, trông kho, giữ xe cho, night watch, guard,
+      watchman`,
+    clues: `trộm, mất trộm, mất cắp, trực, canh, gác, ban đêm, tuần tra, hộ tống, giữ trật tự, patrol,
+      break in, theft`,
+  },
+  pumps: {
+    vi: "thợ máy bơm và mô tơ",
+    en: "pump and motor repairer",
+    or: "electrician, plumber",
+    names: "@fix + máy bơm/mô tơ/motor/pump",
+    topics: `máy bơm, mô tơ, motor, quấn mô tơ, quấn motor, quấn dây, động cơ điện, pump, rewinding`,
+    needs: "@broken + máy bơm/mô tơ/motor/pump",
+  },
+  knives: {
+    vi: "thợ rèn",
+    en: "blacksmith",
+    topics: "rèn dao, mài dao, lò rèn, dao kéo, knife sharpening",
+  },
+  kitchenEquipment: {
+    vi: "người làm bếp công nghiệp",
+    en: "kitchen equipment supplier",
+    topics: `bếp công nghiệp, thiết bị bếp, thiết bị nhà hàng, máy pha cà phê, kitchen equipment,
+      espresso machine`,
+  },
+  hardware: {
+    vi: "cửa hàng kim khí",
+    en: "hardware store",
+    topics: `kim khí, ngũ kim, ốc vít, bu lông, bulong, dụng cụ cầm tay, vòng bi, bạc đạn, fastener, bolt,
+      bearing`,
+  },
+  ice: {
+    vi: "hãng nước đá",
+    en: "ice supplier",
+    topics: "nước đá, đá cây, đá viên, đá lạnh, đá vảy, đá bi, ice",
+    clues: "ướp, ướp lạnh",
+  },
+  framing: {
+    vi: "thợ khung tranh",
+    en: "picture framer",
+    topics: "khung tranh, khung ảnh, đóng khung, framing",
   },
 };

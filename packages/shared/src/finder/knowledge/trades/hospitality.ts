@@ -8,6 +8,7 @@ export const HOSPITALITY: Trades = {
     topics: `nhà hàng, quán ăn, quán nhậu, quán phở, quán cơm, quán bún, quán lẩu, quán, ẩm thực, f b,
       fnb, restaurant, bistro, dining`,
     needs: `đặt bàn, tiếp khách, đãi khách, mời khách ăn, ăn tối, chỗ ăn, chỗ nhậu, book a table, dinner`,
+    clues: "ăn, bữa, nhậu, phòng riêng, liên hoan, chiêu đãi, đãi, eat, lunch, table",
   },
   chef: {
     vi: "đầu bếp",
@@ -19,17 +20,21 @@ export const HOSPITALITY: Trades = {
     vi: "dịch vụ nấu tiệc",
     en: "caterer",
     or: "restaurant, chef",
+    names: "thợ nấu",
     topics: `nấu tiệc, đặt tiệc, nấu cỗ, đặt cỗ, làm cỗ, mâm cỗ, tiệc tại nhà, tiệc lưu động, teabreak,
-      tea break, buffet, catering, cater`,
+      tea break, buffet, catering, cater, nấu đám, nấu đám tiệc, đám tiệc, cỗ cưới, đám giỗ, cỗ`,
     needs: "đám giỗ, giỗ, tân gia, thôi nôi, đầy tháng, nấu + mâm/bàn",
+    clues: "mâm, bàn, nấu, tiệc, món, đãi, chục bàn, chục mâm, guests, feed, food",
   },
   canteen: {
     vi: "nhà cung cấp suất ăn",
     en: "meal provider",
     or: "catering",
     topics: `suất ăn, suất ăn công nghiệp, cơm văn phòng, cơm hộp, bếp ăn, căng tin, căn tin, cơm trưa,
-      canteen`,
+      canteen, cơm công nghiệp, nấu cơm công nghiệp, cơm ca, cơm phần, cơm suất, bếp công ty,
+      meal service, industrial catering`,
     needs: "cơm/bữa ăn/bữa trưa/ăn trưa/lunch/meal + @staff",
+    clues: "suất, ăn ca, ăn trưa, bữa trưa, cơm, meals",
   },
   bakery: {
     vi: "tiệm bánh",
@@ -37,6 +42,7 @@ export const HOSPITALITY: Trades = {
     names: "thợ bánh, pastry chef",
     topics: `bánh, bánh kem, bánh ngọt, bánh sinh nhật, bánh gato, bánh mì, bánh trung thu, làm bánh,
       bakery, cake, pastry, bread, mooncake, birthday cake`,
+    clues: "sinh nhật, thổi nến, thôi nôi, birthday",
   },
   cafe: {
     vi: "chủ quán cà phê",
@@ -67,6 +73,7 @@ export const HOSPITALITY: Trades = {
     en: "wine merchant",
     names: "sommelier",
     topics: "rượu, rượu vang, vang, rượu ngoại, wine, whisky, whiskey, liquor, spirits",
+    clues: "chai, biếu, bottle",
   },
   beverages: {
     vi: "đại lý bia và nước ngọt",
@@ -86,7 +93,7 @@ export const HOSPITALITY: Trades = {
   food: {
     vi: "nhà cung cấp thực phẩm",
     en: "food supplier",
-    topics: "thực phẩm, đông lạnh, đặc sản, nước mắm, bánh kẹo, đồ khô, đồ chay, food, dairy",
+    topics: "thực phẩm, đông lạnh, đặc sản, đồ khô, food",
   },
   hotel: {
     vi: "người làm khách sạn",
@@ -95,6 +102,7 @@ export const HOSPITALITY: Trades = {
       guesthouse, hospitality, accommodation`,
     needs: `đặt phòng, book phòng, chỗ ở, chỗ nghỉ, chỗ ngủ, phòng nghỉ, thuê villa, book a room,
       place to stay, somewhere to stay`,
+    clues: "phòng, qua đêm, ngủ lại, ở lại, mấy đêm, công tác, room, night, stay",
   },
   travel: {
     vi: "người làm du lịch",
@@ -103,6 +111,7 @@ export const HOSPITALITY: Trades = {
     names: "tour operator",
     topics: "du lịch, lữ hành, tour, tua, travel, tourism, vietravel, saigontourist",
     needs: "đi chơi, nghỉ mát, nghỉ hè, kỳ nghỉ, trăng mật, holiday, vacation, honeymoon, trip",
+    clues: `chuyến đi, nghỉ, lịch trình, cả nhà, nghỉ lễ, đi biển, tham quan, itinerary, getaway`,
   },
   tourGuide: {
     vi: "hướng dẫn viên",
@@ -111,6 +120,7 @@ export const HOSPITALITY: Trades = {
     names: "hdv, hướng dẫn viên du lịch, guide",
     topics: "dẫn đoàn, dẫn tour",
     needs: "dẫn/đưa + tham quan, show + around",
+    clues: "tham quan, dạo, thăm thú, sightseeing",
   },
   airTickets: {
     vi: "đại lý vé máy bay",
@@ -119,13 +129,15 @@ export const HOSPITALITY: Trades = {
     or: "travel, aviation",
     topics: `vé máy bay, phòng vé, vé bay, đại lý vé, vmb, air ticket, plane ticket, flight, ticketing,
       airline ticket`,
-    needs: "đặt vé, đổi vé, săn vé, book vé, chuyến bay",
+    needs: `đặt vé, đổi vé, săn vé, book vé, chuyến bay, fly, flying, bay gấp, bay + ra/vào/sang/đi`,
+    clues: "bay, vé, máy bay, khứ hồi, hạng thương gia, lỡ chuyến, plane, ticket",
   },
   visa: {
     vi: "dịch vụ visa",
     en: "visa agent",
     is: "crossBorder",
     topics: "visa, vi sa, vi za, thị thực, hộ chiếu, passport, schengen",
+    clues: "xuất cảnh, phỏng vấn, lãnh sự, nhập cảnh, thăm thân, gia hạn, giấy tờ đi, embassy",
   },
   workPermit: {
     vi: "dịch vụ giấy phép lao động",
@@ -133,6 +145,7 @@ export const HOSPITALITY: Trades = {
     is: "visa",
     or: "visa",
     topics: "giấy phép lao động, gplđ, thẻ tạm trú, work permit, residence card",
+    clues: "chuyên gia nước ngoài, người nước ngoài, hợp pháp, expat, foreigner, foreign",
   },
   emigration: {
     vi: "tư vấn định cư",
@@ -148,5 +161,58 @@ export const HOSPITALITY: Trades = {
     is: "crossBorder",
     topics: "xuất khẩu lao động, xklđ, xkld, thực tập sinh, tokutei, labor export, labour export",
     needs: "đi lao động, work abroad",
+  },
+  fishSauce: {
+    vi: "người làm nước mắm",
+    en: "fish sauce maker",
+    is: "food",
+    topics: "nước mắm, mắm, nhà thùng, fish sauce",
+  },
+  vegetarian: {
+    vi: "người làm đồ chay",
+    en: "vegetarian cook",
+    is: "food",
+    topics: "đồ chay, cơm chay, cỗ chay, món chay, quán chay, tiệc chay, vegetarian, vegan",
+  },
+  dairy: {
+    vi: "nhà cung cấp sữa",
+    en: "dairy supplier",
+    is: "food",
+    topics: "sữa, sữa tươi, sữa chua, bò sữa, phô mai, dairy, milk, cheese",
+  },
+  confectionery: {
+    vi: "người làm bánh kẹo",
+    en: "confectioner",
+    is: "food",
+    topics: "bánh kẹo, kẹo, mứt, sô cô la, socola, chocolate, candy",
+  },
+  roastMeat: {
+    vi: "lò heo quay",
+    en: "roast meat shop",
+    is: "food",
+    topics: "heo quay, lợn quay, vịt quay, roast pig, roast duck",
+  },
+  eggs: {
+    vi: "nhà cung cấp trứng",
+    en: "egg supplier",
+    is: "food",
+    topics: "trứng gà, trứng vịt, egg",
+  },
+  noodles: {
+    vi: "lò bún và mì",
+    en: "noodle maker",
+    is: "food",
+    topics: "lò bún, bún tươi, bánh phở, hủ tiếu, bánh tráng, noodle",
+  },
+  cruises: {
+    vi: "người làm du thuyền",
+    en: "cruise operator",
+    is: "travel",
+    topics: "du thuyền, tàu du lịch, tàu tham quan, cruise",
+  },
+  karaoke: {
+    vi: "chủ quán karaoke",
+    en: "karaoke owner",
+    topics: "karaoke",
   },
 };

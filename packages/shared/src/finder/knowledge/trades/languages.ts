@@ -24,6 +24,7 @@ export const LANGUAGES: Trades = {
     or: "englishTeacher",
     names: "@teach + ielts/toeic/toefl",
     topics: "ielts, ai eo, ai en, toeic, toefl, SAT",
+    clues: "band, chứng chỉ, 6 5, 7 0",
   },
   vietnameseTeacher: {
     vi: "giáo viên tiếng Việt",
@@ -45,6 +46,7 @@ export const LANGUAGES: Trades = {
     names: "@teach + @english",
     topics: "trung tâm/center/centre + @english, tesol, celta, esl",
     needs: "@learn + @english",
+    clues: "phát âm, ngữ pháp, từ vựng, giao tiếp, ấp úng, pronunciation, grammar",
   },
   englishInterpreter: {
     vi: "phiên dịch tiếng Anh",
@@ -73,6 +75,8 @@ export const LANGUAGES: Trades = {
     is: "japanese, interpreter",
     or: "japanese",
     names: "@translate + @japanese/nhật/nhật bản/japan",
+    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + nhật/nhật bản/tokyo/osaka/japanese/japan`,
+    clues: "không hiểu, nói chuyện, đọc, understand",
   },
   korean: {
     vi: "người biết tiếng Hàn",
@@ -94,6 +98,8 @@ export const LANGUAGES: Trades = {
     is: "korean, interpreter",
     or: "korean",
     names: "@translate + @korean/hàn/hàn quốc/korea",
+    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + hàn/hàn quốc/seoul/busan/korean/korea`,
+    clues: "không hiểu, nói chuyện, đọc, understand",
   },
   chinese: {
     vi: "người biết tiếng Trung",
@@ -115,6 +121,8 @@ export const LANGUAGES: Trades = {
     is: "chinese, interpreter",
     or: "chinese",
     names: "@translate + @chinese/trung/trung quốc/đài loan/china",
+    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + trung quốc/đài loan/thượng hải/quảng châu/bắc kinh/chinese/china/shanghai/taiwan`,
+    clues: "không hiểu, nói chuyện, đọc, understand",
   },
   french: {
     vi: "người biết tiếng Pháp",
@@ -136,6 +144,8 @@ export const LANGUAGES: Trades = {
     is: "french, interpreter",
     or: "french",
     names: "@translate + @french/pháp/france",
+    needs: `khách/đoàn/đối tác/chuyên gia/client/guest/delegation/visitor + pháp/paris/french/france`,
+    clues: "không hiểu, nói chuyện, đọc, understand",
   },
   german: {
     vi: "người biết tiếng Đức",
@@ -157,6 +167,8 @@ export const LANGUAGES: Trades = {
     is: "german, interpreter",
     or: "german",
     names: "@translate + @german/đức/germany",
+    needs: `khách/đoàn/đối tác/chuyên gia/client/guest/delegation/visitor + đức/berlin/german/germany`,
+    clues: "không hiểu, nói chuyện, đọc, understand",
   },
   russian: {
     vi: "người biết tiếng Nga",

@@ -5,12 +5,16 @@ export const LAW: Trades = {
     vi: "luật sư",
     en: "lawyer",
     names: `LS, ls, luật gia, attorney, solicitor, barrister, counsel, legal counsel, legal advisor,
-      vpls, văn phòng luật, công ty luật, cty luật, hãng luật, law firm, trạng sư`,
+      vpls, văn phòng luật, công ty luật, cty luật, hãng luật, law firm, trạng sư, thầy cãi,
+      thầy kiện, trạng cãi, advocate, paralegal`,
     topics: `luật, pháp lý, pháp chế, pháp luật, tranh tụng, legal, law, litigation, trọng tài thương mại,
       arbitration`,
     needs: `kiện, bị kiện, khởi kiện, kiện tụng, thưa kiện, đi kiện, ra tòa, hầu tòa, tranh chấp, bị lừa,
       lừa đảo, vu khống, bồi thường, khiếu nại, sue, sued, suing, lawsuit, dispute, scammed,
-      taken to court`,
+      taken to court, ra toà, đưa ra tòa, đơn kiện, giấy triệu tập, trát, phá hợp đồng,
+      legal action, take them to court`,
+    clues: `tòa, thưa, lật kèo, bội tín, chiếm đoạt, điều khoản, quyền lợi, đền, đúng luật, phạm luật,
+      tố cáo, đặt cọc, mất cọc, court, breach, liable, clause, rights, settlement, cheated`,
   },
   familyLawyer: {
     vi: "luật sư hôn nhân gia đình",
@@ -22,6 +26,8 @@ export const LAW: Trades = {
       family law`,
     needs: `chia tài sản, quyền nuôi con, giành quyền nuôi, bỏ vợ, bỏ chồng, gia tài, a will, my will,
       prenup, divorced`,
+    clues: `chia tay, ly thân, ngoại tình, nuôi con, cấp dưỡng, để lại, anh em, tranh nhau, chia,
+      tài sản, không sống được, split up, separate, estate, alimony`,
   },
   landLawyer: {
     vi: "luật sư đất đai",
@@ -30,6 +36,7 @@ export const LAW: Trades = {
     or: "lawyer",
     names: "@legal + @property",
     needs: "lấn đất, lấn chiếm, lấn ranh, ranh giới, thu hồi đất, đền bù, boundary",
+    clues: "lấn, ranh, hàng xóm, lối đi, giải tỏa, encroach",
   },
   businessLawyer: {
     vi: "luật sư doanh nghiệp",
@@ -68,6 +75,8 @@ export const LAW: Trades = {
     needs: `hàng nhái, bị nhái, làm nhái, làm giả, đạo nhái,
       nhái/copy/copied/copying/ăn cắp/đăng ký/bảo hộ/register/protect + logo/thương hiệu/brand,
       counterfeit`,
+    clues: `nhái, bắt chước, sao chép, y hệt, giống hệt, độc quyền, tên thương hiệu, ăn cắp, phát minh,
+      copy, copied, brand name, knockoff, invention, fake`,
   },
   notary: {
     vi: "công chứng viên",
@@ -76,6 +85,8 @@ export const LAW: Trades = {
     topics: `công chứng, vpcc, chứng thực, sao y, notarize, notarise, notarized, notarised, notarization,
       notarial`,
     needs: `ủy quyền, di chúc, hợp đồng mua bán nhà, sang tên, power of attorney, certified copy`,
+    clues: `ký, giấy tờ, bản sao, cho tặng, tặng cho, đóng dấu, chứng, hợp đồng mua bán, certified,
+      signature, witness`,
   },
   bailiff: {
     vi: "thừa phát lại",
@@ -105,6 +116,7 @@ export const LAW: Trades = {
     needs: `quỵt, xù nợ, giật nợ, nợ khó đòi, không trả nợ, không trả tiền, không chịu trả,
       không thanh toán, không chịu thanh toán, nợ + không trả/chưa trả/đòi, chây ì, owe, unpaid,
       not paying, won't pay, hasn't paid, refuses to pay`,
+    clues: "nợ, đòi, khất, trốn, không trả, chưa trả, quá hạn, debt, overdue, invoice",
   },
   incorporation: {
     vi: "dịch vụ thành lập công ty",
@@ -121,6 +133,8 @@ export const LAW: Trades = {
     en: "private detective",
     names: "detective, private investigator",
     needs: "ngoại tình, cheating",
+    clues: `theo dõi, điều tra, bồ, có bồ, tung tích, xác minh, mất tích, bỏ nhà, affair, follow,
+      track down, missing`,
   },
   auction: {
     vi: "đấu giá viên",

@@ -7,12 +7,14 @@ export const LIFESTYLE: Trades = {
     names: "barber, hair stylist, hairstylist, thợ tóc",
     topics: `tóc, cắt tóc, hớt tóc, làm tóc, uốn tóc, nhuộm tóc, salon tóc, hair, haircut, hair salon,
       barbershop`,
+    clues: "bạc, đầu, kiểu đầu, uốn, nhuộm, trim",
   },
   makeup: {
     vi: "thợ trang điểm",
     en: "make-up artist",
     names: "makeup artist, MUA",
     topics: "trang điểm, makeup, make up, mếch cúp",
+    clues: "cô dâu, dự tiệc, lên hình, kẻ mắt, bride",
   },
   nails: {
     vi: "thợ làm móng",
@@ -25,6 +27,7 @@ export const LIFESTYLE: Trades = {
     names: "esthetician",
     topics: `spa, làm đẹp, chăm sóc da, thẩm mỹ viện, triệt lông, gội đầu, phun xăm, phun mày, phun môi,
       beauty, skincare, skin care, facial`,
+    clues: "da, thư giãn, lông mày, dưỡng, relax, pamper",
   },
   massage: {
     vi: "thợ mát xa",
@@ -32,6 +35,7 @@ export const LIFESTYLE: Trades = {
     or: "spa",
     names: "masseur, masseuse",
     topics: "mát xa, massage, mát sa, xoa bóp, bấm huyệt, tẩm quất, giác hơi",
+    clues: "mỏi, nhức mỏi, ê ẩm, thư giãn, đấm bóp, cổ vai gáy, relax, tense",
   },
   tattoo: {
     vi: "thợ xăm",
@@ -50,6 +54,7 @@ export const LIFESTYLE: Trades = {
     topics: `may đo, may vest, vest, veston, com lê, áo dài, may đồ, may áo, sửa quần áo, sửa đồ, suit,
       bespoke, tailoring, alteration`,
     needs: "lên lai, cắt gấu, may + váy/đầm/quần/sơ mi",
+    clues: `quần, áo, rộng, chật, bóp, nới, dài quá, váy, đầm, số đo, trousers, dress, hem, jacket`,
   },
   fashion: {
     vi: "người làm thời trang",
@@ -64,6 +69,8 @@ export const LIFESTYLE: Trades = {
     names: "jeweler, goldsmith, thợ kim hoàn",
     topics: `vàng bạc, vàng, trang sức, nữ trang, kim hoàn, kim cương, đá quý, ngọc trai, nhẫn, nhẫn cưới,
       pnj, sjc, doji, jewelry, jewellery, gold, diamond, ring, wedding ring`,
+    clues: `cầu hôn, dây chuyền vàng, bông tai, lắc tay, của hồi môn, chỉ vàng, necklace, propose,
+      earring, bracelet`,
   },
   coach: {
     vi: "huấn luyện viên",
@@ -79,7 +86,9 @@ export const LIFESTYLE: Trades = {
     names: "PT, pt, pi ti, fitness coach, @coach + gym/thể hình/fitness",
     topics: "gym, thể hình, phòng tập, fitness, tập tạ, workout, huấn luyện viên cá nhân",
     needs: `giảm cân, giảm mỡ, giảm béo, tăng cơ, bụng bia, tập thể dục, lose weight, get fit, in shape,
-      build muscle`,
+      build muscle, lose/giảm/xuống + kilo/kg/ký/cân/pound/belly`,
+    clues: `bụng, mập, béo, cân, tập, thể lực, lên cân, sáu múi, vóc dáng, kilo, weight, exercise,
+      muscle, belly, overweight`,
   },
   yoga: {
     vi: "giáo viên yoga",
@@ -87,6 +96,7 @@ export const LIFESTYLE: Trades = {
     is: "coach",
     names: "@coach + yoga/pilates/thiền",
     topics: "yoga, i ô ga, pilates, thiền, dưỡng sinh, khí công, meditation",
+    clues: `dẻo, giãn cơ, hít thở, tĩnh tâm, thư giãn, giảm cân, stretch, flexible, kilo, weight`,
   },
   swimming: {
     vi: "thầy dạy bơi",
@@ -94,6 +104,7 @@ export const LIFESTYLE: Trades = {
     is: "coach",
     names: "@coach + bơi/bơi lội/swim/swimming, lifeguard",
     topics: "bơi, bơi lội, swim, swimming",
+    clues: "đuối nước, sợ nước, xuống nước, hồ bơi, bể bơi, drown",
   },
   golfCoach: {
     vi: "huấn luyện viên golf",
@@ -176,6 +187,7 @@ export const LIFESTYLE: Trades = {
     names: "@coach + võ",
     topics: `võ thuật, võ đường, karate, taekwondo, vovinam, judo, aikido, boxing, quyền anh, muay, tự vệ,
       martial art, self defense, self defence`,
+    clues: "bắt nạt, đánh, phòng thân, võ, bullied, defend",
   },
   running: {
     vi: "người chạy bộ",
@@ -208,6 +220,40 @@ export const LIFESTYLE: Trades = {
   diving: {
     vi: "thợ lặn",
     en: "diver",
-    topics: "lặn, lặn biển, scuba, diving",
+    names: "commercial diver",
+    topics: "lặn, diving, trục vớt, hàn dưới nước, salvage, underwater",
+    clues: "chân vịt, dưới nước, chìm, đáy, rơi xuống, vớt, propeller, hull, sunk, sank",
+  },
+  scuba: {
+    vi: "huấn luyện viên lặn biển",
+    en: "scuba instructor",
+    is: "coach",
+    names: "@coach + lặn/diving/scuba, divemaster",
+    topics: "lặn biển, scuba, scuba diving, padi, freediving",
+  },
+  billiards: {
+    vi: "người chơi bi-a",
+    en: "billiards player",
+    topics: "bi a, bida, billiard, snooker",
+  },
+  climbing: {
+    vi: "người leo núi",
+    en: "climber",
+    topics: "leo núi, trekking, hiking, cắm trại, camping, climbing",
+  },
+  surfing: {
+    vi: "người lướt sóng",
+    en: "surfer",
+    topics: "lướt sóng, lướt ván, chèo sup, kayak, surfing, surf, kitesurfing, sailing",
+  },
+  sportsShop: {
+    vi: "cửa hàng đồ thể thao",
+    en: "sports shop",
+    topics: "đồ thể thao, dụng cụ thể thao, đan vợt, căng vợt, máy chạy bộ, sporting goods",
+  },
+  lottery: {
+    vi: "đại lý vé số",
+    en: "lottery agent",
+    topics: "vé số, xổ số, lottery",
   },
 };

@@ -23,6 +23,8 @@ export const LOGISTICS: Trades = {
       book tàu, container, forwarding, freight, sea freight, air freight, shipping line, fcl, lcl,
       cảng, port`,
     needs: "xuất/gửi/ship/send + container/cont",
+    clues: `container, cont, tàu, cước, xuất, đi mỹ, đi châu âu, lịch tàu, vận đơn, ship, overseas,
+      vessel, booking, pallet`,
   },
   trucking: {
     vi: "nhà xe tải",
@@ -33,6 +35,7 @@ export const LOGISTICS: Trades = {
     topics: `xe tải, chành xe, chở hàng, đầu kéo, xe container, xe công, xe ben, xe lạnh, ba gác,
       vận tải đường bộ, @rent/tài xế/lái xe + xe tải/truck, truck, trucking, lorry, haulage`,
     needs: "chở + @goods/tấn",
+    clues: "chở, tấn, chuyến, bắc nam, hàng nặng, cồng kềnh, kéo cont, haul, ton, load",
   },
   courier: {
     vi: "người giao hàng",
@@ -42,6 +45,7 @@ export const LOGISTICS: Trades = {
     topics: `giao hàng, chuyển phát, chuyển phát nhanh, bưu điện, bưu cục, ship hàng, viettel post, ghtk,
       ghn, dhl, fedex, delivery, parcel, post office`,
     needs: "gửi + hồ sơ/tài liệu/bưu phẩm/thư/đồ",
+    clues: "gửi, giao, trong ngày, hỏa tốc, gói hàng, thu hộ, cod, send, package, same day",
   },
   customs: {
     vi: "người làm hải quan",
@@ -51,6 +55,8 @@ export const LOGISTICS: Trades = {
       customs clearance, customs`,
     needs: `kẹt/giữ/tắc/vướng/nằm/stuck/held + cảng/cửa khẩu/port/border, luồng đỏ, thuế nhập khẩu,
       import duty`,
+    clues: `cảng, lô, container, kiểm hóa, luồng vàng, chưa lấy ra, áp mã, chứng từ, cửa khẩu, nhập về,
+      clearance, clear, duty, tariff`,
   },
   importExport: {
     vi: "người làm xuất nhập khẩu",
@@ -72,14 +78,40 @@ export const LOGISTICS: Trades = {
     vi: "người cho thuê kho",
     en: "warehouse provider",
     names: "thủ kho",
-    topics: `kho bãi, kho, nhà kho, kho hàng, kho lạnh, @rent + kho/warehouse, warehouse, warehousing,
-      storage, cold storage, fulfillment`,
+    topics: `kho bãi, kho, nhà kho, kho hàng, @rent + kho/warehouse, warehouse, warehousing, storage,
+      fulfillment`,
     needs: "chứa hàng, trữ hàng, chỗ để hàng, store + @goods/inventory",
+    clues: "chứa, chất, tồn, hết chỗ, không đủ chỗ, gửi hàng, để hàng, store, inventory, space",
   },
   procurement: {
     vi: "người làm thu mua",
     en: "procurement specialist",
     names: "purchaser",
     topics: "thu mua, phòng mua hàng, procurement, purchasing",
+  },
+  coldStorage: {
+    vi: "kho lạnh",
+    en: "cold store",
+    is: "warehouse",
+    topics: "cold storage, kho đông, kho mát, trữ đông, cấp đông, cold chain",
+    clues: "đông lạnh, bảo quản, âm độ, giữ lạnh, trữ, frozen, chilled",
+  },
+  stevedore: {
+    vi: "đội bốc xếp",
+    en: "stevedore",
+    names: "cửu vạn, porter",
+    topics: "bốc xếp, bốc vác, bốc dỡ, xếp dỡ, khuân vác, stevedoring",
+  },
+  fumigation: {
+    vi: "dịch vụ hun trùng",
+    en: "fumigator",
+    or: "pestControl",
+    topics: "hun trùng, khử trùng hàng, fumigation",
+  },
+  quarantine: {
+    vi: "cán bộ kiểm dịch",
+    en: "quarantine officer",
+    is: "government",
+    topics: "kiểm dịch, kiểm dịch thực vật, kiểm dịch động vật, phytosanitary, quarantine",
   },
 };

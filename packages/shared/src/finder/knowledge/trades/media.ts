@@ -9,6 +9,8 @@ export const MEDIA: Trades = {
       advertising, agency, thương hiệu, brand, branding, nghiên cứu thị trường, market research`,
     needs: `ra mắt sản phẩm, ế khách, vắng khách, tìm khách hàng, promote, more customers,
       product launch`,
+    clues: `ế, vắng, doanh số, doanh thu, ít khách, không ai biết, biết đến, kéo khách, chiến dịch,
+      ra mắt, khách mới, sales, campaign, awareness, launch, leads`,
   },
   digitalAds: {
     vi: "người chạy quảng cáo",
@@ -19,6 +21,8 @@ export const MEDIA: Trades = {
     topics: `chạy quảng cáo, chạy ads, chạy ad, ads, digital marketing, marketing online,
       quảng cáo + facebook/google/tiktok/online, performance marketing, fanpage, social media,
       mạng xã hội, facebook, phây búc`,
+    clues: `ra đơn, không có đơn, ít đơn, tương tác, lượt xem, truy cập, tiếp cận, không ai vào, traffic,
+      visiting, visitor, online shop, online store, click, followers, conversion`,
   },
   seo: {
     vi: "chuyên viên SEO",
@@ -27,6 +31,8 @@ export const MEDIA: Trades = {
     or: "digitalAds",
     topics: "seo",
     needs: "lên top, top google, từ khóa, google ranking, rank/ranking + google",
+    clues: `google, tìm kiếm, không thấy, trang đầu, truy cập, traffic, search results, visiting,
+      first page`,
   },
   ecommerce: {
     vi: "người làm thương mại điện tử",
@@ -34,12 +40,14 @@ export const MEDIA: Trades = {
     or: "digitalAds",
     topics: `thương mại điện tử, tmđt, bán hàng online, bán online, shopee, lazada, tiktok shop, amazon,
       ecommerce, e commerce, sell online`,
+    clues: "lên sàn, gian hàng, bán trên mạng, online shop, online store, marketplace",
   },
   copywriter: {
     vi: "người viết nội dung",
     en: "copywriter",
     names: "content writer, writer",
     topics: "content, viết bài, viết nội dung, viết lách, copywriting",
+    clues: "viết, bài viết, slogan, bài phát biểu, câu chữ, write, speech",
   },
   influencer: {
     vi: "người có ảnh hưởng",
@@ -56,6 +64,8 @@ export const MEDIA: Trades = {
       họp báo, public relations, communications, press release`,
     needs: `khủng hoảng truyền thông, bóc phốt, bị phốt, nói xấu, bôi nhọ, tin xấu, bad press,
       reputation, media crisis`,
+    clues: `dư luận, tin đồn, tẩy chay, chửi, phốt, lan truyền, đính chính, bài báo, scandal, viral,
+      rumour, backlash`,
   },
   journalist: {
     vi: "nhà báo",
@@ -65,6 +75,7 @@ export const MEDIA: Trades = {
       vnexpress, báo tuổi trẻ, báo thanh niên, báo điện tử, press, newspaper, magazine, media,
       news, television`,
     needs: "lên báo, đăng báo, viết báo, đưa tin, lên tivi",
+    clues: `bài báo, phỏng vấn, phản ánh, đăng bài, phóng sự, story, interview, article, coverage`,
   },
   graphicDesign: {
     vi: "nhà thiết kế đồ họa",
@@ -73,6 +84,7 @@ export const MEDIA: Trades = {
     topics: `đồ họa, logo, lô gô, nhận diện thương hiệu, bộ nhận diện, minh họa, graphic, graphic design,
       brand identity, photoshop,
       @design + logo/poster/banner/bao bì/brochure/catalogue/ấn phẩm/menu/packaging`,
+    clues: "biểu tượng, mẫu mã, nhãn, ấn phẩm, màu sắc, poster, slide, look",
   },
   photographer: {
     vi: "thợ chụp ảnh",
@@ -81,6 +93,7 @@ export const MEDIA: Trades = {
       @shoot + cưới/wedding/sản phẩm/product/sự kiện/event`,
     topics: `chụp ảnh, chụp hình, nhiếp ảnh, ảnh cưới, hình cưới, ảnh viện, kỷ yếu, chụp, photo,
       photography, photoshoot, headshot, portrait`,
+    clues: "ảnh, hình, bộ ảnh, bộ hình, album, chân dung, picture, shots",
   },
   video: {
     vi: "người quay phim",
@@ -88,6 +101,7 @@ export const MEDIA: Trades = {
     names: "cameraman, đạo diễn, filmmaker, film director, video editor",
     topics: `quay phim, dựng phim, làm phim, quay video, video, clip, tvc, phim, hậu kỳ, film, filming,
       production house`,
+    clues: "quay, ghi hình, phóng sự, thước phim, footage, recording",
   },
   animation: {
     vi: "người làm hoạt hình",
@@ -110,6 +124,7 @@ export const MEDIA: Trades = {
       tem nhãn, danh thiếp, card visit, name card, tờ rơi, catalogue, catalog, brochure,
       thiệp cưới, printing, print, flyer, business card,
       @print + lịch/thiệp/card/tem/sách/tài liệu/poster/menu/phong bì/decal/calendar/invitation`,
+    clues: "in, thiệp, lịch tết, tờ gấp, card, cuốn, copies, leaflet",
   },
   signage: {
     vi: "người làm biển quảng cáo",
@@ -117,6 +132,7 @@ export const MEDIA: Trades = {
     or: "printing",
     topics: `biển quảng cáo, bảng quảng cáo, bảng hiệu, biển hiệu, hộp đèn, chữ nổi, băng rôn, pano,
       standee, backdrop, quảng cáo ngoài trời, signage, signboard, billboard, banner, shop sign`,
+    clues: "biển, bảng, mặt tiền, treo, đèn chữ, sign, storefront",
   },
   publishing: {
     vi: "người làm xuất bản",
@@ -134,8 +150,8 @@ export const MEDIA: Trades = {
     vi: "họa sĩ",
     en: "artist",
     names: "nhà điêu khắc, sculptor, curator",
-    topics: `tranh, vẽ tranh, phòng tranh, sơn dầu, tranh tường, điêu khắc, tạc tượng, thư pháp, ông đồ,
-      gallery, painting, mural, calligraphy, sculpture, art`,
+    topics: `tranh, vẽ tranh, phòng tranh, sơn dầu, tranh tường, điêu khắc, tạc tượng, gallery, painting,
+      mural, sculpture, art`,
   },
   antiques: {
     vi: "người chơi đồ cổ",

@@ -25,16 +25,19 @@ export const MEDICINE: Trades = {
     topics: `nội khoa, khoa nội, nội tổng quát, nội tổng hợp, khám tổng quát, khám sức khỏe,
       internal medicine, family medicine, general medicine, health check, checkup, check up`,
     needs: `bị sốt, sốt cao, cảm cúm, bị cảm, bị cúm, bị ốm, mệt mỏi, sốt xuất huyết, fever, flu,
-      feel sick`,
+      feel sick, khám định kỳ`,
+    clues: `mệt, sốt, ho, cảm, uể oải, sụt cân, trong người, sức khỏe, đo huyết áp, tired, unwell, sick,
+      symptom`,
   },
   pediatrics: {
     vi: "bác sĩ nhi",
     en: "paediatrician",
     is: "doctor",
     names: `pediatrician, @doctor + nhi, bác sĩ trẻ em, bác sĩ cho bé, bác sĩ cho trẻ, bác sĩ cho con,
-      doctor + @child`,
+      doctor + @child, baby doctor, kids doctor, bác sĩ con nít, bác sĩ khám nhi`,
     topics: `nhi, nhi khoa, khoa nhi, nhi đồng, sơ sinh, pediatric, paediatric, children's hospital`,
     needs: "@child + @ill, tay chân miệng",
+    clues: `sốt, ho, bú, mọc răng, quấy, khóc, nôn, tháng tuổi, hạ sốt, nóng ran, nóng hầm hập, lừ đừ`,
   },
   cardiology: {
     vi: "bác sĩ tim mạch",
@@ -46,6 +49,8 @@ export const MEDICINE: Trades = {
     needs: `huyết áp, tăng xông, đau tim, suy tim, tim đập, nhịp tim, van tim, nhồi máu, mỡ máu,
       @hurt + ngực/chest/heart, blood pressure, hypertension, palpitation, heart attack,
       cholesterol`,
+    clues: `tim, ngực, hồi hộp, đánh trống ngực, hụt hơi, khó thở, leo cầu thang, mạch, điện tim,
+      điện tâm đồ, chest, heart, breathless, pulse, ecg`,
   },
   dermatology: {
     vi: "bác sĩ da liễu",
@@ -55,16 +60,21 @@ export const MEDICINE: Trades = {
     topics: "da liễu, dermatology, trị mụn, trị nám",
     needs: `mụn, nám, mẩn, mẩn ngứa, mẩn đỏ, mề đay, ngứa, vảy nến, chàm, zona, nấm da, rụng tóc,
       nốt ruồi, dị ứng da, @hurt + da/skin, acne, eczema, rash, psoriasis, hair loss, mole, hives`,
+    clues: `da, da mặt, nổi, gãi, bong tróc, sẹo, phát ban, rộp, mụn nước, hói, tàn nhang, lang ben, ghẻ,
+      skin, itchy, itching, spots, bald, scar, pimple`,
   },
   dentist: {
     vi: "nha sĩ",
     en: "dentist",
     is: "doctor",
-    names: "bác sĩ răng, bác sĩ nha khoa, bs nha khoa, dental surgeon",
+    names: `bác sĩ răng, bác sĩ nha khoa, bs nha khoa, dental surgeon, thợ răng, bác sĩ nhổ răng,
+      tooth doctor`,
     topics: `nha khoa, răng hàm mặt, rhm, răng, phòng nha, dental, dentistry, implant, răng sứ, nhổ răng,
       trồng răng, làm răng, trám răng`,
     needs: `@hurt + răng/lợi/nướu/tooth/teeth/gum, sâu răng, răng sâu, răng khôn, cao răng, vôi răng,
       toothache, tooth, teeth, cavity, root canal`,
+    clues: `nhai, ê buốt, hàm, nướu, lợi, hôi miệng, ố vàng, răng cấm, răng giả, chew, filling, crown,
+      molar, gum, denture`,
   },
   orthodontist: {
     vi: "bác sĩ chỉnh nha",
@@ -83,6 +93,8 @@ export const MEDICINE: Trades = {
     needs: `@hurt + mắt/eye/vision, mắt đỏ, mắt kém, cận thị, bị cận, loạn thị, viễn thị,
       đục thủy tinh thể, cườm, thị lực, nhìn mờ, nhìn không rõ, cataract, blurry, eyesight,
       glaucoma`,
+    clues: `mắt, nhìn, nheo, nheo mắt, nhìn bảng, nhìn xa, đọc chữ, nhòe, lóa, chảy nước mắt, lẹo, cộm,
+      eye, squint, see, vision`,
   },
   ent: {
     vi: "bác sĩ tai mũi họng",
@@ -93,6 +105,8 @@ export const MEDICINE: Trades = {
     needs: `@hurt + tai/mũi/họng/ear/throat/nose, xoang, amidan, viêm tai giữa, khàn tiếng, khản tiếng,
       nghẹt mũi, ngạt mũi, ngủ ngáy, nghe kém, hóc xương, chảy máu cam, sinus, sinusitis, tonsil,
       snoring, earache`,
+    clues: `tai, mũi, họng, ù tai, nuốt, ngáy, hắt hơi, mất tiếng, khàn, hóc, ear, throat, nose, hoarse,
+      swallow, ringing`,
   },
   obstetrics: {
     vi: "bác sĩ sản phụ khoa",
@@ -104,6 +118,8 @@ export const MEDICINE: Trades = {
     needs: `mang thai, có thai, có bầu, mang bầu, bà bầu, bầu, sắp sinh, sắp đẻ, sinh mổ, đẻ, thai,
       kinh nguyệt, u xơ, buồng trứng, tử cung, mãn kinh, pregnant, pregnancy, give birth, prenatal,
       expecting`,
+    clues: `trễ kinh, chậm kinh, hai vạch, ốm nghén, nghén, sinh con, sinh nở, chuyển dạ, vỡ ối, dự sinh,
+      period, trimester, due date`,
   },
   midwife: {
     vi: "nữ hộ sinh",
@@ -121,6 +137,7 @@ export const MEDICINE: Trades = {
     topics: `hiếm muộn, vô sinh, ivf, iui, hỗ trợ sinh sản, thụ tinh, ống nghiệm, fertility, infertility`,
     needs: `chưa có con, không có con, mong con, khó có con, chưa có em bé, muộn con, conceive,
       get pregnant, trying for a baby`,
+    clues: "cưới, mấy năm, hiếm, có con, tin vui, thả, trứng, tinh trùng, baby",
   },
   orthopedics: {
     vi: "bác sĩ xương khớp",
@@ -133,6 +150,8 @@ export const MEDICINE: Trades = {
     needs: `@hurt + lưng/gối/đầu gối/khớp/xương/vai/vai gáy/chân/tay/cổ chân/cổ tay/gót/hông/back/knee/shoulder/joint/ankle/wrist/hip/leg/arm/neck,
       thoát vị, đĩa đệm, thoái hóa, dây chằng, bong gân, loãng xương, gút, gout, thần kinh tọa,
       arthritis, fracture, slipped disc, ligament, backache`,
+    clues: `lưng, gối, khớp, xương, ngã, té, cầu thang, đi lại, cúi, khập khiễng, bó bột, lục cục,
+      cà nhắc, knee, bone, joint, fell, limp`,
   },
   physio: {
     vi: "chuyên viên vật lý trị liệu",
@@ -143,6 +162,8 @@ export const MEDICINE: Trades = {
       rehab, rehabilitation`,
     needs: `@hurt + lưng/vai gáy/back/neck, tập đi, tập phục hồi, phục hồi sau, sau tai biến,
       sau đột quỵ, after a stroke`,
+    clues: `cứng, vận động, tập lại, đi lại, liệt, sau mổ, cổ vai gáy, vẹo cổ, cong vẹo, tháo bột,
+      yếu nửa người, stiff, mobility, walk again, posture, recover`,
   },
   neurology: {
     vi: "bác sĩ thần kinh",
@@ -153,6 +174,8 @@ export const MEDICINE: Trades = {
     needs: `đau đầu, nhức đầu, đau nửa đầu, chóng mặt, tiền đình, tai biến, động kinh, parkinson,
       alzheimer, run tay, mất trí nhớ, hay quên, mất ngủ, migraine, headache, stroke, dizzy,
       seizure, epilepsy, dementia`,
+    clues: `tê, run, méo miệng, xây xẩm, choáng, ngất, lú lẫn, lẫn, co giật, nửa người, numb, tremor,
+      faint, memory, forgetting`,
   },
   gastro: {
     vi: "bác sĩ tiêu hóa",
@@ -163,6 +186,8 @@ export const MEDICINE: Trades = {
     needs: `@hurt + bụng/gan/stomach/liver/belly, trào ngược, ợ chua, ợ nóng, đầy hơi, khó tiêu, men gan,
       xơ gan, gan nhiễm mỡ, sỏi mật, trĩ, táo bón, tiêu chảy, reflux, ulcer, hepatitis,
       stomachache, heartburn`,
+    clues: `bụng, ợ, buồn nôn, chướng, đi ngoài, thượng vị, ăn vào, vàng da, nóng rát, uống rượu,
+      bloated, nausea, stomach, bowel, indigestion`,
   },
   oncology: {
     vi: "bác sĩ ung bướu",
@@ -171,6 +196,7 @@ export const MEDICINE: Trades = {
     topics: `ung bướu, ung thư, bệnh viện k, bv k, viện k, hóa trị, xạ trị, oncology, cancer,
       chemotherapy`,
     needs: "khối u, u ác, di căn, sinh thiết, nổi hạch, tumor, tumour, lump, chemo",
+    clues: "u, hạch, cục, tầm soát, ác tính, giai đoạn cuối, biopsy, malignant",
   },
   endocrine: {
     vi: "bác sĩ nội tiết",
@@ -178,6 +204,7 @@ export const MEDICINE: Trades = {
     is: "doctor",
     topics: "nội tiết, tiểu đường, đái tháo đường, tuyến giáp, endocrinology, diabetes, thyroid",
     needs: "đường huyết, bướu cổ, cường giáp, blood sugar, diabetic, hormone",
+    clues: "khát nước, sụt cân, đường cao, chỉ số đường, insulin, bướu, glucose, thirsty",
   },
   urology: {
     vi: "bác sĩ thận tiết niệu",
@@ -187,6 +214,7 @@ export const MEDICINE: Trades = {
     topics: "tiết niệu, nam khoa, nam học, chạy thận, lọc máu, tán sỏi, urology, dialysis",
     needs: `sỏi thận, @hurt + thận/kidney, tiểu buốt, tiểu đêm, tiểu ra máu, tiền liệt, yếu sinh lý,
       kidney stone, prostate`,
+    clues: "tiểu, đi tiểu, nước tiểu, bàng quang, sỏi, bí tiểu, urine, pee, bladder",
   },
   lungs: {
     vi: "bác sĩ hô hấp",
@@ -196,6 +224,7 @@ export const MEDICINE: Trades = {
     topics: "hô hấp, lao phổi, respiratory, pulmonology",
     needs: `hen, hen suyễn, suyễn, khó thở, ho kéo dài, ho mãi, ho lâu, ho ra máu, bị ho, phế quản,
       @hurt + phổi/lung, asthma, pneumonia, cough, shortness of breath`,
+    clues: "ho, thở, đờm, đàm, khò khè, hút thuốc, breathing, wheezing",
   },
   psychiatry: {
     vi: "bác sĩ tâm thần",
@@ -204,6 +233,7 @@ export const MEDICINE: Trades = {
     or: "psychology",
     topics: "tâm thần, psychiatry",
     needs: `trầm cảm, mất ngủ, hoang tưởng, cai nghiện, depression, depressed, insomnia, addiction`,
+    clues: "không ngủ được, thức trắng, ảo giác, nghiện, thuốc ngủ, can't sleep",
   },
   psychology: {
     vi: "chuyên gia tâm lý",
@@ -215,6 +245,9 @@ export const MEDICINE: Trades = {
     needs: `trầm cảm, stress, căng thẳng, lo âu, khủng hoảng tinh thần, áp lực, kiệt sức, nổi loạn,
       nghiện game, tư vấn hôn nhân, anxiety, anxious, burnout, burned out, depression, depressed,
       stressed, panic attack`,
+    clues: `buồn, khóc, chán nản, chán đời, thu mình, khép kín, không ngủ được, lo lắng, suy sụp,
+      hoảng loạn, cãi nhau, tự tử, tiêu cực, nhốt mình, tâm sự, bế tắc, tuổi dậy thì, bắt nạt, sad,
+      overwhelmed, lonely, grief, worried, can't sleep, withdrawn`,
   },
   speechTherapy: {
     vi: "chuyên viên can thiệp sớm",
@@ -225,6 +258,7 @@ export const MEDICINE: Trades = {
       tăng động, speech therapy, special education, special needs, autism`,
     needs: `nói ngọng, nói lắp, chưa biết nói, chưa nói được, speech delay, adhd, autistic, stutter,
       not talking`,
+    clues: "chưa nói, không nói, phát âm, gọi không quay, ê a, tập nói, talking",
   },
   surgeon: {
     vi: "bác sĩ ngoại khoa",
@@ -242,6 +276,7 @@ export const MEDICINE: Trades = {
     topics: `phẫu thuật thẩm mỹ, pttm, tạo hình, thẩm mỹ viện, viện thẩm mỹ, thẩm mỹ, nâng mũi, cắt mí,
       hút mỡ, nâng ngực, filler, botox, plastic surgery, cosmetic surgery`,
     needs: "sửa mũi, căng da, nose job, facelift, liposuction",
+    clues: "mũi, mí, nếp nhăn, trẻ hóa, mỡ bụng, wrinkle",
   },
   anesthesia: {
     vi: "bác sĩ gây mê",
@@ -269,6 +304,7 @@ export const MEDICINE: Trades = {
     en: "lab technician",
     is: "healthcare",
     topics: `xét nghiệm, thử máu, lấy máu, huyết học, adn, medlatec, blood test, dna test, medical lab`,
+    clues: "máu, huyết thống, con ruột, mẫu máu, paternity",
   },
   infectious: {
     vi: "bác sĩ truyền nhiễm",
@@ -306,12 +342,15 @@ export const MEDICINE: Trades = {
     topics: "dinh dưỡng, nutrition",
     needs: `ăn kiêng, giảm cân, thực đơn, chế độ ăn, béo phì, thừa cân, biếng ăn, còi, chậm lớn, diet,
       lose weight, meal plan`,
+    clues: `cân, ký, kg, ăn uống, mập, béo, gầy, ốm nhom, kén ăn, tăng cân, kiêng, ăn gì, kilo, weight,
+      eating`,
   },
   easternMedicine: {
     vi: "thầy thuốc đông y",
     en: "traditional medicine doctor",
     is: "healthcare",
-    names: "lương y, thầy lang, acupuncturist, herbalist, bác sĩ đông y",
+    names: `lương y, thầy lang, acupuncturist, herbalist, bác sĩ đông y, thầy thuốc nam, thầy thuốc bắc,
+      ông lang, bà lang, herb doctor`,
     topics: `đông y, y học cổ truyền, yhct, châm cứu, bấm huyệt, thuốc bắc, thuốc nam, bốc thuốc,
       bắt mạch, cấy chỉ, acupuncture, traditional medicine, herbal medicine`,
   },
@@ -323,6 +362,8 @@ export const MEDICINE: Trades = {
     topics: "nursing, thay băng, truyền dịch, truyền nước",
     needs: `tiêm tại nhà, cắt chỉ, rửa vết thương, chích thuốc, tiêm thuốc, injection, wound dressing,
       iv drip`,
+    clues: `tiêm, chích, truyền, vết thương, vết mổ, ống thông, loét, băng, wound, bandage, drip,
+      stitches`,
   },
   pharmacy: {
     vi: "dược sĩ",
@@ -333,6 +374,7 @@ export const MEDICINE: Trades = {
       pharmacy, pharma, pharmaceutical, drugstore, pharmacity`,
     needs: `mua thuốc, đơn thuốc, toa thuốc, uống thuốc, thuốc hiếm, liều, medicine, medication,
       prescription`,
+    clues: "thuốc, tác dụng phụ, kháng sinh, pill, drug, tablet, dose",
   },
   medicalDevices: {
     vi: "nhà cung cấp thiết bị y tế",
@@ -346,11 +388,38 @@ export const MEDICINE: Trades = {
     names: "optometrist",
     topics: `mắt kính, kính mắt, kính thuốc, kính cận, cắt kính cận, đo mắt, khúc xạ, gọng kính, eyewear,
       glasses, optical`,
+    clues: "kính, đeo kính, nheo mắt, nhìn bảng, tăng độ, lão thị, cận, lens, spectacles",
   },
   supplements: {
     vi: "người bán thực phẩm chức năng",
     en: "supplement seller",
     topics: `thực phẩm chức năng, tpcn, vitamin, nhân sâm, sâm, đông trùng hạ thảo, linh chi, dược liệu,
       supplement, ginseng`,
+  },
+  prosthetics: {
+    vi: "người làm chân tay giả",
+    en: "prosthetist",
+    is: "healthcare",
+    topics: "chân giả, tay giả, dụng cụ chỉnh hình, prosthetic",
+  },
+  dentalLab: {
+    vi: "xưởng răng giả",
+    en: "dental technician",
+    topics: "labo răng, labo nha khoa, dental lab",
+  },
+  audiology: {
+    vi: "chuyên viên thính học",
+    en: "audiologist",
+    is: "healthcare",
+    or: "ent",
+    topics: "thính học, thính lực, trợ thính, hearing",
+    needs: "lãng tai, nặng tai, điếc, deaf",
+  },
+  ambulance: {
+    vi: "dịch vụ xe cấp cứu",
+    en: "ambulance service",
+    is: "healthcare",
+    or: "emergencyCare",
+    topics: "xe cấp cứu, xe cứu thương, vận chuyển bệnh nhân, ambulance",
   },
 };

@@ -15,6 +15,7 @@ export const TECHNOLOGY: Trades = {
     names: "developer, dev, coder, programmer, software engineer, kỹ sư phần mềm, tech lead",
     topics: `lập trình, phần mềm, viết code, code, software, programming, coding, backend, frontend,
       fullstack, full stack, java, python, outsourcing phần mềm`,
+    clues: "hệ thống, tự động, tính năng, bug, viết, api, database, build",
   },
   web: {
     vi: "người làm website",
@@ -25,6 +26,7 @@ export const TECHNOLOGY: Trades = {
     topics: `website, web, trang web, @design + web/website, wordpress, landing page, tên miền, hosting,
       domain`,
     needs: "@broken + web/website/trang web/site",
+    clues: "trang, lên mạng, trên mạng, giới thiệu công ty, site, online, homepage",
   },
   mobileApps: {
     vi: "người làm ứng dụng di động",
@@ -41,6 +43,7 @@ export const TECHNOLOGY: Trades = {
     or: "software",
     topics: `erp, crm, sap, odoo, misa, phần mềm kế toán, phần mềm quản lý, phần mềm bán hàng,
       accounting software`,
+    clues: "excel, tồn kho, quản lý kho, thủ công, sổ tay, spreadsheet",
   },
   data: {
     vi: "chuyên gia dữ liệu và AI",
@@ -49,6 +52,7 @@ export const TECHNOLOGY: Trades = {
     names: "data analyst, data engineer, ai engineer, kỹ sư ai",
     topics: `dữ liệu, data, trí tuệ nhân tạo, học máy, machine learning, artificial intelligence, chatbot,
       power bi, analytics, AI, về ai, thống kê, statistics`,
+    clues: "số liệu, dự báo, dashboard, phân tích, forecast",
   },
   cyberSecurity: {
     vi: "chuyên gia an ninh mạng",
@@ -60,6 +64,8 @@ export const TECHNOLOGY: Trades = {
     needs: `hack, bị hack, hacked, mã độc, tống tiền, virus, ransomware, malware, phishing,
       tấn công mạng, lộ dữ liệu, rò rỉ dữ liệu, mã hóa dữ liệu, mất tài khoản, mất nick,
       data breach`,
+    clues: `mật khẩu, bị khóa, mã hóa, tiền chuộc, chiếm, giả mạo, email lạ, link lạ, xâm nhập, password,
+      ransom, encrypted, suspicious, breach`,
   },
   networking: {
     vi: "kỹ thuật viên mạng",
@@ -70,6 +76,7 @@ export const TECHNOLOGY: Trades = {
     topics: `quản trị mạng, hạ tầng mạng, hệ thống mạng, wifi, server, máy chủ, cloud, aws, networking,
       @install/@fix + @network`,
     needs: "@broken/lag + @network",
+    clues: "mạng, rớt mạng, mất mạng, sóng, kết nối, email, connection, offline, signal",
   },
   computerRepair: {
     vi: "thợ sửa máy tính",
@@ -79,6 +86,8 @@ export const TECHNOLOGY: Trades = {
     topics: `máy tính, vi tính, laptop, computer, cài win, cứu dữ liệu, khôi phục dữ liệu,
       phục hồi dữ liệu, data recovery`,
     needs: "@broken + @computer, màn hình xanh, mất dữ liệu, blue screen",
+    clues: `màn hình, bàn phím, khởi động, file, đổ nước, xóa nhầm, mất file, screen, keyboard, boot,
+      deleted, spilled`,
   },
   phoneRepair: {
     vi: "thợ sửa điện thoại",
@@ -86,6 +95,7 @@ export const TECHNOLOGY: Trades = {
     names: "@fix + @phone",
     topics: "ép kính, thay màn hình, thay pin",
     needs: "@broken/vô nước/vào nước/chai pin/dropped + @phone",
+    clues: "màn hình, pin, sạc, cảm ứng, screen, battery, charging",
   },
   phoneSales: {
     vi: "người bán điện thoại",
@@ -123,5 +133,21 @@ export const TECHNOLOGY: Trades = {
     vi: "người bay flycam",
     en: "drone operator",
     topics: "flycam, drone, máy bay không người lái",
+  },
+  posSystems: {
+    vi: "người bán máy tính tiền",
+    en: "point-of-sale supplier",
+    is: "businessSoftware",
+    topics: "máy tính tiền, phần mềm tính tiền, kiotviet, sapo, point of sale",
+  },
+  cameraRepair: {
+    vi: "người bán và sửa máy ảnh",
+    en: "camera dealer",
+    topics: "máy ảnh, ống kính",
+  },
+  gis: {
+    vi: "người làm bản đồ số",
+    en: "GIS specialist",
+    topics: "gis, bản đồ, viễn thám, mapping",
   },
 };

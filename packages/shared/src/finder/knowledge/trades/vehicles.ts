@@ -15,6 +15,8 @@ export const VEHICLES: Trades = {
     needs: `@broken/móp/trầy/xước/va quẹt/dent/overheating + @car/xe, chết máy, không nổ máy,
       đề không nổ, hộp số, thay dầu, thay nhớt, phanh, bảo dưỡng xe, brake, gearbox, oil change,
       engine`,
+    clues: `xe, đề, nổ máy, ga, vô lăng, gầm, két nước, đèn báo, khói, ì, đâm, tông, quẹt, húc,
+      dashboard, steering, bumper, clutch, start, crash`,
   },
   carSales: {
     vi: "người bán ô tô",
@@ -32,6 +34,7 @@ export const VEHICLES: Trades = {
     or: "carRepair",
     topics: "cứu hộ, kéo xe, xe kéo, cứu hộ xe, tow, towing, tow truck, roadside assistance",
     needs: "@broken/chết máy + giữa đường/cao tốc/highway, kích bình, câu bình",
+    clues: "giữa đường, nằm đường, cao tốc, sa lầy, ngập, lật, stranded, roadside, ditch",
   },
   tyres: {
     vi: "cửa hàng lốp và ắc quy",
@@ -40,6 +43,7 @@ export const VEHICLES: Trades = {
     or: "carRepair",
     topics: "lốp, vỏ xe, vá xe, vá vỏ, ắc quy, tyre, tire",
     needs: "xịt lốp, thủng lốp, bể bánh, xẹp bánh, hết bình, puncture",
+    clues: "bánh xe, đinh, cán đinh, xì hơi, mòn, flat, wheel, battery",
   },
   carParts: {
     vi: "người bán phụ tùng",
@@ -58,6 +62,7 @@ export const VEHICLES: Trades = {
     vi: "đăng kiểm viên",
     en: "vehicle inspector",
     topics: "đăng kiểm, đăng kiểm + @car, xét xe, kiểm định xe, vehicle inspection",
+    clues: "hết hạn, tem, kiểm định, hết đát",
   },
   motorbikeRepair: {
     vi: "thợ sửa xe máy",
@@ -85,6 +90,7 @@ export const VEHICLES: Trades = {
       xe 45 chỗ, 45 chỗ, 16 chỗ, xe khách, xe đưa đón, xe hoa, xe cưới, limousine, minibus,
       shuttle, coach hire`,
     needs: "xe + đưa đón/chở đoàn/chở nhân viên",
+    clues: `đoàn, cả nhà, cả công ty, chở, đưa đón, rước dâu, chục người, về quê, seats, seater, group`,
   },
   driver: {
     vi: "tài xế",
@@ -93,6 +99,7 @@ export const VEHICLES: Trades = {
     names: "lái xe, bác tài, tài xế riêng, xe ôm, chauffeur",
     topics: "taxi, grab, chạy xe, đưa đón sân bay, xe dịch vụ, airport transfer",
     needs: "chở/đón/đưa/ride/pick up/drive + sân bay/airport/về quê, lái hộ",
+    clues: "chở, đưa đón, đón, say, nhậu, không lái được, đi tỉnh, drive, ride, pick up",
   },
   drivingSchool: {
     vi: "thầy dạy lái xe",
@@ -101,6 +108,8 @@ export const VEHICLES: Trades = {
       giấy phép lái xe, gplx, sát hạch, bổ túc tay lái, đào tạo lái xe, tập lái, driving school,
       driving lesson, driving licence, driving license, driver's license,
       @teach/@learn + lái/lái xe/drive/driving`,
+    needs: `thi/lấy/đổi + bằng ô tô/bằng xe/bằng b2/bằng b1/bằng b, thi bằng, lấy bằng, driving test`,
+    clues: "bằng, lái, tay lái, sa hình, lùi chuồng, licence, license",
   },
   pilot: {
     vi: "phi công",
@@ -125,7 +134,7 @@ export const VEHICLES: Trades = {
   seafarer: {
     vi: "thuyền viên",
     en: "seafarer",
-    names: "thuyền trưởng, thủy thủ, máy trưởng, hoa tiêu, sailor, ship captain",
+    names: "thuyền trưởng, thủy thủ, máy trưởng, sailor, ship captain",
     topics: "hàng hải, maritime",
   },
   boats: {
@@ -137,5 +146,64 @@ export const VEHICLES: Trades = {
     vi: "người làm đường sắt",
     en: "railway contact",
     topics: "đường sắt, tàu hỏa, vé tàu, xe lửa, railway, train ticket",
+  },
+  harbourPilot: {
+    vi: "hoa tiêu",
+    en: "harbour pilot",
+    is: "seafarer",
+    names: "harbor pilot, ship pilot, marine pilot, maritime pilot, port pilot",
+    topics: "dẫn tàu, pilotage",
+  },
+  crewing: {
+    vi: "người cung ứng thuyền viên",
+    en: "crewing agent",
+    is: "seafarer",
+    topics: "cung ứng thuyền viên, crewing, crew manning",
+  },
+  shipRepair: {
+    vi: "xưởng sửa tàu",
+    en: "ship repairer",
+    is: "boats",
+    names: "@fix + tàu/ghe/thuyền/tàu biển/sà lan/máy tàu/máy thủy/ship/boat/vessel",
+    topics: "lên đà, ụ nổi, ụ tàu, đóng ghe, máy thủy, dry dock, drydock",
+    needs: "@broken + tàu/ghe/thuyền/máy tàu/ship/boat/vessel",
+  },
+  shipAgent: {
+    vi: "đại lý tàu biển",
+    en: "ship agent",
+    is: "logistics",
+    names: "shipping agent, shipbroker, ship chandler",
+    topics: "đại lý tàu, đại lý hàng hải, môi giới tàu, thuê tàu, cung ứng tàu biển, chartering",
+  },
+  barges: {
+    vi: "chủ sà lan",
+    en: "barge operator",
+    is: "logistics",
+    topics: `sà lan, xà lan, vận tải thủy, đường thủy, ghe chở, tàu kéo, tàu lai, lai dắt, barge, tugboat,
+      tug`,
+  },
+  fisher: {
+    vi: "ngư dân",
+    en: "fisherman",
+    topics: "đánh cá, đánh bắt, tàu cá, ngư cụ, lưới cá, trawler",
+  },
+  truckRepair: {
+    vi: "thợ sửa xe tải",
+    en: "truck mechanic",
+    is: "carRepair",
+    or: "carRepair",
+    names: "@fix + xe tải/đầu kéo/xe ben/truck",
+    needs: "@broken + xe tải/đầu kéo/truck",
+  },
+  truckSales: {
+    vi: "người bán xe tải",
+    en: "truck dealer",
+    is: "automotive",
+    topics: "@sell/@buy + xe tải/đầu kéo/rơ moóc/truck",
+  },
+  evCharging: {
+    vi: "người làm trạm sạc",
+    en: "EV charging installer",
+    topics: "trạm sạc, trụ sạc, ev charger, charging station",
   },
 };

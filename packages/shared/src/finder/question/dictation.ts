@@ -1,0 +1,99 @@
+import SearchableMap from "minisearch/SearchableMap";
+import { lexicon } from "../reading/lexicon";
+import { isCapitalised, type Speller, type Word } from "../reading/words";
+
+/** Letters as Vietnamese speakers say them, in their own alphabet or the English one. */
+const LETTERS: Record<string, string> = {
+  a: "a",
+  bê: "b",
+  bi: "b",
+  xê: "c",
+  cê: "c",
+  xi: "c",
+  dê: "d",
+  đê: "đ",
+  e: "e",
+  ép: "f",
+  gờ: "g",
+  giê: "g",
+  hát: "h",
+  hắt: "h",
+  ca: "k",
+  lờ: "l",
+  mờ: "m",
+  nờ: "n",
+  o: "o",
+  pê: "p",
+  pi: "p",
+  quy: "q",
+  rờ: "r",
+  ét: "s",
+  tê: "t",
+  ti: "t",
+  u: "u",
+  vê: "v",
+  ích: "x",
+  ít: "x",
+};
+
+/** Repairs what dictation and hasty typing do to whole words. */
+export function tidied(
+  words: readonly Word[],
+  speller: Speller,
+  isInRecords: (word: Word) => boolean,
+): Word[] {
+  const { vocabulary } = lexicon();
+  const result: Word[] = [];
+  for (let at = 0; at < words.length;) {
+    const word = words[at]!;
+    const [size, written] = spelledOut(words, at) ?? [
+      2,
+      word.written + (words[at + 1]?.written ?? ""),
+    ];
+    const joined = { ...word, written, spelling: speller(written) };
+    // "Lock smith" is one word; so is "pê xê xê xê". Vietnamese syllables are never joined.
+    const isSplit =
+      at + size <= words.length &&
+      (written === written.toUpperCase()
+        ? /^\D+$/.test(written)
+        : written.length > 6 &&
+          !words.slice(at, at + 2).every(({ spelling }) => vocabulary.has(spelling.plain)));
+    if (isSplit && (vocabulary.has(joined.spelling.plain) || (size > 2 && isInRecords(joined)))) {
+      result.push(joined);
+      at += size;
+    } else {
+      const meant = isCapitalised(word) && at > 0 ? undefined : nearestKnown(word.spelling.plain);
+      result.push(meant && !isInRecords(word) ? { ...word, spelling: speller(meant) } : word);
+      at++;
+    }
+  }
+  return result;
+}
+
+function spelledOut(
+  words: readonly Word[],
+  at: number,
+): [size: number, letters: string] | undefined {
+  let letters = "";
+  for (const { written } of words.slice(at)) {
+    const name = written.toLowerCase().normalize();
+    const letter = name.length === 1 ? name : Object.hasOwn(LETTERS, name) && LETTERS[name];
+    if (!letter) break;
+    letters += letter;
+  }
+  return letters.length > 2 ? [letters.length, letters.toUpperCase()] : undefined;
+}
+
+/** A long word a letter or two away from a known one: "acountant". */
+function nearestKnown(word: string): string | undefined {
+  const { vocabulary } = lexicon();
+  if (word.length < 6 || word.length > 24 || vocabulary.has(word)) return undefined;
+  const alike = [...vocabulary].filter(
+    (known) => known.length > 5 && known.startsWith(word.slice(0, word.length > 7 ? 2 : 3)),
+  );
+  const near = SearchableMap.from(alike.map((known) => [known, true])).fuzzyGet(
+    word,
+    word.length > 7 ? 2 : 1,
+  );
+  return [...near].sort((a, b) => a[1][1] - b[1][1])[0]?.[0];
+}
