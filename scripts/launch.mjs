@@ -6,7 +6,10 @@ import { fileURLToPath } from "node:url";
 import { findBun, runBun } from "../bin/bun.mjs";
 
 const root = dirname(dirname(fileURLToPath(import.meta.url)));
-const [task, ...args] = process.argv.slice(2);
+const [command, ...args] = process.argv.slice(2);
+// `prepare` builds the package for npm. Bun runs it too, on a contributor's every install.
+if (command === "prepare" && process.env.npm_config_user_agent?.startsWith("bun")) process.exit();
+const task = command === "prepare" ? "build" : command;
 const stamp = join(root, "node_modules", ".installed-lock");
 const lock = readFileSync(join(root, "bun.lock"), "utf8");
 

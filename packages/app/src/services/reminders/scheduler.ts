@@ -1,0 +1,58 @@
+import { AppState } from "react-native";
+import { today$ } from "../../state/clock";
+import { preferences$ } from "../../state/preferences";
+import { localValue } from "../../state/records";
+import { notifier } from "./notifier";
+import { type ReminderSource, soonestReminders } from "./reminder";
+
+/** Long enough for launch to finish first, and for a burst of edits to count as one. */
+const SETTLE_MS = 2000;
+const hasAsked = localValue("askedForNotifications", false);
+
+/** Asks once, when there is first something to remind of. Settings can ask again. */
+async function mayNotify(hasReminders: boolean): Promise<boolean> {
+  const permission = await notifier.permission();
+  if (permission !== "undetermined") return permission === "granted";
+  if (!hasReminders || !notifier.asksUnprompted || (await hasAsked.read())) return false;
+  await hasAsked.set(true);
+  return (await notifier.askPermission()) === "granted";
+}
+
+/** Keeps the device's schedule equal to the soonest reminders of all modules, until it is stopped. */
+export function startReminders(sources: readonly ReminderSource[]): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let work = Promise.resolve();
+  let scheduled: string | undefined;
+  let isStopped = false;
+
+  async function reschedule(): Promise<void> {
+    const now = Date.now();
+    const collected = await Promise.all(sources.map((source) => source.collect(now)));
+    const reminders = soonestReminders(collected.flat(), now);
+    const plan = JSON.stringify(reminders);
+    if (isStopped || plan === scheduled || !(await mayNotify(reminders.length > 0))) return;
+    await notifier.schedule(reminders);
+    scheduled = plan;
+  }
+
+  function rescheduleSoon(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => (work = work.then(reschedule).catch(console.warn)), SETTLE_MS);
+  }
+
+  rescheduleSoon();
+  const appState = AppState.addEventListener("change", rescheduleSoon);
+  const stops = [
+    ...sources.map((source) => source.watch(rescheduleSoon)),
+    today$.onChange(rescheduleSoon),
+    preferences$.language.onChange(rescheduleSoon),
+    () => appState.remove(),
+  ];
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+    // The next person to sign in must see none of these.
+    void work.then(notifier.clear).catch(console.warn);
+  };
+}
