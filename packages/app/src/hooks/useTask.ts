@@ -1,5 +1,8 @@
 import type { RecordOf } from "@nhip/shared/records/resources";
+import { DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
+import { isInWindow } from "@nhip/shared/tasks/window";
 import { useEffect, useState } from "react";
+import { useToday } from "../state/clock";
 import { session } from "../state/deviceSession";
 import { companyRecords } from "../state/records";
 import { ApiError } from "../state/session";
@@ -17,6 +20,7 @@ interface FoundTask {
 /** A task by its id. One that is not on the phone is fetched, with its comments and checklist. */
 export function useTask(id: string | undefined): FoundTask {
   const { record: task, status, retry } = useFoundRecord(companyRecords("tasks"), id);
+  const today = useToday();
   const [asked, setAsked] = useState<{ id: string; error?: Error }>();
   const answer = asked?.id === id ? asked : undefined;
   const mustAsk = id !== undefined && status === "ready" && !task && !answer;
@@ -24,6 +28,12 @@ export function useTask(id: string | undefined): FoundTask {
   useEffect(() => {
     if (mustAsk) void adopt(id).then((error) => setAsked({ id, error }));
   }, [id, mustAsk]);
+
+  // A change to a long-closed task brings it to the phone without its comments and checklist.
+  const isOld = task !== undefined && !isInWindow(task, Date.parse(today), DEFAULT_TIME_ZONE);
+  useEffect(() => {
+    if (id && isOld && !answer) void adopt(id);
+  }, [id, isOld, answer]);
 
   const error = task ? undefined : answer?.error;
   return {

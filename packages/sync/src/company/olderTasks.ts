@@ -15,7 +15,7 @@ export async function adoptTask(store: CompanyStore, api: ApiClient, id: string)
 }
 
 /** The changes that store a task's comments and checklist as the server has them. */
-export async function partsOf(store: CompanyStore, api: ApiClient, task: Task): Promise<Change[]> {
+async function partsOf(store: CompanyStore, api: ApiClient, task: Task): Promise<Change[]> {
   const changes: Change[] = [];
   for (const type of TASK_PARTS) {
     const params = { companyId: task.companyId, taskId: task.id, limit: LIMITS.pageItems };

@@ -1,0 +1,129 @@
+import { afterEach, beforeEach, expect, test } from "bun:test";
+import { definePersonal } from "@nhip/shared/personal/define";
+import { unlockPersonal } from "@nhip/sync/session/rescue";
+import { z } from "zod";
+import { settle } from "./network";
+import { Office, PASSWORD } from "./office";
+import { Phone } from "./phone";
+
+const diary = definePersonal({
+  name: "diary",
+  schema: z.object({ id: z.string(), text: z.string() }),
+});
+let office, companyId, lan, hung, phone;
+
+const tasks = () => phone.store.records("tasks");
+const entries = () => phone.session.current.personal.collection(diary);
+const state = () => phone.session.state$.peek();
+const onServer = () => office.list(office.admin, "tasks", companyId);
+
+/** Lan is signed in, with a personal record, a synced task and an unsent one. */
+beforeEach(async () => {
+  office = await Office.open();
+  [companyId] = office.companyIds;
+  lan = await office.hire("lan@example.com", "staff");
+  hung = await office.hire("hung@example.com", "staff");
+  phone = new Phone("shared", office);
+  await phone.launch();
+  await phone.signIn(lan.login);
+  await entries().create({ text: "Private" });
+  await tasks().create({ companyId, title: "Synced" });
+  await phone.sync();
+  await tasks().create({ companyId, title: "Unsent" });
+});
+
+afterEach(() => office.server.close());
+
+test("A signs out and B signs in: nothing of A's is shown to B or sent as B", async () => {
+  await phone.session.current.values.set("consent", true);
+  await phone.session.signOut();
+  expect(state()).toMatchObject({ status: "signedOut", me: null, hasExpired: false });
+  await phone.signIn(hung.login);
+  await phone.sync();
+  expect([await tasks().load(), await entries().load()]).toEqual([[], []]);
+  expect(await phone.session.current.values.find("consent")).toBeUndefined();
+  expect(await onServer()).toHaveLength(1);
+
+  await phone.signIn(lan.login);
+  await phone.sync();
+  expect(await entries().load()).toHaveLength(1);
+  expect((await onServer()).map(({ creatorId }) => creatorId)).toEqual([lan.userId, lan.userId]);
+});
+
+test("a 401 signs out, and the unsent edit goes after the next sign-in", async () => {
+  await office.ask(phone.session.current.credential, "POST", "/auth/sign-out", {});
+  await phone.sync();
+  await settle();
+  expect(state()).toMatchObject({ status: "signedOut", hasExpired: true });
+  await phone.launch();
+  expect(state().status).toBe("signedOut");
+  await phone.signIn(lan.login);
+  await phone.sync();
+  expect(await onServer()).toHaveLength(2);
+});
+
+test("signing out works with no server and a full disk", async () => {
+  phone.carry = () => Promise.reject(new Error("offline"));
+  phone.isStorageFull = true;
+  await phone.session.signOut();
+  await phone.launch();
+  expect(state()).toMatchObject({ status: "signedOut", failure: null });
+});
+
+test("a removed member loses the company's records and keeps their own", async () => {
+  await office.ask(
+    office.admin,
+    "DELETE",
+    `/members/${(await office.membershipOf(lan, companyId)).id}`,
+  );
+  expect(await phone.sync()).toBe(true);
+  expect([...phone.entries.values()].join()).not.toContain("Synced");
+  expect([await tasks().load(), await phone.store.members.load()]).toEqual([[], []]);
+  expect(await phone.store.refused.load()).toMatchObject([{ label: "Unsent" }]);
+  expect(await entries().load()).toHaveLength(1);
+});
+
+test("the password last used here opens the personal data with no server, and no other does", async () => {
+  await phone.session.changePassword(PASSWORD, "mật khẩu mới");
+  await phone.session.signOut();
+  phone.carry = () => Promise.reject(new Error("offline"));
+  await phone.launch();
+
+  await expect(unlockPersonal(phone.session, lan.login, PASSWORD)).rejects.toThrow("last used");
+  await expect(unlockPersonal(phone.session, hung.login, "mật khẩu mới")).rejects.toThrow(
+    "last used",
+  );
+  const store = await unlockPersonal(
+    phone.session,
+    " Lan@Example.com",
+    "mật khẩu mới".normalize("NFD"),
+  );
+  expect(await store.readAll([diary])).toMatchObject({ diary: [{ text: "Private" }] });
+});
+
+test("another server that claims a user's id opens nothing without their password", async () => {
+  const me = await office.ask(lan, "GET", "/me");
+  await phone.session.signOut();
+  phone.carry = async () => ({ status: 200, text: JSON.stringify({ ...me, token: "forged" }) });
+  await expect(phone.signIn(lan.login, "a guess", "https://other.test")).rejects.toThrow(
+    "another server",
+  );
+  expect(state().status).toBe("signedOut");
+
+  phone.carry = (call) => office.serve(call);
+  await phone.signIn(lan.login, PASSWORD, "https://moved.test");
+  expect(await entries().load()).toHaveLength(1);
+});
+
+test("a reinstall, which keeps the keychain on iOS, starts signed out", async () => {
+  phone.entries.clear();
+  await phone.launch();
+  expect(state().status).toBe("signedOut");
+  expect(phone.keychain.size).toBe(0);
+});
+
+test("deleting the account leaves nothing of it on the phone", async () => {
+  await phone.session.deleteAccount();
+  expect(state().status).toBe("signedOut");
+  expect([...phone.entries].join()).not.toContain(lan.userId);
+});

@@ -1,0 +1,77 @@
+import assert from "node:assert/strict";
+import type { Call, Reply } from "./phone";
+
+type Fields = Record<string, unknown>;
+
+/** An edit that a phone told its user was saved. */
+export interface Promised {
+  editId: string;
+  phone: string;
+  userId: string;
+  recordId: string;
+  fields: Fields;
+}
+
+interface Expected {
+  type: string;
+  fields: Fields;
+  stamps: Record<string, number>;
+  createdAt: number;
+  isDeleted: boolean;
+}
+
+const WRITE = /\/api\/([a-z-]+)(?:\/([\w-]+))?$/;
+/** The server works these out or changes them by itself. */
+const UNCHECKED = ["id", "updatedAt", "completedAt", "prospectCompanyId"];
+
+/**
+ * What the server ought to hold, worked out from the requests that it accepted. It shares no code
+ * with the server's merge: each edit counts once, and each field takes the latest stamp.
+ */
+export class Ledger {
+  readonly records = new Map<string, Expected>();
+  readonly promised: Promised[] = [];
+  /** Ids of edits that the user was told had failed. */
+  readonly disowned = new Set<string>();
+  /** Accepted requests, by their edit's id. */
+  readonly applied = new Map<string, { fields: Fields; token: string }>();
+
+  constructor(private readonly types: readonly string[]) {}
+
+  note({ method, url, headers, body }: Call, { status }: Reply, now: number): void {
+    const [, type = "", pathId] = WRITE.exec(url) ?? [];
+    if (method === "GET" || !this.types.includes(type)) return;
+    const editId = headers["Idempotency-Key"] ?? `direct ${this.applied.size}`;
+    assert(!this.disowned.has(editId), "An edit that had failed was sent");
+    assert(status < 500, `${method} ${url} answered ${status}`);
+    if (status >= 300 || this.applied.has(editId)) return;
+
+    const fields: Fields = body ? JSON.parse(body) : {};
+    this.applied.set(editId, {
+      fields,
+      token: String(headers.Authorization).slice("Bearer ".length),
+    });
+    const stamp = Math.min(now, fields.updatedAt ? Date.parse(String(fields.updatedAt)) : now);
+    const id = pathId ?? String(fields.id);
+    if (method === "POST") {
+      this.records.set(id, { type, fields: {}, stamps: {}, createdAt: stamp, isDeleted: false });
+    }
+    const record = this.records.get(id);
+    assert(record, `${method} of ${id} was accepted before it was created`);
+    assert(!record.isDeleted, `${method} of ${id} was accepted after it was deleted`);
+    record.isDeleted = method === "DELETE";
+    for (const [field, value] of Object.entries(fields)) {
+      if (UNCHECKED.includes(field) || stamp < (record.stamps[field] ?? record.createdAt)) continue;
+      record.fields[field] = value;
+      record.stamps[field] = stamp;
+    }
+  }
+
+  /** A comment or checklist item goes with its task, and a need with its owner. */
+  exists(id: unknown): boolean {
+    const record = this.records.get(String(id));
+    if (!record || record.isDeleted) return false;
+    if (record.type === "needs") return this.exists(record.fields.ownerId);
+    return record.fields.taskId === undefined || this.exists(record.fields.taskId);
+  }
+}

@@ -1,0 +1,108 @@
+import type { CompanyStore } from "@nhip/sync/company/companyStore";
+import { ONLY_TAB } from "@nhip/sync/device";
+import { Session } from "@nhip/sync/session/session";
+import { KeyValueStorage } from "@nhip/sync/storage/keyValueStorage";
+import { MemoryKeyValues } from "@nhip/sync/testing/memoryKeyValues";
+import axios from "axios";
+import { ADDRESS, type Office, PASSWORD } from "./office";
+import { Random } from "./random";
+
+export interface Call {
+  method: string;
+  url: string;
+  headers: Record<string, string>;
+  body?: string;
+}
+
+export interface Reply {
+  status: number;
+  text: string;
+}
+
+/** Carries a call to the server and its reply back, or rejects. */
+export type Carrier = (call: Call) => Promise<Reply>;
+
+/** The real sync package, over storage, a clock and a network that can be made to fail. */
+export class Phone {
+  session!: Session;
+  clockSkew = 0;
+  isStorageFull = false;
+  /** The app is killed just before this many more keys have been written. */
+  writesUntilKill = Infinity;
+  /** Every id that the phone has made, in order. */
+  readonly ids: string[] = [];
+  readonly entries = new Map<string, string>();
+  readonly keychain = new Map<string, string>();
+  private readonly random: Random;
+  private run = { isKilled: false };
+
+  constructor(
+    readonly name: string,
+    private readonly office: Office,
+    public carry: Carrier = (call) => office.serve(call),
+  ) {
+    this.random = new Random(name);
+  }
+
+  get isKilled(): boolean {
+    return this.run.isKilled;
+  }
+
+  get store(): CompanyStore {
+    return this.session.signedIn().company;
+  }
+
+  /** Kills the app if it runs, and starts it with nothing but what is stored. */
+  async launch(): Promise<void> {
+    this.run.isKilled = true;
+    const run = (this.run = { isKilled: false });
+    const whileAlive = <T>(act: () => T): T => {
+      if (run.isKilled) throw new Error("The app was killed");
+      return act();
+    };
+    const keyValues = new MemoryKeyValues(this.entries);
+    keyValues.beforeWrite = (_key, value) => {
+      if (!run.isKilled && --this.writesUntilKill <= 0) run.isKilled = true;
+      whileAlive(() => {
+        if (this.isStorageFull && value !== null) throw new Error("The disk is full");
+      });
+    };
+    this.writesUntilKill = Infinity;
+
+    this.session = new Session({
+      device: {
+        storage: new KeyValueStorage(keyValues),
+        tabs: ONLY_TAB,
+        newId: () => this.ids[this.ids.push(this.random.id()) - 1] as string,
+        now: () => this.office.now + this.clockSkew,
+        locale: () => "en",
+      },
+      secrets: {
+        get: async (key) => this.keychain.get(key) ?? null,
+        set: async (key, value) => void whileAlive(() => this.keychain.set(key, value)),
+        remove: async (key) => void whileAlive(() => this.keychain.delete(key)),
+      },
+      hashPassword: async (password, salt) => String(Bun.hash(salt + password)),
+      adapter: async (config) => {
+        const { status, text } = await whileAlive(() =>
+          this.carry({
+            method: String(config.method).toUpperCase(),
+            url: axios.getUri(config),
+            headers: config.headers.toJSON(true),
+            body: config.data,
+          }),
+        );
+        return whileAlive(() => ({ status, data: text, statusText: "", headers: {}, config }));
+      },
+    });
+    await this.session.start();
+  }
+
+  signIn(login: string, password = PASSWORD, address = ADDRESS): Promise<void> {
+    return this.session.enter(address, "/auth/sign-in", { login, password });
+  }
+
+  async sync(): Promise<boolean> {
+    return this.session.current?.syncer.sync() ?? false;
+  }
+}
