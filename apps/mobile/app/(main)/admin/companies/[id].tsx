@@ -1,0 +1,1 @@
+export { CompanyForm as default } from "@nhip/app/screens/admin/CompanyForm";

@@ -1,0 +1,1 @@
+export { GuideForm as default } from "@nhip/app/screens/admin/GuideForm";

@@ -1,0 +1,1 @@
+export { TaskTypeForm as default } from "@nhip/app/screens/admin/NameForms";

@@ -1,0 +1,1 @@
+export { TaskTypes as default } from "@nhip/app/screens/admin/NameList";

@@ -1,0 +1,1 @@
+export { Teams as default } from "@nhip/app/screens/admin/NameList";

@@ -1,0 +1,87 @@
+import { useValue } from "@legendapp/state/react";
+import type { Company } from "@nhip/shared/api/accounts";
+import { mostBehindFirst, type Workload, workloads } from "@nhip/shared/report/workload";
+import { type ReactNode, useState } from "react";
+import { useNow } from "../../state/clock";
+import { companyRecords, memberRecords, useRecords } from "../../state/records";
+import { workFilter$ } from "../../state/work/filter";
+import { useNames } from "../../state/work/names";
+import { t } from "../../strings/reportPanel";
+import { formatCount } from "../../ui/format";
+import { ListRow } from "../kit/ListRow";
+import { PickerSheet } from "../kit/PickerSheet";
+import { RowGroup } from "../kit/RowGroup";
+import { PersonMark } from "./PersonMark";
+
+const MAX_ROWS = 6;
+const IDLE: Workload = { open: 0, overdue: 0 };
+
+function describe({ open, overdue }: Workload): string {
+  const openText = t("openCount", { open: formatCount(open) });
+  return overdue
+    ? `${openText} · ${t("overdueCount", { overdue: formatCount(overdue) })}`
+    : openText;
+}
+
+export function AssigneeFilter({
+  company,
+  onPicked,
+}: {
+  company: Company;
+  onPicked: () => void;
+}): ReactNode {
+  const projectId = useValue(workFilter$.projectId);
+  const chosenId = useValue(workFilter$.assigneeId);
+  const mine = useRecords(companyRecords("tasks"), "mine").records;
+  const others = useRecords(companyRecords("tasks"), "others").records;
+  const members = useRecords(memberRecords).records;
+  const { memberName } = useNames();
+  const [picking, setPicking] = useState(false);
+
+  const scope = { companyId: company.id, projectId, timeZone: company.timeZone };
+  const loads = workloads([...mine, ...others], scope, useNow());
+  const own = members.filter(({ companyId, inherited }) => companyId === company.id && !inherited);
+  // People who have left stay listed for as long as they hold open work.
+  const people = [...new Set([...loads.keys(), ...own.map(({ userId }) => userId)])]
+    .map((userId) => ({ userId, name: memberName(userId), ...(loads.get(userId) ?? IDLE) }))
+    .sort(mostBehindFirst);
+  const rows = people.filter(({ userId }, index) => index < MAX_ROWS || userId === chosenId);
+
+  function choose(userId: string | null): void {
+    workFilter$.assigneeId.set(userId);
+    onPicked();
+  }
+
+  return (
+    <>
+      <RowGroup title={t("assignee")}>
+        <ListRow title={t("everyone")} checked={chosenId === null} onPress={() => choose(null)} />
+        {rows.map((person) => (
+          <ListRow
+            key={person.userId}
+            leading={<PersonMark {...person} />}
+            title={person.name}
+            subtitle={describe(person)}
+            checked={person.userId === chosenId}
+            onPress={() => choose(person.userId)}
+          />
+        ))}
+        {rows.length < people.length && (
+          <ListRow icon="search-outline" title={t("morePeople")} onPress={() => setPicking(true)} />
+        )}
+      </RowGroup>
+      <PickerSheet
+        open={picking}
+        onClose={() => setPicking(false)}
+        title={t("assignee")}
+        options={people.map((person) => ({
+          value: person.userId,
+          label: person.name,
+          hint: describe(person),
+        }))}
+        chosen={[chosenId]}
+        onPick={choose}
+      />
+    </>
+  );
+}

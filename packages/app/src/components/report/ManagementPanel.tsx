@@ -1,0 +1,58 @@
+import { isManager } from "@nhip/shared/records/viewer";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useCompany, useViewer } from "../../state/session";
+import { workFilter$ } from "../../state/work/filter";
+import { t } from "../../strings/reportPanel";
+import { Button } from "../kit/Button";
+import { ListRow } from "../kit/ListRow";
+import { RowGroup } from "../kit/RowGroup";
+import { Sheet } from "../kit/Sheet";
+import { AssigneeFilter } from "./AssigneeFilter";
+import { ProjectSwitch } from "./ProjectSwitch";
+
+export function ManagementPanel({
+  open,
+  onClose,
+}: {
+  open: boolean;
+  onClose: () => void;
+}): ReactNode {
+  const company = useCompany();
+  const viewer = useViewer();
+  if (!company || !isManager(viewer)) return null;
+
+  function leaveFor(href: string): void {
+    onClose();
+    router.push(href);
+  }
+
+  function openReport(): void {
+    const projectId = workFilter$.projectId.peek();
+    leaveFor(projectId ? `/report?companyId=${company?.id}&projectId=${projectId}` : "/report");
+  }
+
+  return (
+    <Sheet open={open} onClose={onClose} title={t("panel")}>
+      <Button icon="stats-chart" label={t("report")} onPress={openReport} />
+      <ProjectSwitch companyId={company.id} onEdit={(id) => leaveFor(`/admin/projects/${id}`)} />
+      <AssigneeFilter company={company} onPicked={onClose} />
+      <RowGroup>
+        <ListRow
+          icon="checkmark-done-outline"
+          title={t("selectTasks")}
+          subtitle={t("selectTasksHint")}
+          onPress={() => {
+            onClose();
+            workFilter$.selecting.set(true);
+          }}
+        />
+        <ListRow
+          icon="pricetags-outline"
+          title={t("taskTypes")}
+          onPress={() => leaveFor("/admin/task-types")}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}

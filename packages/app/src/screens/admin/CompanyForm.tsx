@@ -1,0 +1,46 @@
+import { companyChanges } from "@nhip/shared/api/accounts";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import type { AdminProps } from "../../components/admin/forAdmins";
+import { Restricted } from "../../components/admin/Restricted";
+import { FormScreen } from "../../components/forms/FormScreen";
+import { TextField } from "../../components/forms/TextField";
+import { useRecordForm } from "../../components/forms/useRecordForm";
+import { useAdminCompanies } from "../../state/admin/company";
+import { api, syncNow } from "../../state/session";
+import { t } from "../../strings/admin";
+
+export function CompanyForm(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const isNew = id === "new";
+  const company = useAdminCompanies().find((one) => (isNew ? !one.parentGroupId : one.id === id));
+  return company ? <Fields company={company} isNew={isNew} /> : <Restricted to="admins" />;
+}
+
+/** For a new company, `company` is its parent. */
+function Fields({ company, isNew }: AdminProps & { isNew: boolean }): ReactNode {
+  const form = useRecordForm(companyChanges, {
+    name: isNew ? "" : company.name,
+    timeZone: company.timeZone,
+  });
+  return (
+    <FormScreen
+      title={t(isNew ? "addCompany" : "editCompany")}
+      form={form}
+      onSave={async (values) => {
+        if (isNew) await api().post("/companies", { ...values, parentGroupId: company.id });
+        else await api().patch(`/companies/${company.id}`, values);
+        await syncNow();
+      }}
+    >
+      <TextField form={form} name="name" label={t("name")} />
+      <TextField
+        form={form}
+        name="timeZone"
+        kind="code"
+        label={t("timeZone")}
+        hint={t("timeZoneHint")}
+      />
+    </FormScreen>
+  );
+}

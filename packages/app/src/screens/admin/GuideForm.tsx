@@ -1,0 +1,108 @@
+import { type Guide, guideBody, screenCode } from "@nhip/shared/api/guides";
+import { bundledGuide } from "@nhip/shared/guides/index";
+import { type Locale, LOCALES } from "@nhip/shared/locale";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { z } from "zod";
+import { Restricted } from "../../components/admin/Restricted";
+import { FormScreen } from "../../components/forms/FormScreen";
+import { TextField } from "../../components/forms/TextField";
+import { useRecordForm } from "../../components/forms/useRecordForm";
+import { Button } from "../../components/kit/Button";
+import { Card } from "../../components/kit/Card";
+import { Markdown } from "../../components/kit/Markdown";
+import { Page } from "../../components/kit/Page";
+import { SectionLabel } from "../../components/kit/SectionLabel";
+import { Segmented } from "../../components/kit/Segmented";
+import { Skeleton } from "../../components/kit/Skeleton";
+import { ServerFailure } from "../../components/records/ServerFailure";
+import { Screen } from "../../components/shell/Screen";
+import { useServerData } from "../../hooks/useServerData";
+import { goBack } from "../../services/navigation";
+import { confirm } from "../../state/confirm";
+import { currentLocale } from "../../state/preferences";
+import { api, useViewer } from "../../state/session";
+import { t } from "../../strings/admin";
+import { common } from "../../strings/common";
+
+const LANGUAGES = [
+  { value: "vi", label: "Tiếng Việt" },
+  { value: "en", label: "English" },
+] as const;
+
+/** A language that is left empty has no text of the company's. */
+const text = z.union([z.literal(""), guideBody.shape.bodyMarkdown]);
+const schema = z.object({ code: screenCode, vi: text, en: text });
+
+export function GuideForm(): ReactNode {
+  const { code } = useLocalSearchParams<{ code?: string }>();
+  const { isGroupAdmin } = useViewer(null);
+  const { data, error, reload } = useServerData<{ items: Guide[] }>("/guides");
+  if (!isGroupAdmin) return <Restricted to="admins" />;
+  if (data)
+    return <Fields code={code} written={data.items.filter((one) => one.screenCode === code)} />;
+  return (
+    <Screen compact title={t("editGuide")}>
+      <Page>{error ? <ServerFailure error={error} retry={reload} /> : <Skeleton />}</Page>
+    </Screen>
+  );
+}
+
+function Fields({ code = "", written }: { code?: string; written: Guide[] }): ReactNode {
+  const writtenIn = (locale: Locale | null): string | undefined =>
+    written.find((guide) => guide.locale === locale)?.bodyMarkdown;
+  const shownIn = (locale: Locale): string =>
+    (writtenIn(locale) ?? writtenIn(null) ?? bundledGuide(code, locale) ?? "").trim();
+  const form = useRecordForm(schema, { code, vi: shownIn("vi"), en: shownIn("en") });
+  const [language, setLanguage] = useState(currentLocale());
+  const typed = useWatch({ control: form.control });
+
+  async function save(values: z.output<typeof schema>): Promise<void> {
+    const path = `/guides/${values.code}`;
+    for (const locale of LOCALES.filter((one) => values[one] !== shownIn(one))) {
+      if (values[locale]) await api().put(path, { bodyMarkdown: values[locale], locale });
+      else if (writtenIn(locale)) await api().delete(path, { params: { locale } });
+    }
+  }
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: t("restoreGuideTitle"),
+      message: t("restoreGuideMessage"),
+      confirmLabel: common("delete"),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    for (const { locale } of written) await api().delete(`/guides/${code}`, { params: { locale } });
+    goBack();
+  }
+
+  return (
+    <FormScreen title={t("editGuide")} subtitle={code} form={form} onSave={save}>
+      {!code && <TextField form={form} name="code" kind="code" label={t("screenCode")} />}
+      <Segmented
+        label={t("language")}
+        options={LANGUAGES}
+        value={language}
+        onChange={setLanguage}
+      />
+      <TextField
+        key={language}
+        form={form}
+        name={language}
+        kind="multiline"
+        numberOfLines={12}
+        label={t("guideText")}
+        hint={t("guideTextHint")}
+      />
+      {written.length > 0 && (
+        <Button look="danger" icon="trash-outline" label={t("restoreGuide")} onPress={remove} />
+      )}
+      <SectionLabel>{t("preview")}</SectionLabel>
+      <Card>
+        <Markdown text={typed[language] ?? ""} />
+      </Card>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { NO_PROJECT } from "../api/taskQuery";
+import type { Task } from "../records/task";
+import { isEvent, isOpen, isOverdue } from "../tasks/rules";
+
+export interface Workload {
+  open: number;
+  overdue: number;
+}
+
+interface Scope {
+  companyId: string;
+  projectId: string | null;
+  timeZone: string;
+}
+
+/** Each assignee's open work. Like the report, it leaves out meetings and trips. */
+export function workloads(
+  tasks: readonly Task[],
+  scope: Scope,
+  now: number,
+): Map<string, Workload> {
+  const loads = new Map<string, Workload>();
+  for (const task of tasks) {
+    if (task.companyId !== scope.companyId || !isOpen(task) || isEvent(task)) continue;
+    if (scope.projectId && scope.projectId !== (task.projectId ?? NO_PROJECT)) continue;
+    const load = loads.get(task.assigneeId) ?? { open: 0, overdue: 0 };
+    load.open += 1;
+    if (isOverdue(task, now, scope.timeZone)) load.overdue += 1;
+    loads.set(task.assigneeId, load);
+  }
+  return loads;
+}
+
+export function mostBehindFirst(a: Workload, b: Workload): number {
+  return b.overdue - a.overdue || b.open - a.open;
+}
