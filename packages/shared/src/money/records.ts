@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { day, id, optionalText, text } from "../fields";
+import { day, id, instant, optionalText, text } from "../fields";
 import { definePersonal } from "../personal/define";
 import { MAX_AMOUNT } from "./amounts";
 import { monthOf } from "./totals";
@@ -15,6 +15,8 @@ export const transactionSchema = z.object({
   category: text(60),
   date: day,
   note: optionalText(2000).default(null),
+  /** Orders the entries of one day. */
+  createdAt: instant.nullable().default(null),
 });
 
 export type Transaction = z.output<typeof transactionSchema>;

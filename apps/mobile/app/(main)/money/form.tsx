@@ -1,0 +1,1 @@
+export { TransactionForm as default } from "@nhip/app/screens/money/TransactionForm";

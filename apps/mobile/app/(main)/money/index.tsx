@@ -1,0 +1,1 @@
+export { Money as default } from "@nhip/app/screens/money/Money";

@@ -1,0 +1,1 @@
+export { PlaceDetail as default } from "@nhip/app/screens/places/PlaceDetail";

@@ -1,0 +1,1 @@
+export { PlaceForm as default } from "@nhip/app/screens/places/PlaceForm";

@@ -1,0 +1,1 @@
+export { Places as default } from "@nhip/app/screens/places/Places";

@@ -1,0 +1,1 @@
+export { Backup as default } from "@nhip/app/screens/backup/Backup";

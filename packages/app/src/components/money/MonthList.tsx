@@ -1,0 +1,32 @@
+import type { TransactionKind } from "@nhip/shared/money/records";
+import type { ReactNode } from "react";
+import { type LedgerRow, useRecentMonths } from "../../state/money/useRecentMonths";
+import { formatDay } from "../../ui/format";
+import type { EmptyStateProps } from "../kit/EmptyState";
+import { RecordList } from "../records/RecordList";
+import { TotalsCard } from "./TotalsCard";
+import { TransactionCard } from "./TransactionCard";
+
+export interface LedgerProps {
+  kind: TransactionKind | "all";
+  empty: EmptyStateProps;
+}
+
+export function MonthList({ kind, empty }: LedgerProps): ReactNode {
+  const ledger = useRecentMonths(kind);
+  return (
+    <RecordList
+      source={ledger}
+      items={ledger.rows}
+      kindOf={(row) => ("totals" in row ? "month" : "entry")}
+      renderRow={renderRow}
+      onEndReached={ledger.showMore}
+      empty={empty}
+    />
+  );
+}
+
+function renderRow(row: LedgerRow): ReactNode {
+  if (!("totals" in row)) return <TransactionCard entry={row} />;
+  return <TotalsCard title={formatDay(`${row.id}-01`, "month")} totals={row.totals} />;
+}

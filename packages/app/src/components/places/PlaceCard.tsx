@@ -1,0 +1,26 @@
+import { formatDistance, metresTo } from "@nhip/shared/places/nearby";
+import type { Place } from "@nhip/shared/places/records";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useHere } from "../../state/places/whereabouts";
+import { currentLocale } from "../../state/preferences";
+import { Badge } from "../kit/Badge";
+import { RecordCard } from "../records/RecordCard";
+
+export function useDistance(place: Place | undefined): string | undefined {
+  const here = useHere();
+  const metres = place && metresTo(place, here);
+  return metres === undefined ? undefined : formatDistance(metres, currentLocale());
+}
+
+export function PlaceCard({ place }: { place: Place }): ReactNode {
+  const distance = useDistance(place);
+  return (
+    <RecordCard
+      title={place.name}
+      facts={[place.address]}
+      trailing={distance ? <Badge tone="accent" label={distance} /> : null}
+      onPress={() => router.push(`/places/${place.id}`)}
+    />
+  );
+}

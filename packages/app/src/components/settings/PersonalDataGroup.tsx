@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { showToast } from "../../services/toast";
+import { undoRestore, useCanUndoRestore } from "../../state/backup/undo";
+import { confirm } from "../../state/confirm";
+import { t } from "../../strings/settings";
+import { ListRow } from "../kit/ListRow";
+import { RowGroup } from "../kit/RowGroup";
+
+async function askAndUndo(): Promise<void> {
+  const agreed = await confirm({
+    title: t("undoTitle"),
+    message: t("undoMessage"),
+    confirmLabel: t("undoConfirm"),
+    destructive: true,
+  });
+  if (!agreed) return;
+  await undoRestore();
+  showToast(t("undone"));
+}
+
+export function PersonalDataGroup(): ReactNode {
+  const canUndo = useCanUndoRestore();
+  return (
+    <RowGroup title={t("personalData")} footer={t("personalDataHint")}>
+      <ListRow
+        icon="archive-outline"
+        title={t("backUp")}
+        onPress={() => router.push("/settings/backup")}
+      />
+      <ListRow
+        icon="download-outline"
+        title={t("restore")}
+        onPress={() => router.push("/settings/restore")}
+      />
+      {canUndo && <ListRow icon="arrow-undo-outline" title={t("undo")} onPress={askAndUndo} />}
+    </RowGroup>
+  );
+}

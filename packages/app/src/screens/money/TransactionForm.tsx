@@ -1,0 +1,100 @@
+import { readVnd } from "@nhip/shared/money/amounts";
+import { transactionForm } from "@nhip/shared/money/form";
+import { formatVnd, groupDigits } from "@nhip/shared/money/format";
+import { type Transaction, TRANSACTION_KINDS } from "@nhip/shared/money/records";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { ChoiceField } from "../../components/forms/ChoiceField";
+import { DateField } from "../../components/forms/DateField";
+import { FormScreen } from "../../components/forms/FormScreen";
+import { TextField } from "../../components/forms/TextField";
+import { useRecordForm } from "../../components/forms/useRecordForm";
+import { AppText } from "../../components/kit/AppText";
+import { Chip } from "../../components/kit/Chip";
+import { Column } from "../../components/kit/Layout";
+import { Strip } from "../../components/kit/Strip";
+import { MissingRecord } from "../../components/records/MissingRecord";
+import { useToday } from "../../state/clock";
+import { transactions } from "../../state/money/transactions";
+import { currentLocale } from "../../state/preferences";
+import { useFoundRecord } from "../../state/records";
+import { t } from "../../strings/money";
+
+export function TransactionForm(): ReactNode {
+  const { id, kind } = useLocalSearchParams<{ id?: string; kind?: string }>();
+  const { record, ...loading } = useFoundRecord(transactions, id);
+  if (id && !record) return <MissingRecord {...loading} />;
+  return <Fields entry={record} isIncome={kind === "income"} />;
+}
+
+function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean }): ReactNode {
+  const today = useToday();
+  const form = useRecordForm(transactionForm, {
+    kind: entry?.kind ?? (isIncome ? "income" : "expense"),
+    amountMinor: entry ? groupDigits(entry.amountMinor, currentLocale()) : "",
+    category: entry?.category ?? "",
+    date: entry?.date ?? today,
+    note: entry?.note ?? "",
+  });
+  const [kind, typedAmount, category] = useWatch({
+    control: form.control,
+    name: ["kind", "amountMinor", "category"],
+  });
+  const amount = readVnd(typedAmount);
+
+  return (
+    <FormScreen
+      title={t(entry ? "edit" : "add")}
+      form={form}
+      onSave={(values) =>
+        entry
+          ? transactions.update(entry.id, values)
+          : transactions.create({ ...values, createdAt: new Date().toISOString() })
+      }
+    >
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={t("kind")}
+        options={TRANSACTION_KINDS.map((value) => ({ value, label: t(value) }))}
+      />
+      <Column gap={4}>
+        {/* The full keyboard, since "k" and "tr" are letters. */}
+        <TextField
+          form={form}
+          name="amountMinor"
+          label={t("amount")}
+          hint={amount ? undefined : t("amountHint")}
+          autoFocus={!entry}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        {amount ? (
+          <AppText role="status" variant="strong" tone="accent">
+            = {formatVnd(amount, currentLocale())}
+          </AppText>
+        ) : null}
+      </Column>
+      <Column gap={4}>
+        <TextField form={form} name="category" label={t("category")} />
+        <Strip>
+          {t(`${kind}Categories`)
+            .split("|")
+            .map((label) => (
+              <Chip
+                key={label}
+                label={label}
+                selected={label === category}
+                onPress={() =>
+                  form.setValue("category", label, { shouldDirty: true, shouldValidate: true })
+                }
+              />
+            ))}
+        </Strip>
+      </Column>
+      <DateField form={form} name="date" label={t("date")} />
+      <TextField form={form} name="note" kind="multiline" label={t("note")} />
+    </FormScreen>
+  );
+}
