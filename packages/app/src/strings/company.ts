@@ -234,7 +234,7 @@ export const t = defineStrings("company", {
     leadership: "Lãnh đạo",
     leadershipShort: "Lãnh đạo",
     admin: "Hành chính",
-    adminShort: "H.chính",
+    adminShort: "Hành chính",
     other: "Khác",
     chooseCompany: "Chọn công ty",
   },

@@ -18,7 +18,6 @@ export function Opportunities(): ReactNode {
     {
       key: "companies",
       label: t("companies"),
-      shortLabel: t("company"),
       icon: prospectCompanyKind.icon,
     },
     { key: "contacts", label: t("contacts"), icon: prospectContactKind.icon },
