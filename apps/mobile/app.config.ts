@@ -37,6 +37,8 @@ const config: ExpoConfig = {
   extra: { mapsKey: MAPS_KEY },
   experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
+    // First, because the changes of earlier plugins are made later.
+    "./plugins/withoutPush",
     ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
     [
       "expo-splash-screen",
