@@ -1,3 +1,94 @@
 import type { Guides } from "./guide";
 
-export const reportGuides: Guides = {};
+export const reportGuides: Guides = {
+  report: {
+    en: `# Progress report
+
+It opens on all time and on every company that you manage, with whoever is furthest behind on top. **Press any figure or bar to see exactly the tasks that it counts.**
+
+## Choose what to count
+- Press the company under the title to see one alone.
+- Choose a week, month or quarter and step with the arrows, or press **Dates**.
+- Press a project's name to see its bars by status and by type.
+- Meetings and trips count only when their chip is on.
+
+## How it counts
+- A task falls on its due date, else its start, else the day it was added.
+- Completion is done out of all that is not cancelled.
+- **Overdue from before** is late work that was due before the period.
+- The trend goes by the day on which each task was completed.
+
+## Share
+The button at the top right sends a picture, text for a chat, or a file for Excel. Without a connection you see the last report, with its time.`,
+    vi: `# Báo cáo tiến độ
+
+Báo cáo mở sẵn với toàn bộ thời gian và mọi công ty bạn quản lý, ai trễ nhiều nhất đứng đầu. **Bấm vào con số hay cột nào cũng xem được đúng những việc đó.**
+
+## Chọn phạm vi
+- Bấm tên công ty dưới tiêu đề để xem riêng từng công ty.
+- Chọn tuần, tháng, quý rồi dùng mũi tên để đổi kỳ, hoặc bấm **Chọn ngày**.
+- Bấm tên dự án để xem biểu đồ theo trạng thái và loại việc của dự án đó.
+- Lịch họp, công tác chỉ được tính khi bật **Tính cả họp, công tác**.
+
+## Cách tính
+- Mỗi việc tính vào ngày đến hạn; không có thì lấy ngày bắt đầu, rồi đến ngày tạo.
+- Tiến độ là số việc đã xong trên tổng số việc không bị hủy.
+- **Quá hạn từ kỳ trước** là việc đến hạn trước kỳ đang xem mà vẫn chưa xong.
+- Biểu đồ hoàn thành tính theo ngày làm xong của từng việc.
+
+## Chia sẻ
+Nút ở góc trên bên phải gửi báo cáo dạng ảnh, tin nhắn hoặc tệp mở bằng Excel. Khi mất mạng, bạn vẫn xem được báo cáo gần nhất kèm thời điểm lấy số liệu.`,
+  },
+  inbox: {
+    en: `# Inbox
+
+You are told here when someone gives you a task, adds you to a meeting or trip, or comments on work that you have a part in. Press an entry to open its task.
+
+**Nhịp hears of new work only while it runs.** A closed app catches up when you next open it.
+
+## Reminders
+Once a task is on your phone, its reminder comes even while the app is closed. In a browser, the page must stay open.
+
+- With a date but no time: at 08:00 that day.
+- With a time: 1 hour before a deadline, 15 minutes before a meeting, 2 hours before a trip.`,
+    vi: `# Hộp thư
+
+Hộp thư báo cho bạn khi có người giao việc, mời họp, mời đi công tác hoặc bình luận vào việc liên quan đến bạn. Bấm vào từng mục để mở công việc.
+
+**Nhịp chỉ nhận việc mới khi đang mở.** Nếu bạn đã tắt ứng dụng, việc mới sẽ về ở lần mở sau.
+
+## Nhắc việc
+Việc đã về điện thoại thì vẫn được nhắc dù ứng dụng đang tắt. Nếu dùng trình duyệt, bạn cần để trang mở.
+
+- Việc chỉ có ngày: nhắc lúc 08:00 hôm đó.
+- Việc có giờ: nhắc trước hạn 1 tiếng, trước cuộc họp 15 phút, trước chuyến công tác 2 tiếng.`,
+  },
+  admin: {
+    en: `# Admin
+
+## Invite a colleague
+Press **Invite a colleague**, enter their name and their email or phone, and choose a role. Send them the link, or let them scan the QR code. The link works once, for 7 days. If it gets lost, invite them again.
+
+## Members
+Open a member to change their role or team, to make a **password reset link**, or to remove them. Before removing someone you can hand their open tasks to a colleague. A company always keeps one admin.
+
+## Companies
+The parent company's admins add member companies. Its managers see the work of all of them; a member company sees only its own.
+
+## Task types, content and guides
+Managers can also edit task types, from Work's management panel. Write articles and directory entries in their own modules. Under **Guides**, your own text replaces the built-in guide of any screen.`,
+    vi: `# Quản trị
+
+## Mời đồng nghiệp
+Bấm **Mời đồng nghiệp**, nhập họ tên, email hoặc số điện thoại rồi chọn vai trò. Gửi link cho người đó hoặc cho họ quét mã QR. Link dùng được một lần, trong 7 ngày. Nếu thất lạc link, bạn chỉ cần mời lại.
+
+## Thành viên
+Mở trang của thành viên để đổi vai trò, phòng ban, tạo **link đặt lại mật khẩu** hoặc xóa khỏi công ty. Trước khi xóa, bạn có thể bàn giao các việc chưa xong cho người khác. Công ty luôn phải còn ít nhất một quản trị viên.
+
+## Các công ty
+Quản trị viên công ty mẹ thêm được công ty thành viên. Quản lý công ty mẹ xem được công việc của cả tập đoàn; công ty thành viên chỉ xem được việc của mình.
+
+## Loại công việc, nội dung và hướng dẫn
+Quản lý cũng sửa được loại công việc từ Bảng quản lý trong mục Công việc. Bài viết sổ tay và danh bạ được soạn ngay trong từng mục. Ở **Hướng dẫn sử dụng**, bạn có thể viết nội dung riêng thay cho hướng dẫn có sẵn của từng màn hình.`,
+  },
+};

@@ -1,0 +1,1 @@
+export { ProgressReport as default } from "@nhip/app/screens/report/ProgressReport";

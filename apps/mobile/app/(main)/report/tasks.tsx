@@ -1,0 +1,1 @@
+export { FigureTasks as default } from "@nhip/app/screens/report/FigureTasks";

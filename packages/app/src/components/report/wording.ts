@@ -1,0 +1,41 @@
+import { countOf, type Counts } from "@nhip/shared/api/report";
+import { type Period, quarterOf, type Range } from "@nhip/shared/report/periods";
+import { t } from "../../strings/report";
+import { formatCount, formatDay } from "../../ui/format";
+
+export function rangeText({ from, to }: Range): string {
+  if (from === to) return formatDay(from);
+  return `${formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? "short" : "full")} – ${formatDay(to)}`;
+}
+
+export function periodText(period: Period): string {
+  if (!period) return t("allTime");
+  const { unit, from } = period;
+  if (unit === "quarter")
+    return t("quarterOf", { quarter: quarterOf(from), year: from.slice(0, 4) });
+  return unit === "month" ? formatDay(from, "month") : rangeText(period);
+}
+
+export function percentText({ percent }: Counts): string {
+  return percent === null ? t("noData") : `${percent}%`;
+}
+
+export function doneOfText(counts: Counts): string {
+  return t("doneOf", {
+    done: formatCount(counts.done),
+    counted: formatCount(countOf(counts, "counted")),
+  });
+}
+
+export function overdueOfOpenText(counts: Counts): string {
+  return t("overdueOfOpen", {
+    overdue: formatCount(counts.overdue),
+    open: formatCount(countOf(counts, "open")),
+  });
+}
+
+export function changeText(change: number, inPoints: boolean): string {
+  if (change === 0) return t("unchanged");
+  const signed = `${change > 0 ? "+" : "−"}${formatCount(Math.abs(change))}`;
+  return inPoints ? t("points", { change: signed }) : signed;
+}

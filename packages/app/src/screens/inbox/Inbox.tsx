@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { NoticeCard } from "../../components/inbox/NoticeCard";
+import { IconButton } from "../../components/kit/IconButton";
+import { RecordList } from "../../components/records/RecordList";
+import { Screen } from "../../components/shell/Screen";
+import { markRead, storedInbox } from "../../state/inbox/inboxStore";
+import { useLocalValue } from "../../state/records";
+import { t } from "../../strings/inbox";
+
+export function Inbox(): ReactNode {
+  const { value, status } = useLocalValue(storedInbox);
+  const hasUnread = value.items.some(({ read }) => !read);
+  return (
+    <Screen
+      guide="inbox"
+      title={t("inbox")}
+      actions={
+        hasUnread && (
+          <IconButton icon="checkmark-done" label={t("markAllRead")} onPress={() => markRead()} />
+        )
+      }
+    >
+      <RecordList
+        source={{ status, retry: storedInbox.read }}
+        items={value.items}
+        rowHeight={104}
+        renderRow={(item) => <NoticeCard item={item} />}
+        empty={{ icon: "file-tray-outline", title: t("empty"), hint: t("emptyHint") }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Report } from "@nhip/shared/api/report";
+import { isManager, type Standing, viewerOf } from "@nhip/shared/records/viewer";
+import type { ReportScope } from "@nhip/shared/report/scope";
+import { showError } from "../../services/toast";
+import { localValue } from "../records";
+import { currentMe, session$ } from "../session";
+
+/** A report with what it was asked about, so that its figures open the right tasks. */
+export interface ScopedReport {
+  scope: ReportScope;
+  report: Report;
+}
+
+export const lastReport = localValue<ScopedReport | null>("lastReport.v1", null);
+
+export function mayRead({ scope }: ScopedReport, me: Standing): boolean {
+  return scope.companyIds.every((id) => isManager(viewerOf(me, id)));
+}
+
+/** Erases the saved report once the user no longer manages its companies. Returns the way to stop. */
+export function guardLastReport(): () => void {
+  async function check(): Promise<void> {
+    const saved = await lastReport.read();
+    if (saved && session$.me.peek() && !mayRead(saved, currentMe())) await lastReport.set(null);
+  }
+  return session$.me.onChange(() => void check().catch(showError), { initial: true });
+}
