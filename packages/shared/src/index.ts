@@ -3,3 +3,4 @@ export { nextOccurrence } from "./events/nextOccurrence";
 export { toLunar } from "./lunar/convert";
 export { readVnd } from "./money/amounts";
 export { readVCards } from "./people/vcards";
+export { readQuickLines } from "./work/quick/readQuickLines";

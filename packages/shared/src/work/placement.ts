@@ -60,7 +60,11 @@ function placementOf(task: Task, { today, timeZone }: Moment): Placement {
 function place(task: Task, today: Day, timeZone: string): Pick<Placement, "group" | "order"> {
   if (!isOpen(task))
     return { group: "done", order: -Date.parse(task.completedAt ?? task.updatedAt) };
-  const undated = { group: "undated", order: -Date.parse(task.createdAt) } as const;
+  // By the second, so that the lines of one pasted list keep their order.
+  const undated = {
+    group: "undated",
+    order: -Math.floor(Date.parse(task.createdAt) / 1000),
+  } as const;
   const dates = currentOccurrence(task, today, timeZone);
   if (!dates) return undated;
   const { firstDay, lastDay, start, due } = dates;

@@ -1,9 +1,7 @@
-import { todaysTasks } from "@nhip/shared/work/groups";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useNow } from "../../state/clock";
-import { companyRecords, useRecords } from "../../state/records";
-import { useCompanies, useUser } from "../../state/session";
+import { useCompanies } from "../../state/session";
+import { useTodaysTasks } from "../../state/work/useTodaysTasks";
 import { t } from "../../strings/work";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
@@ -17,18 +15,15 @@ import { TaskCard } from "./TaskCard";
 
 const MAX_CARDS = 4;
 
-/** The user's overdue and today's work, in all their companies. */
 export function TodayTasks(): ReactNode {
   const companies = useCompanies();
-  const { records, status, retry } = useRecords(companyRecords("tasks"), "mine");
-  const { overdue, today } = todaysTasks(records, useUser().id, useNow(), companies);
+  const { overdue, today, status, retry, companyOf } = useTodaysTasks();
   if (companies.length === 0) return null;
 
   // A backlog must not push today's own work out of sight.
   const overdueShown = Math.max(MAX_CARDS / 2, MAX_CARDS - today.length);
   const shown = [...overdue.slice(0, overdueShown), ...today].slice(0, MAX_CARDS);
   const count = overdue.length + today.length;
-  const spansCompanies = new Set(shown.map((task) => task.companyId)).size > 1;
 
   return (
     <Column>
@@ -44,11 +39,7 @@ export function TodayTasks(): ReactNode {
         </Card>
       )}
       {shown.map((task) => (
-        <TaskCard
-          key={task.id}
-          task={task}
-          note={spansCompanies ? companies.find(({ id }) => id === task.companyId)?.name : ""}
-        />
+        <TaskCard key={task.id} task={task} note={companyOf(task)} />
       ))}
       {count > shown.length && (
         <Button

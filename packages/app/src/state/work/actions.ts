@@ -1,4 +1,6 @@
-import type { Task } from "@nhip/shared/records/task";
+import { observable } from "@legendapp/state";
+import type { Day } from "@nhip/shared/days";
+import type { CalendarKind, Task } from "@nhip/shared/records/task";
 import { router } from "expo-router";
 import { showToast } from "../../services/toast";
 import { t } from "../../strings/work";
@@ -8,6 +10,10 @@ import { adoptTask } from "../sync";
 
 export function openTask(id: string): void {
   router.push({ pathname: "/work/[id]", params: { id } });
+}
+
+export function addTask(preset: { kind?: CalendarKind; day?: Day } = {}): void {
+  router.push({ pathname: "/work/new", params: preset });
 }
 
 /** Also for a task that came from the server and is not on the phone. */
@@ -26,4 +32,12 @@ export async function askAndComplete(task: Task): Promise<void> {
   if (!confirmed) return;
   await changeTask(task.id, { status: "done" });
   showToast(t("completed"));
+}
+
+/** Lists that were fetched from the server before a deletion leave these out. */
+export const deletedTaskIds$ = observable<string[]>([]);
+
+export async function deleteTask(id: string): Promise<void> {
+  await companyRecords("tasks").remove(id);
+  deletedTaskIds$.set((ids) => [...ids, id]);
 }

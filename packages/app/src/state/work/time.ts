@@ -2,7 +2,8 @@ import { useValue } from "@legendapp/state/react";
 import type { Company } from "@nhip/shared/api/accounts";
 import type { Day } from "@nhip/shared/days";
 import { dayIn, DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
-import { now$ } from "../clock";
+import { type Moment, momentIn } from "@nhip/shared/work/placement";
+import { now$, useNow } from "../clock";
 import { useMe } from "../session";
 
 export function timeZoneOf(companies: readonly Company[], companyId: string): string {
@@ -13,4 +14,9 @@ export function timeZoneOf(companies: readonly Company[], companyId: string): st
 export function useCompanyDay(companyId: string): { today: Day; timeZone: string } {
   const timeZone = timeZoneOf(useMe().companies, companyId);
   return { today: useValue(() => dayIn(now$.get(), timeZone)), timeZone };
+}
+
+/** Changes every minute. */
+export function useMoment(companyId: string): Moment {
+  return momentIn(useNow(), timeZoneOf(useMe().companies, companyId));
 }

@@ -1,0 +1,1 @@
+export { EditTask as default } from "@nhip/app/screens/work/EditTask";

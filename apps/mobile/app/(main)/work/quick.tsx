@@ -1,0 +1,1 @@
+export { QuickTasks as default } from "@nhip/app/screens/work/QuickTasks";

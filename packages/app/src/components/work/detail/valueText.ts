@@ -1,0 +1,48 @@
+import type { Day } from "@nhip/shared/days";
+import type { Repeat, Task } from "@nhip/shared/records/task";
+import type { Names } from "../../../state/work/names";
+import { t as words } from "../../../strings/work";
+import { t } from "../../../strings/workTask";
+import { formatDay, formatWeekday } from "../../../ui/format";
+import type { TaskField } from "../fieldLabel";
+import { whenText } from "../whenText";
+
+export interface Wording extends Names {
+  today: Day;
+  timeZone: string;
+}
+
+function repeatText({ every, weekdays, until }: Repeat): string {
+  const days = every === "week" ? weekdays.map((day) => formatWeekday(day)).join(", ") : "";
+  const repeat = days ? `${t(every)} (${days})` : t(every);
+  return until ? t("repeatUntil", { repeat, day: formatDay(until) }) : repeat;
+}
+
+type Texts = {
+  [F in TaskField]: (value: NonNullable<Task[F]>, wording: Wording) => string | undefined;
+};
+
+const TEXTS: Texts = {
+  title: String,
+  description: String,
+  type: String,
+  location: String,
+  status: (status) => words(status),
+  calendarKind: (kind) => words(kind),
+  important: (important) => t(important ? "yes" : "no"),
+  repeat: repeatText,
+  start: (when, { today, timeZone }) => whenText(when, today, timeZone),
+  due: (when, { today, timeZone }) => whenText(when, today, timeZone),
+  projectId: (id, { projectName }) => projectName(id),
+  assigneeId: (id, { memberName }) => memberName(id),
+  participantIds: (ids, { memberName }) => ids.map(memberName).join(", "),
+};
+
+export function isTaskField(field: string): field is TaskField {
+  return field in TEXTS;
+}
+
+/** A field's value in words, for the detail and the history. */
+export function valueText(field: TaskField, value: unknown, wording: Wording): string | undefined {
+  return value === null || value === undefined ? undefined : TEXTS[field](value as never, wording);
+}

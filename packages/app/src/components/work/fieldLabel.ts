@@ -1,0 +1,13 @@
+import type { Task } from "@nhip/shared/records/task";
+import { isEvent } from "@nhip/shared/tasks/rules";
+import type { TaskFormValues } from "@nhip/shared/work/form";
+import { t } from "../../strings/workTask";
+
+export type TaskField = keyof TaskFormValues | "status";
+
+/** A meeting or trip has an end and someone who leads it, not a deadline and an assignee. */
+export function fieldLabel(field: TaskField, task: Pick<Task, "calendarKind">): string {
+  if (field === "due" && isEvent(task)) return t("end");
+  if (field === "assigneeId" && isEvent(task)) return t("host");
+  return t(field);
+}

@@ -1,0 +1,87 @@
+import { addDays, type Day } from "@nhip/shared/days";
+import { boundedDay, dayIn, type When } from "@nhip/shared/tasks/when";
+import { timeIn, whenAt } from "@nhip/shared/work/clock";
+import { type ReactNode, useState } from "react";
+import { type FieldValues, useController } from "react-hook-form";
+import { useCompanyDay } from "../../../state/work/time";
+import { common } from "../../../strings/common";
+import { t } from "../../../strings/workTask";
+import { formatTime } from "../../../ui/format";
+import { DateInput } from "../../forms/DateInput";
+import { Field } from "../../forms/Field";
+import type { FieldProps } from "../../forms/useRecordForm";
+import { Chip } from "../../kit/Chip";
+import { Column, Row } from "../../kit/Layout";
+
+interface Props<Typed extends FieldValues> extends FieldProps<Typed> {
+  companyId: string;
+  /** Shows the time from the start, as a meeting needs. */
+  timed?: boolean;
+  /** The day that a time belongs to when none has been chosen. The default is today. */
+  usualDay?: Day;
+}
+
+/** A day, and if wanted a time on the company's clocks. */
+export function WhenField<Typed extends FieldValues>({
+  form,
+  name,
+  label,
+  companyId,
+  timed,
+  usualDay,
+}: Props<Typed>): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { today, timeZone } = useCompanyDay(companyId);
+  const value: When | null = field.value;
+  const day = value && (value.includes("T") ? dayIn(value, timeZone) : value);
+  // A browser reports a half-typed year, which must not cost the time.
+  const [time, setTime] = useState(value && timeIn(value, timeZone));
+  const [wantsTime, setWantsTime] = useState(time !== null);
+  const showsTime = timed || wantsTime;
+  const isElsewhere = value?.includes("T") && formatTime(value) !== time;
+
+  function change(newDay: Day | null, newTime: string | null): void {
+    setTime(newDay && newTime);
+    const isReal = newDay !== null && boundedDay.safeParse(newDay).success;
+    field.onChange(isReal ? whenAt(newDay, newTime, timeZone) : newDay);
+  }
+
+  return (
+    <Field
+      label={label}
+      hint={isElsewhere ? t("companyTime", { zone: timeZone }) : undefined}
+      error={fieldState.error}
+    >
+      <Column gap={4}>
+        <DateInput
+          optional
+          mode="date"
+          label={label}
+          value={day}
+          invalid={fieldState.invalid}
+          onChange={(next) => change(next, time)}
+        />
+        {showsTime ? (
+          <DateInput
+            optional
+            mode="time"
+            label={t("timeOf", { field: label })}
+            value={time}
+            onChange={(next) => change(day ?? usualDay ?? today, next)}
+          />
+        ) : (
+          <Row wrap>
+            {day ? (
+              <Chip icon="time-outline" label={t("addTime")} onPress={() => setWantsTime(true)} />
+            ) : (
+              <>
+                <Chip label={common("today")} onPress={() => change(today, null)} />
+                <Chip label={common("tomorrow")} onPress={() => change(addDays(today, 1), null)} />
+              </>
+            )}
+          </Row>
+        )}
+      </Column>
+    </Field>
+  );
+}

@@ -1,0 +1,81 @@
+import { useValue } from "@legendapp/state/react";
+import { can } from "@nhip/shared/records/rights";
+import type { Task } from "@nhip/shared/records/task";
+import { isManager } from "@nhip/shared/records/viewer";
+import { isEvent, isOpen } from "@nhip/shared/tasks/rules";
+import { type ReactNode, useState } from "react";
+import { useViewer } from "../../../state/session";
+import { askAndComplete } from "../../../state/work/actions";
+import { workFilter$ } from "../../../state/work/filter";
+import { selectedIds$, startSelecting, toggleSelected } from "../../../state/work/selection";
+import { t as words } from "../../../strings/work";
+import { t } from "../../../strings/workPages";
+import { Card } from "../../kit/Card";
+import { Icon } from "../../kit/Icon";
+import { Row } from "../../kit/Layout";
+import { type SwipeAction, SwipeRow } from "../../kit/SwipeRow";
+import { Tap } from "../../kit/Tap";
+import { PostponeSheet } from "../PostponeSheet";
+import { TaskCard } from "../TaskCard";
+import { TaskSummary, type TaskSummaryProps } from "../TaskSummary";
+
+/** A card on a Work page: it swipes, and a manager can select it. */
+export function TaskRow(props: TaskSummaryProps): ReactNode {
+  const { task } = props;
+  const viewer = useViewer(task.companyId);
+  const selecting = useValue(workFilter$.selecting);
+  const [postponing, setPostponing] = useState(false);
+  if (selecting) return <SelectableCard {...props} />;
+
+  const actions = can(viewer, "edit", "tasks", task)
+    ? swipeActions(task, () => setPostponing(true))
+    : [];
+  return (
+    <>
+      <SwipeRow actions={actions}>
+        <TaskCard
+          {...props}
+          onLongPress={isManager(viewer) ? () => startSelecting(task.id) : undefined}
+        />
+      </SwipeRow>
+      {postponing && <PostponeSheet task={task} onClose={() => setPostponing(false)} />}
+    </>
+  );
+}
+
+function swipeActions(task: Task, onPostpone: () => void): SwipeAction[] {
+  if (!isOpen(task) || isEvent(task)) return [];
+  return [
+    { label: t("postpone"), icon: "time-outline", tone: "warning", onPress: onPostpone },
+    {
+      label: words("complete"),
+      icon: "checkmark",
+      tone: "success",
+      onPress: () => askAndComplete(task),
+    },
+  ];
+}
+
+function SelectableCard(props: TaskSummaryProps): ReactNode {
+  const { id, title } = props.task;
+  const selected = useValue(() => selectedIds$.get().includes(id));
+  return (
+    <Tap
+      role="checkbox"
+      aria-checked={selected}
+      aria-label={title}
+      onPress={() => toggleSelected([id])}
+    >
+      <Card tinted={selected}>
+        <Row gap={12}>
+          <Icon
+            name={selected ? "checkbox" : "square-outline"}
+            size={24}
+            tone={selected ? "accent" : "muted"}
+          />
+          <TaskSummary {...props} />
+        </Row>
+      </Card>
+    </Tap>
+  );
+}

@@ -1,0 +1,55 @@
+import { CALENDAR_KINDS } from "@nhip/shared/records/task";
+import { isEvent } from "@nhip/shared/tasks/rules";
+import { boundedDay } from "@nhip/shared/tasks/when";
+import { blankTask, type TaskFormValues } from "@nhip/shared/work/form";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { IconButton } from "../../components/kit/IconButton";
+import { NewTaskFrame, type NewTaskProps } from "../../components/work/form/NewTaskFrame";
+import { TaskForm } from "../../components/work/form/TaskForm";
+import { companyRecords } from "../../state/records";
+import { useCompany } from "../../state/session";
+import { t as pages } from "../../strings/workPages";
+import { t } from "../../strings/workTask";
+
+const TITLES = {
+  task: "newTask",
+  work: "newTask",
+  meeting: "newMeeting",
+  trip: "newTrip",
+} as const;
+
+export function NewTask(): ReactNode {
+  return <NewTaskFrame>{(props) => <NewTaskForm {...props} />}</NewTaskFrame>;
+}
+
+function NewTaskForm({ companyId, defaults }: NewTaskProps): ReactNode {
+  const preset = useLocalSearchParams<{ kind?: string; day?: string }>();
+  const company = useCompany();
+  const calendarKind = CALENDAR_KINDS.find((kind) => kind === preset.kind) ?? "task";
+  const day = boundedDay.safeParse(preset.day).data ?? null;
+  const initial: TaskFormValues = {
+    ...blankTask(defaults.assigneeId),
+    ...defaults,
+    ...(isEvent({ calendarKind }) ? { start: day } : { due: day }),
+    calendarKind,
+  };
+  return (
+    <TaskForm
+      title={t(TITLES[calendarKind])}
+      subtitle={company?.name}
+      companyId={companyId}
+      initial={initial}
+      onSave={(values) => companyRecords("tasks").create({ ...values, companyId })}
+      actions={
+        !isEvent(initial) && (
+          <IconButton
+            icon="flash-outline"
+            label={pages("quickMode")}
+            onPress={() => router.replace("/work/quick")}
+          />
+        )
+      }
+    />
+  );
+}

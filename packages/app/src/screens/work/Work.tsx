@@ -1,0 +1,108 @@
+import { useValue } from "@legendapp/state/react";
+import type { Day } from "@nhip/shared/days";
+import { isManager } from "@nhip/shared/records/viewer";
+import { CALENDARS } from "@nhip/shared/work/agenda";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { IconButton } from "../../components/kit/IconButton";
+import { ManagementPanel } from "../../components/report/ManagementPanel";
+import { askAi } from "../../components/shell/askAi";
+import { ModuleScreen } from "../../components/shell/ModuleScreen";
+import { useCompanySwitch } from "../../components/shell/useCompanySwitch";
+import { TaskCalendar } from "../../components/work/calendar/TaskCalendar";
+import { InCompany } from "../../components/work/InCompany";
+import { FilterChips } from "../../components/work/list/FilterChips";
+import { SelectionBar } from "../../components/work/list/SelectionBar";
+import { TaskList } from "../../components/work/list/TaskList";
+import { TaskSearch } from "../../components/work/list/TaskSearch";
+import { KIND_ICONS } from "../../components/work/taskLook";
+import { usePage } from "../../hooks/usePage";
+import { useViewer } from "../../state/session";
+import { addTask } from "../../state/work/actions";
+import { useFilterReset, workFilter$ } from "../../state/work/filter";
+import { useCompanyDay } from "../../state/work/time";
+import { moduleName } from "../../strings/modules";
+import { t } from "../../strings/workPages";
+
+const ADD_LABELS = {
+  list: "addTask",
+  work: "addTask",
+  meeting: "addMeeting",
+  trip: "addTrip",
+} as const;
+
+export function Work(): ReactNode {
+  useFilterReset();
+  return <InCompany>{(id) => <WorkPages key={id} companyId={id} />}</InCompany>;
+}
+
+function WorkPages({ companyId }: { companyId: string }): ReactNode {
+  const [page, setPage] = usePage(["list", "work", "meeting", "trip"]);
+  const { titleProps, sheet } = useCompanySwitch();
+  const manages = isManager(useViewer(companyId));
+  const selecting = useValue(workFilter$.selecting);
+  const { today } = useCompanyDay(companyId);
+  const [chosenDay, setDay] = useState<Day>();
+  const [query, setQuery] = useState("");
+  const [panelOpen, setPanelOpen] = useState(false);
+  const [listOffersAdd, setListOffersAdd] = useState(false);
+  const day = chosenDay ?? today;
+  const calendar = page === "list" ? undefined : page;
+
+  const actions = (
+    <>
+      {manages && (
+        <IconButton icon="options-outline" label={t("panel")} onPress={() => setPanelOpen(true)} />
+      )}
+      <IconButton
+        icon="flash-outline"
+        label={t("quickMode")}
+        onPress={() => router.push("/work/quick")}
+      />
+      {!listOffersAdd && (
+        <IconButton
+          icon="add-circle"
+          tone="accent"
+          label={t(ADD_LABELS[page])}
+          onPress={() => addTask(calendar && { kind: calendar, day })}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <ModuleScreen
+      {...titleProps}
+      title={calendar ? t(calendar) : moduleName("work")}
+      compact={selecting}
+      guide={calendar ? "work-calendar" : "work"}
+      pages={[
+        { key: "list", label: t("list"), icon: KIND_ICONS.task },
+        { key: "work", label: t("work"), shortLabel: t("workShort"), icon: KIND_ICONS.work },
+        { key: "meeting", label: t("meeting"), icon: KIND_ICONS.meeting },
+        { key: "trip", label: t("trip"), icon: KIND_ICONS.trip },
+      ]}
+      page={page}
+      onPage={setPage}
+      round={askAi({ domain: "work" })}
+      onSearch={setQuery}
+      actions={selecting ? undefined : actions}
+      header={
+        <>
+          <FilterChips />
+          {selecting && <SelectionBar companyId={companyId} />}
+        </>
+      }
+    >
+      {query ? (
+        <TaskSearch companyId={companyId} query={query} kinds={calendar && CALENDARS[calendar]} />
+      ) : calendar ? (
+        <TaskCalendar companyId={companyId} calendar={calendar} day={day} onDay={setDay} />
+      ) : (
+        <TaskList companyId={companyId} onOffersAdd={setListOffersAdd} />
+      )}
+      {manages && <ManagementPanel open={panelOpen} onClose={() => setPanelOpen(false)} />}
+      {sheet}
+    </ModuleScreen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Task } from "@nhip/shared/records/task";
+import { companyRecords, type LoadStatus, type TaskShelf, useRecords } from "../records";
+import { inScope, type Scope } from "./scope";
+
+export interface PhoneTasks {
+  tasks: Task[];
+  /** "loading" until every shelf asked for is in; `tasks` holds those that are. */
+  status: LoadStatus;
+  retry(): void;
+}
+
+/** Loads the user's own tasks, then colleagues', then if asked the closed ones: each shows at once. */
+export function usePhoneTasks(scope: Scope, withClosed: boolean): PhoneTasks {
+  const collection = companyRecords("tasks");
+  const mine = useRecords(collection, "mine");
+  const second: TaskShelf = mine.status === "ready" ? "others" : "mine";
+  const others = useRecords(collection, second);
+  const third: TaskShelf = withClosed && others.status === "ready" ? "closed" : second;
+  const closed = useRecords(collection, third);
+  const shelves = [mine, others, closed];
+  const loaded = [...new Set([mine.records, others.records, closed.records])];
+  return {
+    tasks: inScope(loaded.flat(), scope),
+    status: shelves.find(({ status }) => status !== "ready")?.status ?? "ready",
+    retry: () => shelves.forEach(({ retry }) => retry()),
+  };
+}
