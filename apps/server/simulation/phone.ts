@@ -55,7 +55,8 @@ export class Phone {
   /** Kills the app if it runs, and starts it with nothing but what is stored. */
   async launch(): Promise<void> {
     this.run.isKilled = true;
-    const run = (this.run = { isKilled: false });
+    this.run = { isKilled: false };
+    const { run } = this;
     const whileAlive = <T>(act: () => T): T => {
       if (run.isKilled) throw new Error("The app was killed");
       return act();

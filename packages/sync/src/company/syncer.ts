@@ -3,6 +3,7 @@ import type { Me } from "@nhip/shared/api/accounts";
 import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
 import type { Listeners } from "../listeners";
+import type { Place } from "../storage/storage";
 import type { CompanyStore } from "./companyStore";
 import type { RefusedEdit } from "./edit";
 import { adoptTask, pruneTasks } from "./olderTasks";
@@ -32,11 +33,18 @@ export interface SyncReports {
   refusals: Listeners<RefusedEdit>;
 }
 
+interface Times {
+  syncedAt: number;
+  prunedAt: number;
+}
+
 const PRUNE_EVERY_MS = 86_400_000;
+/** So that a pull with nothing new usually writes nothing. */
+const SAVE_TIME_EVERY_MS = 300_000;
 
 /** Exchanges with the server, one at a time across tabs, so that no reply overtakes a newer one. */
 export class Syncer {
-  private readonly times: string;
+  private readonly place: Place;
   private next?: Promise<boolean>;
 
   constructor(
@@ -44,12 +52,12 @@ export class Syncer {
     readonly api: ApiClient,
     private readonly reports: SyncReports,
   ) {
-    this.times = `${store.userId}/times`;
+    this.place = { table: `${store.userId}/times`, id: "sync" };
   }
 
   async loadStatus(): Promise<void> {
-    const lastSyncedAt = (await this.store.disk.get<number>(this.times, "synced")) ?? null;
-    this.reports.status$.set({ ...NEVER_SYNCED, lastSyncedAt });
+    const times = await this.store.disk.get<Times>(this.place.table, this.place.id);
+    this.reports.status$.set({ ...NEVER_SYNCED, lastSyncedAt: times?.syncedAt ?? null });
   }
 
   /** Sends the outbox, then pulls. It never rejects: false means that it should be tried again. */
@@ -102,12 +110,14 @@ export class Syncer {
   private async finish(): Promise<void> {
     const { disk } = this.store;
     const now = disk.device.now();
-    const prunedAt = await disk.get<number>(this.times, "pruned");
-    if (prunedAt === undefined || Math.abs(now - prunedAt) > PRUNE_EVERY_MS) {
-      if (prunedAt !== undefined) await pruneTasks(this.store);
-      await disk.write([{ table: this.times, id: "pruned", value: now }]);
+    const stored = await disk.get<Times>(this.place.table, this.place.id);
+    const { prunedAt = now, syncedAt = 0 } = stored ?? {};
+    const mustPrune = Math.abs(now - prunedAt) > PRUNE_EVERY_MS;
+    if (mustPrune) await pruneTasks(this.store);
+    if (mustPrune || Math.abs(now - syncedAt) > SAVE_TIME_EVERY_MS) {
+      const value: Times = { syncedAt: now, prunedAt: mustPrune ? now : prunedAt };
+      await disk.write([{ ...this.place, value }]);
     }
-    await disk.write([{ table: this.times, id: "synced", value: now }]);
     this.report({ lastSyncedAt: now });
   }
 

@@ -9,18 +9,16 @@ import { useRecordForm } from "../forms/useRecordForm";
 import { Button } from "../kit/Button";
 import { Sheet } from "../kit/Sheet";
 
-const range = z
-  .object({ from: boundedDay, to: boundedDay })
-  .refine(
-    ({ from, to }) => from <= to,
-    problem(
-      {
-        en: "The end cannot be before the start",
-        vi: "Ngày kết thúc không được trước ngày bắt đầu",
-      },
-      "to",
-    ),
-  );
+const range = z.object({ from: boundedDay, to: boundedDay }).refine(
+  ({ from, to }) => from <= to,
+  problem(
+    {
+      en: "The end cannot be before the start",
+      vi: "Ngày kết thúc không được trước ngày bắt đầu",
+    },
+    "to",
+  ),
+);
 
 interface Props {
   initial: Range;

@@ -1,0 +1,59 @@
+import { webcrypto } from "node:crypto";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import axios from "axios";
+import * as SecureStore from "expo-secure-store";
+import { unlockPersonalStore } from "../../state/rescue";
+import { session$ } from "../../state/session";
+import { SignIn } from "./SignIn";
+
+jest.mock("expo-router", () => ({
+  useLocalSearchParams: () => ({ server: "nhip.test" }),
+  router: {},
+}));
+jest.mock("expo-speech-recognition", () => ({}));
+jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("react-native-quick-crypto", () => require("node:crypto").webcrypto);
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map([["nhip.credential", "left by an earlier install"]]);
+  return {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "this device only",
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: jest.fn(async (key, value) => keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => keychain.delete(key)),
+  };
+});
+
+const user = { id: webcrypto.randomUUID(), name: "Lan", email: null, phone: "+84912345678" };
+const me = { user, memberships: [], companies: [], formerMembers: [], now: new Date() };
+
+test("a phone signs in to the server of its link, and keeps the token in the keychain alone", async () => {
+  const urls = [];
+  axios.defaults.adapter = async (config) => {
+    urls.push(axios.getUri(config));
+    return {
+      status: 200,
+      data: JSON.stringify(config.url === "/me" ? me : { token: "the-token" }),
+    };
+  };
+  render(<SignIn />);
+  expect(screen.getByLabelText("Server address")).toHaveDisplayValue("nhip.test");
+  fireEvent.changeText(screen.getByLabelText("Email or phone"), "0912 345 678");
+  fireEvent.changeText(screen.getByLabelText("Password"), "the-password");
+  fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+  await waitFor(() => expect(session$.status.peek()).toBe("signedIn"), { timeout: 30_000 });
+
+  expect(urls).toEqual(["https://nhip.test/api/auth/sign-in", "https://nhip.test/api/me"]);
+  expect(SecureStore.deleteItemAsync).toHaveBeenCalledTimes(1);
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
+    "nhip.credential",
+    expect.stringContaining("the-token"),
+    { keychainAccessible: "this device only" },
+  );
+  const stored = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(stored).toContain(user.id);
+  expect(stored).not.toMatch(/the-token|the-password/);
+
+  expect((await unlockPersonalStore("0912345678", "the-password")).userId).toBe(user.id);
+  await expect(unlockPersonalStore("0912345678", "another")).rejects.toThrow("last used");
+});
