@@ -17,8 +17,6 @@ export interface ServerOptions {
   rateLimit?: number;
   /** The folder of the web build. */
   webRoot?: string;
-  /** The `NHIP_AI_*` settings. The default is the environment of the process. */
-  env?: Record<string, string | undefined>;
   demo?: boolean;
   /** Hashes passwords at the least cost, for tests. */
   fastPasswords?: boolean;

@@ -4,8 +4,12 @@ import { z } from "zod";
 
 export const companyQuery = z.object({ companyId: id });
 
+export function limitUpTo(max: number): z.ZodType<number> {
+  return z.coerce.number().int().min(1).max(max);
+}
+
 export const pageQuery = z.object({
-  limit: z.coerce.number().int().min(1).max(LIMITS.pageItems).default(LIMITS.defaultPageItems),
+  limit: limitUpTo(LIMITS.pageItems).default(LIMITS.defaultPageItems),
   cursor: z
     .string()
     .regex(/^[01]_-?\d{1,15}_\d{1,15}$/)

@@ -6,7 +6,7 @@ import { isManager } from "@nhip/shared/records/viewer";
 import { windowStart } from "@nhip/shared/tasks/window";
 import { z } from "zod";
 import { type Caller, requireRole } from "../accounts/caller";
-import { companyQuery } from "../http/params";
+import { companyQuery, limitUpTo } from "../http/params";
 import { route } from "../http/route";
 import { readChanges } from "./changes";
 
@@ -28,7 +28,10 @@ export const syncRoute = route({
   method: "GET",
   path: "/sync",
   summary: "What changed in a company, and in the group's shared records, since a cursor",
-  query: companyQuery.extend({ cursor: z.string().max(200).optional() }),
+  query: companyQuery.extend({
+    cursor: z.string().max(200).optional(),
+    limit: limitUpTo(LIMITS.syncPageItems).optional(),
+  }),
   reply: z.object({
     changes: z.array(change),
     cursor: z.string(),
@@ -36,7 +39,7 @@ export const syncRoute = route({
     reset: z.literal(true).optional(),
     now: instant,
   }),
-  async handle({ db, caller, query: { companyId, cursor }, now }) {
+  async handle({ db, caller, query: { companyId, cursor, limit = LIMITS.syncPageItems }, now }) {
     const viewer = requireRole(caller, companyId);
     const seal = sealOf(caller, companyId);
     const [, givenSeal, last, began] = CURSOR.exec(cursor ?? "") ?? [];
@@ -55,7 +58,7 @@ export const syncRoute = route({
       },
       { isFullPull, seesAll: isManager(viewer) },
     );
-    const page = rows.slice(0, LIMITS.syncPageItems);
+    const page = rows.slice(0, limit);
     const isCut = rows.length > page.length;
     const position = isCut ? [page.at(-1)!.seq, ...(isFullPull ? [until] : [])] : [until];
     const rest = JSON.stringify({
