@@ -1,5 +1,6 @@
 import { evidenceOf } from "./evidence";
-import { type Fit, fitsOf, joined } from "./fit";
+import { type Fit, joined } from "./fit/fit";
+import { fitsOf } from "./fit/fitsOf";
 import { TRADES } from "./knowledge/trades";
 import type { Condition } from "./question/condition";
 import { writtenOf } from "./question/draft";
@@ -7,6 +8,7 @@ import { readRequest, type Request } from "./question/readQuestion";
 import type { Wants } from "./question/wants";
 import { lineageOf } from "./reading/hierarchy";
 import { baseFormOf } from "./reading/inflection";
+import { meaningOf } from "./reading/meaning";
 import { type Profile, profileOf } from "./reading/profile";
 import { createSpeller, type Word } from "./reading/words";
 import type { FinderInput, FinderResult, Understood } from "./types";
@@ -101,8 +103,9 @@ function understoodOf(
 /** A problem may point to several trades: the reply names the one that the best match has. */
 function tradesToName({ trades, isStory }: Wants, best: Fit | undefined): string[] {
   if (!isStory) return trades.slice(0, 3);
-  const own = trades.find((trade) =>
-    best?.profile.skills.some(({ hit }) => lineageOf(hit.cue.trade).has(trade)),
+  const own = trades.find(
+    (trade) =>
+      best && meaningOf(best.profile).skills.some(({ hit }) => lineageOf(hit.cue.trade).has(trade)),
   );
   return own ? [own] : trades.slice(0, 1);
 }

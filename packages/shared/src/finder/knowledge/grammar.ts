@@ -47,7 +47,11 @@ export const GRAMMAR: Record<string, string> = {
     look, make, made, take, put, come, let, think, maybe, actually, okay, ok, oh, er, erm, right,
     kind of, sort of, got a, proper, local, nearby, provider, services, off, over, after, before,
     into, as, than, then, why, who's, whose, contacts, address book, phone book, pull up,
-    bring up, dial, ring up, details`,
+    bring up, dial, ring up, details, anymore, everyone, give me, get me, need, needs, i'd, i'm,
+    i've, sorts out, sort out, around, dùm tôi, làm nghề, cái ông, cái bà, cái anh, cái chị,
+    mấy ông, gì đó, gì ấy, nhận làm, ở đâu cũng được, miễn, miễn là, rất giỏi, có tiếng,
+    nổi tiếng, tay nghề, tay nghề cao, lâu năm, giá tốt, giá mềm, phải chăng, đàng hoàng, tử tế,
+    cẩn thận, nhiệt tình, trong máy, lưu, đã lưu`,
   /** Opens the part of a question that says who is wanted. */
   request: `tìm, kiếm, tìm kiếm, cần, cần tìm, ai, có ai, quen ai, quen, biết ai, người nào, chỗ nào,
     bên nào, đứa nào, ông nào, nhờ, giới thiệu, cho tôi, cho xin, gọi, who, anyone, anybody,
@@ -93,7 +97,9 @@ export const GRAMMAR: Record<string, string> = {
     not able, not doing, not pay, not start, not turn, not cold, isn't cold, not well,
     not growing, not selling, trừ sâu, trừ tà, trừ mối, khấu trừ, diệt trừ, giảm trừ, bị trừ,
     trừ lương, không làm được, không làm việc, không làm lạnh, không làm sao, không lấy được,
-    không tính được, not close, not very close, not that close, not so close, isn't close`,
+    không tính được, not close, not very close, not that close, not so close, isn't close,
+    không ở với, không làm đá, không làm nổi, không làm kịp, not good, not enough, not happy,
+    not know, not understand, not coming, not open`,
   besides: "ngoài",
   scopeEnd: "mà, nhưng, thì, ra, but, còn",
   narrowing: "thôi, chỉ, chỉ lấy, lọc, nữa thôi, only, just, instead",
@@ -141,6 +147,11 @@ export const GRAMMAR: Record<string, string> = {
   openingAside: `cần, muốn, tìm, bị, hay bị, vừa bị, mới bị, từng bị, do, sợ, ghét, hay hỏi, need, want, no,
     not, hỏi, kiếm, đang tìm, hay than, than, thiếu`,
   but: "nhưng, chỉ, hiện, giờ, but, only, now",
+  /** What follows is what the user is after. */
+  wish: "cần, muốn, tìm, kiếm, nhờ, thuê, need, want, looking for, like to",
+  /** What follows is where or for what the problem arose. */
+  setting: `cho, ở, tại, đi, trong, lúc, khi, uống, ăn, sau, chơi, for, at, of, in, on, during, after,
+    with`,
 };
 
 /** Without accents these are too common to be taken, alone, for a rarer word: "cho" is not "chó". */

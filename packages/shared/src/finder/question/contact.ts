@@ -1,4 +1,4 @@
-import { addDays, addMonths, type Day, startOfMonth, startOfWeek } from "../../days";
+import { addDays, addMonths, type Day, endOfMonth, startOfMonth, startOfWeek } from "../../days";
 import type { Bilingual } from "../../locale";
 import type { Range } from "../reading/spans";
 import { type Condition, holdsIf } from "./condition";
@@ -73,8 +73,18 @@ const AMOUNT = pattern(
     .join("|")}|last|past|hon) (${UNITS.flatMap((unit) => unit.words).join("|")})( ruoi)?`,
 );
 
+const MONTHS =
+  "january february march april may june july august september october november december".split(
+    " ",
+  );
+const SINCE_MONTH = pattern(
+  `(?:tu|hoi) thang (1[0-2]|[1-9]|muoi hai|mot|hai|ba|tu|nam|sau|bay|tam|chin|muoi)|since (${MONTHS.join("|")})`,
+);
+
 interface Period {
   start: Day;
+  /** The last day of the month that it starts in: "not since May" allows a call in May. */
+  end?: Day;
   label: Bilingual;
 }
 
@@ -131,14 +141,26 @@ function periodIn(text: string, today: Day): [RegExpExecArray, Period] | undefin
     ["thang qua|thang vua roi", addMonths(today, -1)],
     ["nam ngoai|(?<!the )last year", addDays(`${today.slice(0, 4)}-01-01`, -1)],
   ];
+  const month = SINCE_MONTH.exec(text);
+  if (month) {
+    const number =
+      Number(month[1]) || NUMBERS[month[1] ?? ""] || MONTHS.indexOf(month[2] ?? "") + 1 || 4;
+    const monthsAgo = (Number(today.slice(5, 7)) - number + 12) % 12;
+    const first = addMonths(startOfMonth(today), -monthsAgo);
+    return [month, { ...since(first), end: endOfMonth(first) }];
+  }
   const amount = AMOUNT.exec(text);
   if (amount && !amount[0].startsWith("last")) return [amount, countedPeriod(amount, today)];
   for (const [source, start] of starts) {
     const found = pattern(source).exec(text);
-    const date = start.split("-").reverse().join("/");
-    if (found) return [found, { start, label: { vi: `từ ${date}`, en: `since ${date}` } }];
+    if (found) return [found, since(start)];
   }
   return amount ? [amount, countedPeriod(amount, today)] : undefined;
+}
+
+function since(start: Day): Period {
+  const date = start.split("-").reverse().join("/");
+  return { start, label: { vi: `từ ${date}`, en: `since ${date}` } };
 }
 
 function countedPeriod([, number = "", word = "", half]: RegExpExecArray, today: Day): Period {
@@ -170,11 +192,11 @@ function lastDayOf({
   return (lastContactAt ?? createdAt ?? "").slice(0, 10);
 }
 
-function silentSince({ start, label }: Period): Condition {
+function silentSince({ start, end = start, label }: Period): Condition {
   return {
     kind: "contact",
     label: { vi: `chưa liên lạc ${label.vi}`, en: `not contacted ${label.en}` },
-    check: holdsIf(({ person }) => lastDayOf(person) <= start),
+    check: holdsIf(({ person }) => lastDayOf(person) <= end),
   };
 }
 

@@ -2,6 +2,7 @@ import { TRADES } from "../knowledge/trades";
 import { endOf, findHits, type Hit, startOf } from "../reading/hits";
 import { covers, isA } from "../reading/spans";
 import { type Draft, follows, isOpen, spansOf } from "./draft";
+import { chunksOf } from "./leftovers";
 
 export interface ScoredHit extends Hit {
   /** How likely it is that this cue says who is wanted. */
@@ -43,10 +44,15 @@ function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
   if (hit.size === 1 && hit.subject.likeness === "guess") score -= 0.5;
 
   const specific = hits.filter((other) => !TRADES[other.cue.trade]?.kind);
-  const isRequested = spansOf(draft, "@request").some(
+  const meaningful = chunksOf(draft).flatMap(({ from, words }) => words.map((_, at) => from + at));
+  const isRequested = draft.spans.some(
     (request) =>
+      isA(request, "@request") &&
+      request.likeness !== "slip" &&
       request.from <= start &&
       start - request.to < 7 &&
+      meaningful.filter((index) => index >= request.to && index < start).length <
+        (hit.cue.kind === "names" ? 4 : 2) &&
       draft.words[request.from]!.clause === draft.words[start]!.clause &&
       !specific.some(
         (other) =>

@@ -62,7 +62,10 @@ export function tidied(
       result.push(joined);
       at += size;
     } else {
-      const meant = isCapitalised(word) && at > 0 ? undefined : nearestKnown(word.spelling.plain);
+      const meant =
+        word.spelling.isSyllable || (isCapitalised(word) && at > 0)
+          ? undefined
+          : nearestKnown(word.spelling.plain);
       result.push(meant && !isInRecords(word) ? { ...word, spelling: speller(meant) } : word);
       at++;
     }
@@ -87,7 +90,7 @@ function spelledOut(
 /** A long word a letter or two away from a known one: "acountant". */
 function nearestKnown(word: string): string | undefined {
   const { vocabulary } = lexicon();
-  if (word.length < 6 || word.length > 24 || vocabulary.has(word)) return undefined;
+  if (word.length < 5 || word.length > 24 || vocabulary.has(word)) return undefined;
   const alike = [...vocabulary].filter(
     (known) => known.length > 5 && known.startsWith(word.slice(0, word.length > 7 ? 2 : 3)),
   );

@@ -17,7 +17,12 @@ export function draftOf(
   speller: Speller,
   isInRecords: (word: Word) => boolean,
 ): Draft {
-  const words = tidied(readWords([question], speller).slice(0, MAX_WORDS), speller, isInRecords);
+  const isShouted = question.length > 12 && question === question.toUpperCase();
+  const words = tidied(
+    readWords([isShouted ? question.toLowerCase() : question], speller).slice(0, MAX_WORDS),
+    speller,
+    isInRecords,
+  );
   return { words, spans: findSpans(words, true), isTaken: words.map(() => false) };
 }
 

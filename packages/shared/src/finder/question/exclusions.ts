@@ -1,5 +1,7 @@
+import type { Bilingual } from "../../locale";
 import { lineageOf } from "../reading/hierarchy";
 import { hitCovers, startOf } from "../reading/hits";
+import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
 import { covers, lengthOf, type Range } from "../reading/spans";
 import { isCapitalised, type Word } from "../reading/words";
@@ -19,7 +21,18 @@ export function takeExclusions(draft: Draft, isKnownName: (word: Word) => boolea
       ...draft,
       isTaken: draft.isTaken.map((isTaken, index) => isTaken || !covers(scope, index)),
     };
-    const condition = exclusionOf(inner, scope, isKnownName);
+    // In "tủ lạnh không làm đá" nobody is excluded: something must have been asked for first.
+    const isAskedFor =
+      marker.from < 3 ||
+      hitsOf(draft).some(
+        (hit) =>
+          hit.cue.kind !== "needs" &&
+          !covers(scope, hit.subject.from) &&
+          hit.subject.from > marker.from - 9 &&
+          (hit.cue.kind === "names" || spansOf(draft, "@request").length > 0),
+      );
+    const condition =
+      placeExclusion(inner, scope) ?? otherExclusion(inner, scope, isKnownName, isAskedFor);
     if (condition) take(draft, { from: marker.from, to: scope.to });
     return condition ? [condition] : [];
   });
@@ -56,35 +69,37 @@ function scopeAfter(draft: Draft, marker: Range): Range {
   return { from: marker.to, to };
 }
 
-function exclusionOf(
+function placeExclusion(draft: Draft, scope: Range): Condition | undefined {
+  const places = placeSpansOf(draft);
+  const [first] = places;
+  if (
+    !first ||
+    first.from - scope.from > 2 ||
+    hitsOf(draft).some((hit) => startOf(hit) < first.from)
+  )
+    return undefined;
+  const { label, check } = inPlaces(places.map((span) => span.phrase.place!));
+  scope.to = places.at(-1)!.to;
+  return exclusion(
+    { vi: `không ${label.vi}`, en: `not ${label.en}` },
+    (profile) => check(profile) !== undefined,
+  );
+}
+
+function otherExclusion(
   draft: Draft,
   scope: Range,
   isKnownName: (word: Word) => boolean,
+  isAskedFor: boolean,
 ): Condition | undefined {
-  const places = placeSpansOf(draft).filter(
-    (span) => span.from - scope.from < 3 || covers(scope, span.from),
-  );
-  if (
-    places[0] &&
-    places[0].from - scope.from < 3 &&
-    hitsOf(draft).every((hit) => startOf(hit) > places[0]!.from)
-  ) {
-    const { label, check } = inPlaces(places.map((span) => span.phrase.place!));
-    scope.to = places.at(-1)!.to;
-    return {
-      kind: "exclusion",
-      label: { vi: `không ${label.vi}`, en: `not ${label.en}` },
-      check: holdsIf((profile) => !check(profile)),
-    };
-  }
-  const written = writtenOf(draft.words.slice(scope.from, scope.to));
-  const test = testOf(draft, isKnownName);
-  if (!test) return undefined;
-  return {
-    kind: "exclusion",
-    label: { vi: `không phải ${written}`, en: `not ${written}` },
-    check: holdsIf((profile) => !test(profile)),
-  };
+  const words = draft.words.slice(scope.from, scope.to);
+  const test = isAskedFor || words.some(isCapitalised) ? testOf(draft, isKnownName) : undefined;
+  const written = writtenOf(words).replace(/ (?:ở|tại|in|at)$/, "");
+  return test && exclusion({ vi: `không phải ${written}`, en: `not ${written}` }, test);
+}
+
+function exclusion(label: Bilingual, isExcluded: (profile: Profile) => boolean): Condition {
+  return { kind: "exclusion", label, check: holdsIf((profile) => !isExcluded(profile)) };
 }
 
 function testOf(
@@ -109,6 +124,8 @@ function testOf(
       );
   }
   if (trades.length === 0) return undefined;
-  return ({ skills }) =>
-    skills.some(({ hit }) => trades.some(({ cue }) => lineageOf(hit.cue.trade).has(cue.trade)));
+  return (profile) =>
+    meaningOf(profile).skills.some(({ hit }) =>
+      trades.some(({ cue }) => lineageOf(hit.cue.trade).has(cue.trade)),
+    );
 }

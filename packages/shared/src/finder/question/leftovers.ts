@@ -1,6 +1,7 @@
-import { FIELD_WEIGHT, fieldAt, type Profile } from "../reading/profile";
+import { FIELD_WEIGHT, meaningOf } from "../reading/meaning";
+import { fieldAt, type Profile } from "../reading/profile";
 import { covers, isA, lengthOf, type Range, type Span } from "../reading/spans";
-import { isSameWord, type Word } from "../reading/words";
+import { isCapitalised, isSameWord, type Word } from "../reading/words";
 import type { Draft } from "./draft";
 
 /** A run of the question's words that carry meaning. */
@@ -82,15 +83,11 @@ export function echoOf({ words }: Pick<Chunk, "words">, profile: Profile): Echo 
 
 function longestRun(words: readonly Word[], at: number, profile: Profile): Range | undefined {
   let best: Range | undefined;
-  const { sound } = words[at]!.spelling;
+  const { sound, isSyllable } = words[at]!.spelling;
   for (let from = 0; from < profile.words.length; from++) {
     const first = profile.words[from]!;
-    if (first.spelling.sound !== sound && !sharesStem(first, words[at]!)) continue;
-    if (
-      profile.isAside[from] ||
-      (first.text === 0 && first.written !== first.written.toLowerCase())
-    )
-      continue;
+    if (first.spelling.sound !== sound && (isSyllable || !sharesStem(first, words[at]!))) continue;
+    if (first.text === 0 && isCapitalised(first)) continue;
     let to = from;
     let slips = 0;
     for (; profile.words[to]?.clause === first.clause && at + to - from < words.length; to++) {
@@ -100,7 +97,8 @@ function longestRun(words: readonly Word[], at: number, profile: Profile): Range
     }
     // A slip passes only inside a whole phrase.
     if (slips > 0 && (to - from < words.length || words.length === 1)) continue;
-    if (to - from > (best ? lengthOf(best) : 0)) best = { from, to };
+    if (to - from > (best ? lengthOf(best) : 0) && !meaningOf(profile).isAside[from])
+      best = { from, to };
   }
   return best;
 }

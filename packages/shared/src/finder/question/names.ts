@@ -1,3 +1,4 @@
+import { meaningOf } from "../reading/meaning";
 import { fieldAt, type Profile } from "../reading/profile";
 import { covers, isA, lengthOf, type Range } from "../reading/spans";
 import { hasAccent, isCapitalised, type Word } from "../reading/words";
@@ -19,6 +20,22 @@ export function takeName(draft: Draft, isKnownName: (word: Word) => boolean): Na
     if (to === lead.to) continue;
     take(draft, { from: lead.from, to });
     return { words: draft.words.slice(lead.to, to), honorific: draft.words[lead.from] };
+  }
+  return takeFullName(draft);
+}
+
+/** Three capitalised words from a family name on: "Phan Văn Luật", whatever "luật" means. */
+function takeFullName(draft: Draft): Name | undefined {
+  for (const { from } of spansOf(draft, "@surname")) {
+    if (draft.isTaken[from] || follows(draft, from, "@at") || follows(draft, from, "@business"))
+      continue;
+    const isPlace = (index: number): boolean =>
+      draft.spans.some((span) => span.from === index && span.phrase.place && lengthOf(span) > 1);
+    let to = from;
+    while (to < draft.words.length && isCapitalised(draft.words[to]!) && !isPlace(to)) to++;
+    if (to - from < 3) continue;
+    take(draft, { from, to });
+    return { words: draft.words.slice(from, to) };
   }
   return undefined;
 }
@@ -57,9 +74,11 @@ export interface NameMatch {
 /** Every word must be in the name. The given name, the right accents and the right gender fit best. */
 export function matchName({ words, honorific }: Name, profile: Profile): NameMatch | undefined {
   if (profile.words.length === 0 || fieldAt(profile, 0) !== "name") return undefined;
-  const own = profile.words.filter(
-    (word) => word.text === 0 && !profile.isAside[profile.words.indexOf(word)],
-  );
+  const { sound } = words[0]!.spelling;
+  if (!profile.words.some((word) => word.text === 0 && word.spelling.sound === sound))
+    return undefined;
+  const { isAside } = meaningOf(profile);
+  const own = profile.words.filter((word, index) => word.text === 0 && !isAside[index]);
   let fit = 1;
   let last = -1;
   for (const { spelling, isBare } of words) {

@@ -1,6 +1,6 @@
 import { ABROAD, ENGLISH_PLACE_NAMES } from "../knowledge/places";
-import { liesIn } from "../reading/hierarchy";
-import { lexicon } from "../reading/lexicon";
+import { lexicon, liesIn } from "../reading/lexicon";
+import { meaningOf } from "../reading/meaning";
 import { fieldAt, type Profile } from "../reading/profile";
 import { lengthOf, type Span, standsAlone } from "../reading/spans";
 import { isCapitalised } from "../reading/words";
@@ -45,8 +45,11 @@ export function takePlaces(
   const mentioned: string[] = [];
   let isHometown = false;
   for (const span of placeSpansOf(draft)) {
-    if (isPartOfCue(span)) continue;
     const place = span.phrase.place!;
+    if (isPartOfCue(span)) {
+      mentioned.push(place);
+      continue;
+    }
     const isRequired = liesIn(place, ABROAD)
       ? follows(draft, span.from, "@at") && !isAboutTravel
       : !follows(draft, span.from, "@towards");
@@ -79,7 +82,9 @@ export function inPlaces(places: readonly string[], anywhereInRecord = false): C
     },
     check: (profile) => {
       const spans =
-        anywhereInRecord || liesIn(first, ABROAD) ? profile.places : whereabouts(profile);
+        anywhereInRecord || liesIn(first, ABROAD)
+          ? meaningOf(profile).places
+          : whereabouts(profile);
       const found = spans.find((span) => places.some((place) => liesIn(span.phrase.place!, place)));
       return found && [found];
     },
@@ -100,9 +105,9 @@ function somewhereIn(city: string): Condition {
 
 /** The city decides; other fields may narrow it, or stand in where it is missing. */
 function whereabouts(profile: Profile): Span[] {
-  const cities = profile.places.filter((span) => fieldAt(profile, span.from) === "city");
-  if (!profile.person.city) return profile.places;
-  const within = profile.places.filter((span) =>
+  const cities = meaningOf(profile).places.filter((span) => fieldAt(profile, span.from) === "city");
+  if (!profile.person.city) return meaningOf(profile).places;
+  const within = meaningOf(profile).places.filter((span) =>
     cities.some(
       (city) =>
         span.phrase.place !== city.phrase.place && liesIn(span.phrase.place!, city.phrase.place!),

@@ -2,10 +2,10 @@ import { TRADES } from "../knowledge/trades";
 import { lineageOf } from "../reading/hierarchy";
 import { lengthOf, overlaps, type Range, type Span, standsAlone } from "../reading/spans";
 import type { ScoredHit } from "./cues";
-import { type Draft, isOpen } from "./draft";
+import { type Draft, isOpen, spansOf } from "./draft";
 
-/** One telling clue, or two weak ones. */
-const LEAST_SCORE = 0.95;
+/** One clue that few trades share, or two weak ones. */
+const LEAST_SCORE = 0.68;
 const LEAST_SHARE_OF_BEST = 0.45;
 
 interface Tally {
@@ -26,13 +26,20 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
 
   for (const { cue, spans, score, isRequested } of hits) {
     // A thing that a story only mentions is often its setting.
-    const first = cue.kind === "topics" && !isRequested ? score - 0.7 : score;
-    if (TRADES[cue.trade]?.kind !== "tie") vote(cue.trade, spans, first, 0.9);
+    const isPassedOver =
+      !isRequested && hits.some((other) => other.isRequested && !TRADES[other.cue.trade]?.kind);
+    const first =
+      cue.kind === "topics" && !isRequested
+        ? score - (isSetting(draft, spans[0]!) ? 1.3 : 0.8)
+        : score;
+    if (TRADES[cue.trade]?.kind !== "tie")
+      vote(cue.trade, spans, first - (isPassedOver ? 0.6 : 0), 0.9);
   }
   for (const span of cluesOf(draft)) {
     const { clues } = span.phrase;
     const isTelling = lengthOf(span) > 1 || draft.words[span.from]!.written.length > 5;
-    const weight = (isTelling ? 1.35 : 0.8) / clues!.size ** 0.2;
+    const weight =
+      ((isTelling ? 1.35 : 0.8) * (isWished(draft, span) ? 1.5 : 1)) / clues!.size ** 0.2;
     for (const [trade, strength] of clues!)
       vote(trade, [span], weight * strength, weight * strength);
   }
@@ -51,6 +58,14 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
       .filter(([trade, score]) => score >= least && (trade === bestTrade || !TRADES[trade]?.kind))
       .map(([trade, score]) => [trade, score / best]),
   );
+}
+
+function isSetting(draft: Draft, { from }: Range): boolean {
+  return spansOf(draft, "@setting").some(({ to }) => to <= from && from - to < 2);
+}
+
+function isWished(draft: Draft, { from }: Range): boolean {
+  return spansOf(draft, "@wish").some(({ to }) => to <= from && from - to < 4);
 }
 
 function cluesOf(draft: Draft): Span[] {

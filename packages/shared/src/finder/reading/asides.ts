@@ -17,7 +17,14 @@ export function asidesOf(
     const field = fields[text];
     if (field === "organization" || field === "city" || field === "title") continue;
     const start = asideStart(span, spans, words, field === "name");
-    if (start === undefined || !standsAlone(span, spans)) continue;
+    if (
+      start === undefined ||
+      !standsAlone(
+        span,
+        spans.filter(({ from }) => from <= span.from),
+      )
+    )
+      continue;
     for (let index = start; words[index]?.clause === clause; index++) {
       if (index > span.to && spans.some((other) => other.from === index && isA(other, "@but")))
         break;

@@ -1,5 +1,5 @@
 import { TRADES } from "../knowledge/trades";
-import { lexicon, listOf } from "./lexicon";
+import { listOf } from "./lexicon";
 
 const lineages = new Map<string, Set<string>>();
 
@@ -15,9 +15,4 @@ export function lineageOf(trade: string): ReadonlySet<string> {
 
 export function areKindred(a: string, b: string): boolean {
   return [...lineageOf(a)].some((trade) => lineageOf(b).has(trade));
-}
-
-export function liesIn(place: string, area: string): boolean {
-  const parent = lexicon().areaOf.get(place);
-  return place === area || (parent !== undefined && liesIn(parent, area));
 }

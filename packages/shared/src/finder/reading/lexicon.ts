@@ -1,6 +1,6 @@
 import { GRAMMAR, SHORT_WORDS } from "../knowledge/grammar";
 import { GROUPS } from "../knowledge/groups";
-import { PLACES } from "../knowledge/places";
+import { ABROAD, PLACES } from "../knowledge/places";
 import { TRADES } from "../knowledge/trades";
 import { createSpeller, hasAccent, type Spelling } from "./words";
 
@@ -39,6 +39,8 @@ export interface Lexicon {
   vocabulary: Set<string>;
   shortWords: Set<string>;
   areaOf: Map<string, string>;
+  /** For each trade, the phrases of which a record needs one to have it. */
+  subjects: Map<string, Phrase[]>;
 }
 
 /** The thing without its trouble, as "trần nhà" is without "hỏng", is a weak clue. */
@@ -54,12 +56,18 @@ export function listOf(text: string | undefined): string[] {
   return text ? text.split(/,\s+/) : [];
 }
 
+export function liesIn(place: string, area: string, { areaOf } = lexicon()): boolean {
+  for (let at: string | undefined = place; at; at = areaOf.get(at)) if (at === area) return true;
+  return false;
+}
+
 function build(): Lexicon {
   const result: Lexicon = {
     root: {},
     vocabulary: new Set(),
     shortWords: new Set(listOf(SHORT_WORDS)),
     areaOf: new Map(),
+    subjects: new Map(Object.keys(TRADES).map((id) => [id, []])),
   };
   const speller = createSpeller();
   const phrases = new Map<string, Phrase>();
@@ -85,6 +93,7 @@ function build(): Lexicon {
         if (part !== cue.parts.at(-1)) continue;
         for (const phrase of fillers) {
           phrase.cues.push(cue);
+          if (kind !== "needs") result.subjects.get(trade)!.push(phrase);
           if (kind === "needs" && cue.parts.length > 1) addClue(trade, phrase, HALF_A_NEED);
         }
       }
@@ -116,17 +125,20 @@ function build(): Lexicon {
     }
   }
 
-  addGroups(GROUPS, true);
-  for (const [id, trade] of Object.entries(TRADES)) {
-    for (const label of new Set([trade.vi, trade.en])) addCue(id, "names", label);
-    for (const kind of CUE_KINDS) for (const text of listOf(trade[kind])) addCue(id, kind, text);
-  }
   for (const [area, list] of Object.entries(PLACES)) {
     for (const entry of listOf(list)) {
       const [place = "", ...aliases] = entry.split("/");
       result.areaOf.set(place, area);
       for (const text of [place, ...aliases]) phraseOf(text).place = place;
     }
+  }
+  const foreign = [...phrases.values()].filter(
+    ({ place }) => place && liesIn(place, ABROAD, result),
+  );
+  addGroups({ ...GROUPS, abroad: foreign.map(({ text }) => text).join(", ") }, true);
+  for (const [id, trade] of Object.entries(TRADES)) {
+    for (const label of new Set([trade.vi, trade.en])) addCue(id, "names", label);
+    for (const kind of CUE_KINDS) for (const text of listOf(trade[kind])) addCue(id, kind, text);
   }
   addInitials();
   addGroups(GRAMMAR, false);

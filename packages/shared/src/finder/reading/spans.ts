@@ -98,8 +98,11 @@ function isEclipsedBy(span: Span, other: Span, spans: readonly Span[]): boolean 
 function yieldsTo(first: Span, second: Span, spans: readonly Span[]): boolean {
   return (
     second.phrase.isContent &&
-    spans.some(
-      ({ from, to, phrase }) => from === first.from && to === second.from && phrase.isContent,
+    isWithin(
+      { from: first.from, to: second.from },
+      spans.filter(
+        (span) => span.to <= second.from && (span.phrase.isContent || isA(span, "@filler")),
+      ),
     ) &&
     !spans.some((span) => span.from === first.to && (span.to > second.to || isA(span, "@filler")))
   );

@@ -7,6 +7,8 @@ export interface Spelling {
   plain: string;
   /** The same for syllables that a speaker or a recogniser confuses: "sư" and "xư". */
   sound: string;
+  /** It has the shape of a Vietnamese syllable. */
+  isSyllable: boolean;
 }
 
 export interface Word {
@@ -28,6 +30,7 @@ const BREAK = /^[\s,;!?|()–—.]/;
 const ACCENT = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]/;
 const ENGLISH =
   /\b(?:who|the [a-z]{5}|and|for|with|is|are|need|needs|someone|anyone|know|find|our|of|at|from|has|have)\b/i;
+const SYLLABLE = /^(?:[bcdghklmnpqrstvx]|[cgknpt]h|ngh?|tr)?[aeiouy]{1,3}(?:[cmnpt]|ch|n[gh])?$/;
 const FINAL_Y = /^(s|k|l|m|t|h|v|qu)y(?![a-z])/;
 
 /** Spells each distinct word once. */
@@ -44,10 +47,11 @@ export function readWords(texts: readonly string[], speller: Speller): Word[] {
   const words: Word[] = [];
   let clause = 0;
   texts.forEach((source, text) => {
-    const isBare = !ACCENT.test(source) && !ENGLISH.test(source);
+    const tokens = source.match(TOKEN) ?? [];
+    const isBare = !ACCENT.test(source) && !isEnglish(source, tokens, speller);
     let offset = 0;
     clause++;
-    for (const written of source.match(TOKEN) ?? []) {
+    for (const written of tokens) {
       offset = source.indexOf(written, offset);
       if (BREAK.test(written)) clause++;
       else words.push({ spelling: speller(written), written, offset, text, clause, isBare });
@@ -55,6 +59,11 @@ export function readWords(texts: readonly string[], speller: Speller): Word[] {
     }
   });
   return words;
+}
+
+function isEnglish(source: string, tokens: readonly string[], speller: Speller): boolean {
+  const foreign = tokens.filter((token) => token.length > 3 && !speller(token).isSyllable);
+  return ENGLISH.test(source) || foreign.length > Math.max(1, tokens.length * 0.35);
 }
 
 export function isCapitalised({ written }: Word): boolean {
@@ -75,12 +84,13 @@ function spell(written: string, baseFormOf = (word: string): string => word): Sp
   const accented = ACCENT.test(written) ? accentedWords(written).join("") : written.toLowerCase();
   const exact = baseFormOf(singular(accented)).replace(FINAL_Y, "$1i");
   const plain = fold(exact);
-  return { exact, plain, sound: soundOf(plain) };
+  return { exact, plain, sound: soundOf(plain), isSyllable: SYLLABLE.test(fold(accented)) };
 }
 
 /** No Vietnamese syllable ends in s, so this touches English alone. */
 function singular(word: string): string {
-  if (word.length < 4 || !word.endsWith("s") || /(?:ss|us|is|news)$/.test(word)) return word;
+  if (word.length < 4 || !word.endsWith("s") || /(?:ss|us|is|news|glasses)$/.test(word))
+    return word;
   if (word.length > 4 && word.endsWith("ies")) return `${word.slice(0, -3)}y`;
   return word.slice(0, /(?:ss|sh|x|[^a]ch|oach)es$/.test(word) ? -2 : -1);
 }

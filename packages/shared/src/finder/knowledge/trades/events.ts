@@ -8,7 +8,8 @@ export const EVENTS: Trades = {
     topics: `sự kiện, tổ chức sự kiện, event, i ven, hội nghị, hội thảo, triển lãm, gian hàng, activation,
       conference, exhibition`,
     needs: `tất niên, tân niên, year end party, gala, lễ khai trương, khánh thành, lễ kỷ niệm,
-      kỷ niệm thành lập, tiệc công ty, tiệc cuối năm, company party, grand opening, anniversary`,
+      kỷ niệm thành lập, tiệc công ty, tiệc cuối năm, company party, grand opening, anniversary,
+      làm/tổ chức/lo/organize/organise/plan/throw + tiệc/lễ/buổi lễ/liên hoan/party/ceremony/launch`,
     clues: `tiệc, khách mời, chương trình, buổi lễ, kỷ niệm, khai trương, ra mắt, tri ân, trăm khách,
       party, ceremony, guests, celebration`,
   },
@@ -38,7 +39,7 @@ export const EVENTS: Trades = {
     en: "MC",
     names: "mc, em xi, emcee, presenter, host, master of ceremonies, hoạt náo viên",
     topics: "dẫn chương trình",
-    needs: "dẫn + tiệc/đám cưới/sự kiện/gala/lễ",
+    needs: "dẫn + tiệc/đám cưới/sự kiện/gala/lễ, dẫn/host/emcee + @party",
     clues: "dẫn, cầm mic, khuấy động, sân khấu, lên nói",
   },
   soundAndLight: {
@@ -61,6 +62,7 @@ export const EVENTS: Trades = {
     is: "performer",
     names: "vocalist",
     topics: "ca hát, hát, sing",
+    needs: "hát/sing + @party",
     clues: "tiết mục, góp vui, giọng, song",
   },
   musician: {
@@ -69,6 +71,7 @@ export const EVENTS: Trades = {
     is: "performer",
     names: "nhạc sĩ, ban nhạc, band, composer, pianist, guitarist, violinist",
     topics: "nhạc sống, hòa âm, phối khí, sáng tác, acoustic, saxophone, live music, chơi nhạc",
+    needs: "đàn/nhạc/music/play + @party",
     clues: "đàn, nhạc, tiết mục, music",
   },
   performer: {

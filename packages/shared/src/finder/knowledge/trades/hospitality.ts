@@ -7,7 +7,8 @@ export const HOSPITALITY: Trades = {
     names: "restaurateur",
     topics: `nhà hàng, quán ăn, quán nhậu, quán phở, quán cơm, quán bún, quán lẩu, quán, ẩm thực, f b,
       fnb, restaurant, bistro, dining`,
-    needs: `đặt bàn, tiếp khách, đãi khách, mời khách ăn, ăn tối, chỗ ăn, chỗ nhậu, book a table, dinner`,
+    needs: `đặt bàn, tiếp khách, đãi khách, mời khách ăn, ăn tối, chỗ ăn, chỗ nhậu, book a table, dinner,
+      mời/đãi/take/treat + khách/đối tác/client + ăn/nhậu/lunch/dinner`,
     clues: "ăn, bữa, nhậu, phòng riêng, liên hoan, chiêu đãi, đãi, eat, lunch, table",
   },
   chef: {
@@ -23,7 +24,8 @@ export const HOSPITALITY: Trades = {
     names: "thợ nấu",
     topics: `nấu tiệc, đặt tiệc, nấu cỗ, đặt cỗ, làm cỗ, mâm cỗ, tiệc tại nhà, tiệc lưu động, teabreak,
       tea break, buffet, catering, cater, nấu đám, nấu đám tiệc, đám tiệc, cỗ cưới, đám giỗ, cỗ`,
-    needs: "đám giỗ, giỗ, tân gia, thôi nôi, đầy tháng, nấu + mâm/bàn",
+    needs: `đám giỗ, giỗ, tân gia, thôi nôi, đầy tháng, nấu + mâm/bàn,
+      nấu/đồ ăn/món/food/cook + @party/chục người/trăm người/khách/guests`,
     clues: "mâm, bàn, nấu, tiệc, món, đãi, chục bàn, chục mâm, guests, feed, food",
   },
   canteen: {
@@ -41,7 +43,7 @@ export const HOSPITALITY: Trades = {
     en: "baker",
     names: "thợ bánh, pastry chef",
     topics: `bánh, bánh kem, bánh ngọt, bánh sinh nhật, bánh gato, bánh mì, bánh trung thu, làm bánh,
-      bakery, cake, pastry, bread, mooncake, birthday cake`,
+      bakery, cake, pastry, bread, mooncake, birthday cake, bánh cưới, wedding cake`,
     clues: "sinh nhật, thổi nến, thôi nôi, birthday",
   },
   cafe: {
@@ -98,8 +100,8 @@ export const HOSPITALITY: Trades = {
   hotel: {
     vi: "người làm khách sạn",
     en: "hotelier",
-    topics: `khách sạn, KS, resort, khu nghỉ dưỡng, homestay, nhà nghỉ, lưu trú, hotel, hostel,
-      guesthouse, hospitality, accommodation`,
+    topics: `khách sạn, resort, khu nghỉ dưỡng, homestay, nhà nghỉ, lưu trú, hotel, hostel, guesthouse,
+      hospitality, accommodation, chủ/quản lý/lễ tân/gm/sao/phòng + KS`,
     needs: `đặt phòng, book phòng, chỗ ở, chỗ nghỉ, chỗ ngủ, phòng nghỉ, thuê villa, book a room,
       place to stay, somewhere to stay`,
     clues: "phòng, qua đêm, ngủ lại, ở lại, mấy đêm, công tác, room, night, stay",
@@ -110,7 +112,8 @@ export const HOSPITALITY: Trades = {
     is: "crossBorder",
     names: "tour operator",
     topics: "du lịch, lữ hành, tour, tua, travel, tourism, vietravel, saigontourist",
-    needs: "đi chơi, nghỉ mát, nghỉ hè, kỳ nghỉ, trăng mật, holiday, vacation, honeymoon, trip",
+    needs: `đi chơi, nghỉ mát, nghỉ hè, kỳ nghỉ, trăng mật, holiday, vacation, honeymoon, trip,
+      đi chơi/nghỉ/holiday + @abroad`,
     clues: `chuyến đi, nghỉ, lịch trình, cả nhà, nghỉ lễ, đi biển, tham quan, itinerary, getaway`,
   },
   tourGuide: {
@@ -128,7 +131,7 @@ export const HOSPITALITY: Trades = {
     is: "crossBorder",
     or: "travel, aviation",
     topics: `vé máy bay, phòng vé, vé bay, đại lý vé, vmb, air ticket, plane ticket, flight, ticketing,
-      airline ticket`,
+      airline ticket, vé tàu bay, vé phi cơ`,
     needs: `đặt vé, đổi vé, săn vé, book vé, chuyến bay, fly, flying, bay gấp, bay + ra/vào/sang/đi`,
     clues: "bay, vé, máy bay, khứ hồi, hạng thương gia, lỡ chuyến, plane, ticket",
   },
@@ -137,6 +140,7 @@ export const HOSPITALITY: Trades = {
     en: "visa agent",
     is: "crossBorder",
     topics: "visa, vi sa, vi za, thị thực, hộ chiếu, passport, schengen",
+    needs: "@paperwork + đi/sang/qua/trip/travel/go + @abroad",
     clues: "xuất cảnh, phỏng vấn, lãnh sự, nhập cảnh, thăm thân, gia hạn, giấy tờ đi, embassy",
   },
   workPermit: {
@@ -145,6 +149,7 @@ export const HOSPITALITY: Trades = {
     is: "visa",
     or: "visa",
     topics: "giấy phép lao động, gplđ, thẻ tạm trú, work permit, residence card",
+    needs: `@paperwork + sang làm/qua làm/làm việc/làm ở/working + @abroad/người nước ngoài/foreigner/expat`,
     clues: "chuyên gia nước ngoài, người nước ngoài, hợp pháp, expat, foreigner, foreign",
   },
   emigration: {
@@ -154,13 +159,14 @@ export const HOSPITALITY: Trades = {
     or: "visa",
     topics: `định cư, di trú, thẻ xanh, quốc tịch, eb5, eb 5, immigration, green card, emigrate,
       citizenship`,
+    needs: `sống/ở hẳn/ở luôn/nhập tịch/settle/move/live + @abroad + cả nhà/gia đình/family/permanently`,
   },
   labourExport: {
     vi: "người làm xuất khẩu lao động",
     en: "overseas labour agent",
     is: "crossBorder",
     topics: "xuất khẩu lao động, xklđ, xkld, thực tập sinh, tokutei, labor export, labour export",
-    needs: "đi lao động, work abroad",
+    needs: "đi lao động, work abroad, đi làm/làm việc/kiếm tiền + sang/qua/đi + @abroad",
   },
   fishSauce: {
     vi: "người làm nước mắm",

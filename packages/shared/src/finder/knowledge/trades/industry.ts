@@ -5,6 +5,7 @@ export const INDUSTRY: Trades = {
     vi: "kỹ sư",
     en: "engineer",
     kind: "broad",
+    names: "KS",
     topics: "engineering",
   },
   factory: {
@@ -27,6 +28,7 @@ export const INDUSTRY: Trades = {
     en: "automation engineer",
     is: "engineer",
     topics: "tự động hóa, plc, scada, robot, băng tải, biến tần, automation, robotics, conveyor",
+    needs: "dây chuyền/line + cảm biến/tự động/sensor/automate",
     clues: `dây chuyền, tự động, thủ công, cảm biến, bớt người, automate, sensor, production line`,
   },
   machinery: {
@@ -99,6 +101,7 @@ export const INDUSTRY: Trades = {
     is: "garments",
     or: "garments",
     topics: "đồng phục, áo thun, in áo, áo nhóm, uniform, t shirt",
+    needs: "áo/shirt + @staff/cả công ty/in logo/giống nhau/team",
     clues: "áo, mặc, giống nhau, in logo, polo, shirt, wear",
   },
   fabric: {

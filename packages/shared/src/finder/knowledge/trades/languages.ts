@@ -24,6 +24,7 @@ export const LANGUAGES: Trades = {
     or: "englishTeacher",
     names: "@teach + ielts/toeic/toefl",
     topics: "ielts, ai eo, ai en, toeic, toefl, SAT",
+    needs: "6 0/6 5/7 0/7 5/8 0 + cần/lấy/đạt/thi/need/band",
     clues: "band, chứng chỉ, 6 5, 7 0",
   },
   vietnameseTeacher: {
@@ -54,6 +55,7 @@ export const LANGUAGES: Trades = {
     is: "english, interpreter",
     or: "english",
     names: "@translate + @english/anh việt/việt anh",
+    needs: "hợp đồng/tài liệu/email/contract/document + @english",
   },
   japanese: {
     vi: "người biết tiếng Nhật",
@@ -75,7 +77,8 @@ export const LANGUAGES: Trades = {
     is: "japanese, interpreter",
     or: "japanese",
     names: "@translate + @japanese/nhật/nhật bản/japan",
-    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + nhật/nhật bản/tokyo/osaka/japanese/japan`,
+    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + nhật/nhật bản/tokyo/osaka/japanese/japan,
+      @unread/hợp đồng/tài liệu/email/thư/contract/document + @japanese`,
     clues: "không hiểu, nói chuyện, đọc, understand",
   },
   korean: {
@@ -98,7 +101,8 @@ export const LANGUAGES: Trades = {
     is: "korean, interpreter",
     or: "korean",
     names: "@translate + @korean/hàn/hàn quốc/korea",
-    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + hàn/hàn quốc/seoul/busan/korean/korea`,
+    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + hàn/hàn quốc/seoul/busan/korean/korea,
+      @unread/hợp đồng/tài liệu/email/thư/contract/document + @korean`,
     clues: "không hiểu, nói chuyện, đọc, understand",
   },
   chinese: {
@@ -121,7 +125,8 @@ export const LANGUAGES: Trades = {
     is: "chinese, interpreter",
     or: "chinese",
     names: "@translate + @chinese/trung/trung quốc/đài loan/china",
-    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + trung quốc/đài loan/thượng hải/quảng châu/bắc kinh/chinese/china/shanghai/taiwan`,
+    needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/delegation/visitor/meeting + trung quốc/đài loan/thượng hải/quảng châu/bắc kinh/chinese/china/shanghai/taiwan,
+      @unread/hợp đồng/tài liệu/email/thư/contract/document + @chinese/chữ hán/chữ tàu/chữ trung`,
     clues: "không hiểu, nói chuyện, đọc, understand",
   },
   french: {
@@ -144,7 +149,8 @@ export const LANGUAGES: Trades = {
     is: "french, interpreter",
     or: "french",
     names: "@translate + @french/pháp/france",
-    needs: `khách/đoàn/đối tác/chuyên gia/client/guest/delegation/visitor + pháp/paris/french/france`,
+    needs: `khách/đoàn/đối tác/chuyên gia/client/guest/delegation/visitor + pháp/paris/french/france,
+      @unread/hợp đồng/tài liệu/email/thư/contract/document + @french`,
     clues: "không hiểu, nói chuyện, đọc, understand",
   },
   german: {
@@ -167,7 +173,8 @@ export const LANGUAGES: Trades = {
     is: "german, interpreter",
     or: "german",
     names: "@translate + @german/đức/germany",
-    needs: `khách/đoàn/đối tác/chuyên gia/client/guest/delegation/visitor + đức/berlin/german/germany`,
+    needs: `khách/đoàn/đối tác/chuyên gia/client/guest/delegation/visitor + đức/berlin/german/germany,
+      @unread/hợp đồng/tài liệu/email/thư/contract/document + @german`,
     clues: "không hiểu, nói chuyện, đọc, understand",
   },
   russian: {

@@ -1,0 +1,98 @@
+import { TRADES } from "../knowledge/trades";
+import { echoOf } from "../question/leftovers";
+import type { Name } from "../question/names";
+import type { Subject } from "../question/readQuestion";
+import { areKindred } from "../reading/hierarchy";
+import { meaningOf } from "../reading/meaning";
+import type { Profile } from "../reading/profile";
+import { isCapitalised } from "../reading/words";
+import { chunkAsName, fullNameFit, nameFit } from "./byName";
+import { mayFit, tradeFit } from "./byTrade";
+import { storyFit, wordFit } from "./byWords";
+import { placeFit, withContext } from "./context";
+import { bestOf, type Fit, joined } from "./fit";
+
+type Profiles = readonly Profile[];
+
+/** Everyone who fits a subject, each once. */
+export function fitsOf(subject: Subject, profiles: Profiles): Fit[] {
+  const best = new Map<Profile, Fit>();
+  for (const fit of search(subject, profiles)) {
+    if (fit.score > (best.get(fit.profile)?.score ?? 0)) best.set(fit.profile, fit);
+  }
+  const fits = [...best.values()].map((fit) => withContext(fit, subject));
+  return subject.wants.isStory ? bestOf(fits, 0.35) : fits;
+}
+
+function search(subject: Subject, profiles: Profiles): Fit[] {
+  const { name, wants, speciality, chunks } = subject;
+  if (name) return named(name, subject, profiles);
+  if (wants.isStory) {
+    return [
+      ...ofTrade(subject, profiles),
+      ...each(profiles, (profile) => fullNameFit(chunks, profile) ?? storyFit(chunks, profile)),
+    ];
+  }
+  if (speciality) {
+    // The word after "bác sĩ" is a speciality that the tables lack, or a name.
+    return [
+      ...ofTrade(subject, profiles).flatMap(
+        (fit) => joined(fit, nameFit(speciality, fit.profile)) ?? [],
+      ),
+      ...bestOf(each(profiles, (profile) => wordFit([speciality], profile))).map(
+        (fit) => joined(fit, tradeFit(wants.weights, fit.profile)) ?? fit,
+      ),
+    ];
+  }
+  if (wants.trades.length > 0) return ofTradeOrWords(subject, profiles);
+  if (chunks.length === 0) return each(profiles, (profile) => placeFit(subject, profile));
+  return bestOf([
+    ...each(profiles, (profile) => chunkAsName(chunks, profile)),
+    ...each(profiles, (profile) => wordFit(chunks, profile)),
+  ]);
+}
+
+function each(profiles: Profiles, fitOf: (profile: Profile) => Fit | undefined): Fit[] {
+  return profiles.flatMap((profile) => fitOf(profile) ?? []);
+}
+
+function ofTrade({ wants: { weights } }: Subject, profiles: Profiles): Fit[] {
+  return each(profiles.filter(mayFit(weights)), (profile) => tradeFit(weights, profile));
+}
+
+function ofTradeOrWords(subject: Subject, profiles: Profiles): Fit[] {
+  const { cue } = subject.wants.main[0]!;
+  const literal = subject.chunks.filter(
+    ({ words }) => words.length > 1 || isCapitalised(words[0]!),
+  );
+  const fits = [
+    ...ofTrade(subject, profiles),
+    ...each(profiles, (profile) => fullNameFit(literal, profile)),
+  ];
+  if (cue.kind === "names" && !TRADES[cue.trade]?.kind) return fits;
+  // A weak cue may be a misreading, and the record's own words know better.
+  const asked =
+    fits.length > 0 ? subject.leftovers.filter(({ words }) => words.length > 1) : literal;
+  const echoes = each(profiles, (profile) => wordFit(asked, profile, true));
+  return [...fits, ...echoes.map((fit) => ({ ...fit, score: fit.score / 2 }))];
+}
+
+function named(name: Name, subject: Subject, profiles: Profiles): Fit[] {
+  const { wants, chunks } = subject;
+  const fits = bestOf(each(profiles, (profile) => nameFit(name, profile)));
+  const cue = wants.main[0]?.cue;
+  if (!cue) return fits;
+  const withTrade = fits.flatMap((fit) => joined(fit, tradeFit(wants.weights, fit.profile)) ?? []);
+  if (withTrade.length > 0) return withTrade;
+  // In "bé Na bị sốt" the name is the patient's.
+  if (cue.kind === "needs") return ofTrade(subject, profiles);
+  // A namesake known to do something else is not who was meant.
+  return fits.filter(
+    ({ profile }) =>
+      TRADES[cue.trade]?.kind ||
+      chunks.some((chunk) => echoOf(chunk, profile)) ||
+      meaningOf(profile).skills.every(
+        ({ hit }) => TRADES[hit.cue.trade]?.kind || areKindred(hit.cue.trade, cue.trade),
+      ),
+  );
+}

@@ -1,0 +1,79 @@
+import { TRADES } from "../knowledge/trades";
+import type { EvidenceField } from "../types";
+import { asidesOf } from "./asides";
+import { areKindred } from "./hierarchy";
+import { findHits, type Hit, OTHER_TEXT_GAP } from "./hits";
+import { fieldAt, type Profile } from "./profile";
+import { isOwnName, isProperName } from "./properNames";
+import { findSpans, type Span, standsAlone } from "./spans";
+
+/** What a record says about its person. */
+export interface Meaning {
+  /** For each word, whether it is about someone or something else. */
+  isAside: boolean[];
+  skills: Skill[];
+  places: Span[];
+}
+
+export interface Skill {
+  hit: Hit;
+  /** From 0 to 1: how surely the person does this. */
+  weight: number;
+}
+
+export const FIELD_WEIGHT: Record<EvidenceField, number> = {
+  title: 1,
+  tags: 1,
+  name: 1,
+  organization: 0.85,
+  note: 0.85,
+  log: 0.7,
+  city: 0,
+};
+
+const meanings = new WeakMap<Profile, Meaning>();
+
+export function meaningOf(profile: Profile): Meaning {
+  let meaning = meanings.get(profile);
+  if (!meaning) meanings.set(profile, (meaning = read(profile)));
+  return meaning;
+}
+
+function read(profile: Profile): Meaning {
+  const { words, fields } = profile;
+  const spans = findSpans(words, false);
+  const isAside = asidesOf(words, spans, fields);
+  const usable = spans.filter((span) => span.phrase.isContent && !isAside[span.from]);
+  const places = usable.filter(
+    (span) => span.phrase.place && standsAlone(span, spans) && !isOwnName(span, profile, spans),
+  );
+  const aboutWork = usable.filter(
+    (span) => fieldAt(profile, span.from) !== "city" && !isProperName(span, profile, spans),
+  );
+  const hits = findHits(words, spans, aboutWork, { withNeeds: false, slack: 10 });
+  return {
+    isAside,
+    places,
+    skills: hits.map((hit) => ({ hit, weight: weightOf(hit, hits, profile) })),
+  };
+}
+
+function weightOf(hit: Hit, hits: readonly Hit[], profile: Profile): number {
+  const field = fieldAt(profile, hit.subject.from);
+  let weight = FIELD_WEIGHT[field];
+  if (hit.gap === OTHER_TEXT_GAP) weight *= 0.9;
+  if (hit.size === 1 && hit.subject.likeness === "guess") weight *= 0.8;
+  if (hit.size === 1 && hit.cue.kind === "topics" && (field === "note" || field === "log"))
+    weight *= 0.85;
+  if (field === "title" || field === "tags" || field === "name") return weight;
+  // The accountant of a hospital is an accountant first.
+  const titled = hits.filter(
+    (other) =>
+      (fieldAt(profile, other.subject.from) === "title" ||
+        (field !== "organization" && fieldAt(profile, other.subject.from) === "tags")) &&
+      !TRADES[other.cue.trade]?.kind,
+  );
+  const isSideline =
+    titled.length > 0 && !titled.some((other) => areKindred(other.cue.trade, hit.cue.trade));
+  return isSideline ? weight * (hit.cue.kind === "names" ? 0.85 : 0.7) : weight;
+}
