@@ -56,7 +56,8 @@ export function openSqlite(path: string): Driver {
     },
     async close() {
       while (held) await held;
-      db.close();
+      // Finalising every statement lets SQLite fold its log back into the one file.
+      db.close(true);
     },
   };
 }

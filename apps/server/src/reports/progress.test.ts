@@ -1,0 +1,201 @@
+import { expect, test } from "bun:test";
+import { countOf, figureQuery, MEASURE_NAMES } from "@nhip/shared/api/report";
+import { queryString } from "@nhip/shared/api/taskQuery";
+import { addDays } from "@nhip/shared/days";
+import fc from "fast-check";
+import { outcome } from "../testing/client";
+import { START, startWorld } from "../testing/world";
+
+test("the percentage leaves out cancelled tasks, and is null with nothing to count", async () => {
+  const { admin, companyId, addTask } = await startWorld();
+  const path = `/reports/progress?companyId=${companyId}`;
+  const percent = async () => (await admin.get(path)).total.percent;
+  expect(await percent()).toBeNull();
+  await addTask(admin, { status: "cancelled" });
+  expect(await percent()).toBeNull();
+  await addTask(admin, { status: "done" });
+  await addTask(admin, { status: "done" });
+  expect(await percent()).toBe(100);
+  await addTask(admin);
+  expect(await percent()).toBe(67);
+  expect(await outcome(admin.send("GET", `${path}&from=2027-02-01&to=2027-01-01`))).toBe(
+    "400 invalid to",
+  );
+});
+
+// The expected figures use `Intl` and plain filters, and none of the rules under test.
+function plainCounts(tasks, zones, query, now) {
+  const dayOf = (value, task) =>
+    value.length === 10
+      ? value
+      : new Date(value).toLocaleDateString("sv", { timeZone: zones[task.companyId] });
+  const isLateAt = (task, time) =>
+    task.due !== null &&
+    ["task", "work"].includes(task.calendarKind) &&
+    (task.due.length === 10 ? dayOf(time, task) > task.due : new Date(time) > new Date(task.due));
+  const counted = tasks.filter((task) => {
+    const day = dayOf(task.due ?? task.start ?? task.createdAt, task);
+    return (
+      query.companyId.includes(task.companyId) &&
+      (query.kinds ?? ["task", "work"]).includes(task.calendarKind) &&
+      (!query.type || task.type === query.type) &&
+      (!query.projectId || (task.projectId ?? "none") === query.projectId) &&
+      day >= (query.from ?? "0") &&
+      day <= (query.to ?? "9")
+    );
+  });
+  const [todo, doing, done, cancelled] = ["todo", "doing", "done", "cancelled"].map((status) =>
+    counted.filter((task) => task.status === status),
+  );
+  const live = counted.length - cancelled.length;
+  return {
+    todo: todo.length,
+    doing: doing.length,
+    done: done.length,
+    cancelled: cancelled.length,
+    overdue: [...todo, ...doing].filter((task) => isLateAt(task, new Date(now).toISOString()))
+      .length,
+    doneLate: done.filter((task) => isLateAt(task, task.completedAt)).length,
+    percent: live === 0 ? null : Math.round((done.length * 100) / live),
+  };
+}
+
+const day = fc.integer({ min: -6, max: 3 }).map((days) => addDays("2027-01-06", days));
+const instant = (min, max) =>
+  fc.integer({ min, max }).map((hours) => new Date(START + hours * 3_600_000).toISOString());
+const when = fc.oneof(day, instant(-150, 70));
+const maybe = (arbitrary) => fc.option(arbitrary, { nil: undefined, freq: 2 });
+const kind = fc.constantFrom("task", "task", "work", "meeting", "trip");
+const status = fc.constantFrom("todo", "doing", "done", "done", "cancelled");
+const zone = fc.constantFrom(
+  "Asia/Ho_Chi_Minh",
+  "Pacific/Kiritimati",
+  "America/St_Johns",
+  "Pacific/Pago_Pago",
+);
+
+const round = fc.record({
+  zone,
+  hoursPass: fc.nat(3),
+  added: fc.array(
+    fc.record({
+      company: fc.nat(1),
+      hasProject: fc.boolean(),
+      isOwn: fc.boolean(),
+      dates: fc.oneof(
+        fc.constant({}),
+        fc.record({ due: when }),
+        fc.record({ due: when }),
+        fc.record({ start: when }),
+      ),
+      fields: fc.record({
+        status,
+        calendarKind: kind,
+        type: fc.constantFrom(null, "none", "Kế toán & thuế"),
+        completedAt: instant(-150, 0),
+        updatedAt: instant(-150, 0),
+      }),
+    }),
+    { minLength: 4, maxLength: 12 },
+  ),
+  edits: fc.array(
+    fc.tuple(fc.nat(), fc.option(fc.record({ status, due: when, start: fc.constant(null) }))),
+    { maxLength: 4 },
+  ),
+  companies: fc.subarray([0, 1], { minLength: 1 }),
+  range: fc.tuple(day, day).chain((days) => {
+    const [from, to] = days.sort();
+    return fc.constantFrom({ from, to }, { from, to }, { from }, { to }, {});
+  }),
+  kinds: maybe(fc.uniqueArray(kind, { minLength: 1 })),
+  type: fc.constantFrom(undefined, undefined, undefined, "Kế toán & thuế"),
+  project: fc.constantFrom(undefined, undefined, undefined, "none", "first"),
+});
+
+test("the report equals a plain count, and each figure the length of the list it opens", async () => {
+  const { admin, clock, companyId, addCompany, join } = await startWorld();
+  const companies = [companyId, await addCompany("Child")];
+  const manager = await join("manager");
+  const projects = await Promise.all(
+    companies.map((companyId) => admin.post("/projects", { companyId, name: "P" })),
+  );
+  const zones = { [companies[0]]: "Asia/Ho_Chi_Minh", [companies[1]]: "Asia/Ho_Chi_Minh" };
+  const tasks = [];
+
+  // The rounds share one server, so that each report also has to catch up with the edits before it.
+  for (const [index, step] of fc.sample(round, { seed: 20_270_106, numRuns: 24 }).entries()) {
+    clock.now += step.hoursPass * 3_600_000;
+    if (index % 3 === 0) {
+      const { id, timeZone } = await admin.patch(`/companies/${companies[index % 2]}`, {
+        timeZone: step.zone,
+      });
+      zones[id] = timeZone;
+    }
+    const items = step.added.map(({ company, hasProject, isOwn, dates, fields }) => ({
+      companyId: companies[company],
+      title: "T",
+      projectId: hasProject ? projects[company].id : null,
+      assigneeId: isOwn ? admin.id : manager.id,
+      ...dates,
+      ...fields,
+    }));
+    tasks.push(...(await admin.post("/tasks/batch", { items })).items);
+    for (const [pick, changes] of step.edits) {
+      const [{ id }] = tasks.splice(pick % tasks.length, 1);
+      if (changes) tasks.push(await admin.patch(`/tasks/${id}`, changes));
+      else await admin.delete(`/tasks/${id}`);
+    }
+
+    const query = {
+      companyId: step.companies.map((company) => companies[company]),
+      projectId: step.project === "first" ? projects[0].id : step.project,
+      kinds: step.kinds,
+      type: step.type,
+      ...step.range,
+    };
+    const report = await manager.get(`/reports/progress?${queryString(query)}`);
+    const count = (some, scope = query) => plainCounts(some, zones, scope, clock.now);
+    expect(report.total).toEqual(count(tasks));
+
+    const figures = [[{ measure: "overdueBefore" }, report.overdueBefore]];
+    const addFigures = (counts, rest) =>
+      figures.push(
+        ...MEASURE_NAMES.map((measure) => [{ measure, ...rest }, countOf(counts, measure)]),
+      );
+    addFigures(report.total, {});
+    const lists = {
+      byCompany: "companyId",
+      byProject: "projectId",
+      byPerson: "assigneeId",
+      byType: "type",
+    };
+    for (const [list, key] of Object.entries(lists)) {
+      expect(report[list].reduce((sum, row) => sum + countOf(row, "all"), 0)).toBe(
+        countOf(report.total, "all"),
+      );
+      for (const row of report[list]) {
+        expect(row).toEqual({
+          ...count(tasks.filter((task) => task[key] === row[key])),
+          [key]: row[key],
+        });
+        addFigures(row, { row });
+      }
+    }
+    if (report.previous) {
+      const { total, ...range } = report.previous;
+      expect(total).toEqual(count(tasks, { ...query, ...range }));
+      addFigures(total, { period: "previous" });
+    }
+    for (const { day, done } of report.trend)
+      figures.push([{ measure: "completed", from: day, to: day }, done]);
+    figures.push([
+      { measure: "completed", ...report.trendRange },
+      report.trend.reduce((sum, { done }) => sum + done, 0),
+    ]);
+
+    for (const [figure, value] of figures) {
+      const listed = await manager.all(`/tasks?${queryString(figureQuery(query, figure))}`);
+      expect({ figure, value: listed.length }).toEqual({ figure, value });
+    }
+  }
+}, 120_000);
