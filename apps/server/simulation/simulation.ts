@@ -39,6 +39,8 @@ class Simulation {
   /** The user of each token that a phone has held. */
   private readonly owners = new Map<string, string>();
   private readonly oldTaskIds: string[] = [];
+  /** Not in every seed: the reload that follows would hide what a pull had missed. */
+  private readonly rolesChange: boolean;
   private readonly tally: Tally = { edits: 0, refused: 0, kills: 0 };
 
   constructor(
@@ -46,6 +48,7 @@ class Simulation {
     seed: number,
   ) {
     this.random = new Random(seed);
+    this.rolesChange = this.random.chance(50);
     this.network = new Network(office, this.random);
     this.phones = [0, 1, 2].map((index) => new Phone(`phone ${index} of seed ${seed}`, office));
     office.onServed = (call, reply) => this.ledger.note(call, reply, office.now);
@@ -84,7 +87,7 @@ class Simulation {
       [3, () => (phone.clockSkew = (random.below(97) - 48) * HOUR)],
       [1, () => office.attempt(token, "POST", "/auth/sign-out", {})],
       [1, signIn],
-      [3, () => this.changeMembership()],
+      [this.rolesChange ? 3 : 0, () => this.changeMembership()],
       [3, () => this.touchOldTask(phone)],
       [2, () => phone.store.records("tasks").load(random.pick(["mine", "others", "closed"]))],
     ]);

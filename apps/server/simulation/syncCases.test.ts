@@ -1,0 +1,187 @@
+import { afterEach, beforeEach, expect, test } from "bun:test";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { backUp } from "../src/backup/backup";
+import { restore } from "../src/backup/restore";
+import { Office } from "./office";
+import { Phone } from "./phone";
+
+const HOUR = 3_600_000;
+let office, companyId, lan, a, b;
+
+async function phoneOf(name, person) {
+  const phone = new Phone(name, office);
+  await phone.launch();
+  await phone.signIn(person.login);
+  await phone.sync();
+  return phone;
+}
+
+const tasksOf = (phone) => phone.store.records("tasks");
+const onServer = (type = "tasks") => office.list(office.admin, type, companyId);
+const connect = (phone) => (phone.carry = (call) => office.serve(call));
+const disconnect = (phone) => (phone.carry = () => Promise.reject(new Error("offline")));
+
+async function sharedTask() {
+  const task = await tasksOf(a).create({ companyId, title: "Báo giá", assigneeId: lan.userId });
+  await a.sync();
+  await b.sync();
+  return task.id;
+}
+
+beforeEach(async () => {
+  office = await Office.open();
+  [companyId] = office.companyIds;
+  lan = await office.hire("lan@example.com", "staff");
+  a = await phoneOf("a", office.admin);
+  b = await phoneOf("b", lan);
+});
+
+afterEach(() => office.server.close());
+
+test("a create whose reply is lost and that is retried makes one task", async () => {
+  await tasksOf(a).create({ companyId, title: "Once" });
+  a.carry = (call) => office.serve(call).then(() => Promise.reject(new Error("lost")));
+  expect(await a.sync()).toBe(false);
+  connect(a);
+  expect(await a.sync()).toBe(true);
+  expect(await onServer()).toHaveLength(1);
+  expect(await tasksOf(a).load()).toEqual(await onServer());
+});
+
+test("one completes a task and another, offline, retitles it: done and retitled", async () => {
+  const id = await sharedTask();
+  await tasksOf(a).update(id, { status: "done" });
+  await a.sync();
+  office.now += HOUR;
+  await tasksOf(b).update(id, { title: "Báo giá mới" });
+  await b.sync();
+  await a.sync();
+  for (const phone of [a, b]) {
+    expect(tasksOf(phone).get(id)).toMatchObject({ status: "done", title: "Báo giá mới" });
+  }
+});
+
+test("a task added an hour ago offline and one added online both arrive, in order", async () => {
+  disconnect(a);
+  await tasksOf(a).create({ companyId, title: "A" });
+  await a.sync();
+  office.now += HOUR;
+  connect(a);
+  await tasksOf(a).create({ companyId, title: "B" });
+  await a.sync();
+  expect((await onServer()).map(({ title }) => title).sort()).toEqual(["A", "B"]);
+});
+
+test("edit, delete, go offline, restart: it stays gone, and beats a later edit", async () => {
+  const id = await sharedTask();
+  await tasksOf(a).update(id, { title: "Edited" });
+  await tasksOf(a).remove(id);
+  disconnect(a);
+  await a.launch();
+  expect(await tasksOf(a).load()).toEqual([]);
+
+  office.now += HOUR;
+  await tasksOf(b).update(id, { description: "Too late" });
+  connect(a);
+  await a.sync();
+  await b.sync();
+  expect([await onServer(), await tasksOf(b).load()]).toEqual([[], []]);
+  expect(await b.store.refused.load()).toMatchObject([
+    { label: "Báo giá", fields: { description: "Too late" } },
+  ]);
+});
+
+test("the later edit wins by the server's clock, whatever the phones' clocks say", async () => {
+  a.clockSkew = 5 * HOUR;
+  b.clockSkew = -5 * HOUR;
+  const id = await sharedTask();
+  await Promise.all([a.launch(), b.launch()]);
+  office.now += HOUR;
+  await tasksOf(a).update(id, { title: "Earlier" });
+  office.now += HOUR;
+  await tasksOf(b).update(id, { title: "Later", status: "done" });
+  const completedAt = new Date(office.now).toISOString();
+  office.now += HOUR;
+  await b.sync();
+  await a.sync();
+  expect(await onServer()).toMatchObject([{ title: "Later", completedAt }]);
+});
+
+test("a refused create is taken back with what depends on it, and blocks nothing else", async () => {
+  const project = await b.store.records("projects").create({ companyId, name: "Not allowed" });
+  const task = await tasksOf(b).create({ companyId, title: "In it", projectId: project.id });
+  await b.store.records("comments").create({ companyId, taskId: task.id, text: "About it" });
+  await tasksOf(b).create({ companyId, title: "Apart" });
+  expect(await b.sync()).toBe(true);
+
+  await b.launch();
+  expect((await tasksOf(b).load()).map(({ title }) => title)).toEqual(["Apart"]);
+  const refused = await b.store.refused.load();
+  expect(refused.map(({ label }) => label).sort()).toEqual(["About it", "In it", "Not allowed"]);
+  expect(new Set(refused.map(({ reason }) => reason)).size).toBe(1);
+});
+
+test.each([429, 503])("an edit that gets a %d waits and is sent later", async (status) => {
+  await tasksOf(a).create({ companyId, title: "Patient" });
+  const text = JSON.stringify({ error: { code: "unavailable", message: "Later" } });
+  a.carry = async (call) => (call.method === "POST" ? { status, text } : office.serve(call));
+  expect(await a.sync()).toBe(false);
+  expect(a.session.reports.status$.problem.peek()).toBe("Later");
+  connect(a);
+  await a.sync();
+  expect(await onServer()).toHaveLength(1);
+});
+
+test("a long-closed task is pruned with its comments, and can be fetched and edited", async () => {
+  const id = await sharedTask();
+  await tasksOf(b).update(id, { status: "done" });
+  await b.store.records("comments").create({ companyId, taskId: id, text: "Sent" });
+  for (const days of [0, 50, 50]) {
+    office.now += days * 24 * HOUR;
+    await b.sync();
+  }
+  expect([await tasksOf(b).load(), await b.store.records("comments").load()]).toEqual([[], []]);
+
+  await b.session.current.syncer.adoptTask(id);
+  expect(await b.store.records("comments").load(id)).toMatchObject([{ text: "Sent" }]);
+  await tasksOf(b).update(id, { status: "todo" });
+  await b.sync();
+  expect(await tasksOf(b).load("mine")).toMatchObject([{ id, completedAt: null }]);
+});
+
+test("a first pull that is cut off resumes where it stopped", async () => {
+  const items = Array.from({ length: 5 }, (_, n) => ({ companyId, title: `Task ${n}` }));
+  await office.ask(office.admin, "POST", "/tasks/batch", { items });
+  const phone = new Phone("new", office);
+  await phone.launch();
+  await phone.signIn(office.admin.login);
+  const received = [];
+  phone.session.reports.pulls.add(({ changes }) => received.push(...changes.map(({ id }) => id)));
+  let pages = 0;
+  phone.carry = async (call) => {
+    if (!call.url.includes("/sync")) return office.serve(call);
+    if (++pages === 3) throw new Error("offline");
+    return office.serve({ ...call, url: `${call.url}&limit=2` });
+  };
+  expect([await phone.sync(), await phone.sync()]).toEqual([false, true]);
+  expect(await tasksOf(phone).load()).toHaveLength(5);
+  expect(new Set(received).size).toBe(received.length);
+});
+
+test("after the server is restored, a phone reloads and keeps its unsent edits", async () => {
+  const id = await sharedTask();
+  const folder = await mkdtemp(join(tmpdir(), "nhip-"));
+  await backUp(office.server.services.db, join(folder, "backup"));
+  await tasksOf(b).create({ companyId, title: "Made after the backup" });
+  await tasksOf(b).update(id, { title: "Retitled after the backup" });
+  await b.sync();
+  await tasksOf(b).update(id, { description: "Unsent" });
+
+  await restore(office.server.services.db, join(folder, "backup"));
+  await rm(folder, { recursive: true });
+  await b.signIn(lan.login);
+  expect(await b.sync()).toBe(true);
+  expect(await tasksOf(b).load()).toMatchObject([{ title: "Báo giá", description: "Unsent" }]);
+});
