@@ -34,9 +34,16 @@ export function readAmount(text: string): number | AmountProblem {
   if (typed === "") return "empty";
   const figure = typed.replace(CURRENCY, "").trim();
   if (NEGATIVE.test(figure) && /\d/.test(figure)) return "notPositive";
-  const amount = sumTerms(figure.replace(/^\+ ?/, "").replace(/ ?ruoi$/, "5"));
+  const amount = sumTerms(spokenAsDigits(figure.replace(/^\+ ?/, "")));
   if (amount === 0) return "notPositive";
   return typeof amount === "number" && amount > MAX_AMOUNT ? "tooLarge" : amount;
+}
+
+/** Dictation leaves "trăm" (hundred) and "rưỡi" (and a half) as words. */
+function spokenAsDigits(figure: string): string {
+  return figure
+    .replace(/\b([1-9]) tram (?=[a-z])/g, (_, digit) => `${digit}00 `)
+    .replace(/([a-z]) ruoi$/, "$1 5");
 }
 
 /** "2 ty 300 trieu": each term must fit below the unit before it. */

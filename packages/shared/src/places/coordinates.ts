@@ -21,7 +21,7 @@ const IN_LINKS = [
 /** Phones set to Vietnamese copy "21,0285, 105,8542". */
 const DECIMALS = /^\+?(-?\d{1,3}[.,]\d+)°? ?[,; ] ?\+?(-?\d{1,3}[.,]\d+)°?$/;
 const PART = String.raw`(\d{1,3}(?:[.,]\d+)?)`;
-const ANGLE = `${PART} ?°? ?(?:${PART} ?['’′] ?)?(?:${PART} ?(?:["”]|['’′]{2}) ?)?`;
+const ANGLE = `${PART} ?°? ?(?:${PART} ?['’′] ?)?(?:${PART} ?(?:["”″]|['’′]{2}) ?)?`;
 /** In Vietnamese the sides are B(ắc), N(am), Đ(ông) and T(ây), so N alone does not say which. */
 const WITH_SIDES = new RegExp(`^${ANGLE}([nsb])[,; ]*${ANGLE}([ewdt])$`);
 

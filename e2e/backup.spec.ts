@@ -1,0 +1,130 @@
+import { readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { PASSWORD } from "./support/api";
+import { answer, button, field, signIn, text } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { addEntry, chooseFile, shownImage } from "./support/personal";
+
+const SECRET = "mật khẩu của tôi";
+const FIXTURE = join(__dirname, "../packages/shared/src/backup/fixtures/version-1.json");
+const PERSON = "/people/00000000-0000-4000-8000-000000000002";
+
+async function backUp(page) {
+  await field(page, "Backup password").fill(SECRET);
+  await field(page, "Type it again").fill(SECRET);
+  const download = page.waitForEvent("download");
+  await button(page, "Create backup").click();
+  const file = await download;
+  const buffer = await readFile(await file.path());
+  return { name: file.suggestedFilename(), mimeType: "application/json", buffer };
+}
+
+async function openBackup(page, file, password = SECRET) {
+  await page.goto("/settings");
+  await button(page, "Restore").click();
+  await chooseFile(page, "Choose backup file", file);
+  await field(page, "Backup password").fill(password);
+  await button(page, "Open backup").click();
+}
+
+async function restore(page, file, password) {
+  await openBackup(page, file, password);
+  await button(page, "Replace my data").click();
+  await answer(page, "Restore");
+  await expect(button(page, "Undo last restore")).toBeVisible();
+}
+
+test("check 10: after a reinstall, only the right password brings the records back", async ({
+  page,
+  browser,
+  admin,
+}) => {
+  await signIn(page, admin.login);
+  await button(page, "Income/expense").click();
+  await addEntry(page, "1500k", "Học phí");
+  await page.goto("/settings/backup");
+  const file = await backUp(page);
+
+  const fresh = await browser.newPage();
+  await signIn(fresh, admin.login);
+  await openBackup(fresh, file, "another password");
+  await expect(fresh.getByText("Cannot decrypt")).toBeVisible();
+  await chooseFile(fresh, "Choose another file", { ...file, buffer: file.buffer.subarray(0, 300) });
+  await expect(fresh.getByText("cut short or damaged")).toBeVisible();
+  await fresh.goto("/money");
+  await expect(text(fresh, "No entries yet")).toBeVisible();
+
+  await restore(fresh, file, SECRET.normalize("NFD"));
+  await fresh.goto("/money");
+  await expect(text(fresh, "Học phí")).toBeVisible();
+  await fresh.close();
+});
+
+test("a restore replaces records and settings, and can be undone", async ({ page, admin }) => {
+  await signIn(page, admin.login);
+  await button(page, "Income/expense").click();
+  await addEntry(page, "50k", "Cà phê");
+  await restore(page, FIXTURE);
+  await expect(button(page, "Dark mode On")).toBeVisible();
+  await page.goto("/money");
+  await expect(text(page, "Tiếp khách")).toBeVisible();
+  await expect(text(page, "Cà phê")).toBeHidden();
+  await page.goto("/places");
+  await text(page, "Cơm niêu Sân Gạch").click();
+  expect((await shownImage(button(page, "Photo 1"))).size).toEqual([16, 12]);
+
+  await page.goto("/settings");
+  await button(page, "Undo last restore").click();
+  await answer(page, "Undo");
+  await expect(button(page, "Dark mode Same as device")).toBeVisible();
+  await expect(button(page, "Undo last restore")).toBeHidden();
+  await button(page, "Home").click();
+  await button(page, "Income/expense").click();
+  await expect(text(page, "Cà phê")).toBeVisible();
+});
+
+test("a person deleted after a backup comes back, once", async ({ page, admin }) => {
+  await signIn(page, admin.login);
+  await restore(page, FIXTURE);
+  await button(page, "Back up").click();
+  const file = await backUp(page);
+  await page.goto(PERSON);
+  await button(page, "Delete").click();
+  await answer(page, "Delete");
+  await expect(button(page, "Delete")).toBeHidden();
+  await restore(page, file);
+  await restore(page, file);
+  await page.goto("/people");
+  await expect(text(page, "Đỗ Thị Hoà")).toHaveCount(1);
+});
+
+test("with the server gone, Sign-in backs up data that restores under another account", async ({
+  page,
+  admin,
+}) => {
+  const staff = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
+  await signIn(page, staff.login);
+  await button(page, "Income/expense").click();
+  await addEntry(page, "2tr", "Học phí");
+  await page.goto("/settings");
+  await button(page, "Sign out").click();
+  await answer(page, "Sign out");
+
+  await page.route("**/api/**", (route) => route.abort());
+  await button(page, "Back up my personal data").click();
+  await page.getByRole("textbox", { name: /^Email/ }).fill(staff.login);
+  await field(page, "Password").fill("not her password");
+  await button(page, "Continue").click();
+  await expect(page.getByText("last used on this device")).toBeVisible();
+  await field(page, "Password").fill(PASSWORD);
+  await button(page, "Continue").click();
+  const file = await backUp(page);
+
+  await page.unroute("**/api/**");
+  await signIn(page, admin.login);
+  await button(page, "Income/expense").click();
+  await expect(text(page, "No entries yet")).toBeVisible();
+  await restore(page, file);
+  await page.goto("/money");
+  await expect(text(page, "Học phí")).toBeVisible();
+});

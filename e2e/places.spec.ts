@@ -1,0 +1,101 @@
+import { answer, button, field, signIn, text } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { cameraPhoto, chooseFile, shownImage } from "./support/personal";
+
+const BANNER = "Enable location for distance";
+
+async function startPlace(page, name, coordinates) {
+  await button(page, "Add place").first().click();
+  await field(page, "Name").fill(name);
+  await field(page, "Coordinates").fill(coordinates);
+}
+
+/** A list lays its rows out by position, whatever their order in the page. */
+async function topDown(page, names) {
+  const tops = await Promise.all(
+    names.map(async (name) => (await text(page, name).boundingBox()).y),
+  );
+  return names.toSorted((a, b) => tops[names.indexOf(a)] - tops[names.indexOf(b)]);
+}
+
+test("check 8: without location, Restaurants is by name under a banner", async ({
+  page,
+  context,
+  admin,
+}) => {
+  await context.grantPermissions([]);
+  await signIn(page, admin.login);
+  await button(page, "Hospitality").click();
+  const places = {
+    "Đào Viên": "21.03, 105.85",
+    "Ăn Ngon": "10.77, 106.70",
+    "Dừa Xanh": "16.05, 108.20",
+  };
+  for (const [name, coordinates] of Object.entries(places)) {
+    await startPlace(page, name, coordinates);
+    await button(page, "Save").click();
+    await expect(text(page, name)).toBeVisible();
+  }
+  const order = () => topDown(page, Object.keys(places));
+  await expect(text(page, BANNER)).toBeVisible();
+  await expect.poll(order).toEqual(["Ăn Ngon", "Dừa Xanh", "Đào Viên"]);
+
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 21.0285, longitude: 105.8542 });
+  await text(page, BANNER).click();
+  await expect(text(page, "470 m")).toBeVisible();
+  await expect(text(page, BANNER)).toBeHidden();
+  await expect.poll(order).toEqual(["Đào Viên", "Dừa Xanh", "Ăn Ngon"]);
+});
+
+test("add a place with a photo, get directions, edit it and delete it", async ({
+  page,
+  context,
+  admin,
+}) => {
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 21.0285, longitude: 105.8542 });
+  await page.route("https://www.google.com/**", (route) => route.fulfill({ body: "" }));
+  await page.addInitScript(() => (window.open = (url) => (window.opened = url)));
+  await signIn(page, admin.login);
+  await button(page, "Hospitality").click();
+  await button(page, "Gifts").click();
+
+  await startPlace(page, "Trà sen", "https://maps.app.goo.gl/AbC123");
+  await button(page, "Save").click();
+  await expect(page.getByText("This link holds no coordinates")).toBeVisible();
+  await button(page, "Use my location").click();
+  await expect(field(page, "Coordinates")).toHaveValue("21.028500, 105.854200");
+  await chooseFile(page, "Add photos", {
+    name: "a.jpg",
+    mimeType: "image/jpeg",
+    buffer: Buffer.from("text"),
+  });
+  await expect(page.getByText("could not be opened as a picture")).toBeVisible();
+  await chooseFile(page, "Add photos", await cameraPhoto(page, 3000, 2000));
+  await expect(button(page, "Remove photo 1")).toBeVisible();
+  await button(page, "Save").click();
+
+  await text(page, "Trà sen").click();
+  await expect(button(page, "Directions")).toBeVisible();
+  await page.reload();
+  const photo = await shownImage(button(page, "Photo 1"));
+  expect(photo.size).toEqual([800, 1200]);
+  expect(atob(photo.src.split(",")[1])).not.toMatch(/SECRET|Exif/);
+  await button(page, "Directions").click();
+  await expect
+    .poll(() => page.evaluate(() => window.opened))
+    .toContain("destination=21.0285%2C105.8542");
+
+  await button(page, "Edit").click();
+  await field(page, "Address").fill("Phố Hàng Điếu");
+  await button(page, "Remove photo 1").click();
+  await button(page, "Save").click();
+  await expect(text(page, "Phố Hàng Điếu")).toBeVisible();
+  await expect(button(page, "Photo 1")).toBeHidden();
+  await button(page, "Delete").click();
+  await answer(page, "Delete");
+  await expect(button(page, "Directions")).toBeHidden();
+  await page.goto("/places?page=gift");
+  await expect(text(page, "No places here yet")).toBeVisible();
+});
