@@ -4,7 +4,9 @@ import { keepOfflineCopy } from "../services/offlineCopy";
 import { showError } from "../services/toast";
 import { followAppearance } from "../ui/appearance";
 import { startClock } from "./clock";
+import { startInbox } from "./inbox/inbox";
 import { loadPreferences } from "./preferences";
+import { guardLastReport } from "./report/lastReport";
 import { startSession } from "./session";
 
 export const themed$ = observable(false);
@@ -16,6 +18,9 @@ export async function launch(): Promise<void> {
   await loadPreferences().catch(showError);
   followAppearance();
   themed$.set(true);
+  // These must see the first pull.
+  startInbox();
+  guardLastReport();
   await startSession();
   keepOfflineCopy();
 }

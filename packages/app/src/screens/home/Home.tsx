@@ -1,22 +1,30 @@
 import type { ReactNode } from "react";
+import { InviteCard } from "../../components/admin/InviteCard";
 import { Greeting } from "../../components/home/Greeting";
 import { ModuleGrid } from "../../components/home/ModuleGrid";
-import { Column } from "../../components/kit/Layout";
+import { InboxButton } from "../../components/inbox/InboxButton";
 import { Page } from "../../components/kit/Page";
-import { SectionLabel } from "../../components/kit/SectionLabel";
 import { Screen } from "../../components/shell/Screen";
-import { MODULES } from "../../state/modules";
-import { t } from "../../strings/home";
+import { SyncBanner } from "../../components/sync/SyncBanner";
+import { TodayTasks } from "../../components/work/TodayTasks";
 
 export function Home(): ReactNode {
   return (
-    <Screen leading="none" guide="home">
+    <Screen
+      leading="none"
+      guide="home"
+      actions={
+        <>
+          <InboxButton />
+        </>
+      }
+    >
       <Page>
         <Greeting />
-        <Column>
-          <SectionLabel>{t("modules")}</SectionLabel>
-          <ModuleGrid modules={MODULES} />
-        </Column>
+        <SyncBanner />
+        <InviteCard />
+        <TodayTasks />
+        <ModuleGrid />
       </Page>
     </Screen>
   );

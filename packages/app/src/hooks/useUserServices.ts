@@ -1,0 +1,25 @@
+import { type Href, router } from "expo-router";
+import { useEffect } from "react";
+import { notifier } from "../services/reminders/notifier";
+import { startReminders } from "../services/reminders/scheduler";
+import { REMINDER_SOURCES } from "../services/reminders/sources";
+import { showError } from "../services/toast";
+import { currentMe } from "../state/session";
+
+/** What runs in the background for as long as this user is signed in. */
+export function useUserServices(userId: string | undefined): void {
+  useEffect(() => {
+    if (!userId) return;
+    if (currentMe().demo) fillDemo().catch(showError);
+    const stops = [
+      startReminders(REMINDER_SOURCES),
+      notifier.onOpen((href) => router.push(href as Href)),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [userId]);
+}
+
+async function fillDemo(): Promise<void> {
+  const { addDemoData } = await import("../state/demo/demo");
+  await addDemoData();
+}

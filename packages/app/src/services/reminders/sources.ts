@@ -1,0 +1,4 @@
+import type { ReminderSource } from "./reminder";
+import { workReminders } from "./workReminders";
+
+export const REMINDER_SOURCES: ReminderSource[] = [workReminders];
