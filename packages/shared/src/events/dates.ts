@@ -1,7 +1,7 @@
-import type { Day } from "../days";
-import { hasLunarDate, toSolar } from "../lunar/convert";
+import { addDays, type Day } from "../days";
+import { hasLunarDate, toLunar, toSolar } from "../lunar/convert";
 import { nextOccurrence } from "./nextOccurrence";
-import { type EventDate, lunarDateOf } from "./records";
+import { type EventDate, type LifeEvent, lunarDateOf } from "./records";
 
 /** The solar day on which it first happened, where that is known. */
 export function firstDate(event: EventDate): Day | undefined {
@@ -44,4 +44,27 @@ export function upcomingEvents<Event extends EventDate>(
       return next.date ? [{ event, date: next.date }] : [];
     })
     .sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+}
+
+/** How many years have passed on that date, where the first year is known. */
+export function yearsOn(event: EventDate, date: Day): number | undefined {
+  const lunar = lunarDateOf(event);
+  const firstYear = lunar ? lunar.year : Number(event.date?.slice(0, 4));
+  if (!firstYear) return undefined;
+  const years = (lunar ? toLunar(date).year : Number(date.slice(0, 4))) - firstYear;
+  return years > 0 ? years : undefined;
+}
+
+/** The days on which to remind: ahead, and again on the day. */
+export function eventNotices(
+  events: readonly LifeEvent[],
+  today: Day,
+): (DatedEvent<LifeEvent> & { on: Day })[] {
+  return upcomingEvents(events, today).flatMap(({ event, date }) =>
+    event.remindDays === null
+      ? []
+      : [...new Set([addDays(date, -event.remindDays), date])]
+          .filter((on) => on >= today)
+          .map((on) => ({ event, date, on })),
+  );
 }

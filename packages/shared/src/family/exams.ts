@@ -1,4 +1,4 @@
-import type { Day } from "../days";
+import { addDays, type Day } from "../days";
 import type { Exam } from "./records";
 
 function sortKey({ date, time }: Exam): string {
@@ -31,4 +31,31 @@ export function nextExams(exams: readonly Exam[], today: Day): Exam[] {
     if (!next.has(exam.memberId)) next.set(exam.memberId, exam);
   }
   return [...next.values()];
+}
+
+const REMINDER_DAYS = [7, 3, 1];
+
+export interface ExamNotice {
+  on: Day;
+  daysLeft: number;
+  /** One member's exams of one day, so that an exam week does not flood the phone. */
+  exams: [Exam, ...Exam[]];
+}
+
+export function examNotices(exams: readonly Exam[], today: Day): ExamNotice[] {
+  const sittings = new Map<string, ExamNotice["exams"]>();
+  for (const exam of upcomingExams(exams, today)) {
+    const key = exam.memberId + exam.date;
+    const earlier = sittings.get(key);
+    sittings.set(key, earlier ? [...earlier, exam] : [exam]);
+  }
+  return [...sittings.values()]
+    .flatMap((sitting) =>
+      REMINDER_DAYS.map((daysLeft) => ({
+        on: addDays(sitting[0].date, -daysLeft),
+        daysLeft,
+        exams: sitting,
+      })),
+    )
+    .filter(({ on }) => on >= today);
 }

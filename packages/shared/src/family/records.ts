@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { daysBetween } from "../days";
 import { clockTime, day, id, optionalText, text } from "../fields";
 import { definePersonal } from "../personal/define";
 import { problem } from "../problems";
@@ -6,6 +7,7 @@ import type { TimeSpan } from "./clock";
 
 export const CLASS_KINDS = ["regular", "extra"] as const;
 export const EXAM_KINDS = ["test", "term", "transfer"] as const;
+export const PERIODS_PER_PART = 5;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 const END_FIRST = {
@@ -18,6 +20,11 @@ const LAST_DAY_FIRST = {
 };
 export const NO_MEMBER = { en: "Choose who this is for", vi: "Hãy chọn thành viên" };
 
+interface DayRange {
+  from: string;
+  to: string;
+}
+
 export const timesInOrder = z.refine<TimeSpan>(
   ({ startTime, endTime }) => startTime < endTime,
   problem(END_FIRST, "endTime"),
@@ -28,10 +35,13 @@ export const termInOrder = z.refine<Term>(
   problem(LAST_DAY_FIRST, "termEnd"),
 );
 
-export const daysInOrder = z.refine<{ from: string; to: string }>(
-  ({ from, to }) => from <= to,
-  problem(LAST_DAY_FIRST, "to"),
-);
+export const breakChecks = [
+  z.refine<DayRange>(({ from, to }) => from <= to, problem(LAST_DAY_FIRST, "to")),
+  z.refine<DayRange>(
+    ({ from, to }) => daysBetween(from, to) <= 366,
+    problem({ en: "A break lasts a year at most", vi: "Kỳ nghỉ dài tối đa một năm" }, "to"),
+  ),
+];
 
 export const memberId = z
   .string()
@@ -47,10 +57,19 @@ export const breakFields = z.object({
   keepsExtra: z.boolean().default(false),
 });
 
-export const periodsSchema = z.object({
-  morning: z.array(timeSpan.check(timesInOrder)).max(6),
-  afternoon: z.array(timeSpan.check(timesInOrder)).max(6),
-});
+const bellTimes = z
+  .array(timeSpan.check(timesInOrder))
+  .length(PERIODS_PER_PART)
+  .refine(
+    (spans) =>
+      spans.every(({ startTime }, index) => startTime >= (spans[index - 1]?.endTime ?? "")),
+    problem({
+      en: "A period cannot start before the one above it ends",
+      vi: "Tiết sau không được bắt đầu khi tiết trước chưa hết",
+    }),
+  );
+
+export const periodsSchema = z.object({ morning: bellTimes, afternoon: bellTimes });
 
 export const familyMemberSchema = z.object({
   id,
@@ -59,7 +78,10 @@ export const familyMemberSchema = z.object({
   relation: z.string().normalize("NFC").trim().max(60).default(""),
   /** Null until the usual bell times are changed. */
   periods: periodsSchema.nullable().default(null),
-  breaks: z.array(breakFields.check(daysInOrder)).max(500).default([]),
+  breaks: z
+    .array(breakFields.check(...breakChecks))
+    .max(500)
+    .default([]),
 });
 
 export const movedToSchema = timeSpan.extend({ date: day }).check(timesInOrder);

@@ -1,0 +1,1 @@
+export { EventDetail as default } from "@nhip/app/screens/events/EventDetail";

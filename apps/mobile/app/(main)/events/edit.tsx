@@ -1,0 +1,1 @@
+export { EventForm as default } from "@nhip/app/screens/events/EventForm";

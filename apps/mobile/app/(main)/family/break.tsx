@@ -1,0 +1,1 @@
+export { BreakForm as default } from "@nhip/app/screens/family/BreakForm";

@@ -1,0 +1,1 @@
+export { ClassDetail as default } from "@nhip/app/screens/family/ClassDetail";

@@ -1,0 +1,1 @@
+export { ClassForm as default } from "@nhip/app/screens/family/ClassForm";

@@ -1,0 +1,1 @@
+export { MoveLesson as default } from "@nhip/app/screens/family/MoveLesson";

@@ -1,0 +1,1 @@
+export { ExamDetail as default } from "@nhip/app/screens/family/ExamDetail";

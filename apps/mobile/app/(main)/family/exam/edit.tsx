@@ -1,0 +1,1 @@
+export { ExamForm as default } from "@nhip/app/screens/family/ExamForm";

@@ -1,0 +1,1 @@
+export { ExamWeekForm as default } from "@nhip/app/screens/family/ExamWeekForm";

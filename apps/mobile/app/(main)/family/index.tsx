@@ -1,0 +1,1 @@
+export { FamilyCalendar as default } from "@nhip/app/screens/family/FamilyCalendar";

@@ -1,0 +1,1 @@
+export { MemberDetail as default } from "@nhip/app/screens/family/MemberDetail";

@@ -1,0 +1,1 @@
+export { MemberForm as default } from "@nhip/app/screens/family/MemberForm";

@@ -1,0 +1,1 @@
+export { PeriodsForm as default } from "@nhip/app/screens/family/PeriodsForm";

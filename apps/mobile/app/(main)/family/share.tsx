@@ -1,0 +1,1 @@
+export { ShareWeek as default } from "@nhip/app/screens/family/ShareWeek";

@@ -1,0 +1,1 @@
+export { CopyTerm as default } from "@nhip/app/screens/family/CopyTerm";

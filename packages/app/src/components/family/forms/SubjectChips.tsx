@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from "react";
+import { common } from "../../../strings/common";
+import { t } from "../../../strings/family";
+import { formText } from "../../../strings/familyForms";
+import { Button } from "../../kit/Button";
+import { Chip } from "../../kit/Chip";
+import { Input } from "../../kit/Input";
+import { Sheet } from "../../kit/Sheet";
+import { ChipCloud } from "./ChipCloud";
+
+interface Props {
+  subjects: readonly string[];
+  onPick: (subject: string) => void;
+}
+
+/** A typed subject joins the chips at their end, so that none of them moves. */
+export function SubjectChips({ subjects, onPick }: Props): ReactNode {
+  const [added, setAdded] = useState<string[]>([]);
+  const [typed, setTyped] = useState<string>();
+
+  function add(): void {
+    const subject = typed?.normalize("NFC").trim();
+    setTyped(undefined);
+    if (!subject) return;
+    setAdded([...added, subject]);
+    onPick(subject);
+  }
+
+  return (
+    <ChipCloud label={t("subject")}>
+      {[...new Set([...subjects, ...added])].map((subject) => (
+        <Chip key={subject} label={subject} onPress={() => onPick(subject)} />
+      ))}
+      <Chip icon="add" label={formText("otherSubject")} onPress={() => setTyped("")} />
+      <Sheet
+        open={typed !== undefined}
+        onClose={() => setTyped(undefined)}
+        title={formText("otherSubject")}
+      >
+        <Input
+          autoFocus
+          label={t("subject")}
+          maxLength={60}
+          value={typed ?? ""}
+          onChange={setTyped}
+          onSubmitEditing={add}
+        />
+        <Button label={common("add")} onPress={add} />
+      </Sheet>
+    </ChipCloud>
+  );
+}

@@ -1,0 +1,101 @@
+import { nextEventDate } from "@nhip/shared/events/dates";
+import {
+  defaultsOf,
+  eventFormSchema,
+  readEventDate,
+  type TypedEvent,
+  typedEvent,
+} from "@nhip/shared/events/form";
+import { EVENT_KINDS, type LifeEvent } from "@nhip/shared/events/records";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { useWatch } from "react-hook-form";
+import { LunarDateField } from "../../components/events/LunarDateField";
+import { formatReminder } from "../../components/events/wording";
+import { ChoiceField } from "../../components/forms/ChoiceField";
+import { DateField } from "../../components/forms/DateField";
+import { FormScreen } from "../../components/forms/FormScreen";
+import { SwitchField } from "../../components/forms/SwitchField";
+import { TextField } from "../../components/forms/TextField";
+import { useRecordForm } from "../../components/forms/useRecordForm";
+import { Banner } from "../../components/kit/Banner";
+import { MissingRecord } from "../../components/records/MissingRecord";
+import { useToday } from "../../state/clock";
+import { lifeEvents } from "../../state/events/records";
+import { useFoundRecord } from "../../state/records";
+import { t } from "../../strings/events";
+import { formatLunarOf } from "../../ui/countdown";
+import { formatDay } from "../../ui/format";
+
+const REMINDER_DAYS = [null, 0, 1, 3, 7];
+
+export function EventForm(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { record, ...loading } = useFoundRecord(lifeEvents, id);
+  return id && !record ? <MissingRecord {...loading} /> : <Fields event={record} />;
+}
+
+function Fields({ event }: { event?: LifeEvent }): ReactNode {
+  const today = useToday();
+  const form = useRecordForm(eventFormSchema, typedEvent(event));
+  const typed = useWatch({ control: form.control }) as TypedEvent;
+  const { kind } = typed;
+  const next = nextEventDate(readEventDate(typed), today);
+  const isNew = !event;
+
+  useEffect(() => {
+    if (!isNew) return;
+    const { lunar, repeatYearly } = defaultsOf(kind);
+    const { date, lunarDate } = form.getValues();
+    // A date that is already typed keeps its calendar.
+    if (!date && !lunarDate.day) form.setValue("lunar", lunar);
+    form.setValue("repeatYearly", repeatYearly);
+  }, [form, isNew, kind]);
+
+  return (
+    <FormScreen
+      title={t(event ? "editEvent" : "addEvent")}
+      form={form}
+      onSave={(values) => (event ? lifeEvents.update(event.id, values) : lifeEvents.create(values))}
+    >
+      <ChoiceField
+        form={form}
+        name="kind"
+        label={t("kind")}
+        options={EVENT_KINDS.map((value) => ({ value, label: t(value) }))}
+      />
+      <TextField form={form} name="personName" label={t("person")} autoCapitalize="words" />
+      <ChoiceField
+        form={form}
+        name="lunar"
+        label={t("calendar")}
+        options={[
+          { value: false, label: t("solar") },
+          { value: true, label: t("lunar") },
+        ]}
+      />
+      {typed.lunar ? (
+        <LunarDateField form={form} />
+      ) : (
+        <DateField form={form} name="date" label={t("date")} />
+      )}
+      <SwitchField form={form} name="repeatYearly" label={t("repeatYearly")} />
+      {next && (
+        <Banner
+          tone="accent"
+          icon="calendar-outline"
+          text={[t("fallsOn", { date: formatDay(next, "long") }), formatLunarOf(next)]
+            .filter(Boolean)
+            .join(" · ")}
+        />
+      )}
+      <ChoiceField
+        form={form}
+        name="remindDays"
+        label={t("reminder")}
+        options={REMINDER_DAYS.map((value) => ({ value, label: formatReminder(value) }))}
+      />
+      <TextField form={form} name="note" label={t("note")} kind="multiline" />
+    </FormScreen>
+  );
+}

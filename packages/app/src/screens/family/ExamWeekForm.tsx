@@ -1,0 +1,93 @@
+import { examWeekSchema, nextSchoolDay } from "@nhip/shared/family/examWeek";
+import type { Family } from "@nhip/shared/family/memberDay";
+import type { ReactNode } from "react";
+import { useFieldArray, useFormState, useWatch } from "react-hook-form";
+import { ExamKindField } from "../../components/family/forms/ExamKindField";
+import { FieldPair } from "../../components/family/forms/FieldPair";
+import { MemberField } from "../../components/family/forms/MemberField";
+import { SubjectChips } from "../../components/family/forms/SubjectChips";
+import { subjectsFor } from "../../components/family/forms/suggestions";
+import { WithFamily } from "../../components/family/WithFamily";
+import { DateField } from "../../components/forms/DateField";
+import { Field } from "../../components/forms/Field";
+import { FormScreen } from "../../components/forms/FormScreen";
+import { TextField } from "../../components/forms/TextField";
+import { useRecordForm } from "../../components/forms/useRecordForm";
+import { AppText } from "../../components/kit/AppText";
+import { Card } from "../../components/kit/Card";
+import { IconButton } from "../../components/kit/IconButton";
+import { Row } from "../../components/kit/Layout";
+import { useToday } from "../../state/clock";
+import { exams } from "../../state/family/records";
+import { likelyMemberId } from "../../state/family/view";
+import { t } from "../../strings/family";
+import { formText } from "../../strings/familyForms";
+
+export function ExamWeekForm(): ReactNode {
+  return <WithFamily>{(family) => <Fields family={family} />}</WithFamily>;
+}
+
+function Fields({ family }: { family: Family }): ReactNode {
+  const today = useToday();
+  const form = useRecordForm(examWeekSchema, {
+    memberId: likelyMemberId(family),
+    examKind: "term",
+    papers: [],
+  });
+  const { control } = form;
+  const { fields, append, remove } = useFieldArray({ control, name: "papers" });
+  const { errors } = useFormState({ control, name: "papers" });
+  const memberId = useWatch({ control, name: "memberId" });
+
+  /** Each paper starts as the one before it, a school day later. */
+  function addPaper(subject: string): void {
+    const { date, time = null, room = null } = form.getValues("papers").at(-1) ?? {};
+    append({ subject, date: nextSchoolDay(date ?? today), time, room }, { shouldFocus: false });
+  }
+
+  return (
+    <FormScreen
+      title={t("addExamWeek")}
+      form={form}
+      onSave={({ papers, ...shared }) =>
+        exams.createMany(papers.map((paper) => ({ ...shared, ...paper })))
+      }
+    >
+      <MemberField form={form} name="memberId" members={family.members} />
+      <ExamKindField form={form} name="examKind" />
+      {fields.map(({ id, subject }, index) => (
+        <Card key={id}>
+          <Row>
+            <AppText variant="strong" grow>
+              {subject}
+            </AppText>
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={formText("removePaper", { subject })}
+              onPress={() => remove(index)}
+            />
+          </Row>
+          <DateField form={form} name={`papers.${index}.date`} label={formText("date")} />
+          <FieldPair>
+            <DateField
+              form={form}
+              name={`papers.${index}.time`}
+              label={formText("time")}
+              mode="time"
+              optional
+            />
+            <TextField form={form} name={`papers.${index}.room`} label={t("room")} />
+          </FieldPair>
+        </Card>
+      ))}
+      <Field
+        label={formText("addPaper")}
+        hint={formText("addPaperHint")}
+        error={fields.length === 0 && errors.papers}
+      >
+        <SubjectChips subjects={subjectsFor(family, memberId)} onPick={addPaper} />
+      </Field>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { freeColor } from "@nhip/shared/family/colors";
+import { type FamilyMember, familyMemberSchema } from "@nhip/shared/family/records";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { ColorField } from "../../components/family/forms/ColorField";
+import { SuggestField } from "../../components/family/forms/SuggestField";
+import { usual } from "../../components/family/forms/suggestions";
+import { WithFamily } from "../../components/family/WithFamily";
+import { FormScreen } from "../../components/forms/FormScreen";
+import { TextField } from "../../components/forms/TextField";
+import { useRecordForm } from "../../components/forms/useRecordForm";
+import { familyMembers } from "../../state/family/records";
+import { t } from "../../strings/family";
+import { formText } from "../../strings/familyForms";
+
+const schema = familyMemberSchema.pick({ name: true, relation: true, color: true });
+
+export function MemberForm(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return (
+    <WithFamily>
+      {({ members }) => {
+        const member = members.find((each) => each.id === id);
+        const others = members.filter((each) => each !== member);
+        return (!id || member) && <Fields member={member} others={others} />;
+      }}
+    </WithFamily>
+  );
+}
+
+function Fields({ member, others }: { member?: FamilyMember; others: FamilyMember[] }): ReactNode {
+  const form = useRecordForm(
+    schema,
+    member ?? { name: "", relation: "", color: freeColor(others) },
+  );
+  const [name, color] = useWatch({ control: form.control, name: ["name", "color"] });
+  return (
+    <FormScreen
+      title={member ? formText("editMember") : t("addMember")}
+      form={form}
+      onSave={(values) =>
+        member ? familyMembers.update(member.id, values) : familyMembers.create(values)
+      }
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={formText("name")}
+        autoCapitalize="words"
+        autoFocus={!member}
+      />
+      <SuggestField
+        form={form}
+        name="relation"
+        label={formText("relation")}
+        suggestions={usual("relations")}
+      />
+      <ColorField
+        name={name}
+        value={color}
+        onChange={(value) => form.setValue("color", value, { shouldDirty: true })}
+        others={others}
+      />
+    </FormScreen>
+  );
+}

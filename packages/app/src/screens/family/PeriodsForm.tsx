@@ -1,0 +1,149 @@
+import type { Family } from "@nhip/shared/family/memberDay";
+import {
+  gridEdit,
+  type PeriodGrid,
+  periodGridSchema,
+  readGrid,
+} from "@nhip/shared/family/periodGrid";
+import { PARTS } from "@nhip/shared/family/periods";
+import type { FamilyMember, Term } from "@nhip/shared/family/records";
+import { termToFill } from "@nhip/shared/family/terms";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useController, useFormState, useWatch } from "react-hook-form";
+import { NoMembers } from "../../components/family/FamilyEmptyStates";
+import { EditConflicts, trialIds } from "../../components/family/forms/EditConflicts";
+import { PeriodEntry } from "../../components/family/forms/PeriodEntry";
+import { PeriodTimes } from "../../components/family/forms/PeriodTimes";
+import { SuggestField } from "../../components/family/forms/SuggestField";
+import { collectorsOf, placesOf, subjectsFor } from "../../components/family/forms/suggestions";
+import { TermFields } from "../../components/family/forms/TermFields";
+import { MemberAvatar } from "../../components/family/MemberAvatar";
+import { WithFamily } from "../../components/family/WithFamily";
+import { joinFacts } from "../../components/family/wording";
+import { FormScreen } from "../../components/forms/FormScreen";
+import { useRecordForm } from "../../components/forms/useRecordForm";
+import { GroupHeader } from "../../components/kit/GroupHeader";
+import { ListRow } from "../../components/kit/ListRow";
+import { Page } from "../../components/kit/Page";
+import { RowGroup } from "../../components/kit/RowGroup";
+import { Screen } from "../../components/shell/Screen";
+import { linkedTerm } from "../../services/family/links";
+import { newId } from "../../services/ids";
+import { useToday } from "../../state/clock";
+import { saveClasses } from "../../state/family/edits";
+import { familyMembers } from "../../state/family/records";
+import { likelyMemberId } from "../../state/family/view";
+import { t } from "../../strings/family";
+import { formText } from "../../strings/familyForms";
+
+export function PeriodsForm(): ReactNode {
+  const { memberId, term } = useLocalSearchParams<{ memberId?: string; term?: string }>();
+  return (
+    <WithFamily>
+      {(family) => {
+        const member = family.members.find(({ id }) => id === (memberId ?? likelyMemberId(family)));
+        if (!member) return <Whose members={family.members} />;
+        return (
+          <Fields family={family} member={member} linked={term ? linkedTerm(term) : undefined} />
+        );
+      }}
+    </WithFamily>
+  );
+}
+
+function Whose({ members }: Pick<Family, "members">): ReactNode {
+  return (
+    <Screen title={t("whose")} leading="cancel">
+      {members.length === 0 ? (
+        <NoMembers />
+      ) : (
+        <Page>
+          <RowGroup>
+            {members.map((member) => (
+              <ListRow
+                key={member.id}
+                title={member.name}
+                leading={<MemberAvatar member={member} />}
+                onPress={() => router.setParams({ memberId: member.id })}
+              />
+            ))}
+          </RowGroup>
+        </Page>
+      )}
+    </Screen>
+  );
+}
+
+function Fields({
+  family,
+  member,
+  linked,
+}: {
+  family: Family;
+  member: FamilyMember;
+  linked?: Term;
+}): ReactNode {
+  const today = useToday();
+  const own = family.classes.filter(({ memberId }) => memberId === member.id);
+  const [term] = useState(linked ?? termToFill(own, today));
+  const [showsTimes, setShowsTimes] = useState(false);
+  const form = useRecordForm(periodGridSchema, readGrid(member, own, term));
+  const { control } = form;
+  const subjects = useController({ control, name: "subjects" }).field;
+  const periods = useController({ control, name: "periods" }).field;
+  const { errors } = useFormState({ control, name: "periods" });
+  const valid = periodGridSchema.safeParse(useWatch({ control })).data;
+
+  async function save(grid: PeriodGrid): Promise<void> {
+    await saveClasses(gridEdit(member, own, term, grid, newId));
+    await familyMembers.update(member.id, { periods: grid.periods });
+  }
+
+  return (
+    <FormScreen
+      title={t("schoolTimetable")}
+      subtitle={joinFacts(
+        member.name,
+        t("lessonCount", { count: subjects.value.filter(Boolean).length }),
+      )}
+      actions={<MemberAvatar member={member} size={32} />}
+      form={form}
+      onSave={save}
+    >
+      <PeriodEntry
+        member={member}
+        subjects={subjects.value}
+        periods={periods.value}
+        suggestions={subjectsFor(family, member.id)}
+        onChange={subjects.onChange}
+      />
+      {valid && (
+        <EditConflicts family={family} edit={gridEdit(member, own, term, valid, trialIds())} />
+      )}
+      <GroupHeader
+        title={formText("periodTimes")}
+        open={showsTimes}
+        onToggle={() => setShowsTimes(!showsTimes)}
+      />
+      {(showsTimes || errors.periods) &&
+        PARTS.map((part) => (
+          <PeriodTimes
+            key={part}
+            part={part}
+            spans={periods.value[part]}
+            error={errors.periods?.[part]}
+            onChange={(spans) => periods.onChange({ ...periods.value, [part]: spans })}
+          />
+        ))}
+      <SuggestField form={form} name="place" label={t("place")} suggestions={placesOf(family)} />
+      <SuggestField
+        form={form}
+        name="collector"
+        label={t("collector")}
+        suggestions={collectorsOf(family)}
+      />
+      <TermFields form={form} />
+    </FormScreen>
+  );
+}

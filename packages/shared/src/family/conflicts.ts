@@ -1,0 +1,81 @@
+import { addDays, type Day, eachDay } from "../days";
+import { accentedWords } from "../text";
+import { minutesOf, overlaps } from "./clock";
+import { isHeld, type Lesson, plannedOn, type Timetable } from "./lessons";
+import type { ClassSession } from "./records";
+import { isRunHeld, type Run, runsOf, toRun } from "./runs";
+
+export interface Conflict {
+  /** One member in two classes, or one adult due at two places. */
+  kind: "overlap" | "pickup";
+  date: Day;
+  runs: [Run, Run];
+}
+
+/** Two finishing times closer than this leave no time to travel. */
+export const TRAVEL_MINUTES = 15;
+
+function pairsOf<T>(items: readonly T[], isPair: (a: T, b: T) => boolean): [T, T][] {
+  return items.flatMap((a, index) =>
+    items.slice(index + 1).flatMap((b): [T, T][] => (isPair(a, b) ? [[a, b]] : [])),
+  );
+}
+
+/** Accents count: "Ba" is a father and "Bà" a grandmother. */
+function isSame(a: string | null, b: string | null): boolean {
+  return a === b || accentedWords(a ?? "").join() === accentedWords(b ?? "").join();
+}
+
+export function isOverlap(a: Lesson, b: Lesson): boolean {
+  return a.session.memberId === b.session.memberId && isHeld(a) && isHeld(b) && overlaps(a, b);
+}
+
+function isPickupClash(a: Run, b: Run): boolean {
+  return (
+    a.memberId !== b.memberId &&
+    Math.abs(minutesOf(a.endTime) - minutesOf(b.endTime)) < TRAVEL_MINUTES &&
+    isSame(a.collector, b.collector) &&
+    !isSame(a.place, b.place)
+  );
+}
+
+/** Takes what `plannedOn` gives for one day. */
+export function conflictsIn(lessons: readonly Lesson[]): Conflict[] {
+  const pickups = runsOf(lessons).filter((run) => run.collector && isRunHeld(run));
+  return [
+    ...pairsOf(lessons, isOverlap).map(([a, b]): Conflict => ({
+      kind: "overlap",
+      date: a.date,
+      runs: [toRun([a]), toRun([b])],
+    })),
+    ...pairsOf(pickups, isPickupClash).map((runs): Conflict => ({
+      kind: "pickup",
+      date: runs[0].lessons[0].date,
+      runs,
+    })),
+  ];
+}
+
+export function involves({ runs }: Conflict, sessions: readonly { id: string }[]): boolean {
+  return runs.some(({ lessons }) =>
+    lessons.some(({ session }) => sessions.some(({ id }) => id === session.id)),
+  );
+}
+
+/** What these classes of the timetable run into in their first weeks, each conflict once. */
+export function comingConflicts(
+  timetable: Timetable,
+  sessions: readonly ClassSession[],
+  today: Day,
+): Conflict[] {
+  const start = sessions[0]?.onlyOn ?? sessions[0]?.termStart ?? today;
+  const from = start > today ? start : today;
+  const found = new Map<string, Conflict>();
+  for (const date of eachDay(from, addDays(from, 27))) {
+    for (const conflict of conflictsIn(plannedOn(timetable, date))) {
+      const key = conflict.runs.map(({ lessons }) => lessons[0].session.id).join();
+      if (!found.has(key) && involves(conflict, sessions)) found.set(key, conflict);
+    }
+  }
+  return [...found.values()];
+}

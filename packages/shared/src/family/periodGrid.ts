@@ -1,0 +1,146 @@
+import { z } from "zod";
+import { text } from "../fields";
+import { type ClassEdit, withLiveChanges } from "./classEdits";
+import type { TimeSpan } from "./clock";
+import { type Part, PARTS, USUAL_PERIODS } from "./periods";
+import {
+  classFields,
+  type ClassSession,
+  type FamilyMember,
+  type Periods,
+  PERIODS_PER_PART,
+  periodsSchema,
+  type Term,
+  termInOrder,
+} from "./records";
+import { isSameTerm, isSchoolClass } from "./terms";
+
+export const SCHOOL_DAYS = [1, 2, 3, 4, 5, 6];
+export const CELLS_PER_PART = SCHOOL_DAYS.length * PERIODS_PER_PART;
+export const CELL_COUNT = PARTS.length * CELLS_PER_PART;
+
+/** Cells are numbered as a paper timetable is read: down each morning, then down each afternoon. */
+export function cellAt(index: number): { part: Part; weekday: number; period: number } {
+  return {
+    part: index < CELLS_PER_PART ? "morning" : "afternoon",
+    weekday: Math.floor((index % CELLS_PER_PART) / PERIODS_PER_PART) + 1,
+    period: index % PERIODS_PER_PART,
+  };
+}
+
+export const periodGridSchema = classFields
+  .pick({ place: true, collector: true, termStart: true, termEnd: true })
+  .extend({ subjects: z.array(text(60).nullable()).length(CELL_COUNT), periods: periodsSchema })
+  .check(termInOrder);
+
+export type PeriodGrid = z.output<typeof periodGridSchema>;
+
+const CELLS = Array.from({ length: CELL_COUNT }, (_, index) => cellAt(index));
+
+function timesOf(periods: Periods, index: number): TimeSpan | undefined {
+  const { part, period } = cellAt(index);
+  return periods[part][period];
+}
+
+/** -1 for a class that does not keep to the bells. */
+function cellOf(session: ClassSession, periods: Periods): number {
+  if (!isSchoolClass(session)) return -1;
+  return CELLS.findIndex(({ part, weekday, period }) => {
+    const times = periods[part][period];
+    return (
+      weekday === session.weekday &&
+      times?.startTime === session.startTime &&
+      times.endTime === session.endTime
+    );
+  });
+}
+
+function classesByCell(
+  own: readonly ClassSession[],
+  periods: Periods,
+  term: Term,
+): (ClassSession | undefined)[] {
+  const cells = Array.from<ClassSession | undefined>({ length: CELL_COUNT });
+  for (const session of own.filter((each) => isSameTerm(each, term))) {
+    const index = cellOf(session, periods);
+    if (index >= 0) cells[index] ??= session;
+  }
+  return cells;
+}
+
+function commonest(values: (string | null | undefined)[]): string | null {
+  const given = values.filter(Boolean);
+  const uses = (value: unknown): number => given.filter((each) => each === value).length;
+  return given.reduce((best, value) => (uses(value) > uses(best) ? value : best), null) ?? null;
+}
+
+/** `own` holds the member's classes alone. */
+export function readGrid(
+  member: FamilyMember,
+  own: readonly ClassSession[],
+  term: Term,
+): PeriodGrid {
+  const periods = member.periods ?? USUAL_PERIODS;
+  const cells = classesByCell(own, periods, term);
+  return {
+    ...term,
+    periods,
+    subjects: cells.map((session) => session?.subject ?? null),
+    place: commonest(cells.map((session) => session?.place)),
+    collector: commonest(cells.map((session) => session?.collector)),
+  };
+}
+
+/** What the grid does not show is kept: teachers, changed lessons, one day's other collector. */
+export function gridEdit(
+  member: FamilyMember,
+  own: readonly ClassSession[],
+  term: Term,
+  grid: PeriodGrid,
+  newId: () => string,
+): ClassEdit {
+  const before = readGrid(member, own, term);
+  const cells = classesByCell(own, before.periods, term);
+  const { place, collector, termStart, termEnd } = grid;
+
+  const filled = grid.subjects.flatMap((subject, index) => {
+    if (!subject) return [];
+    const old = cells[index];
+    const session = classFields.parse({
+      ...old,
+      ...timesOf(grid.periods, index),
+      id: old?.id ?? newId(),
+      memberId: member.id,
+      kind: "regular",
+      weekday: cellAt(index).weekday,
+      subject,
+      termStart,
+      termEnd,
+      ...(old?.subject !== subject && { teacher: null, groupId: null, alternateFrom: null }),
+      place: !old || old.place === before.place ? place : old.place,
+      collector: !old || old.collector === before.collector ? collector : old.collector,
+    });
+    return [withLiveChanges(session)];
+  });
+
+  // The bells belong to the member, so classes outside this grid follow them too.
+  const others = own
+    .filter((session) => isSchoolClass(session) && !cells.includes(session))
+    .map((session) => {
+      const index = cellOf(session, before.periods);
+      return withLiveChanges({
+        ...session,
+        ...(index >= 0 && timesOf(grid.periods, index)),
+        ...(isSameTerm(session, term) && { termStart, termEnd }),
+      });
+    });
+
+  const isChanged = (session: ClassSession): boolean =>
+    JSON.stringify(session) !== JSON.stringify(own.find(({ id }) => id === session.id));
+  return {
+    saved: [...filled, ...others].filter(isChanged),
+    removed: cells.flatMap((session, index) =>
+      session && !grid.subjects[index] ? [session.id] : [],
+    ),
+  };
+}
