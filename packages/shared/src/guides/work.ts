@@ -1,3 +1,100 @@
 import type { Guides } from "./guide";
 
-export const workGuides: Guides = {};
+export const workGuides: Guides = {
+  work: {
+    en: `# Work
+
+Tasks are grouped by when they are due. Tap a group's name to fold it.
+
+- **Add** a task with the plus, or a whole list with the lightning bolt (quick mode).
+- **Complete** a task with its circle. Nhịp always asks first.
+- **Swipe left** to postpone or complete.
+- **Mine, I assigned, Overdue** and **Important** narrow the list. Tap again to see everything.
+- **Search** needs no accents. With a connection it also finds tasks that ended over 90 days ago.
+- If you belong to several companies, tap the title to switch.
+
+A task with no time is overdue only once its day has ended.
+
+## For managers
+
+The sliders at the top open the management panel: choose a project or a person, or open the progress report. Press and hold a task to select several, then reassign them or move them to another project.`,
+    vi: `# Công việc
+
+Việc được xếp nhóm theo hạn. Chạm vào tên nhóm để thu gọn.
+
+- **Thêm** một việc bằng dấu cộng, hoặc cả danh sách bằng hình tia sét (Nhập nhanh).
+- **Hoàn thành** một việc bằng vòng tròn bên trái. Nhịp luôn hỏi lại trước.
+- **Vuốt sang trái** để dời hạn hoặc hoàn thành.
+- **Của tôi, Tôi giao, Quá hạn** và **Quan trọng** giúp lọc danh sách. Chạm lần nữa để xem tất cả.
+- **Tìm kiếm** không cần gõ dấu. Khi có mạng, bạn tìm được cả việc đã kết thúc hơn 90 ngày.
+- Nếu bạn thuộc nhiều công ty, chạm vào tiêu đề để chuyển.
+
+Việc không ghi giờ chỉ tính là quá hạn khi đã hết ngày.
+
+## Dành cho quản lý
+
+Nút thanh trượt ở trên cùng mở Bảng quản lý: chọn dự án, chọn người hoặc xem báo cáo tiến độ. Nhấn giữ một việc để chọn nhiều việc, rồi giao lại hoặc đổi dự án.`,
+  },
+  "work-calendar": {
+    en: `# Work calendar, meetings and trips
+
+Tap a day to see its agenda, and the month's name to open the whole month. A dot is one entry; a bar is a trip.
+
+- **Work calendar** shows tasks that have a date. **Meetings** and **Trips** show their own.
+- The plus adds an entry on the chosen day.
+- **Participants** see the meeting or trip in their own calendar and can comment on it.
+- For a regular meeting, choose **Repeat** under More. It shows on each of its days. To end the series, give it a last day.
+
+Times follow the company's time zone. Months over 90 days ago need a connection.`,
+    vi: `# Lịch làm việc, lịch họp và công tác
+
+Chạm vào một ngày để xem lịch ngày đó, chạm vào tên tháng để mở cả tháng. Mỗi chấm là một mục, vạch ngang là chuyến công tác.
+
+- **Lịch làm việc** gồm các việc đã có ngày. **Lịch họp** và **Công tác** có trang riêng.
+- Dấu cộng thêm một mục vào ngày đang chọn.
+- Người trong **Thành phần** sẽ thấy cuộc họp hoặc chuyến đi trên lịch của mình và có thể bình luận.
+- Với cuộc họp định kỳ, chọn **Lặp lại** trong Thêm chi tiết. Muốn dừng, hãy điền Lặp đến ngày.
+
+Giờ được tính theo múi giờ của công ty. Cần có mạng để xem các tháng cách đây hơn 90 ngày.`,
+  },
+  "work-task": {
+    en: `# A task
+
+- **Complete** asks first, and **Reopen** takes it back. **Status** has the other choices.
+- The star marks the task as important.
+- The **checklist** breaks it into steps. Two people can tick different steps at once, even offline.
+- Everyone who sees the task can **comment**.
+- **History** shows who changed what. It needs a connection.
+- Completing a repeating task adds the next one.
+
+The assignee, the creator and managers can edit. Only the creator and managers can delete. A small cloud means that your change is saved on this phone and waiting to be sent.`,
+    vi: `# Chi tiết công việc
+
+- **Hoàn thành** luôn hỏi lại trước; bấm nhầm thì chọn **Mở lại**. Các lựa chọn khác nằm trong **Trạng thái**.
+- Ngôi sao đánh dấu việc quan trọng.
+- **Các bước** giúp chia nhỏ việc. Hai người có thể cùng đánh dấu các bước khác nhau, kể cả khi mất mạng.
+- Ai xem được việc đều có thể **bình luận**.
+- **Lịch sử** cho biết ai đã sửa gì. Mục này cần có mạng.
+- Xong một việc lặp lại, lần kế tiếp sẽ tự được tạo.
+
+Người thực hiện, người tạo và quản lý được sửa. Chỉ người tạo và quản lý được xóa. Hình đám mây nhỏ nghĩa là thay đổi đã lưu trên máy và đang chờ gửi.`,
+  },
+  "work-quick": {
+    en: `# Quick mode
+
+Paste a list from a chat, type it, or dictate a line at a time. Each line becomes a task; bullets and blank lines are dropped.
+
+- **Who:** managers write \`@Lan\`, or \`@Ngọc Lan\` if two people share the name.
+- **When:** end the line with \`tomorrow\`, \`Friday\`, \`next Monday\` or \`15/1\` (day first). Vietnamese works too.
+
+The preview shows what was read. If a reading is wrong, tap it and the words go back into the title. Lines that name nobody or no date get the assignee and due date below the preview.`,
+    vi: `# Nhập nhanh
+
+Dán danh sách từ nhóm chat, gõ, hoặc đọc từng dòng. Mỗi dòng thành một việc; dấu đầu dòng và dòng trống được bỏ đi.
+
+- **Giao cho ai:** quản lý ghi \`@Lan\`, hoặc \`@Ngọc Lan\` nếu có người trùng tên.
+- **Hạn:** ghi ở cuối dòng, như \`ngày mai\`, \`thứ 6\`, \`thứ 2 tuần sau\` hoặc \`15/1\`. Gõ không dấu cũng được.
+
+Phần xem trước cho biết Nhịp đã hiểu thế nào. Nếu sai, chạm vào đó để giữ nguyên chữ trong tiêu đề. Dòng không ghi tên hay hạn sẽ dùng người thực hiện và hạn chung ở bên dưới.`,
+  },
+};

@@ -88,6 +88,10 @@ export function groupOf(task: Task, moment: Moment): TaskGroup {
   return moment.now >= placement.lateFrom ? "overdue" : placement.group;
 }
 
+function isOlder(one: Task, other: Task): boolean {
+  return one.createdAt === other.createdAt ? one.id < other.id : one.createdAt < other.createdAt;
+}
+
 /** Soonest first; finished and undated work newest first. Among equals, important work leads. */
 export function inListOrder(tasks: readonly Task[], momentOf: (task: Task) => Moment): Task[] {
   return tasks
@@ -96,7 +100,7 @@ export function inListOrder(tasks: readonly Task[], momentOf: (task: Task) => Mo
       (a, b) =>
         a.order - b.order ||
         Number(b.task.important) - Number(a.task.important) ||
-        (a.task.createdAt + a.task.id < b.task.createdAt + b.task.id ? -1 : 1),
+        (isOlder(a.task, b.task) ? -1 : 1),
     )
     .map(({ task }) => task);
 }

@@ -1,13 +1,15 @@
 import { addDays, type Day, daysBetween, startOfWeek } from "../days";
 import type { Task } from "../records/task";
-import { dayIn, endOf, shiftDays, startOf } from "../tasks/when";
+import { dayIn, shiftDays, type When } from "../tasks/when";
 
-type Dates = Pick<Task, "start" | "due">;
-
-/** Days to offer, all after both today and the deadline. */
-export function postponeDays({ due }: Dates, today: Day, timeZone: string): Day[] {
-  const dueDay = due ? dayIn(due, timeZone) : today;
-  const from = dueDay > today ? dueDay : today;
+/** Days to offer, all after both today and the task's own dates. */
+export function postponeDays(
+  { start, due }: Pick<Task, "start" | "due">,
+  today: Day,
+  timeZone: string,
+): Day[] {
+  const own = dayIn(due ?? start ?? today, timeZone);
+  const from = own > today ? own : today;
   const days = [
     addDays(from, 1),
     addDays(from, 2),
@@ -17,9 +19,7 @@ export function postponeDays({ due }: Dates, today: Day, timeZone: string): Day[
   return [...new Set(days)].sort();
 }
 
-/** The deadline keeps its time of day. A start that it would precede is dropped. */
-export function postponed({ start, due }: Dates, day: Day, timeZone: string): Dates {
-  const moved = due ? shiftDays(due, daysBetween(dayIn(due, timeZone), day), timeZone) : day;
-  const startsAfter = start !== null && startOf(start, timeZone) >= endOf(moved, timeZone);
-  return { start: startsAfter ? null : start, due: moved };
+/** The deadline on another day, at the same time of day. */
+export function movedDue(due: When | null, day: Day, timeZone: string): When {
+  return due ? shiftDays(due, daysBetween(dayIn(due, timeZone), day), timeZone) : day;
 }

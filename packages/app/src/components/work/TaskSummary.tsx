@@ -48,6 +48,7 @@ export function TaskSummary({ task, occurrence, note }: TaskSummaryProps): React
           {task.title}
         </AppText>
         <UnsentMark id={task.id} />
+        {task.repeat && <Mark icon="repeat" tone="muted" label={t("repeats")} />}
         {task.important && <Mark icon="star" tone="warning" label={t("important")} />}
       </Row>
       {facts.length > 0 && (
@@ -66,7 +67,6 @@ export function TaskSummary({ task, occurrence, note }: TaskSummaryProps): React
               {datesText(task, dates, today, timeZone)}
             </AppText>
           )}
-          {task.repeat && <Mark icon="repeat" tone="muted" label={t("repeats")} />}
         </Row>
       )}
     </Column>
@@ -75,7 +75,7 @@ export function TaskSummary({ task, occurrence, note }: TaskSummaryProps): React
 
 function Mark({ icon, tone, label }: { icon: IconName; tone: Tone; label: string }): ReactNode {
   return (
-    <View role="img" aria-label={label}>
+    <View accessible role="img" aria-label={label}>
       <Icon name={icon} size={17} tone={tone} />
     </View>
   );

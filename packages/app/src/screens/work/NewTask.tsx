@@ -4,7 +4,7 @@ import { boundedDay } from "@nhip/shared/tasks/when";
 import { blankTask, type TaskFormValues } from "@nhip/shared/work/form";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { IconButton } from "../../components/kit/IconButton";
+import { Chip } from "../../components/kit/Chip";
 import { NewTaskFrame, type NewTaskProps } from "../../components/work/form/NewTaskFrame";
 import { TaskForm } from "../../components/work/form/TaskForm";
 import { companyRecords } from "../../state/records";
@@ -43,7 +43,7 @@ function NewTaskForm({ companyId, defaults }: NewTaskProps): ReactNode {
       onSave={(values) => companyRecords("tasks").create({ ...values, companyId })}
       actions={
         !isEvent(initial) && (
-          <IconButton
+          <Chip
             icon="flash-outline"
             label={pages("quickMode")}
             onPress={() => router.replace("/work/quick")}

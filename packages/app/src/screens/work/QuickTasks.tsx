@@ -76,6 +76,9 @@ function QuickForm({ companyId, defaults }: NewTaskProps): ReactNode {
         />
       }
     >
+      {(projects.length > 1 || projectId !== null) && (
+        <PickerField form={form} name="projectId" label={t("projectId")} options={projects} />
+      )}
       <TextField
         form={form}
         name="text"
@@ -99,9 +102,6 @@ function QuickForm({ companyId, defaults }: NewTaskProps): ReactNode {
         </Column>
       )}
       <SectionLabel>{t("forEveryLine")}</SectionLabel>
-      {(projects.length > 1 || projectId !== null) && (
-        <PickerField form={form} name="projectId" label={t("projectId")} options={projects} />
-      )}
       {mayAssign && (
         <PickerField form={form} name="assigneeId" label={t("assigneeId")} options={assignees} />
       )}

@@ -1,19 +1,32 @@
 import { useValue } from "@legendapp/state/react";
 import type { TaskQuery } from "@nhip/shared/api/taskQuery";
+import type { Task } from "@nhip/shared/records/task";
+import { isInWindow } from "@nhip/shared/tasks/window";
+import type { Moment } from "@nhip/shared/work/placement";
 import { useEffect } from "react";
-import { companyRecords, useRecords } from "../records";
 import { deletedTaskIds$ } from "./actions";
 import { type TaskPages, useTaskPages } from "./useTaskPages";
 
 const PAGE_SIZE = 500;
 
-/** The server's tasks that are not on the phone. It pages on until it has `wanted` of them. */
-export function useOlderTasks(query: TaskQuery | undefined, wanted: number): TaskPages {
+interface Wish {
+  /** Pages are fetched until this many have been found. */
+  wanted: number;
+  /** The phone's tasks, which include an old one once it has been opened. */
+  held: readonly Task[];
+  moment: Moment;
+}
+
+/** The server's tasks that ended too long ago to be on the phone. */
+export function useOlderTasks(
+  query: TaskQuery | undefined,
+  { wanted, held, moment }: Wish,
+): TaskPages {
   const pages = useTaskPages(query && { ...query, limit: PAGE_SIZE });
-  const { records } = useRecords(companyRecords("tasks"), query ? undefined : "mine");
   const deleted = useValue(deletedTaskIds$);
-  const held = new Set(pages.tasks.length > 0 ? records.map(({ id }) => id) : []);
-  const tasks = pages.tasks.filter(({ id }) => !held.has(id) && !deleted.includes(id));
+  const old = pages.tasks.filter((task) => !isInWindow(task, moment.now, moment.timeZone));
+  const known = new Set(old.length > 0 ? [...deleted, ...held.map(({ id }) => id)] : []);
+  const tasks = old.filter(({ id }) => !known.has(id));
   const needsMore = pages.hasMore && tasks.length < wanted;
   useEffect(() => {
     if (needsMore) pages.loadMore();

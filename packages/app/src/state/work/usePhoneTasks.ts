@@ -4,6 +4,8 @@ import { inScope, type Scope } from "./scope";
 
 export interface PhoneTasks {
   tasks: Task[];
+  /** Those outside the scope too. */
+  held: Task[];
   /** "loading" until every shelf asked for is in; `tasks` holds those that are. */
   status: LoadStatus;
   retry(): void;
@@ -18,9 +20,10 @@ export function usePhoneTasks(scope: Scope, withClosed: boolean): PhoneTasks {
   const third: TaskShelf = withClosed && others.status === "ready" ? "closed" : second;
   const closed = useRecords(collection, third);
   const shelves = [mine, others, closed];
-  const loaded = [...new Set([mine.records, others.records, closed.records])];
+  const held = [...new Set([mine.records, others.records, closed.records])].flat();
   return {
-    tasks: inScope(loaded.flat(), scope),
+    tasks: inScope(held, scope),
+    held,
     status: shelves.find(({ status }) => status !== "ready")?.status ?? "ready",
     retry: () => shelves.forEach(({ retry }) => retry()),
   };

@@ -76,7 +76,7 @@ const FORMS = (
     [`${AFTER_BY}(${ANY_WEEKDAY})`, nextWeekday],
     [`${NAMED}(?:${AFTER_BY}|(?!24/7$))(\\d\\d?)/(\\d\\d?)(?:/(\\d{4}|\\d\\d))?`, dayAndMonth],
     [`${NAMED}(\\d\\d?)[.-](\\d\\d?)[.-](\\d{4})`, dayAndMonth],
-    [`(?<=(?:^|[ (])(?:hạn|ngày|deadline|due):? )(\\d\\d?)[.-](\\d\\d?)`, dayAndMonth],
+    [`(?<=(?:^|[ (])(?:hạn|hạn chót|ngày|deadline|due):? )(\\d\\d?)[.-](\\d\\d?)`, dayAndMonth],
     [`${NAMED}(\\d\\d?) tháng (\\d\\d?)(?: năm (\\d{4}))?`, dayAndMonth],
     [`${NAMED}(\\d\\d?)(?:st|nd|rd|th)? (${MONTH})(?: (\\d{4}))?`, dayAndNamedMonth],
     [
@@ -119,7 +119,7 @@ export function readClosingDate(text: string, today: Day): { rest: string; due: 
     const before = tail.slice(0, match.index);
     const due = NOT_A_DEADLINE.test(before) ? undefined : read(match.slice(1), today);
     if (!due) return undefined;
-    const rest = (head + before.replace(LEAD_IN, "")).replace(/\($/, "");
+    const rest = (head + before.replace(LEAD_IN, "")).replace(/\( ?$/, "");
     const closesEarlierBracket = rest.lastIndexOf("(") > rest.lastIndexOf(")");
     return { rest: closesEarlierBracket ? `${rest.replace(/[ ,;]+$/, "")})` : rest, due };
   }

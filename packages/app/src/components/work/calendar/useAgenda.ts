@@ -8,7 +8,7 @@ import {
   monthAround,
 } from "@nhip/shared/work/agenda";
 import { useScope } from "../../../state/work/scope";
-import { useCompanyDay } from "../../../state/work/time";
+import { useMoment } from "../../../state/work/time";
 import { useOlderTasks } from "../../../state/work/useOlderTasks";
 import { type PhoneTasks, usePhoneTasks } from "../../../state/work/usePhoneTasks";
 import type { TaskPages } from "../../../state/work/useTaskPages";
@@ -21,17 +21,19 @@ interface Agenda {
 
 /** A month's entries. One that reaches back past what the phone keeps is completed by the server. */
 export function useAgenda(companyId: string, calendar: Calendar, month: Day): Agenda {
-  const { today, timeZone } = useCompanyDay(companyId);
+  const moment = useMoment(companyId);
+  const { today, timeZone } = moment;
   const scope = useScope(companyId, CALENDARS[calendar]);
   const days = monthAround(month);
   const from = days[0] ?? month;
   const to = days.at(-1) ?? month;
   const source = usePhoneTasks(scope, true);
   const isOld = from <= addDays(today, -WINDOW_DAYS);
-  const older = useOlderTasks(
-    isOld ? { ...scope, occursFrom: from, occursTo: to } : undefined,
-    Infinity,
-  );
+  const older = useOlderTasks(isOld ? { ...scope, occursFrom: from, occursTo: to } : undefined, {
+    wanted: Infinity,
+    held: source.held,
+    moment,
+  });
   const agenda = agendaOf([...source.tasks, ...older.tasks], from, to, timeZone);
   return { agenda, source, older };
 }

@@ -46,6 +46,7 @@ export function TaskStatusBar({ task, mayEdit }: { task: Task; mayEdit: boolean 
 
 function StatusActions({ task }: { task: Task }): ReactNode {
   const [sheet, setSheet] = useState<"status" | "postpone">();
+  const isSeries = isEvent(task) && task.repeat !== null;
   const close = (): void => setSheet(undefined);
 
   async function setStatus(status: TaskStatus): Promise<void> {
@@ -55,14 +56,15 @@ function StatusActions({ task }: { task: Task }): ReactNode {
 
   return (
     <Column gap={4} style={styles.actions}>
-      {isOpen(task) ? (
+      {isOpen(task) && !isSeries && (
         <Button
           look={isEvent(task) ? "soft" : "primary"}
           icon="checkmark"
           label={words("complete")}
           onPress={() => setStatus("done")}
         />
-      ) : (
+      )}
+      {!isOpen(task) && (
         <Button look="soft" icon="refresh" label={t("reopen")} onPress={() => setStatus("todo")} />
       )}
       <Row wrap style={styles.chips}>

@@ -1,7 +1,8 @@
+import { type Day, daysBetween } from "@nhip/shared/days";
 import { CALENDAR_KINDS } from "@nhip/shared/records/task";
 import { isManager } from "@nhip/shared/records/viewer";
 import { isEvent } from "@nhip/shared/tasks/rules";
-import { dayIn } from "@nhip/shared/tasks/when";
+import { dayIn, shiftDays, when } from "@nhip/shared/tasks/when";
 import { taskFormSchema, type TaskFormValues } from "@nhip/shared/work/form";
 import { Fragment, type ReactNode, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
@@ -50,9 +51,18 @@ export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
   const { errors } = useFormState({ control });
   const [wantsMore, setWantsMore] = useState(false);
 
+  /** A meeting or trip that is moved keeps its length. */
+  function moveEndAlong(day: Day): void {
+    const due = form.getValues("due");
+    if (start && due && [start, due].every((one) => when.safeParse(one).success)) {
+      const moved = shiftDays(due, daysBetween(dayIn(start, timeZone), day), timeZone);
+      form.setValue("due", moved, { shouldDirty: true });
+    }
+  }
+
   const takesPlace = isEvent({ calendarKind });
   const at = (name: FieldName) => ({ form, name, label: fieldLabel(name, { calendarKind }) });
-  const when = { companyId, timed: calendarKind === "meeting" };
+  const dated = { companyId, timed: calendarKind === "meeting" };
   const kinds = CALENDAR_KINDS.map((value) => ({ value, label: words(value) }));
   const typeOptions = types.map((value) => ({ value, label: value ?? common("none") }));
   const fields: Record<FieldName, ReactNode> = {
@@ -65,9 +75,9 @@ export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
       <PickerField {...at("projectId")} options={projects} />
     ),
     type: types.length > 1 && <PickerField {...at("type")} options={typeOptions} />,
-    start: <WhenField {...at("start")} {...when} />,
+    start: <WhenField {...at("start")} {...dated} onDay={takesPlace ? moveEndAlong : undefined} />,
     due: (
-      <WhenField {...at("due")} {...when} usualDay={start ? dayIn(start, timeZone) : undefined} />
+      <WhenField {...at("due")} {...dated} usualDay={start ? dayIn(start, timeZone) : undefined} />
     ),
     location: <TextField {...at("location")} />,
     participantIds: (takesPlace || initial.participantIds.length > 0) && (

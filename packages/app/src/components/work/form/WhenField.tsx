@@ -3,6 +3,7 @@ import { boundedDay, dayIn, type When } from "@nhip/shared/tasks/when";
 import { timeIn, whenAt } from "@nhip/shared/work/clock";
 import { type ReactNode, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
+import { StyleSheet } from "react-native-unistyles";
 import { useCompanyDay } from "../../../state/work/time";
 import { common } from "../../../strings/common";
 import { t } from "../../../strings/workTask";
@@ -19,6 +20,8 @@ interface Props<Typed extends FieldValues> extends FieldProps<Typed> {
   timed?: boolean;
   /** The day that a time belongs to when none has been chosen. The default is today. */
   usualDay?: Day;
+  /** Told of each real day that is chosen. */
+  onDay?: (day: Day) => void;
 }
 
 /** A day, and if wanted a time on the company's clocks. */
@@ -29,6 +32,7 @@ export function WhenField<Typed extends FieldValues>({
   companyId,
   timed,
   usualDay,
+  onDay,
 }: Props<Typed>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   const { today, timeZone } = useCompanyDay(companyId);
@@ -44,6 +48,7 @@ export function WhenField<Typed extends FieldValues>({
     setTime(newDay && newTime);
     const isReal = newDay !== null && boundedDay.safeParse(newDay).success;
     field.onChange(isReal ? whenAt(newDay, newTime, timeZone) : newDay);
+    if (isReal) onDay?.(newDay);
   }
 
   return (
@@ -52,25 +57,29 @@ export function WhenField<Typed extends FieldValues>({
       hint={isElsewhere ? t("companyTime", { zone: timeZone }) : undefined}
       error={fieldState.error}
     >
-      <Column gap={4}>
-        <DateInput
-          optional
-          mode="date"
-          label={label}
-          value={day}
-          invalid={fieldState.invalid}
-          onChange={(next) => change(next, time)}
-        />
-        {showsTime ? (
+      <Row wrap gap={4}>
+        <Column style={styles.day}>
           <DateInput
             optional
-            mode="time"
-            label={t("timeOf", { field: label })}
-            value={time}
-            onChange={(next) => change(day ?? usualDay ?? today, next)}
+            mode="date"
+            label={label}
+            value={day}
+            invalid={fieldState.invalid}
+            onChange={(next) => change(next, time)}
           />
+        </Column>
+        {showsTime ? (
+          <Column style={styles.time}>
+            <DateInput
+              optional
+              mode="time"
+              label={t("timeOf", { field: label })}
+              value={time}
+              onChange={(next) => change(day ?? usualDay ?? today, next)}
+            />
+          </Column>
         ) : (
-          <Row wrap>
+          <Row style={!day && styles.ownLine}>
             {day ? (
               <Chip icon="time-outline" label={t("addTime")} onPress={() => setWantsTime(true)} />
             ) : (
@@ -81,7 +90,13 @@ export function WhenField<Typed extends FieldValues>({
             )}
           </Row>
         )}
-      </Column>
+      </Row>
     </Field>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  day: { flexGrow: 3, flexBasis: 86 + 104 * theme.scale },
+  time: { flexGrow: 2, flexBasis: 86 + 50 * theme.scale },
+  ownLine: { width: "100%" },
+}));

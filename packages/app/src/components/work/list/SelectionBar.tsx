@@ -1,7 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import { changedFields } from "@nhip/shared/records/edits";
 import type { Task } from "@nhip/shared/records/task";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useDismissKey } from "../../../hooks/useDismissKey";
 import { showToast } from "../../../services/toast";
 import { companyRecords } from "../../../state/records";
@@ -35,8 +35,10 @@ export function SelectionBar({ companyId }: { companyId: string }): ReactNode {
   const members = useMemberOptions(companyId);
   const projects = useProjectOptions(companyId);
   const [asking, setAsking] = useState<"assignee" | "project">();
-  useDismissKey(stopSelecting);
   const picker = { chosen: [], onClose: () => setAsking(undefined) };
+  useDismissKey(asking ? picker.onClose : stopSelecting);
+  // Selecting ends with the screen.
+  useEffect(() => stopSelecting, []);
   const button = { grow: true, look: "soft", disabled: count === 0 } as const;
   return (
     <Column gap={0}>

@@ -21,7 +21,12 @@ interface Props {
   kinds?: readonly CalendarKind[];
 }
 
-const search = createSearch((task: Task) => [task.title, task.description, task.location]);
+const search = createSearch((task: Task) => [
+  task.title,
+  task.description,
+  task.location,
+  task.type,
+]);
 const SCREENFUL = 20;
 const SERVER_PAUSE_MS = 250;
 const OLDER_HEAD = { id: "older" };
@@ -35,7 +40,8 @@ function byUrgency(tasks: readonly Task[], moment: Moment): Task[] {
 export function TaskSearch({ companyId, query, kinds }: Props): ReactNode {
   const scope = useScope(companyId, kinds);
   const source = usePhoneTasks(scope, true);
-  const sorted = byUrgency(source.tasks, useMoment(companyId));
+  const moment = useMoment(companyId);
+  const sorted = byUrgency(source.tasks, moment);
   const found = search(sorted, query);
 
   const [reached, setReached] = useState({ query: "", wanted: 0 });
@@ -44,7 +50,7 @@ export function TaskSearch({ companyId, query, kinds }: Props): ReactNode {
   const needsServer = source.status === "ready" && (wanted > 0 || found.length < SCREENFUL);
   const older = useOlderTasks(
     needsServer && settledQuery === query ? { ...scope, q: query } : undefined,
-    wanted || SCREENFUL,
+    { wanted: wanted || SCREENFUL, held: source.held, moment },
   );
   const isWaiting = settledQuery !== query || older.status === "loading";
 

@@ -1,0 +1,224 @@
+import { answer, button, field, signIn, swipe, text } from "./support/app";
+import { PHONE } from "./support/browser";
+import { expect, test } from "./support/fixtures";
+
+const card = (page, title) => page.getByRole("button", { name: new RegExp(`^${title}`) });
+const choice = (scope, name) => scope.getByRole("checkbox", { name, exact: true });
+const sheet = (page) => page.getByRole("dialog");
+
+/** A day counted from today, in Vietnam. */
+const day = (offset) =>
+  new Date(Date.now() + (offset * 24 + 7) * 3_600_000).toISOString().slice(0, 10);
+
+const add = (who, title, fields) =>
+  who.post("/tasks", { companyId: who.companyId, title, ...fields });
+const saved = (who, task) => expect.poll(() => who.get(`/tasks/${task.id}`));
+const tasksOf = async (who) => (await who.get(`/tasks?companyId=${who.companyId}`)).items;
+
+async function openWork(page, who) {
+  await signIn(page, who.login);
+  await button(page, "Work").click();
+}
+
+test("check 1", async ({ page, admin }) => {
+  await openWork(page, admin);
+  await expect(text(page, "No tasks yet")).toBeVisible();
+  await button(page, "Add task").click();
+  await field(page, "Title").fill("Quote for client");
+  await button(page, "Save").click();
+  await expect(card(page, "Quote for client")).toBeVisible();
+  await expect.poll(() => tasksOf(admin)).toMatchObject([{ title: "Quote for client" }]);
+});
+
+test("check 2", async ({ page, admin }) => {
+  const task = await add(admin, "Quote for client");
+  await openWork(page, admin);
+  await card(page, "Quote for client").click();
+
+  await button(page, "Complete").click();
+  await answer(page, "Cancel");
+  await expect(text(page, "To do")).toBeVisible();
+  expect(await admin.get(`/tasks/${task.id}`)).toEqual(task);
+
+  await button(page, "Complete").click();
+  await answer(page, "Complete");
+  await expect(text(page, "Done")).toBeVisible();
+  await saved(admin, task).toMatchObject({ status: "done" });
+});
+
+test("check 3", async ({ page, admin }) => {
+  const project = await admin.post("/projects", { companyId: admin.companyId, name: "Showroom" });
+  const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
+  await openWork(page, admin);
+  await button(page, "Quick mode").click();
+  await field(page, "Tasks, one per line").fill(
+    "- Gửi báo giá @Lan ngày mai\n\n2. Gọi @Tuấn\n✅ Đọc báo Tuổi Trẻ hôm nay",
+  );
+  await expect(text(page, "3 tasks will be added")).toBeVisible();
+  await expect(page.getByText("@Tuấn fits nobody")).toBeVisible();
+  await button(page, "Keep in the title: Today").click();
+  await button(page, "Project: No project").click();
+  await choice(sheet(page), "Showroom").click();
+  await button(page, "Save").click();
+
+  await expect(card(page, ".*Showroom")).toHaveCount(3);
+  const inProject = (title, assigneeId, due) =>
+    expect.objectContaining({ title, assigneeId, due, projectId: project.id });
+  await expect.poll(() => tasksOf(admin)).toHaveLength(3);
+  expect(await tasksOf(admin)).toEqual(
+    expect.arrayContaining([
+      inProject("Gửi báo giá", lan.userId, day(1)),
+      inProject("Gọi @Tuấn", admin.userId, null),
+      inProject("Đọc báo Tuổi Trẻ hôm nay", admin.userId, null),
+    ]),
+  );
+});
+
+test("the form names each bad field and keeps what was typed", async ({ page, admin }) => {
+  await add(admin, "Earlier");
+  await openWork(page, admin);
+  await button(page, "Add task").click();
+  await button(page, "Save").click();
+  await expect(text(page, "Title: This is required")).toBeVisible();
+
+  await field(page, "Title").fill("x".repeat(201));
+  await field(page, "Due").fill("0202-01-01");
+  await expect(text(page, "Title: At most 200 characters")).toBeVisible();
+  await expect(text(page, "Due: Enter a real date")).toBeVisible();
+  await expect(field(page, "Title")).toHaveValue("x".repeat(201));
+
+  await field(page, "Title").fill("Nộp tờ khai");
+  await field(page, "Due").fill(day(1));
+  await button(page, "More").click();
+  await field(page, "Start").fill(day(2));
+  await button(page, "Save").click();
+  await expect(text(page, "Due: The due date cannot be before the start")).toBeVisible();
+
+  await button(page, "Cancel").click();
+  await answer(page, "Keep editing");
+  await button(page, "Remove Start").click();
+  await choice(page, "Daily").click();
+  await button(page, "Save").click();
+
+  await choice(page, "Mark as done: Nộp tờ khai").click();
+  await answer(page, "Complete");
+  await expect
+    .poll(async () => (await tasksOf(admin)).map(({ status, due }) => `${status} ${due}`).sort())
+    .toEqual([`done ${day(1)}`, `todo ${day(2)}`, "todo null"]);
+});
+
+test("Home marks overdue work; the list postpones, filters and reassigns", async ({
+  page,
+  admin,
+}) => {
+  const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
+  const late = await add(admin, "Late one", { due: day(-1) });
+  const due = await add(admin, "Due one", { due: day(0), important: true });
+  await add(admin, "Handed over", { due: day(0), assigneeId: lan.userId });
+  await signIn(page, admin.login);
+  await expect(card(page, "Late one")).toContainText("Overdue");
+  await expect(card(page, "Due one")).not.toContainText("Overdue");
+  await expect(card(page, "Handed over")).toBeHidden();
+
+  await button(page, "Work").click();
+  await choice(page, "I assigned 1").click();
+  await expect(card(page, "Handed over")).toBeVisible();
+  await expect(card(page, "Due one")).toBeHidden();
+  await choice(page, "Mine 2").click();
+
+  await swipe(page, card(page, "Late one"));
+  await button(page, "Postpone").click();
+  await button(sheet(page), "Tomorrow").click();
+  await expect(choice(page, "Overdue 0")).toBeVisible();
+  await saved(admin, late).toMatchObject({ due: day(1) });
+
+  await card(page, "Late one").click({ delay: 700 });
+  await choice(page, "Due one").click();
+  await button(page, "Reassign").click();
+  await choice(sheet(page), "Nguyễn Thị Lan").click();
+  await expect(choice(page, "I assigned 3")).toBeVisible();
+  await saved(admin, due).toMatchObject({ assigneeId: lan.userId });
+});
+
+test("search and the calendars reach what only the server keeps", async ({ page, admin }) => {
+  const longAgo = day(-150);
+  await add(admin, "Gặp anh Dương");
+  await add(admin, "Sửa đường ống", { status: "done" });
+  await add(admin, "Làm đường nội bộ", {
+    due: longAgo,
+    status: "done",
+    completedAt: `${longAgo}T03:00:00Z`,
+  });
+  await openWork(page, admin);
+  await page.getByRole("searchbox").or(page.getByRole("textbox")).fill("đường");
+  const top = async (title) => (await card(page, title).boundingBox()).y;
+  await expect(card(page, "Làm đường nội bộ")).toBeVisible();
+  expect(await top("Sửa đường ống")).toBeLessThan(await top("Gặp anh Dương"));
+  await button(page, "Clear").click();
+
+  await button(page, "Meetings").click();
+  await button(page, "Add meeting").click();
+  await field(page, "Title").fill("Giao ban");
+  await field(page, "Time (Start)").fill("08:30");
+  await button(page, "More").click();
+  await choice(page, "Weekly").click();
+  await button(page, "Save").click();
+  await expect(card(page, "Giao ban.*Today 08:30")).toBeVisible();
+  await button(page, "Next week").click();
+  await expect(page.getByRole("radio", { checked: true })).toHaveAccessibleName(/: 1$/);
+
+  await button(page, "Work calendar").click();
+  await button(page, "Go to today").click();
+  await page.getByRole("button", { name: /^\w+ \d{4}$/ }).click();
+  const month = new Date(longAgo).toLocaleString("en", { month: "long", timeZone: "UTC" });
+  while (!(await page.getByRole("button", { name: `${month} 2` }).isVisible()))
+    await button(page, "Previous month").click();
+  await page.getByRole("radio", { name: /: 1$/ }).click();
+  await card(page, "Làm đường nội bộ").click();
+  await expect(button(page, "Reopen")).toBeVisible();
+});
+
+test("two people tick different items offline, and both ticks stay", async ({
+  page,
+  browser,
+  server,
+  admin,
+}) => {
+  const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
+  await add(admin, "Hồ sơ thầu", { assigneeId: lan.userId });
+  await openWork(page, admin);
+  await card(page, "Hồ sơ thầu").click();
+  for (const item of ["Báo giá", "Bảo lãnh"]) {
+    await field(page, "New checklist item").fill(item);
+    await field(page, "New checklist item").press("Enter");
+    await expect(choice(page, item)).toBeVisible();
+  }
+
+  const phone = await browser.newContext({ ...PHONE, baseURL: server.url });
+  const hers = await phone.newPage();
+  await openWork(hers, lan);
+  await card(hers, "Hồ sơ thầu").click();
+  await expect(choice(hers, "Bảo lãnh")).toBeVisible();
+  await expect(button(hers, "Delete")).toBeHidden();
+
+  const phones = [page.context(), phone];
+  await Promise.all(phones.map((one) => one.setOffline(true)));
+  await choice(page, "Báo giá").click();
+  await choice(hers, "Bảo lãnh").click();
+  await button(hers, "Begin").click();
+  await field(hers, "Write a comment").fill("Em đã xin bảo lãnh");
+  await button(hers, "Send").click();
+  await expect(hers.getByRole("img", { name: "Not sent yet" })).toHaveCount(3);
+
+  await phone.setOffline(false);
+  await expect(hers.getByRole("img", { name: "Not sent yet" })).toHaveCount(0);
+  await page.context().setOffline(false);
+  await expect(text(page, "Em đã xin bảo lãnh")).toBeVisible();
+  await expect(text(page, "Checklist · 2/2")).toBeVisible();
+  await expect
+    .poll(async () => (await admin.get(`/checklist-items?companyId=${admin.companyId}`)).items)
+    .toMatchObject([{ done: true }, { done: true }]);
+  await button(page, "History").click();
+  await expect(text(page, "Status: To do → In progress")).toBeVisible();
+  await phone.close();
+});

@@ -1,0 +1,11 @@
+import { expect, it } from "vitest";
+import { timeIn, whenAt } from "./clock";
+
+it.each([
+  ["Asia/Ho_Chi_Minh", "2027-03-10", "00:30", "2027-03-09T17:30:00.000Z"],
+  ["Europe/Berlin", "2020-10-25", "09:00", "2020-10-25T08:00:00.000Z"],
+  ["UTC", "2027-03-10", null, "2027-03-10"],
+])("reads and writes the clocks of %s", (zone, day, time, when) => {
+  expect(whenAt(day, time, zone)).toBe(when);
+  expect(timeIn(when, zone)).toBe(time);
+});
