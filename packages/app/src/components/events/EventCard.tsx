@@ -7,6 +7,7 @@ import { useToday } from "../../state/clock";
 import { t } from "../../strings/events";
 import { formatCountdown, formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 import { AppText } from "../kit/AppText";
 import { Badge } from "../kit/Badge";
 import { Card } from "../kit/Card";
@@ -33,11 +34,11 @@ export function EventCard({ event }: { event: LifeEvent }): ReactNode {
             )}
           </Row>
           <AppText variant="small" tone="muted">
-            {[t(event.kind), next && formatYears(event, next)].filter(Boolean).join(" · ")}
+            {joinFacts(t(event.kind), next && formatYears(event, next))}
           </AppText>
           {date && (
             <AppText variant="small" tone="muted">
-              {[formatDay(date), formatLunarOf(date)].filter(Boolean).join(" · ")}
+              {joinFacts(formatDay(date), formatLunarOf(date))}
             </AppText>
           )}
         </Column>

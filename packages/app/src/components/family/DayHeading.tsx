@@ -5,9 +5,9 @@ import { useToday } from "../../state/clock";
 import { common } from "../../strings/common";
 import { formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 import { AppText } from "../kit/AppText";
 import { Column } from "../kit/Layout";
-import { joinFacts } from "./wording";
 
 /** `timeless` leaves out "Today", for a picture that is read later. */
 export function DayHeading({ date, timeless }: { date: Day; timeless?: boolean }): ReactNode {

@@ -6,12 +6,13 @@ import { useToday } from "../../state/clock";
 import { familyMembers } from "../../state/family/records";
 import { useRecord } from "../../state/records";
 import { formatCountdown } from "../../ui/countdown";
+import { joinFacts } from "../../ui/joinFacts";
 import { AppText } from "../kit/AppText";
 import { Card } from "../kit/Card";
 import { Column, Row } from "../kit/Layout";
 import { MemberAvatar } from "./MemberAvatar";
 import { useMemberInks } from "./useMemberInks";
-import { examFacts, joinFacts } from "./wording";
+import { examFacts } from "./wording";
 
 export function ExamCard({ exam }: { exam: Exam }): ReactNode {
   const today = useToday();

@@ -6,11 +6,12 @@ import { familyMembers } from "../../state/family/records";
 import { useRecord } from "../../state/records";
 import { t } from "../../strings/family";
 import { formatCountdown } from "../../ui/countdown";
+import { joinFacts } from "../../ui/joinFacts";
 import { AppText } from "../kit/AppText";
 import { Card } from "../kit/Card";
 import { MemberName } from "./MemberName";
 import { useMemberInks } from "./useMemberInks";
-import { examFacts, joinFacts } from "./wording";
+import { examFacts } from "./wording";
 
 /** The large countdown, in the member's colour until the exam has passed. */
 export function ExamHero({ exam, onPress }: { exam: Exam; onPress?: () => void }): ReactNode {

@@ -3,11 +3,12 @@ import type { Family } from "@nhip/shared/family/memberDay";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "../../strings/family";
+import { joinFacts } from "../../ui/joinFacts";
 import { ListRow } from "../kit/ListRow";
 import { Page } from "../kit/Page";
 import { RowGroup } from "../kit/RowGroup";
 import { MemberAvatar } from "./MemberAvatar";
-import { formatTerm, joinFacts } from "./wording";
+import { formatTerm } from "./wording";
 
 export function MembersPage({ family: { members } }: { family: Family }): ReactNode {
   const namesOf = (ids: string[]): string =>

@@ -4,11 +4,12 @@ import { type ReactNode, useState } from "react";
 import type { ViewProps } from "react-native";
 import { openLesson } from "../../services/family/links";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { Sheet } from "../kit/Sheet";
 import { Tap } from "../kit/Tap";
-import { formatSpan, joinFacts, lessonTag } from "./wording";
+import { formatSpan, lessonTag } from "./wording";
 
 interface Props {
   run: Run;

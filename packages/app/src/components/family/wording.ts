@@ -5,10 +5,7 @@ import type { MemberDay } from "@nhip/shared/family/memberDay";
 import type { ClassSession, Exam, Term } from "@nhip/shared/family/records";
 import { t } from "../../strings/family";
 import { formatDay, formatWeekday } from "../../ui/format";
-
-export function joinFacts(...facts: (string | null | undefined | false)[]): string {
-  return facts.filter(Boolean).join(" · ");
-}
+import { joinFacts } from "../../ui/joinFacts";
 
 export function formatSpan({ startTime, endTime }: TimeSpan): string {
   return `${startTime}–${endTime}`;

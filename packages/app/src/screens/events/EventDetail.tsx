@@ -14,6 +14,7 @@ import { useFoundRecord } from "../../state/records";
 import { t } from "../../strings/events";
 import { formatCountdown, formatLunar, formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 
 export function EventDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -37,7 +38,7 @@ export function EventDetail(): ReactNode {
             tinted
             label={formatDay(next, "long")}
             figure={formatCountdown(next, today)}
-            hint={[formatLunarOf(next), formatYears(event, next)].filter(Boolean).join(" · ")}
+            hint={joinFacts(formatLunarOf(next), formatYears(event, next))}
           />
         </Row>
       )}

@@ -26,6 +26,7 @@ import { useFoundRecord } from "../../state/records";
 import { t } from "../../strings/events";
 import { formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 
 const REMINDER_DAYS = [null, 0, 1, 3, 7];
 
@@ -84,9 +85,7 @@ function Fields({ event }: { event?: LifeEvent }): ReactNode {
         <Banner
           tone="accent"
           icon="calendar-outline"
-          text={[t("fallsOn", { date: formatDay(next, "long") }), formatLunarOf(next)]
-            .filter(Boolean)
-            .join(" · ")}
+          text={joinFacts(t("fallsOn", { date: formatDay(next, "long") }), formatLunarOf(next))}
         />
       )}
       <ChoiceField

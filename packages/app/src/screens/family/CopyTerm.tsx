@@ -5,7 +5,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { TermFields } from "../../components/family/forms/TermFields";
 import { WithFamily } from "../../components/family/WithFamily";
-import { formatTerm, joinFacts } from "../../components/family/wording";
+import { formatTerm } from "../../components/family/wording";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { SwitchField } from "../../components/forms/SwitchField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
@@ -16,6 +16,7 @@ import { useToday } from "../../state/clock";
 import { saveClasses } from "../../state/family/edits";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
+import { joinFacts } from "../../ui/joinFacts";
 
 export function CopyTerm(): ReactNode {
   const { memberId, term = "" } = useLocalSearchParams<{ memberId: string; term?: string }>();

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { ExamHero } from "../../components/family/ExamHero";
-import { joinFacts } from "../../components/family/wording";
 import { DetailScreen } from "../../components/records/DetailScreen";
 import { Facts } from "../../components/records/Facts";
 import { MissingRecord } from "../../components/records/MissingRecord";
@@ -10,6 +9,7 @@ import { useFoundRecord } from "../../state/records";
 import { t } from "../../strings/family";
 import { formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 
 export function ExamDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

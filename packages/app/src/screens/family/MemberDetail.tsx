@@ -7,7 +7,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { MemberAvatar } from "../../components/family/MemberAvatar";
 import { WithFamily } from "../../components/family/WithFamily";
-import { examFacts, formatSchedule, formatTerm, joinFacts } from "../../components/family/wording";
+import { examFacts, formatSchedule, formatTerm } from "../../components/family/wording";
 import { ListRow } from "../../components/kit/ListRow";
 import { RowGroup } from "../../components/kit/RowGroup";
 import { DetailScreen } from "../../components/records/DetailScreen";
@@ -15,6 +15,7 @@ import { openExam, termLink } from "../../services/family/links";
 import { useToday } from "../../state/clock";
 import { removeMember } from "../../state/family/edits";
 import { t } from "../../strings/family";
+import { joinFacts } from "../../ui/joinFacts";
 
 export function MemberDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -11,7 +11,6 @@ import { useWatch } from "react-hook-form";
 import { ConflictBanners } from "../../components/family/ConflictBanners";
 import { TimeFields } from "../../components/family/forms/TimeFields";
 import { WithFamily } from "../../components/family/WithFamily";
-import { joinFacts } from "../../components/family/wording";
 import { DateField } from "../../components/forms/DateField";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useRecordForm } from "../../components/forms/useRecordForm";
@@ -19,6 +18,7 @@ import { saveLessonChange } from "../../state/family/edits";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 
 interface Props {
   family: Family;

@@ -20,7 +20,6 @@ import { collectorsOf, placesOf, subjectsFor } from "../../components/family/for
 import { TermFields } from "../../components/family/forms/TermFields";
 import { MemberAvatar } from "../../components/family/MemberAvatar";
 import { WithFamily } from "../../components/family/WithFamily";
-import { joinFacts } from "../../components/family/wording";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { GroupHeader } from "../../components/kit/GroupHeader";
@@ -36,6 +35,7 @@ import { familyMembers } from "../../state/family/records";
 import { likelyMemberId } from "../../state/family/view";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
+import { joinFacts } from "../../ui/joinFacts";
 
 export function PeriodsForm(): ReactNode {
   const { memberId, term } = useLocalSearchParams<{ memberId?: string; term?: string }>();

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { InviteCard } from "../../components/admin/InviteCard";
+import { Countdowns } from "../../components/home/Countdowns";
 import { Greeting } from "../../components/home/Greeting";
 import { ModuleGrid } from "../../components/home/ModuleGrid";
 import { InboxButton } from "../../components/inbox/InboxButton";
@@ -23,6 +24,7 @@ export function Home(): ReactNode {
         <Greeting />
         <SyncBanner />
         <InviteCard />
+        <Countdowns />
         <TodayTasks />
         <ModuleGrid />
       </Page>

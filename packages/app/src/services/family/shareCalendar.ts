@@ -1,9 +1,9 @@
 import type { Day } from "@nhip/shared/days";
 import { calendarFile } from "@nhip/shared/family/calendarFile";
 import type { Family } from "@nhip/shared/family/memberDay";
-import { joinFacts } from "../../components/family/wording";
 import { t } from "../../strings/family";
 import { moduleName } from "../../strings/modules";
+import { joinFacts } from "../../ui/joinFacts";
 import { files } from "../files";
 import { newId } from "../ids";
 

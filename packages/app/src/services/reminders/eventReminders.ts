@@ -5,6 +5,7 @@ import { lifeEvents } from "../../state/events/records";
 import { t } from "../../strings/events";
 import { formatCountdown, formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 import type { ReminderSource } from "./reminder";
 
 const TIME = "08:00";
@@ -15,8 +16,10 @@ export const eventReminders: ReminderSource = {
       id: `event:${event.id}:${on}`,
       at: parseISO(`${on}T${TIME}`).getTime(),
       title: `${t(event.kind)}: ${event.personName}`,
-      body: [formatCountdown(date, on), formatDay(date, "withWeekday"), formatLunarOf(date)].join(
-        " · ",
+      body: joinFacts(
+        formatCountdown(date, on),
+        formatDay(date, "withWeekday"),
+        formatLunarOf(date),
       ),
       href: `/events/${event.id}`,
     }));

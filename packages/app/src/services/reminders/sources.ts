@@ -1,4 +1,6 @@
+import { eventReminders } from "./eventReminders";
+import { examReminders } from "./examReminders";
 import type { ReminderSource } from "./reminder";
 import { workReminders } from "./workReminders";
 
-export const REMINDER_SOURCES: ReminderSource[] = [workReminders];
+export const REMINDER_SOURCES: ReminderSource[] = [workReminders, examReminders, eventReminders];

@@ -7,11 +7,11 @@ import { useToday } from "../../../state/clock";
 import { t } from "../../../strings/family";
 import { formatLunarOf } from "../../../ui/countdown";
 import { formatDay } from "../../../ui/format";
+import { joinFacts } from "../../../ui/joinFacts";
 import { GUTTER } from "../../../ui/theme";
 import { AppText } from "../../kit/AppText";
 import { Icon } from "../../kit/Icon";
 import { Tap } from "../../kit/Tap";
-import { joinFacts } from "../wording";
 
 interface Props {
   monday: Day;

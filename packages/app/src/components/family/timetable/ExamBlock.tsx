@@ -3,9 +3,10 @@ import type { ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
 import { openExam } from "../../../services/family/links";
 import { t } from "../../../strings/family";
+import { joinFacts } from "../../../ui/joinFacts";
 import { Tap } from "../../kit/Tap";
 import { useMemberInks } from "../useMemberInks";
-import { examFacts, joinFacts } from "../wording";
+import { examFacts } from "../wording";
 import { blockStyles } from "./blockStyles";
 import { BlockText } from "./BlockText";
 

@@ -3,13 +3,14 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useToday } from "../../../state/clock";
 import { t } from "../../../strings/family";
+import { joinFacts } from "../../../ui/joinFacts";
 import { GUTTER } from "../../../ui/theme";
 import { AppText } from "../../kit/AppText";
 import { Icon } from "../../kit/Icon";
 import { IconButton } from "../../kit/IconButton";
 import { Row } from "../../kit/Layout";
 import { Tap } from "../../kit/Tap";
-import { formatWeek, joinFacts } from "../wording";
+import { formatWeek } from "../wording";
 
 export function WeekBar({
   monday,

@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { openExam } from "../../../services/family/links";
 import { t } from "../../../strings/family";
+import { joinFacts } from "../../../ui/joinFacts";
 import { TOUCH_TARGET } from "../../../ui/theme";
 import { AppText } from "../../kit/AppText";
 import { Card } from "../../kit/Card";
@@ -15,7 +16,7 @@ import { Tap } from "../../kit/Tap";
 import { MemberName } from "../MemberName";
 import { RunTap } from "../RunTap";
 import { useMemberInks } from "../useMemberInks";
-import { joinFacts, lessonTag, whyFree } from "../wording";
+import { lessonTag, whyFree } from "../wording";
 
 export function MemberDayCard({ day }: { day: MemberDay }): ReactNode {
   const { member, exams, lessons } = day;

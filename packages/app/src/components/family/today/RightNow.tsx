@@ -12,12 +12,13 @@ import { StyleSheet } from "react-native-unistyles";
 import { useNow } from "../../../state/clock";
 import { t } from "../../../strings/family";
 import { formatTime } from "../../../ui/format";
+import { joinFacts } from "../../../ui/joinFacts";
 import { AppText } from "../../kit/AppText";
 import { Column, Row } from "../../kit/Layout";
 import { RowGroup } from "../../kit/RowGroup";
 import { MemberAvatar } from "../MemberAvatar";
 import { useMemberInks } from "../useMemberInks";
-import { joinFacts, whyFree } from "../wording";
+import { whyFree } from "../wording";
 
 /** Who is where at this minute, and who collects them next. */
 export function RightNow({ columns }: { columns: readonly MemberDay[] }): ReactNode {
