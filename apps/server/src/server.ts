@@ -7,6 +7,7 @@ import { invitationRoutes } from "./accounts/invitationRoutes";
 import { memberRoutes } from "./accounts/memberRoutes";
 import { profileRoutes } from "./accounts/profileRoutes";
 import { setupRoutes } from "./accounts/setupRoutes";
+import { aiRoutes } from "./ai/routes";
 import { openDatabase } from "./db/database";
 import { IN_MEMORY } from "./db/sqlite";
 import { guideRoutes } from "./guides/routes";
@@ -46,6 +47,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     syncRoute,
     reportRoute,
     ...guideRoutes,
+    ...aiRoutes,
   ];
 
   const app: App = new Hono();

@@ -1,6 +1,7 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import { type Logger, pino } from "pino";
 import type { Account } from "./accounts/caller";
+import type { ModelSettings } from "./ai/model/settings";
 import type { Database } from "./db/database";
 import { createLimiter, type Limiter } from "./http/limiter";
 import type { FactsCache } from "./reports/facts";
@@ -18,6 +19,8 @@ export interface ServerOptions {
   /** The folder of the web build. */
   webRoot?: string;
   demo?: boolean;
+  /** The company's language model. Without one, the assistants give their built-in answers. */
+  model?: ModelSettings;
   /** Hashes passwords at the least cost, for tests. */
   fastPasswords?: boolean;
   log?: Logger;

@@ -1,6 +1,7 @@
 import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import { z } from "zod";
+import { modelEnvironment, type ModelSettings, modelSettings } from "./ai/model/settings";
 import { isPostgresUrl } from "./db/database";
 
 const whole = z.coerce.number({ error: "must be a whole number" }).int().min(0);
@@ -15,6 +16,7 @@ const environment = z.object({
   DATABASE_URL: z.string().refine(isPostgresUrl, "must start with postgres://").optional(),
   NHIP_SETUP_CODE: z.string().trim().optional(),
   NHIP_RATE_LIMIT: whole.optional(),
+  ...modelEnvironment.shape,
 });
 
 export interface Settings {
@@ -25,6 +27,7 @@ export interface Settings {
   publicUrl?: string;
   setupCode?: string;
   rateLimit?: number;
+  model?: ModelSettings;
 }
 
 function userDataDir(): string {
@@ -50,6 +53,7 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     publicUrl: data.NHIP_PUBLIC_URL?.replace(/\/+$/, ""),
     setupCode: data.NHIP_SETUP_CODE,
     rateLimit: data.NHIP_RATE_LIMIT === 0 ? Infinity : data.NHIP_RATE_LIMIT,
+    model: modelSettings(data),
   };
 }
 

@@ -31,7 +31,7 @@ function isTimeZone(timeZone: string): boolean {
   }
 }
 
-const timeZone = text(60).refine(
+export const timeZone = text(60).refine(
   isTimeZone,
   problem({
     en: "Enter a time zone like Asia/Ho_Chi_Minh",

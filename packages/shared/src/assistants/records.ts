@@ -53,6 +53,8 @@ export const chatMessage = z.object({
   createdAt: instant,
   refs: z.array(reference).default([]),
   source: z.enum(ANSWER_SOURCES).nullable().default(null),
+  /** Says which records the phone kept back from the question that this answers. */
+  leftOut: optionalText(500).default(null),
 });
 export type ChatMessage = z.output<typeof chatMessage>;
 

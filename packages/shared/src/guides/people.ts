@@ -1,3 +1,86 @@
 import type { Guides } from "./guide";
 
-export const peopleGuides: Guides = {};
+export const peopleGuides: Guides = {
+  people: {
+    en: `# Network
+The people you know, closest first. They stay on this device.
+
+- Give each person a **closeness** from 1 to 5, and tags or a note about what they do. **Find someone** searches those words.
+- Set **Remind me every** to keep in touch. When that many days have passed since the last contact, or since you added them, they appear under **Reminders** and the bell on Home counts them.
+- **Log contact** records today and starts the interval again. After **Call**, you can dictate a note, which later searches use.
+- To record an earlier day, open the person and choose **Write an entry**.`,
+    vi: `# Quan hệ
+Những người bạn quen, ai thân nhất xếp trước. Danh sách chỉ nằm trên máy này.
+
+- Chọn **độ thân** từ 1 đến 5, thêm nhãn hoặc ghi chú về nghề của họ. **Tìm người** sẽ dựa vào những chữ đó.
+- Đặt **Nhắc liên hệ sau** để giữ liên lạc. Đủ số ngày kể từ lần liên hệ gần nhất (hoặc từ ngày thêm), người đó hiện trong **Nhắc nhở** và được đếm ở chuông Trang chủ.
+- Bấm **Đã liên hệ** để ghi nhận hôm nay và tính lại từ đầu. Sau khi **Gọi**, bạn có thể đọc một ghi chú để sau này dễ tìm.
+- Muốn ghi cho ngày trước đó, hãy mở người ấy và chọn **Ghi một lần liên hệ**.`,
+  },
+  "people-import": {
+    en: `# Import contacts
+Bring in people from this phone's contacts or from a vCard (.vcf) file.
+
+- Nothing is saved until you choose people and tap **Import**.
+- Contacts with the same phone number become one person. Someone you already have only gains the details that were empty.
+- **Skipped** names each contact that was left out, and why.
+- Imported people start at closeness 2, with no reminder.`,
+    vi: `# Nhập danh bạ
+Lấy người quen từ danh bạ điện thoại hoặc từ tệp vCard (.vcf).
+
+- Chưa có gì được lưu cho tới khi bạn chọn người và bấm **Nhập**.
+- Các liên hệ trùng số điện thoại được gộp làm một. Người đã có chỉ được bổ sung những mục còn trống.
+- Mục **Bỏ qua** cho biết liên hệ nào không được nhập và vì sao.
+- Người mới nhập có độ thân 2 và chưa đặt nhắc.`,
+  },
+  find: {
+    en: `# Find someone
+Tap the microphone and say who you need, correct the words if you must, and send.
+
+- Name a trade ("a tax accountant") or a problem ("my child has a fever").
+- Add conditions: a city, "close" (closeness 4 or 5), "not contacted for 3 months".
+- Follow up to narrow the answer: "only in Hà Nội".
+- Each card quotes the words from that person's record that matched.
+- The language under the text box is the one that the microphone listens for.
+
+## What is sent
+With your permission, your question and your network go to your company's server, without phone numbers or emails. With no connection, the search runs on this device and says so.`,
+    vi: `# Tìm người
+Chạm micro, nói bạn đang cần ai, sửa lại chữ nếu cần rồi gửi.
+
+- Nói tên nghề ("kế toán thuế") hoặc việc đang gặp ("con tôi bị sốt").
+- Thêm điều kiện: tỉnh thành, "thân" (độ thân 4 hoặc 5), "3 tháng chưa liên hệ".
+- Hỏi tiếp để lọc lại kết quả: "ở Hà Nội thôi".
+- Mỗi thẻ trích đúng những chữ trong hồ sơ đã khớp với câu hỏi.
+- Ngôn ngữ ghi dưới ô nhập là ngôn ngữ micro sẽ nghe.
+
+## Những gì được gửi đi
+Khi bạn cho phép, câu hỏi và danh sách người quen được gửi tới máy chủ công ty, không kèm số điện thoại hay email. Lúc mất mạng, máy tự tìm và báo rõ điều đó.`,
+  },
+  assistants: {
+    en: `# AI assistants
+Four assistants, each with its own chat and its own data.
+
+- **Work** sees tasks and prospects.
+- **Family** sees members, classes, exams and events.
+- **Personal** sees income and expenses, places and your network.
+- **Private** sees only what you write to it.
+
+The suggested questions are answered straight from your records. Other questions, and all of Private, need a language model, which your admin can connect.
+
+## Your permission
+Before the first send you see what goes and where, and can read every record. **Cancel** sends nothing and keeps your text. In **AI settings** you can be asked before every send, withdraw permission, and change each assistant's name, avatar and reply style.`,
+    vi: `# Trợ lý AI
+Bốn trợ lý, mỗi trợ lý có cuộc trò chuyện và dữ liệu riêng.
+
+- **Công việc** xem được công việc và khách hàng tiềm năng.
+- **Gia đình** xem được thành viên, lịch học, lịch thi và sự kiện.
+- **Cá nhân** xem được thu chi, địa điểm và người quen.
+- **Riêng tư** chỉ thấy những gì bạn viết.
+
+Các câu hỏi gợi ý được trả lời ngay từ dữ liệu của bạn. Những câu khác, và trợ lý Riêng tư, cần có mô hình ngôn ngữ do quản trị viên kết nối.
+
+## Quyền của bạn
+Trước lần gửi đầu, bạn được xem những gì sẽ gửi, gửi tới đâu, và đọc được từng mục. Bấm **Hủy** thì không gửi gì và vẫn giữ nội dung đã nhập. Trong **Cài đặt AI**, bạn có thể bật hỏi trước mỗi lần gửi, thu hồi quyền, đổi tên, ảnh và cách trả lời của từng trợ lý.`,
+  },
+};

@@ -4,7 +4,10 @@ type Logged = Pick<Person, "log" | "lastContactAt">;
 
 /** An older contact never moves `lastContactAt` back. */
 export function withContact(person: Logged, entry: LogEntry): Logged {
-  const log = [entry, ...person.log].sort((a, b) => b.date.localeCompare(a.date));
+  // A bare date says nothing once its day has another entry.
+  const others = person.log.filter(({ date, note }) => date !== entry.date || note !== null);
+  const isNew = entry.note !== null || others.every(({ date }) => date !== entry.date);
+  const log = [...(isNew ? [entry] : []), ...others].sort((a, b) => b.date.localeCompare(a.date));
   // A full log gives up its oldest bare date. Notes are never dropped: the schema refuses instead.
   const spare = log.findLastIndex(({ note }) => note === null);
   if (log.length > PERSON_LIMITS.log && spare >= 0) log.splice(spare, 1);

@@ -10,6 +10,8 @@ type Imported = Omit<Person, "id"> & { id?: string };
 export interface ImportRow {
   /** The person as they would be saved. With an `id`, someone already in the network. */
   person: Imported;
+  /** The place of its first card in the file, and how many cards it was made from. */
+  position: number;
   cards: number;
   isShortened: boolean;
 }
@@ -40,7 +42,7 @@ export class ImportPlanner {
   constructor(private readonly today: Day) {}
 
   know(person: Person): void {
-    this.index({ person, cards: 0, isShortened: false });
+    this.index({ person, position: 0, cards: 0, isShortened: false });
   }
 
   add(card: ContactCard): void {
@@ -57,7 +59,7 @@ export class ImportPlanner {
     this.merge(row, { ...card, name, phones });
     if (row.cards === 0 && JSON.stringify(before) === JSON.stringify(row.person))
       return skip("known", name);
-    if (row.cards++ === 0) this.plan.rows.push(row);
+    if (row.cards++ === 0) this.plan.rows.push(Object.assign(row, { position: this.position }));
     this.index(row);
   }
 
@@ -124,7 +126,7 @@ export class ImportPlanner {
       createdAt: this.today,
       log: [],
     };
-    return { person, cards: 0, isShortened: false };
+    return { person, position: 0, cards: 0, isShortened: false };
   }
 
   private mobilesFirst(phones: string[]): string[] {
