@@ -1,0 +1,1 @@
+export { Assistants as default } from "@nhip/app/screens/assistants/Assistants";

@@ -1,0 +1,1 @@
+export { FindSomeone as default } from "@nhip/app/screens/people/FindSomeone";

@@ -1,0 +1,1 @@
+export { PersonDetail as default } from "@nhip/app/screens/people/PersonDetail";

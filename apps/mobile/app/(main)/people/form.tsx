@@ -1,0 +1,1 @@
+export { PersonForm as default } from "@nhip/app/screens/people/PersonForm";

@@ -1,0 +1,1 @@
+export { ImportPeople as default } from "@nhip/app/screens/people/ImportPeople";

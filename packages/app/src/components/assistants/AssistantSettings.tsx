@@ -1,0 +1,106 @@
+import { type Assistant, type Domain, REPLY_STYLES } from "@nhip/shared/assistants/records";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { showError } from "../../services/toast";
+import { changeAssistant, consents, nameOf, useAssistant } from "../../state/assistants/settings";
+import { useLocalValue } from "../../state/records";
+import { t } from "../../strings/assistants";
+import { t as tConsent } from "../../strings/assistantsConsent";
+import { Field } from "../forms/Field";
+import { Card } from "../kit/Card";
+import { Chip } from "../kit/Chip";
+import { GroupHeader } from "../kit/GroupHeader";
+import { Input } from "../kit/Input";
+import { Column, Row } from "../kit/Layout";
+import { ListRow } from "../kit/ListRow";
+import { RowGroup } from "../kit/RowGroup";
+import { SwitchRow } from "../kit/SwitchRow";
+import { AssistantAvatar } from "./AssistantAvatar";
+import { AvatarPicker } from "./AvatarPicker";
+import { destinationText } from "./ConsentSheet";
+
+interface Props {
+  domain: Domain;
+  open: boolean;
+  onToggle: () => void;
+}
+
+/** One assistant's collapsible section. Each change is saved as it is made. */
+export function AssistantSettings({ domain, open, onToggle }: Props): ReactNode {
+  const assistant = useAssistant(domain);
+  return (
+    <Card style={styles.card}>
+      <GroupHeader
+        title={nameOf(assistant)}
+        open={open}
+        onToggle={onToggle}
+        trailing={<AssistantAvatar domain={domain} size={40} />}
+      />
+      {open && (
+        <Column gap={16} style={styles.fields}>
+          <NameField assistant={assistant} />
+          <AvatarPicker domain={domain} />
+          <Field label={t("replyStyle")}>
+            <Row wrap role="group" aria-label={t("replyStyle")} style={styles.chips}>
+              {REPLY_STYLES.map((replyStyle) => (
+                <Chip
+                  key={replyStyle}
+                  label={t(replyStyle)}
+                  selected={replyStyle === assistant.replyStyle}
+                  onPress={() => changeAssistant(domain, { replyStyle })}
+                />
+              ))}
+            </Row>
+          </Field>
+          <Privacy assistant={assistant} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+function NameField({ assistant }: { assistant: Assistant }): ReactNode {
+  const [typed, setTyped] = useState<string>();
+  return (
+    <Field label={t("name")}>
+      <Input
+        label={t("name")}
+        placeholder={t(assistant.id)}
+        maxLength={40}
+        value={typed ?? assistant.name ?? ""}
+        onChange={(name) => {
+          setTyped(name);
+          changeAssistant(assistant.id, { name }).catch(showError);
+        }}
+      />
+    </Field>
+  );
+}
+
+function Privacy({ assistant: { id, askEveryTime } }: { assistant: Assistant }): ReactNode {
+  const consent = useLocalValue(consents[id]).value;
+  const allowed = consent
+    ? t("allowed", {
+        kinds: [tConsent("messages"), ...consent.kinds.map((kind) => tConsent(kind))].join(", "),
+        destination: destinationText(consent.destination),
+      })
+    : t("notAllowed");
+  return (
+    <RowGroup title={t("privacy")} footer={`${t(`${id}Sees`)}. ${allowed}`}>
+      <SwitchRow
+        title={t("askEveryTime")}
+        value={askEveryTime}
+        onChange={(value) => changeAssistant(id, { askEveryTime: value })}
+      />
+      {consent && (
+        <ListRow tone="danger" title={t("revoke")} onPress={() => consents[id].set(null)} />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 8 },
+  fields: { paddingVertical: 8 },
+  chips: { rowGap: 0 },
+});

@@ -1,0 +1,71 @@
+import type { Reference } from "@nhip/shared/assistants/records";
+import { type Href, router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { t } from "../../strings/assistants";
+import { AppText } from "../kit/AppText";
+import { Button } from "../kit/Button";
+import { Chip } from "../kit/Chip";
+import { Column } from "../kit/Layout";
+import { Strip } from "../kit/Strip";
+import { PersonCard } from "../people/PersonCard";
+
+interface Props {
+  text: string;
+  refs: Reference[];
+  notes?: (string | null | false)[];
+}
+
+const FIRST_PEOPLE = 5;
+const ROUTES: Record<string, string> = {
+  tasks: "/work",
+  classes: "/family/class",
+  exams: "/family/exam",
+  events: "/events",
+  places: "/places",
+};
+
+function hrefOf({ type, id, evidence }: Reference): Href {
+  const prospects = evidence[0]?.field === "contact" ? "prospect-contacts" : "prospect-companies";
+  return `${ROUTES[type] ?? `/records/${prospects}`}/${encodeURIComponent(id)}` as Href;
+}
+
+/** Plain text and never markup, so that nothing in a reply can load or link to anything. */
+export function Reply({ text, refs, notes = [] }: Props): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  const persons = refs.filter(({ type }) => type === "persons");
+  const links = new Map(refs.filter(({ type }) => type !== "persons").map((ref) => [ref.id, ref]));
+  const hidden = showsAll ? 0 : persons.length - FIRST_PEOPLE;
+  const note = notes.filter(Boolean).join(" ");
+  return (
+    <Column aria-live="polite">
+      <AppText selectable>{text}</AppText>
+      {note ? (
+        <AppText variant="caption" tone="muted">
+          {note}
+        </AppText>
+      ) : null}
+      {links.size > 0 && (
+        <Strip>
+          {[...links.values()].map((ref) => (
+            <Chip
+              key={ref.id}
+              icon="open-outline"
+              label={ref.evidence[0]?.text ?? ref.type}
+              onPress={() => router.push(hrefOf(ref))}
+            />
+          ))}
+        </Strip>
+      )}
+      {(showsAll ? persons : persons.slice(0, FIRST_PEOPLE)).map(({ id, evidence }) => (
+        <PersonCard key={id} id={id} evidence={evidence} />
+      ))}
+      {hidden > 0 && (
+        <Button
+          look="quiet"
+          label={t("showMore", { count: hidden })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,93 @@
+import { byCloseness, searchPeople } from "@nhip/shared/people/listing";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { Card } from "../../components/kit/Card";
+import { IconButton } from "../../components/kit/IconButton";
+import { FindSomeoneButton } from "../../components/people/FindSomeoneButton";
+import { PersonCard } from "../../components/people/PersonCard";
+import { openPerson, PersonSummary } from "../../components/people/PersonSummary";
+import { RecordList } from "../../components/records/RecordList";
+import { ModuleScreen } from "../../components/shell/ModuleScreen";
+import { usePage } from "../../hooks/usePage";
+import { useDuePeople, usePeople } from "../../state/people/usePeople";
+import { common } from "../../strings/common";
+import { moduleName } from "../../strings/modules";
+import { t } from "../../strings/people";
+
+const openImport = (): void => router.push("/people/import");
+
+export function Network(): ReactNode {
+  const [page, setPage] = usePage(["people", "reminders"]);
+  const [query, setQuery] = useState("");
+  return (
+    <ModuleScreen
+      title={page === "people" ? moduleName("people") : common("reminders")}
+      guide="people"
+      pages={[
+        { key: "people", label: t("people"), shortLabel: t("peopleTab"), icon: "people-outline" },
+        {
+          key: "reminders",
+          label: common("reminders"),
+          icon: "notifications-outline",
+        },
+      ]}
+      page={page}
+      onPage={setPage}
+      onSearch={setQuery}
+      round={{ label: common("askAi"), icon: "sparkles", onPress: () => router.push("/find") }}
+      actions={
+        <>
+          <IconButton icon="download-outline" label={t("importContacts")} onPress={openImport} />
+          <IconButton
+            icon="add"
+            label={t("addPerson")}
+            onPress={() => router.push("/people/form")}
+          />
+        </>
+      }
+    >
+      {page === "people" ? <Everyone query={query} /> : <Due query={query} />}
+    </ModuleScreen>
+  );
+}
+
+function Everyone({ query }: { query: string }): ReactNode {
+  const { records, isComplete, status, retry } = usePeople();
+  const sorted = byCloseness(records);
+  const found = searchPeople(sorted, query);
+  const mayBeMore = status === "ready" && !isComplete && found.length === 0;
+  return (
+    <RecordList
+      source={{ status: mayBeMore ? "loading" : status, retry }}
+      items={found}
+      filtered={query !== ""}
+      rowHeight={108}
+      header={records.length > 0 && !query ? <FindSomeoneButton /> : undefined}
+      renderRow={(person) => (
+        <Card onPress={() => openPerson(person.id)}>
+          <PersonSummary person={person} />
+        </Card>
+      )}
+      empty={{
+        icon: "people-outline",
+        title: t("emptyTitle"),
+        hint: t("emptyHint"),
+        action: { label: t("importAction"), onPress: openImport },
+      }}
+    />
+  );
+}
+
+function Due({ query }: { query: string }): ReactNode {
+  const due = useDuePeople();
+  return (
+    <RecordList
+      source={due}
+      items={searchPeople(due.records, query)}
+      filtered={query !== ""}
+      rowHeight={170}
+      renderRow={({ id }) => <PersonCard id={id} />}
+      empty={{ icon: "checkmark-done-outline", title: t("noneDue"), hint: t("noneDueHint") }}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { defineStrings } from "./define";
+
+export const t = defineStrings("peopleFind", {
+  en: {
+    prompt: "Who do you need?",
+    promptHint: "Name a trade, or just say what the problem is.",
+    speak: "Speak",
+    examples: "For example",
+    nobodyYet: "Your network is empty. Import your contacts first.",
+    doneSpeaking: "Done speaking",
+    checkWords: "Correct it below if needed, then send.",
+    example1: "My child has a fever, who do I know?",
+    example2: "Someone close who knows tax in Đà Nẵng",
+    example3: "A lawyer I have not contacted for 3 months",
+    placeholder: "Find someone who…",
+    narrow: "Narrow it, or ask again",
+    newSearch: "New search",
+    local: "Needs connection, so nothing was sent. These matches were found on this device.",
+  },
+  vi: {
+    prompt: "Bạn đang cần ai?",
+    promptHint: "Nói tên nghề, hoặc cứ kể việc đang cần giúp.",
+    speak: "Nói",
+    examples: "Ví dụ",
+    nobodyYet: "Bạn chưa có người quen nào. Hãy nhập danh bạ trước.",
+    doneSpeaking: "Nói xong",
+    checkWords: "Sửa lại ở bên dưới nếu cần, rồi bấm gửi.",
+    example1: "Con tôi bị sốt, quen ai không?",
+    example2: "Ai rành về thuế ở Đà Nẵng mà tôi thân?",
+    example3: "Luật sư nào 3 tháng rồi chưa liên hệ?",
+    placeholder: "Tìm người nào…",
+    narrow: "Lọc thêm, hoặc hỏi câu khác",
+    newSearch: "Tìm mới",
+    local: "Cần kết nối mạng nên chưa gửi gì. Đây là kết quả tìm ngay trên máy.",
+  },
+});
