@@ -1,5 +1,5 @@
 import { evidenceOf } from "./evidence";
-import { type Fit, joined } from "./fit/fit";
+import { bestOf, type Fit, joined } from "./fit/fit";
 import { fitsOf } from "./fit/fitsOf";
 import { TRADES } from "./knowledge/trades";
 import type { Condition } from "./question/condition";
@@ -57,7 +57,9 @@ function candidatesOf({ subjects, conditions }: Request, profiles: readonly Prof
   let fits = profiles.map((profile): Fit => ({ profile, score: 0, ranges: [] }));
   for (const subject of subjects) {
     const earlier = new Map(fits.map((fit) => [fit.profile, fit]));
-    fits = fitsOf(subject, [...earlier.keys()]).map((fit) =>
+    const found = fitsOf(subject, [...earlier.keys()]);
+    // A follow-up that adds a speciality has no use for stand-ins.
+    fits = (subject === subjects[0] ? found : bestOf(found, 0.7)).map((fit) =>
       joined(earlier.get(fit.profile)!, fit)!,
     );
   }

@@ -8,8 +8,10 @@ export function tradeFit(weights: ReadonlyMap<string, number>, profile: Profile)
   let fit: Fit | undefined;
   for (const { hit, weight } of meaningOf(profile).skills) {
     let wanted = 0;
-    for (const trade of lineageOf(hit.cue.trade))
+    for (const trade of lineageOf(hit.cue.trade)) {
+      if (weights.get(trade) === 0) break;
       wanted = Math.max(wanted, weights.get(trade) ?? 0);
+    }
     if (wanted === 0) continue;
     fit ??= { profile, score: 0, ranges: [] };
     if (wanted * weight > fit.score) fit.ranges.unshift(...hit.spans);

@@ -41,7 +41,7 @@ export function withContext(fit: Fit, subject: Subject): Fit {
       cue.kind !== "names" &&
       meaningOf(profile).skills.some(({ hit }) => hit.subject.phrase === said.phrase),
   );
-  const bonus = result.score - fit.score + (isEchoed ? 0.2 : 0);
+  const bonus = result.score - fit.score + (isEchoed ? 0.4 : 0);
   return { ...result, score: fit.score + bonus * Math.min(1, fit.score + 0.15) };
 }
 

@@ -51,7 +51,9 @@ export const GRAMMAR: Record<string, string> = {
     i've, sorts out, sort out, around, dùm tôi, làm nghề, cái ông, cái bà, cái anh, cái chị,
     mấy ông, gì đó, gì ấy, nhận làm, ở đâu cũng được, miễn, miễn là, rất giỏi, có tiếng,
     nổi tiếng, tay nghề, tay nghề cao, lâu năm, giá tốt, giá mềm, phải chăng, đàng hoàng, tử tế,
-    cẩn thận, nhiệt tình, trong máy, lưu, đã lưu`,
+    cẩn thận, nhiệt tình, trong máy, lưu, đã lưu, triển khai, cung ứng, nhận dạy, có dạy,
+    đứng lớp, bên ngành, trong nghề, trong ngành, chuyên trị, chuyên lo, chuyên làm, chuyên bán,
+    get better, better, hệ thống, system`,
   /** Opens the part of a question that says who is wanted. */
   request: `tìm, kiếm, tìm kiếm, cần, cần tìm, ai, có ai, quen ai, quen, biết ai, người nào, chỗ nào,
     bên nào, đứa nào, ông nào, nhờ, giới thiệu, cho tôi, cho xin, gọi, who, anyone, anybody,
@@ -143,12 +145,21 @@ export const GRAMMAR: Record<string, string> = {
     cần tuyển, ko làm, ko nhận, ko biết, ko phải, k làm, chưa làm, hết làm, không rảnh,
     không khám, không có, không chở, không cho thuê, asked for, asking for, asking about,
     asked about, needs a, needs an, needs help, wants a, searching for, shopping for, don't,
-    never, used our, had surgery`,
+    never, used our, had surgery, đang theo học, đang tập, theo học, đang đi học, mới học,
+    mới đi, đang trị, đang niềng, đang vay, đang nợ, nợ mình, nợ tôi, từng thuê, hay thuê,
+    hay mua, thường mua, mua của mình, học cùng, học chung, cùng lớp, cùng học, chung lớp,
+    quen trong, quen lúc, gặp trong, gặp lúc, gặp hồi, nhà gần, nhà cạnh, nhà đối diện, ở cạnh,
+    ngay cạnh, kế bên, đối diện, muốn đi, muốn mở, muốn bán, cần bán, đang bán nhà, rao bán,
+    đang rao, chưa có, chưa tìm, chưa biết, không rành về, không giỏi, không thạo, không chơi,
+    không uống, không ăn, đã nghỉ, đã đóng, dẹp tiệm, next to, next door to, opposite the,
+    is learning, taking lessons, is studying, wants, needs, doesn't do, does not do,
+    stopped doing, gave up, quit`,
   openingAside: `cần, muốn, tìm, bị, hay bị, vừa bị, mới bị, từng bị, do, sợ, ghét, hay hỏi, need, want, no,
     not, hỏi, kiếm, đang tìm, hay than, than, thiếu`,
   but: "nhưng, chỉ, hiện, giờ, but, only, now",
   /** What follows is what the user is after. */
-  wish: "cần, muốn, tìm, kiếm, nhờ, thuê, need, want, looking for, like to",
+  wish: `cần, muốn, tìm, kiếm, nhờ, thuê, need, want, looking for, like to, chưa có, không có, thiếu,
+    hết, phải, chưa biết, chưa ai, không ai, định, tính, out of, no, have to`,
   /** What follows is where or for what the problem arose. */
   setting: `cho, ở, tại, đi, trong, lúc, khi, uống, ăn, sau, chơi, for, at, of, in, on, during, after,
     with`,
@@ -159,4 +170,4 @@ export const SHORT_WORDS = `tim, can, ai, co, toi, la, o, cho, ma, nao, khong, g
   do, go, the, than, long, top, cat, run, my, in, an, de, di, da, va, ve, tu, thi, nay, hay,
   lam, duoc, cua, con, no, not, cu, ca, a, to, so, on, am, be, he, hen, chua, moi, nha, ong,
   bao, dang, gap, nho, muon, hoi, mo, lo, tay, tai, gia, that, tin, ten, ben, quen, dau tien,
-  ha, nam, tra, sao, doi, thay, set, hot, men, mat`;
+  ha, nam, tra, sao, doi, thay, set, hot, men, mat, cai`;

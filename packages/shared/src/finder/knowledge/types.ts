@@ -16,6 +16,8 @@ export interface Trade {
    * `tie` is how the user knows someone, or their rank; any trade in the question comes before it.
    */
   kind?: "broad" | "tie";
+  /** Any of its specialists can stand in for another, as lawyers can. */
+  isOneProfession?: true;
   /** What such a person or business is called, besides `vi` and `en`. */
   names?: string;
   /** What they deal in. */

@@ -1,5 +1,6 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { lexicon } from "../reading/lexicon";
+import { findSpans, lengthOf, overlaps, type Span } from "../reading/spans";
 import { isCapitalised, type Speller, type Word } from "../reading/words";
 
 /** Letters as Vietnamese speakers say them, in their own alphabet or the English one. */
@@ -43,34 +44,65 @@ export function tidied(
   isInRecords: (word: Word) => boolean,
 ): Word[] {
   const { vocabulary } = lexicon();
+  const phrases = findSpans(words, false).filter((span) => lengthOf(span) > 1);
   const result: Word[] = [];
   for (let at = 0; at < words.length;) {
     const word = words[at]!;
-    const [size, written] = spelledOut(words, at) ?? [
-      2,
-      word.written + (words[at + 1]?.written ?? ""),
-    ];
+    const [size, written] = spelledOut(words, at) ??
+      splitWord(words, at, phrases) ?? [1, word.written];
     const joined = { ...word, written, spelling: speller(written) };
-    // "Lock smith" is one word; so is "pê xê xê xê". Vietnamese syllables are never joined.
-    const isSplit =
-      at + size <= words.length &&
-      (written === written.toUpperCase()
-        ? /^\D+$/.test(written)
-        : written.length > 6 &&
-          !words.slice(at, at + 2).every(({ spelling }) => vocabulary.has(spelling.plain)));
-    if (isSplit && (vocabulary.has(joined.spelling.plain) || (size > 2 && isInRecords(joined)))) {
+    if (size > 1 && (vocabulary.has(joined.spelling.plain) || isInRecords(joined))) {
       result.push(joined);
       at += size;
     } else {
+      const isName = isCapitalised(word) && at > 0;
       const meant =
-        word.spelling.isSyllable || (isCapitalised(word) && at > 0)
-          ? undefined
-          : nearestKnown(word.spelling.plain);
+        word.spelling.isSyllable || isName ? undefined : nearestKnown(word.spelling.plain);
       result.push(meant && !isInRecords(word) ? { ...word, spelling: speller(meant) } : word);
       at++;
     }
   }
   return result;
+}
+
+let loanwords: Map<string, string> | undefined;
+
+/** One word heard as several: "lock smith", "ca ra tê". */
+function splitWord(
+  words: readonly Word[],
+  at: number,
+  phrases: readonly Span[],
+): [size: number, word: string] | undefined {
+  loanwords ??= new Map(
+    [...lexicon().subjects.values()]
+      .flat()
+      .flatMap(({ spellings }) =>
+        spellings.filter(({ plain, isSyllable }) => !isSyllable && plain.length > 5),
+      )
+      .map(({ plain }) => [heardAs(plain), plain]),
+  );
+  for (let to = Math.min(at + 4, words.length); to > at + 1; to--) {
+    const word = loanwords.get(
+      heardAs(
+        words
+          .slice(at, to)
+          .map(({ spelling }) => spelling.plain)
+          .join(""),
+      ),
+    );
+    if (word && !phrases.some((span) => overlaps(span, { from: at, to }))) return [to - at, word];
+  }
+  return undefined;
+}
+
+function heardAs(word: string): string {
+  return word
+    .replace(/ph/g, "f")
+    .replace(/gh/g, "g")
+    .replace(/c?k/g, "c")
+    .replace(/x/g, "s")
+    .replace(/y/g, "i")
+    .replace(/(.)\1/g, "$1");
 }
 
 function spelledOut(
@@ -96,7 +128,7 @@ function nearestKnown(word: string): string | undefined {
   );
   const near = SearchableMap.from(alike.map((known) => [known, true])).fuzzyGet(
     word,
-    word.length > 7 ? 2 : 1,
+    word.length > 10 ? 3 : word.length > 7 ? 2 : 1,
   );
   return [...near].sort((a, b) => a[1][1] - b[1][1])[0]?.[0];
 }

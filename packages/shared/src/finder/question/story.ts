@@ -1,12 +1,12 @@
 import { TRADES } from "../knowledge/trades";
 import { lineageOf } from "../reading/hierarchy";
-import { lengthOf, overlaps, type Range, type Span, standsAlone } from "../reading/spans";
+import { isA, lengthOf, overlaps, type Range, type Span, standsAlone } from "../reading/spans";
 import type { ScoredHit } from "./cues";
 import { type Draft, isOpen, spansOf } from "./draft";
 
 /** One clue that few trades share, or two weak ones. */
 const LEAST_SCORE = 0.68;
-const LEAST_SHARE_OF_BEST = 0.45;
+const LEAST_SHARE_OF_BEST = 0.35;
 
 interface Tally {
   score: number;
@@ -28,10 +28,8 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
     // A thing that a story only mentions is often its setting.
     const isPassedOver =
       !isRequested && hits.some((other) => other.isRequested && !TRADES[other.cue.trade]?.kind);
-    const first =
-      cue.kind === "topics" && !isRequested
-        ? score - (isSetting(draft, spans[0]!) ? 1.3 : 0.8)
-        : score;
+    const isMention = cue.kind === "topics" && !isRequested && !isWished(draft, spans[0]!);
+    const first = isMention ? score - (isSetting(draft, spans[0]!) ? 1.3 : 0.8) : score;
     if (TRADES[cue.trade]?.kind !== "tie")
       vote(cue.trade, spans, first - (isPassedOver ? 0.6 : 0), 0.9);
   }
@@ -65,12 +63,23 @@ function isSetting(draft: Draft, { from }: Range): boolean {
 }
 
 function isWished(draft: Draft, { from }: Range): boolean {
-  return spansOf(draft, "@wish").some(({ to }) => to <= from && from - to < 4);
+  return spansOf(draft, "@wish").some(({ to }) => to <= from && from - to < 3);
 }
 
 function cluesOf(draft: Draft): Span[] {
   return draft.spans
     .filter((span) => span.phrase.clues && span.likeness !== "slip" && isOpen(draft, span))
-    .filter((span) => lengthOf(span) > 1 || standsAlone(span, draft.spans))
+    .filter(
+      (span) =>
+        lengthOf(span) > 1 || (standsAlone(span, draft.spans) && !isCommonWord(draft, span)),
+    )
     .sort((a, b) => lengthOf(b) - lengthOf(a));
+}
+
+/** Without accents, "tim" is far more often "tìm" than the heart. */
+function isCommonWord(draft: Draft, span: Span): boolean {
+  const groups = draft.words[span.from]!.isBare ? ["@at", "@filler", "@request"] : ["@at"];
+  return draft.spans.some(
+    (other) => overlaps(other, span) && groups.some((group) => isA(other, group)),
+  );
 }

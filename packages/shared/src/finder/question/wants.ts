@@ -12,7 +12,7 @@ export interface Wants {
   isStory: boolean;
   /** The trades that are wanted, best first. */
   trades: string[];
-  /** How well each of them, and each that can stand in, answers the question: from 0 to 1. */
+  /** How well each of them, and each that can stand in, answers the question: from 0 to 1. A 0 rules a trade out. */
   weights: Map<string, number>;
   /** The cues that say who is wanted, best first. */
   main: Hit[];
@@ -42,7 +42,7 @@ export function wantsOf(draft: Draft): Wants {
     const isEqual = hit.cue.kind === main[0]!.cue.kind && isAlternative(hit, main[0]!, draft);
     if (!asked.has(hit.cue.trade)) asked.set(hit.cue.trade, isEqual ? 1 : 0.75);
   }
-  const weights = withStandIns(asked);
+  const weights = withoutSiblings(withStandIns(asked), asked);
   // "Luật sư" was asked for by name, so the speciality that the rest suggests only ranks them.
   if (
     top &&
@@ -105,6 +105,21 @@ function withStandIns(asked: ReadonlyMap<string, number>): Map<string, number> {
     for (const other of listOf(TRADES[trade]?.or)) {
       weights.set(other, Math.max(weight * STAND_IN_WEIGHT, weights.get(other) ?? 0));
     }
+  }
+  return weights;
+}
+
+/** A packaging firm may stand in for a bottle supplier, but one known for cartons may not. */
+function withoutSiblings(
+  weights: Map<string, number>,
+  asked: ReadonlyMap<string, number>,
+): Map<string, number> {
+  const parents = [...asked.keys()]
+    .flatMap((trade) => listOf(TRADES[trade]?.is))
+    .filter((parent) => !asked.has(parent) && !TRADES[parent]?.isOneProfession);
+  for (const [id, trade] of Object.entries(TRADES)) {
+    if (!weights.has(id) && parents.includes(trade.is ?? "") && weights.has(trade.is!))
+      weights.set(id, 0);
   }
   return weights;
 }

@@ -60,20 +60,30 @@ function read(profile: Profile): Meaning {
 
 function weightOf(hit: Hit, hits: readonly Hit[], profile: Profile): number {
   const field = fieldAt(profile, hit.subject.from);
+  const isRemark = field === "note" || field === "log";
   let weight = FIELD_WEIGHT[field];
   if (hit.gap === OTHER_TEXT_GAP) weight *= 0.9;
   if (hit.size === 1 && hit.subject.likeness === "guess") weight *= 0.8;
-  if (hit.size === 1 && hit.cue.kind === "topics" && (field === "note" || field === "log"))
-    weight *= 0.85;
-  if (field === "title" || field === "tags" || field === "name") return weight;
+  if (hit.size === 1 && hit.cue.kind === "topics" && isRemark) weight *= 0.85;
+
+  const trades = hits.filter(({ cue }) => TRADES[cue.trade]?.kind !== "tie");
+  const kindred = trades.filter(({ cue }) => areKindred(cue.trade, hit.cue.trade));
+  const others = trades.filter((other) => !kindred.includes(other));
+  const textsWith = (found: readonly Hit[]): number =>
+    new Set(found.map(({ subject }) => profile.words[subject.from]!.text)).size;
+  if (!isRemark && field !== "organization") {
+    // An "editor" whose tag and company both say publishing is hardly a journalist.
+    const isOutvoted =
+      textsWith(kindred) === 1 &&
+      others.some(
+        (other) =>
+          textsWith(others.filter(({ cue }) => areKindred(cue.trade, other.cue.trade))) > 1,
+      );
+    return isOutvoted ? weight * 0.85 : weight;
+  }
   // The accountant of a hospital is an accountant first.
-  const titled = hits.filter(
-    (other) =>
-      (fieldAt(profile, other.subject.from) === "title" ||
-        (field !== "organization" && fieldAt(profile, other.subject.from) === "tags")) &&
-      !TRADES[other.cue.trade]?.kind,
-  );
-  const isSideline =
-    titled.length > 0 && !titled.some((other) => areKindred(other.cue.trade, hit.cue.trade));
-  return isSideline ? weight * (hit.cue.kind === "names" ? 0.85 : 0.7) : weight;
+  const isHeadline = ({ subject }: Hit): boolean =>
+    ["title", "tags"].includes(fieldAt(profile, subject.from));
+  const isSideline = others.some(isHeadline) && !kindred.some(isHeadline);
+  return isSideline ? weight * (hit.cue.kind === "names" ? 0.85 : 0.75) : weight;
 }

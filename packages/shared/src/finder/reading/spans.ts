@@ -15,6 +15,8 @@ export interface Span extends Range {
   likeness: Likeness;
 }
 
+const COMMON_GROUPS = ["@filler", "@request"];
+
 /** Every known phrase in the words, overlapping ones included, in order of their first word. */
 export function findSpans(words: readonly Word[], allowSlips: boolean): Span[] {
   const spans: Span[] = [];
@@ -126,11 +128,15 @@ function likenessOf(phrase: Phrase, words: readonly Word[], from: number): Liken
   if (spellings.length === 1) {
     const { isBare, spelling } = words[from]!;
     const isTooCommon =
-      (phrase.isContent || phrase.clues) && lexicon().shortWords.has(spelling.plain);
+      lexicon().shortWords.has(spelling.plain) &&
+      (phrase.isContent || phrase.clues) &&
+      !phrase.terms.some((term) => COMMON_GROUPS.includes(term));
     return guesses === 1 && isBare && !isTooCommon ? "guess" : undefined;
   }
   if (slips + misspelt === 0) return "guess";
-  return phrase.isContent && misspelt < 2 && slips + misspelt < 3 ? "slip" : undefined;
+  return phrase.isContent && misspelt < 2 && slips + misspelt < Math.min(3, spellings.length)
+    ? "slip"
+    : undefined;
 }
 
 function hasBetterReading(span: Span, spans: readonly Span[], words: readonly Word[]): boolean {

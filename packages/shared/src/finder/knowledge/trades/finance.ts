@@ -17,6 +17,7 @@ export const FINANCE: Trades = {
     names: "tax advisor, tax consultant, đại lý thuế, tư vấn thuế, chuyên gia thuế",
     topics: "thuế, tax, taxation, vat, gtgt, tncn, tndn, chuyển giá, transfer pricing",
     needs: "@broken/thanh tra/kiểm tra + quyết toán",
+    isOneProfession: true,
   },
   taxFiling: {
     vi: "người làm quyết toán thuế",
@@ -35,7 +36,7 @@ export const FINANCE: Trades = {
     vi: "cán bộ thuế",
     en: "tax officer",
     is: "tax, government",
-    names: "tax inspector, tax official",
+    names: "tax inspector, tax official, thuế vụ, taxman",
     topics: `cục thuế, chi cục thuế, cơ quan thuế, tổng cục thuế, đội thuế, tax office, tax department,
       tax authority`,
   },
@@ -58,7 +59,7 @@ export const FINANCE: Trades = {
   bank: {
     vi: "người làm ngân hàng",
     en: "banker",
-    names: "giao dịch viên, RM, teller, relationship manager",
+    names: "giao dịch viên, RM, teller, relationship manager, dân ngân hàng, banker",
     topics: `ngân hàng, nhà băng, NH, bank, banking, phòng giao dịch, khdn, khcn, vietcombank, vcb,
       techcombank, tcb, bidv, agribank, vietinbank, vpbank, acb, sacombank, mbbank, tpbank, hdbank,
       vib, shb, ocb, msb, hsbc, shinhan, eximbank, seabank, thanh toán quốc tế, l c, trade finance,
@@ -67,13 +68,14 @@ export const FINANCE: Trades = {
     needs: `mở tài khoản, thẻ tín dụng, gửi tiết kiệm, lãi suất, chuyển tiền, bảo lãnh, sao kê, mở lc,
       credit card, letter of credit, wire transfer, interest rate, open an account`,
     clues: "tài khoản, thẻ, chuyển khoản, tiết kiệm, tiền gửi, atm, account, deposit, transfer",
+    isOneProfession: true,
   },
   lending: {
     vi: "cán bộ tín dụng",
     en: "loan officer",
     is: "bank",
     or: "bank",
-    names: "lender",
+    names: "lender, người cho vay, chủ nợ",
     topics: `tín dụng, cho vay, vay vốn, vay, thế chấp, tín chấp, đáo hạn, hạn mức, giải ngân, credit,
       mortgage, lending, credit line`,
     needs: `vay tiền, vay + mua nhà/mua xe/ngân hàng, thiếu vốn, cần vốn, kẹt vốn, vốn lưu động,
@@ -87,12 +89,14 @@ export const FINANCE: Trades = {
     vi: "tiệm cầm đồ",
     en: "pawnbroker",
     topics: "cầm đồ, cầm cố, pawn shop",
+    clues: "cầm, cắm, vay nóng, tiền gấp",
   },
   exchange: {
     vi: "chỗ đổi ngoại tệ",
     en: "money changer",
     or: "bank",
     topics: `ngoại tệ, ngoại hối, đổi tiền, đổi đô, kiều hối, forex, currency exchange, foreign exchange`,
+    clues: "đô, usd, euro, yên, tỷ giá, tiền mặt, dollars, yen, rate",
   },
   securities: {
     vi: "môi giới chứng khoán",
@@ -106,7 +110,7 @@ export const FINANCE: Trades = {
   investor: {
     vi: "nhà đầu tư",
     en: "investor",
-    names: "angel investor, venture capitalist, shark",
+    names: `angel investor, venture capitalist, shark, nhà đầu tư thiên thần, angel, cá mập, quỹ`,
     topics: `quỹ đầu tư, quản lý quỹ, đầu tư mạo hiểm, VC, venture, venture capital, private equity, fund,
       capital, investment`,
     needs: `gọi vốn, rót vốn, góp vốn, huy động vốn, raise money, raise capital, raising, fundraising,
@@ -120,6 +124,7 @@ export const FINANCE: Trades = {
     names: "investment banker",
     topics: "m a, sáp nhập, mua bán doanh nghiệp, merger, acquisition, due diligence",
     needs: "bán công ty, mua lại công ty, sell my company, sell the company",
+    clues: "thoái vốn, mua lại, bán lại, nhượng lại, exit, acquire, buyout",
   },
   crypto: {
     vi: "người rành tiền mã hóa",
@@ -129,9 +134,10 @@ export const FINANCE: Trades = {
   insurance: {
     vi: "người làm bảo hiểm",
     en: "insurance agent",
-    names: "actuary, underwriter, insurance broker",
+    names: "actuary, underwriter, insurance broker, đại lý bảo hiểm, tư vấn viên bảo hiểm",
     topics: "bảo hiểm, insurance, insure, bảo việt, tái bảo hiểm",
     clues: `rủi ro, bồi thường, đền, lỡ, chẳng may, tái tục, claim, cover, coverage, policy, premium`,
+    isOneProfession: true,
   },
   lifeInsurance: {
     vi: "tư vấn bảo hiểm nhân thọ",
@@ -164,11 +170,13 @@ export const FINANCE: Trades = {
     vi: "nhà cung cấp hóa đơn điện tử",
     en: "e-invoice provider",
     topics: "hóa đơn điện tử, chữ ký số, e invoice, digital signature",
+    clues: "token, xuất hóa đơn, ký số",
   },
   payments: {
     vi: "người làm cổng thanh toán",
     en: "payments provider",
     topics: `cổng thanh toán, ví điện tử, máy pos, máy quẹt thẻ, fintech, payment gateway, vnpay, momo`,
+    clues: "quẹt thẻ, mã qr, thanh toán online, nhận thanh toán, checkout, card payments",
   },
   treasury: {
     vi: "cán bộ kho bạc",
@@ -202,5 +210,29 @@ export const FINANCE: Trades = {
     or: "jeweller",
     names: "gemologist",
     topics: "giám định/kiểm định/thẩm định/appraise/appraiser + kim cương/đá quý/diamond/gem",
+  },
+  moneyTransfer: {
+    vi: "dịch vụ chuyển tiền quốc tế",
+    en: "remittance agent",
+    or: "bank",
+    topics: "chuyển tiền quốc tế, kiều hối, western union, remittance",
+    needs: "chuyển tiền/gửi tiền/send money/wire + @abroad",
+  },
+  economist: {
+    vi: "chuyên gia kinh tế",
+    en: "economist",
+    topics: "kinh tế vĩ mô, economics",
+  },
+  commodities: {
+    vi: "môi giới hàng hóa phái sinh",
+    en: "commodities broker",
+    topics: "phái sinh, giao dịch hàng hóa, futures, hedging, commodity",
+  },
+  payrollService: {
+    vi: "dịch vụ tính lương",
+    en: "payroll provider",
+    is: "hr",
+    or: "accountant",
+    topics: "tính lương, payroll",
   },
 };

@@ -6,7 +6,7 @@ export const LANGUAGES: Trades = {
     en: "interpreter",
     kind: "broad",
     names: `phiên dịch, thông dịch, thông dịch viên, biên dịch, biên dịch viên, biên phiên dịch,
-      translator`,
+      translator, thông ngôn, dịch giả, người dịch`,
     topics: "dịch thuật, dịch cabin, translation, translate, interpreting",
     needs: "dịch + tài liệu/hợp đồng/hồ sơ/giấy tờ/sách",
   },
@@ -33,6 +33,7 @@ export const LANGUAGES: Trades = {
     is: "languageTeacher",
     names: "@teach + tiếng việt/vietnamese",
     needs: "@learn + tiếng việt/vietnamese",
+    clues: "người nước ngoài, expat",
   },
   english: {
     vi: "người biết tiếng Anh",

@@ -12,6 +12,7 @@ export const LOGISTICS: Trades = {
     topics: `logistic, lô gít tíc, lô gis tic, vận tải, vận chuyển, giao nhận, chuỗi cung ứng,
       supply chain, shipping, transport, transportation, kho vận`,
     needs: "chuyển/gửi/ship/send/move + @goods",
+    isOneProfession: true,
   },
   forwarder: {
     vi: "công ty giao nhận quốc tế",
@@ -51,6 +52,7 @@ export const LOGISTICS: Trades = {
     vi: "người làm hải quan",
     en: "customs broker",
     is: "crossBorder",
+    names: "khai thuê hải quan, ops hiện trường, đại lý hải quan",
     topics: `hải quan, thông quan, khai quan, tờ khai, khai báo hải quan, mã hs, hs code, c o,
       customs clearance, customs`,
     needs: `kẹt/giữ/tắc/vướng/nằm/stuck/held + cảng/cửa khẩu/port/border, luồng đỏ, thuế nhập khẩu,
