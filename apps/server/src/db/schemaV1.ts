@@ -50,6 +50,10 @@ export function schemaV1(dialect: Dialect): string[] {
     `create index tasks_assignee on records ("assigneeId", "companyId", n)
        where "assigneeId" is not null`,
     `create index tasks_due on records ("companyId", "dueOrder", n) where "dueOrder" is not null`,
+    `create index tasks_open on records ("companyId", "dueOrder", n)
+       where "overdueFrom" is not null`,
+    `create index tasks_day on records ("companyId", "reportDay") where "reportDay" is not null`,
+    `create index tasks_done on records ("companyId", "doneDay") where "doneDay" is not null`,
     `create table readers ("userId" text not null, n ${int} not null, "lostAt" ${int},
        primary key ("userId", n)) ${clustered}`,
     `create table history (n ${int} not null, seq ${int} not null, "userId" text not null,

@@ -4,6 +4,7 @@ import { isManager, viewerOf } from "@nhip/shared/records/viewer";
 import { type ExpressionBuilder, type Expression, type SqlBool } from "kysely";
 import type { z } from "zod";
 import { requireRole } from "../accounts/caller";
+import { recordsBy } from "../db/plans";
 import { statementFamily } from "../db/statement";
 import type { Tables } from "../db/tables";
 import { pageQuery } from "../http/params";
@@ -41,7 +42,7 @@ export function pageJson<R extends ListedRow>(
 }
 
 /** The user is among the readers of the row's record. */
-export function isReadBy(eb: Conditions, userId: string): Expression<SqlBool> {
+function isReadBy(eb: Conditions, userId: string): Expression<SqlBool> {
   return eb.exists(
     eb
       .selectFrom("readers")
@@ -62,21 +63,24 @@ interface Params {
 }
 
 const select = statementFamily(
-  (shape: { ownOnly: boolean; ofParent: boolean; groupWide: boolean }) => (db, p: Params) =>
-    db
-      .selectFrom("records")
-      .select(["n", "json"])
-      .where((eb) => {
-        const inCompany = eb("companyId", "=", p.companyId);
-        return shape.groupWide ? inCompany.or("companyId", "is", null) : inCompany;
-      })
-      .where("type", "=", p.type)
-      .where("n", ">", p.after)
-      .where("json", "is not", null)
-      .$if(shape.ofParent, (query) => query.where("parentN", "=", p.parentN!))
-      .$if(shape.ownOnly, (query) => query.where((eb) => isReadBy(eb, p.userId)))
-      .orderBy("n")
-      .limit(p.limit),
+  (shape: { ownOnly: boolean; ofParent: boolean; groupWide: boolean }) =>
+    (db, p: Params, dialect) =>
+      db
+        .selectFrom(
+          recordsBy({ index: shape.ofParent ? "records_children" : "records_list" }, dialect),
+        )
+        .select(["n", "json"])
+        .where((eb) => {
+          const inCompany = eb("companyId", "=", p.companyId);
+          return shape.groupWide ? inCompany.or("companyId", "is", null) : inCompany;
+        })
+        .where("type", "=", p.type)
+        .where("n", ">", p.after)
+        .where("json", "is not", null)
+        .$if(shape.ofParent, (query) => query.where("parentN", "=", p.parentN!))
+        .$if(shape.ownOnly, (query) => query.where((eb) => isReadBy(eb, p.userId)))
+        .orderBy("n")
+        .limit(p.limit),
 );
 
 /** A page of any resource but tasks, oldest first. */

@@ -1,7 +1,8 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import { type Expression, sql, type SqlBool } from "kysely";
 import type { Session } from "../db/driver";
-import { type Builder, statement, type Statement } from "../db/statement";
+import { type Plan, recordsBy } from "../db/plans";
+import { statement, type Statement } from "../db/statement";
 import { GROUP_FEED, type RecordRow } from "../db/tables";
 
 /** The changes numbered after `after`, up to and including `until`. */
@@ -18,15 +19,15 @@ export type ChangeRow = Pick<RecordRow, "seq" | "type" | "id" | "json">;
 
 const COLUMNS = ["records.seq", "records.type", "records.id"] as const;
 
-/** A query for the first rows of a span, from the tables in `source` and in that order. */
-function changesFrom(
-  source: string,
+/** A query for the first rows of a span. */
+function changesBy(
+  plan: Plan,
   condition: (p: Span) => Expression<SqlBool>,
   json = "records.json",
 ): Statement<Span, ChangeRow> {
-  return statement((db: Builder, p: Span) =>
+  return statement((db, p: Span, dialect) =>
     db
-      .selectFrom(sql.raw(source) as unknown as "records")
+      .selectFrom(recordsBy(plan, dialect))
       .select([...COLUMNS, sql.raw<string | null>(json).as("json")])
       .where("records.feed", "=", p.feed)
       .where("records.seq", ">", p.after)
@@ -44,29 +45,30 @@ const isCurrent = (p: Span): Expression<SqlBool> => sql`
     ${p.windowStart}
   ) >= ${p.windowStart}`;
 
-const everyChange = changesFrom("records", () => sql`1 = 1`);
-const everythingCurrent = changesFrom("records", isCurrent);
+const FEED: Plan = { index: "records_feed" };
+const everyChange = changesBy(FEED, () => sql`1 = 1`);
+const everythingCurrent = changesBy(FEED, isCurrent);
 
-const publicChanges = changesFrom("records", () => sql`records."accessN" is null`);
-const publicCurrent = changesFrom(
-  "records",
-  () => sql`records."accessN" is null and records.json is not null`,
-);
+const PUBLIC_FEED: Plan = { index: "records_public_feed" };
+const isPublic = sql<SqlBool>`records."accessN" is null`;
+const publicChanges = changesBy(PUBLIC_FEED, () => isPublic);
+const publicCurrent = changesBy(PUBLIC_FEED, () => sql`${isPublic} and records.json is not null`);
 
 /** A former reader gets removals, but only of what existed while they could read it. */
-const ownChanges = changesFrom(
-  "records cross join readers",
+const ownChanges = changesBy(
+  { ...FEED, after: "readers" },
   (p) => sql`readers."userId" = ${p.userId} and readers.n = records."accessN"
     and (readers."lostAt" is null or records.n < readers."lostAt")`,
   `case when readers."lostAt" is null then records.json end`,
 );
 
 /** These start from the user's own records, so that their cost does not grow with the company. */
-const ownCurrent = ["records.n", `records."parentN"`].map((link) =>
-  changesFrom(
-    "readers cross join records",
+const ownCurrent = (["n", "records_children"] as const).map((index) =>
+  changesBy(
+    { before: "readers", index },
     (p) => sql`readers."userId" = ${p.userId} and readers."lostAt" is null
-      and ${sql.raw(link)} = readers.n and records."accessN" = readers.n and ${isCurrent(p)}`,
+      and ${sql.ref(index === "n" ? "records.n" : "records.parentN")} = readers.n
+      and records."accessN" = readers.n and ${isCurrent(p)}`,
   ),
 );
 

@@ -1,12 +1,18 @@
 import { isManager } from "@nhip/shared/records/viewer";
 import { type Expression, sql, type SqlBool } from "kysely";
 import { requireRole } from "../accounts/caller";
+import { type Plan, recordsBy } from "../db/plans";
 import { statementFamily } from "../db/statement";
 import type { Call } from "../http/route";
-import { type Conditions, isReadBy, pageJson, positionOf } from "../records/list";
+import { type Conditions, pageJson, positionOf } from "../records/list";
 import { NEVER } from "./columns";
-import { conditionsOf, type FilterShape, filtersOf, type FilterValues } from "./filters";
-import type { ParsedTaskQuery } from "./filters";
+import {
+  conditionsOf,
+  type FilterShape,
+  filtersOf,
+  type FilterValues,
+  type ParsedTaskQuery,
+} from "./filters";
 import { matches, searchPasses } from "./search";
 
 interface Shape extends FilterShape {
@@ -25,43 +31,52 @@ type Params = FilterValues & {
   [company: `company${number}`]: string;
 };
 
+/** Starts from the narrowest thing that the query names. */
+function planOf({ used, seesAll, isSearch, byDue }: Shape): Plan {
+  if (isSearch) return { before: "search", index: "n" };
+  if (!seesAll.includes(true)) return { index: "n" };
+  if (used.includes("projectId")) return { index: "tasks_project" };
+  if (used.includes("assigneeId")) return { index: "tasks_assignee" };
+  if (used.includes("completedFrom")) return { index: "tasks_done" };
+  if (used.includes("overdue")) return { index: "tasks_open" };
+  if (used.includes("from") && used.includes("to")) return { index: "tasks_day" };
+  return { index: byDue ? "tasks_due" : "records_list" };
+}
+
 function isVisible(eb: Conditions, { seesAll, isSearch }: Shape, p: Params): Expression<SqlBool>[] {
   const companies = seesAll.map((_, index) => p[`company${index}`]!);
   const inCompanies = eb("companyId", "in", companies);
   const managed = companies.filter((_, index) => seesAll[index]);
   if (managed.length === companies.length) return [inCompanies];
-  if (managed.length > 0) {
-    return [inCompanies, eb.or([eb("companyId", "in", managed), isReadBy(eb, p.userId)])];
-  }
-  if (isSearch) return [inCompanies, isReadBy(eb, p.userId)];
-  // Starting from the user's own tasks avoids a walk through the whole company's.
-  const own = eb.selectFrom("readers").select("readers.n").where("userId", "=", p.userId);
-  return [inCompanies, eb("n", "in", own.where("lostAt", "is", null))];
+  const own = eb
+    .selectFrom("readers")
+    .select("readers.n")
+    .where("userId", "=", p.userId)
+    .where("lostAt", "is", null);
+  // Adding 0 keeps SQLite from running the search anew for each of the user's tasks.
+  const isOwn = eb(isSearch ? sql<number>`search.rowid + 0` : "n", "in", own);
+  return [inCompanies, managed.length > 0 ? isOwn.or("companyId", "in", managed) : isOwn];
 }
 
 const select = statementFamily((shape: Shape) => (db, p: Params, dialect) => {
-  // In SQLite a cross join fixes the order: the index is read first, and only until the page fills.
-  const source = shape.isSearch ? sql`search cross join records` : sql`records`;
+  // The search index gives its newest entries first, and is read only until the page is full.
   const n = sql.ref<number>(shape.isSearch && !shape.byDue ? "search.rowid" : "records.n");
   const query = db
-    .selectFrom(source as unknown as "records")
+    .selectFrom(recordsBy(planOf(shape), dialect))
     .select(["n", "dueOrder", "json"])
     .where((eb) => eb.and([...isVisible(eb, shape, p), ...conditionsOf(eb, shape, p)]))
+    .where("type", "=", sql.lit("tasks"))
+    .where("dueOrder", "is not", null)
     .$if(shape.isSearch, (query) =>
       query.where(matches(p.pass, dialect)).whereRef("n", "=", sql.ref("search.rowid")),
     )
     .limit(p.limit);
   return shape.byDue
     ? query
-        .where("dueOrder", "is not", null)
         .where(sql<SqlBool>`("dueOrder", n) > (${p.afterDue}, ${p.afterN})`)
         .orderBy("dueOrder")
         .orderBy("n")
-    : query
-        .where("type", "=", sql.lit("tasks"))
-        .where("json", "is not", null)
-        .where(n, "<", p.afterN)
-        .orderBy(n, "desc");
+    : query.where(n, "<", p.afterN).orderBy(n, "desc");
 });
 
 export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<string> {

@@ -1,4 +1,5 @@
 import { expect, test } from "bun:test";
+import fc from "fast-check";
 import { startWorld } from "../testing/world";
 
 const titles = async ({ admin, companyId }, query) =>
@@ -105,3 +106,30 @@ test("history says who changed what", async () => {
     { action: "changed", userName: "Admin", changes: [{ field: "title", from: "Old", to: "New" }] },
   ]);
 });
+
+test("any filters that each match a task find it together, whichever index they lead to", async () => {
+  const { admin, companyId, join, addCompany, addTask } = await startWorld();
+  const [staff, child] = [await join("staff"), await addCompany("Child")];
+  await join("manager", child, staff.email);
+  const project = await admin.post("/projects", { companyId, name: "P" });
+  const common = { title: "Việc", projectId: project.id, assigneeId: staff.id, due: "2027-01-05" };
+  await addTask(admin, common);
+  await addTask(admin, { ...common, status: "done" });
+  const filters = fc.subarray([
+    `companyId=${child}`,
+    `projectId=${project.id}`,
+    `assigneeId=${staff.id}`,
+    "from=2027-01-01",
+    "to=2027-01-31",
+    "occursFrom=2027-01-05",
+    "q=việc",
+    "sort=due",
+  ]);
+  const state = fc.constantFrom("overdue=true", "completedFrom=2027-01-06", "status=done");
+  const cases = fc.tuple(fc.constantFrom(admin, staff), filters, state);
+  for (const [who, some, one] of fc.sample(cases, { seed: 1, numRuns: 300 })) {
+    expect(await who.all(`/tasks?companyId=${companyId}&${[...some, one].join("&")}`)).toHaveLength(
+      1,
+    );
+  }
+}, 60_000);
