@@ -1,6 +1,6 @@
 import { FIELD_WEIGHT, meaningOf } from "../reading/meaning";
 import { fieldAt, type Profile } from "../reading/profile";
-import { covers, isA, lengthOf, type Range, type Span } from "../reading/spans";
+import { covers, isA, lengthOf, type Range, type Span, standsAlone } from "../reading/spans";
 import { isCapitalised, isSameWord, type Word } from "../reading/words";
 import type { Draft } from "./draft";
 
@@ -47,7 +47,9 @@ function isEmptyWord(spans: readonly Span[], index: number): boolean {
   const isEmpty = (span: Span): boolean => EMPTY_GROUPS.some((group) => isA(span, group));
   const around = spans.filter(
     (span) =>
-      span.likeness !== "slip" && covers(span, index) && (span.phrase.isContent || isEmpty(span)),
+      span.likeness !== "slip" &&
+      covers(span, index) &&
+      (isEmpty(span) || (span.phrase.isContent && standsAlone(span, spans))),
   );
   const longest = Math.max(...around.map(lengthOf));
   return around.some((span) => lengthOf(span) === longest && isEmpty(span));

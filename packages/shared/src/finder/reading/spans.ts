@@ -106,7 +106,11 @@ function yieldsTo(first: Span, second: Span, spans: readonly Span[]): boolean {
         (span) => span.to <= second.from && (span.phrase.isContent || isA(span, "@filler")),
       ),
     ) &&
-    !spans.some((span) => span.from === first.to && (span.to > second.to || isA(span, "@filler")))
+    !spans.some(
+      (span) =>
+        span.from === first.to &&
+        (span.to > second.to || (isA(span, "@filler") && !span.phrase.isContent)),
+    )
   );
 }
 
