@@ -5,6 +5,8 @@ import { Greeting } from "../../components/home/Greeting";
 import { ModuleGrid } from "../../components/home/ModuleGrid";
 import { InboxButton } from "../../components/inbox/InboxButton";
 import { Page } from "../../components/kit/Page";
+import { FindSomeoneButton } from "../../components/people/FindSomeoneButton";
+import { KeepInTouchBell } from "../../components/people/KeepInTouchBell";
 import { Screen } from "../../components/shell/Screen";
 import { SyncBanner } from "../../components/sync/SyncBanner";
 import { TodayTasks } from "../../components/work/TodayTasks";
@@ -17,6 +19,7 @@ export function Home(): ReactNode {
       actions={
         <>
           <InboxButton />
+          <KeepInTouchBell />
         </>
       }
     >
@@ -26,6 +29,7 @@ export function Home(): ReactNode {
         <InviteCard />
         <Countdowns />
         <TodayTasks />
+        <FindSomeoneButton />
         <ModuleGrid />
       </Page>
     </Screen>
