@@ -8,7 +8,7 @@ import { addDemoGroup } from "./demo";
 import { DEMO_PASSWORD, emailOf, SIGN_INS } from "./group";
 
 test("the demo has a sign-in for each role, and valid records in every module", async () => {
-  const server = await startServer({ demo: true });
+  const server = await startServer({ demo: true, rateLimit: 30 });
   await addDemoGroup(server);
   const clients = [];
   for (const who of SIGN_INS) {

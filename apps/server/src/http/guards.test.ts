@@ -45,7 +45,7 @@ test("the rate limit is per user, and says when to come back", async () => {
   for (let request = 0; request < 5; request++) await admin.get("/me");
   const refused = await admin.send("GET", "/me");
   expect([refused.status, refused.headers.get("retry-after")]).toEqual([429, "60"]);
-  await staff.get("/me");
+  expect((await staff.send("GET", "/me")).headers.has("retry-after")).toBe(false);
   clock.now += 60_000;
   await admin.get("/me");
 });
