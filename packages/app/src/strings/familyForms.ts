@@ -50,8 +50,8 @@ export const formText = defineStrings("familyForms", {
     periodTimes: "Period times",
     periodTimesHint: "Changing one time moves the later ones with it.",
     minutes: "{{count}} min",
-    addPaper: "Add a subject",
-    addPaperHint: "Tap the subjects in the order they are sat.",
+    papers: "Subjects",
+    papersHint: "Tap them in the order they are sat, then check the dates below.",
     removePaper: "Remove {{subject}}",
     subjects:
       "Maths, Literature, English, Vietnamese, Science, Physics, Chemistry, Biology, History, Geography, Civics, IT, Technology, PE, Music, Art, Assembly, Homeroom",
@@ -108,8 +108,8 @@ export const formText = defineStrings("familyForms", {
     periodTimes: "Giờ các tiết",
     periodTimesHint: "Đổi một giờ thì các tiết sau tự lùi theo.",
     minutes: "{{count}} phút",
-    addPaper: "Thêm môn thi",
-    addPaperHint: "Chạm các môn theo thứ tự thi.",
+    papers: "Các môn thi",
+    papersHint: "Chạm các môn theo thứ tự thi, rồi kiểm tra ngày ở bên dưới.",
     removePaper: "Bỏ môn {{subject}}",
     subjects:
       "Toán, Ngữ văn, Tiếng Anh, Tiếng Việt, KHTN, Vật lí, Hóa học, Sinh học, Lịch sử, Địa lí, GDCD, Tin học, Công nghệ, Thể dục, Âm nhạc, Mĩ thuật, Đạo đức, TNXH, Trải nghiệm, Chào cờ, Sinh hoạt",

@@ -16,9 +16,11 @@ export function formatLunar({ day, month, leap, year }: EnteredLunarDate): strin
   return countdownText("lunar", { date: leap ? countdownText("leap", { date }) : date });
 }
 
-/** "28/11 lunar", or just "28/11" where room is short. Empty outside the lunar table. */
-export function formatLunarOf(date: Day, style: "named" | "bare" = "named"): string {
+/** "28/11 âm lịch"; short, "28/11 ÂL"; bare, "28/11". Empty outside the lunar table. */
+export function formatLunarOf(date: Day, style: "full" | "short" | "bare" = "full"): string {
   if (!hasLunarDate(date)) return "";
   const lunar = toLunar(date);
-  return style === "bare" ? `${lunar.day}/${lunar.month}` : formatLunar({ ...lunar, year: null });
+  if (style === "full") return formatLunar({ ...lunar, year: null });
+  const bare = `${lunar.day}/${lunar.month}`;
+  return style === "bare" ? bare : countdownText("lunarShort", { date: bare });
 }

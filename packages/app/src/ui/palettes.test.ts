@@ -1,3 +1,4 @@
+import { MEMBER_COLORS } from "@nhip/shared/family/colors";
 import { expect, test } from "vitest";
 import { palettes } from "./palettes";
 
@@ -34,4 +35,14 @@ test.each(["light", "dark"])("%s text keeps a contrast of 4.5 on every ground", 
   ];
   const colors = palettes[scheme];
   expect(pairs.filter(([ink, ground]) => contrast(colors[ink], colors[ground]) < 4.5)).toEqual([]);
+});
+
+test.each(["light", "dark"])("%s member colours keep a contrast of 4.5 too", (scheme) => {
+  const { canvas, surface, onAccent, text, muted } = palettes[scheme];
+  const pairs = MEMBER_COLORS.map((color) => color[scheme]).flatMap(({ ink, soft }) => [
+    ...[soft, canvas, surface, onAccent].map((ground) => [ink, ground]),
+    [text, soft],
+    [muted, soft],
+  ]);
+  expect(pairs.filter(([ink, ground]) => contrast(ink, ground) < 4.5)).toEqual([]);
 });

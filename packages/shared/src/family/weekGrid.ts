@@ -4,7 +4,7 @@ import { type Conflict, isOverlap } from "./conflicts";
 import type { Lesson } from "./lessons";
 import { type Family, familyDay, type MemberDay } from "./memberDay";
 import type { FamilyMember } from "./records";
-import { type Run, runsOf, toRun } from "./runs";
+import { isRunHeld, type Run, runsOf, toRun } from "./runs";
 
 /** A phone is wide enough for three whole subject names, and no more. */
 export const MAX_COLUMNS = 3;
@@ -74,6 +74,14 @@ function overlapGroups(lessons: readonly Lesson[]): Lesson[][] {
   return groups.filter((group) => group.length > 1);
 }
 
+/** Part of a run. It names a collector only if the child leaves after it. */
+function pieceOf(run: Run, keep: (lesson: Lesson) => boolean): Run[] {
+  const [first, ...rest] = run.lessons.filter(keep);
+  if (!first) return [];
+  const piece = toRun([first, ...rest]);
+  return [{ ...piece, collector: piece.endTime === run.endTime ? run.collector : null }];
+}
+
 /**
  * Lines the columns up by morning, afternoon and evening, and cuts them at `now`. A member's
  * overlapping lessons leave the column for a row of their own, where they fit side by side.
@@ -81,24 +89,39 @@ function overlapGroups(lessons: readonly Lesson[]): Lesson[][] {
 export function gridRows(columns: readonly MemberDay[], now?: ClockTime): GridRow[] {
   const cut = now === undefined ? undefined : minutesOf(now) + 1;
   const starts = [...new Set([0, AFTERNOON, EVENING, cut ?? 0])].sort((a, b) => a - b);
-  const clashes = columns.flatMap((column) =>
-    overlapGroups(column.lessons).map((group) => ({ column, group })),
-  );
-  const clashing = new Set(clashes.flatMap(({ group }) => group));
+  const days = columns.map((column) => ({
+    column,
+    runs: runsOf(column.lessons),
+    clashes: overlapGroups(column.lessons),
+  }));
 
-  return starts.flatMap((start, index) => {
-    const isInSlot = ({ startTime }: Lesson): boolean =>
-      minutesOf(startTime) >= start && minutesOf(startTime) < (starts[index + 1] ?? Infinity);
-    const cells = columns.map(({ lessons }) =>
-      runsOf(lessons.filter((lesson) => isInSlot(lesson) && !clashing.has(lesson))),
+  /** A run stays in the row where it starts, but for what of it lies past the cut. */
+  function slotOf(run: Run, lesson: Lesson): number {
+    const isPastCut = cut !== undefined && minutesOf(lesson.startTime) >= cut;
+    const minutes = Math.max(minutesOf(run.lessons[0].startTime), isPastCut ? cut : 0);
+    return starts.filter((start) => start <= minutes).length - 1;
+  }
+
+  return starts.flatMap((start, slot) => {
+    const cells = days.map(({ runs, clashes }) =>
+      runs.flatMap((run) =>
+        pieceOf(run, (lesson) => slotOf(run, lesson) === slot && !clashes.flat().includes(lesson))
+          // Its heading still gives the finishing time, wherever it was cut.
+          .map((piece) => ({ ...piece, endTime: isRunHeld(piece) ? run.endTime : piece.endTime })),
+      ),
     );
     const rows: GridRow[] = start === cut ? [{ key: "now", kind: "now" }] : [];
-    if (cells.flat().length > 0) rows.push({ key: `slot ${index}`, kind: "lessons", cells });
-    clashes.forEach(({ column, group }, at) => {
-      if (!group.slice(0, 1).some(isInSlot)) return;
-      const runs = group.map((lesson) => toRun([lesson]));
-      rows.push({ key: `overlap ${at}`, kind: "overlap", column, runs });
-    });
+    if (cells.flat().length > 0) rows.push({ key: `slot ${slot}`, kind: "lessons", cells });
+    for (const { column, runs, clashes } of days) {
+      for (const group of clashes) {
+        const pieces = group.flatMap((lesson) =>
+          runs.flatMap((run) => pieceOf(run, (each) => each === lesson)),
+        );
+        const [first] = pieces;
+        if (!first || slotOf(first, first.lessons[0]) !== slot) continue;
+        rows.push({ key: first.key, kind: "overlap", column, runs: pieces });
+      }
+    }
     return rows;
   });
 }

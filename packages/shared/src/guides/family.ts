@@ -1,3 +1,122 @@
 import type { Guides } from "./guide";
 
-export const familyGuides: Guides = {};
+export const familyGuides: Guides = {
+  "family-today": {
+    en: `# Family: Today
+
+**Right now** shows where each child is, and who collects them when. Below it are today and tomorrow, with finishing times.
+
+- Tap a child's chip to see only them. The same filter holds on Timetable and Exams.
+- Tap a lesson to cancel or move it.
+- An amber note means that a child has two classes at once, or that one adult is due at two places less than 15 minutes apart.
+
+The family calendar stays on this device. Back it up in Settings.`,
+    vi: `# Lịch gia đình: Hôm nay
+
+Mục **Lúc này** cho biết từng con đang ở đâu, mấy giờ ai đón. Bên dưới là lịch hôm nay và ngày mai, kèm giờ tan học.
+
+- Chạm vào tên một con để xem riêng. Bộ lọc này dùng chung cho Lịch học và Lịch thi.
+- Chạm vào buổi học để cho nghỉ hoặc dời buổi.
+- Dòng màu vàng báo con bị trùng giờ, hoặc một người phải đón ở hai nơi cách nhau chưa tới 15 phút.
+
+Lịch gia đình chỉ lưu trên máy này. Hãy sao lưu trong Cài đặt.`,
+  },
+  "family-timetable": {
+    en: `# Timetable
+
+Each child has a column. Choose one child to see their days side by side. Swipe sideways for another week.
+
+School periods are tinted, extra classes have a dashed outline, and exams are solid. The red line is now, and the small date is the lunar one.
+
+## Enter a timetable
+
+1. Tap **+**, then **Fill in school timetable**.
+2. Tap the subjects in the order of the paper one. **Next day** skips the rest of a day.
+3. Tap the times at the left to set the school's bells, once.
+
+For an extra class choose **Add class**: it can take several days, every other week, or a single date.
+
+## Changes
+
+Tap a lesson to cancel it, move it or add a make-up class. Other weeks stay as they are. **Add break** pauses classes for Tết or summer.
+
+## Share
+
+The share button sends the week as a picture, or a calendar file that other calendars import.`,
+    vi: `# Lịch học
+
+Mỗi con một cột. Chọn một con để xem các ngày cạnh nhau. Vuốt ngang để sang tuần khác.
+
+Giờ chính khóa có nền nhạt, lớp học thêm có viền nét đứt, lịch thi có nền đậm. Vạch đỏ là giờ hiện tại, số nhỏ dưới ngày là ngày âm lịch.
+
+## Nhập thời khóa biểu
+
+1. Chạm **+**, chọn **Nhập thời khóa biểu**.
+2. Chạm lần lượt từng môn theo bản giấy. **Ngày kế** bỏ qua các tiết còn lại của ngày đó.
+3. Chạm cột giờ bên trái để chỉnh giờ vào học của trường, chỉ cần một lần.
+
+Với lớp học thêm, chọn **Thêm lớp học**: có thể học nhiều buổi trong tuần, cách tuần hoặc chỉ một buổi.
+
+## Khi có thay đổi
+
+Chạm vào buổi học để cho nghỉ, dời buổi hoặc thêm buổi học bù. Các tuần khác giữ nguyên. Dịp Tết hay hè, hãy dùng **Thêm kỳ nghỉ**.
+
+## Chia sẻ
+
+Nút chia sẻ gửi lịch tuần dưới dạng ảnh, hoặc tệp lịch để nhập vào ứng dụng lịch khác.`,
+  },
+  "family-exams": {
+    en: `# Exams
+
+The nearest exam is the large countdown. The rest follow by date, and past ones are grey.
+
+- Tap **+**, then **Add exam**. Time, room and note are optional.
+- **Add exam week** takes several subjects at once. Each starts a school day after the one before.
+- Exams show on the timetable, and each child's next one is on Home.
+- Reminders come at 19:00, 7, 3 and 1 days before.`,
+    vi: `# Lịch thi
+
+Môn thi gần nhất được đếm ngược ở thẻ lớn. Các môn khác xếp theo ngày, môn đã thi có màu xám.
+
+- Chạm **+**, chọn **Thêm lịch thi**. Giờ, phòng thi và ghi chú có thể để trống.
+- **Thêm cả đợt thi** giúp nhập nhiều môn một lúc. Môn sau được điền sẵn ngày học kế tiếp.
+- Lịch thi hiện cả trong Lịch học. Trang chủ hiện môn sắp thi của từng con.
+- Ứng dụng nhắc lúc 19:00, trước 7, 3 và 1 ngày.`,
+  },
+  "family-members": {
+    en: `# Members
+
+Each member has a colour and an initial, which follow them everywhere.
+
+- Tap a member for their timetables, extra classes and exams.
+- **Copy to a new term** keeps the old timetable, ends it, and opens the copy for changes.
+- A **break** pauses the classes of the members you choose. Exams and one-off classes stay.
+- Deleting a member deletes their classes and exams too.`,
+    vi: `# Thành viên
+
+Mỗi người có một màu và một chữ cái riêng, dùng ở mọi màn hình.
+
+- Chạm vào một người để xem thời khóa biểu, lớp học thêm và lịch thi.
+- **Chép sang kỳ mới** kết thúc thời khóa biểu cũ và mở bản chép để bạn sửa.
+- **Kỳ nghỉ** tạm dừng lịch học của những người được chọn. Lịch thi và buổi học bù vẫn giữ nguyên.
+- Xóa một thành viên sẽ xóa cả lịch học và lịch thi của người đó.`,
+  },
+  events: {
+    en: `# Events
+
+**Upcoming** lists birthdays, anniversaries, death anniversaries, weddings and funerals, soonest first. **Search** finds past ones too.
+
+- Tap **+** to add one, by the solar or the Vietnamese lunar calendar. Both dates are shown.
+- A yearly lunar date needs only its day and month.
+- In a lunar month of 29 days, the 30th falls on the 29th. A leap-month date falls in the ordinary month. In common years, 29 February falls on the 28th.
+- Reminders come at 08:00, as many days ahead as you choose and again on the day.`,
+    vi: `# Sự kiện
+
+**Sắp tới** liệt kê sinh nhật, ngày kỷ niệm, ngày giỗ, việc hiếu hỉ theo thứ tự gần nhất. **Tìm kiếm** tìm được cả sự kiện đã qua.
+
+- Chạm **+** để thêm, theo dương lịch hoặc âm lịch. Ứng dụng luôn hiện cả hai ngày.
+- Sự kiện âm lịch hằng năm chỉ cần ngày và tháng.
+- Gặp tháng thiếu, ngày 30 tính vào ngày 29. Ngày thuộc tháng nhuận tính vào tháng chính. Năm không nhuận, ngày 29/2 tính vào 28/2.
+- Ứng dụng nhắc lúc 08:00, trước số ngày bạn chọn và nhắc lại vào đúng ngày.`,
+  },
+};

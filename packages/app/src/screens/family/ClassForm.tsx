@@ -8,7 +8,7 @@ import {
 } from "@nhip/shared/family/classEdits";
 import type { Family } from "@nhip/shared/family/memberDay";
 import { CLASS_KINDS, type ClassSession, WEEKDAYS } from "@nhip/shared/family/records";
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { EditConflicts, trialIds } from "../../components/family/forms/EditConflicts";
@@ -24,7 +24,9 @@ import { FormScreen } from "../../components/forms/FormScreen";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { newId } from "../../services/ids";
+import { goBack } from "../../services/navigation";
 import { saveClasses } from "../../state/family/edits";
+import { classes } from "../../state/family/records";
 import { likelyMemberId } from "../../state/family/view";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
@@ -81,10 +83,19 @@ function Fields({ family, group, initial }: Props): ReactNode {
   const typed = useWatch({ control: form.control });
   const valid = classFormSchema.safeParse(typed).data;
   const { repeat, memberId = "" } = typed;
+  const { id } = useLocalSearchParams<{ id?: string }>();
+
+  /** Taking a weekday off may remove the very class whose screen lies behind. */
+  function leave(): void {
+    if (id && !classes.get(id)) router.dismissTo("/family?page=timetable");
+    else goBack();
+  }
+
   return (
     <FormScreen
       title={group.length > 0 ? formText("editClass") : t("addClass")}
       form={form}
+      afterSave={leave}
       onSave={(values) => saveClasses(classEdit(values, group, newId))}
     >
       <MemberField form={form} name="memberId" members={family.members} />

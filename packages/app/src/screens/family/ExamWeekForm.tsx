@@ -39,8 +39,11 @@ function Fields({ family }: { family: Family }): ReactNode {
   const { errors } = useFormState({ control, name: "papers" });
   const memberId = useWatch({ control, name: "memberId" });
 
+  const chosen = fields.map(({ subject }) => subject);
+
   /** Each paper starts as the one before it, a school day later. */
-  function addPaper(subject: string): void {
+  function togglePaper(subject: string): void {
+    if (chosen.includes(subject)) return remove(chosen.indexOf(subject));
     const { date, time = null, room = null } = form.getValues("papers").at(-1) ?? {};
     append({ subject, date: nextSchoolDay(date ?? today), time, room }, { shouldFocus: false });
   }
@@ -55,6 +58,17 @@ function Fields({ family }: { family: Family }): ReactNode {
     >
       <MemberField form={form} name="memberId" members={family.members} />
       <ExamKindField form={form} name="examKind" />
+      <Field
+        label={formText("papers")}
+        hint={formText("papersHint")}
+        error={fields.length === 0 && errors.papers}
+      >
+        <SubjectChips
+          subjects={subjectsFor(family, memberId)}
+          chosen={chosen}
+          onPick={togglePaper}
+        />
+      </Field>
       {fields.map(({ id, subject }, index) => (
         <Card key={id}>
           <Row>
@@ -81,13 +95,6 @@ function Fields({ family }: { family: Family }): ReactNode {
           </FieldPair>
         </Card>
       ))}
-      <Field
-        label={formText("addPaper")}
-        hint={formText("addPaperHint")}
-        error={fields.length === 0 && errors.papers}
-      >
-        <SubjectChips subjects={subjectsFor(family, memberId)} onPick={addPaper} />
-      </Field>
     </FormScreen>
   );
 }

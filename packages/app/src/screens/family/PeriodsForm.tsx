@@ -5,7 +5,6 @@ import {
   periodGridSchema,
   readGrid,
 } from "@nhip/shared/family/periodGrid";
-import { PARTS } from "@nhip/shared/family/periods";
 import type { FamilyMember, Term } from "@nhip/shared/family/records";
 import { termToFill } from "@nhip/shared/family/terms";
 import { router, useLocalSearchParams } from "expo-router";
@@ -14,15 +13,17 @@ import { useController, useFormState, useWatch } from "react-hook-form";
 import { NoMembers } from "../../components/family/FamilyEmptyStates";
 import { EditConflicts, trialIds } from "../../components/family/forms/EditConflicts";
 import { PeriodEntry } from "../../components/family/forms/PeriodEntry";
-import { PeriodTimes } from "../../components/family/forms/PeriodTimes";
+import { PeriodTimesSheet } from "../../components/family/forms/PeriodTimesSheet";
 import { SuggestField } from "../../components/family/forms/SuggestField";
 import { collectorsOf, placesOf, subjectsFor } from "../../components/family/forms/suggestions";
 import { TermFields } from "../../components/family/forms/TermFields";
 import { MemberAvatar } from "../../components/family/MemberAvatar";
 import { WithFamily } from "../../components/family/WithFamily";
+import { firstMessage } from "../../components/forms/firstMessage";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useRecordForm } from "../../components/forms/useRecordForm";
-import { GroupHeader } from "../../components/kit/GroupHeader";
+import { Banner } from "../../components/kit/Banner";
+import { IconButton } from "../../components/kit/IconButton";
 import { ListRow } from "../../components/kit/ListRow";
 import { Page } from "../../components/kit/Page";
 import { RowGroup } from "../../components/kit/RowGroup";
@@ -93,6 +94,7 @@ function Fields({
   const subjects = useController({ control, name: "subjects" }).field;
   const periods = useController({ control, name: "periods" }).field;
   const { errors } = useFormState({ control, name: "periods" });
+  const timesError = firstMessage(errors.periods);
   const valid = periodGridSchema.safeParse(useWatch({ control })).data;
 
   async function save(grid: PeriodGrid): Promise<void> {
@@ -107,35 +109,41 @@ function Fields({
         member.name,
         t("lessonCount", { count: subjects.value.filter(Boolean).length }),
       )}
-      actions={<MemberAvatar member={member} size={32} />}
+      actions={
+        <IconButton
+          icon="time-outline"
+          label={formText("periodTimes")}
+          onPress={() => setShowsTimes(true)}
+        />
+      }
       form={form}
       onSave={save}
     >
+      {timesError && (
+        <Banner
+          tone="danger"
+          text={`${formText("periodTimes")}: ${timesError}`}
+          onPress={() => setShowsTimes(true)}
+        />
+      )}
       <PeriodEntry
         member={member}
         subjects={subjects.value}
         periods={periods.value}
         suggestions={subjectsFor(family, member.id)}
         onChange={subjects.onChange}
+        onBells={() => setShowsTimes(true)}
       />
       {valid && (
         <EditConflicts family={family} edit={gridEdit(member, own, term, valid, trialIds())} />
       )}
-      <GroupHeader
-        title={formText("periodTimes")}
-        open={showsTimes}
-        onToggle={() => setShowsTimes(!showsTimes)}
-      />
-      {(showsTimes || errors.periods) &&
-        PARTS.map((part) => (
-          <PeriodTimes
-            key={part}
-            part={part}
-            spans={periods.value[part]}
-            error={errors.periods?.[part]}
-            onChange={(spans) => periods.onChange({ ...periods.value, [part]: spans })}
-          />
-        ))}
+      {showsTimes && (
+        <PeriodTimesSheet
+          periods={periods.value}
+          onChange={periods.onChange}
+          onClose={() => setShowsTimes(false)}
+        />
+      )}
       <SuggestField form={form} name="place" label={t("place")} suggestions={placesOf(family)} />
       <SuggestField
         form={form}

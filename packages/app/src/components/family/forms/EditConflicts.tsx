@@ -1,7 +1,7 @@
 import { afterEdit, type ClassEdit } from "@nhip/shared/family/classEdits";
 import { comingConflicts } from "@nhip/shared/family/conflicts";
 import type { Family } from "@nhip/shared/family/memberDay";
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue } from "react";
 import { useToday } from "../../../state/clock";
 import { ConflictBanners } from "../ConflictBanners";
 
@@ -16,7 +16,9 @@ export function trialIds(): () => string {
 /** Warns of what an edit would run into, without standing in its way. */
 export function EditConflicts({ family, edit }: { family: Family; edit: ClassEdit }): ReactNode {
   const today = useToday();
-  const timetable = { members: family.members, classes: afterEdit(family.classes, edit) };
-  const conflicts = comingConflicts(timetable, edit.saved, today).slice(0, MAX_SHOWN);
+  // Four weeks are searched, which must not hold up the tap that changed the form.
+  const settled = useDeferredValue(edit);
+  const timetable = { members: family.members, classes: afterEdit(family.classes, settled) };
+  const conflicts = comingConflicts(timetable, settled.saved, today).slice(0, MAX_SHOWN);
   return <ConflictBanners dated conflicts={conflicts} members={family.members} />;
 }

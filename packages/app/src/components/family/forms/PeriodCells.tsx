@@ -15,6 +15,7 @@ import { useMemberInks } from "../useMemberInks";
 
 interface Props extends Pick<PeriodGrid, "subjects" | "periods"> {
   member: FamilyMember;
+  onBells: () => void;
   cursor: number;
   onCursor: (index: number) => void;
 }
@@ -22,7 +23,14 @@ interface Props extends Pick<PeriodGrid, "subjects" | "periods"> {
 const COLUMN = 104;
 
 /** The half day that the cursor is in. It scrolls sideways to follow the cursor. */
-export function PeriodCells({ member, subjects, periods, cursor, onCursor }: Props): ReactNode {
+export function PeriodCells({
+  member,
+  subjects,
+  periods,
+  cursor,
+  onCursor,
+  onBells,
+}: Props): ReactNode {
   const { colors } = useUnistyles().theme;
   const { ink, soft } = useMemberInks(member);
   const scroller = useRef<ScrollView>(null);
@@ -39,16 +47,18 @@ export function PeriodCells({ member, subjects, periods, cursor, onCursor }: Pro
 
   return (
     <View style={styles.grid}>
-      <View style={styles.column}>
-        <AppText variant="label"> </AppText>
+      <Tap onPress={onBells} style={styles.column}>
+        <AppText variant="label" tone="accent" center>
+          {formText("time")}
+        </AppText>
         {periods[part].map(({ startTime }, period) => (
           <View key={period} style={styles.bell}>
-            <BlockText face="fact" color={colors.muted}>
+            <BlockText face="fact" color={colors.accent}>
               {startTime}
             </BlockText>
           </View>
         ))}
-      </View>
+      </Tap>
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
         <View style={styles.days}>
           {days.map((cells, day) => (

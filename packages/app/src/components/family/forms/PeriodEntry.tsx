@@ -17,6 +17,7 @@ import { SubjectChips } from "./SubjectChips";
 
 interface Props extends Pick<PeriodGrid, "subjects" | "periods"> {
   member: FamilyMember;
+  onBells: () => void;
   suggestions: readonly string[];
   onChange: (subjects: PeriodGrid["subjects"]) => void;
 }

@@ -10,11 +10,13 @@ import { ChipCloud } from "./ChipCloud";
 
 interface Props {
   subjects: readonly string[];
+  /** Makes the chips toggles. */
+  chosen?: readonly string[];
   onPick: (subject: string) => void;
 }
 
 /** A typed subject joins the chips at their end, so that none of them moves. */
-export function SubjectChips({ subjects, onPick }: Props): ReactNode {
+export function SubjectChips({ subjects, chosen, onPick }: Props): ReactNode {
   const [added, setAdded] = useState<string[]>([]);
   const [typed, setTyped] = useState<string>();
 
@@ -23,13 +25,18 @@ export function SubjectChips({ subjects, onPick }: Props): ReactNode {
     setTyped(undefined);
     if (!subject) return;
     setAdded([...added, subject]);
-    onPick(subject);
+    if (!chosen?.includes(subject)) onPick(subject);
   }
 
   return (
     <ChipCloud label={t("subject")}>
       {[...new Set([...subjects, ...added])].map((subject) => (
-        <Chip key={subject} label={subject} onPress={() => onPick(subject)} />
+        <Chip
+          key={subject}
+          label={subject}
+          selected={chosen?.includes(subject)}
+          onPress={() => onPick(subject)}
+        />
       ))}
       <Chip icon="add" label={formText("otherSubject")} onPress={() => setTyped("")} />
       <Sheet

@@ -12,7 +12,10 @@ export function usual(list: "subjects" | "relations" | "collectors" | "breakName
 /** The member's own subjects come first, then the usual ones. */
 export function subjectsFor({ classes }: Family, memberId: string): string[] {
   const own = classes.filter((session) => session.memberId === memberId);
-  return distinct([...own.map(({ subject }) => subject).sort(), ...usual("subjects")]);
+  return distinct([
+    ...own.map(({ subject }) => subject).sort((a, b) => a.localeCompare(b, "vi")),
+    ...usual("subjects"),
+  ]);
 }
 
 export function placesOf({ classes }: Family): string[] {

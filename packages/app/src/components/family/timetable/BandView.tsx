@@ -82,7 +82,7 @@ function DayHead({
         {formatDay(date, "short")}
       </AppText>
       <AppText variant="caption" tone={isToday ? "onAccent" : "muted"} center>
-        {formatLunarOf(date, "bare")}
+        {formatLunarOf(date, "short")}
       </AppText>
     </Column>
   );

@@ -42,22 +42,22 @@ export function DayStrip({ monday, bands, onDay }: Props): ReactNode {
               hasConflict && t("sameTime"),
             )}
             onPress={() => onDay(date)}
-            style={[styles.day, isToday && styles.today]}
+            style={styles.day}
           >
-            <AppText {...text} variant="label" tone={muted} style={styles.small}>
-              {formatDay(date, "weekdayNarrow")}
-            </AppText>
-            <AppText {...text} variant="strong" tone={isToday ? "onAccent" : "text"}>
-              {Number(date.slice(8))}
-            </AppText>
-            <AppText {...text} variant="caption" tone={muted} style={styles.small}>
-              {formatLunarOf(date, "bare")}
-            </AppText>
+            <View style={[styles.dates, isToday && styles.today]}>
+              <AppText {...text} variant="label" tone={muted} style={styles.small}>
+                {formatDay(date, "weekdayNarrow")}
+              </AppText>
+              <AppText {...text} variant="strong" tone={isToday ? "onAccent" : "text"}>
+                {Number(date.slice(8))}
+              </AppText>
+              <AppText {...text} variant="caption" tone={muted} style={styles.small}>
+                {formatLunarOf(date, "bare")}
+              </AppText>
+            </View>
             <View style={styles.marks}>
-              {hasExam && <Icon name="timer" size={13} tone={isToday ? "onAccent" : "accent"} />}
-              {hasConflict && (
-                <Icon name="warning" size={13} tone={isToday ? "onAccent" : "warning"} />
-              )}
+              {hasExam && <Icon name="timer-outline" size={15} tone="accent" />}
+              {hasConflict && <Icon name="warning-outline" size={15} tone="warning" />}
             </View>
           </Tap>
         );
@@ -70,13 +70,13 @@ const styles = StyleSheet.create((theme) => ({
   strip: {
     flexDirection: "row",
     paddingHorizontal: GUTTER / 2,
-    paddingBottom: 6,
     borderBottomWidth: 1,
     borderColor: theme.colors.border,
   },
-  day: { flex: 1, paddingVertical: 3, borderRadius: theme.radius.control },
+  day: { flex: 1 },
+  dates: { paddingVertical: 3, borderRadius: theme.radius.control },
   today: { backgroundColor: theme.colors.accent },
   // As in the tab bar, seven must fit a narrow phone at every text size.
   small: { fontSize: 13, lineHeight: 17 },
-  marks: { height: 14, flexDirection: "row", justifyContent: "center" },
+  marks: { height: 18, flexDirection: "row", justifyContent: "center" },
 }));

@@ -4,6 +4,8 @@ import { useUnistyles } from "react-native-unistyles";
 import { openExam } from "../../../services/family/links";
 import { t } from "../../../strings/family";
 import { joinFacts } from "../../../ui/joinFacts";
+import { Icon } from "../../kit/Icon";
+import { Row } from "../../kit/Layout";
 import { Tap } from "../../kit/Tap";
 import { useMemberInks } from "../useMemberInks";
 import { examFacts } from "../wording";
@@ -19,9 +21,12 @@ export function ExamBlock({ exam, member }: { exam: Exam; member: FamilyMember }
       onPress={() => openExam(exam)}
       style={blockStyles.block(ink)}
     >
-      <BlockText face="fact" color={onAccent}>
-        {[t(exam.examKind === "test" ? "test" : "exam"), exam.time].join(" ").trim()}
-      </BlockText>
+      <Row gap={0} style={blockStyles.withIcon}>
+        <Icon name="timer-outline" size={15} color={onAccent} />
+        <BlockText face="fact" color={onAccent}>
+          {[t(exam.examKind === "test" ? "test" : "exam"), exam.time].join(" ").trim()}
+        </BlockText>
+      </Row>
       <BlockText face="subject" color={onAccent}>
         {exam.subject}
       </BlockText>

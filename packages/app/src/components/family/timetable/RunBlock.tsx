@@ -58,7 +58,7 @@ export function RunBlock({ run, member, now }: Props): ReactNode {
         );
       })}
       {isOn && run.collector ? (
-        <Row gap={0} style={styles.collector}>
+        <Row gap={0} style={blockStyles.withIcon}>
           <Icon name="car-outline" size={15} color={ink} />
           <BlockText face="fact" color={ink}>
             {run.collector}
@@ -72,5 +72,4 @@ export function RunBlock({ run, member, now }: Props): ReactNode {
 const styles = StyleSheet.create({
   lesson: { paddingVertical: 1.5, borderRadius: 6 },
   underWay: (ink: string) => ({ backgroundColor: ink }),
-  collector: { paddingLeft: 4, paddingTop: 1 },
 });

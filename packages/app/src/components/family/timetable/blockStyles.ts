@@ -14,4 +14,5 @@ export const blockStyles = StyleSheet.create({
     borderColor: outline ?? ground,
     backgroundColor: ground,
   }),
+  withIcon: { paddingLeft: 4, paddingTop: 1 },
 });

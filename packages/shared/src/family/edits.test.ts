@@ -1,0 +1,79 @@
+import { v4 } from "uuid";
+import { expect, test } from "vitest";
+import { check } from "../problems";
+import { afterEdit, classEdit, classFormSchema, formOf } from "./classEdits";
+import { gridEdit, readGrid } from "./periodGrid";
+import { moveBell, resizePeriods, USUAL_PERIODS } from "./periods";
+import { classSchema } from "./records";
+import { member, MONDAY, session, subjectsOn } from "./samples.fixture";
+import { copyToTerm, termAfter, termToFill } from "./terms";
+
+const an = member("An");
+const OPEN = { termStart: null, termEnd: null };
+const cancelled = [{ date: MONDAY, movedTo: null }];
+
+test("one class takes several weekdays, and editing it keeps each day's changes", () => {
+  const swim = session(an, "Bơi", "17:00 18:00", { kind: "extra", changes: cancelled });
+  const form = formOf(swim, [swim]);
+  const { saved } = classEdit({ ...form, weekdays: [3, 1] }, [swim], v4);
+  expect(saved).toMatchObject([
+    { weekday: 3, changes: [], groupId: saved[1].groupId },
+    { weekday: 1, changes: cancelled, id: swim.id, groupId: expect.any(String) },
+  ]);
+  expect(classEdit({ ...form, weekdays: [3] }, saved, v4).removed).toEqual([swim.id]);
+});
+
+test("an end before a start, and a class for nobody, are both named", () => {
+  const swim = session(an, "Bơi", "17:00 18:00");
+  const typed = { ...formOf(swim, [swim]), memberId: "", endTime: "16:00" };
+  expect(check(classFormSchema, typed, "en").problems).toEqual([
+    { field: "memberId", message: "Choose who this is for" },
+    { field: "endTime", message: "The end must be after the start" },
+  ]);
+});
+
+test("the grid writes only what changed, and keeps what it does not show", () => {
+  const own = [
+    session(an, "Toán", "07:00 07:45", { teacher: "Cô Lan", changes: cancelled }),
+    session(an, "Văn", "07:50 08:35"),
+    session(an, "Sử", "12:00 12:30"),
+  ];
+  const grid = readGrid(an, own, OPEN);
+  expect(grid.subjects.filter(Boolean)).toEqual(["Toán", "Văn"]);
+  expect(gridEdit(an, own, OPEN, grid, v4)).toEqual({ saved: [], removed: [] });
+
+  const subjects = grid.subjects.with(1, null).with(35, "Tin");
+  const edit = gridEdit(an, own, OPEN, { ...grid, subjects, place: "Trường" }, v4);
+  expect(edit.removed).toEqual([own[1].id]);
+  expect(edit.saved).toMatchObject([
+    { ...own[0], place: "Trường" },
+    { subject: "Tin", weekday: 2, startTime: "13:30", place: "Trường" },
+  ]);
+});
+
+test("changed bells move the member's lessons", () => {
+  const own = [session(an, "Văn", "07:50 08:35")];
+  const morning = resizePeriods(moveBell(USUAL_PERIODS.morning, 0, "startTime", "07:30"), 35);
+  const grid = { ...readGrid(an, own, OPEN), periods: { ...USUAL_PERIODS, morning } };
+  expect(gridEdit(an, own, OPEN, grid, v4).saved).toEqual([
+    { ...own[0], startTime: "08:10", endTime: "08:45" },
+  ]);
+});
+
+test("a copy starts the new term and ends the old one, so no lesson is doubled", () => {
+  const own = [
+    session(an, "Toán", "07:00 07:45", { changes: [{ date: "2027-01-25", movedTo: null }] }),
+    session(an, "Bơi", "17:00 18:00", { kind: "extra" }),
+  ];
+  const term = { termStart: "2027-01-18", termEnd: "2027-05-31" };
+  const classes = afterEdit(own, copyToTerm(own, OPEN, { ...term, withExtra: true }, v4));
+  const on = (date) => subjectsOn({ members: [an], classes }, date);
+  expect(classes.map((each) => classSchema.parse(each))).toHaveLength(4);
+  expect([on("2027-01-11"), on("2027-01-18")]).toEqual([
+    ["Toán", "Bơi"],
+    ["Toán", "Bơi"],
+  ]);
+  expect([on("2027-01-25"), on("2027-06-07")]).toEqual([["Bơi"], []]);
+  expect(termToFill(classes, "2027-02-01")).toEqual(term);
+  expect(check(termAfter(term), { ...term, withExtra: true }, "en").ok).toBe(false);
+});
