@@ -127,3 +127,16 @@ test("deleting the account leaves nothing of it on the phone", async () => {
   expect(state().status).toBe("signedOut");
   expect([...phone.entries].join()).not.toContain(lan.userId);
 });
+
+test("with a new address and a new password, the old password lets the user in", async () => {
+  await office.ask(lan, "POST", "/auth/password", {
+    current: PASSWORD,
+    password: "changed elsewhere",
+  });
+  await phone.session.signOut();
+  const signIn = () => phone.signIn(lan.login, "changed elsewhere", "https://moved.test");
+  await expect(signIn()).rejects.toThrow("Back up my personal data");
+  await unlockPersonal(phone.session, lan.login, PASSWORD);
+  await signIn();
+  expect(await entries().load()).toHaveLength(1);
+});

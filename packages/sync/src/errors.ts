@@ -16,8 +16,8 @@ const MESSAGES = {
   },
   gone: { en: "This item no longer exists.", vi: "Mục này không còn nữa." },
   otherServer: {
-    en: "This account was used on this device with another server address. Sign in with the password that you last used here.",
-    vi: "Tài khoản này từng dùng trên máy với một địa chỉ máy chủ khác. Hãy đăng nhập bằng mật khẩu dùng lần cuối trên máy này.",
+    en: "This account was used on this device with another server address. Open “Back up my personal data” with the password that you last used here, then sign in again.",
+    vi: "Tài khoản này từng dùng trên máy với một địa chỉ máy chủ khác. Hãy mở “Sao lưu dữ liệu cá nhân” bằng mật khẩu dùng lần cuối trên máy này, rồi đăng nhập lại.",
   },
   locked: {
     en: "That is not the email, phone or password last used on this device.",

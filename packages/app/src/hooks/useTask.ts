@@ -23,22 +23,18 @@ export function useTask(id: string | undefined): FoundTask {
   const today = useToday();
   const [asked, setAsked] = useState<{ id: string; error?: Error }>();
   const answer = asked?.id === id ? asked : undefined;
-  const mustAsk = id !== undefined && status === "ready" && !task && !answer;
+  // A change to a long-closed task brings it to the phone without its comments and checklist.
+  const isWhole = task !== undefined && isInWindow(task, Date.parse(today), DEFAULT_TIME_ZONE);
+  const mustAsk = id !== undefined && status === "ready" && !isWhole && !answer;
 
   useEffect(() => {
     if (mustAsk) void adopt(id).then((error) => setAsked({ id, error }));
   }, [id, mustAsk]);
 
-  // A change to a long-closed task brings it to the phone without its comments and checklist.
-  const isOld = task !== undefined && !isInWindow(task, Date.parse(today), DEFAULT_TIME_ZONE);
-  useEffect(() => {
-    if (id && isOld && !answer) void adopt(id);
-  }, [id, isOld, answer]);
-
   const error = task ? undefined : answer?.error;
   return {
     task,
-    status: mustAsk ? "loading" : error ? "failed" : status,
+    status: mustAsk && !task ? "loading" : error ? "failed" : status,
     error,
     retry: () => {
       setAsked(undefined);

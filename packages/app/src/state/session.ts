@@ -4,7 +4,6 @@ import { type Viewer, viewerOf, workCompanies } from "@nhip/shared/records/viewe
 import type { ApiClient } from "@nhip/sync/api/client";
 import type { Pulled } from "@nhip/sync/company/pull";
 import type { Profile } from "@nhip/sync/company/standing";
-import { useMemo } from "react";
 import { ownServer } from "../services/serverAddress";
 import { showError } from "../services/toast";
 import { calls, CHOSEN_COMPANY, session } from "./deviceSession";
@@ -50,7 +49,7 @@ export function useUser(): User {
 /** The companies in which the user holds a role. `useMe().companies` is the whole group. */
 export function useCompanies(): Company[] {
   const me = useMe();
-  return useMemo(() => workCompanies(me), [me]);
+  return workCompanies(me);
 }
 
 /** The chosen company; undefined for someone who has been removed from all of them. */
@@ -69,7 +68,7 @@ export function useViewer(companyId?: string | null): Viewer {
   const me = useMe();
   const chosen = useCompany();
   const id = companyId === undefined ? (chosen?.id ?? null) : companyId;
-  return useMemo(() => viewerOf(me, id), [me, id]);
+  return viewerOf(me, id);
 }
 
 /** For calls that work only online. They reject with `ApiError` or `UnreachableError`. */

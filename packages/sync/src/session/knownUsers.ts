@@ -14,6 +14,9 @@ const TABLE = "users";
 
 /** Who has signed in on this device, with a way to recognise their password without a server. */
 export class KnownUsers {
+  /** Those who have given their last password here, and not signed in since. */
+  private readonly recognised = new Set<string>();
+
   constructor(
     private readonly disk: Disk,
     private readonly hashPassword: HashPassword,
@@ -23,11 +26,8 @@ export class KnownUsers {
     return this.disk.values(TABLE);
   }
 
-  get(id: string): Promise<KnownUser | undefined> {
-    return this.disk.get(TABLE, id);
-  }
-
   async remember(id: string, address: string, password: string): Promise<void> {
+    this.recognised.delete(id);
     const salt = this.disk.device.newId();
     // A page on plain HTTP has no WebCrypto, and must still be able to sign in.
     const verifier = await this.hash(password, salt).then(
@@ -37,8 +37,18 @@ export class KnownUsers {
     await this.disk.write([{ table: TABLE, id, value: { id, address, verifier } }]);
   }
 
-  async knows({ verifier }: KnownUser, password: string): Promise<boolean> {
-    return verifier !== null && (await this.hash(password, verifier.salt)) === verifier.hash;
+  async knows({ id, verifier }: KnownUser, password: string): Promise<boolean> {
+    const isRight =
+      verifier !== null && (await this.hash(password, verifier.salt)) === verifier.hash;
+    if (isRight) this.recognised.add(id);
+    return isRight;
+  }
+
+  /** Any server can claim any user's id, so a new address does not open their data by itself. */
+  async admits(id: string, address: string, password: string): Promise<boolean> {
+    const known = await this.disk.get<KnownUser>(TABLE, id);
+    if (!known || known.address === address || this.recognised.has(id)) return true;
+    return this.knows(known, password);
   }
 
   forget(id: string): Promise<void> {

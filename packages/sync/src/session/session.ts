@@ -103,14 +103,7 @@ export class Session {
     const { token } = await this.client(address).post<TokenReply>(entrance, body);
     const me = await this.client(address, token).get<Me>("/me");
     const userId = me.user.id;
-
-    // Any server can claim any user's id, so a new address must not open their data by itself.
-    const known = await this.knownUsers.get(userId);
-    if (
-      known &&
-      known.address !== address &&
-      !(await this.knownUsers.knows(known, body.password))
-    ) {
+    if (!(await this.knownUsers.admits(userId, address, body.password))) {
       throw new LocalError("otherServer", this.disk.device.locale());
     }
     if (this.current) await this.signOut();

@@ -40,7 +40,7 @@ function OpenedLink(link: CodeLink): ReactNode {
   return (
     <EntranceScreen leading="none" title={t("linkFailed")} hint={error.message}>
       {!isFinal && <Button label={common("retry")} onPress={retry} />}
-      <Button look="soft" label={t("goToSignIn")} onPress={leaveEntrance} />
+      <Button look="soft" label={t("continue")} onPress={leaveEntrance} />
     </EntranceScreen>
   );
 }

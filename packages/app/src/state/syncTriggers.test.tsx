@@ -1,0 +1,28 @@
+import { addNetworkStateListener } from "expo-network";
+import { AppState } from "react-native";
+import { calls, session } from "./deviceSession";
+import { keepInSync } from "./syncTriggers";
+
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock("react-native-quick-crypto", () => ({}));
+jest.useFakeTimers();
+
+test("a phone syncs on reconnecting, on return and on the timer, and soon after a failure", async () => {
+  const sync = jest.fn(async () => true);
+  session.current = { syncer: { sync } };
+  keepInSync();
+  const [onNetwork] = addNetworkStateListener.mock.lastCall;
+  const [, onAppState] = AppState.addEventListener.mock.lastCall;
+
+  onNetwork({ isConnected: true });
+  onAppState("background");
+  onAppState("active");
+  await jest.advanceTimersByTimeAsync(30_000);
+  expect(sync).toHaveBeenCalledTimes(3);
+
+  sync.mockResolvedValueOnce(false);
+  onNetwork({ isConnected: false });
+  expect(calls.isOnline$.peek()).toBe(false);
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(sync).toHaveBeenCalledTimes(5);
+});
