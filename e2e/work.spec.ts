@@ -222,3 +222,32 @@ test("two people tick different items offline, and both ticks stay", async ({
   await expect(text(page, "Status: To do → In progress")).toBeVisible();
   await phone.close();
 });
+
+test("an edit sends only what changed, in the chosen company", async ({ page, admin }) => {
+  const branch = await admin.post("/companies", {
+    name: "An Bình",
+    parentGroupId: admin.companyId,
+  });
+  await add(admin, "At the parent");
+  const task = await add(admin, "Khảo sát", {
+    companyId: branch.id,
+    calendarKind: "trip",
+    start: day(1),
+    due: day(3),
+  });
+  await openWork(page, admin);
+  await page.getByRole("button", { name: /^Work An Phát/ }).click();
+  await choice(sheet(page), "An Bình").click();
+  await expect(card(page, "At the parent")).toBeHidden();
+  await card(page, "Khảo sát").click();
+
+  await button(page, "Edit").click();
+  await field(page, "Start").fill(day(8));
+  await admin.patch(`/tasks/${task.id}`, { title: "Khảo sát kho" });
+  await button(page, "Save").click();
+  await saved(admin, task).toMatchObject({ title: "Khảo sát kho", start: day(8), due: day(10) });
+
+  await button(page, "Delete").click();
+  await answer(page, "Delete");
+  await expect(text(page, "No tasks yet")).toBeVisible();
+});

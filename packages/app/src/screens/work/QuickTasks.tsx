@@ -50,10 +50,10 @@ function QuickForm({ companyId, defaults }: NewTaskProps): ReactNode {
   });
 
   async function save({ text: _text, ...shared }: QuickValues): Promise<void> {
-    for (const [index, { task }] of previews.entries()) {
+    previews.forEach(({ task }, index) => {
       const problem = titleProblem(task);
       if (problem) throw new Error(t("lineProblem", { line: index + 1, problem }));
-    }
+    });
     // Tasks made in the same moment are listed by id.
     const ids = previews.map(() => newId()).sort();
     await companyRecords("tasks").createMany(

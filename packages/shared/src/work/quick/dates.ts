@@ -87,23 +87,29 @@ const FORMS = (
   ] satisfies [string, Read][]
 ).map(([source, read]) => ({ form: ending(source), read }));
 
-/** After these, "thứ 2" is "the second", "12/3" a house number, and "Monday" no deadline. */
-const NOT_A_DEADLINE = ending(
-  "(?:lần|đợt|vòng|kỳ|tầng|lô|phần|trang|bản|lớp|số|hẻm|ngõ|ngách|kiệt|tháng|quý|tỷ lệ|xếp|theo" +
-    "|mỗi|các|từ|last|every|each|from|since|of|black) ",
-);
-/** "doanh thu 2" and "nghiệm thu 3" hold no weekday. */
-const ENDS_IN_THU = /(?:doanh|nghi[eệ]m|trung|m[uù]a|ph[aả]i) thu ?\S+$/iu;
-/** Mai is a name too. */
-const THE_NAME_MAI = /(?<!ng[aà]y|\p{Lu}\p{Ll}+) Mai$/u;
+/** Endings that only look like a deadline. */
+const LOOKALIKES = [
+  // "The second instalment", "revenue 2", and house numbers.
+  ending("(?:lần|đợt|vòng|tầng) thứ \\S+"),
+  ending(
+    "(?:doanh|nghiệm|trung|mùa|phải) thu ?(?:\\d|hai|ba|tu|nam|sau|bay)|(?:xếp|số|theo) thu tu",
+  ),
+  ending("(?:(?<!doanh )số|hẻm|ngõ|ngách|kiệt|lần|đợt|tỷ lệ) \\d+/\\d+"),
+  // Mai is a name too.
+  /(?<!ng[aà]y|\p{Lu}\p{Ll}+) Mai$/u,
+];
+/** After these, a date is a habit, a beginning or the past. */
+const NOT_A_DEADLINE = ending("(?:mỗi|các|(?<!chứng )từ|last|every|each|from|since|of|black) ");
 
-const LEAD_IN = ending(
-  // "gia hạn" and "hết hạn" are words of their own; "báo giá" without accents only looks like one.
-  "(?:(?:(?<!(?:^| )(?:(?<!bao |danh )gia|hết|quá|đáo|giới|kỳ) )(?:thời )?hạn(?: chót| cuối| là)?" +
-    "|deadline|trước|vào|trong|ngày|due|by|on|before" +
-    // After a time of day, "sáng" says which nine o'clock.
-    `|(?<!\\d(?:h\\d*|:\\d\\d| giờ) )(?:${PART_OF_DAY})):? ){1,4}`,
-);
+/** A word that introduces a date, unless it ends a compound such as "gia hạn" or "ăn tối". */
+const unlessAfter = (words: string, word: string): string => `(?<!(?:^| )(?:${words}) )(?:${word})`;
+const LEAD_INS = [
+  unlessAfter("(?<!bao |danh )gia|hết|quá|đáo|giới|kỳ", "(?:thời )?hạn(?: chót| cuối| là)?"),
+  unlessAfter("ăn|bữa|cơm|tiệc|ca|buổi|đối|hộ|máy|chiếu|\\d+(?:h\\d*|:\\d\\d| giờ)", PART_OF_DAY),
+  unlessAfter("tuần|tháng|quý|năm|đầu|bên", "trước|vào|trong"),
+  "ngày|deadline|due|by|on|before",
+];
+const LEAD_IN = ending(`(?:(?:${LEAD_INS.join("|")}):? ){1,4}`);
 
 /** No date is longer, and so the patterns never scan a long line. */
 const TAIL = 80;
@@ -112,7 +118,7 @@ const TAIL = 80;
 export function readClosingDate(text: string, today: Day): { rest: string; due: Day } | undefined {
   const head = text.slice(0, -TAIL);
   const tail = text.slice(-TAIL).replace(/[ .,;!)]+$/, "");
-  if (ENDS_IN_THU.test(tail) || THE_NAME_MAI.test(tail)) return undefined;
+  if (LOOKALIKES.some((lookalike) => lookalike.test(tail))) return undefined;
   for (const { form, read } of FORMS) {
     const match = form.exec(tail);
     if (!match) continue;

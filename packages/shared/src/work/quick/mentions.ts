@@ -27,24 +27,46 @@ function endsName(words: string[], name: string[]): boolean {
   );
 }
 
-function fits(typed: string, fullName: string, split: (text: string) => string[]): boolean {
-  const words = split(typed.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2"));
-  const name = split(fullName.replace(/\(.*\)| - .*/, ""));
-  if (endsName(words, name) || words.join("") === name.join("")) return true;
-  // "Lan Nguyễn", but not "Hùng trần" in a line about a ceiling.
-  if (!/ \p{Ll}/u.test(typed) && words.join() === [name.at(-1), name[0]].join()) return true;
-  // Names from abroad put the given name first.
-  return !isAccented(fullName) && words.join() === name[0];
+interface Name {
+  folded: string[];
+  accented: string[];
+  hasAccents: boolean;
+}
+
+function nameFrom(text: string): Name {
+  return { folded: foldedWords(text), accented: accentedWords(text), hasAccents: isAccented(text) };
+}
+
+const names = new WeakMap<Mentionable, Name>();
+
+/** Without what tells namesakes apart, as in "Lan (kế toán)". */
+function nameOf(member: Mentionable): Name {
+  const name = names.get(member) ?? nameFrom(member.name.replace(/\(.*\)| - .*/, ""));
+  names.set(member, name);
+  return name;
 }
 
 function membersCalled(
-  typed: string,
+  text: string,
   members: readonly Mentionable[],
   lineHasAccents: boolean,
 ): string[] {
-  const alike = members.filter(({ name }) => fits(typed, name, foldedWords));
-  const exact = alike.filter(({ name }) => fits(typed, name, accentedWords));
-  const possible = isAccented(typed) ? alike.filter(({ name }) => !isAccented(name)) : alike;
+  const typed = nameFrom(text.replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2"));
+  // "Lan Nguyễn", but not "Hùng trần" in a line about a ceiling.
+  const mayBeReversed = typed.folded.length === 2 && !/ \p{Ll}/u.test(text);
+
+  function fits(member: Mentionable, spelling: "folded" | "accented"): boolean {
+    const words = typed[spelling];
+    const { [spelling]: name, hasAccents } = nameOf(member);
+    if (endsName(words, name)) return true;
+    if (words.length > 1) return mayBeReversed && words[0] === name.at(-1) && words[1] === name[0];
+    // Names from abroad put the given name first.
+    return words[0] === name.join("") || (!hasAccents && words[0] === name[0]);
+  }
+
+  const alike = members.filter((member) => fits(member, "folded"));
+  const exact = alike.filter((member) => fits(member, "accented"));
+  const possible = typed.hasAccents ? alike.filter((one) => !nameOf(one).hasAccents) : alike;
   const chosen = lineHasAccents && exact.length > 0 ? exact : possible;
   return [...new Set(chosen.map(({ userId }) => userId))];
 }

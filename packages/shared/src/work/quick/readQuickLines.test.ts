@@ -104,7 +104,8 @@ describe("lines", () => {
     "Plan Black Friday",
     "Review last Monday",
     "Nâng cấp lên 2.1",
-    "Bài tập quý 1/2",
+    "sap xep thu tu",
+    "Nghỉ phép từ 15/1",
   ])("leaves %s as it is", (title) => {
     expect(read(title)).toEqual({ title });
   });
@@ -164,6 +165,14 @@ describe("dates", () => {
   it.each([
     ["Xin gia hạn 15/1", "Xin gia hạn"],
     ["gui bao gia han 15/1", "gui bao gia"],
+    ["Gửi biên bản thứ 6", "Gửi biên bản"],
+    ["Chốt doanh số 15/1", "Chốt doanh số"],
+    ["Nộp chứng từ thứ 6", "Nộp chứng từ"],
+    ["Ăn tối thứ 6", "Ăn tối"],
+    ["doi chieu ngay mai", "doi chieu"],
+    ["nghiem thu thu 6", "nghiem thu"],
+    ["Hóa đơn đầu vào ngày mai", "Hóa đơn đầu vào"],
+    ["Lương tháng trước thứ 6", "Lương tháng trước"],
     ["Gọi Hân 15/1", "Gọi Hân"],
     ["Họp 9h sáng mai", "Họp 9h sáng"],
     ["Gọi chị Mai ngày mai", "Gọi chị Mai"],

@@ -30,6 +30,9 @@ function obstacleTo({ userIds }: Mention, onlyAssignee?: string): NameFlag["reas
   return onlyAssignee && userIds[0] !== onlyAssignee ? "forbidden" : undefined;
 }
 
+/** No reading could bring a longer line down to a title. */
+const LONGEST_LINE = 400;
+
 const hasWords = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 
 /** Joins what stood around a reading, without the punctuation that set it apart. */
@@ -47,6 +50,7 @@ export function readQuickLine(
   undone: readonly Reading[] = [],
 ): { task: QuickTask; flags: NameFlag[] } {
   const task: QuickTask = { title: line };
+  if (line.length > LONGEST_LINE) return { task, flags: [] };
   const mentions = findMentions(line, members);
   const assignee = mentions.find((mention) => !obstacleTo(mention, onlyAssignee));
   if (assignee && !undone.includes("assigneeId")) {

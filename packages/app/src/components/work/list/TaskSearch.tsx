@@ -1,7 +1,7 @@
 import type { CalendarKind, Task } from "@nhip/shared/records/task";
 import { createSearch } from "@nhip/shared/search";
 import { groupTasks } from "@nhip/shared/work/groups";
-import { inListOrder, type Moment, TASK_GROUPS } from "@nhip/shared/work/placement";
+import { inListOrder, TASK_GROUPS } from "@nhip/shared/work/placement";
 import { type ReactNode, useState } from "react";
 import { useDebounce } from "use-debounce";
 import { useScope } from "../../../state/work/scope";
@@ -31,7 +31,9 @@ const SCREENFUL = 20;
 const SERVER_PAUSE_MS = 250;
 const OLDER_HEAD = { id: "older" };
 
-function byUrgency(tasks: readonly Task[], moment: Moment): Task[] {
+/** A hook, so that the compiler keeps its result from one keystroke to the next. */
+function useByUrgency(tasks: readonly Task[], companyId: string): Task[] {
+  const moment = useMoment(companyId);
   const groups = groupTasks(tasks, moment);
   return TASK_GROUPS.flatMap((group) => inListOrder(groups[group], () => moment));
 }
@@ -41,7 +43,7 @@ export function TaskSearch({ companyId, query, kinds }: Props): ReactNode {
   const scope = useScope(companyId, kinds);
   const source = usePhoneTasks(scope, true);
   const moment = useMoment(companyId);
-  const sorted = byUrgency(source.tasks, moment);
+  const sorted = useByUrgency(source.tasks, companyId);
   const found = search(sorted, query);
 
   const [reached, setReached] = useState({ query: "", wanted: 0 });
