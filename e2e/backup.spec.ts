@@ -128,3 +128,24 @@ test("with the server gone, Sign-in backs up data that restores under another ac
   await page.goto("/money");
   await expect(text(page, "Học phí")).toBeVisible();
 });
+
+test("a restore on a new device schedules its reminders again", async ({ page, admin }) => {
+  await page.addInitScript(() => {
+    window.notices = [];
+    window.Notification = class extends EventTarget {
+      static permission = "granted";
+      constructor(title) {
+        super();
+        window.notices.push(title);
+      }
+    };
+  });
+  await page.clock.install({ time: new Date("2027-01-15T18:00:00+07:00") });
+  await signIn(page, admin.login);
+  await restore(page, FIXTURE);
+  const noticesLater = async () => {
+    await page.clock.fastForward("15:00");
+    return page.evaluate(() => window.notices.join());
+  };
+  await expect.poll(noticesLater, { intervals: [1000] }).toContain("Bông's exam");
+});

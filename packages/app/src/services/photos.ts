@@ -45,7 +45,7 @@ async function redraw(uri: string, longestSide: number, square = false): Promise
       width,
       height,
     })
-    .resize({ width: Math.ceil(width * scale), height: Math.ceil(height * scale) })
+    .resize({ width: Math.round(width * scale) || 1, height: Math.round(height * scale) || 1 })
     .renderAsync();
   const { base64 } = await image.saveAsync({
     format: SaveFormat.JPEG,

@@ -20,7 +20,7 @@ export const t = defineStrings("backup", {
     restoreIntro: "You will see what the backup holds before anything changes.",
     chooseFile: "Choose backup file",
     chooseOther: "Choose another file",
-    madeAt: "Made {{when}}",
+    madeAt: "Made: {{when}}",
     open: "Open backup",
     decrypting: "Decrypting",
     checking: "Checking the records",

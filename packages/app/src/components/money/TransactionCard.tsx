@@ -15,7 +15,11 @@ export function TransactionCard({ entry }: { entry: Transaction }): ReactNode {
     <Card onPress={() => router.push(`/money/${entry.id}`)}>
       <Row wrap style={styles.head}>
         <AppText variant="strong">{entry.category}</AppText>
-        <AppText variant="strong" tone={entry.kind === "income" ? "success" : "text"}>
+        <AppText
+          variant="strong"
+          tone={entry.kind === "income" ? "success" : "text"}
+          style={styles.amount}
+        >
           {signedAmount(entry)}
         </AppText>
       </Row>
@@ -26,4 +30,4 @@ export function TransactionCard({ entry }: { entry: Transaction }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ head: { justifyContent: "space-between", rowGap: 0 } });
+const styles = StyleSheet.create({ head: { rowGap: 0 }, amount: { marginLeft: "auto" } });

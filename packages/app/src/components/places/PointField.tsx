@@ -12,7 +12,8 @@ import { PlaceMap } from "./PlaceMap";
 
 /** Coordinates from pasted text, the current location or a pin. */
 export function PointField({ form }: { form: Form<TypedPlace, PlaceValues> }): ReactNode {
-  const read = readPoint(useWatch({ control: form.control, name: "point" }));
+  const typed = useWatch({ control: form.control, name: "point" });
+  const read = readPoint(typed);
   const point = typeof read === "string" ? undefined : read;
 
   function set(next: Point | undefined): void {
@@ -26,7 +27,9 @@ export function PointField({ form }: { form: Form<TypedPlace, PlaceValues> }): R
         name="point"
         kind="code"
         label={t("coordinates")}
-        hint={point ? `= ${writePoint(point)}` : t("coordinatesHint")}
+        hint={
+          point && writePoint(point) !== typed ? `= ${writePoint(point)}` : t("coordinatesHint")
+        }
       />
       <Button
         look="soft"

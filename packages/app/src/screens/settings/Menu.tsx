@@ -6,18 +6,22 @@ import { Button } from "../../components/kit/Button";
 import { Chip } from "../../components/kit/Chip";
 import { Row } from "../../components/kit/Layout";
 import { MissingRecord } from "../../components/records/MissingRecord";
+import { dragListStyle } from "../../components/settings/dragListStyle";
 import { MenuRow } from "../../components/settings/MenuRow";
 import { Footer } from "../../components/shell/Footer";
 import { Screen } from "../../components/shell/Screen";
 import { showError } from "../../services/toast";
 import { type MenuEntry, restoreDefaultMenu, saveMenu, useMenu } from "../../state/settings/menu";
 import { t } from "../../strings/settings";
+import { GUTTER, TOUCH_TARGET } from "../../ui/theme";
 
 export function Menu(): ReactNode {
   const menu = useMenu();
   const [hasArrows, setArrows] = useState(false);
   // Shown until it is on disk, or a dropped row would jump back for a moment.
   const [unsaved, setUnsaved] = useState<MenuEntry[]>();
+  // The list forgets a drag only when its keys change, so a drop in place must change them too.
+  const [idleDrops, setIdleDrops] = useState(0);
   const entries = unsaved ?? menu.entries;
   if (menu.status !== "ready") return <MissingRecord {...menu} />;
 
@@ -50,15 +54,14 @@ export function Menu(): ReactNode {
       }
     >
       <DraggableFlatList
-        data={entries}
+        data={entries.map((entry) => ({ ...entry, rowKey: entry.key + idleDrops }))}
         extraData={hasArrows}
-        keyExtractor={({ key }) => key}
+        keyExtractor={({ rowKey }) => rowKey}
         initialNumToRender={entries.length}
-        // Leaves shorter movements to the list's own scrolling.
-        activationDistance={12}
+        dragHitSlop={HANDLES}
         containerStyle={FILL}
-        style={FILL}
-        onDragEnd={({ data }) => save(data)}
+        style={dragListStyle}
+        onDragEnd={({ data, from, to }) => (from === to ? setIdleDrops(idleDrops + 1) : save(data))}
         renderItem={({ item, drag, isActive }) => {
           const index = entries.findIndex(({ key }) => key === item.key);
           const arrows = {
@@ -87,3 +90,5 @@ export function Menu(): ReactNode {
 }
 
 const FILL = { flex: 1 };
+/** Where a drag may start. A touch anywhere else is left to scroll the list. */
+const HANDLES = { left: 0, width: GUTTER + TOUCH_TARGET + 1 };

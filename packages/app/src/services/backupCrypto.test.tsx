@@ -1,0 +1,18 @@
+import { decryptBackup, encryptBackup, readBackupFile } from "@nhip/shared/backup/file";
+import contents from "../../../shared/src/backup/fixtures/version-1-contents.json";
+import released from "../../../shared/src/backup/fixtures/version-1.json";
+import { backupCrypto } from "./backupCrypto";
+
+// Node's OpenSSL stands in for the native modules; the text codecs are the phone's own.
+jest.mock("react-native-quick-crypto", () => ({ subtle: require("node:crypto").subtle }));
+jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
+jest.mock("react-native-quick-base64", () => require("base64-js"));
+
+const PASSWORD = "mật khẩu của tôi";
+const options = { crypto: backupCrypto, locale: "en", now: new Date() };
+
+test("the phone's path opens a file made elsewhere, and its own", async () => {
+  const own = readBackupFile(await encryptBackup(contents, PASSWORD, options), "en");
+  for (const file of [released, own])
+    expect(await decryptBackup(file, PASSWORD, options)).toEqual(contents);
+});
