@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
-import { api, useOnline } from "../state/session";
+import { api } from "../state/session";
+import { useRetryOnReconnect } from "./useRetryOnReconnect";
 
 export interface ServerData<T> {
   /** The last answer, which stays when a later attempt fails. */
@@ -13,8 +14,9 @@ export interface ServerData<T> {
 export function useServerData<T>(path: string): ServerData<T> {
   const [answer, setAnswer] = useState<{ path: string; data?: T; error?: Error }>();
   const [attempt, setAttempt] = useState(0);
-  const online = useOnline();
   const focused = useIsFocused();
+  const reload = (): void => setAttempt((count) => count + 1);
+  useRetryOnReconnect(answer?.error !== undefined, reload);
 
   useEffect(() => {
     if (!focused) return;
@@ -29,7 +31,7 @@ export function useServerData<T>(path: string): ServerData<T> {
         },
       );
     return () => request.abort();
-  }, [path, attempt, online, focused]);
+  }, [path, attempt, focused]);
 
-  return { ...(answer?.path === path && answer), reload: () => setAttempt((count) => count + 1) };
+  return { ...(answer?.path === path && answer), reload };
 }

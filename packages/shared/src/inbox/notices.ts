@@ -21,6 +21,8 @@ export function isInvolved(task: Task, userId: string): boolean {
 /** What a task would tell the user, if they have not heard it yet. */
 export function taskNotice(task: Task, userId: string): Notice | undefined {
   const { id: taskId, assignedById, assignedAt, creatorId } = task;
+  // The next task of a repeat carries the first one's assignment, which is no news.
+  if (Date.parse(assignedAt) < Date.parse(task.createdAt)) return undefined;
   if (task.assigneeId === userId) {
     if (assignedById === userId) return undefined;
     const at = Date.parse(assignedAt);

@@ -10,29 +10,19 @@ interface Props {
   /** Whose figure it is, for screen readers. */
   owner: string;
   tone?: Tone;
-  hint?: string;
   onPress: () => void;
 }
 
 /** A small figure that opens its tasks. Cells in a `<Row wrap>` sit three abreast. */
-export function FigureCell({ label, figure, owner, tone, hint, onPress }: Props): ReactNode {
+export function FigureCell({ label, figure, owner, tone, onPress }: Props): ReactNode {
   return (
-    <Tap
-      aria-label={[`${owner}, ${label}: ${figure}`, hint].filter(Boolean).join(", ")}
-      onPress={onPress}
-      style={styles.cell}
-    >
+    <Tap aria-label={`${owner}, ${label}: ${figure}`} onPress={onPress} style={styles.cell}>
       <AppText variant="strong" tone={tone}>
         {figure}
       </AppText>
       <AppText variant="caption" tone="muted">
         {label}
       </AppText>
-      {hint ? (
-        <AppText variant="caption" tone="muted">
-          {hint}
-        </AppText>
-      ) : null}
     </Tap>
   );
 }

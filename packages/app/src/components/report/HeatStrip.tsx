@@ -49,6 +49,6 @@ const styles = StyleSheet.create((theme) => ({
     height: 14,
     borderRadius: 3,
     opacity: shade === 0 ? 1 : shade / SHADES,
-    backgroundColor: shade === 0 ? theme.colors.sunken : theme.colors.accent,
+    backgroundColor: shade === 0 ? theme.colors.border : theme.colors.accent,
   }),
 }));

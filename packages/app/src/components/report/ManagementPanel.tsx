@@ -5,6 +5,7 @@ import { useCompany, useViewer } from "../../state/session";
 import { workFilter$ } from "../../state/work/filter";
 import { t } from "../../strings/reportPanel";
 import { Button } from "../kit/Button";
+import { Column } from "../kit/Layout";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { Sheet } from "../kit/Sheet";
@@ -32,21 +33,25 @@ export function ManagementPanel({
     leaveFor(projectId ? `/report?companyId=${company?.id}&projectId=${projectId}` : "/report");
   }
 
+  function startSelecting(): void {
+    onClose();
+    workFilter$.selecting.set(true);
+  }
+
   return (
     <Sheet open={open} onClose={onClose} title={t("panel")}>
-      <Button icon="stats-chart" label={t("report")} onPress={openReport} />
+      <Column>
+        <Button icon="stats-chart" label={t("report")} onPress={openReport} />
+        <Button
+          look="soft"
+          icon="checkmark-done-outline"
+          label={t("selectTasks")}
+          onPress={startSelecting}
+        />
+      </Column>
       <ProjectSwitch companyId={company.id} onEdit={(id) => leaveFor(`/admin/projects/${id}`)} />
       <AssigneeFilter company={company} onPicked={onClose} />
       <RowGroup>
-        <ListRow
-          icon="checkmark-done-outline"
-          title={t("selectTasks")}
-          subtitle={t("selectTasksHint")}
-          onPress={() => {
-            onClose();
-            workFilter$.selecting.set(true);
-          }}
-        />
         <ListRow
           icon="pricetags-outline"
           title={t("taskTypes")}

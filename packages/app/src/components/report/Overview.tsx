@@ -38,7 +38,7 @@ export function Overview({ named, today, onCompany }: Props): ReactNode {
         </Column>
       )}
       <Column>
-        <Comparison named={named} />
+        <Comparison named={named} today={today} />
         <TrendCard named={named} today={today} />
       </Column>
     </Column>

@@ -1,4 +1,4 @@
-import { type Day } from "@nhip/shared/days";
+import type { Day } from "@nhip/shared/days";
 import { type TrendBar, trendBars, trendDays, type TrendStep } from "@nhip/shared/report/trend";
 import { type ReactNode, useRef } from "react";
 import { ScrollView, View } from "react-native";
@@ -18,10 +18,10 @@ import { rangeText } from "./wording";
 const TALLEST = 72;
 const FILL = { flexGrow: 1 };
 
-function axisLabel(step: TrendStep, day: Day): string {
-  if (step === "day") return formatDay(day, "weekdayNarrow");
+function axisLabel(step: TrendStep, day: Day, barCount: number): string {
+  if (step === "day" && barCount <= 7) return formatDay(day, "weekdayNarrow");
   const month = Number(day.slice(5, 7));
-  if (step === "week") return `${Number(day.slice(8))}/${month}`;
+  if (step !== "month") return `${Number(day.slice(8))}/${month}`;
   return t("monthShort", { number: month, short: formatDay(day, "month").slice(0, 3) });
 }
 
@@ -64,7 +64,7 @@ export function TrendCard({
                   variant={isCurrent ? "label" : "caption"}
                   tone={isCurrent ? "accent" : "muted"}
                 >
-                  {axisLabel(step, bar.from)}
+                  {axisLabel(step, bar.from, bars.length)}
                 </AppText>
               </Tap>
             );
@@ -91,6 +91,6 @@ const styles = StyleSheet.create((theme) => ({
     width: 26,
     height: Math.max(4, height),
     borderRadius: 6,
-    backgroundColor: height > 0 ? theme.colors.accent : theme.colors.sunken,
+    backgroundColor: height > 0 ? theme.colors.accent : theme.colors.border,
   }),
 }));

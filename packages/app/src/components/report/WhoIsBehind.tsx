@@ -19,7 +19,7 @@ export function WhoIsBehind({ named }: { named: NamedReport }): ReactNode {
   const [limit, setLimit] = useState(FIRST_ROWS);
   const behind = named.people.filter(({ overdue }) => overdue > 0);
   return (
-    <RowGroup title={t("behind")}>
+    <RowGroup title={t(named.scope.period ? "behindInPeriod" : "behind")}>
       {behind.slice(0, limit).map((person) => (
         <Tap
           key={person.assigneeId}

@@ -20,7 +20,7 @@ const COLUMNS: Measure[] = [
 
 /** With its full date, since it may be read on another day. */
 export function asOfText({ report: { generatedAt } }: NamedReport): string {
-  return t("asOf", { time: `${formatTime(generatedAt)} ${formatDay(deviceDay(generatedAt))}` });
+  return t("asOf", { time: `${formatTime(generatedAt)}, ${formatDay(deviceDay(generatedAt))}` });
 }
 
 function progressText(counts: Counts): string {

@@ -1,10 +1,10 @@
-import { type Guide, guideBody, screenCode } from "@nhip/shared/api/guides";
+import { guideForm, type GuideTexts } from "@nhip/shared/api/guideForm";
+import type { Guide } from "@nhip/shared/api/guides";
 import { bundledGuide } from "@nhip/shared/guides/index";
 import { type Locale, LOCALES } from "@nhip/shared/locale";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { z } from "zod";
 import { Restricted } from "../../components/admin/Restricted";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { TextField } from "../../components/forms/TextField";
@@ -31,17 +31,12 @@ const LANGUAGES = [
   { value: "en", label: "English" },
 ] as const;
 
-/** A language that is left empty has no text of the company's. */
-const text = z.union([z.literal(""), guideBody.shape.bodyMarkdown]);
-const schema = z.object({ code: screenCode, vi: text, en: text });
-
 export function GuideForm(): ReactNode {
   const { code } = useLocalSearchParams<{ code?: string }>();
   const { isGroupAdmin } = useViewer(null);
   const { data, error, reload } = useServerData<{ items: Guide[] }>("/guides");
   if (!isGroupAdmin) return <Restricted to="admins" />;
-  if (data)
-    return <Fields code={code} written={data.items.filter((one) => one.screenCode === code)} />;
+  if (data) return <Fields code={code} guides={data.items} />;
   return (
     <Screen compact title={t("editGuide")}>
       <Page>{error ? <ServerFailure error={error} retry={reload} /> : <Skeleton />}</Page>
@@ -49,16 +44,18 @@ export function GuideForm(): ReactNode {
   );
 }
 
-function Fields({ code = "", written }: { code?: string; written: Guide[] }): ReactNode {
+function Fields({ code = "", guides }: { code?: string; guides: Guide[] }): ReactNode {
+  const written = guides.filter((guide) => guide.screenCode === code);
+  const others = guides.map((guide) => guide.screenCode).filter((other) => other !== code);
   const writtenIn = (locale: Locale | null): string | undefined =>
     written.find((guide) => guide.locale === locale)?.bodyMarkdown;
   const shownIn = (locale: Locale): string =>
     (writtenIn(locale) ?? writtenIn(null) ?? bundledGuide(code, locale) ?? "").trim();
-  const form = useRecordForm(schema, { code, vi: shownIn("vi"), en: shownIn("en") });
+  const form = useRecordForm(guideForm(others), { code, vi: shownIn("vi"), en: shownIn("en") });
   const [language, setLanguage] = useState(currentLocale());
   const typed = useWatch({ control: form.control });
 
-  async function save(values: z.output<typeof schema>): Promise<void> {
+  async function save(values: GuideTexts): Promise<void> {
     const path = `/guides/${values.code}`;
     for (const locale of LOCALES.filter((one) => values[one] !== shownIn(one))) {
       if (values[locale]) await api().put(path, { bodyMarkdown: values[locale], locale });

@@ -65,7 +65,7 @@ function InviteSteps({ company }: AdminProps): ReactNode {
   if (!invited) return <InviteForm company={company} onInvited={setInvited} />;
   const { name, link } = invited;
   return (
-    <Screen compact leading="close" title={t("inviteReady", { name })} subtitle={company.name}>
+    <Screen compact leading="close" title={t("inviteReady")} subtitle={name}>
       <Page>
         <LinkCard
           link={link}

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { NoticeCard } from "../../components/inbox/NoticeCard";
 import { IconButton } from "../../components/kit/IconButton";
+import { RowGroup } from "../../components/kit/RowGroup";
 import { RecordList } from "../../components/records/RecordList";
+import { NotificationsRow } from "../../components/settings/NotificationsRow";
 import { Screen } from "../../components/shell/Screen";
 import { markRead, storedInbox } from "../../state/inbox/inboxStore";
 import { useLocalValue } from "../../state/records";
@@ -23,6 +25,11 @@ export function Inbox(): ReactNode {
       <RecordList
         source={{ status, retry: storedInbox.read }}
         items={value.items}
+        footer={
+          <RowGroup>
+            <NotificationsRow />
+          </RowGroup>
+        }
         rowHeight={104}
         renderRow={(item) => <NoticeCard item={item} />}
         empty={{ icon: "file-tray-outline", title: t("empty"), hint: t("emptyHint") }}

@@ -19,7 +19,7 @@ export function byName(a: { name: string }, b: { name: string }): number {
   return collator.compare(a.name, b.name);
 }
 
-const collator = new Intl.Collator("vi");
+const collator = new Intl.Collator("vi", { numeric: true });
 
 /** The company's own members, without the parent company's managers. */
 export function useOwnMembers(companyId: string): Member[] {

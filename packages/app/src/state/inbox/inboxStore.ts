@@ -1,5 +1,7 @@
-import { EMPTY_INBOX, type Inbox } from "@nhip/shared/inbox/inbox";
+import { EMPTY_INBOX, type Inbox, type InboxItem } from "@nhip/shared/inbox/inbox";
 import { createQueue } from "@nhip/sync/queue";
+import { useEffect } from "react";
+import { showError } from "../../services/toast";
 import { localValue } from "../records";
 import { currentMe } from "../session";
 
@@ -19,10 +21,20 @@ export function changeInbox(change: (inbox: Inbox) => Inbox | Promise<Inbox>): P
 
 /** Without a task, marks everything. */
 export function markRead(taskId?: string): Promise<void> {
-  return changeInbox((inbox) => ({
-    ...inbox,
-    items: inbox.items.map((item) =>
-      item.read || (taskId && item.taskId !== taskId) ? item : { ...item, read: true },
-    ),
-  }));
+  const isDue = (item: InboxItem): boolean => !item.read && (!taskId || item.taskId === taskId);
+  return changeInbox((inbox) =>
+    inbox.items.some(isDue)
+      ? {
+          ...inbox,
+          items: inbox.items.map((item) => (isDue(item) ? { ...item, read: true } : item)),
+        }
+      : inbox,
+  );
+}
+
+/** Opening a task reads its notices, by whichever way the user came. */
+export function useMarkRead(taskId: string): void {
+  useEffect(() => {
+    markRead(taskId).catch(showError);
+  }, [taskId]);
 }

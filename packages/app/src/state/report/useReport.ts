@@ -3,9 +3,10 @@ import { queryString } from "@nhip/shared/api/taskQuery";
 import { queryOf, type ReportScope } from "@nhip/shared/report/scope";
 import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
+import { useRetryOnReconnect } from "../../hooks/useRetryOnReconnect";
 import { showError } from "../../services/toast";
 import { useLocalValue } from "../records";
-import { api, onPulled, syncNow, UnreachableError, useMe, useOnline } from "../session";
+import { api, onPulled, syncNow, UnreachableError, useMe } from "../session";
 import { useWaitingCount } from "../sync";
 import { lastReport, mayRead, type ScopedReport } from "./lastReport";
 
@@ -22,8 +23,9 @@ async function fetchReport(
   scope: ReportScope,
   sendFirst: boolean,
   signal: AbortSignal,
-): Promise<Report> {
+): Promise<Report | undefined> {
   if (sendFirst) await syncNow();
+  if (signal.aborted) return undefined;
   return api().get<Report>(`/reports/progress?${queryString(queryOf(scope))}`, { signal });
 }
 
@@ -39,8 +41,9 @@ export function useReport(scope: ReportScope): ReportState {
   const [failure, setFailure] = useState<{ scope: ReportScope; error: Error }>();
   const [attempt, setAttempt] = useState(0);
   const hasUnsent = useWaitingCount() > 0;
-  const online = useOnline();
   const focused = useIsFocused();
+  const reload = (): void => setAttempt((count) => count + 1);
+  useRetryOnReconnect(failure !== undefined, reload);
 
   useEffect(
     () =>
@@ -56,7 +59,7 @@ export function useReport(scope: ReportScope): ReportState {
     const request = new AbortController();
     fetchReport(scope, hasUnsent, request.signal).then(
       (report) => {
-        if (request.signal.aborted) return;
+        if (!report || request.signal.aborted) return;
         setFetched({ scope, report });
         setFailure(undefined);
         lastReport.set({ scope, report }).catch(showError);
@@ -64,7 +67,7 @@ export function useReport(scope: ReportScope): ReportState {
       (error: Error) => request.signal.aborted || setFailure({ scope, error }),
     );
     return () => request.abort();
-  }, [scope, attempt, hasUnsent, online, focused]);
+  }, [scope, attempt, hasUnsent, focused]);
 
   const error = failure?.scope === scope ? failure.error : undefined;
   const isOffline = error instanceof UnreachableError;
@@ -75,6 +78,6 @@ export function useReport(scope: ReportScope): ReportState {
     shown,
     isOther: shown !== undefined && !isSameQuery(shown.scope, scope),
     error,
-    reload: () => setAttempt((count) => count + 1),
+    reload,
   };
 }
