@@ -52,6 +52,8 @@ export async function restore(db: Driver, path: string): Promise<void> {
     }
     await migrate(tx);
     await rebuildDerived(tx);
+    // Without statistics PostgreSQL walks whole tables.
+    if (tx.dialect === "postgres") await execute(tx, `analyze ${ALL_TABLES.join()}`);
   });
 }
 

@@ -17,7 +17,7 @@ export function openPostgres(connectionString: string): Driver {
     types,
     connectionTimeoutMillis: 5000,
     // A network that goes silent must not hold the queue of writes for ever.
-    query_timeout: 30_000,
+    query_timeout: 60_000,
     keepAlive: true,
   });
   // A lost connection also fails the query that meets it, which is where it is reported.
