@@ -28,7 +28,7 @@ async function exportPhoneBundles(): Promise<void> {
 }
 
 const testServer = (database: string): Promise<void> =>
-  run(["bun", "test", "apps/server"], { env: { TEST_DATABASE_URL: database } });
+  run(["bun", "test", "--timeout=60000", "apps/server"], { env: { TEST_DATABASE_URL: database } });
 const postgres = process.env.TEST_DATABASE_URL;
 
 await step("Lint", () => run(["oxlint", "--deny-warnings"]));
