@@ -109,18 +109,16 @@ function ReportScreen({ companies }: { companies: Company[] }): ReactNode {
                     onChange={setView}
                   />
                 )}
+                {hasTasks && view === "byProject" && <Breakdown named={named} />}
               </Column>
             )}
           </Column>
         }
         footer={
           named && (
-            <Column>
-              {hasTasks && view === "byProject" && <Breakdown named={named} />}
-              <AppText variant="caption" tone="muted">
-                {t("method")} {asOfText(named)}.
-              </AppText>
-            </Column>
+            <AppText variant="caption" tone="muted">
+              {t("method")} {asOfText(named)}.
+            </AppText>
           )
         }
       />
