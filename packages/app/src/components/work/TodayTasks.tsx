@@ -11,6 +11,7 @@ import { Column, Row } from "../kit/Layout";
 import { SectionLabel } from "../kit/SectionLabel";
 import { Skeleton } from "../kit/Skeleton";
 import { LoadFailure } from "../records/LoadFailure";
+import { useLoadingText } from "../sync/useLoadingText";
 import { TaskCard } from "./TaskCard";
 
 const MAX_CARDS = 4;
@@ -18,6 +19,7 @@ const MAX_CARDS = 4;
 export function TodayTasks(): ReactNode {
   const companies = useCompanies();
   const { overdue, today, status, retry, companyOf } = useTodaysTasks();
+  const isFirstSync = useLoadingText() !== undefined;
   if (companies.length === 0) return null;
 
   // A backlog must not push today's own work out of sight.
@@ -28,9 +30,9 @@ export function TodayTasks(): ReactNode {
   return (
     <Column>
       <SectionLabel>{t("todayTitle")}</SectionLabel>
-      {status === "loading" && <Skeleton cards={1} />}
+      {(status === "loading" || isFirstSync) && count === 0 && <Skeleton cards={1} />}
       {status === "failed" && <LoadFailure retry={retry} />}
-      {status === "ready" && count === 0 && (
+      {status === "ready" && !isFirstSync && count === 0 && (
         <Card>
           <Row gap={12}>
             <Icon name="checkmark-done" tone="success" />

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { Chip } from "../../components/kit/Chip";
 import { NewTaskFrame, type NewTaskProps } from "../../components/work/form/NewTaskFrame";
 import { TaskForm } from "../../components/work/form/TaskForm";
+import { showToast } from "../../services/toast";
 import { companyRecords } from "../../state/records";
 import { useCompany } from "../../state/session";
 import { t as pages } from "../../strings/workPages";
@@ -34,13 +35,20 @@ function NewTaskForm({ companyId, defaults }: NewTaskProps): ReactNode {
     ...(isEvent({ calendarKind }) ? { start: day } : { due: day }),
     calendarKind,
   };
+
+  async function save(values: TaskFormValues): Promise<void> {
+    await companyRecords("tasks").create({ ...values, companyId });
+    // Its place in the list may be out of sight.
+    showToast(t("added"));
+  }
+
   return (
     <TaskForm
       title={t(TITLES[calendarKind])}
       subtitle={company?.name}
       companyId={companyId}
       initial={initial}
-      onSave={(values) => companyRecords("tasks").create({ ...values, companyId })}
+      onSave={save}
       actions={
         !isEvent(initial) && (
           <Chip

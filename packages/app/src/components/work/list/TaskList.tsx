@@ -2,7 +2,6 @@ import { useValue } from "@legendapp/state/react";
 import type { Task } from "@nhip/shared/records/task";
 import { TASK_VIEWS, type TaskView } from "@nhip/shared/work/groups";
 import { type ReactNode, useLayoutEffect, useState } from "react";
-import { syncStatus$ } from "../../../state/sync";
 import { addTask } from "../../../state/work/actions";
 import { workFilter$ } from "../../../state/work/filter";
 import { selectedIds$ } from "../../../state/work/selection";
@@ -11,6 +10,7 @@ import { Chip } from "../../kit/Chip";
 import type { EmptyStateProps } from "../../kit/EmptyState";
 import { Strip } from "../../kit/Strip";
 import { RecordList } from "../../records/RecordList";
+import { useLoadingText } from "../../sync/useLoadingText";
 import { type GroupHead, TaskGroupHeader } from "./TaskGroupHeader";
 import { TaskRow } from "./TaskRow";
 import { useTaskGroups } from "./useTaskGroups";
@@ -27,9 +27,7 @@ export function TaskList({ companyId, onOffersAdd }: Props): ReactNode {
   const isNarrowed = useValue(
     () => !!(workFilter$.projectId.get() ?? workFilter$.assigneeId.get()),
   );
-  const isFirstSync = useValue(
-    () => syncStatus$.isSyncing.get() && !syncStatus$.lastSyncedAt.get(),
-  );
+  const isFirstSync = useLoadingText() !== undefined;
   const status = isFirstSync && source.status === "ready" ? "loading" : source.status;
   const isBlank = rows.length === 0 && !view;
   const offersAdd = isBlank && status === "ready";
