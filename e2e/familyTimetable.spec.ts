@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { button, field, signIn, swipe, text } from "./support/app";
+import { button, field, signIn, text } from "./support/app";
 import { addMember, chip, saveForm, startAdding } from "./support/family";
 import { expect, test } from "./support/fixtures";
 
@@ -11,6 +11,8 @@ const WEEK = {
   "Fri, 8 Jan": "English, Technology, History, Art, Science",
   "Sat, 9 Jan": "PE, Geography, Physics, Biology, Homeroom",
 };
+
+test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page, admin }) => {
   await page.clock.install({ time: new Date("2027-01-04T06:00+07:00") });
@@ -30,6 +32,16 @@ async function fillClass(page, member, subject, days, place) {
   for (const day of days) await chip(page, day).click();
   await field(page, "Place").fill(place);
   await button(page, "Mum").click();
+}
+
+/** With a finger, since a browser has its own uses for a sideways touch. */
+async function swipeLeft(page) {
+  const device = await page.context().newCDPSession(page);
+  for (let x = 340; x >= 80; x -= 20) {
+    const type = x === 340 ? "touchStart" : "touchMove";
+    await device.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y: 320 }] });
+  }
+  await device.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
 async function download(page, label) {
@@ -63,7 +75,7 @@ test("a 30-lesson week takes at most 50 taps, and is copied to a new term", asyn
   await saveForm(page);
   await page.goto("/family?page=timetable");
   await expect(block(page, "Mon, 4 Jan · 07:15–11:30 · Assembly, Maths")).toBeVisible();
-  await swipe(page, block(page, "Mon, 4 Jan"));
+  await swipeLeft(page);
   await expect(block(page, "Mon, 11 Jan · 07:15–11:30 · Chemistry, Maths")).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();
 });

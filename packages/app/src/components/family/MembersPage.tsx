@@ -7,7 +7,7 @@ import { joinFacts } from "../../ui/joinFacts";
 import { ListRow } from "../kit/ListRow";
 import { Page } from "../kit/Page";
 import { RowGroup } from "../kit/RowGroup";
-import { MemberAvatar } from "./MemberAvatar";
+import { MemberRow } from "./MemberRow";
 import { formatTerm } from "./wording";
 
 export function MembersPage({ family: { members } }: { family: Family }): ReactNode {
@@ -17,11 +17,9 @@ export function MembersPage({ family: { members } }: { family: Family }): ReactN
     <Page>
       <RowGroup>
         {members.map((member) => (
-          <ListRow
+          <MemberRow
             key={member.id}
-            title={member.name}
-            subtitle={member.relation}
-            leading={<MemberAvatar member={member} />}
+            member={member}
             onPress={() => router.push(`/family/member/${member.id}`)}
           />
         ))}

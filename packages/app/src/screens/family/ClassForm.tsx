@@ -13,8 +13,9 @@ import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { EditConflicts, trialIds } from "../../components/family/forms/EditConflicts";
 import { MemberField } from "../../components/family/forms/MemberField";
+import { PickupFields } from "../../components/family/forms/PickupFields";
 import { SuggestField } from "../../components/family/forms/SuggestField";
-import { collectorsOf, placesOf, subjectsFor } from "../../components/family/forms/suggestions";
+import { subjectsFor } from "../../components/family/forms/suggestions";
 import { TermFields } from "../../components/family/forms/TermFields";
 import { TimeFields } from "../../components/family/forms/TimeFields";
 import { WithFamily } from "../../components/family/WithFamily";
@@ -135,13 +136,7 @@ function Fields({ family, group, initial }: Props): ReactNode {
       )}
       <TimeFields form={form} />
       {valid && <EditConflicts family={family} edit={classEdit(valid, group, trialIds())} />}
-      <SuggestField form={form} name="place" label={t("place")} suggestions={placesOf(family)} />
-      <SuggestField
-        form={form}
-        name="collector"
-        label={t("collector")}
-        suggestions={collectorsOf(family)}
-      />
+      <PickupFields form={form} family={family} />
       <TextField form={form} name="teacher" label={t("teacher")} />
       {repeat !== "once" && <TermFields form={form} />}
     </FormScreen>

@@ -14,17 +14,16 @@ import { NoMembers } from "../../components/family/FamilyEmptyStates";
 import { EditConflicts, trialIds } from "../../components/family/forms/EditConflicts";
 import { PeriodEntry } from "../../components/family/forms/PeriodEntry";
 import { PeriodTimesSheet } from "../../components/family/forms/PeriodTimesSheet";
-import { SuggestField } from "../../components/family/forms/SuggestField";
-import { collectorsOf, placesOf, subjectsFor } from "../../components/family/forms/suggestions";
+import { PickupFields } from "../../components/family/forms/PickupFields";
+import { subjectsFor } from "../../components/family/forms/suggestions";
 import { TermFields } from "../../components/family/forms/TermFields";
-import { MemberAvatar } from "../../components/family/MemberAvatar";
+import { MemberRow } from "../../components/family/MemberRow";
 import { WithFamily } from "../../components/family/WithFamily";
 import { firstMessage } from "../../components/forms/firstMessage";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { Banner } from "../../components/kit/Banner";
 import { IconButton } from "../../components/kit/IconButton";
-import { ListRow } from "../../components/kit/ListRow";
 import { Page } from "../../components/kit/Page";
 import { RowGroup } from "../../components/kit/RowGroup";
 import { Screen } from "../../components/shell/Screen";
@@ -62,10 +61,9 @@ function Whose({ members }: Pick<Family, "members">): ReactNode {
         <Page>
           <RowGroup>
             {members.map((member) => (
-              <ListRow
+              <MemberRow
                 key={member.id}
-                title={member.name}
-                leading={<MemberAvatar member={member} />}
+                member={member}
                 onPress={() => router.setParams({ memberId: member.id })}
               />
             ))}
@@ -144,13 +142,7 @@ function Fields({
           onClose={() => setShowsTimes(false)}
         />
       )}
-      <SuggestField form={form} name="place" label={t("place")} suggestions={placesOf(family)} />
-      <SuggestField
-        form={form}
-        name="collector"
-        label={t("collector")}
-        suggestions={collectorsOf(family)}
-      />
+      <PickupFields form={form} family={family} />
       <TermFields form={form} />
     </FormScreen>
   );

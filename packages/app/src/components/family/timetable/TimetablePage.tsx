@@ -55,7 +55,7 @@ export function TimetablePage({ family, monday, onWeek }: Props): ReactNode {
               <BandView band={item} members={family.members} />
             </View>
           )}
-          style={FILL}
+          style={SCROLLER}
           contentContainerStyle={{ paddingBottom }}
         />
       </WeekSwipe>
@@ -63,7 +63,8 @@ export function TimetablePage({ family, monday, onWeek }: Props): ReactNode {
   );
 }
 
-const FILL = { flex: 1 };
+// Without `touchAction` on the scroller itself, a browser takes a sideways swipe for Back or Forward.
+const SCROLLER = { flex: 1, touchAction: "pan-y" };
 
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: "hidden" },
