@@ -194,3 +194,23 @@ test("the report is shared as text, as a picture and as a spreadsheet", async ({
   expect(csv).toContain("By project,'=Dự án,,2,1,0,1,0,1,1,0,50\r\n");
   expect((await download("As a picture")).subarray(1, 4).toString()).toBe("PNG");
 });
+
+test("a task is completed from a figure's list while a long Work list waits behind", async ({
+  page,
+  admin,
+}) => {
+  await addProject(admin, "Kho", times(500, "todo"));
+  await signIn(page, admin.login);
+  await button(page, "Work").click();
+  await expect(page.getByRole("checkbox", { name: /Kho \d/ }).first()).toBeVisible();
+  await button(await openPanel(page), "Progress report").click();
+  await figure(page, /^Open 500/i).click();
+  await page
+    .getByRole("checkbox", { name: /Kho \d/ })
+    .first()
+    .click();
+  await answer(page, "Complete");
+  await button(page, "Back").click();
+  await expect(figure(page, /^Completion/)).toContainText("1 of 500 done");
+  expect(await page.getByText(/^Kho \d/).count()).toBeLessThan(60);
+});
