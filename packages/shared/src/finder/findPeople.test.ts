@@ -99,6 +99,7 @@ describe("conditions", () => {
     [["luật sư ở Hà Nội"], ["hanoi"]],
     [["a lawyer in Ho Chi Minh City"], ["saigon"]],
     [["luật sư ở quận 7"], ["saigon"]],
+    [["luật sư ở Kiến An"], []],
     [["luật sư ở miền Trung"], ["danang"]],
     [["luật sư nào tôi thân"], ["saigon", "hanoi"]],
     [["luật sư không thân lắm"], ["danang", "added"]],

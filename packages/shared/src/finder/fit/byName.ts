@@ -14,7 +14,7 @@ export function chunkAsName(chunks: readonly Chunk[], profile: Profile): Fit | u
   for (const chunk of chunks) {
     const isProper = chunk.from > 0 && isCapitalised(chunk.words[0]!);
     const fit =
-      isProper || chunks.length === 1 || chunk.words.length > 1
+      isProper || (!chunk.isObject && (chunks.length === 1 || chunk.words.length > 1))
         ? nameFit(chunk, profile)
         : undefined;
     if (fit && (isProper || fit.score > 0.55)) return fit;

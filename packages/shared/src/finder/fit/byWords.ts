@@ -1,6 +1,10 @@
 import { type Chunk, type Echo, echoOf } from "../question/leftovers";
 import type { Profile } from "../reading/profile";
+import { lengthOf, type Range } from "../reading/spans";
+import type { Spelling } from "../reading/words";
 import type { Fit } from "./fit";
+
+const RARE_SHARE = 0.02;
 
 /** For what the tables do not know: the record must have most of a chunk, not a stray syllable of it. */
 export function wordFit(
@@ -24,18 +28,44 @@ export function wordFit(
   return fit;
 }
 
-/** A problem told at length may share a phrase with the note of whoever solves it. */
-export function storyFit(chunks: readonly Chunk[], profile: Profile): Fit | undefined {
-  const echoes = chunks
-    .flatMap((chunk) => echoOf(chunk, profile) ?? [])
-    .filter(({ run }) => run > 1);
-  if (echoes.length === 0) return undefined;
-  const score = echoes.reduce((sum, { run, weight }) => sum + run * weight * 0.12, 0);
-  return { profile, score, ranges: echoes.flatMap(({ ranges }) => ranges) };
+/**
+ * A problem told at length may share words with the note of whoever solves it. A phrase counts, and
+ * so does a lone word that few records have.
+ */
+export function storyFits(chunks: readonly Chunk[], profiles: readonly Profile[]): Fit[] {
+  const echoes = profiles.map((profile) => chunks.flatMap((chunk) => echoOf(chunk, profile) ?? []));
+  const wordAt = (index: number, { from }: Range): Spelling =>
+    profiles[index]!.words[from]!.spelling;
+  const counts = new Map<string, number>();
+  echoes.forEach((found, index) => {
+    const used = found.flatMap(({ ranges }) => ranges.map((range) => wordAt(index, range).exact));
+    for (const word of new Set(used)) counts.set(word, (counts.get(word) ?? 0) + 1);
+  });
+  const few = Math.max(2, profiles.length * RARE_SHARE);
+  return echoes.flatMap((found, index) => {
+    const fit: Fit = { profile: profiles[index]!, score: 0, ranges: [] };
+    for (const range of found.flatMap(({ ranges }) => ranges)) {
+      const { exact, isSyllable } = wordAt(index, range);
+      if (lengthOf(range) === 1 && counts.get(exact)! > few) continue;
+      fit.score += lengthOf(range) > 1 ? lengthOf(range) * 0.13 : isSyllable ? 0.1 : 0.2;
+      fit.ranges.push(range);
+    }
+    return fit.score > 0.25 ? [{ ...fit, score: Math.min(fit.score, 0.6) }] : [];
+  });
 }
 
-function isTelling({ share, run }: Echo, { words }: Chunk, isAllThatWasAsked: boolean): boolean {
+function isTelling(
+  { share, run, weight }: Echo,
+  { words, isObject }: Chunk,
+  isAllThatWasAsked: boolean,
+): boolean {
   if (run > 1) return share >= 0.5;
   const isLong = words.every((word) => word.spelling.plain.length > 4);
-  return share > 0.99 && (isLong || (isAllThatWasAsked && words.length === 1));
+  return (
+    share > 0.99 &&
+    (isLong ||
+      (isAllThatWasAsked &&
+        words.length === 1 &&
+        (weight === 1 || isObject || !words[0]!.spelling.isSyllable)))
+  );
 }

@@ -39,6 +39,7 @@ export function withContext(fit: Fit, subject: Subject): Fit {
   const isEchoed = subject.wants.main.some(
     ({ subject: said, cue }) =>
       cue.kind !== "names" &&
+      !subject.wants.isStory &&
       meaningOf(profile).skills.some(({ hit }) => hit.subject.phrase === said.phrase),
   );
   const bonus = result.score - fit.score + (isEchoed ? 0.4 : 0);

@@ -8,7 +8,7 @@ import type { Profile } from "../reading/profile";
 import { isCapitalised } from "../reading/words";
 import { chunkAsName, fullNameFit, nameFit } from "./byName";
 import { mayFit, tradeFit } from "./byTrade";
-import { storyFit, wordFit } from "./byWords";
+import { storyFits, wordFit } from "./byWords";
 import { placeFit, withContext } from "./context";
 import { bestOf, type Fit, joined } from "./fit";
 
@@ -30,7 +30,13 @@ function search(subject: Subject, profiles: Profiles): Fit[] {
   if (wants.isStory) {
     return [
       ...ofTrade(subject, profiles),
-      ...each(profiles, (profile) => fullNameFit(chunks, profile) ?? storyFit(chunks, profile)),
+      ...storyFits(chunks, profiles),
+      ...each(
+        profiles,
+        (profile) =>
+          fullNameFit(chunks, profile) ??
+          (wants.trades.length > 0 && chunks.length > 1 ? undefined : wordFit(chunks, profile)),
+      ),
     ];
   }
   if (speciality) {

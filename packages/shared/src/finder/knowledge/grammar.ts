@@ -53,7 +53,8 @@ export const GRAMMAR: Record<string, string> = {
     nổi tiếng, tay nghề, tay nghề cao, lâu năm, giá tốt, giá mềm, phải chăng, đàng hoàng, tử tế,
     cẩn thận, nhiệt tình, trong máy, lưu, đã lưu, triển khai, cung ứng, nhận dạy, có dạy,
     đứng lớp, bên ngành, trong nghề, trong ngành, chuyên trị, chuyên lo, chuyên làm, chuyên bán,
-    get better, better, hệ thống, system`,
+    get better, better, hệ thống, system, cho khách, giữa, mấy triệu, rents out, rent out, takes,
+    guests, can do, handles, deals in, coi sóc, getting, we're, i got`,
   /** Opens the part of a question that says who is wanted. */
   request: `tìm, kiếm, tìm kiếm, cần, cần tìm, ai, có ai, quen ai, quen, biết ai, người nào, chỗ nào,
     bên nào, đứa nào, ông nào, nhờ, giới thiệu, cho tôi, cho xin, gọi, who, anyone, anybody,
@@ -163,6 +164,17 @@ export const GRAMMAR: Record<string, string> = {
   /** What follows is where or for what the problem arose. */
   setting: `cho, ở, tại, đi, trong, lúc, khi, uống, ăn, sau, chơi, for, at, of, in, on, during, after,
     with`,
+  doing: `làm, làm nghề, nghề, bán, dạy, sửa, thợ, nuôi, trồng, chơi, rành, chuyên, bên, là, chuyên về,
+    teach, keep, sell, make, repair, grow, breed, does, huấn luyện`,
+  /** Places where a told problem happens far more often than they are its answer. */
+  scene: `nhà hàng, khách sạn, quán, quán ăn, quán cà phê, resort, homestay, kho, nhà kho, spa,
+    siêu thị, bệnh viện, trường học, sân bay, cảng, công trình, trang trại, khu công nghiệp,
+    du lịch, sự kiện, hội nghị, đám cưới, mặt bằng, restaurant, hotel, cafe, warehouse, school,
+    hospital, airport, farm, wedding, event, conference`,
+  /** Words that end a phrase, and so seldom belong to a compound that starts before them. */
+  particle: `không, ko, hông, nào, gì, ở, cho, mà, thì, giùm, giúp, dùm, nhé, nhỉ, vậy, ơi, tôi, đó, này,
+    là, rồi`,
+  locatedAt: "ở, tại, based in, works at, work at",
 };
 
 /** Without accents these are too common to be taken, alone, for a rarer word: "cho" is not "chó". */
@@ -170,4 +182,4 @@ export const SHORT_WORDS = `tim, can, ai, co, toi, la, o, cho, ma, nao, khong, g
   do, go, the, than, long, top, cat, run, my, in, an, de, di, da, va, ve, tu, thi, nay, hay,
   lam, duoc, cua, con, no, not, cu, ca, a, to, so, on, am, be, he, hen, chua, moi, nha, ong,
   bao, dang, gap, nho, muon, hoi, mo, lo, tay, tai, gia, that, tin, ten, ben, quen, dau tien,
-  ha, nam, tra, sao, doi, thay, set, hot, men, mat, cai`;
+  ha, nam, tra, sao, doi, thay, set, hot, men, mat, cai, nhan`;

@@ -51,7 +51,7 @@ const UNITS = [
 // The patterns read the question's words without accents or plurals, one space apart.
 const pattern = (source: string): RegExp => new RegExp(`\\b(?:${source})\\b`);
 const VERB =
-  "lien lac|lien he|gap mat|gap lai|gap|goi dien|goi|noi chuyen|hoi tham|nhan tin|trao doi|tuong tac|contacted|contact|talked|talk|spoken|spoke|speak|called|call|seen|saw|met|in touch|heard from|caught up|reached out";
+  "lien lac|lien he|gap mat|gap lai|gap|goi dien|goi|noi chuyen|hoi tham|nhan tin|trao doi|tuong tac|contacted|in contact|contact|talked|talk|spoken|spoke|speak|called|call|seen|saw|met|in touch|heard from|caught up|reached out";
 const CONTACT = pattern(VERB);
 const SILENCE = pattern(
   `(?:chua|khong|ko|chang|haven t|havent|have not|hasn t|didn t|not|no|never|without)(?: (?:he|tung|bao gio|co|duoc|thay|toi|minh|been|had|any))* (?:${VERB})|mat lien lac|lost touch|out of touch`,

@@ -1,6 +1,7 @@
 import { TRADES } from "../knowledge/trades";
 import { endOf, findHits, type Hit, startOf } from "../reading/hits";
-import { covers, isA } from "../reading/spans";
+import { covers, isA, isWithin, lengthOf, type Span } from "../reading/spans";
+import { isCapitalised } from "../reading/words";
 import { type Draft, follows, isOpen, spansOf } from "./draft";
 import { chunksOf } from "./leftovers";
 
@@ -16,7 +17,8 @@ const KIND_SCORE = { names: 3, needs: 2.7, topics: 2 };
 export function hitsOf(draft: Draft): Hit[] {
   const usable = draft.spans.filter((span) => span.phrase.isContent && isOpen(draft, span));
   return findHits(draft.words, draft.spans, usable, { withNeeds: true, slack: 0 }).filter(
-    (hit) => hit.gap < 12 && !(hit.size === 1 && isFillerToo(draft, hit)),
+    (hit) =>
+      hit.gap < 12 && !(hit.size === 1 && (isFillerToo(draft, hit) || isInProperName(draft, hit))),
   );
 }
 
@@ -26,13 +28,26 @@ export function scoredHitsOf(draft: Draft): ScoredHit[] {
   return hits.map((hit) => scored(hit, hits, draft)).sort((a, b) => b.score - a.score);
 }
 
+/** A lone word that also reads as grammar or as a verb: "sua" is "sửa" before it is "sữa". */
 function isFillerToo(draft: Draft, { subject }: Hit): boolean {
+  const groups =
+    subject.likeness === "guess" ? ["@filler", "@fix", "@sell", "@teach"] : ["@filler"];
   return draft.spans.some(
     (span) =>
-      isA(span, "@filler") &&
       covers(span, subject.from) &&
-      (span.to - span.from > 1 || subject.likeness === "guess" || span.likeness === "guess"),
+      groups.some((group) => isA(span, group)) &&
+      (lengthOf(span) > 1 || subject.likeness === "guess"),
   );
+}
+
+/** "Kiến" in "Kiến An" is no ant. */
+function isInProperName({ words }: Draft, { subject: { from } }: Hit): boolean {
+  const isProper = (index: number): boolean =>
+    index > 0 &&
+    index < words.length &&
+    words[index]!.spelling.isSyllable &&
+    isCapitalised(words[index]!);
+  return isProper(from) && (isProper(from - 1) || isProper(from + 1));
 }
 
 function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
@@ -42,6 +57,9 @@ function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
   if (kind) score -= kind === "tie" ? 3 : 1.2;
   if (hit.spans.some((span) => span.likeness === "slip")) score -= 1.2;
   if (hit.size === 1 && hit.subject.likeness === "guess") score -= 0.5;
+
+  if (hit.size === 2 && hit.subject.likeness === "guess" && readsAsGrammar(draft, hit.subject))
+    score -= 1.3;
 
   const specific = hits.filter((other) => !TRADES[other.cue.trade]?.kind);
   const meaningful = chunksOf(draft).flatMap(({ from, words }) => words.map((_, at) => from + at));
@@ -71,4 +89,10 @@ function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
     follows(draft, start, "@owner") || spansOf(draft, "@mine").some((span) => span.from === end);
   if (isOwn && hit.cue.kind !== "needs") score -= 1.2;
   return { ...hit, score, isRequested };
+}
+
+/** "Ban do" may be "bản đồ", or only "bán đồ". */
+function readsAsGrammar(draft: Draft, subject: Span): boolean {
+  const common = draft.spans.filter((span) => lengthOf(span) === 1 && isA(span, "@filler"));
+  return isWithin(subject, common);
 }

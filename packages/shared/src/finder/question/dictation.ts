@@ -1,7 +1,8 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { lexicon } from "../reading/lexicon";
-import { findSpans, lengthOf, overlaps, type Span } from "../reading/spans";
+import { findSpans } from "../reading/spans";
 import { isCapitalised, type Speller, type Word } from "../reading/words";
+import { splitWord } from "./loanwords";
 
 /** Letters as Vietnamese speakers say them, in their own alphabet or the English one. */
 const LETTERS: Record<string, string> = {
@@ -44,12 +45,12 @@ export function tidied(
   isInRecords: (word: Word) => boolean,
 ): Word[] {
   const { vocabulary } = lexicon();
-  const phrases = findSpans(words, false).filter((span) => lengthOf(span) > 1);
+  const spans = findSpans(words, false);
   const result: Word[] = [];
   for (let at = 0; at < words.length;) {
     const word = words[at]!;
     const [size, written] = spelledOut(words, at) ??
-      splitWord(words, at, phrases) ?? [1, word.written];
+      splitWord(words, at, spans) ?? [1, word.written];
     const joined = { ...word, written, spelling: speller(written) };
     if (size > 1 && (vocabulary.has(joined.spelling.plain) || isInRecords(joined))) {
       result.push(joined);
@@ -63,46 +64,6 @@ export function tidied(
     }
   }
   return result;
-}
-
-let loanwords: Map<string, string> | undefined;
-
-/** One word heard as several: "lock smith", "ca ra tê". */
-function splitWord(
-  words: readonly Word[],
-  at: number,
-  phrases: readonly Span[],
-): [size: number, word: string] | undefined {
-  loanwords ??= new Map(
-    [...lexicon().subjects.values()]
-      .flat()
-      .flatMap(({ spellings }) =>
-        spellings.filter(({ plain, isSyllable }) => !isSyllable && plain.length > 5),
-      )
-      .map(({ plain }) => [heardAs(plain), plain]),
-  );
-  for (let to = Math.min(at + 4, words.length); to > at + 1; to--) {
-    const word = loanwords.get(
-      heardAs(
-        words
-          .slice(at, to)
-          .map(({ spelling }) => spelling.plain)
-          .join(""),
-      ),
-    );
-    if (word && !phrases.some((span) => overlaps(span, { from: at, to }))) return [to - at, word];
-  }
-  return undefined;
-}
-
-function heardAs(word: string): string {
-  return word
-    .replace(/ph/g, "f")
-    .replace(/gh/g, "g")
-    .replace(/c?k/g, "c")
-    .replace(/x/g, "s")
-    .replace(/y/g, "i")
-    .replace(/(.)\1/g, "$1");
 }
 
 function spelledOut(

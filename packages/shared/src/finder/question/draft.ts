@@ -1,4 +1,12 @@
-import { findSpans, isA, type Range, type Span, standsAlone } from "../reading/spans";
+import {
+  findSpans,
+  isA,
+  isWithin,
+  overlaps,
+  type Range,
+  type Span,
+  standsAlone,
+} from "../reading/spans";
 import { readWords, type Speller, type Word } from "../reading/words";
 import { tidied } from "./dictation";
 
@@ -26,8 +34,10 @@ export function draftOf(
   return { words, spans: findSpans(words, true), isTaken: words.map(() => false) };
 }
 
-export function take(draft: Draft, { from, to }: Range): void {
-  draft.isTaken.fill(true, from, to);
+export function take(draft: Draft, range: Range): void {
+  draft.isTaken.fill(true, range.from, range.to);
+  // Once "Thảo" is a name, "Thảo dược sĩ" no longer holds "thảo dược".
+  draft.spans = draft.spans.filter((span) => !overlaps(span, range) || isWithin(span, [range]));
 }
 
 export function isOpen(draft: Draft, { from, to }: Range): boolean {

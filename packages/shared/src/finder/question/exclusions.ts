@@ -7,7 +7,7 @@ import { covers, lengthOf, type Range } from "../reading/spans";
 import { isCapitalised, type Word } from "../reading/words";
 import { type Condition, holdsIf } from "./condition";
 import { hitsOf } from "./cues";
-import { type Draft, isOpen, spansOf, take, writtenOf } from "./draft";
+import { type Draft, follows, isOpen, spansOf, take, writtenOf } from "./draft";
 import { chunksOf, echoOf } from "./leftovers";
 import { matchName, takeName } from "./names";
 import { inPlaces, placeSpansOf } from "./places";
@@ -21,21 +21,25 @@ export function takeExclusions(draft: Draft, isKnownName: (word: Word) => boolea
       ...draft,
       isTaken: draft.isTaken.map((isTaken, index) => isTaken || !covers(scope, index)),
     };
-    // In "tủ lạnh không làm đá" nobody is excluded: something must have been asked for first.
-    const isAskedFor =
-      marker.from < 3 ||
-      hitsOf(draft).some(
-        (hit) =>
-          hit.cue.kind !== "needs" &&
-          !covers(scope, hit.subject.from) &&
-          hit.subject.from > marker.from - 9 &&
-          (hit.cue.kind === "names" || spansOf(draft, "@request").length > 0),
-      );
     const condition =
-      placeExclusion(inner, scope) ?? otherExclusion(inner, scope, isKnownName, isAskedFor);
+      placeExclusion(inner, scope) ??
+      otherExclusion(inner, scope, isKnownName, followsARequest(draft, marker));
     if (condition) take(draft, { from: marker.from, to: scope.to });
     return condition ? [condition] : [];
   });
+}
+
+/** In "tủ lạnh không làm đá" nobody is excluded: someone must have been asked for first. */
+function followsARequest(draft: Draft, marker: Range): boolean {
+  const isRequest =
+    spansOf(draft, "@request").length > 0 || follows(draft, marker.from, "@scopeEnd");
+  return (
+    marker.from < 2 ||
+    hitsOf(draft).some(
+      ({ cue, subject }) =>
+        subject.to <= marker.from && (cue.kind === "names" || (cue.kind === "topics" && isRequest)),
+    )
+  );
 }
 
 function markersOf(draft: Draft): Range[] {

@@ -2,11 +2,13 @@ import { FIELD_WEIGHT, meaningOf } from "../reading/meaning";
 import { fieldAt, type Profile } from "../reading/profile";
 import { covers, isA, lengthOf, type Range, type Span, standsAlone } from "../reading/spans";
 import { isCapitalised, isSameWord, type Word } from "../reading/words";
-import type { Draft } from "./draft";
+import { type Draft, follows } from "./draft";
 
 /** A run of the question's words that carry meaning. */
 export interface Chunk extends Range {
   words: Word[];
+  /** It follows a verb such as "làm" or "bán", so it is no name. */
+  isObject: boolean;
 }
 
 /** What is left of a question without its conditions, its grammar and verbs such as "bán" or "sửa". */
@@ -21,7 +23,13 @@ export function chunksOf(
     if (open?.to === index && open.words[0]!.clause === word.clause) {
       open.words.push(word);
       open.to++;
-    } else chunks.push({ from: index, to: index + 1, words: [word] });
+    } else
+      chunks.push({
+        from: index,
+        to: index + 1,
+        words: [word],
+        isObject: follows(draft, index, "@doing"),
+      });
   });
   return chunks;
 }
@@ -49,7 +57,7 @@ function isEmptyWord(spans: readonly Span[], index: number): boolean {
     (span) =>
       span.likeness !== "slip" &&
       covers(span, index) &&
-      (isEmpty(span) || (span.phrase.isContent && standsAlone(span, spans))),
+      (isEmpty(span) || (span.phrase.isCompound && standsAlone(span, spans))),
   );
   const longest = Math.max(...around.map(lengthOf));
   return around.some((span) => lengthOf(span) === longest && isEmpty(span));

@@ -13,6 +13,14 @@ export interface Name {
 export function takeName(draft: Draft, isKnownName: (word: Word) => boolean): Name | undefined {
   for (const lead of spansOf(draft, "@honorific")) {
     if (draft.isTaken[lead.from] || follows(draft, lead.from, "@owner")) continue;
+    // Without accents, "co" opens a question far more often than it is "cô".
+    if (
+      lead.phrase.text === "cô" &&
+      lead.likeness === "guess" &&
+      !follows(draft, lead.from, "@request") &&
+      !isCapitalised(draft.words[lead.to] ?? draft.words[lead.from]!)
+    )
+      continue;
     const { clause } = draft.words[lead.from]!;
     let to = lead.to;
     while (draft.words[to]?.clause === clause && isNameWord(draft, to, to === lead.to, isKnownName))
@@ -56,8 +64,18 @@ function isNameWord(
       (lengthOf(span) > 1 || (!isFirst && word.written.length > 5)),
   );
   if (isCapitalised(word)) return isFirst ? !opensPhrase || isKnownName(word) : !opensPhrase;
+  // "Khoa" and "sơn" are everyday words, but a name where nothing or a place follows.
+  const isLast =
+    index === draft.words.length - 1 ||
+    draft.spans.some(
+      (span) => span.from === index + 1 && (isA(span, "@at") || span.phrase.text === "the"),
+    );
+  const mayBeName =
+    isFirst &&
+    !around.some((span) => isA(span, "@particle") || isA(span, "@request")) &&
+    (isLast || around.every((span) => !isA(span, "@filler") || span.likeness === "guess"));
   const isGrammar = around.some(
-    (span) => isA(span, "@filler") && (span.likeness === "exact" || !isFirst || lengthOf(span) > 1),
+    (span) => isA(span, "@filler") && (!mayBeName || lengthOf(span) > 1),
   );
   const isContent = around.some(
     (span) =>

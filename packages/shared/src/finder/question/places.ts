@@ -20,18 +20,12 @@ export function placeSpansOf(draft: Draft): Span[] {
     if (isIntroduced) return true;
     if (span.likeness === "slip") return draft.words.length === span.to;
     if (follows(draft, span.from, "@honorific")) return false;
-    // "Vinh" and "Mỹ" are also names, and "Anh" and "Ý" everyday words.
+    if (lengthOf(span) > 1) return true;
+    // "Vinh" and "Mỹ" are also names, and "hàn" and "pháp" everyday words.
     const word = draft.words[span.from]!;
-    return (
-      lengthOf(span) > 1 ||
-      !/[aeiouy]/.test(word.spelling.plain) ||
-      word.written.length > 4 ||
-      word.spelling.plain === "hue" ||
-      (isCapitalised(word) &&
-        span.from > 0 &&
-        !follows(draft, span.from, "@request") &&
-        liesIn(span.phrase.place, ABROAD))
-    );
+    if (!word.spelling.isSyllable || span.phrase.place === "Huế") return true;
+    const opensRequest = span.from === 0 || follows(draft, span.from, "@request");
+    return isCapitalised(word) && !opensRequest && liesIn(span.phrase.place, ABROAD);
   });
 }
 

@@ -12,6 +12,7 @@ import { takeExclusions } from "./exclusions";
 import { type Chunk, chunksOf } from "./leftovers";
 import { type Name, takeName } from "./names";
 import { takePlaces } from "./places";
+import { takeUnlistedPlace } from "./unlistedPlace";
 import { type Wants, wantsOf } from "./wants";
 
 /** Who is asked for, apart from conditions. */
@@ -68,8 +69,10 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
   const hits = hitsOf(draft);
   const isAboutTravel = hits.some(({ cue }) => lineageOf(cue.trade).has("crossBorder"));
   const places = takePlaces(draft, isAboutTravel, (span) =>
-    hits.some((hit) => hit.spans.length > 1 && hitCovers(hit, span.from)),
+    hits.some((hit) => hit.spans.length > 1 && hit.spans.includes(span)),
   );
+  // In a told problem, "kẹt ở Cát Lái" is where it happened.
+  const others = hits.some(({ cue }) => cue.kind === "needs") ? [] : takeUnlistedPlace(draft);
   const wants = wantsOf(draft);
   const chunks = chunksOf(draft);
   const leftovers = chunksOf(draft, (index) => wants.main.some((hit) => hitCovers(hit, index)));
@@ -85,7 +88,7 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
     name !== undefined || wants.trades.length + chunks.length + places.mentioned.length > 0;
   return {
     subjects: hasSubject ? [subject] : [],
-    conditions: [...places.conditions, ...conditions],
+    conditions: [...places.conditions, ...others, ...conditions],
     isFollowUp: false,
   };
 }

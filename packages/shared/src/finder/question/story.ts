@@ -29,13 +29,13 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
     const isPassedOver =
       !isRequested && hits.some((other) => other.isRequested && !TRADES[other.cue.trade]?.kind);
     const isMention = cue.kind === "topics" && !isRequested && !isWished(draft, spans[0]!);
-    const first = isMention ? score - (isSetting(draft, spans[0]!) ? 1.3 : 0.8) : score;
+    const first = isMention ? score - (isSetting(draft, spans[0]!) ? 1.45 : 0.8) : score;
     if (TRADES[cue.trade]?.kind !== "tie")
       vote(cue.trade, spans, first - (isPassedOver ? 0.6 : 0), 0.9);
   }
   for (const span of cluesOf(draft)) {
     const { clues } = span.phrase;
-    const isTelling = lengthOf(span) > 1 || draft.words[span.from]!.written.length > 5;
+    const isTelling = lengthOf(span) > 1 || !draft.words[span.from]!.spelling.isSyllable;
     const weight =
       ((isTelling ? 1.35 : 0.8) * (isWished(draft, span) ? 1.5 : 1)) / clues!.size ** 0.2;
     for (const [trade, strength] of clues!)
@@ -59,7 +59,10 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
 }
 
 function isSetting(draft: Draft, { from }: Range): boolean {
-  return spansOf(draft, "@setting").some(({ to }) => to <= from && from - to < 2);
+  return (
+    spansOf(draft, "@scene").some((span) => span.from === from) ||
+    spansOf(draft, "@setting").some(({ to }) => to <= from && from - to < 2)
+  );
 }
 
 function isWished(draft: Draft, { from }: Range): boolean {

@@ -2,9 +2,11 @@ import { TRADES } from "../knowledge/trades";
 import { lineageOf } from "../reading/hierarchy";
 import { endOf, type Hit, hitCovers, startOf } from "../reading/hits";
 import { listOf } from "../reading/lexicon";
+import { isWithin } from "../reading/spans";
+import { isCapitalised } from "../reading/words";
 import { type ScoredHit, scoredHitsOf } from "./cues";
 import { type Draft, spansOf } from "./draft";
-import { chunksOf } from "./leftovers";
+import { type Chunk, chunksOf } from "./leftovers";
 import { weighStory } from "./story";
 
 export interface Wants {
@@ -71,9 +73,22 @@ function tellsAStory(draft: Draft, top: ScoredHit | undefined): boolean {
   )
     return false;
   const isAskedOutright = spansOf(draft, "@request").some(({ to }) => to <= (rest[0]?.from ?? 0));
+  if (!top && rest.length > 0 && rest.every((chunk) => isAllClues(chunk, draft))) return true;
+  // "Ai làm …" names a trade, even one that the tables lack.
+  if (isAskedOutright && rest[0]?.isObject && size < 6) return false;
   return isAskedOutright
-    ? size > 3 || (size > 2 && rest.length > 1)
+    ? size > 3 || rest.length > 1
     : size > 0 && draft.isTaken.filter((isTaken) => !isTaken).length > 3;
+}
+
+/** "Who makes signs" names no trade, but has no word that is not a clue to one. */
+function isAllClues(chunk: Chunk, draft: Draft): boolean {
+  const isForeign = chunk.words.every((word) => !word.spelling.isSyllable && !isCapitalised(word));
+  const clues = draft.spans.filter(({ phrase, likeness }) => phrase.clues && likeness !== "slip");
+  if (isForeign) return isWithin(chunk, clues);
+  return (
+    chunk.isObject && clues.some((span) => span.phrase.clues!.size === 1 && isWithin(chunk, [span]))
+  );
 }
 
 /** The best cue, or the speciality of it that the question also gives, with its equals. */

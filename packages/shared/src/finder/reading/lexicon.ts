@@ -24,6 +24,8 @@ export interface Phrase {
   place?: string;
   /** It means something, unlike a phrase that is only grammar. */
   isContent: boolean;
+  /** It is a unit of meaning, which shorter phrases inside it give way to. */
+  isCompound: boolean;
   needsCapitals: boolean;
 }
 
@@ -78,7 +80,15 @@ function build(): Lexicon {
     if (!phrase) {
       const spellings = text.split(/[ '&.-]+/).map(speller);
       const needsCapitals = text === text.toUpperCase() && text !== text.toLowerCase();
-      phrase = { text, spellings, terms: [text], cues: [], isContent, needsCapitals };
+      phrase = {
+        text,
+        spellings,
+        terms: [text],
+        cues: [],
+        isContent,
+        isCompound: false,
+        needsCapitals,
+      };
       phrases.set(text, phrase);
       plant(result, phrase);
     }
@@ -94,7 +104,10 @@ function build(): Lexicon {
         for (const phrase of fillers) {
           phrase.cues.push(cue);
           if (kind !== "needs") result.subjects.get(trade)!.push(phrase);
-          if (kind === "needs" && cue.parts.length > 1) addClue(trade, phrase, HALF_A_NEED);
+          const isTelling =
+            !phrase.place && (phrase.spellings.length > 1 || !phrase.spellings[0]!.isSyllable);
+          if (kind === "needs" && cue.parts.length > 1 && isTelling)
+            addClue(trade, phrase, HALF_A_NEED);
         }
       }
     }
@@ -110,7 +123,8 @@ function build(): Lexicon {
       if (spellings.length < 4 || !spellings.some(hasAccent)) continue;
       const initials = spellings.map(({ exact }) => exact[0]).join("");
       const written = /[aeiouy]/.test(initials) ? initials.toUpperCase() : initials;
-      if (phrases.has(initials)) continue;
+      // A final s would be read as an English plural.
+      if (phrases.has(initials) || initials.endsWith("s")) continue;
       for (const { trade, kind, parts } of cues)
         if (parts.length === 1 && kind !== "needs" && parts[0]![0] === text)
           addCue(trade, kind, written);
@@ -141,6 +155,11 @@ function build(): Lexicon {
     for (const kind of CUE_KINDS) for (const text of listOf(trade[kind])) addCue(id, kind, text);
   }
   addInitials();
+  // A phrase that only ever leads up to a cue's last part, such as "làm ở", is no unit by itself.
+  for (const phrase of phrases.values()) {
+    phrase.isCompound =
+      phrase.cues.length > 0 || phrase.terms.length > 1 || phrase.place !== undefined;
+  }
   addGroups(GRAMMAR, false);
   for (const [id, { clues }] of Object.entries(TRADES)) {
     for (const text of listOf(clues))

@@ -41,21 +41,34 @@ export function meaningOf(profile: Profile): Meaning {
 
 function read(profile: Profile): Meaning {
   const { words, fields } = profile;
-  const spans = findSpans(words, false);
-  const isAside = asidesOf(words, spans, fields);
-  const usable = spans.filter((span) => span.phrase.isContent && !isAside[span.from]);
-  const places = usable.filter(
-    (span) => span.phrase.place && standsAlone(span, spans) && !isOwnName(span, profile, spans),
-  );
-  const aboutWork = usable.filter(
-    (span) => fieldAt(profile, span.from) !== "city" && !isProperName(span, profile, spans),
-  );
-  const hits = findHits(words, spans, aboutWork, { withNeeds: false, slack: 10 });
-  return {
-    isAside,
-    places,
-    skills: hits.map((hit) => ({ hit, weight: weightOf(hit, hits, profile) })),
-  };
+  const meaning: Meaning = { isAside: words.map(() => false), places: [], skills: [] };
+  let standing: Hit[] = [];
+  for (const spans of passagesOf(profile)) {
+    for (const { from, to } of asidesOf(words, spans, fields)) meaning.isAside.fill(true, from, to);
+    const usable = spans.filter((span) => span.phrase.isContent && !meaning.isAside[span.from]);
+    meaning.places.push(
+      ...usable.filter(
+        (span) => span.phrase.place && standsAlone(span, spans) && !isOwnName(span, profile, spans),
+      ),
+    );
+    const aboutWork = usable.filter(
+      (span) => fieldAt(profile, span.from) !== "city" && !isProperName(span, profile, spans),
+    );
+    const hits = findHits(words, spans, aboutWork, { withNeeds: false, slack: 10 });
+    if (hits[0] && fieldAt(profile, hits[0].subject.from) !== "log") standing = hits;
+    meaning.skills.push(...hits.map((hit) => ({ hit, weight: weightOf(hit, standing, profile) })));
+  }
+  return meaning;
+}
+
+/** The record itself, then each log entry apart, so that years of them cost no more than their length. */
+function passagesOf(profile: Profile): Span[][] {
+  const passages = new Map<number, Span[]>();
+  for (const span of findSpans(profile.words, false)) {
+    const key = fieldAt(profile, span.from) === "log" ? profile.words[span.from]!.text : 0;
+    if (!passages.get(key)?.push(span)) passages.set(key, [span]);
+  }
+  return [...passages.values()];
 }
 
 function weightOf(hit: Hit, hits: readonly Hit[], profile: Profile): number {

@@ -23,7 +23,9 @@ export function isProperName(span: Span, profile: Profile, spans: readonly Span[
   if (field === "title" || profile.words[span.from - 1]?.clause !== word.clause) return false;
   if (!word.spelling.isSyllable) return false;
   return !spans.some(
-    (other) => covers(other, span.from - 1) && (isA(other, "@business") || isA(other, "@teach")),
+    (other) =>
+      covers(other, span.from - 1) &&
+      (isA(other, "@business") || isA(other, "@teach") || isA(other, "@doctor")),
   );
 }
 

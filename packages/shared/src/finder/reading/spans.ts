@@ -72,7 +72,11 @@ export function standsAlone(
 ): boolean {
   for (const other of spans) {
     if (other.from >= span.to) break;
-    if (!isEclipsedBy(span, other, spans) || isWithin(other, [span, ...partners])) continue;
+    if (
+      !isEclipsedBy(span, other, spans) ||
+      (!other.phrase.place && isWithin(other, [span, ...partners]))
+    )
+      continue;
     // "Bị sốt" says no more than "sốt".
     if (
       other.to === span.to &&
@@ -87,7 +91,7 @@ export function standsAlone(
 }
 
 function isEclipsedBy(span: Span, other: Span, spans: readonly Span[]): boolean {
-  if (!overlaps(span, other) || !other.phrase.isContent) return false;
+  if (!overlaps(span, other) || !other.phrase.isCompound) return false;
   if (other.likeness === "slip" && !span.phrase.isContent) return false;
   const [first, second] = span.from < other.from ? [span, other] : [other, span];
   if (first.from < second.from && first.to < second.to && yieldsTo(first, second, spans))
@@ -109,7 +113,7 @@ function yieldsTo(first: Span, second: Span, spans: readonly Span[]): boolean {
     !spans.some(
       (span) =>
         span.from === first.to &&
-        (span.to > second.to || (isA(span, "@filler") && !span.phrase.isContent)),
+        (span.to > second.to || (!second.phrase.place && isA(span, "@particle"))),
     )
   );
 }

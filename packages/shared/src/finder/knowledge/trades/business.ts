@@ -22,7 +22,8 @@ export const BUSINESS: Trades = {
       hét hăn tơ, hét hân tơ, săn người`,
     needs: `tuyển, cần tuyển, tuyển người,
       tuyển + @staff/kế toán/giám đốc/trưởng phòng/kỹ sư/lập trình viên/sale, thiếu người,
-      tìm việc, xin việc, hiring, recruit, hire + @staff, candidate`,
+      tìm việc, xin việc, hiring, recruit, hire + @staff, candidate,
+      need more/cần thêm + @staff/thợ/người/people/engineer/developer/welder/driver`,
     clues: `đăng tin, ứng viên, nộp, vị trí, phỏng vấn, nghỉ việc, thay thế, cv, trưởng phòng,
       không ai nộp, vacancy, position, applicant, resigned, quit, fill, role`,
   },
@@ -56,6 +57,7 @@ export const BUSINESS: Trades = {
     vi: "chuyên gia nhượng quyền",
     en: "franchise adviser",
     topics: "nhượng quyền, franchise, franchising",
+    clues: "chuỗi, nhân rộng, chi nhánh, chain",
   },
   projectManager: {
     vi: "quản lý dự án",
@@ -183,5 +185,16 @@ export const BUSINESS: Trades = {
     en: "startup incubator",
     or: "investor",
     topics: "vườn ươm khởi nghiệp, ươm tạo, accelerator, incubator",
+  },
+  cashier: {
+    vi: "thu ngân",
+    en: "cashier",
+    kind: "tie",
+  },
+  waiter: {
+    vi: "nhân viên phục vụ",
+    en: "waiter",
+    kind: "tie",
+    names: "bồi bàn, waitress",
   },
 };

@@ -27,8 +27,8 @@ export const CONSTRUCTION: Trades = {
     is: "construction",
     or: "builder",
     names: `thợ xây, thợ nề, phụ hồ, thợ ốp lát, mason, tiler, thợ lát gạch, thợ gạch, thợ tô, thợ trát`,
-    topics: "ốp lát, lát gạch, lát nền, xây tường, trát tường, tiling",
-    needs: "gạch + bong/phồng",
+    topics: `ốp lát, lát gạch, lát nền, xây tường, trát tường, tiling, ốp gạch, lót gạch, dán gạch`,
+    needs: "gạch + bong/phồng, tile/retile + bathroom/floor/kitchen/wall",
     clues: "gạch, nền, vữa, tường rào, bong, xây, tiles",
   },
   civilEngineer: {
@@ -71,7 +71,9 @@ export const CONSTRUCTION: Trades = {
     vi: "người bán đồ nội thất",
     en: "furniture supplier",
     or: "carpenter",
-    topics: `nội thất, đồ gỗ, bàn ghế, sofa, giường tủ, tủ quần áo, furniture, cabinet, wardrobe, desk`,
+    topics: `nội thất, đồ gỗ, bàn ghế, sofa, giường tủ, tủ quần áo, furniture, cabinet, wardrobe, desk,
+      office chair, chair, ghế văn phòng, bàn làm việc`,
+    clues: "bàn, ghế, giường, tủ, chairs, table",
   },
   carpenter: {
     vi: "thợ mộc",
@@ -116,11 +118,13 @@ export const CONSTRUCTION: Trades = {
     en: "cement supplier",
     is: "buildingMaterials",
     topics: "xi măng, cement",
+    clues: "bao xi, đổ, vữa",
   },
   steel: {
     vi: "nhà cung cấp thép",
     en: "steel supplier",
     topics: "thép, sắt thép, sắt, tôn, tôn thép, xà gồ, hòa phát, steel, rebar",
+    clues: "cây thép, tấm, cuộn, ống thép, beams",
   },
   tiles: {
     vi: "nhà cung cấp gạch",
@@ -137,6 +141,7 @@ export const CONSTRUCTION: Trades = {
     vi: "nhà cung cấp gỗ",
     en: "timber supplier",
     topics: "gỗ, ván ép, gỗ công nghiệp, mdf, timber, lumber, plywood, wood",
+    clues: "ván, khối gỗ, planks",
   },
   paintSupplier: {
     vi: "đại lý sơn",
@@ -174,7 +179,7 @@ export const CONSTRUCTION: Trades = {
     vi: "người làm thang máy",
     en: "lift technician",
     topics: "thang máy, thang cuốn, elevator, escalator, lift",
-    needs: "kẹt + thang",
+    needs: "kẹt + thang, @broken + thang",
     clues: "kẹt thang, cabin, kẹt tầng, giữa tầng, between floors",
   },
   landscaping: {
@@ -182,7 +187,7 @@ export const CONSTRUCTION: Trades = {
     en: "landscaper",
     names: "gardener, thợ làm vườn",
     topics: `sân vườn, cảnh quan, làm vườn, tiểu cảnh, hòn non bộ, cây xanh, cắt cỏ, cắt tỉa, landscaping,
-      landscape, garden, gardening, lawn`,
+      landscape, garden, gardening, lawn, vườn tược, chăm vườn, chăm cây, chăm sóc cây`,
     needs: "cây/cành/tree/branch + đổ/bão/cưa/đốn/tỉa/to quá/trim/prune/cut down",
     clues: "cỏ, sân, vườn, um tùm, cành, hàng cây, hedge, grass, yard, overgrown, branch",
   },
@@ -193,6 +198,7 @@ export const CONSTRUCTION: Trades = {
     topics: `@install/@fix/xây/vệ sinh/thiết bị/build/clean + hồ bơi/bể bơi/pool, hồ bơi, bể bơi,
       swimming pool`,
     needs: "hồ bơi/bể bơi/pool + rêu/xanh/đục/green/cloudy/clo",
+    clues: "hồ, rêu, clo",
   },
   bidding: {
     vi: "chuyên gia đấu thầu",
@@ -204,7 +210,7 @@ export const CONSTRUCTION: Trades = {
     vi: "môi giới bất động sản",
     en: "estate agent",
     names: `cò đất, cò nhà, realtor, real estate agent, môi giới nhà đất, property agent, cò,
-      broker + @property, sale + bđs`,
+      broker + @property, sale + bđs, môi giới + nhà/nhà cửa`,
     topics: `bất động sản, bđs, nhà đất, địa ốc, đất nền, đất đai, real estate, realty, property,
       @sell/môi giới + @property, sàn bđs, sàn giao dịch bất động sản`,
     needs: "@buy/@rent/tìm/find + @property, mua nhà, bán nhà, thuê nhà, tìm nhà",
@@ -285,6 +291,7 @@ export const CONSTRUCTION: Trades = {
     en: "dredging contractor",
     is: "construction",
     topics: "nạo vét, xáng cạp, hút bùn, hút cát, đào ao, dredging, dredge",
+    needs: "dig + pond",
   },
   scaffolding: {
     vi: "người cho thuê giàn giáo",
@@ -298,6 +305,7 @@ export const CONSTRUCTION: Trades = {
     en: "insulation contractor",
     topics: `cách âm, cách nhiệt, chống nóng, tiêu âm, bảo ôn, soundproofing, soundproof, insulation,
       acoustics`,
+    needs: "bên cạnh/hàng xóm/phòng bên/next door + nghe hết/nghe thấy/nghe rõ/hear everything",
     clues: "ồn, tiếng ồn, vang, nóng hầm, mái tôn, noise, echo",
   },
   lightningProtection: {
@@ -333,7 +341,8 @@ export const CONSTRUCTION: Trades = {
     en: "geotechnical engineer",
     is: "civilEngineer",
     names: "geologist",
-    topics: "khảo sát địa chất, địa chất, khoan khảo sát, địa kỹ thuật, soil test",
+    topics: "khảo sát địa chất, địa chất, khoan khảo sát, địa kỹ thuật, soil test, soil testing",
+    needs: "test + soil",
     clues: "đất yếu, nền đất, soil",
   },
   siteSupervisor: {
@@ -370,7 +379,7 @@ export const CONSTRUCTION: Trades = {
     en: "roofer",
     or: "waterproofing, welder",
     topics: "lợp mái, lợp tôn, lợp ngói, mái tôn, mái ngói, roofing",
-    needs: "tốc mái, bay mái, bay tôn, mái + bão/gió/storm",
+    needs: `tốc mái, bay mái, bay tôn, mái + bão/gió/storm, bão/gió/storm/wind + tôn/ngói/mái/roof`,
   },
   epoxyFloors: {
     vi: "thợ sơn sàn epoxy",

@@ -141,7 +141,7 @@ export const EDUCATION: Trades = {
     or: "artist",
     names: "@teach + vẽ/mỹ thuật/art/drawing/painting",
     topics: "mỹ thuật",
-    needs: "@learn + vẽ/draw/drawing/paint",
+    needs: "@learn + vẽ/draw/drawing/paint, teach/teacher/lesson + draw",
     clues: "thích vẽ, tô màu, năng khiếu",
   },
   school: {
@@ -167,7 +167,8 @@ export const EDUCATION: Trades = {
     en: "primary school teacher",
     is: "school",
     names: "giáo viên cấp 1, cô giáo cấp 1, gv cấp 1",
-    topics: `tiểu học, trường cấp 1, luyện chữ, rèn chữ, tiền tiểu học, primary school, elementary school`,
+    topics: `tiểu học, trường cấp 1, luyện chữ, rèn chữ, tiền tiểu học, primary school, elementary school,
+      trường th, gvth`,
     needs: "vào lớp 1, vào lớp một, chữ xấu, first grade",
   },
   kindergarten: {
@@ -175,7 +176,8 @@ export const EDUCATION: Trades = {
     en: "kindergarten teacher",
     is: "school",
     names: "cô nuôi dạy trẻ, cô mẫu giáo, cô bảo mẫu",
-    topics: `mầm non, mẫu giáo, nhà trẻ, montessori, kindergarten, preschool, daycare, nursery school`,
+    topics: `mầm non, mẫu giáo, nhà trẻ, montessori, kindergarten, preschool, daycare, nursery school, MN,
+      trường mn, gvmn, nhóm trẻ`,
     needs: "gửi trẻ, gửi con",
     clues: "đi lớp, đi trẻ, gửi, tuổi, bán trú",
   },
@@ -266,5 +268,11 @@ export const EDUCATION: Trades = {
     is: "researcher",
     names: "nhà khảo cổ, archaeologist",
     topics: "sử học, khảo cổ",
+  },
+  astronomer: {
+    vi: "nhà thiên văn",
+    en: "astronomer",
+    is: "researcher",
+    topics: "thiên văn, thiên văn học, astronomy",
   },
 };

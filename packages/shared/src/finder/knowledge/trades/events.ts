@@ -18,7 +18,7 @@ export const EVENTS: Trades = {
     en: "team building organiser",
     is: "events",
     or: "events, travel",
-    topics: "team building, teambuilding, tim biu đing",
+    topics: `team building, teambuilding, tim biu đing, tim bin đinh, tim biu đinh, team biu đing`,
     needs: "company trip, company retreat",
   },
   wedding: {
@@ -33,14 +33,15 @@ export const EVENTS: Trades = {
     vi: "tiệm áo cưới",
     en: "bridal shop",
     topics: "áo cưới, váy cưới, bridal, wedding dress",
+    clues: "váy, soiree, gown",
   },
   host: {
     vi: "người dẫn chương trình",
     en: "MC",
-    names: `mc, em xi, emcee, presenter, host, master of ceremonies, hoạt náo viên, người dẫn, dẫn tiệc,
-      compere, anchor`,
+    names: `mc, em xi, emcee, presenter, host, master of ceremonies, hoạt náo viên, dẫn tiệc, compere,
+      anchor`,
     topics: "dẫn chương trình",
-    needs: "dẫn + tiệc/đám cưới/sự kiện/gala/lễ, dẫn/host/emcee + @party",
+    needs: "dẫn + tiệc/đám cưới/sự kiện/gala/lễ, dẫn/host/emcee + @party, người dẫn",
     clues: "dẫn, cầm mic, khuấy động, sân khấu, lên nói",
   },
   soundAndLight: {
@@ -48,7 +49,8 @@ export const EVENTS: Trades = {
     en: "sound and lighting provider",
     names: "sound engineer",
     topics: `âm thanh, ánh sáng, âm thanh ánh sáng, sân khấu, màn hình led, loa, loa đài, dàn karaoke,
-      nhà bạt, dựng rạp, audio, sound system, stage, led screen`,
+      nhà bạt, dựng rạp, audio, sound system, stage, led screen, speaker, sound, màn led,
+      dàn âm thanh, loa kéo, pa system, microphone`,
     clues: "mic, micro, đèn, hú, rè, speaker, microphone",
   },
   decorations: {
@@ -56,6 +58,7 @@ export const EVENTS: Trades = {
     en: "party decorator",
     or: "events",
     topics: "trang trí + tiệc/sinh nhật/cưới/thôi nôi/sự kiện, bong bóng, bóng bay, balloon",
+    clues: "trang trí, phông, cổng hoa, decorate",
   },
   singer: {
     vi: "ca sĩ",
@@ -119,6 +122,7 @@ export const EVENTS: Trades = {
     vi: "người bán và sửa nhạc cụ",
     en: "instrument dealer",
     topics: "nhạc cụ, lên dây, chỉnh dây, @sell/@buy/@fix/tune/tuning + đàn/piano/guitar",
+    clues: "đàn, dây đàn",
   },
   weddingRentals: {
     vi: "người cho thuê rạp và bàn ghế",

@@ -38,13 +38,14 @@ export const FINANCE: Trades = {
     is: "tax, government",
     names: "tax inspector, tax official, thuế vụ, taxman",
     topics: `cục thuế, chi cục thuế, cơ quan thuế, tổng cục thuế, đội thuế, tax office, tax department,
-      tax authority`,
+      tax authority, sở thuế, bên thuế`,
   },
   auditor: {
     vi: "kiểm toán viên",
     en: "auditor",
     topics: `kiểm toán, audit, auditing, big4, big 4, kpmg, deloitte, pwc, EY, kiểm soát nội bộ,
       assurance`,
+    needs: "audited, xác nhận độc lập, báo cáo + độc lập",
     clues: "thất thoát, gian lận, biển thủ, soát xét, rà soát, fraud, embezzling",
   },
   finance: {
@@ -96,6 +97,7 @@ export const FINANCE: Trades = {
     en: "money changer",
     or: "bank",
     topics: `ngoại tệ, ngoại hối, đổi tiền, đổi đô, kiều hối, forex, currency exchange, foreign exchange`,
+    needs: "đổi/exchange/change + won/yên/đô/usd/euro/tệ/baht/tiền việt/dollar/yen/currency",
     clues: "đô, usd, euro, yên, tỷ giá, tiền mặt, dollars, yen, rate",
   },
   securities: {
@@ -196,6 +198,7 @@ export const FINANCE: Trades = {
     is: "insurance",
     names: "claims adjuster",
     topics: "giám định tổn thất, giám định bồi thường, bồi thường bảo hiểm",
+    clues: "thiệt hại, tổn thất, damage",
   },
   cargoSurveyor: {
     vi: "giám định viên hàng hóa",
@@ -203,6 +206,7 @@ export const FINANCE: Trades = {
     names: "marine surveyor, giám định viên",
     topics: `giám định, giám định hàng hóa, giám định hàng hải, vinacontrol, sgs, cargo inspection,
       draft survey, kiểm hàng, pre shipment inspection`,
+    clues: "hao hụt, hư hại, ướt, thiếu hàng, biên bản, damaged",
   },
   gemologist: {
     vi: "người giám định đá quý",

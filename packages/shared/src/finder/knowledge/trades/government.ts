@@ -20,6 +20,7 @@ export const GOVERNMENT: Trades = {
       ward office, phường`,
     needs: `khai sinh, khai tử, đăng ký kết hôn, xác nhận độc thân, birth certificate,
       marriage certificate`,
+    clues: "xác nhận, giấy xác nhận, chứng giấy",
   },
   police: {
     vi: "công an",
@@ -40,6 +41,7 @@ export const GOVERNMENT: Trades = {
     is: "police",
     or: "police",
     names: "csgt, công an giao thông, thanh tra giao thông, cảnh sát gt, bồ câu",
+    topics: "pc08",
     needs: `phạt nguội, giữ xe, giam xe, giữ bằng, tước bằng, nồng độ cồn, biển số, tai nạn giao thông,
       vi phạm giao thông, traffic fine, speeding ticket, impounded,
       xe/bằng lái/car + bị giữ/bị bắt/bị phạt/bị cẩu/bị thổi/công an giữ/towed`,
@@ -49,7 +51,8 @@ export const GOVERNMENT: Trades = {
     en: "fire safety specialist",
     names: "lính cứu hỏa, firefighter",
     topics: `pccc, phòng cháy, chữa cháy, phòng cháy chữa cháy, báo cháy, cứu hỏa, fire safety,
-      fire protection, fire alarm, fire extinguisher, sprinkler, fire inspection, fire prevention`,
+      fire protection, fire alarm, fire extinguisher, sprinkler, fire inspection, fire prevention,
+      pc07, cnch, fire drill, diễn tập chữa cháy`,
     clues: `cháy, bình cứu hỏa, nghiệm thu, thẩm duyệt, thoát hiểm, báo khói, hỏa hoạn, fire,
       smoke detector`,
   },
@@ -104,11 +107,13 @@ export const GOVERNMENT: Trades = {
     is: "government",
     topics: "quản lý thị trường, qltt, sở công thương, bộ công thương",
     needs: "hàng giả, hàng lậu",
+    clues: "kiểm tra hàng, tịch thu, niêm phong, nguồn gốc",
   },
   foodSafety: {
     vi: "người làm an toàn thực phẩm",
     en: "food safety specialist",
-    topics: "an toàn thực phẩm, attp, vsattp, công bố sản phẩm, haccp, food safety",
+    topics: `an toàn thực phẩm, attp, vsattp, công bố sản phẩm, haccp, food safety, vệ sinh thực phẩm,
+      vệ sinh an toàn thực phẩm, food hygiene`,
     clues: "vệ sinh thực phẩm, ngộ độc, công bố",
   },
   healthOffice: {
@@ -145,6 +150,7 @@ export const GOVERNMENT: Trades = {
     names: "đại sứ, tham tán, ambassador, consul",
     topics: "đại sứ quán, lãnh sự, lãnh sự quán, đsq, ngoại giao, ngoại vụ, embassy, consulate",
     needs: "hợp pháp hóa",
+    clues: "ở nước ngoài, bảo hộ công dân, mất hộ chiếu",
   },
   immigration: {
     vi: "cán bộ xuất nhập cảnh",
@@ -158,6 +164,7 @@ export const GOVERNMENT: Trades = {
     en: "power company contact",
     topics: "điện lực, evn, trạm điện, nhiệt điện, thủy điện, power plant, power company",
     needs: "cúp điện, cắt điện, công tơ, đồng hồ điện, điện ba pha, điện 3 pha, power outage",
+    clues: "công suất, cấp điện, đường dây, cột điện",
   },
   waterCompany: {
     vi: "người làm cấp nước",
@@ -172,6 +179,7 @@ export const GOVERNMENT: Trades = {
     topics: `từ thiện, thiện nguyện, phi chính phủ, NGO, chữ thập đỏ, công tác xã hội, mái ấm, charity,
       nonprofit, non profit, csr`,
     needs: "quyên góp, cứu trợ, donate, donation",
+    clues: "ủng hộ, vùng lũ, trẻ mồ côi, khó khăn, orphan, give back",
   },
   association: {
     vi: "người trong hiệp hội",

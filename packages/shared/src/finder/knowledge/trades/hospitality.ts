@@ -69,7 +69,7 @@ export const HOSPITALITY: Trades = {
     vi: "người pha chế",
     en: "bartender",
     names: "mixologist",
-    topics: "pha chế, cocktail, quán bar, bar, pub",
+    topics: "pha chế, cocktail, quán bar, bar, pub, ba ten đơ",
     clues: "đồ uống, quầy, drinks",
   },
   wine: {
@@ -94,6 +94,7 @@ export const HOSPITALITY: Trades = {
     vi: "người bán thịt",
     en: "butcher",
     topics: "thịt, thịt bò, thịt heo, thịt lợn, giò chả, lò mổ, meat, beef, pork",
+    clues: "ký thịt, sườn, steak",
   },
   food: {
     vi: "nhà cung cấp thực phẩm",
@@ -103,8 +104,9 @@ export const HOSPITALITY: Trades = {
   hotel: {
     vi: "người làm khách sạn",
     en: "hotelier",
+    names: "FOM, front office manager, buồng phòng",
     topics: `khách sạn, resort, khu nghỉ dưỡng, nhà nghỉ, lưu trú, hotel, hostel, guesthouse, hospitality,
-      accommodation, chủ/quản lý/lễ tân/gm/sao/phòng + KS`,
+      accommodation, chủ/quản lý/lễ tân/gm/sao/phòng + KS, ri sọt, ri zọt, rì sọt`,
     needs: `đặt phòng, book phòng, chỗ ở, chỗ nghỉ, chỗ ngủ, phòng nghỉ, thuê villa, book a room,
       place to stay, somewhere to stay`,
     clues: "phòng, qua đêm, ngủ lại, ở lại, mấy đêm, công tác, room, night, stay",
@@ -216,7 +218,7 @@ export const HOSPITALITY: Trades = {
   cruises: {
     vi: "người làm du thuyền",
     en: "cruise operator",
-    is: "travel",
+    is: "travel, boats",
     topics: "du thuyền, tàu du lịch, tàu tham quan, cruise",
   },
   karaoke: {

@@ -43,7 +43,7 @@ export const INDUSTRY: Trades = {
     en: "quality consultant",
     names: "QA QC, QC",
     topics: `iso, quản lý chất lượng, chứng nhận, hợp quy, haccp, gmp, quality control, quality assurance,
-      certification`,
+      certification, kiểm soát chất lượng, đảm bảo chất lượng, kcs, QA`,
     clues: `tiêu chuẩn, chứng chỉ, đánh giá, hàng lỗi, audit, standard, certificate, certified, defect`,
   },
   workSafety: {
@@ -108,11 +108,13 @@ export const INDUSTRY: Trades = {
     vi: "nhà cung cấp vải",
     en: "fabric supplier",
     topics: "vải, dệt, nhuộm, sợi, lụa, vải vóc, fabric, textile, silk, yarn",
+    clues: "mét vải, cây vải, chất liệu, cotton",
   },
   footwear: {
     vi: "xưởng giày da",
     en: "shoe maker",
     topics: "giày, giày dép, da giày, đồ da, túi xách, footwear, shoe, leather, handbag",
+    clues: "dép, đế",
   },
   electronicsMaking: {
     vi: "người làm linh kiện điện tử",
@@ -126,6 +128,7 @@ export const INDUSTRY: Trades = {
     en: "fuel supplier",
     topics: `xăng dầu, cây xăng, dầu khí, dầu nhớt, dầu diesel, petrolimex, fuel, petrol, oil and gas,
       lubricant`,
+    clues: "xăng, dầu, lít, diesel",
   },
   mining: {
     vi: "người làm khoáng sản",
@@ -162,6 +165,7 @@ export const INDUSTRY: Trades = {
     vi: "thợ khắc dấu",
     en: "stamp maker",
     topics: "khắc dấu, làm con dấu, dấu tròn, company seal, rubber stamp",
+    clues: "dấu, mộc, stamp, seal",
   },
   retail: {
     vi: "người làm bán lẻ",
@@ -180,6 +184,7 @@ export const INDUSTRY: Trades = {
     topics: `bảo hộ lao động, đồ bảo hộ, giày bảo hộ, mũ bảo hộ, nón bảo hộ, găng tay, khẩu trang, ppe,
       safety gear, safety equipment, safety shoe, safety boot, hard hat, workwear,
       protective equipment, glove`,
+    needs: "@staff + giày/mũ/nón/găng/ủng/helmet/boots",
     clues: "mũ, găng, ủng, dây đai, phản quang, helmet, boots, vest",
   },
   compressors: {
@@ -260,7 +265,7 @@ export const INDUSTRY: Trades = {
     en: "mould maker",
     is: "machining",
     names: "mold maker, toolmaker",
-    topics: "khuôn mẫu, làm khuôn, khuôn ép, tooling",
+    topics: "khuôn mẫu, làm khuôn, khuôn ép, tooling, khuôn, mould, mold making",
   },
   printing3d: {
     vi: "dịch vụ in 3D",
@@ -468,12 +473,55 @@ export const INDUSTRY: Trades = {
   hotelSupplies: {
     vi: "nhà cung cấp đồ dùng khách sạn",
     en: "hotel supplier",
-    topics: "amenities, đồ dùng khách sạn, thiết bị khách sạn, khăn bông, hotel linen, towel",
+    topics: `amenities, đồ dùng khách sạn, thiết bị khách sạn, khăn bông, hotel linen, towel, bàn chải,
+      toiletries`,
+    clues: "dầu gội, dép, khăn, xà phòng, slippers, shampoo",
   },
   documentStorage: {
     vi: "dịch vụ lưu trữ tài liệu",
     en: "records storage provider",
     names: "archivist",
     topics: "lưu trữ hồ sơ, số hóa tài liệu, hủy tài liệu, chỉnh lý tài liệu, shredding",
+  },
+  mats: {
+    vi: "người dệt chiếu",
+    en: "mat weaver",
+    is: "crafts",
+    topics: "chiếu cói, dệt chiếu, sedge mat",
+  },
+  hats: {
+    vi: "người làm nón",
+    en: "hat maker",
+    is: "crafts",
+    names: "milliner",
+    topics: "nón lá, làm nón, mũ nón, conical hat",
+  },
+  brocade: {
+    vi: "người dệt thổ cẩm",
+    en: "brocade weaver",
+    is: "crafts",
+    topics: "thổ cẩm, brocade",
+  },
+  bronze: {
+    vi: "nghệ nhân đúc đồng",
+    en: "bronze caster",
+    is: "foundry",
+    topics: "đúc đồng, đúc chuông, đồ đồng, bronze",
+  },
+  glassworks: {
+    vi: "xưởng thủy tinh",
+    en: "glassmaker",
+    names: "glassblower",
+    topics: "thủy tinh, pha lê, glassware",
+  },
+  batteries: {
+    vi: "người bán pin",
+    en: "battery supplier",
+    topics: "pin lithium, pin lưu trữ, battery",
+  },
+  vending: {
+    vi: "người làm máy bán hàng tự động",
+    en: "vending machine operator",
+    topics: "máy bán hàng, vending",
   },
 };

@@ -14,13 +14,14 @@ export const LIFESTYLE: Trades = {
     vi: "thợ trang điểm",
     en: "make-up artist",
     names: "makeup artist, MUA",
-    topics: "trang điểm, makeup, make up, mếch cúp",
+    topics: "trang điểm, makeup, make up, mếch cúp, mếch úp, mếc cúp, mếch ấp",
+    needs: "cô dâu/bride + mặt/face/làm đẹp",
     clues: "cô dâu, dự tiệc, lên hình, kẻ mắt, bride",
   },
   nails: {
     vi: "thợ làm móng",
     en: "nail technician",
-    topics: "nail, làm móng, sơn móng, manicure, pedicure",
+    topics: "nail, làm móng, sơn móng, manicure, pedicure, làm neo, thợ neo, tiệm neo",
     clues: "móng, móng tay",
   },
   spa: {
@@ -28,7 +29,7 @@ export const LIFESTYLE: Trades = {
     en: "beautician",
     names: "esthetician",
     topics: `spa, làm đẹp, chăm sóc da, thẩm mỹ viện, triệt lông, gội đầu, beauty, skincare, skin care,
-      facial`,
+      facial, sờ pa, xì pa`,
     clues: "da, thư giãn, lông mày, dưỡng, relax, pamper",
   },
   massage: {
@@ -36,7 +37,7 @@ export const LIFESTYLE: Trades = {
     en: "massage therapist",
     or: "spa",
     names: "masseur, masseuse, thợ đấm bóp",
-    topics: "mát xa, massage, mát sa, xoa bóp, bấm huyệt, tẩm quất, giác hơi",
+    topics: "mát xa, massage, mát sa, xoa bóp, bấm huyệt, tẩm quất, giác hơi, ma sa",
     clues: "mỏi, nhức mỏi, ê ẩm, thư giãn, đấm bóp, cổ vai gáy, relax, tense",
   },
   tattoo: {
@@ -85,7 +86,8 @@ export const LIFESTYLE: Trades = {
     en: "personal trainer",
     is: "coach",
     names: "PT, pt, pi ti, fitness coach, @coach + gym/thể hình/fitness",
-    topics: "gym, thể hình, phòng tập, fitness, tập tạ, workout, huấn luyện viên cá nhân",
+    topics: `gym, thể hình, phòng tập, fitness, tập tạ, workout, huấn luyện viên cá nhân, phòng dim,
+      tập dim, tập gim`,
     needs: `giảm cân, giảm mỡ, giảm béo, tăng cơ, bụng bia, tập thể dục, lose weight, get fit, in shape,
       build muscle, lose/giảm/xuống + kilo/kg/ký/cân/pound/belly`,
     clues: `bụng, mập, béo, cân, tập, thể lực, lên cân, sáu múi, vóc dáng, kilo, weight, exercise,
@@ -120,13 +122,14 @@ export const LIFESTYLE: Trades = {
     vi: "người chơi golf",
     en: "golfer",
     names: "caddie, caddy",
-    topics: "golf, gôn, sân golf",
+    topics: "golf, gôn, sân golf, đánh gôn, gôn thủ, golf thủ",
   },
   tennisCoach: {
     vi: "huấn luyện viên tennis",
     en: "tennis coach",
     is: "coach, tennis",
     names: "@coach + tennis/quần vợt",
+    clues: "giao bóng, trái tay, backhand, serve",
   },
   tennis: {
     vi: "người chơi tennis",
@@ -142,7 +145,7 @@ export const LIFESTYLE: Trades = {
   pickleball: {
     vi: "người chơi pickleball",
     en: "pickleball player",
-    topics: "pickleball, pickle ball, pích cồ bôn",
+    topics: "pickleball, pickle ball, pích cồ bôn, pích cờ bon, píc cồ bôn, pích ồ bôn",
   },
   badmintonCoach: {
     vi: "huấn luyện viên cầu lông",
@@ -352,5 +355,16 @@ export const LIFESTYLE: Trades = {
     vi: "người dạy trượt patin",
     en: "skating coach",
     topics: "patin, trượt băng, trượt ván, skating",
+  },
+  fencing: {
+    vi: "người chơi đấu kiếm",
+    en: "fencer",
+    is: "coach",
+    topics: "đấu kiếm, kiếm đạo, kendo",
+  },
+  wigs: {
+    vi: "người làm tóc giả",
+    en: "wig maker",
+    topics: "tóc giả, wig",
   },
 };

@@ -49,7 +49,7 @@ export const TECHNOLOGY: Trades = {
     topics: `erp, crm, sap, odoo, misa, phần mềm kế toán, phần mềm quản lý, phần mềm bán hàng,
       accounting software, phần mềm quản trị, quản trị doanh nghiệp + phần mềm,
       phần mềm + kho/nhân sự/chấm công/khách sạn/nhà hàng, salesforce, hubspot, netsuite,
-      management software, enterprise software`,
+      management software, enterprise software, e rờ pê, i a pi`,
     clues: "excel, tồn kho, quản lý kho, thủ công, sổ tay, spreadsheet",
   },
   data: {
@@ -66,7 +66,7 @@ export const TECHNOLOGY: Trades = {
     is: "it",
     names: "pentester, hacker, ciso, security engineer, security analyst",
     topics: `an ninh mạng, bảo mật, an toàn thông tin, attt, pentest, cybersecurity, cyber security,
-      information security, infosec`,
+      information security, infosec, hách cơ`,
     needs: `hack, bị hack, hacked, mã độc, tống tiền, virus, ransomware, malware, phishing,
       tấn công mạng, lộ dữ liệu, rò rỉ dữ liệu, mã hóa dữ liệu, mất tài khoản, mất nick,
       data breach,
@@ -142,7 +142,7 @@ export const TECHNOLOGY: Trades = {
   drone: {
     vi: "người bay flycam",
     en: "drone operator",
-    topics: "flycam, drone, máy bay không người lái",
+    topics: "flycam, drone, máy bay không người lái, phờ lai cam, flai cam, phai cam, fly cam",
     needs: "quay/chụp/shot/footage/photo + từ trên cao/trên không/aerial/from above",
   },
   posSystems: {

@@ -25,7 +25,7 @@ export const VEHICLES: Trades = {
     is: "automotive",
     names: "car salesman",
     topics: `@sell/tư vấn bán hàng + @car, bán xe, xe cũ, xe lướt, toyota, hyundai, vinfast, mercedes,
-      ford, mazda, kia motors, bmw, thaco`,
+      ford, mazda, kia motors, bmw, thaco, second hand car, used car, ô tô cũ, xe ô tô cũ`,
     needs: "@buy/đổi + @car, mua xe, đổi xe",
   },
   towing: {
@@ -43,7 +43,7 @@ export const VEHICLES: Trades = {
     is: "automotive",
     or: "carRepair",
     topics: "lốp, vỏ xe, vá xe, vá vỏ, ắc quy, tyre, tire",
-    needs: "xịt lốp, thủng lốp, bể bánh, xẹp bánh, hết bình, puncture",
+    needs: `xịt lốp, thủng lốp, bể bánh, xẹp bánh, hết bình, puncture, got a flat, flat tyre, flat tire`,
     clues: "bánh xe, đinh, cán đinh, xì hơi, mòn, flat, wheel, battery",
   },
   carParts: {
@@ -71,6 +71,7 @@ export const VEHICLES: Trades = {
     names: "@fix + @motorbike, @fix + hon đa/honda",
     topics: "sửa xe, vá xe",
     needs: "@broken/chết máy/thủng + @motorbike",
+    clues: "xe, bugi, nhông, sên, đạp không nổ",
   },
   motorbikeSales: {
     vi: "người bán xe máy",
@@ -81,6 +82,7 @@ export const VEHICLES: Trades = {
     vi: "tiệm xe đạp",
     en: "bicycle shop",
     topics: "xe đạp, bicycle, bike shop",
+    clues: "xích, sên, líp, pedal, chain",
   },
   carHire: {
     vi: "dịch vụ cho thuê xe",
@@ -91,7 +93,7 @@ export const VEHICLES: Trades = {
       xe 45 chỗ, 45 chỗ, 16 chỗ, xe khách, xe đưa đón, limousine, minibus, shuttle, coach hire`,
     needs: `xe + đưa đón/chở đoàn/chở nhân viên,
       xe/bus/van + chở/đưa/đón/take + @staff/đoàn/người/khách/cả nhà/people/team, chưa có xe,
-      không có xe, thiếu xe, cần xe, need a bus, need a van`,
+      không có xe, thiếu xe, cần xe, need a bus, need a van, chưa có xe/không có xe + đi/người`,
     clues: `đoàn, cả nhà, cả công ty, chở, đưa đón, rước dâu, chục người, về quê, seats, seater, group`,
     isOneProfession: true,
   },
@@ -139,6 +141,7 @@ export const VEHICLES: Trades = {
   seafarer: {
     vi: "thuyền viên",
     en: "seafarer",
+    is: "boats",
     names: `thuyền trưởng, thủy thủ, máy trưởng, sailor, ship captain, đi biển, đi tàu, thuyền phó,
       đại phó, sĩ quan boong, chief engineer tàu`,
     topics: "hàng hải, maritime",
@@ -152,6 +155,7 @@ export const VEHICLES: Trades = {
     vi: "người làm đường sắt",
     en: "railway contact",
     topics: "đường sắt, tàu hỏa, vé tàu, xe lửa, railway, train ticket",
+    clues: "tàu, giường nằm, ga, train",
   },
   harbourPilot: {
     vi: "hoa tiêu",
@@ -173,6 +177,7 @@ export const VEHICLES: Trades = {
     names: "@fix + tàu/ghe/thuyền/tàu biển/sà lan/máy tàu/máy thủy/ship/boat/vessel",
     topics: "lên đà, ụ nổi, ụ tàu, đóng ghe, máy thủy, dry dock, drydock",
     needs: "@broken + tàu/ghe/thuyền/máy tàu/ship/boat/vessel",
+    clues: "tàu, vỏ tàu, chân vịt, hull",
   },
   shipAgent: {
     vi: "đại lý tàu biển",
@@ -187,6 +192,7 @@ export const VEHICLES: Trades = {
     is: "logistics",
     topics: `sà lan, xà lan, vận tải thủy, đường thủy, ghe chở, tàu kéo, tàu lai, lai dắt, barge, tugboat,
       tug`,
+    clues: "sông, đường sông, river",
   },
   fisher: {
     vi: "ngư dân",
@@ -251,8 +257,9 @@ export const VEHICLES: Trades = {
   boatHire: {
     vi: "người cho thuê tàu thuyền",
     en: "boat hire",
+    is: "boats",
     topics: `@rent + tàu/thuyền/ca nô/cano/ghe/boat/yacht, lái đò, chủ ghe, chủ tàu, tàu cao tốc,
-      speedboat, boat trip`,
+      speedboat, boat trip, ghe, thuyền, thúng chai, đò`,
   },
   vehicleTracking: {
     vi: "người lắp định vị xe",
