@@ -6,7 +6,7 @@ import { Button } from "../../components/kit/Button";
 import { Chip } from "../../components/kit/Chip";
 import { Row } from "../../components/kit/Layout";
 import { MissingRecord } from "../../components/records/MissingRecord";
-import { dragListStyle } from "../../components/settings/dragListStyle";
+import { dragListProps } from "../../components/settings/dragListProps";
 import { MenuRow } from "../../components/settings/MenuRow";
 import { Footer } from "../../components/shell/Footer";
 import { Screen } from "../../components/shell/Screen";
@@ -60,7 +60,7 @@ export function Menu(): ReactNode {
         initialNumToRender={entries.length}
         dragHitSlop={HANDLES}
         containerStyle={FILL}
-        style={dragListStyle}
+        {...dragListProps}
         onDragEnd={({ data, from, to }) => (from === to ? setIdleDrops(idleDrops + 1) : save(data))}
         renderItem={({ item, drag, isActive }) => {
           const index = entries.findIndex(({ key }) => key === item.key);

@@ -1,0 +1,5 @@
+import type { ViewStyle } from "react-native";
+
+export const dragListProps: { style: ViewStyle; autoscrollSpeed?: number } = {
+  style: { flex: 1 },
+};

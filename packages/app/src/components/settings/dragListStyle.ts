@@ -1,3 +1,0 @@
-import type { ViewStyle } from "react-native";
-
-export const dragListStyle: ViewStyle = { flex: 1 };
