@@ -12,6 +12,7 @@ import { TaskFacts } from "../../components/work/detail/TaskFacts";
 import { TaskStatusBar } from "../../components/work/detail/TaskStatusBar";
 import { MissingTask } from "../../components/work/MissingTask";
 import { useTask } from "../../hooks/useTask";
+import { useMarkRead } from "../../state/inbox/inboxStore";
 import { useCompanies, useViewer } from "../../state/session";
 import { changeTask, deleteTask } from "../../state/work/actions";
 import { t } from "../../strings/workTask";
@@ -23,6 +24,7 @@ export function TaskDetail(): ReactNode {
 
 function Detail({ task }: { task: Task }): ReactNode {
   const { id, companyId, important } = task;
+  useMarkRead(id);
   const viewer = useViewer(companyId);
   const companies = useCompanies();
   const mayEdit = can(viewer, "edit", "tasks", task);
