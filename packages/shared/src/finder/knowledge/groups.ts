@@ -148,7 +148,7 @@ export const GROUPS: Record<string, string> = {
     trainer, instructor, teacher, teach, lesson, learn, dậy, sư phụ, pro`,
   japanese: "tiếng nhật, nhật ngữ, japanese, jlpt, n1, n2, tiếng nhựt",
   korean: "tiếng hàn, hàn ngữ, korean, topik",
-  chinese: `tiếng trung, tiếng hoa, tiếng tàu, tiếng trung quốc, hoa ngữ, hoa văn, tiếng quảng, chinese,
+  chinese: `tiếng trung, tiếng hoa, tiếng tàu, tiếng trung quốc, hoa ngữ, hoa văn, tiếng quảng, chữ hán, chữ tàu, chinese,
     mandarin, cantonese, hsk`,
   english: "tiếng anh, anh văn, anh ngữ, english",
   french: "tiếng pháp, pháp ngữ, french, delf",
