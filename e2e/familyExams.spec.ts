@@ -113,10 +113,10 @@ test("reminders come 7, 3 and 1 days before an exam", async ({ page, admin }) =>
       }
     };
   });
-  await openExams(page, admin, "2027-01-08T19:30+07:00");
+  await openExams(page, admin, "2027-01-06T19:30+07:00");
   await addExam(page, "An", "Maths", "2027-01-16");
-  for (let day = 0; day < 8; day++) {
-    await page.clock.runFor(3000);
+  for (let day = 0; day < 10; day++) {
+    await page.clock.runFor("01:05");
     await page.clock.fastForward("24:00:00");
   }
   await expect

@@ -59,7 +59,7 @@ export function plannedOn({ members, classes }: Timetable, date: Day): Lesson[] 
     const state = !change ? "usual" : change.movedTo ? "movedAway" : "cancelled";
     lessons.push({ session, date, usualDate: date, startTime, endTime, state });
   }
-  return lessons.sort(byTime);
+  return lessons.sort((a, b) => byTime(a, b) || (a.session.id < b.session.id ? -1 : 1));
 }
 
 /** The lessons that take place on a day, by time. */

@@ -14,6 +14,7 @@ import { Skeleton } from "../../components/kit/Skeleton";
 import { LoadFailure } from "../../components/records/LoadFailure";
 import { askAi } from "../../components/shell/askAi";
 import { ModuleScreen } from "../../components/shell/ModuleScreen";
+import { useHeldWhileCovered } from "../../hooks/useHeldWhileCovered";
 import { usePage } from "../../hooks/usePage";
 import { useToday } from "../../state/clock";
 import { useFamily } from "../../state/family/useFamily";
@@ -23,7 +24,7 @@ import { moduleName } from "../../strings/modules";
 
 export function FamilyCalendar(): ReactNode {
   const [page, setPage] = usePage(["today", "timetable", "exams", "members"]);
-  const family = useFamily();
+  const family = useHeldWhileCovered(useFamily());
   const thisMonday = startOfWeek(useToday());
   const [otherMonday, setOtherMonday] = useState<Day>();
   const [isAdding, setIsAdding] = useState(false);
