@@ -1,6 +1,8 @@
 import type { Bilingual, Locale } from "../locale";
 import type { Reference, ReplyStyle } from "./records";
 
+export const BULLET = "• ";
+
 export interface Item {
   text: string;
   /** Left out of a brief reply. */
@@ -44,7 +46,7 @@ export function inStyle(
   const shown = items.slice(0, maxItems);
   const rest = items.length - shown.length;
   const lines = shown.map(({ text, detail = [] }) =>
-    [`• ${text}`, ...(style === "brief" ? [] : detail)].filter(Boolean).join(" · "),
+    [BULLET + text, ...(style === "brief" ? [] : detail)].filter(Boolean).join(" · "),
   );
   const more = rest > 0 && { en: `…and ${rest} more.`, vi: `…và ${rest} mục khác.` }[locale];
   return {

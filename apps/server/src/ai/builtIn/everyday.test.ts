@@ -132,6 +132,7 @@ test.each([
 
 test.each([
   ["work", "When is my next meeting?", "Giao ban: 08:00 11 Jan 2027 (5 days left)"],
+  ["work", "What do I have today?", "Still overdue from before: 1."],
   ["family", "When is the next exam?", "An: Toán, 16 Jan 2027 (10 days left)"],
   ["family", "Giỗ ông nội là ngày nào?", "18 Jul 2027"],
   ["personal", "How much did I spend this month?", "1,750,000"],

@@ -32,12 +32,11 @@ export function timeText(value: When | null, timeZone: string): string | undefin
 /** The date with its distance from today. */
 export function countdown(day: Day, { today, locale }: Inquiry): string {
   const left = daysBetween(today, day);
+  if (left === 0) return { en: "today", vi: "hôm nay" }[locale];
   const distance =
-    left === 0
-      ? { en: "today", vi: "hôm nay" }
-      : left > 0
-        ? { en: `${counted(left, "day")} left`, vi: `còn ${left} ngày` }
-        : { en: `${counted(-left, "day")} ago`, vi: `${-left} ngày trước` };
+    left > 0
+      ? { en: `${counted(left, "day")} left`, vi: `còn ${left} ngày` }
+      : { en: `${counted(-left, "day")} ago`, vi: `${-left} ngày trước` };
   return `${dayText(day, locale)} (${distance[locale]})`;
 }
 

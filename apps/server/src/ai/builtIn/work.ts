@@ -98,7 +98,19 @@ const agenda: Topic = (question, inquiry) => {
     en: `${dated.length ? counted(dated.length, noun.en) : `No ${noun.en}s`} ${onlyDue ? "due " : ""}${period.name.en}`,
     vi: `${dated.length ? `Có ${dated.length}` : "Không có"} ${noun.vi} ${onlyDue ? "đến hạn " : ""}trong ${period.name.vi}`,
   };
-  return { headline: `${headline[locale]}${narrowed}.`, items: items(dated, inquiry) };
+  // A day's list that kept quiet about late work would mislead.
+  const late =
+    kind || period.to !== today
+      ? 0
+      : tasks.filter((task) => !within(task.due) && isOverdue(task, inquiry.now, timeZone)).length;
+  const warning = {
+    en: ` Still overdue from before: ${late}.`,
+    vi: ` Còn ${late} việc quá hạn từ trước.`,
+  };
+  return {
+    headline: `${headline[locale]}${narrowed}.${late ? warning[locale] : ""}`,
+    items: items(dated, inquiry),
+  };
 };
 
 function held(task: Task, from: Day, to: Day, timeZone: string): (Dated & { end: number })[] {

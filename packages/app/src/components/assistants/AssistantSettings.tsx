@@ -2,8 +2,10 @@ import { type Assistant, type Domain, REPLY_STYLES } from "@nhip/shared/assistan
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { showError } from "../../services/toast";
+import { messages } from "../../state/assistants/chats";
 import { changeAssistant, consents, nameOf, useAssistant } from "../../state/assistants/settings";
-import { useLocalValue } from "../../state/records";
+import { confirmDelete } from "../../state/confirm";
+import { useLocalValue, useRecords } from "../../state/records";
 import { t } from "../../strings/assistants";
 import { t as tConsent } from "../../strings/assistantsConsent";
 import { Field } from "../forms/Field";
@@ -77,7 +79,9 @@ function NameField({ assistant }: { assistant: Assistant }): ReactNode {
   );
 }
 
-function Privacy({ assistant: { id, askEveryTime } }: { assistant: Assistant }): ReactNode {
+function Privacy({ assistant }: { assistant: Assistant }): ReactNode {
+  const { id, askEveryTime } = assistant;
+  const chat = useRecords(messages, id).records;
   const consent = useLocalValue(consents[id]).value;
   const allowed = consent
     ? t("allowed", {
@@ -85,6 +89,12 @@ function Privacy({ assistant: { id, askEveryTime } }: { assistant: Assistant }):
         destination: destinationText(consent.destination),
       })
     : t("notAllowed");
+
+  async function deleteChat(): Promise<void> {
+    if (await confirmDelete(t("clearName", { name: nameOf(assistant) })))
+      await messages.removeMany(chat.map((message) => message.id));
+  }
+
   return (
     <RowGroup title={t("privacy")} footer={`${t(`${id}Sees`)}. ${allowed}`}>
       <SwitchRow
@@ -95,6 +105,7 @@ function Privacy({ assistant: { id, askEveryTime } }: { assistant: Assistant }):
       {consent && (
         <ListRow tone="danger" title={t("revoke")} onPress={() => consents[id].set(null)} />
       )}
+      {chat.length > 0 && <ListRow tone="danger" title={t("clear")} onPress={deleteChat} />}
     </RowGroup>
   );
 }

@@ -1,11 +1,13 @@
 import type { Reference } from "@nhip/shared/assistants/records";
+import { BULLET } from "@nhip/shared/assistants/replyStyles";
 import { type Href, router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native-unistyles";
 import { t } from "../../strings/assistants";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Chip } from "../kit/Chip";
-import { Column } from "../kit/Layout";
+import { Column, Row } from "../kit/Layout";
 import { Strip } from "../kit/Strip";
 import { PersonCard } from "../people/PersonCard";
 
@@ -38,7 +40,22 @@ export function Reply({ text, refs, notes = [] }: Props): ReactNode {
   const note = notes.filter(Boolean).join(" ");
   return (
     <Column aria-live="polite">
-      <AppText selectable>{text}</AppText>
+      {text.split(/\n+/).map((line, index) =>
+        line.startsWith(BULLET) ? (
+          <Row key={index} style={styles.item}>
+            <AppText aria-hidden tone="muted">
+              {BULLET.trim()}
+            </AppText>
+            <AppText selectable grow>
+              {line.slice(BULLET.length)}
+            </AppText>
+          </Row>
+        ) : (
+          <AppText key={index} selectable>
+            {line}
+          </AppText>
+        ),
+      )}
       {note ? (
         <AppText variant="caption" tone="muted">
           {note}
@@ -69,3 +86,5 @@ export function Reply({ text, refs, notes = [] }: Props): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ item: { alignItems: "flex-start" } });

@@ -3,20 +3,25 @@ import { useValue } from "@legendapp/state/react";
 import type { ImportPlan, ImportRow, SkippedCard } from "@nhip/shared/people/importPlan";
 import { createSearch } from "@nhip/shared/search";
 import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native-unistyles";
 import { goBack } from "../../services/navigation";
 import { showToast } from "../../services/toast";
 import { people } from "../../state/people/records";
 import { common } from "../../strings/common";
 import { t as tPeople } from "../../strings/people";
 import { t } from "../../strings/peopleImport";
+import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Chip } from "../kit/Chip";
 import { EmptyState } from "../kit/EmptyState";
+import { Icon } from "../kit/Icon";
+import { Column } from "../kit/Layout";
 import { List } from "../kit/List";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { SearchBox } from "../kit/SearchBox";
 import { Strip } from "../kit/Strip";
+import { Tap } from "../kit/Tap";
 import { Footer } from "../shell/Footer";
 import { Screen } from "../shell/Screen";
 
@@ -115,11 +120,33 @@ function ChoiceRow({ row, chosen$ }: { row: ImportRow; chosen$: Choice }): React
     isShortened && t("shortened"),
   ];
   return (
-    <ListRow
-      title={person.name}
-      subtitle={facts.filter(Boolean).join(" · ")}
-      checked={isChosen}
+    <Tap
+      role="checkbox"
+      aria-checked={isChosen}
       onPress={() => chosen$.assign({ [position]: !isChosen })}
-    />
+      style={styles.choice}
+    >
+      <Icon
+        name={isChosen ? "checkbox" : "square-outline"}
+        size={26}
+        tone={isChosen ? "accent" : "muted"}
+      />
+      <Column gap={0} grow>
+        <AppText>{person.name}</AppText>
+        <AppText variant="small" tone="muted">
+          {facts.filter(Boolean).join(" · ")}
+        </AppText>
+      </Column>
+    </Tap>
   );
 }
+
+const styles = StyleSheet.create({
+  choice: {
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    gap: 12,
+    flexDirection: "row",
+    alignItems: "center",
+  },
+});

@@ -24,5 +24,13 @@ export function LogContactButton({
     await logContact(person, { date: today, note: null });
     showToast(t("logged", { name: person.name }));
   }
-  return <Button grow look="soft" icon="checkmark" label={t("logContact")} onPress={logToday} />;
+  return (
+    <Button
+      grow
+      look="soft"
+      icon="checkmark-circle-outline"
+      label={t("logContact")}
+      onPress={logToday}
+    />
+  );
 }

@@ -6,13 +6,16 @@ import { StyleSheet } from "react-native-unistyles";
 import { t } from "../../strings/people";
 import { AppText } from "../kit/AppText";
 
-const MAX_REASONS = 3;
+const ALREADY_ON_CARD = ["name", "title", "organization", "city"];
 
-/** The words from a person's record that matched. */
+/** The words that matched best, and any from a part of the record that the card does not show. */
 export function MatchReason({ evidence }: Pick<Reference, "evidence">): ReactNode {
+  const [best, ...others] = evidence;
+  const unseen = others.find(({ field }) => !ALREADY_ON_CARD.includes(field));
+  const reasons = [best ?? [], unseen ?? []].flat();
   return (
     <View style={styles.reason}>
-      {evidence.slice(0, MAX_REASONS).map(({ field, text }) => (
+      {reasons.map(({ field, text }) => (
         <AppText key={field + text} variant="small" tone="muted" numberOfLines={4}>
           {t(field as EvidenceField)}: <AppText variant="small">“{text}”</AppText>
         </AppText>

@@ -6,7 +6,6 @@ import { useToday } from "../../state/clock";
 import { t } from "../../strings/people";
 import { AppText } from "../kit/AppText";
 import { Avatar } from "../kit/Avatar";
-import { Badge } from "../kit/Badge";
 import { Column, Row } from "../kit/Layout";
 import { ClosenessDots } from "./ClosenessDots";
 import { lastContactText, roleText } from "./personText";
@@ -18,6 +17,7 @@ export function openPerson(id: string): void {
 export function PersonSummary({ person }: { person: Person }): ReactNode {
   const today = useToday();
   const role = roleText(person);
+  const due = isDue(person, today);
   return (
     <Row gap={12}>
       <Avatar name={person.name} size={44} />
@@ -30,12 +30,12 @@ export function PersonSummary({ person }: { person: Person }): ReactNode {
             {role}
           </AppText>
         ) : null}
-        <Row wrap>
+        <Row>
           <ClosenessDots closeness={person.closeness} />
-          <AppText variant="caption" tone="muted">
+          <AppText variant={due ? "label" : "caption"} tone={due ? "warning" : "muted"}>
+            {due ? `${t("due")} · ` : ""}
             {lastContactText(person, today)}
           </AppText>
-          {isDue(person, today) && <Badge tone="warning" label={t("due")} />}
         </Row>
       </Column>
     </Row>

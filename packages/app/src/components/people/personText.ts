@@ -9,7 +9,8 @@ export function closenessText({ closeness }: Person): string {
 }
 
 export function roleText({ title, organization, city, tags }: Person): string {
-  return [title ?? tags.join(", "), organization, city].filter(Boolean).join(" · ");
+  const unbrokenCity = city?.replaceAll(" ", "\u00a0");
+  return [title ?? tags.join(", "), organization, unbrokenCity].filter(Boolean).join(" · ");
 }
 
 export function lastContactText({ lastContactAt }: Person, today: Day): string {

@@ -7,6 +7,7 @@ import { ChatIntro } from "../../components/assistants/ChatIntro";
 import { Composer } from "../../components/assistants/Composer";
 import { Conversation } from "../../components/assistants/Conversation";
 import { Transcript } from "../../components/assistants/Transcript";
+import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
 import { LookupMatches } from "../../components/handbook/LookupMatches";
 import { Chip } from "../../components/kit/Chip";
 import { IconButton } from "../../components/kit/IconButton";
@@ -20,7 +21,6 @@ import { messages, oldestFirst, sendMessage } from "../../state/assistants/chats
 import { nameOf, useAssistant } from "../../state/assistants/settings";
 import { useAsking } from "../../state/assistants/useAsking";
 import { useDraft } from "../../state/assistants/useDraft";
-import { confirmDelete } from "../../state/confirm";
 import { useLocale } from "../../state/preferences";
 import { useRecords } from "../../state/records";
 import { UnreachableError, useCompany } from "../../state/session";
@@ -46,6 +46,7 @@ function DomainChat({ domain, draft: initial, lookup }: AssistantLink): ReactNod
   const locale = useLocale();
   const suggestions = SUGGESTIONS[domain].map((suggestion) => suggestion[locale]);
   const draft = useDraft({ initial });
+  useDiscardGuard(draft.text !== "" && draft.text !== initial);
   const asking = useAsking();
   const [failure, setFailure] = useState<string>();
   const [lastAsked, setLastAsked] = useState("");
@@ -61,27 +62,17 @@ function DomainChat({ domain, draft: initial, lookup }: AssistantLink): ReactNod
     );
   }
 
-  async function clear(): Promise<void> {
-    if (await confirmDelete(t("clearName", { name })))
-      await messages.removeMany(chat.map(({ id }) => id));
-  }
-
   return (
     <Screen
       compact
       title={name}
       guide="assistants"
       actions={
-        <>
-          {chat.length > 0 && (
-            <IconButton icon="trash-outline" label={t("clear")} onPress={clear} />
-          )}
-          <IconButton
-            icon="options-outline"
-            label={t("settings")}
-            onPress={() => openSettings(domain)}
-          />
-        </>
+        <IconButton
+          icon="options-outline"
+          label={t("settings")}
+          onPress={() => openSettings(domain)}
+        />
       }
       header={lookup && <LookupMatches lookup={lookup} query={draft.text || lastAsked} />}
     >

@@ -66,7 +66,8 @@ async function keep(
       role: "assistant",
       text: reply.text.slice(0, ANSWER_LENGTH),
       createdAt: new Date(time + 1).toISOString(),
-      leftOut: leftOut ?? null,
+      // The built-in answers never look so far back that it matters.
+      leftOut: (reply.source === "model" && leftOut) || null,
     },
   ]);
 }

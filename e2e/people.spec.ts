@@ -1,0 +1,129 @@
+import { answer, button, fakeSpeech, field, signIn, text } from "./support/app";
+import { expect, test } from "./support/fixtures";
+import { addPerson, decide, sendMessage, watchQuestions } from "./support/people";
+import { chooseFile } from "./support/personal";
+
+const vcf = (...cards) => ({
+  name: "contacts.vcf",
+  mimeType: "text/vcard",
+  buffer: Buffer.from(
+    cards.map((lines) => `BEGIN:VCARD\nVERSION:3.0\n${lines}\nEND:VCARD\n`).join(""),
+  ),
+});
+const CONTACTS = vcf(
+  "FN:Phạm Thu Hà\nTEL:0912 345 678\nEMAIL:ha@example.com\nTITLE:Bác sĩ nhi\nADR:;;;Hà Nội\nNOTE:số khác 0988 111 222",
+  "FN:Phạm Thu Hà\nTEL:+84912345678",
+  "FN:Võ Thành Tâm\nTEL:0903 000 111\nTITLE:Bác sĩ nhi\nADR:;;;Đà Nẵng",
+  "FN:Ngô Minh Châu\nTEL:0903 000 222\nTITLE:Kiến trúc sư\nNOTE:vợ là bác sĩ nhi",
+  "TEL:0903 000 333",
+);
+const FROM_FILE = /^From a vCard file/;
+
+async function importContacts(page) {
+  await button(page, "Network").click();
+  await button(page, "Import contacts").click();
+  await chooseFile(page, FROM_FILE, CONTACTS);
+  await button(page, "Import 3 people").click();
+  await expect(text(page, "Võ Thành Tâm")).toBeVisible();
+}
+
+test("check 7", async ({ page, admin }) => {
+  await signIn(page, admin.login);
+  await button(page, "Network").click();
+  const eightDaysAgo = new Date(Date.now() - 8 * 86_400_000);
+  await addPerson(page, {
+    Name: "Trần Văn Hùng",
+    "Remind me every (days)": "7",
+    "Last contact": eightDaysAgo.toLocaleDateString("en-CA", { timeZone: "Asia/Ho_Chi_Minh" }),
+  });
+  await page.goto("/");
+  await button(page, "Keep in touch: 1").click();
+  await button(page, "Log contact").click();
+  await expect(text(page, "You are in touch with everyone")).toBeVisible();
+  await button(page, "Home").first().click();
+  await expect(button(page, "Keep in touch")).toBeVisible();
+});
+
+test("from speech to consent to the right card to Log contact", async ({ page, admin }) => {
+  await fakeSpeech(page, ["con tôi bị sót quen ai không", "ở Hà Nội thôi", "nuôi ong lấy mật"]);
+  const sent = watchQuestions(page);
+  await signIn(page, admin.login);
+  await importContacts(page);
+  await button(page, "Find someone by voice").click();
+  await answer(page, "Continue");
+  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue(/quen ai không/);
+
+  await sendMessage(page, "con tôi bị sốt, quen ai không");
+  await button(page.getByRole("dialog"), /^People/).click();
+  await expect(page.getByRole("dialog")).toContainText("note: số khác …");
+  await button(page.getByRole("dialog"), "Back").click();
+  expect(sent).toEqual([]);
+  await decide(page, "Allow");
+  await expect(button(page, "Call")).toHaveCount(2);
+  await expect(text(page, "Ngô Minh Châu")).toBeHidden();
+  expect(Object.keys(sent[0].records)).toEqual(["persons"]);
+  expect(JSON.stringify(sent)).not.toMatch(/0912 |0988 |0903 |example\.com/);
+
+  await button(page, "Dictate").click();
+  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("ở Hà Nội thôi");
+  await button(page, "Send").click();
+  await expect(button(page, "Call")).toHaveCount(1);
+  await expect(text(page, "Job title: “Bác sĩ nhi”")).toBeVisible();
+  await button(page.getByRole("group", { name: "Phạm Thu Hà" }), "Log contact").click();
+
+  await button(page, "Add note").click();
+  await button(page.getByRole("dialog"), "Dictate").click();
+  await expect(field(page, "Note")).toHaveValue("nuôi ong lấy mật");
+  await decide(page, "Save");
+  await sendMessage(page, "ai biết nuôi ong");
+  await expect(text(page, /^Contact log: “nuôi ong/)).toBeVisible();
+});
+
+test("with no microphone and no connection, typing finds people on the device", async ({
+  page,
+  admin,
+}) => {
+  await fakeSpeech(page, [{ error: "not-allowed" }]);
+  await signIn(page, admin.login);
+  await importContacts(page);
+  await page.route("**/api/**", (route) => route.abort());
+  await button(page, "Find someone by voice").click();
+  await answer(page, "Continue");
+  await expect(text(page, /The microphone is not allowed/)).toBeVisible();
+  await sendMessage(page, "an architect");
+  await expect(text(page, /^Needs connection.*found on this device/)).toBeVisible();
+  await expect(page.getByRole("group", { name: "Ngô Minh Châu" })).toBeVisible();
+
+  await page.evaluate(() => {
+    window.open = (url) => void (window.dialled = url);
+  });
+  await button(page, "Call").click();
+  await expect(page.getByRole("dialog", { name: "Contact with Ngô Minh Châu" })).toBeVisible();
+});
+
+test("an import merges duplicates, names what it skips, and refuses other files", async ({
+  page,
+  admin,
+}) => {
+  await signIn(page, admin.login);
+  await button(page, "Network").click();
+  await button(page, "Import contacts").click();
+  await chooseFile(page, FROM_FILE, { ...CONTACTS, buffer: Buffer.from("name,phone\nAn,0912") });
+  await expect(page.getByRole("alert")).toContainText("not a vCard file");
+
+  await chooseFile(page, FROM_FILE, CONTACTS);
+  await expect(text(page, /2 duplicates merged/)).toBeVisible();
+  await page.getByRole("checkbox", { name: /Võ Thành Tâm/ }).click();
+  await page.getByRole("checkbox", { name: "Skipped 1" }).click();
+  await expect(text(page, "0903 000 333")).toBeVisible();
+  await button(page, "Import 2 people").click();
+
+  await page.getByRole("textbox", { name: "Search" }).fill("chau");
+  await expect(text(page, "Phạm Thu Hà")).toBeHidden();
+  await text(page, "Ngô Minh Châu").click();
+  await button(page, "Delete").click();
+  await answer(page, "Delete");
+  await button(page, "Clear").click();
+  await expect(text(page, "Phạm Thu Hà")).toBeVisible();
+  await expect(text(page, /Ngô Minh Châu|Võ Thành Tâm/)).toHaveCount(0);
+});
