@@ -53,7 +53,7 @@ test("new assignments and comments are told once, and leave with the task", asyn
 
   await text(page, "Xong chưa em?").click();
   await expect(page).toHaveURL(new RegExp(old.id));
-  await page.goto("/inbox");
+  await button(page, "Back").click();
   await expect(text(page, "Unread")).toHaveCount(1);
 
   await admin.patch(`/tasks/${fresh.id}`, { assigneeId: admin.userId });

@@ -2,7 +2,6 @@ import type { InboxItem } from "@nhip/shared/inbox/inbox";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useToday } from "../../state/clock";
-import { markRead } from "../../state/inbox/inboxStore";
 import { companyRecords, useRecord } from "../../state/records";
 import { openTask } from "../../state/work/actions";
 import { useNames } from "../../state/work/names";
@@ -24,13 +23,8 @@ export function NoticeCard({
   const name = useNames().memberName(actorId);
   const today = useToday();
 
-  function open(): Promise<void> {
-    openTask(taskId);
-    return markRead(taskId);
-  }
-
   return (
-    <Card onPress={open}>
+    <Card onPress={() => openTask(taskId)}>
       <Row gap={12} style={styles.top}>
         <Avatar name={name} />
         <Column gap={2} grow>
