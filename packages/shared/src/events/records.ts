@@ -44,7 +44,7 @@ export function lunarDateOf({ date, lunar, lunarDate }: EventDate): EnteredLunar
 }
 
 /** Only an event that happens once needs converting, so a yearly one takes any year. */
-export function eventDateProblem(event: EventDate): Bilingual | undefined {
+function eventDateProblem(event: EventDate): Bilingual | undefined {
   const entered = lunarDateOf(event);
   if (!entered) return event.date ? undefined : { en: "Choose a date", vi: "Hãy chọn ngày" };
   if (event.repeatYearly) return undefined;

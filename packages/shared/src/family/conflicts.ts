@@ -13,7 +13,7 @@ export interface Conflict {
 }
 
 /** Two finishing times closer than this leave no time to travel. */
-export const TRAVEL_MINUTES = 15;
+const TRAVEL_MINUTES = 15;
 
 function pairsOf<T>(items: readonly T[], isPair: (a: T, b: T) => boolean): [T, T][] {
   return items.flatMap((a, index) =>

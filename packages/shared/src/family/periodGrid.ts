@@ -15,7 +15,7 @@ import {
 } from "./records";
 import { isSameTerm, isSchoolClass } from "./terms";
 
-export const SCHOOL_DAYS = [1, 2, 3, 4, 5, 6];
+const SCHOOL_DAYS = [1, 2, 3, 4, 5, 6];
 export const CELLS_PER_PART = SCHOOL_DAYS.length * PERIODS_PER_PART;
 export const CELL_COUNT = PARTS.length * CELLS_PER_PART;
 
