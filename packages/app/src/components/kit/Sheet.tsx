@@ -35,9 +35,12 @@ function OpenSheet({ onClose, title, children }: Omit<Props, "open">): ReactNode
   useDismissKey(onClose);
   useEffect(() => {
     isOpen.current = true;
-    sheet.current?.present();
+    const modal = sheet.current;
+    modal?.present();
     return () => {
       isOpen.current = false;
+      // Closed before it has begun to slide in, it would otherwise stay on screen for good.
+      modal?.dismiss();
     };
   }, []);
 
