@@ -9,6 +9,7 @@ import { chatPrompt, type SelectivePrompt } from "./model/chatPrompt";
 import { complete } from "./model/client";
 import { peoplePrompt, readPicks } from "./model/peoplePrompt";
 import type { ModelSettings } from "./model/settings";
+import { readAhead } from "./readAhead";
 
 type Answer = Omit<ChatReply, "source">;
 
@@ -40,7 +41,7 @@ export async function answer(inquiry: Inquiry, asking: Asking): Promise<ChatRepl
   const { domain, question, style, locale } = inquiry;
   const { model, signal } = asking;
   const finding = isFindSomeone(inquiry) ? undefined : everydayFinding(question, inquiry);
-  const found = finding ? undefined : findPeopleAskedFor(inquiry);
+  const found = finding ? undefined : await findPeopleAskedFor(inquiry);
   const builtIn = finding ? inStyle(finding, style, locale) : found;
   const unanswered = (reason: Bilingual): Answer => ({
     text: domain === "private" ? reason[locale] : `${reason[locale]} ${TRY_SUGGESTIONS[locale]}`,
@@ -67,13 +68,14 @@ function reply({ text, refs }: Answer, source: ChatReply["source"]): ChatReply {
 }
 
 /** In general Personal chat, a question is for the finder only if it asks for someone. */
-function findPeopleAskedFor(inquiry: Inquiry): Found | undefined {
+async function findPeopleAskedFor(inquiry: Inquiry): Promise<Found | undefined> {
   const { records, messages, question, today, style, locale } = inquiry;
   const isGeneral = !isFindSomeone(inquiry);
   if (!records.persons || (isGeneral && !new Question(question).take(ASKS_WHO))) return undefined;
   const questions = isGeneral
     ? [question]
     : messages.filter(({ role }) => role === "user").map(({ text }) => text);
+  await readAhead(records.persons);
   const found = findSomeone({ people: records.persons, questions, today }, style, locale);
   const { matches, understood } = found.result;
   return isGeneral && matches.length + understood.trades.length === 0 ? undefined : found;

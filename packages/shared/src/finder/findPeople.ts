@@ -11,7 +11,7 @@ import { baseFormOf } from "./reading/inflection";
 import { meaningOf } from "./reading/meaning";
 import { type Profile, profileOf } from "./reading/profile";
 import { createSpeller, type Word } from "./reading/words";
-import type { FinderInput, FinderResult, Understood } from "./types";
+import type { FinderInput, FinderPerson, FinderResult, Understood } from "./types";
 
 export type * from "./types";
 
@@ -50,6 +50,12 @@ export function findPeople({ people, questions, today }: FinderInput): FinderRes
     understood: understoodOf({ ...request, conditions }, fits[0]),
     ruledOut: request.subjects.length > 0 ? candidates.length - fits.length : 0,
   };
+}
+
+/** Does the reading ahead of `findPeople`, so that a caller can pause between people. */
+export function createReader(): (person: FinderPerson) => void {
+  const speller = createSpeller(baseFormOf);
+  return (person) => void meaningOf(profileOf(person, speller));
 }
 
 function candidatesOf({ subjects, conditions }: Request, profiles: readonly Profile[]): Fit[] {

@@ -31,6 +31,9 @@ export const FIELD_WEIGHT: Record<EvidenceField, number> = {
   city: 0,
 };
 
+/** Phrases are weighed against each other within a passage, at a cost that grows with its square. */
+const PASSAGE_WORDS = 100;
+
 const meanings = new WeakMap<Profile, Meaning>();
 
 export function meaningOf(profile: Profile): Meaning {
@@ -55,7 +58,8 @@ function read(profile: Profile): Meaning {
       (span) => fieldAt(profile, span.from) !== "city" && !isProperName(span, profile, spans),
     );
     const hits = findHits(words, spans, aboutWork, { withNeeds: false, slack: 10 });
-    if (hits[0] && fieldAt(profile, hits[0].subject.from) !== "log") standing = hits;
+    const isOpening = hits[0] && hits[0].subject.from < PASSAGE_WORDS;
+    if (isOpening && fieldAt(profile, hits[0]!.subject.from) !== "log") standing = hits;
     meaning.skills.push(...hits.map((hit) => ({ hit, weight: weightOf(hit, standing, profile) })));
   }
   return meaning;
@@ -63,9 +67,10 @@ function read(profile: Profile): Meaning {
 
 /** The record itself, then each log entry apart, so that years of them cost no more than their length. */
 function passagesOf(profile: Profile): Span[][] {
-  const passages = new Map<number, Span[]>();
+  const passages = new Map<string, Span[]>();
   for (const span of findSpans(profile.words, false)) {
-    const key = fieldAt(profile, span.from) === "log" ? profile.words[span.from]!.text : 0;
+    const entry = fieldAt(profile, span.from) === "log" ? profile.words[span.from]!.text : 0;
+    const key = `${entry} ${Math.floor(span.from / PASSAGE_WORDS)}`;
     if (!passages.get(key)?.push(span)) passages.set(key, [span]);
   }
   return [...passages.values()];

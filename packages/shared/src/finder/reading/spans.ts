@@ -15,6 +15,7 @@ export interface Span extends Range {
   likeness: Likeness;
 }
 
+const LONGEST_PHRASE = 12;
 const COMMON_GROUPS = ["@filler", "@request"];
 
 /** Every known phrase in the words, overlapping ones included, in order of their first word. */
@@ -35,7 +36,19 @@ export function findSpans(words: readonly Word[], allowSlips: boolean): Span[] {
       }
     }
   }
-  return spans.filter((span) => span.likeness === "exact" || !hasBetterReading(span, spans, words));
+  return spans.filter(
+    (span, index) =>
+      span.likeness === "exact" || !hasBetterReading(span, around(spans, index), words),
+  );
+}
+
+/** The spans that start near enough to share a word with this one. */
+function around(spans: readonly Span[], index: number): Span[] {
+  const { from, to } = spans[index]!;
+  let [first, last] = [index, index];
+  while ((spans[first - 1]?.from ?? -Infinity) > from - LONGEST_PHRASE) first--;
+  while ((spans[last]?.from ?? Infinity) < to) last++;
+  return spans.slice(first, last);
 }
 
 export function isA(span: Span, group: string): boolean {
