@@ -1,25 +1,7 @@
-import { button, DEMO, field, signIn, text } from "./support/app";
+import { DEMO, button, field, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { decide, sendMessage, watchQuestions } from "./support/people";
 import { cameraPhoto, chooseFile, shownImage } from "./support/personal";
-
-test("check 9", async ({ page, admin }) => {
-  const sent = watchQuestions(page);
-  await signIn(page, admin.login);
-  await page.goto("/assistant/work");
-  await button(page, "AI settings").click();
-  await page.getByRole("switch", { name: "Ask before every send" }).click();
-  await expect(page.getByRole("switch")).toBeChecked();
-  await page.goBack();
-
-  await sendMessage(page, "What is overdue?");
-  await decide(page, "Allow");
-  await expect(text(page, "Nothing is overdue.")).toBeVisible();
-  await sendMessage(page, "Second message");
-  await decide(page, "Cancel");
-  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("Second message");
-  expect(sent).toHaveLength(1);
-});
 
 test("a message waits for the user when offline, and a new destination asks again", async ({
   page,

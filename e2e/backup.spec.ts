@@ -1,64 +1,12 @@
-import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { PASSWORD } from "./support/api";
 import { answer, button, field, signIn, text } from "./support/app";
+import { backUp, restore } from "./support/backup";
 import { expect, test } from "./support/fixtures";
-import { addEntry, chooseFile, shownImage } from "./support/personal";
+import { addEntry, shownImage } from "./support/personal";
 
-const SECRET = "mật khẩu của tôi";
 const FIXTURE = join(__dirname, "../packages/shared/src/backup/fixtures/version-1.json");
 const PERSON = "/people/00000000-0000-4000-8000-000000000002";
-
-async function backUp(page) {
-  await field(page, "Backup password").fill(SECRET);
-  await field(page, "Type it again").fill(SECRET);
-  const download = page.waitForEvent("download");
-  await button(page, "Create backup").click();
-  const file = await download;
-  const buffer = await readFile(await file.path());
-  return { name: file.suggestedFilename(), mimeType: "application/json", buffer };
-}
-
-async function openBackup(page, file, password = SECRET) {
-  await page.goto("/settings");
-  await button(page, "Restore").click();
-  await chooseFile(page, "Choose backup file", file);
-  await field(page, "Backup password").fill(password);
-  await button(page, "Open backup").click();
-}
-
-async function restore(page, file, password) {
-  await openBackup(page, file, password);
-  await button(page, "Replace my data").click();
-  await answer(page, "Restore");
-  await expect(button(page, "Undo last restore")).toBeVisible();
-}
-
-test("check 10: after a reinstall, only the right password brings the records back", async ({
-  page,
-  browser,
-  admin,
-}) => {
-  await signIn(page, admin.login);
-  await button(page, "Income/expense").click();
-  await addEntry(page, "1500k", "Học phí");
-  await page.goto("/settings/backup");
-  const file = await backUp(page);
-
-  const fresh = await browser.newPage();
-  await signIn(fresh, admin.login);
-  await openBackup(fresh, file, "another password");
-  await expect(fresh.getByText("Cannot decrypt")).toBeVisible();
-  await chooseFile(fresh, "Choose another file", { ...file, buffer: file.buffer.subarray(0, 300) });
-  await expect(fresh.getByText("cut short or damaged")).toBeVisible();
-  await fresh.goto("/money");
-  await expect(text(fresh, "No entries yet")).toBeVisible();
-
-  await restore(fresh, file, SECRET.normalize("NFD"));
-  await fresh.goto("/money");
-  await expect(text(fresh, "Học phí")).toBeVisible();
-  await fresh.close();
-});
 
 test("a restore replaces records and settings, and can be undone", async ({ page, admin }) => {
   await signIn(page, admin.login);

@@ -1,25 +1,6 @@
-import { answer, button, field, signIn, text } from "./support/app";
-import { addExam, addMember, chip, saveForm, startAdding } from "./support/family";
+import { answer, button, field, text } from "./support/app";
+import { addExam, addMember, chip, openExams, saveForm, startAdding } from "./support/family";
 import { expect, test } from "./support/fixtures";
-
-async function openExams(page, admin, time) {
-  await page.clock.install({ time: new Date(time) });
-  await signIn(page, admin.login);
-  await page.goto("/family?page=exams");
-  await addMember(page, "An");
-}
-
-test("check 6", async ({ page, admin }) => {
-  await openExams(page, admin, "2027-01-06T09:00+07:00");
-  await addMember(page, "Huy");
-  await addExam(page, "An", "Maths", "2027-01-16");
-  await expect(text(page, "10 days left")).toBeVisible();
-  await chip(page, "Huy").click();
-  await expect(text(page, "No exams yet")).toBeVisible();
-  await expect(text(page, "10 days left")).toBeHidden();
-  await chip(page, "An").click();
-  await expect(text(page, "10 days left")).toBeVisible();
-});
 
 test("countdowns subtract dates, and turn over at midnight on the open screen", async ({
   page,

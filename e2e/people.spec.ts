@@ -1,6 +1,6 @@
 import { answer, button, fakeSpeech, field, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { addPerson, decide, sendMessage, watchQuestions } from "./support/people";
+import { decide, sendMessage, watchQuestions } from "./support/people";
 import { chooseFile } from "./support/personal";
 
 const vcf = (...cards) => ({
@@ -26,23 +26,6 @@ async function importContacts(page) {
   await button(page, "Import 3 people").click();
   await expect(text(page, "Võ Thành Tâm")).toBeVisible();
 }
-
-test("check 7", async ({ page, admin }) => {
-  await signIn(page, admin.login);
-  await button(page, "Network").click();
-  const eightDaysAgo = new Date(Date.now() - 8 * 86_400_000);
-  await addPerson(page, {
-    Name: "Trần Văn Hùng",
-    "Remind me every (days)": "7",
-    "Last contact": eightDaysAgo.toLocaleDateString("en-CA", { timeZone: "Asia/Ho_Chi_Minh" }),
-  });
-  await page.goto("/");
-  await button(page, "Keep in touch: 1").click();
-  await button(page, "Log contact").click();
-  await expect(text(page, "You are in touch with everyone")).toBeVisible();
-  await button(page, "Home").first().click();
-  await expect(button(page, "Keep in touch")).toBeVisible();
-});
 
 test("from speech to consent to the right card to Log contact", async ({ page, admin }) => {
   await fakeSpeech(page, ["con tôi bị sót quen ai không", "ở Hà Nội thôi", "nuôi ong lấy mật"]);

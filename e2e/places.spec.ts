@@ -1,52 +1,6 @@
 import { answer, button, field, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { cameraPhoto, chooseFile, shownImage } from "./support/personal";
-
-const BANNER = "Enable location for distance";
-
-async function startPlace(page, name, coordinates) {
-  await button(page, "Add place").first().click();
-  await field(page, "Name").fill(name);
-  await field(page, "Coordinates").fill(coordinates);
-}
-
-/** A list lays its rows out by position, whatever their order in the page. */
-async function topDown(page, names) {
-  const tops = await Promise.all(
-    names.map(async (name) => (await text(page, name).boundingBox()).y),
-  );
-  return names.toSorted((a, b) => tops[names.indexOf(a)] - tops[names.indexOf(b)]);
-}
-
-test("check 8: without location, Restaurants is by name under a banner", async ({
-  page,
-  context,
-  admin,
-}) => {
-  await context.grantPermissions([]);
-  await signIn(page, admin.login);
-  await button(page, "Hospitality").click();
-  const places = {
-    "Đào Viên": "21.03, 105.85",
-    "Ăn Ngon": "10.77, 106.70",
-    "Dừa Xanh": "16.05, 108.20",
-  };
-  for (const [name, coordinates] of Object.entries(places)) {
-    await startPlace(page, name, coordinates);
-    await button(page, "Save").click();
-    await expect(text(page, name)).toBeVisible();
-  }
-  const order = () => topDown(page, Object.keys(places));
-  await expect(text(page, BANNER)).toBeVisible();
-  await expect.poll(order).toEqual(["Ăn Ngon", "Dừa Xanh", "Đào Viên"]);
-
-  await context.grantPermissions(["geolocation"]);
-  await context.setGeolocation({ latitude: 21.0285, longitude: 105.8542 });
-  await text(page, BANNER).click();
-  await expect(text(page, "470 m")).toBeVisible();
-  await expect(text(page, BANNER)).toBeHidden();
-  await expect.poll(order).toEqual(["Đào Viên", "Dừa Xanh", "Ăn Ngon"]);
-});
+import { cameraPhoto, chooseFile, shownImage, startPlace } from "./support/personal";
 
 test("add a place with a photo, get directions, edit it and delete it", async ({
   page,

@@ -1,26 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { answer, button, field, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
-
-const figure = (page, name) => page.getByRole("button", { name });
-
-async function addProject(admin, name, tasks, companyId = admin.companyId) {
-  const { id: projectId } = await admin.post("/projects", { companyId, name });
-  const items = tasks.map((task, index) => ({
-    companyId,
-    projectId,
-    title: `${name} ${index + 1}`,
-    ...task,
-  }));
-  await admin.post("/tasks/batch", { items });
-}
-
-const times = (count, status) => Array.from({ length: count }, () => ({ status }));
-
-async function openPanel(page) {
-  await button(page, "Management panel").click();
-  return page.getByRole("dialog", { name: "Management panel" });
-}
+import { addProject, figure, openPanel, times } from "./support/report";
 
 /** Opens a figure, checks the length of its list, and comes back. */
 async function expectToOpen(page, target, count) {
@@ -30,28 +11,6 @@ async function expectToOpen(page, target, count) {
   await expect(end).toBeVisible();
   await button(page, "Back").click();
 }
-
-test("check 4", async ({ page, admin }) => {
-  const staff = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
-  await signIn(page, staff.login);
-  await button(page, "Work").click();
-  await expect(button(page, "Add task").first()).toBeVisible();
-  await expect(button(page, "Management panel")).toHaveCount(0);
-  await page.goto("/report");
-  await expect(text(page, "Only for managers")).toBeVisible();
-});
-
-test("check 5", async ({ page, admin }) => {
-  await addProject(admin, "Ven Sông", [...times(2, "done"), { status: "cancelled" }, {}]);
-  await addProject(admin, "Other", [{}]);
-  await signIn(page, admin.login);
-  await button(page, "Work").click();
-  const panel = await openPanel(page);
-  await panel.getByRole("checkbox", { name: "Ven Sông" }).click();
-  await button(panel, "Progress report").click();
-  await expect(figure(page, /^Completion/)).toContainText("67%");
-  await expect(figure(page, /^Completion/)).toContainText("2 of 3 done");
-});
 
 test("the panel adds, renames and archives a project, and filters by assignee", async ({
   page,

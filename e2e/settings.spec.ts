@@ -5,41 +5,6 @@ import { cameraPhoto, chooseFile } from "./support/personal";
 
 const row = (page, title) => page.getByRole("button", { name: new RegExp(`^${title}`) });
 
-test("check 11: hide Vehicles, and Restore defaults brings back the first menu", async ({
-  page,
-  admin,
-}) => {
-  const modules = async () => {
-    await expect(button(page, "Maintenance")).toBeVisible();
-    const tiles = button(page, "Maintenance").locator("../..").getByRole("button");
-    return tiles.evaluateAll((all) => all.map((tile) => tile.ariaLabel));
-  };
-  async function inMenu(change) {
-    await button(page, "Settings").last().click();
-    await button(page, "Menu").click();
-    await change();
-    await button(page, "Back").click();
-    await button(page, "Home").click();
-  }
-  await signIn(page, admin.login);
-  const original = await modules();
-  expect(original).toContain("Vehicles");
-
-  await inMenu(async () => {
-    await page.getByRole("switch", { name: "Vehicles" }).click();
-    await expect(page.getByRole("switch", { name: "Settings" })).toHaveCount(0);
-    await page.getByRole("checkbox", { name: "Move with arrows" }).click();
-    await button(page, "Move Work down").click();
-  });
-  const [first, second, ...rest] = original.filter((name) => name !== "Vehicles");
-  await expect.poll(modules).toEqual([second, first, ...rest]);
-  await page.reload();
-  await expect.poll(modules).toEqual([second, first, ...rest]);
-
-  await inMenu(() => button(page, "Restore defaults").click());
-  await expect.poll(modules).toEqual(original);
-});
-
 test("dragging reorders the menu", async ({ page, admin }) => {
   await signIn(page, admin.login);
   await page.goto("/settings/menu");

@@ -1,78 +1,7 @@
 import { answer, button, field, signIn, swipe, text } from "./support/app";
 import { PHONE } from "./support/browser";
 import { expect, test } from "./support/fixtures";
-
-const card = (page, title) => page.getByRole("button", { name: new RegExp(`^${title}`) });
-const choice = (scope, name) => scope.getByRole("checkbox", { name, exact: true });
-const sheet = (page) => page.getByRole("dialog");
-
-/** A day counted from today, in Vietnam. */
-const day = (offset) =>
-  new Date(Date.now() + (offset * 24 + 7) * 3_600_000).toISOString().slice(0, 10);
-
-const add = (who, title, fields) =>
-  who.post("/tasks", { companyId: who.companyId, title, ...fields });
-const saved = (who, task) => expect.poll(() => who.get(`/tasks/${task.id}`));
-const tasksOf = async (who) => (await who.get(`/tasks?companyId=${who.companyId}`)).items;
-
-async function openWork(page, who) {
-  await signIn(page, who.login);
-  await button(page, "Work").click();
-}
-
-test("check 1", async ({ page, admin }) => {
-  await openWork(page, admin);
-  await expect(text(page, "No tasks yet")).toBeVisible();
-  await button(page, "Add task").click();
-  await field(page, "Title").fill("Quote for client");
-  await button(page, "Save").click();
-  await expect(card(page, "Quote for client")).toBeVisible();
-  await expect.poll(() => tasksOf(admin)).toMatchObject([{ title: "Quote for client" }]);
-});
-
-test("check 2", async ({ page, admin }) => {
-  const task = await add(admin, "Quote for client");
-  await openWork(page, admin);
-  await card(page, "Quote for client").click();
-
-  await button(page, "Complete").click();
-  await answer(page, "Cancel");
-  await expect(text(page, "To do")).toBeVisible();
-  expect(await admin.get(`/tasks/${task.id}`)).toEqual(task);
-
-  await button(page, "Complete").click();
-  await answer(page, "Complete");
-  await expect(text(page, "Done")).toBeVisible();
-  await saved(admin, task).toMatchObject({ status: "done" });
-});
-
-test("check 3", async ({ page, admin }) => {
-  const project = await admin.post("/projects", { companyId: admin.companyId, name: "Showroom" });
-  const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
-  await openWork(page, admin);
-  await button(page, "Quick mode").click();
-  await field(page, "Tasks, one per line").fill(
-    "- Gửi báo giá @Lan ngày mai\n\n2. Gọi @Tuấn\n✅ Đọc báo Tuổi Trẻ hôm nay",
-  );
-  await expect(text(page, "3 tasks will be added")).toBeVisible();
-  await expect(page.getByText("@Tuấn fits nobody")).toBeVisible();
-  await button(page, "Keep in the title: Today").click();
-  await button(page, "Project: No project").click();
-  await choice(sheet(page), "Showroom").click();
-  await button(page, "Save").click();
-
-  await expect(card(page, ".*Showroom")).toHaveCount(3);
-  const inProject = (title, assigneeId, due) =>
-    expect.objectContaining({ title, assigneeId, due, projectId: project.id });
-  await expect.poll(() => tasksOf(admin)).toHaveLength(3);
-  expect(await tasksOf(admin)).toEqual(
-    expect.arrayContaining([
-      inProject("Gửi báo giá", lan.userId, day(1)),
-      inProject("Gọi @Tuấn", admin.userId, null),
-      inProject("Đọc báo Tuổi Trẻ hôm nay", admin.userId, null),
-    ]),
-  );
-});
+import { add, card, choice, day, openWork, saved, sheet, tasksOf } from "./support/work";
 
 test("the form names each bad field and keeps what was typed", async ({ page, admin }) => {
   await add(admin, "Earlier");

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { button, field } from "./app";
+import { button, field, signIn } from "./app";
 
 export function chip(page, name) {
   return page.getByRole("checkbox", { name, exact: true });
@@ -29,4 +29,11 @@ export async function addExam(page, member, subject, date) {
   await button(page, subject).click();
   if (date) await field(page, "Date").fill(date);
   await saveForm(page);
+}
+
+export async function openExams(page, admin, time) {
+  await page.clock.install({ time: new Date(time) });
+  await signIn(page, admin.login);
+  await page.goto("/family?page=exams");
+  await addMember(page, "An");
 }

@@ -45,3 +45,19 @@ export async function addEntry(page, amount, category, date) {
   await button(page, "Save").click();
   await expect(text(page, "Income/expense")).toBeVisible();
 }
+
+export const BANNER = "Enable location for distance";
+
+export async function startPlace(page, name, coordinates) {
+  await button(page, "Add place").first().click();
+  await field(page, "Name").fill(name);
+  await field(page, "Coordinates").fill(coordinates);
+}
+
+/** A list lays its rows out by position, whatever their order in the page. */
+export async function topDown(page, names) {
+  const tops = await Promise.all(
+    names.map(async (name) => (await text(page, name).boundingBox()).y),
+  );
+  return names.toSorted((a, b) => tops[names.indexOf(a)] - tops[names.indexOf(b)]);
+}
