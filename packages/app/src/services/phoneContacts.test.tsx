@@ -2,7 +2,7 @@ import { Contact, requestPermissionsAsync } from "expo-contacts";
 import { readPhoneContacts } from "./phoneContacts";
 
 jest.mock("expo-contacts", () => ({
-  ...jest.requireActual("expo-contacts/src/types/Contact.props"),
+  ContactField: new Proxy({}, { get: (_, name) => name }),
   Contact: { getAllDetails: jest.fn() },
   requestPermissionsAsync: jest.fn(),
 }));
@@ -23,5 +23,5 @@ test("contacts become cards, without asking iOS for notes", async () => {
     { name: "Lan", phones: ["0912345678"], city: "Huế" },
     { name: null, phones: [], emails: [] },
   ]);
-  expect(Contact.getAllDetails.mock.calls[0][0]).not.toContain("note");
+  expect(Contact.getAllDetails.mock.calls[0][0]).not.toContain("NOTE");
 });
