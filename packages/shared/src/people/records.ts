@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { day, id, optionalEmail, optionalText, text } from "../fields";
 import { definePersonal } from "../personal/define";
+import { fold } from "../text";
 import { dueDay } from "./keepInTouch";
 
 export const PERSON_LIMITS = {
@@ -47,16 +48,20 @@ export type Person = z.output<typeof person>;
 export type PersonDraft = Omit<z.input<typeof person>, "id">;
 
 /**
- * A shelf is a closeness and the month in which contact falls due. So the list starts with the
- * closest people alone, and the bell reads only those who can be due.
+ * A shelf is a closeness with the month in which contact falls due or, with no reminder, the name's
+ * initial. So the bell reads only those who can be due, and the list only its first screen.
  */
 export const persons = definePersonal({
   name: "persons",
   schema: person,
-  shelf: (one) => `${one.closeness}_${dueDay(one)?.slice(0, 7) ?? "never"}`,
+  shelf: (one) => `${one.closeness}_${dueDay(one)?.slice(0, 7) ?? initialOf(one.name)}`,
 });
 
+function initialOf(name: string): string {
+  return fold(name).match(/^[a-z]/)?.[0] ?? "0";
+}
+
 export function readShelf(shelf: string): { closeness: number; dueMonth: string | null } {
-  const [closeness, month] = shelf.split("_");
-  return { closeness: Number(closeness), dueMonth: month && month !== "never" ? month : null };
+  const [closeness, rest = ""] = shelf.split("_");
+  return { closeness: Number(closeness), dueMonth: rest.length > 1 ? rest : null };
 }

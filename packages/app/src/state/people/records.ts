@@ -33,7 +33,13 @@ export async function loadClosest(): Promise<void> {
   let count = 0;
   for (const level of CLOSENESS_LEVELS) {
     const own = shelves.filter((shelf) => readShelf(shelf).closeness === level);
-    count += (await Promise.all(own.map((shelf) => people.load(shelf)))).flat().length;
+    const byMonth = own.filter((shelf) => readShelf(shelf).dueMonth);
+    const reminded = await Promise.all(byMonth.map((shelf) => people.load(shelf)));
+    for (const shelf of own.filter((one) => !byMonth.includes(one))) {
+      count += (await people.load(shelf)).length;
+      if (count >= SCREENFUL) return;
+    }
+    count += reminded.flat().length;
     if (count >= SCREENFUL) return;
   }
 }
