@@ -3,11 +3,11 @@ import { signInBody } from "@nhip/shared/api/accounts";
 import { type Href, router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { EntranceScreen } from "../../components/account/EntranceScreen";
+import { LoginFields } from "../../components/account/LoginFields";
 import { initialServer, serverAddress, ServerField } from "../../components/account/ServerField";
 import { SubmitButton } from "../../components/account/SubmitButton";
 import { useAnswer } from "../../components/account/useAnswer";
 import { useSubmit } from "../../components/account/useSubmit";
-import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { AppText } from "../../components/kit/AppText";
 import { Banner } from "../../components/kit/Banner";
@@ -43,24 +43,7 @@ export function SignIn(): ReactNode {
         <Banner tone="accent" text={t("needsSetup")} onPress={() => router.push("/setup")} />
       )}
       <ServerField form={form} />
-      <TextField
-        form={form}
-        name="login"
-        kind="email"
-        label={t("login")}
-        autoComplete="username"
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <TextField
-        form={form}
-        name="password"
-        kind="password"
-        label={t("password")}
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submission.submit}
-      />
+      <LoginFields form={form} onSubmit={submission.submit} />
       <SubmitButton label={t("signIn")} {...submission} />
       <AppText variant="small" tone="muted" center>
         {t("forgot")}

@@ -1,17 +1,16 @@
 import { signInBody } from "@nhip/shared/api/accounts";
 import type { PersonalStore } from "@nhip/sync/personal/personalStore";
 import { type ReactNode, useState } from "react";
+import { LoginFields } from "../../components/account/LoginFields";
 import { SubmitButton } from "../../components/account/SubmitButton";
 import { useSubmit } from "../../components/account/useSubmit";
 import { BackupForm } from "../../components/backup/BackupForm";
-import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { AppText } from "../../components/kit/AppText";
 import { Page } from "../../components/kit/Page";
 import { LargeTitle } from "../../components/shell/LargeTitle";
 import { Screen } from "../../components/shell/Screen";
 import { unlockPersonalStore } from "../../state/rescue";
-import { t as account } from "../../strings/account";
 import { t } from "../../strings/backup";
 
 /** A backup for someone who cannot sign in: they left the company, or its server is gone. */
@@ -35,22 +34,7 @@ function Unlock({ onUnlock }: { onUnlock: (store: PersonalStore) => void }): Rea
   return (
     <>
       <AppText tone="muted">{t("rescueIntro")}</AppText>
-      <TextField
-        form={form}
-        name="login"
-        kind="email"
-        label={account("login")}
-        autoComplete="username"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <TextField
-        form={form}
-        name="password"
-        kind="password"
-        label={account("password")}
-        autoComplete="current-password"
-        onSubmitEditing={submission.submit}
-      />
+      <LoginFields form={form} onSubmit={submission.submit} />
       <SubmitButton label={t("unlock")} {...submission} />
     </>
   );
