@@ -43,7 +43,7 @@ Tap a day to see its agenda, and the month's name to open the whole month. A dot
 - **Work calendar** shows tasks that have a date. **Meetings** and **Trips** show their own.
 - The plus adds an entry on the chosen day.
 - **Participants** see the meeting or trip in their own calendar and can comment on it.
-- For a regular meeting, choose **Repeat** under More. It shows on each of its days. To end the series, give it a last day.
+- For a regular meeting, choose **Repeat** under More. It shows on each of its days. To call off one day, open it and tap **Skip this one**. To end the series, give it a last day.
 
 Times follow the company's time zone. Months over 90 days ago need a connection.`,
     vi: `# Lịch làm việc, lịch họp và công tác
@@ -53,7 +53,7 @@ Chạm vào một ngày để xem lịch ngày đó, chạm vào tên tháng đ�
 - **Lịch làm việc** gồm các việc đã có ngày. **Lịch họp** và **Công tác** có trang riêng.
 - Dấu cộng thêm một mục vào ngày đang chọn.
 - Người trong **Thành phần** sẽ thấy cuộc họp hoặc chuyến đi trên lịch của mình và có thể bình luận.
-- Với cuộc họp định kỳ, chọn **Lặp lại** trong Thêm chi tiết. Muốn dừng, hãy điền Lặp đến ngày.
+- Với cuộc họp định kỳ, chọn **Lặp lại** trong Thêm chi tiết. Nghỉ một buổi thì mở buổi đó rồi chọn **Nghỉ lần này**. Muốn dừng hẳn, hãy điền Lặp đến ngày.
 
 Giờ được tính theo múi giờ của công ty. Cần có mạng để xem các tháng cách đây hơn 90 ngày.`,
   },
@@ -65,7 +65,7 @@ Giờ được tính theo múi giờ của công ty. Cần có mạng để xem 
 - The **checklist** breaks it into steps. Two people can tick different steps at once, even offline.
 - Everyone who sees the task can **comment**.
 - **History** shows who changed what. It needs a connection.
-- Completing a repeating task adds the next one.
+- Completing a repeating task adds the next one. **Postpone** moves only this one.
 
 The assignee, the creator and managers can edit. Only the creator and managers can delete. A small cloud means that your change is saved on this phone and waiting to be sent.`,
     vi: `# Chi tiết công việc
@@ -75,7 +75,7 @@ The assignee, the creator and managers can edit. Only the creator and managers c
 - **Các bước** giúp chia nhỏ việc. Hai người có thể cùng đánh dấu các bước khác nhau, kể cả khi mất mạng.
 - Ai xem được việc đều có thể **bình luận**.
 - **Lịch sử** cho biết ai đã sửa gì. Mục này cần có mạng.
-- Xong một việc lặp lại, lần kế tiếp sẽ tự được tạo.
+- Xong một việc lặp lại, lần kế tiếp sẽ tự được tạo. **Dời hạn** chỉ dời lần này.
 
 Người thực hiện, người tạo và quản lý được sửa. Chỉ người tạo và quản lý được xóa. Hình đám mây nhỏ nghĩa là thay đổi đã lưu trên máy và đang chờ gửi.`,
   },

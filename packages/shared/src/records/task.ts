@@ -10,6 +10,8 @@ export const CALENDAR_KINDS = ["task", "work", "meeting", "trip"] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type CalendarKind = (typeof CALENDAR_KINDS)[number];
 
+export const MAX_SKIPPED_DAYS = 366;
+
 export const repeat = z.object({
   every: z.enum(["day", "week", "month"]),
   /** For weekly repeats, 1 (Monday) to 7. With none, the task's own weekday. */
@@ -18,6 +20,10 @@ export const repeat = z.object({
   until: boundedDay.nullable().default(null),
   /** Remembers "the 31st" while a monthly repeat passes through a shorter month. */
   monthDay: z.int().min(1).max(31).optional(),
+  /** The first days of a meeting's or trip's occurrences that do not take place. */
+  skipped: z.array(boundedDay).max(MAX_SKIPPED_DAYS).optional(),
+  /** While a task is due on `to`, the tasks after it still count from `from`. */
+  postponed: z.object({ from: boundedDay, to: boundedDay }).optional(),
 });
 export type Repeat = z.output<typeof repeat>;
 

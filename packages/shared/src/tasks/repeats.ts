@@ -18,6 +18,10 @@ function dayOfMonth(repeat: Repeat, anchor: Day): number {
   return anchor === endOfMonth(anchor) ? Math.max(own, repeat.monthDay ?? own) : own;
 }
 
+export function isSkipped(repeat: Repeat | null, day: Day): boolean {
+  return repeat?.skipped?.includes(day) ?? false;
+}
+
 /** The first day after `after` in the series that begins on `anchor`, if the series lasts so long. */
 export function nextRepeatDay(repeat: Repeat, anchor: Day, after: Day): Day | undefined {
   let day = addDays(after, 1);
@@ -31,7 +35,8 @@ export function nextRepeatDay(repeat: Repeat, anchor: Day, after: Day): Day | un
     };
     day = inMonthOf(day) > after ? inMonthOf(day) : inMonthOf(addMonths(day, 1));
   }
-  return day > (repeat.until ?? "2999-12-31") ? undefined : day;
+  if (day > (repeat.until ?? "2999-12-31")) return undefined;
+  return isSkipped(repeat, day) ? nextRepeatDay(repeat, anchor, day) : day;
 }
 
 /** The task's own dates, before any repeat. */
@@ -54,7 +59,7 @@ function shifted(occurrence: Occurrence, count: number, timeZone: string): Occur
 }
 
 /** An open meeting or trip recurs by itself. Anything else repeats by being completed. */
-function recurrenceOf(task: Dated): Repeat | null {
+export function recurrenceOf(task: Dated): Repeat | null {
   return isEvent(task) && isOpen(task) ? task.repeat : null;
 }
 
@@ -62,8 +67,8 @@ function recurrenceOf(task: Dated): Repeat | null {
 export function occurrences(task: Dated, from: Day, to: Day, timeZone: string): Occurrence[] {
   const first = firstOccurrence(task, timeZone);
   if (!first || first.firstDay > to) return [];
-  const found = first.lastDay >= from ? [first] : [];
   const repeat = recurrenceOf(task);
+  const found = first.lastDay >= from && !isSkipped(repeat, first.firstDay) ? [first] : [];
   if (!repeat) return found;
   const tooEarly = addDays(from, -daysBetween(first.firstDay, first.lastDay) - 1);
   let day: Day | undefined = tooEarly > first.firstDay ? tooEarly : first.firstDay;
@@ -79,7 +84,8 @@ export function finalDay(task: Dated, timeZone: string): Day | null | undefined 
   const repeat = recurrenceOf(task);
   if (!first || !repeat) return first?.lastDay;
   if (repeat.until === null) return null;
-  const lastOnes = occurrences(task, addDays(repeat.until, -31), repeat.until, timeZone);
+  const planned = { ...task, repeat: { ...repeat, skipped: [] } };
+  const lastOnes = occurrences(planned, addDays(repeat.until, -31), repeat.until, timeZone);
   return (lastOnes.at(-1) ?? first).lastDay;
 }
 
@@ -88,9 +94,15 @@ export function successorId(id: string): string {
   return v5(id, "6e686970-7265-4065-a174-000000000000");
 }
 
+/** The day that its repeat gave a task which is now due on `lastDay`. */
+export function scheduledDay({ postponed }: Repeat, lastDay: Day): Day {
+  return postponed?.to === lastDay ? postponed.from : lastDay;
+}
+
 /**
  * The dates of the task that follows a completed one. It counts from the task's own date, so that
- * finishing late skips no period; an undated task counts from the day it was done.
+ * finishing late skips no period; an undated task counts from the day it was done. After a
+ * postponed task, the series resumes on its next usual day.
  */
 export function nextDates(
   task: Dated & Pick<Task, "completedAt">,
@@ -101,14 +113,15 @@ export function nextDates(
   const current =
     firstOccurrence(task, timeZone) ??
     firstOccurrence({ start: null, due: dayIn(completedAt, timeZone) }, timeZone)!;
-  const anchor = isEvent(task) ? current.firstDay : current.lastDay;
-  const day = nextRepeatDay(repeat, anchor, anchor);
+  const own = isEvent(task) ? current.firstDay : current.lastDay;
+  const anchor = scheduledDay(repeat, own);
+  const day = nextRepeatDay(repeat, anchor, own > anchor ? own : anchor);
   if (!day) return undefined;
-  const { start, due } = shifted(current, daysBetween(anchor, day), timeZone);
-  const isMonthly = repeat.every === "month";
+  const { postponed: _, ...usual } = repeat;
   return {
-    start,
-    due,
-    repeat: isMonthly ? { ...repeat, monthDay: dayOfMonth(repeat, anchor) } : repeat,
+    // Postponing leaves the start where it was.
+    start: current.start && shiftDays(current.start, daysBetween(anchor, day), timeZone),
+    due: current.due && shiftDays(current.due, daysBetween(own, day), timeZone),
+    repeat: repeat.every === "month" ? { ...usual, monthDay: dayOfMonth(repeat, anchor) } : usual,
   };
 }

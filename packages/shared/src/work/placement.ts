@@ -1,6 +1,13 @@
 import { addDays, type Day, daysBetween, startOfWeek } from "../days";
 import type { Task } from "../records/task";
-import { firstOccurrence, nextRepeatDay, type Occurrence, occurrences } from "../tasks/repeats";
+import {
+  firstOccurrence,
+  isSkipped,
+  nextRepeatDay,
+  type Occurrence,
+  occurrences,
+  recurrenceOf,
+} from "../tasks/repeats";
 import { isEvent, isOpen, lateFrom } from "../tasks/rules";
 import { dayIn, endOf, startOf } from "../tasks/when";
 
@@ -25,9 +32,12 @@ export function currentOccurrence(
   timeZone: string,
 ): Occurrence | undefined {
   const first = firstOccurrence(task, timeZone);
-  if (!first || first.lastDay >= today || !task.repeat) return first;
+  const repeat = recurrenceOf(task);
+  if (!first || !repeat) return first;
+  if (first.lastDay >= today && !isSkipped(repeat, first.firstDay)) return first;
   const tooEarly = addDays(today, -daysBetween(first.firstDay, first.lastDay) - 1);
-  const next = nextRepeatDay(task.repeat, first.firstDay, tooEarly);
+  const after = tooEarly > first.firstDay ? tooEarly : first.firstDay;
+  const next = nextRepeatDay(repeat, first.firstDay, after);
   const day = next && next > today ? next : today;
   return occurrences(task, day, day, timeZone)[0] ?? first;
 }

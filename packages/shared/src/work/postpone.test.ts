@@ -1,6 +1,8 @@
 import { expect, it } from "vitest";
-import { movedDue, postponeDays } from "./postpone";
-import { ZONE } from "./testTask";
+import { finalDay, nextDates, occurrences } from "../tasks/repeats";
+import { currentOccurrence } from "./placement";
+import { postponeDays, postponedTo, skipping } from "./postpone";
+import { testTask, ZONE } from "./testTask";
 
 it("offers days after today for late work, and after the deadline otherwise", () => {
   const days = (due) => postponeDays({ start: null, due }, "2027-01-06", ZONE);
@@ -9,12 +11,47 @@ it("offers days after today for late work, and after the deadline otherwise", ()
 });
 
 it("keeps the time of day", () => {
-  expect(movedDue("2027-01-06T16:30:00+07:00", "2027-01-08", ZONE)).toBe(
-    "2027-01-08T09:30:00.000Z",
-  );
+  const task = testTask({ due: "2027-01-06T16:30:00+07:00" });
+  expect(postponedTo(task, "2027-01-08", ZONE)).toEqual({ due: "2027-01-08T09:30:00.000Z" });
 });
 
 it("offers only days that keep the start", () => {
   const dates = { start: "2027-02-01", due: null };
   expect(postponeDays(dates, "2027-01-06", ZONE)[0]).toBe("2027-02-02");
+});
+
+const repeating = (every, fields, until = null) =>
+  testTask({ repeat: { every, weekdays: [], until }, ...fields });
+const postpone = (task, day) => ({ ...task, ...postponedTo(task, day, ZONE) });
+const next = (task) => nextDates({ ...task, completedAt: "2027-01-06T00:00:00Z" }, ZONE);
+
+it("leaves the later repeats of a postponed task on their usual days", () => {
+  const weekly = repeating("week", { start: "2027-01-06", due: "2027-01-08" });
+  const twice = postpone(postpone(weekly, "2027-01-09"), "2027-01-11");
+  expect(next(twice)).toEqual({ start: "2027-01-13", due: "2027-01-15", repeat: weekly.repeat });
+  const monthly = repeating("month", { due: "2027-01-31" });
+  expect(next(postpone(monthly, "2027-02-02"))).toMatchObject({
+    due: "2027-02-28",
+    repeat: { monthDay: 31 },
+  });
+  expect(next(postpone(repeating("day", { due: "2027-01-06" }), "2027-01-09")).due).toBe(
+    "2027-01-10",
+  );
+  expect(next(postpone(weekly, "2027-01-07")).due).toBe("2027-01-15");
+});
+
+it("moves the series when the due date is edited after a postponement", () => {
+  const postponed = postpone(repeating("week", { due: "2027-01-08" }), "2027-01-11");
+  expect(next({ ...postponed, due: "2027-01-12" }).due).toBe("2027-01-19");
+});
+
+it("skips single occurrences of a meeting, the first and the last too", () => {
+  const series = repeating("week", { calendarKind: "meeting", start: "2027-01-04" }, "2027-02-01");
+  const without = (...days) => ({ ...series, repeat: days.reduce(skipping, series.repeat) });
+  const meeting = without("2027-01-04", "2027-01-18", "2027-02-01");
+  const days = occurrences(meeting, "2027-01-01", "2027-02-28", ZONE).map((one) => one.firstDay);
+  expect(days).toEqual(["2027-01-11", "2027-01-25"]);
+  expect(currentOccurrence(meeting, "2026-12-01", ZONE).firstDay).toBe("2027-01-11");
+  expect(currentOccurrence(meeting, "2027-01-18", ZONE).firstDay).toBe("2027-01-25");
+  expect(finalDay(meeting, ZONE)).toBe("2027-02-01");
 });

@@ -1,5 +1,6 @@
 import { addDays, type Day, daysBetween, startOfWeek } from "../days";
-import type { Task } from "../records/task";
+import { MAX_SKIPPED_DAYS, type Repeat, type Task } from "../records/task";
+import { firstOccurrence, scheduledDay } from "../tasks/repeats";
 import { dayIn, shiftDays, type When } from "../tasks/when";
 
 /** Days to offer, all after both today and the task's own dates. */
@@ -20,6 +21,25 @@ export function postponeDays(
 }
 
 /** The deadline on another day, at the same time of day. */
-export function movedDue(due: When | null, day: Day, timeZone: string): When {
+function movedDue(due: When | null, day: Day, timeZone: string): When {
   return due ? shiftDays(due, daysBetween(dayIn(due, timeZone), day), timeZone) : day;
+}
+
+/** The changes that move a task's deadline, and leave its later repeats on their usual days. */
+export function postponedTo(
+  task: Pick<Task, "start" | "due" | "repeat">,
+  day: Day,
+  timeZone: string,
+): Partial<Task> {
+  const due = movedDue(task.due, day, timeZone);
+  const own = firstOccurrence(task, timeZone)?.lastDay;
+  if (!task.repeat || !own) return { due };
+  const postponed = { from: scheduledDay(task.repeat, own), to: day };
+  return { due, repeat: { ...task.repeat, postponed } };
+}
+
+/** A series without the occurrence that begins on `day`. */
+export function skipping(repeat: Repeat, day: Day): Repeat {
+  const skipped = [...new Set([...(repeat.skipped ?? []), day])].sort();
+  return { ...repeat, skipped: skipped.slice(-MAX_SKIPPED_DAYS) };
 }

@@ -1,6 +1,6 @@
 import type { Day } from "@nhip/shared/days";
 import type { Task } from "@nhip/shared/records/task";
-import { movedDue, postponeDays } from "@nhip/shared/work/postpone";
+import { postponeDays, postponedTo } from "@nhip/shared/work/postpone";
 import { type ReactNode, useState } from "react";
 import { showToast } from "../../services/toast";
 import { changeTask } from "../../state/work/actions";
@@ -21,7 +21,7 @@ export function PostponeSheet({ task, onClose }: { task: Task; onClose: () => vo
   const [otherDay, setOtherDay] = useState<Day | null>(null);
 
   async function postponeTo(day: Day): Promise<void> {
-    await changeTask(task.id, { due: movedDue(task.due, day, timeZone) });
+    await changeTask(task.id, postponedTo(task, day, timeZone));
     onClose();
     showToast(t("postponed", { when: formatNearDay(day, today) }));
   }

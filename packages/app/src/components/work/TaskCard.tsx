@@ -1,5 +1,6 @@
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
+import { recurrenceOf } from "@nhip/shared/tasks/repeats";
 import { isEvent, isOpen } from "@nhip/shared/tasks/rules";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -19,10 +20,11 @@ interface Props extends TaskSummaryProps {
 
 /** Opens the task's detail, and its circle completes it. The task need not be on the phone. */
 export function TaskCard({ onLongPress, ...summary }: Props): ReactNode {
-  const { task } = summary;
+  const { task, occurrence } = summary;
+  const day = recurrenceOf(task) ? occurrence?.firstDay : undefined;
   return (
     <View>
-      <Card onPress={() => openTask(task.id)} onLongPress={onLongPress} style={styles.card}>
+      <Card onPress={() => openTask(task.id, day)} onLongPress={onLongPress} style={styles.card}>
         <TaskSummary {...summary} />
       </Card>
       <Leading task={task} />

@@ -1,5 +1,6 @@
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
+import { recurrenceOf } from "@nhip/shared/tasks/repeats";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
@@ -41,7 +42,7 @@ function Detail({ task }: { task: Task }): ReactNode {
       guide="work-task"
       onEdit={mayEdit ? edit : undefined}
       onDelete={can(viewer, "delete", "tasks", task) ? remove : undefined}
-      deleteMessage={t("deleteMessage")}
+      deleteMessage={t(recurrenceOf(task) ? "deleteSeries" : "deleteMessage")}
       actions={
         mayEdit && (
           <IconButton

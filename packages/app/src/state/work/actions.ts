@@ -8,8 +8,9 @@ import { confirm } from "../confirm";
 import { companyRecords } from "../records";
 import { adoptTask } from "../sync";
 
-export function openTask(id: string): void {
-  router.push({ pathname: "/work/[id]", params: { id } });
+/** `day` chooses the occurrence of a repeating meeting or trip. The default is the next. */
+export function openTask(id: string, day?: Day): void {
+  router.push({ pathname: "/work/[id]", params: day ? { id, day } : { id } });
 }
 
 export function addTask(preset: { kind?: CalendarKind; day?: Day } = {}): void {

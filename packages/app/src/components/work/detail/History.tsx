@@ -53,6 +53,7 @@ function entryText({ action, changes }: HistoryEntry, task: Task, wording: Wordi
   const lines = changes.flatMap(({ field, from, to }) => {
     if (!isTaskField(field)) return [];
     const text = (value: unknown): string => valueText(field, value, wording) || common("none");
+    if (field === "repeat" && text(from) === text(to)) return [];
     const change = field === "description" ? t("edited") : `${text(from)} → ${text(to)}`;
     return `${fieldLabel(field, task)}: ${change}`;
   });

@@ -1,5 +1,4 @@
 import type { Task } from "@nhip/shared/records/task";
-import { currentOccurrence } from "@nhip/shared/work/placement";
 import type { ReactNode } from "react";
 import { useNames } from "../../../state/work/names";
 import { useCompanyDay } from "../../../state/work/time";
@@ -7,6 +6,7 @@ import { t } from "../../../strings/workTask";
 import { type Fact, Facts } from "../../records/Facts";
 import { fieldLabel, type TaskField } from "../fieldLabel";
 import { whenText } from "../whenText";
+import { useShownOccurrence } from "./useShownOccurrence";
 import { valueText } from "./valueText";
 
 const FIELDS: TaskField[] = [
@@ -25,7 +25,7 @@ export function TaskFacts({ task }: { task: Task }): ReactNode {
   const names = useNames();
   const { today, timeZone } = useCompanyDay(task.companyId);
   const wording = { ...names, today, timeZone };
-  const shown = { ...task, ...currentOccurrence(task, today, timeZone) };
+  const shown = { ...task, ...useShownOccurrence(task) };
   const assigner = task.assignedById;
   return (
     <Facts

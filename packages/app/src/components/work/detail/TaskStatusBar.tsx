@@ -1,10 +1,13 @@
 import { useValue } from "@legendapp/state/react";
 import { type Task, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
+import { isManager } from "@nhip/shared/records/viewer";
 import { isDoneLate, isEvent, isOpen, isOverdue } from "@nhip/shared/tasks/rules";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { now$ } from "../../../state/clock";
+import { useViewer } from "../../../state/session";
 import { askAndComplete, changeTask } from "../../../state/work/actions";
+import { useMemberOptions } from "../../../state/work/choices";
 import { useCompanyDay } from "../../../state/work/time";
 import { t as words } from "../../../strings/work";
 import { t as pages } from "../../../strings/workPages";
@@ -18,6 +21,7 @@ import { PickerSheet } from "../../kit/PickerSheet";
 import { UnsentMark } from "../../sync/UnsentMark";
 import { PostponeSheet } from "../PostponeSheet";
 import { STATUS_TONES } from "../taskLook";
+import { SkipChip } from "./SkipChip";
 
 /** Where the task stands and, for those who may edit it, the ways to change that. */
 export function TaskStatusBar({ task, mayEdit }: { task: Task; mayEdit: boolean }): ReactNode {
@@ -45,7 +49,9 @@ export function TaskStatusBar({ task, mayEdit }: { task: Task; mayEdit: boolean 
 }
 
 function StatusActions({ task }: { task: Task }): ReactNode {
-  const [sheet, setSheet] = useState<"status" | "postpone">();
+  const [sheet, setSheet] = useState<"status" | "postpone" | "assignee">();
+  const mayAssign = isManager(useViewer(task.companyId));
+  const members = useMemberOptions(task.companyId, [task.assigneeId]);
   const isSeries = isEvent(task) && task.repeat !== null;
   const close = (): void => setSheet(undefined);
 
@@ -78,6 +84,14 @@ function StatusActions({ task }: { task: Task }): ReactNode {
             onPress={() => setSheet("postpone")}
           />
         )}
+        <SkipChip task={task} />
+        {isOpen(task) && !isEvent(task) && mayAssign && (
+          <Chip
+            icon="person-outline"
+            label={pages("reassign")}
+            onPress={() => setSheet("assignee")}
+          />
+        )}
         <Chip icon="swap-vertical" label={t("status")} onPress={() => setSheet("status")} />
       </Row>
       <PickerSheet
@@ -87,6 +101,14 @@ function StatusActions({ task }: { task: Task }): ReactNode {
         options={TASK_STATUSES.map((value) => ({ value, label: words(value) }))}
         chosen={[task.status]}
         onPick={setStatus}
+      />
+      <PickerSheet
+        open={sheet === "assignee"}
+        onClose={close}
+        title={pages("reassignTo")}
+        options={members}
+        chosen={[task.assigneeId]}
+        onPick={(assigneeId: string) => changeTask(task.id, { assigneeId })}
       />
       {sheet === "postpone" && <PostponeSheet task={task} onClose={close} />}
     </Column>

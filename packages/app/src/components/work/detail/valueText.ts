@@ -12,10 +12,12 @@ export interface Wording extends Names {
   timeZone: string;
 }
 
-function repeatText({ every, weekdays, until }: Repeat): string {
+function repeatText({ every, weekdays, until, skipped = [] }: Repeat, { today }: Wording): string {
   const days = every === "week" ? weekdays.map((day) => formatWeekday(day)).join(", ") : "";
   const repeat = days ? `${t(every)} (${days})` : t(every);
-  return until ? t("repeatUntil", { repeat, day: formatDay(until) }) : repeat;
+  const series = until ? t("repeatUntil", { repeat, day: formatDay(until) }) : repeat;
+  const ahead = skipped.filter((day) => day >= today).map((day) => formatDay(day));
+  return ahead.length > 0 ? t("repeatExcept", { repeat: series, days: ahead.join(", ") }) : series;
 }
 
 type Texts = {

@@ -3,13 +3,14 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native-unistyles";
 import { t } from "../../../strings/workTask";
-import { formatWeekday } from "../../../ui/format";
+import { formatDay, formatWeekday } from "../../../ui/format";
 import { DateInput } from "../../forms/DateInput";
 import { Field } from "../../forms/Field";
 import { toggled } from "../../forms/toggled";
 import type { Form } from "../../forms/useRecordForm";
 import { Chip } from "../../kit/Chip";
 import { Row } from "../../kit/Layout";
+import { RemovableChip } from "../RemovableChip";
 
 const PERIODS = ["day", "week", "month"] as const;
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -23,6 +24,7 @@ export function RepeatField({ form, isEvent }: Props): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: "repeat" });
   const repeat = field.value;
   const weekdays = repeat?.weekdays ?? [];
+  const skipped = repeat?.skipped ?? [];
   const until = repeat?.until ?? null;
   return (
     <>
@@ -70,6 +72,21 @@ export function RepeatField({ form, isEvent }: Props): ReactNode {
             invalid={fieldState.invalid}
             onChange={(day) => field.onChange({ ...repeat, until: day })}
           />
+        </Field>
+      )}
+      {skipped.length > 0 && (
+        <Field label={t("skipped")}>
+          <Row wrap style={styles.chips}>
+            {skipped.map((day) => (
+              <RemovableChip
+                key={day}
+                icon="calendar-outline"
+                text={formatDay(day)}
+                label={t("unskip", { day: formatDay(day) })}
+                onRemove={() => field.onChange({ ...repeat, skipped: toggled(skipped, day) })}
+              />
+            ))}
+          </Row>
         </Field>
       )}
     </>

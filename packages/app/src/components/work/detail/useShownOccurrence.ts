@@ -1,0 +1,14 @@
+import type { Task } from "@nhip/shared/records/task";
+import { type Occurrence, occurrences } from "@nhip/shared/tasks/repeats";
+import { boundedDay } from "@nhip/shared/tasks/when";
+import { currentOccurrence } from "@nhip/shared/work/placement";
+import { useLocalSearchParams } from "expo-router";
+import { useCompanyDay } from "../../../state/work/time";
+
+/** The dates that a task's screen is about: those that were tapped in a calendar, else the next. */
+export function useShownOccurrence(task: Task): Occurrence | undefined {
+  const { today, timeZone } = useCompanyDay(task.companyId);
+  const day = boundedDay.safeParse(useLocalSearchParams<{ day?: string }>().day).data;
+  const tapped = day ? occurrences(task, day, day, timeZone).at(-1) : undefined;
+  return tapped ?? currentOccurrence(task, today, timeZone);
+}
