@@ -34,7 +34,7 @@ test("a restore replaces records and settings, and can be undone", async ({ page
 test("a person deleted after a backup comes back, once", async ({ page, admin }) => {
   await signIn(page, admin.login);
   await restore(page, FIXTURE);
-  await button(page, "Back up").click();
+  await button(page, "Back up None made on this device yet").click();
   const file = await backUp(page);
   await page.goto(PERSON);
   await button(page, "Delete").click();

@@ -12,13 +12,19 @@ import { AppText } from "../kit/AppText";
 import { Banner } from "../kit/Banner";
 import { ProgressNote } from "./ProgressNote";
 
-export function BackupForm({ store }: { store: () => PersonalStore }): ReactNode {
+interface Props {
+  store: () => PersonalStore;
+  onMade?: () => Promise<void>;
+}
+
+export function BackupForm({ store, onMade }: Props): ReactNode {
   const form = useRecordForm(backupPasswordForm, { password: "", again: "" });
   const { progress, track } = useProgress();
   const [name, setName] = useState<string>();
   const submission = useSubmit(form, async ({ password }) => {
     setName(undefined);
     setName(await track((report) => makeBackup(store(), password, report)));
+    await onMade?.();
   });
   return (
     <>

@@ -1,9 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { showToast } from "../../services/toast";
+import { lastBackup } from "../../state/backup/lastBackup";
 import { undoRestore, useCanUndoRestore } from "../../state/backup/undo";
 import { confirm } from "../../state/confirm";
+import { useLocalValue } from "../../state/records";
 import { t } from "../../strings/settings";
+import { formatDay } from "../../ui/format";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 
@@ -21,11 +24,13 @@ async function askAndUndo(): Promise<void> {
 
 export function PersonalDataGroup(): ReactNode {
   const canUndo = useCanUndoRestore();
+  const { value: last } = useLocalValue(lastBackup);
   return (
     <RowGroup title={t("personalData")} footer={t("personalDataHint")}>
       <ListRow
         icon="archive-outline"
         title={t("backUp")}
+        subtitle={last ? t("lastBackup", { date: formatDay(last) }) : t("neverBackedUp")}
         onPress={() => router.push("/settings/backup")}
       />
       <ListRow
