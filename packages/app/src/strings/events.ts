@@ -65,7 +65,7 @@ export const t = defineStrings("events", {
     repeatYearly: "Lặp lại hằng năm",
     repeats: "Lặp lại",
     yearly: "Hằng năm",
-    fallsOn: "Nhằm {{date}}",
+    fallsOn: "Rơi vào {{date}}",
     years: "{{count}} năm",
     turns: "Tròn {{count}} tuổi",
     reminder: "Nhắc trước",

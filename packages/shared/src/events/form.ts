@@ -1,5 +1,7 @@
 import { z } from "zod";
+import { hasLunarDate, toLunar } from "../lunar/convert";
 import { problem } from "../problems";
+import { firstDate } from "./dates";
 import {
   checkEventDate,
   type EventDate,
@@ -61,11 +63,14 @@ export const eventFormSchema = lifeEventFields
 
 export type TypedEvent = z.input<typeof eventFormSchema>;
 
-export function typedEvent(event: LifeEvent | undefined): TypedEvent {
-  const lunar = event && lunarDateOf(event);
+function typedLunar(lunar: EventDate["lunarDate"] | undefined): TypedLunarDate {
   const [day = "", month = "", year = ""] = [lunar?.day, lunar?.month, lunar?.year].map((part) =>
     part?.toString(),
   );
+  return { day, month, year, leap: lunar?.leap ?? false };
+}
+
+export function typedEvent(event: LifeEvent | undefined): TypedEvent {
   return {
     kind: "birthday",
     personName: "",
@@ -74,6 +79,17 @@ export function typedEvent(event: LifeEvent | undefined): TypedEvent {
     note: null,
     ...defaultsOf("birthday"),
     ...event,
-    lunarDate: { day, month, year, leap: lunar?.leap ?? false },
+    lunarDate: typedLunar(event && lunarDateOf(event)),
   };
+}
+
+/** Fills the chosen calendar's empty date from the other's, as for a death known by its solar day. */
+export function carriedOver(typed: TypedEvent): Pick<TypedEvent, "date" | "lunarDate"> {
+  const { lunar, date = null, lunarDate } = typed;
+  if (!lunar) {
+    const converted = firstDate(readEventDate({ ...typed, lunar: true }));
+    return { date: date ?? converted ?? null, lunarDate };
+  }
+  if (lunarDate.day || !date || !hasLunarDate(date)) return { date, lunarDate };
+  return { date, lunarDate: typedLunar(toLunar(date)) };
 }

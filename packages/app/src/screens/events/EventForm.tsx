@@ -1,5 +1,6 @@
 import { nextEventDate } from "@nhip/shared/events/dates";
 import {
+  carriedOver,
   defaultsOf,
   eventFormSchema,
   readEventDate,
@@ -52,6 +53,12 @@ function Fields({ event }: { event?: LifeEvent }): ReactNode {
     if (!date && !lunarDate.day) form.setValue("lunar", lunar);
     form.setValue("repeatYearly", repeatYearly);
   }, [form, isNew, kind]);
+
+  useEffect(() => {
+    const { date, lunarDate } = carriedOver({ ...form.getValues(), lunar: typed.lunar });
+    form.setValue("date", date);
+    form.setValue("lunarDate", lunarDate);
+  }, [form, typed.lunar]);
 
   return (
     <FormScreen
