@@ -64,6 +64,10 @@ test("an exam week reaches the timetable and Home, and goes with its member", as
   await field(page, "Date").fill("2027-01-09");
   await field(page, "Time").fill("07:30");
   await chip(page, "Literature").click();
+  await field(page, "Date").first().fill("2027-01-19");
+  await expect(field(page, "Date").last()).toHaveValue("2027-01-20");
+  await field(page, "Date").last().fill("2027-01-11");
+  await field(page, "Date").first().fill("2027-01-09");
   await saveForm(page);
   await expect(page.getByText("An · Term exam · Mon, 11 Jan · 07:30")).toBeVisible();
 

@@ -1,5 +1,7 @@
 import { z } from "zod";
+import type { Day } from "../days";
 import { problem } from "../problems";
+import { type Family, pupilsOf } from "./memberDay";
 import {
   breakChecks,
   breakFields,
@@ -39,4 +41,14 @@ export function withBreak(
     if (memberIds.includes(member.id)) return [{ ...member, breaks: [...breaks, pause] }];
     return breaks.length < member.breaks.length ? [{ ...member, breaks }] : [];
   });
+}
+
+/** The breaks, not yet over, that every child has. A new member is offered them. */
+export function commonBreaks(family: Family, today: Day): SchoolBreak[] {
+  const pupils = pupilsOf(family);
+  const [first, ...others] = pupils.length > 0 ? pupils : family.members;
+  return (first?.breaks ?? []).filter(
+    ({ id, to }) =>
+      to >= today && others.every(({ breaks }) => breaks.some((pause) => pause.id === id)),
+  );
 }

@@ -2,7 +2,7 @@ import { v4 } from "uuid";
 import { expect, test } from "vitest";
 import { check } from "../problems";
 import { afterEdit, classEdit, classFormSchema, formOf } from "./classEdits";
-import { gridEdit, readGrid } from "./periodGrid";
+import { bellsAfter, gridEdit, readGrid } from "./periodGrid";
 import { moveBell, resizePeriods, USUAL_PERIODS } from "./periods";
 import { classSchema } from "./records";
 import { member, MONDAY, session, subjectsOn } from "./samples.fixture";
@@ -58,6 +58,27 @@ test("changed bells move the member's lessons", () => {
   expect(gridEdit(an, own, OPEN, grid, v4).saved).toEqual([
     { ...own[0], startTime: "08:10", endTime: "08:45" },
   ]);
+});
+
+test("new bells leave the other terms' lessons and grids alone, and pass to the next copy", () => {
+  const first = { termStart: null, termEnd: "2027-01-17" };
+  const second = { termStart: "2027-01-18", termEnd: null };
+  const morning = moveBell(USUAL_PERIODS.morning, 0, "startTime", "07:30");
+  const periods = { ...USUAL_PERIODS, morning };
+  const own = [first, second].map((term) => session(an, "Văn", "07:00 07:45", term));
+  for (const [term, starts] of [
+    [first, ["07:00", "07:30"]],
+    [second, ["07:30", "07:00"]],
+  ]) {
+    const grid = { ...readGrid(an, own, term), periods };
+    const classes = afterEdit(own, gridEdit(an, own, term, grid, v4));
+    const after = { ...an, bells: bellsAfter(an, own, term, grid) };
+    const grids = [second, first].map((each) => readGrid(after, classes, each));
+    expect(grids.map(({ subjects }) => subjects[0])).toEqual(["Văn", "Văn"]);
+    expect(grids.map((each) => each.periods.morning[0].startTime)).toEqual(starts);
+    const third = readGrid(after, classes, { termStart: "2027-09-05", termEnd: null });
+    expect(third.periods).toEqual(grids[0].periods);
+  }
 });
 
 test("a copy starts the new term and ends the old one, so no lesson is doubled", () => {

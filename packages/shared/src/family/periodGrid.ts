@@ -2,7 +2,7 @@ import { z } from "zod";
 import { text } from "../fields";
 import { type ClassEdit, withLiveChanges } from "./classEdits";
 import type { TimeSpan } from "./clock";
-import { type Part, PARTS, USUAL_PERIODS } from "./periods";
+import { type Part, PARTS, periodsOf } from "./periods";
 import {
   classFields,
   type ClassSession,
@@ -13,7 +13,7 @@ import {
   type Term,
   termInOrder,
 } from "./records";
-import { isSameTerm, isSchoolClass } from "./terms";
+import { isSameTerm, isSchoolClass, termsOf } from "./terms";
 
 const SCHOOL_DAYS = [1, 2, 3, 4, 5, 6];
 export const CELLS_PER_PART = SCHOOL_DAYS.length * PERIODS_PER_PART;
@@ -80,7 +80,7 @@ export function readGrid(
   own: readonly ClassSession[],
   term: Term,
 ): PeriodGrid {
-  const periods = member.periods ?? USUAL_PERIODS;
+  const periods = periodsOf(member, term);
   const cells = classesByCell(own, periods, term);
   return {
     ...term,
@@ -123,9 +123,10 @@ export function gridEdit(
     return [withLiveChanges(session)];
   });
 
-  // The bells belong to the member, so classes outside this grid follow them too.
+  // The term's classes that the grid does not show follow its bells too.
   const others = own
     .filter((session) => isSchoolClass(session) && !cells.includes(session))
+    .filter((session) => session.termStart === term.termStart)
     .map((session) => {
       const index = cellOf(session, before.periods);
       return withLiveChanges({
@@ -143,4 +144,18 @@ export function gridEdit(
       session && !grid.subjects[index] ? [session.id] : [],
     ),
   };
+}
+
+/** The member's bells once the grid is saved. Every other term keeps those that it has. */
+export function bellsAfter(
+  member: FamilyMember,
+  own: readonly ClassSession[],
+  term: Term,
+  grid: PeriodGrid,
+): FamilyMember["bells"] {
+  const byStart = new Map(termsOf(own).map((each) => [each.termStart, periodsOf(member, each)]));
+  byStart.set(term.termStart, grid.periods).set(grid.termStart, grid.periods);
+  return [...byStart]
+    .map(([termStart, periods]) => ({ termStart, periods }))
+    .sort((a, b) => (a.termStart ?? "").localeCompare(b.termStart ?? ""));
 }

@@ -1,5 +1,5 @@
 import { addMinutes, type ClockTime, minutesOf, type TimeSpan } from "./clock";
-import type { Periods } from "./records";
+import type { FamilyMember, Periods, Term } from "./records";
 
 export const PARTS = ["morning", "afternoon"] as const;
 export type Part = (typeof PARTS)[number];
@@ -12,6 +12,12 @@ export const USUAL_PERIODS: Periods = {
   morning: bells("07:00 07:50 08:50 09:40 10:30"),
   afternoon: bells("13:30 14:20 15:20 16:10 17:00"),
 };
+
+/** A term with no bells of its own keeps those of the one before it. */
+export function periodsOf(member: FamilyMember, { termStart }: Term): Periods {
+  const upToThen = member.bells.filter((each) => (each.termStart ?? "") <= (termStart ?? ""));
+  return upToThen.at(-1)?.periods ?? USUAL_PERIODS;
+}
 
 /** Moves one bell, and every later one by as much, so that lengths and recesses are kept. */
 export function moveBell(

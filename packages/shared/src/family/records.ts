@@ -76,8 +76,11 @@ export const familyMemberSchema = z.object({
   name: text(60),
   color: z.string().regex(/^#[0-9a-f]{6}$/i),
   relation: z.string().normalize("NFC").trim().max(60).default(""),
-  /** Null until the usual bell times are changed. */
-  periods: periodsSchema.nullable().default(null),
+  /** The period times of each term, earliest first. */
+  bells: z
+    .array(z.object({ termStart: day.nullable(), periods: periodsSchema }))
+    .max(500)
+    .default([]),
   breaks: z
     .array(breakFields.check(...breakChecks))
     .max(500)

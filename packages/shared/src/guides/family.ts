@@ -52,7 +52,7 @@ Giờ chính khóa có nền nhạt, lớp học thêm có viền nét đứt, l
 ## Nhập thời khóa biểu
 
 1. Chạm **+**, chọn **Nhập thời khóa biểu**.
-2. Chạm lần lượt từng môn theo bản giấy. **Ngày kế** bỏ qua các tiết còn lại của ngày đó.
+2. Chạm lần lượt từng môn theo bản giấy. **Hôm sau** bỏ qua các tiết còn lại của ngày đó.
 3. Chạm cột giờ bên trái để chỉnh giờ vào học của trường, chỉ cần một lần.
 
 Với lớp học thêm, chọn **Thêm lớp học**: có thể học nhiều buổi trong tuần, cách tuần hoặc chỉ một buổi.

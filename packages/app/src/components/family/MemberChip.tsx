@@ -10,12 +10,13 @@ import { useMemberInks } from "./useMemberInks";
 
 interface Props {
   member: FamilyMember;
+  label?: string;
   selected: boolean;
   onPress: () => void;
 }
 
 /** A chip that takes the member's colour when it is on. */
-export function MemberChip({ member, selected, onPress }: Props): ReactNode {
+export function MemberChip({ member, label = member.name, selected, onPress }: Props): ReactNode {
   const { ink, soft } = useMemberInks(member);
   return (
     <Tap
@@ -28,7 +29,7 @@ export function MemberChip({ member, selected, onPress }: Props): ReactNode {
       <View style={[styles.pill, selected && styles.selected(ink, soft)]}>
         <MemberAvatar member={member} size={26} />
         <AppText variant="small" numberOfLines={1} style={selected && styles.name(ink)}>
-          {member.name}
+          {label}
         </AppText>
       </View>
     </Tap>

@@ -6,7 +6,8 @@ import {
 } from "@nhip/shared/family/breaks";
 import type { FamilyMember } from "@nhip/shared/family/records";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { FieldPair } from "../../components/family/forms/FieldPair";
 import { MemberField } from "../../components/family/forms/MemberField";
 import { SuggestField } from "../../components/family/forms/SuggestField";
@@ -48,6 +49,10 @@ function Fields({
     breakFormSchema,
     pause ?? { name: "", from: today, to: today, keepsExtra: false, memberIds },
   );
+  const from = useWatch({ control: form.control, name: "from" });
+  useEffect(() => {
+    if (form.getValues("to") < from) form.setValue("to", from);
+  }, [form, from]);
   const save = (changed: SharedBreak): Promise<unknown> =>
     familyMembers.createMany(withBreak(members, changed));
   return (

@@ -1,6 +1,7 @@
+import type { Day } from "@nhip/shared/days";
 import { examWeekSchema, nextSchoolDay } from "@nhip/shared/family/examWeek";
 import type { Family } from "@nhip/shared/family/memberDay";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { ExamKindField } from "../../components/family/forms/ExamKindField";
 import { FieldPair } from "../../components/family/forms/FieldPair";
@@ -9,6 +10,7 @@ import { SubjectChips } from "../../components/family/forms/SubjectChips";
 import { subjectsFor } from "../../components/family/forms/suggestions";
 import { WithFamily } from "../../components/family/WithFamily";
 import { DateField } from "../../components/forms/DateField";
+import { DateInput } from "../../components/forms/DateInput";
 import { Field } from "../../components/forms/Field";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { TextField } from "../../components/forms/TextField";
@@ -37,7 +39,8 @@ function Fields({ family }: { family: Family }): ReactNode {
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: "papers" });
   const { errors } = useFormState({ control, name: "papers" });
-  const memberId = useWatch({ control, name: "memberId" });
+  const [memberId, papers] = useWatch({ control, name: ["memberId", "papers"] });
+  const [dated, setDated] = useState<string[]>([]);
 
   const chosen = fields.map(({ subject }) => subject);
 
@@ -48,12 +51,19 @@ function Fields({ family }: { family: Family }): ReactNode {
     append({ subject, date: nextSchoolDay(date ?? today), time, room }, { shouldFocus: false });
   }
 
+  /** The papers after it follow, up to one whose date was chosen. */
+  function setDate(index: number, date: Day): void {
+    form.setValue(`papers.${index}.date`, date, { shouldDirty: true });
+    const next = fields[index + 1];
+    if (next && !dated.includes(next.id)) setDate(index + 1, nextSchoolDay(date));
+  }
+
   return (
     <FormScreen
       title={t("addExamWeek")}
       form={form}
-      onSave={({ papers, ...shared }) =>
-        exams.createMany(papers.map((paper) => ({ ...shared, ...paper })))
+      onSave={({ papers: entered, ...shared }) =>
+        exams.createMany(entered.map((paper) => ({ ...shared, ...paper })))
       }
     >
       <MemberField form={form} name="memberId" members={family.members} />
@@ -82,7 +92,17 @@ function Fields({ family }: { family: Family }): ReactNode {
               onPress={() => remove(index)}
             />
           </Row>
-          <DateField form={form} name={`papers.${index}.date`} label={formText("date")} />
+          <Field label={formText("date")} error={errors.papers?.[index]?.date}>
+            <DateInput
+              mode="date"
+              label={formText("date")}
+              value={papers[index]?.date ?? null}
+              onChange={(date) => {
+                setDated([...dated, id]);
+                if (date) setDate(index, date);
+              }}
+            />
+          </Field>
           <FieldPair>
             <DateField
               form={form}

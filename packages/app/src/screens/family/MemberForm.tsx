@@ -1,7 +1,9 @@
+import { commonBreaks } from "@nhip/shared/family/breaks";
 import { freeColor } from "@nhip/shared/family/colors";
+import type { Family } from "@nhip/shared/family/memberDay";
 import { type FamilyMember, familyMemberSchema } from "@nhip/shared/family/records";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { ColorField } from "../../components/family/forms/ColorField";
 import { SuggestField } from "../../components/family/forms/SuggestField";
@@ -10,6 +12,9 @@ import { WithFamily } from "../../components/family/WithFamily";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
+import { RowGroup } from "../../components/kit/RowGroup";
+import { SwitchRow } from "../../components/kit/SwitchRow";
+import { useToday } from "../../state/clock";
 import { familyMembers } from "../../state/family/records";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
@@ -20,16 +25,18 @@ export function MemberForm(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   return (
     <WithFamily>
-      {({ members }) => {
-        const member = members.find((each) => each.id === id);
-        const others = members.filter((each) => each !== member);
-        return (!id || member) && <Fields member={member} others={others} />;
+      {(family) => {
+        const member = family.members.find((each) => each.id === id);
+        return (!id || member) && <Fields member={member} family={family} />;
       }}
     </WithFamily>
   );
 }
 
-function Fields({ member, others }: { member?: FamilyMember; others: FamilyMember[] }): ReactNode {
+function Fields({ member, family }: { member?: FamilyMember; family: Family }): ReactNode {
+  const others = family.members.filter((each) => each !== member);
+  const breaks = commonBreaks(family, useToday());
+  const [joinsBreaks, setJoinsBreaks] = useState(true);
   const form = useRecordForm(
     schema,
     member ?? { name: "", relation: "", color: freeColor(others) },
@@ -40,7 +47,9 @@ function Fields({ member, others }: { member?: FamilyMember; others: FamilyMembe
       title={member ? formText("editMember") : t("addMember")}
       form={form}
       onSave={(values) =>
-        member ? familyMembers.update(member.id, values) : familyMembers.create(values)
+        member
+          ? familyMembers.update(member.id, values)
+          : familyMembers.create({ ...values, breaks: joinsBreaks ? breaks : [] })
       }
     >
       <TextField
@@ -62,6 +71,16 @@ function Fields({ member, others }: { member?: FamilyMember; others: FamilyMembe
         onChange={(value) => form.setValue("color", value, { shouldDirty: true })}
         others={others}
       />
+      {!member && breaks.length > 0 && (
+        <RowGroup>
+          <SwitchRow
+            title={formText("joinsBreaks")}
+            subtitle={breaks.map((pause) => pause.name).join(", ")}
+            value={joinsBreaks}
+            onChange={setJoinsBreaks}
+          />
+        </RowGroup>
+      )}
     </FormScreen>
   );
 }

@@ -1,5 +1,6 @@
 import type { Family } from "@nhip/shared/family/memberDay";
 import {
+  bellsAfter,
   gridEdit,
   type PeriodGrid,
   periodGridSchema,
@@ -15,7 +16,7 @@ import { EditConflicts, trialIds } from "../../components/family/forms/EditConfl
 import { PeriodEntry } from "../../components/family/forms/PeriodEntry";
 import { PeriodTimesSheet } from "../../components/family/forms/PeriodTimesSheet";
 import { PickupFields } from "../../components/family/forms/PickupFields";
-import { subjectsFor } from "../../components/family/forms/suggestions";
+import { subjectsFor, usual } from "../../components/family/forms/suggestions";
 import { TermFields } from "../../components/family/forms/TermFields";
 import { MemberRow } from "../../components/family/MemberRow";
 import { WithFamily } from "../../components/family/WithFamily";
@@ -97,7 +98,7 @@ function Fields({
 
   async function save(grid: PeriodGrid): Promise<void> {
     await saveClasses(gridEdit(member, own, term, grid, newId));
-    await familyMembers.update(member.id, { periods: grid.periods });
+    await familyMembers.update(member.id, { bells: bellsAfter(member, own, term, grid) });
   }
 
   return (
@@ -128,7 +129,7 @@ function Fields({
         member={member}
         subjects={subjects.value}
         periods={periods.value}
-        suggestions={subjectsFor(family, member.id)}
+        suggestions={[...new Set([...subjectsFor(family, member.id), ...usual("gatherings")])]}
         onChange={subjects.onChange}
         onBells={() => setShowsTimes(true)}
       />

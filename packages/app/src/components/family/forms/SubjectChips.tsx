@@ -18,11 +18,11 @@ interface Props {
 /** A typed subject joins the chips at their end, so that none of them moves. */
 export function SubjectChips({ subjects, chosen, onPick }: Props): ReactNode {
   const [added, setAdded] = useState<string[]>([]);
-  const [typed, setTyped] = useState<string>();
+  const [isTyping, setTyping] = useState(false);
 
-  function add(): void {
-    const subject = typed?.normalize("NFC").trim();
-    setTyped(undefined);
+  function add(typed: string): void {
+    const subject = typed.normalize("NFC").trim();
+    setTyping(false);
     if (!subject) return;
     setAdded([...added, subject]);
     if (!chosen?.includes(subject)) onPick(subject);
@@ -38,22 +38,28 @@ export function SubjectChips({ subjects, chosen, onPick }: Props): ReactNode {
           onPress={() => onPick(subject)}
         />
       ))}
-      <Chip icon="add" label={formText("otherSubject")} onPress={() => setTyped("")} />
-      <Sheet
-        open={typed !== undefined}
-        onClose={() => setTyped(undefined)}
-        title={formText("otherSubject")}
-      >
-        <Input
-          autoFocus
-          label={t("subject")}
-          maxLength={60}
-          value={typed ?? ""}
-          onChange={setTyped}
-          onSubmitEditing={add}
-        />
-        <Button label={common("add")} onPress={add} />
+      <Chip icon="add" label={formText("otherSubject")} onPress={() => setTyping(true)} />
+      <Sheet open={isTyping} onClose={() => setTyping(false)} title={formText("otherSubject")}>
+        <OtherSubject onAdd={add} />
       </Sheet>
     </ChipCloud>
+  );
+}
+
+function OtherSubject({ onAdd }: { onAdd: (subject: string) => void }): ReactNode {
+  const [typed, setTyped] = useState("");
+  const add = (): void => onAdd(typed);
+  return (
+    <>
+      <Input
+        autoFocus
+        label={t("subject")}
+        maxLength={60}
+        value={typed}
+        onChange={setTyped}
+        onSubmitEditing={add}
+      />
+      <Button label={common("add")} onPress={add} />
+    </>
   );
 }

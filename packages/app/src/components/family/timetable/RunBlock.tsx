@@ -41,16 +41,12 @@ export function RunBlock({ run, member, now }: Props): ReactNode {
         const tag = lessonTag(lesson);
         const color = isHeld(lesson) ? colors.text : colors.muted;
         return (
-          <View key={lessonKey(lesson)} style={[styles.lesson, isNow && styles.underWay(ink)]}>
-            <BlockText
-              face="subject"
-              color={isNow ? colors.onAccent : color}
-              struck={!isHeld(lesson)}
-            >
+          <View key={lessonKey(lesson)} style={[styles.lesson, isNow && styles.underWay]}>
+            <BlockText face="subject" color={isNow ? ink : color} struck={!isHeld(lesson)}>
               {lesson.session.subject}
             </BlockText>
             {tag && (
-              <BlockText face="fact" color={isNow ? colors.onAccent : colors.muted}>
+              <BlockText face="fact" color={colors.muted}>
                 {tag}
               </BlockText>
             )}
@@ -69,7 +65,7 @@ export function RunBlock({ run, member, now }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   lesson: { paddingVertical: 1.5, borderRadius: 6 },
-  underWay: (ink: string) => ({ backgroundColor: ink }),
-});
+  underWay: { backgroundColor: theme.colors.surface },
+}));
