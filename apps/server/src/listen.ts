@@ -1,5 +1,6 @@
 import { pendingSetupCode } from "./accounts/setupRoutes";
 import { forgetExpired } from "./housekeeping";
+import { markPastTasks } from "./records/past";
 import type { Server } from "./server";
 import { localUrl, type Settings } from "./settings";
 
@@ -28,7 +29,9 @@ export async function listen(server: Server, { host, port, publicUrl }: Settings
   }
 
   const tidy = (): Promise<void> =>
-    forgetExpired(db, now()).catch((error: Error) => log.warn(error.message));
+    forgetExpired(db, now())
+      .then(() => markPastTasks(db, now()))
+      .catch((error: Error) => log.warn(error.message));
   setInterval(tidy, 6 * HOUR_MS).unref();
 
   const stop = async (): Promise<void> => {

@@ -5,11 +5,17 @@ import { createGunzip } from "node:zlib";
 import type { Driver, Session } from "../db/driver";
 import { execute, migrate, refuseNewer } from "../db/migrations";
 import { findOnce, runOnce } from "../db/statement";
-import { everyTask } from "../tasks/recompute";
-import { indexTask } from "../tasks/search";
+import { indexQueued } from "../tasks/searchIndex";
 import { BACKUP_KIND, type Header, type Line, SAVED_TABLES } from "./tables";
 
-const ALL_TABLES = ["meta", "format", "attempts", "search", ...Object.keys(SAVED_TABLES)];
+const ALL_TABLES = [
+  "meta",
+  "format",
+  "attempts",
+  "search",
+  "unindexed",
+  ...Object.keys(SAVED_TABLES),
+];
 
 function damaged(path: string): Error {
   return new Error(`${path} is not a whole Nhịp server backup. Nothing was changed.`);
@@ -58,10 +64,9 @@ export async function restore(db: Driver, path: string): Promise<void> {
 }
 
 async function rebuildDerived(tx: Session): Promise<void> {
-  const companies = await runOnce(tx, (db) => db.selectFrom("companies").select(["id", "n"]));
-  for (const { id } of companies) {
-    for await (const [n, task] of everyTask(tx, id)) await indexTask(tx, n, task);
-  }
+  await execute(tx, "insert into unindexed select n from records where type = 'tasks'");
+  await indexQueued(tx);
+  const companies = await runOnce(tx, (db) => db.selectFrom("companies").select("n"));
   const latest = await findOnce(tx, (db) =>
     db.selectFrom("records").select((eb) => eb.fn.max("seq").as("seq")),
   );

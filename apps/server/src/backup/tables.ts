@@ -11,7 +11,7 @@ export interface Header {
 
 export type Line = { table: SavedTable; rows: Record<string, unknown>[] } | { end: true };
 
-export type SavedTable = Exclude<keyof Tables, "format" | "meta" | "attempts">;
+export type SavedTable = Exclude<keyof Tables, "format" | "meta" | "attempts" | "unindexed">;
 
 /** The tables that a backup holds, with the keys that order them. The search index is rebuilt. */
 export const SAVED_TABLES: { [T in SavedTable]: (keyof Tables[T] & string)[] } = {

@@ -6,13 +6,13 @@ export type RecordIndex =
   | "n"
   | "records_list"
   | "records_feed"
+  | "records_current"
   | "records_public_feed"
   | "records_children"
   | "tasks_project"
   | "tasks_assignee"
-  | "tasks_due"
-  | "tasks_open"
-  | "tasks_day"
+  | "tasks_company"
+  | "tasks_calendar"
   | "tasks_done";
 
 /** How to reach rows of `records`. */

@@ -9,7 +9,7 @@ export function schemaV1(dialect: Dialect): string[] {
   const search = isSqlite
     ? [
         `create virtual table search using fts5(words, content='', contentless_delete=1,
-           detail=none, tokenize=ascii, prefix='1 2 3 4 5')`,
+           detail=none, tokenize=ascii, prefix='1 2 3 4 5 6 7 8')`,
       ]
     : [
         `create table search (rowid bigint primary key, words tsvector not null)`,
@@ -37,31 +37,33 @@ export function schemaV1(dialect: Dialect): string[] {
        phone text, role text, "teamId" text)`,
     `create table records (n ${int} primary key, id text not null unique, type text not null,
        "companyId" text, feed text not null, seq ${int} not null, "parentN" ${int},
-       "accessN" ${int}, "projectId" text, "assigneeId" text, "taskType" text, kind text,
+       "accessN" ${int}, "isPast" ${int}, "projectId" text, "assigneeId" text, "taskType" text, kind text,
        status text, "reportDay" ${int}, "doneDay" ${int}, "doneLate" ${int}, "overdueFrom" ${int},
        "dueOrder" ${int}, "closedAt" ${int}, "firstDay" ${int}, "finalDay" ${int},
        stamps text, json text)`,
     `create index records_feed on records (feed, seq)`,
+    `create index records_current on records (feed, seq) where "isPast" is null`,
     `create index records_public_feed on records (feed, seq) where "accessN" is null`,
     `create index records_list on records ("companyId", type, n)`,
     `create index records_children on records ("parentN") where "parentN" is not null`,
     `create index tasks_project on records ("projectId", status, "dueOrder", n)
        where "projectId" is not null`,
-    `create index tasks_assignee on records ("assigneeId", "companyId", n)
+    `create index tasks_assignee on records ("assigneeId", status, "dueOrder", n)
        where "assigneeId" is not null`,
-    `create index tasks_due on records ("companyId", "dueOrder", n) where "dueOrder" is not null`,
-    `create index tasks_open on records ("companyId", "dueOrder", n)
-       where "overdueFrom" is not null`,
-    `create index tasks_day on records ("companyId", "reportDay") where "reportDay" is not null`,
+    `create index tasks_company on records ("companyId", status, "dueOrder", n)
+       where status is not null`,
+    `create index tasks_calendar on records ("companyId", kind, "finalDay", "firstDay")
+       where "finalDay" is not null`,
     `create index tasks_done on records ("companyId", "doneDay") where "doneDay" is not null`,
     `create table readers ("userId" text not null, n ${int} not null, "lostAt" ${int},
-       primary key ("userId", n)) ${clustered}`,
+       "isPast" ${int}, primary key ("userId", n)) ${clustered}`,
     `create table history (n ${int} not null, seq ${int} not null, "userId" text not null,
        at text not null, changes text not null, primary key (n, seq))`,
     `create table receipts ("userId" text not null, key text not null, fingerprint text not null,
        ids text not null, at ${int} not null, primary key ("userId", key)) ${clustered}`,
     `create table guides ("screenCode" text not null, locale text not null,
        "bodyMarkdown" text not null, "updatedAt" text not null, primary key ("screenCode", locale))`,
+    `create table unindexed (n ${int} primary key)`,
     ...search,
   ];
 }

@@ -55,7 +55,7 @@ export function statement<R, P = void>(
   const compile = (dialect: Dialect): { sql: Sql; slots: readonly unknown[] } => {
     const query = build(BUILDERS[dialect], placeholders as P, dialect).compile();
     const name = samePlan ? `nhip${namedCount++}` : undefined;
-    const writes = query.query.kind !== "SelectQueryNode";
+    const writes = !query.sql.startsWith("select");
     return { sql: { text: query.sql, writes, name }, slots: query.parameters };
   };
   return (session, params) => {

@@ -22,7 +22,9 @@ export interface Tables {
   codes: CodeRow;
   records: RecordRow & TaskColumns;
   /** Who, besides managers, reads a private record. `lostAt` is the change that ended it. */
-  readers: { userId: string; n: number; lostAt: number | null };
+  readers: { userId: string; n: number; lostAt: number | null; isPast: 1 | null };
+  /** The tasks that wait for the search index. */
+  unindexed: { n: number };
   history: { n: number; seq: number; userId: string; at: string; changes: string };
   receipts: { userId: string; key: string; fingerprint: string; ids: string; at: number };
   /** An empty locale serves every language. */
@@ -91,6 +93,8 @@ export interface RecordRow {
   parentN: number | null;
   /** The record whose `readers` apply: itself or its task. Null if every member reads it. */
   accessN: number | null;
+  /** Set only if no first pull needs the record: see `past.ts`. */
+  isPast: 1 | null;
   stamps: string | null;
   /** The record as the API gives it. Null is a tombstone. */
   json: string | null;
@@ -110,6 +114,7 @@ export interface TaskColumns {
   doneLate: number | null;
   /** Null unless the task is open. */
   overdueFrom: number | null;
+  /** The end of the due date. Undated tasks follow all others, in the order of their day. */
   dueOrder: number | null;
   closedAt: number | null;
   firstDay: number | null;

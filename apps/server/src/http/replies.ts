@@ -19,7 +19,8 @@ const JSON_HEADERS = new Headers([...EMPTY_HEADERS, ["Content-Type", "applicatio
 export function reply(body: object | string | void, status = 200): Response {
   if (body instanceof Response) return body;
   if (body === undefined) return new Response(null, { status: 204, headers: EMPTY_HEADERS });
-  const json = typeof body === "string" ? body : JSON.stringify(body);
+  const json =
+    typeof body === "string" || Buffer.isBuffer(body) ? (body as BodyInit) : JSON.stringify(body);
   return new Response(json, { status, headers: JSON_HEADERS });
 }
 

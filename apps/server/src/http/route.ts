@@ -24,7 +24,7 @@ export interface Call<B = unknown, Q = unknown> extends PublicCall<B, Q> {
   write<T>(work: (tx: Transaction, caller: Caller) => Promise<T>): Promise<T>;
 }
 
-/** An object is sent as JSON, a string is JSON already, and nothing is a 204. */
+/** An object is sent as JSON, a string or Buffer is JSON already, and nothing is a 204. */
 type Reply = object | string | void;
 
 interface Description<B, Q> {

@@ -12,6 +12,7 @@ import { forbidden } from "../http/refusal";
 import type { Call } from "../http/route";
 import { reach } from "./access";
 import { isPrivate } from "./readers";
+import { joinJson, type StoredJson, storedJson } from "./storedJson";
 
 export type Conditions = ExpressionBuilder<Tables, "records">;
 
@@ -20,7 +21,7 @@ export const childListQuery = listQuery.extend({ taskId: id.optional() });
 
 export interface ListedRow {
   n: number;
-  json: string | null;
+  json: StoredJson;
 }
 
 /** Where a page ended: in which pass of a search, and at which due date and record. */
@@ -35,14 +36,14 @@ export function pageJson<R extends ListedRow>(
   rows: R[],
   limit: number,
   position: (row: R) => Position,
-): string {
+): Buffer {
   const items = rows.slice(0, limit);
   const next = rows.length > limit ? `"${position(items.at(-1)!).join("_")}"` : null;
-  return `{"items":[${items.map((row) => row.json).join()}],"nextCursor":${next}}`;
+  return joinJson('{"items":[', items, `],"nextCursor":${next}}`);
 }
 
 /** The user is among the readers of the row's record. */
-function isReadBy(eb: Conditions, userId: string): Expression<SqlBool> {
+export function isReadBy(eb: Conditions, userId: string): Expression<SqlBool> {
   return eb.exists(
     eb
       .selectFrom("readers")
@@ -69,7 +70,7 @@ const select = statementFamily(
         .selectFrom(
           recordsBy({ index: shape.ofParent ? "records_children" : "records_list" }, dialect),
         )
-        .select(["n", "json"])
+        .select(["n", storedJson(dialect)])
         .where((eb) => {
           const inCompany = eb("companyId", "=", p.companyId);
           return shape.groupWide ? inCompany.or("companyId", "is", null) : inCompany;
@@ -87,7 +88,7 @@ const select = statementFamily(
 export async function listRecords(
   { db, caller, query }: Call<unknown, z.output<typeof childListQuery>>,
   type: ResourceName,
-): Promise<string> {
+): Promise<Buffer> {
   const { companyId, taskId, limit } = query;
   const { rights, groupWide = false } = resourceOf(type);
   const viewer = viewerOf(caller, companyId);

@@ -1,14 +1,16 @@
 import type { AnyRecord } from "@nhip/shared/records/define";
 import { resourceOf, type ResourceName } from "@nhip/shared/records/resources";
 import type { Session } from "../db/driver";
-import { statement } from "../db/statement";
+import { pick, statement } from "../db/statement";
 import type { RecordRow, Tables } from "../db/tables";
 
 const saveReader = statement((db, p: Tables["readers"]) =>
   db
     .insertInto("readers")
-    .values({ userId: p.userId, n: p.n, lostAt: p.lostAt })
-    .onConflict((conflict) => conflict.columns(["userId", "n"]).doUpdateSet({ lostAt: p.lostAt })),
+    .values(pick(p, ["userId", "n", "lostAt", "isPast"]))
+    .onConflict((conflict) =>
+      conflict.columns(["userId", "n"]).doUpdateSet(pick(p, ["lostAt", "isPast"])),
+    ),
 );
 
 /** Whether only managers and some users read records of this type. */
@@ -17,7 +19,7 @@ export function isPrivate(type: ResourceName): boolean {
   return read !== "members" && read !== "group";
 }
 
-function readersOf(type: ResourceName, record: AnyRecord | undefined): Set<string> {
+export function readersOf(type: ResourceName, record: AnyRecord | undefined): Set<string> {
   const { read } = resourceOf(type).rights;
   return new Set(record && typeof read === "function" ? read(record) : []);
 }
@@ -25,14 +27,14 @@ function readersOf(type: ResourceName, record: AnyRecord | undefined): Set<strin
 /** Copies the rights' list of readers to where queries can use it. Says whether it changed. */
 export async function saveReaders(
   tx: Session,
-  { n, seq, type }: RecordRow,
+  { n, seq, type, isPast }: RecordRow,
   before: AnyRecord | undefined,
   after: AnyRecord,
 ): Promise<boolean> {
   const readers = readersOf(type as ResourceName, after);
   const changed = readers.symmetricDifference(readersOf(type as ResourceName, before));
   for (const userId of changed) {
-    await saveReader(tx, { userId, n, lostAt: readers.has(userId) ? null : seq });
+    await saveReader(tx, { userId, n, isPast, lostAt: readers.has(userId) ? null : seq });
   }
   return changed.size > 0;
 }

@@ -7,7 +7,7 @@ import type { RecordRow, Tables } from "../db/tables";
 type FullRow = Tables["records"];
 
 const FIXED = ["n", "id", "type", "companyId", "feed", "accessN"] as const;
-const CHANGING = ["seq", "parentN", "stamps", "json"] as const;
+const CHANGING = ["seq", "parentN", "isPast", "stamps", "json"] as const;
 const ROW = [...FIXED, ...CHANGING] as const;
 
 export const TASK_COLUMNS = [

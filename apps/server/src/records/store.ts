@@ -6,15 +6,17 @@ import { timeZoneOf } from "../accounts/caller";
 import { GROUP_FEED, type RecordRow } from "../db/tables";
 import { NO_TASK_COLUMNS, taskColumns } from "../tasks/columns";
 import { forgetHistory } from "../tasks/history";
-import { indexTask, reindexTask, unindexTask } from "../tasks/search";
+import { textOf } from "../tasks/search";
+import { reindexLater } from "../tasks/searchIndex";
 import type { Writing } from "./access";
+import { isPast } from "./past";
 import { saveReaders } from "./readers";
 import { childrenOf, type Entry, insertRow, updateRow } from "./rows";
 
 /** The three ways to change a record, with all that follows from each. Rights are checked before. */
 
 export async function storeNew(
-  { tx, caller }: Writing,
+  { tx, caller, now }: Writing,
   type: ResourceName,
   draft: AnyRecord,
   parent?: Entry,
@@ -22,6 +24,8 @@ export async function storeNew(
   const record = { ...draft, revision: 1 };
   const { id, companyId } = record;
   const { read } = resourceOf(type).rights;
+  const columns =
+    type === "tasks" ? taskColumns(record as Task, timeZoneOf(caller, companyId)) : undefined;
   const n = tx.nextSeq();
   const row: RecordRow = {
     n,
@@ -32,13 +36,13 @@ export async function storeNew(
     seq: n,
     parentN: parent?.row.n ?? null,
     accessN: read === "parent" ? parent!.row.n : typeof read === "function" ? n : null,
+    isPast: isPast(columns?.closedAt, now) ? 1 : (parent?.row.isPast ?? null),
     stamps: null,
     json: JSON.stringify(record),
   };
-  const task = type === "tasks" ? (record as Task) : undefined;
-  await insertRow(tx, { ...row, ...(task && taskColumns(task, timeZoneOf(caller, companyId))) });
+  await insertRow(tx, { ...row, ...columns });
   await saveReaders(tx, row, undefined, record);
-  if (task) await indexTask(tx, n, task);
+  if (type === "tasks") await reindexLater(tx, row);
   return { type, row, record };
 }
 
@@ -55,6 +59,7 @@ export async function storeChanged(
     ...oldRow,
     seq: tx.nextSeq(),
     parentN: parent?.row.n ?? null,
+    isPast: null,
     stamps: stamps ? JSON.stringify(stamps) : oldRow.stamps,
     json: JSON.stringify(record),
   };
@@ -66,11 +71,14 @@ export async function storeChanged(
     columns = changedFields(oldColumns, taskColumns(record as Task, timeZone));
     // Phones drop the comments of a long-closed task, and need them again if it comes back.
     isRevived = "closedAt" in columns && (oldColumns.closedAt ?? Infinity) < now;
-    await reindexTask(tx, row.n, before as Task, record as Task);
   }
   await updateRow(tx, { ...row, ...columns });
   const entry = { type, row, record };
   const hasOtherReaders = await saveReaders(tx, row, before, record);
+  if (oldRow.isPast) await saveReaders(tx, row, undefined, record);
+  if (type === "tasks" && (hasOtherReaders || textOf(before as Task) !== textOf(record as Task))) {
+    await reindexLater(tx, row);
+  }
   if (hasOtherReaders || isRevived) await resendChildren(writing, entry);
   return entry;
 }
@@ -82,10 +90,11 @@ export async function storeDeleted(writing: Writing, entry: Entry): Promise<void
     if (orphan === "delete") await storeDeleted(writing, child);
     else await storeChanged(writing, child, { ...child.record, [field!]: null }, undefined);
   }
-  const tombstone = { parentN: null, stamps: null, json: null };
-  await updateRow(tx, { ...entry.row, ...tombstone, ...NO_TASK_COLUMNS, seq: tx.nextSeq() });
+  const tombstone = { parentN: null, isPast: 1, stamps: null, json: null } as const;
+  const row = { ...entry.row, ...tombstone, seq: tx.nextSeq() };
+  await updateRow(tx, { ...row, ...NO_TASK_COLUMNS });
   if (entry.type !== "tasks") return;
-  await unindexTask(tx, entry.row);
+  await reindexLater(tx, row);
   await forgetHistory(tx, entry.row);
 }
 

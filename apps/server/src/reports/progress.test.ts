@@ -60,7 +60,9 @@ function plainCounts(tasks, zones, query, now) {
   };
 }
 
-const day = fc.integer({ min: -6, max: 3 }).map((days) => addDays("2027-01-06", days));
+const day = fc
+  .oneof(fc.integer({ min: -6, max: 3 }), fc.constantFrom(-400, -120))
+  .map((days) => addDays("2027-01-06", days));
 const instant = (min, max) =>
   fc.integer({ min, max }).map((hours) => new Date(START + hours * 3_600_000).toISOString());
 const when = fc.oneof(day, instant(-150, 70));

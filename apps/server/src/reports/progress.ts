@@ -3,14 +3,11 @@ import { REPORT_KINDS, type ReportQuery } from "@nhip/shared/api/taskQuery";
 import { addDays, type Day, daysBetween } from "@nhip/shared/days";
 import { percentDone } from "@nhip/shared/tasks/rules";
 import { dayNumber } from "../tasks/columns";
-import type { Dictionary, FactTable } from "./factTable";
-import { FLAGGED, SLOTS, tally } from "./tally";
+import { type Dictionary, type FactTable, FLAGGED, SLOTS } from "./factTable";
+import { EARLIEST, LATEST, tally } from "./tally";
 
 type Slots = number[];
 type Rows = Map<string | null, Slots>;
-
-const EARLIEST = -1_000_000;
-const LATEST = 4_000_000;
 
 function noSlots(): Slots {
   return [0, 0, 0, 0, 0, 0, 0];

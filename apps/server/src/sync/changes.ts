@@ -4,6 +4,7 @@ import type { Session } from "../db/driver";
 import { type Plan, recordsBy } from "../db/plans";
 import { statement, type Statement } from "../db/statement";
 import { GROUP_FEED, type RecordRow } from "../db/tables";
+import { type StoredJson, storedJson } from "../records/storedJson";
 
 /** The changes numbered after `after`, up to and including `until`. */
 export interface Span {
@@ -15,9 +16,13 @@ export interface Span {
   windowStart: number;
 }
 
-export type ChangeRow = Pick<RecordRow, "seq" | "type" | "id" | "json">;
+export type ChangeRow = Pick<RecordRow, "seq"> & { json: StoredJson };
 
-const COLUMNS = ["records.seq", "records.type", "records.id"] as const;
+/** A change as the reply gives it. Types and ids need no escaping. */
+function changeJson(record: string): string {
+  return `'{"type":"' || records.type || '","id":"' || records.id || '","record":'
+    || coalesce(${record}, 'null') || '}'`;
+}
 
 /** A query for the first rows of a span. */
 function changesBy(
@@ -28,7 +33,7 @@ function changesBy(
   return statement((db, p: Span, dialect) =>
     db
       .selectFrom(recordsBy(plan, dialect))
-      .select([...COLUMNS, sql.raw<string | null>(json).as("json")])
+      .select(["records.seq", storedJson(dialect, changeJson(json))])
       .where("records.feed", "=", p.feed)
       .where("records.seq", ">", p.after)
       .where("records.seq", "<=", p.until)
@@ -47,7 +52,10 @@ const isCurrent = (p: Span): Expression<SqlBool> => sql`
 
 const FEED: Plan = { index: "records_feed" };
 const everyChange = changesBy(FEED, () => sql`1 = 1`);
-const everythingCurrent = changesBy(FEED, isCurrent);
+const everythingCurrent = changesBy(
+  { index: "records_current" },
+  (p) => sql`records."isPast" is null and ${isCurrent(p)}`,
+);
 
 const PUBLIC_FEED: Plan = { index: "records_public_feed" };
 const isPublic = sql<SqlBool>`records."accessN" is null`;
@@ -67,6 +75,7 @@ const ownCurrent = (["n", "records_children"] as const).map((index) =>
   changesBy(
     { before: "readers", index },
     (p) => sql`readers."userId" = ${p.userId} and readers."lostAt" is null
+      and readers."isPast" is null
       and ${sql.ref(index === "n" ? "records.n" : "records.parentN")} = readers.n
       and records."accessN" = readers.n and ${isCurrent(p)}`,
   ),

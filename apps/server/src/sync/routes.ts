@@ -8,6 +8,7 @@ import { z } from "zod";
 import { type Caller, requireRole } from "../accounts/caller";
 import { companyQuery, limitUpTo } from "../http/params";
 import { route } from "../http/route";
+import { joinJson } from "../records/storedJson";
 import { readChanges } from "./changes";
 
 /** The seal, the last change given, and during a full pull the change at which it began. */
@@ -67,9 +68,6 @@ export const syncRoute = route({
       reset: (cursor !== undefined && !holds) || undefined,
       now: new Date(now),
     });
-    const changes = page.map(
-      ({ type, id, json }) => `{"type":"${type}","id":"${id}","record":${json}}`,
-    );
-    return `{"changes":[${changes.join()}],${rest.slice(1)}`;
+    return joinJson('{"changes":[', page, `],${rest.slice(1)}`);
   },
 });

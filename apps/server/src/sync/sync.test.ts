@@ -1,4 +1,6 @@
 import { expect, test } from "bun:test";
+import { execute } from "../db/migrations";
+import { markPastTasks } from "../records/past";
 import { startWorld } from "../testing/world";
 
 /** A phone in brief: it pulls in small pages and keeps what it is given. */
@@ -123,4 +125,40 @@ test("a member company's pull has the group's directory, articles and leaders, a
   expect(await phone.pull("directory-entries", "handbook-articles")).toEqual(["Entry", "Group's"]);
   expect(await phone.pull("members")).toEqual(["Admin", "manager", "staff"]);
   expect(await admin.all(`/members?companyId=${child}`)).toHaveLength(1);
+});
+
+test("tasks marked as past stay out of a first pull, and return whole when reopened", async () => {
+  const { admin, clock, companyId, join, addTask, server } = await startWorld();
+  const staff = await join("staff");
+  const closed = { assigneeId: staff.id, status: "done" };
+  const imported = await addTask(admin, {
+    ...closed,
+    title: "imported",
+    completedAt: "2020-01-01T00:00:00Z",
+  });
+  const aged = await addTask(admin, {
+    ...closed,
+    title: "aged",
+    completedAt: "2026-11-01T00:00:00Z",
+  });
+  await addTask(admin, { ...closed, title: "recent" });
+  await addTask(admin, { assigneeId: staff.id, title: "open" });
+  for (const { id, title } of [imported, aged]) {
+    await admin.post("/comments", { companyId, taskId: id, text: `on ${title}` });
+  }
+  const firstPulls = () =>
+    Promise.all([admin, staff].map((who) => follow(who, companyId).pull("tasks", "comments")));
+
+  clock.now += 60 * 86_400_000;
+  await markPastTasks(server.services.db, clock.now);
+  const marked = await execute(server.services.db, `select n from records where "isPast" = 1`);
+  expect(marked).toHaveLength(4);
+  expect(await firstPulls()).toEqual(Array(2).fill(["open", "recent"]));
+
+  for (const { id } of [imported, aged]) {
+    await admin.patch(`/tasks/${id}`, { important: true });
+    await admin.patch(`/tasks/${id}`, { status: "todo" });
+  }
+  const everything = ["aged", "imported", "on aged", "on imported", "open", "recent"];
+  expect(await firstPulls()).toEqual([everything, everything]);
 });

@@ -11,6 +11,9 @@ import { TASK_COLUMNS } from "../records/rows";
 /** Later than any date or instant that a task can have. */
 export const NEVER = 999_999_999_999_999;
 
+/** Where the `dueOrder` of undated tasks is counted from. Every date is within half of it of 0. */
+export const UNDATED = 600_000_000_000_000;
+
 export const NO_TASK_COLUMNS = Object.fromEntries(TASK_COLUMNS.map((column) => [column, null]));
 
 export function dayNumber(day: Day): number {
@@ -20,17 +23,18 @@ export function dayNumber(day: Day): number {
 export function taskColumns(task: Task, timeZone: string): TaskColumns {
   const first = firstOccurrence(task, timeZone);
   const final = finalDay(task, timeZone);
+  const day = dayNumber(reportDay(task, timeZone));
   return {
     projectId: task.projectId,
     assigneeId: task.assigneeId,
     taskType: task.type,
     kind: task.calendarKind,
     status: task.status,
-    reportDay: dayNumber(reportDay(task, timeZone)),
+    reportDay: day,
     doneDay: task.completedAt === null ? null : dayNumber(dayIn(task.completedAt, timeZone)),
     doneLate: Number(isDoneLate(task, timeZone)),
     overdueFrom: isOpen(task) ? lateFrom(task, timeZone) : null,
-    dueOrder: task.due === null ? NEVER : endOf(task.due, timeZone),
+    dueOrder: task.due === null ? UNDATED + day * DAY_MS : endOf(task.due, timeZone),
     closedAt: closedAt(task, timeZone),
     firstDay: first ? dayNumber(first.firstDay) : null,
     finalDay: first ? (final ? dayNumber(final) : NEVER) : null,

@@ -1,7 +1,8 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
 import { day, id, optionalText, text } from "@nhip/shared/fields";
-import { CALENDAR_KINDS, TASK_STATUSES } from "@nhip/shared/records/task";
+import { CALENDAR_KINDS, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
+import { isOpen } from "@nhip/shared/tasks/rules";
 import { type Expression, sql, type SqlBool } from "kysely";
 import { z } from "zod";
 import { flag, ids, listOf, pageQuery } from "../http/params";
@@ -59,6 +60,9 @@ export interface FilterShape extends Pick<ParsedTaskQuery, "status" | "kinds"> {
   used: (keyof FilterValues)[];
 }
 
+const OPEN_STATUSES = TASK_STATUSES.filter((status) => isOpen({ status }));
+const DONE: TaskStatus[] = ["done"];
+
 export function filtersOf(query: ParsedTaskQuery, now: number): [FilterShape, FilterValues] {
   const values: FilterValues = {};
   if (query.projectId === NO_PROJECT) values.noProject = 1;
@@ -79,7 +83,10 @@ export function filtersOf(query: ParsedTaskQuery, now: number): [FilterShape, Fi
     if (query[name]) values[name] = dayNumber(query[name]);
   }
   const used = Object.keys(values) as FilterShape["used"];
-  return [{ used, status: query.status, kinds: query.kinds }, values];
+  // Naming the statuses and kinds that can match lets an index skip the rest.
+  const implied = query.overdue ? OPEN_STATUSES : query.doneLate ? DONE : undefined;
+  const kinds = query.kinds ?? (query.occursFrom ? [...CALENDAR_KINDS] : undefined);
+  return [{ used, status: query.status ?? implied, kinds }, values];
 }
 
 export function conditionsOf(

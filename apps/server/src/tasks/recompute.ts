@@ -22,7 +22,7 @@ const saveColumns = statement((db, p: TaskColumns & { n: number }) =>
   db.updateTable("records").set(pick(p, TASK_COLUMNS)).where("n", "=", p.n),
 );
 
-export async function* everyTask(
+async function* everyTask(
   session: Session,
   companyId: string,
 ): AsyncGenerator<[n: number, task: Task]> {

@@ -1,0 +1,165 @@
+import { TASK_STATUSES } from "@nhip/shared/records/task";
+import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
+import type { Dialect } from "../db/driver";
+import { type RecordIndex, recordsBy } from "../db/plans";
+import { type Builder, statementFamily } from "../db/statement";
+import { type Conditions, isReadBy } from "../records/list";
+import { type StoredJson, storedJson } from "../records/storedJson";
+import { conditionsOf, type FilterShape, type FilterValues } from "./filters";
+import { matches } from "./search";
+
+export interface Shape extends FilterShape {
+  /** For each company asked for, whether the caller sees all of its tasks. */
+  seesAll: boolean[];
+  isSearch: boolean;
+  byDue: boolean;
+}
+
+/** The stretches of `dueOrder` in which matches can lie: one, or the dated and the undated. */
+export type Spans = Record<`${"after" | "afterN" | "until"}${number}`, number>;
+
+export type Params = FilterValues &
+  Spans & {
+    userId: string;
+    pass: string;
+    beforeN: number;
+    limit: number;
+    [company: `company${number}`]: string;
+  };
+
+export interface TaskRow {
+  n: number;
+  dueOrder: number;
+  json: StoredJson;
+}
+
+interface Build {
+  db: Builder;
+  p: Params;
+  dialect: Dialect;
+  shape: Shape;
+}
+
+/** SQLite merges at most 500 selects. */
+const MAX_MERGED_COMPANIES = 20;
+const DUE_INDEXES = { projectId: "tasks_project", assigneeId: "tasks_assignee" } as const;
+
+function companiesOf({ shape, p }: Build): string[] {
+  return shape.seesAll.map((_, index) => p[`company${index}`]!);
+}
+
+function hasRange({ used }: FilterShape): boolean {
+  return used.includes("from") || used.includes("to");
+}
+
+/** Rights and filters. Every plan applies all of them, so a plan decides only the speed. */
+function isWanted(eb: Conditions, build: Build): Expression<SqlBool> {
+  const { shape, p } = build;
+  const companies = companiesOf(build);
+  const managed = companies.filter((_, index) => shape.seesAll[index]);
+  const isOwn = isReadBy(eb, p.userId);
+  const isVisible = managed.length > 0 ? eb.or([isOwn, eb("companyId", "in", managed)]) : isOwn;
+  return eb.and([
+    eb("type", "=", sql.lit("tasks")),
+    eb("dueOrder", "is not", null),
+    eb("companyId", "in", companies),
+    ...(managed.length < companies.length ? [isVisible] : []),
+    ...conditionsOf(eb, shape, p),
+  ]);
+}
+
+/** The runs of one index that hold every match. Each is in order of due date. */
+function runsOf(build: Build): { index: RecordIndex; runs: RawBuilder<SqlBool>[] } {
+  const { shape, p } = build;
+  const column = (["projectId", "assigneeId"] as const).find((name) => shape.used.includes(name));
+  const ids = column ? [p[column]] : companiesOf(build);
+  const runs = (ids.length > MAX_MERGED_COMPANIES ? [ids] : ids.map((id) => [id])).flatMap(
+    (owners) =>
+      (shape.status ?? TASK_STATUSES).flatMap((status) =>
+        (hasRange(shape) ? [0, 1] : [0]).map(
+          (span) => sql<SqlBool>`${sql.ref(column ?? "companyId")} in (${sql.join(owners)})
+          and status = ${sql.lit(status)} and status is not null
+          and ("dueOrder", n) > (${p[`after${span}`]}, ${p[`afterN${span}`]})
+          and "dueOrder" <= ${p[`until${span}`]}`,
+        ),
+      ),
+  );
+  return { index: column ? DUE_INDEXES[column] : "tasks_company", runs };
+}
+
+function union<T>(parts: Expression<unknown>[]): RawBuilder<T> {
+  const selects = parts.map((part) => sql`select * from ${part} as part`);
+  return sql.join(selects, sql` union all `) as RawBuilder<T>;
+}
+
+/** The numbers of a few tasks that include every match, read from an index alone. */
+function candidatesOf(build: Build): Expression<number> | undefined {
+  const { db, p, dialect, shape } = build;
+  const has = (...names: FilterShape["used"]): boolean => names.some((n) => shape.used.includes(n));
+  const numbersIn = (index: RecordIndex, ...filters: FilterShape["used"]) =>
+    db
+      .selectFrom(recordsBy({ index }, dialect))
+      .select("n")
+      .where("companyId", "in", companiesOf(build))
+      .where((eb) => eb.and(conditionsOf(eb, { used: filters.filter((name) => has(name)) }, p)));
+
+  if (shape.isSearch) {
+    if (!shape.byDue) return undefined;
+    return sql`(select rowid from search where ${matches(p.pass, dialect)})`;
+  }
+  if (has("completedFrom")) {
+    return sql`${numbersIn("tasks_done", "completedFrom", "completedTo")}`;
+  }
+  if (has("occursFrom")) {
+    return sql`${numbersIn("tasks_calendar", "occursFrom", "occursTo").where((eb) =>
+      eb.and(conditionsOf(eb, { used: [], kinds: shape.kinds }, p)),
+    )}`;
+  }
+  if (!shape.seesAll.includes(true)) {
+    if (!shape.byDue) return undefined;
+    return sql`(select n from readers where "userId" = ${p.userId})`;
+  }
+  if (shape.byDue || !has("projectId", "assigneeId", "overdue", "from")) return undefined;
+  const { index, runs } = runsOf(build);
+  const numbers = db.selectFrom(recordsBy({ index }, dialect)).select("n");
+  return sql`(${union(runs.map((run) => numbers.where(run)))})`;
+}
+
+/** Reads no further than the page needs, so that it is as quick with years of closed tasks. */
+export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dialect) => {
+  const build = { db, p, dialect, shape };
+  const rowsBy = (plan: Parameters<typeof recordsBy>[0]) =>
+    db
+      .selectFrom(recordsBy(plan, dialect))
+      .select(["records.n", "dueOrder", storedJson(dialect)])
+      .where((eb) => isWanted(eb, build))
+      .limit(p.limit)
+      .$castTo<TaskRow>();
+  const newestFirst = (query: ReturnType<typeof rowsBy>, order = "records.n") =>
+    query.where(sql.ref(order), "<", p.beforeN).orderBy(sql.ref(order), "desc");
+
+  const candidates = candidatesOf(build);
+  if (candidates) {
+    const query = rowsBy({ index: "n" }).where("records.n", "in", candidates as never);
+    if (!shape.byDue) return newestFirst(query);
+    return query
+      .where(sql<SqlBool>`("dueOrder", n) > (${p.after0}, ${p.afterN0})`)
+      .orderBy("dueOrder")
+      .orderBy("n");
+  }
+  if (shape.byDue) {
+    const { index, runs } = runsOf(build);
+    const parts = runs.map((run) => rowsBy({ index }).where(run).orderBy("dueOrder").orderBy("n"));
+    const merged = sql<TaskRow>`${union(parts)} order by "dueOrder", n limit ${p.limit}`;
+    return parts.length === 1 ? parts[0]! : { compile: () => merged.compile(db) };
+  }
+  if (shape.isSearch) {
+    const found = rowsBy({ before: "search", index: "n" })
+      .where(matches(p.pass, dialect))
+      .where(sql<SqlBool>`records.n = search.rowid`);
+    return newestFirst(found, "search.rowid");
+  }
+  if (shape.seesAll.includes(true)) return newestFirst(rowsBy({ index: "records_list" }));
+  const own = sql<SqlBool>`readers."userId" = ${p.userId} and records.n = readers.n`;
+  return newestFirst(rowsBy({ before: "readers", index: "n" }).where(own), "readers.n");
+});

@@ -1,0 +1,74 @@
+import { sql } from "kysely";
+import type { Database } from "../db/database";
+import type { Session } from "../db/driver";
+import { lookup, statement } from "../db/statement";
+import type { RecordRow } from "../db/tables";
+import { termsOf } from "./search";
+
+/**
+ * Indexing a task by itself costs more than all the rest of saving it. So a write only queues it,
+ * in the same transaction, and the queue is indexed in bulk: now and then, and before any search.
+ */
+
+/** A prime, so that no regular pattern of writes steps around it. */
+const CHANGES_BETWEEN_RUNS = 101;
+const STEP = 1000;
+
+const enqueue = statement((db, p: { n: number }) =>
+  db
+    .insertInto("unindexed")
+    .values({ n: p.n })
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+const anyQueued = lookup((db) =>
+  db.selectFrom("unindexed").select((eb) => eb.fn.min<number | null>("n").as("n")),
+);
+
+const nextQueued = statement((db) =>
+  db
+    .selectFrom("unindexed")
+    .select((eb) => [
+      "n",
+      eb.selectFrom("records").select("json").whereRef("records.n", "=", "unindexed.n").as("json"),
+    ])
+    .orderBy("n")
+    .limit(sql.lit(STEP)),
+);
+
+const dropTerms = statement((db, p: { n: number }) => ({
+  compile: () =>
+    sql`delete from search where rowid in (select n from unindexed where n <= ${p.n})`.compile(db),
+}));
+
+const insertTerms = statement((db, p: { n: number; terms: string }, dialect) => {
+  const words =
+    dialect === "sqlite" ? p.terms : sql`array_to_tsvector(string_to_array(${p.terms}, ' '))`;
+  return {
+    compile: () => sql`insert into search (rowid, words) values (${p.n}, ${words})`.compile(db),
+  };
+});
+
+const dequeue = statement((db, p: { n: number }) =>
+  db.deleteFrom("unindexed").where("n", "<=", p.n),
+);
+
+export async function indexQueued(tx: Session): Promise<void> {
+  for (let rows = await nextQueued(tx); rows.length > 0; rows = await nextQueued(tx)) {
+    await dropTerms(tx, rows.at(-1)!);
+    for (const { n, json } of rows) {
+      if (json !== null) await insertTerms(tx, { n, terms: termsOf(JSON.parse(json)) });
+    }
+    await dequeue(tx, rows.at(-1)!);
+  }
+}
+
+/** Call it once the row is saved, if the task is new, deleted, or has other words or readers. */
+export async function reindexLater(tx: Session, row: RecordRow): Promise<void> {
+  await enqueue(tx, row);
+  if (row.seq % CHANGES_BETWEEN_RUNS === 0) await indexQueued(tx);
+}
+
+export async function catchUpIndex(db: Database): Promise<void> {
+  if ((await anyQueued(db))!.n !== null) await db.write(indexQueued);
+}
