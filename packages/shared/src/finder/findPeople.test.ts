@@ -26,7 +26,12 @@ describe("trades", () => {
     person("customer", { tags: ["khách hàng"], note: "đang tìm luật sư" }),
     person("named", { name: "Phan Văn Luật" }),
     person("aircon", { name: "Anh Tư máy lạnh" }),
-    person("kites", { note: "làm diều sáo" }),
+    person("clogs", { note: "làm guốc sơn son" }),
+    person("land", { title: "Môi giới", tags: ["đất nền"] }),
+    person("valuer", { title: "Thẩm định viên về giá" }),
+    person("banker", { organization: "Vietcombank" }),
+    person("sleep", { name: "Cô Tám", note: "chuyên trị mất ngủ" }),
+    person("sleepless", { note: "mất ngủ kinh niên" }),
     person("logged", {
       log: [{ date: today, note: "Gọi hỏi thăm, giờ nhận chống thấm sân thượng" }],
     }),
@@ -45,7 +50,9 @@ describe("trades", () => {
     ["tim bac si", ["kids", "heart"]],
     ["thợ xửa điều hoà", ["aircon"]],
     ["cứ mưa là trần nhà ố", ["logged"]],
-    ["ai làm diều sáo", ["kites"]],
+    ["ai làm guốc sơn son", ["clogs"]],
+    ["ai bán đất", ["land"]],
+    ["I have insomnia", ["sleep"]],
     ["ai dạy ca ra tê", ["karate"]],
     ["ai làm pê xê xê xê", ["fire"]],
     ["a cardiologyst please", ["heart"]],
@@ -58,12 +65,18 @@ describe("trades", () => {
   it.each([
     "tìm luật sư",
     "bác sĩ da liễu",
-    "ai làm diều hâu giấy bồi",
+    "ai làm guốc cao gót",
+    "ai bán pháo đất",
+    "it was never done properly",
     "chị Xuyến",
     "xin chào",
     "",
   ])("finds nobody for %j", (question) => {
     expect(idsFor(people, question)).toEqual([]);
+  });
+
+  it("puts the answer to a story before those who act in it", () => {
+    expect(idsFor(people, "the bank wants to know what the factory is worth")[0]).toBe("valuer");
   });
 
   it("reads decomposed accents as composed ones", () => {

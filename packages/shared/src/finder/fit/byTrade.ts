@@ -8,7 +8,8 @@ export function tradeFit(weights: ReadonlyMap<string, number>, profile: Profile)
   let fit: Fit | undefined;
   for (const { hit, weight } of meaningOf(profile).skills) {
     let wanted = 0;
-    for (const trade of lineageOf(hit.cue.trade)) {
+    // Curing what a doctor cures does not make someone a doctor.
+    for (const trade of hit.cue.kind === "needs" ? [hit.cue.trade] : lineageOf(hit.cue.trade)) {
       if (weights.get(trade) === 0) break;
       wanted = Math.max(wanted, weights.get(trade) ?? 0);
     }

@@ -18,7 +18,7 @@ export function wordFit(
     if (
       !echo ||
       !isTelling(echo, chunk, chunks.length === 1) ||
-      (mustBeWhole && echo.run < Math.min(3, chunk.words.length))
+      (mustBeWhole && echo.run < 3 && echo.share < 0.99)
     )
       continue;
     fit ??= { profile, score: 0, ranges: [] };

@@ -5,7 +5,9 @@ import type { Subject } from "../question/readQuestion";
 import { areKindred } from "../reading/hierarchy";
 import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
+import { isWithin } from "../reading/spans";
 import { isCapitalised } from "../reading/words";
+import { fragmentFits } from "./byFragments";
 import { chunkAsName, fullNameFit, nameFit } from "./byName";
 import { mayFit, tradeFit } from "./byTrade";
 import { storyFits, wordFit } from "./byWords";
@@ -17,7 +19,10 @@ type Profiles = readonly Profile[];
 /** Everyone who fits a subject, each once. */
 export function fitsOf(subject: Subject, profiles: Profiles): Fit[] {
   const best = new Map<Profile, Fit>();
-  for (const fit of search(subject, profiles)) {
+  const [trade] = subject.wants.trades;
+  const found = search(subject, profiles);
+  const isUnanswered = found.length === 0 && trade && !subject.name && !subject.speciality;
+  for (const fit of isUnanswered ? fragmentFits(trade, profiles) : found) {
     if (fit.score > (best.get(fit.profile)?.score ?? 0)) best.set(fit.profile, fit);
   }
   const fits = [...best.values()].map((fit) => withContext(fit, subject));
@@ -80,7 +85,19 @@ function ofTradeOrWords(subject: Subject, profiles: Profiles): Fit[] {
   const asked =
     fits.length > 0 ? subject.leftovers.filter(({ words }) => words.length > 1) : literal;
   const echoes = each(profiles, (profile) => wordFit(asked, profile, true));
-  return [...fits, ...echoes.map((fit) => ({ ...fit, score: fit.score / 2 }))];
+  return [
+    ...fits,
+    ...echoes
+      .filter((fit) => fits.length > 0 || !isOtherTrade(fit))
+      .map((fit) => ({ ...fit, score: fit.score / 2 })),
+  ];
+}
+
+/** The words were understood in the record too, as something else: "cho thuê xe máy" sells none. */
+function isOtherTrade({ profile, ranges }: Fit): boolean {
+  return meaningOf(profile).skills.some(
+    ({ hit }) => hit.spans.length > 1 && ranges.every((range) => isWithin(range, hit.spans)),
+  );
 }
 
 function named(name: Name, subject: Subject, profiles: Profiles): Fit[] {

@@ -12,7 +12,9 @@ it("refers only to trades and groups that exist", () => {
   const groups = trades.flatMap((trade) =>
     [...CUE_KINDS, "clues"].flatMap((kind) => trade[kind]?.match(/(?<=@)\w+/g) ?? []),
   );
-  expect(groups.filter((name) => !(name in GROUPS) && name !== "abroad")).toEqual([]);
+  expect(
+    groups.filter((name) => !(name in GROUPS) && !["abroad", "inland"].includes(name)),
+  ).toEqual([]);
 });
 
 it("finds each trade by its name in the other language", () => {

@@ -22,7 +22,7 @@ export interface Trade {
   names?: string;
   /** What they deal in. */
   topics?: string;
-  /** Problems that call for them. In a record these say nothing about its person's trade. */
+  /** Problems that call for them. In a record they count only as a title or after a word like "chữa". */
   needs?: string;
   /** Plain phrases that turn up when such a problem is told. They add up; one seldom decides. */
   clues?: string;

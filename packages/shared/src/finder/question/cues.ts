@@ -1,5 +1,6 @@
 import { TRADES } from "../knowledge/trades";
-import { endOf, findHits, type Hit, startOf } from "../reading/hits";
+import { areKindred } from "../reading/hierarchy";
+import { endOf, findHits, type Hit, hitCovers, startOf } from "../reading/hits";
 import { covers, isA, isWithin, lengthOf, type Span } from "../reading/spans";
 import { isCapitalised } from "../reading/words";
 import { type Draft, follows, isOpen, spansOf } from "./draft";
@@ -10,15 +11,19 @@ export interface ScoredHit extends Hit {
   score: number;
   /** It follows words such as "tìm" or "who". */
   isRequested: boolean;
+  /** It may be only a part of the story, as the bank is in "the bank wants a valuation". */
+  isIncidental: boolean;
 }
 
 const KIND_SCORE = { names: 3, needs: 2.7, topics: 2 };
 
 export function hitsOf(draft: Draft): Hit[] {
   const usable = draft.spans.filter((span) => span.phrase.isContent && isOpen(draft, span));
-  return findHits(draft.words, draft.spans, usable, { withNeeds: true, slack: 0 }).filter(
+  return findHits(draft.words, draft.spans, usable, { allowsNeed: () => true, slack: 0 }).filter(
     (hit) =>
-      hit.gap < 12 && !(hit.size === 1 && (isFillerToo(draft, hit) || isInProperName(draft, hit))),
+      hit.gap < 12 &&
+      !isModifier(draft, hit) &&
+      !(hit.size === 1 && (isFillerToo(draft, hit) || isInProperName(draft, hit))),
   );
 }
 
@@ -48,6 +53,21 @@ function isInProperName({ words }: Draft, { subject: { from } }: Hit): boolean {
     words[index]!.spelling.isSyllable &&
     isCapitalised(words[index]!);
   return isProper(from) && (isProper(from - 1) || isProper(from + 1));
+}
+
+/** A Vietnamese compound starts with what it is: whoever sells "pháo đất" sells no land. */
+function isModifier(draft: Draft, hit: Hit): boolean {
+  const { cue, subject } = hit;
+  const { from } = subject;
+  const isSyllable = lengthOf(subject) === 1 && draft.words[from]!.spelling.isSyllable;
+  if (cue.kind !== "topics" || !isSyllable || hitCovers(hit, from - 1)) return false;
+  const chunk = chunksOf(draft).find((found) => covers(found, from));
+  if (!chunk?.isObject || chunk.from === from || chunk.words.length > 3) return false;
+  return !draft.spans.some(
+    (span) =>
+      span.to === from &&
+      (isA(span, "@portion") || span.phrase.cues.some(({ trade }) => areKindred(trade, cue.trade))),
+  );
 }
 
 function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
@@ -88,7 +108,23 @@ function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
   const isOwn =
     follows(draft, start, "@owner") || spansOf(draft, "@mine").some((span) => span.from === end);
   if (isOwn && hit.cue.kind !== "needs") score -= 1.2;
-  return { ...hit, score, isRequested };
+  const isActor =
+    !isRequested &&
+    hit.cue.kind !== "needs" &&
+    spansOf(draft, "@acts").some((span) => span.from === end);
+  const isIncidental = isActor || (!isRequested && isStraySyllables(draft, hit));
+  return { ...hit, score: score - (isIncidental ? 1 : 0), isRequested, isIncidental };
+}
+
+/** In a sentence without accents, "vet" is more likely "vết" and "cai" "cái". */
+function isStraySyllables({ words }: Draft, { spans }: Hit): boolean {
+  return (
+    words.length > 6 &&
+    spans.every(
+      (span) =>
+        lengthOf(span) === 1 && words[span.from]!.isBare && words[span.from]!.spelling.isSyllable,
+    )
+  );
 }
 
 /** "Ban do" may be "bản đồ", or only "bán đồ". */

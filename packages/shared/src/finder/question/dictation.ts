@@ -38,6 +38,13 @@ const LETTERS: Record<string, string> = {
   ít: "x",
 };
 
+/** In a longer one, an unknown word is mostly a real word: "properly" is not "property". */
+const SHORT_QUESTION = 3;
+
+/** English joins a thing to its trade: "shoemaker", "pawnshop". */
+const COMPOUND =
+  /^([a-z]{3,})(maker|making|shop|store|seller|builder|keeper|smith|monger|master|work)$/;
+
 /** Repairs what dictation and hasty typing do to whole words. */
 export function tidied(
   words: readonly Word[],
@@ -57,9 +64,13 @@ export function tidied(
       at += size;
     } else {
       const isName = isCapitalised(word) && at > 0;
-      const meant =
-        word.spelling.isSyllable || isName ? undefined : nearestKnown(word.spelling.plain);
-      result.push(meant && !isInRecords(word) ? { ...word, spelling: speller(meant) } : word);
+      const meant = word.spelling.isSyllable || isName ? [] : meantBy(word, words.length);
+      const known = meant.map((text) => ({
+        ...word,
+        written: meant.length > 1 ? text : word.written,
+        spelling: speller(text),
+      }));
+      result.push(...(known.length > 0 && !isInRecords(word) ? known : [word]));
       at++;
     }
   }
@@ -80,16 +91,27 @@ function spelledOut(
   return letters.length > 2 ? [letters.length, letters.toUpperCase()] : undefined;
 }
 
+/** The known words that an unknown one stands for, if any. */
+function meantBy({ spelling: { plain } }: Word, questionLength: number): string[] {
+  const { vocabulary, tradeWords } = lexicon();
+  if (plain.length < 5 || plain.length > 24 || vocabulary.has(plain) || plain.endsWith("ly"))
+    return [];
+  const [, thing = "", doer = ""] = COMPOUND.exec(plain) ?? [];
+  if (vocabulary.has(thing)) return [thing, doer];
+  return nearestKnown(plain, questionLength > SHORT_QUESTION ? tradeWords : vocabulary);
+}
+
 /** A long word a letter or two away from a known one: "acountant". */
-function nearestKnown(word: string): string | undefined {
-  const { vocabulary } = lexicon();
-  if (word.length < 5 || word.length > 24 || vocabulary.has(word)) return undefined;
-  const alike = [...vocabulary].filter(
+function nearestKnown(word: string, among: ReadonlySet<string>): string[] {
+  const alike = [...among].filter(
     (known) => known.length > 5 && known.startsWith(word.slice(0, word.length > 7 ? 2 : 3)),
   );
   const near = SearchableMap.from(alike.map((known) => [known, true])).fuzzyGet(
     word,
     word.length > 10 ? 3 : word.length > 7 ? 2 : 1,
   );
-  return [...near].sort((a, b) => a[1][1] - b[1][1])[0]?.[0];
+  return [...near]
+    .sort((a, b) => a[1][1] - b[1][1])
+    .slice(0, 1)
+    .map(([known]) => known);
 }

@@ -3,7 +3,7 @@ import { lexicon, liesIn } from "../reading/lexicon";
 import { meaningOf } from "../reading/meaning";
 import { fieldAt, type Profile } from "../reading/profile";
 import { lengthOf, type Span, standsAlone } from "../reading/spans";
-import { isCapitalised } from "../reading/words";
+import { hasAccent, isCapitalised } from "../reading/words";
 import type { Condition } from "./condition";
 import { type Draft, follows, isOpen, take } from "./draft";
 
@@ -18,11 +18,17 @@ export function placeSpansOf(draft: Draft): Span[] {
     if (!span.phrase.place || !isOpen(draft, span) || !standsAlone(span, draft.spans)) return false;
     const isIntroduced = follows(draft, span.from, "@at") || follows(draft, span.from, "@towards");
     if (isIntroduced) return true;
-    if (span.likeness === "slip") return draft.words.length === span.to;
+    const word = draft.words[span.from]!;
+    // Among accented words, "hai phòng" is two rooms.
+    const isDoubtful =
+      span.likeness === "slip" ||
+      (span.likeness === "guess" &&
+        !isCapitalised(word) &&
+        draft.words.slice(span.from, span.to).some(({ spelling }) => hasAccent(spelling)));
+    if (isDoubtful) return draft.words.length === span.to;
     if (follows(draft, span.from, "@honorific")) return false;
     if (lengthOf(span) > 1) return true;
     // "Vinh" and "Mỹ" are also names, and "hàn" and "pháp" everyday words.
-    const word = draft.words[span.from]!;
     if (!word.spelling.isSyllable || span.phrase.place === "Huế") return true;
     const opensRequest = span.from === 0 || follows(draft, span.from, "@request");
     return isCapitalised(word) && !opensRequest && liesIn(span.phrase.place, ABROAD);

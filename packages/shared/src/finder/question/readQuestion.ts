@@ -67,12 +67,13 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
   ];
   const name = takeName(draft, isKnownName);
   const hits = hitsOf(draft);
+  const isProblem = hits.some(({ cue }) => cue.kind === "needs");
   const isAboutTravel = hits.some(({ cue }) => lineageOf(cue.trade).has("crossBorder"));
   const places = takePlaces(draft, isAboutTravel, (span) =>
     hits.some((hit) => hit.spans.length > 1 && hit.spans.includes(span)),
   );
   // In a told problem, "kẹt ở Cát Lái" is where it happened.
-  const others = hits.some(({ cue }) => cue.kind === "needs") ? [] : takeUnlistedPlace(draft);
+  const others = isProblem ? [] : takeUnlistedPlace(draft);
   const wants = wantsOf(draft);
   const chunks = chunksOf(draft);
   const leftovers = chunksOf(draft, (index) => wants.main.some((hit) => hitCovers(hit, index)));

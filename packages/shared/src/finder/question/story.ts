@@ -1,8 +1,16 @@
 import { TRADES } from "../knowledge/trades";
 import { lineageOf } from "../reading/hierarchy";
-import { isA, lengthOf, overlaps, type Range, type Span, standsAlone } from "../reading/spans";
+import {
+  isA,
+  lengthOf,
+  overlaps,
+  type Range,
+  readingsOf,
+  type Span,
+  standsAlone,
+} from "../reading/spans";
 import type { ScoredHit } from "./cues";
-import { type Draft, isOpen, spansOf } from "./draft";
+import { type Draft, follows, isOpen, spansOf } from "./draft";
 
 /** One clue that few trades share, or two weak ones. */
 const LEAST_SCORE = 0.68;
@@ -24,12 +32,12 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
     tallies.set(trade, tally);
   }
 
-  for (const { cue, spans, score, isRequested } of hits) {
-    // A thing that a story only mentions is often its setting.
+  for (const { cue, spans, size, score, isRequested } of hits) {
+    if (size === 1 && isInLongerClue(draft, spans[0]!)) continue;
     const isPassedOver =
       !isRequested && hits.some((other) => other.isRequested && !TRADES[other.cue.trade]?.kind);
-    const isMention = cue.kind === "topics" && !isRequested && !isWished(draft, spans[0]!);
-    const first = isMention ? score - (isSetting(draft, spans[0]!) ? 1.45 : 0.8) : score;
+    const isThing = cue.kind === "topics" && !isRequested;
+    const first = score + (isThing ? standingOf(draft, spans[0]!) : 0);
     if (TRADES[cue.trade]?.kind !== "tie")
       vote(cue.trade, spans, first - (isPassedOver ? 0.6 : 0), 0.9);
   }
@@ -37,7 +45,9 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
     const { clues } = span.phrase;
     const isTelling = lengthOf(span) > 1 || !draft.words[span.from]!.spelling.isSyllable;
     const weight =
-      ((isTelling ? 1.35 : 0.8) * (isWished(draft, span) ? 1.5 : 1)) / clues!.size ** 0.2;
+      ((isTelling ? 1.35 : 0.8) * (isWished(draft, span) ? 1.5 : 1)) /
+      clues!.size ** 0.2 /
+      readingsOf(span, draft.spans) ** 0.3;
     for (const [trade, strength] of clues!)
       vote(trade, [span], weight * strength, weight * strength);
   }
@@ -58,6 +68,20 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
   );
 }
 
+/** A thing that is lacking answers the problem; one that is only mentioned seldom does. */
+function standingOf(draft: Draft, thing: Range): number {
+  if (follows(draft, thing.from, "@missing")) return 1.2;
+  if (isWished(draft, thing) || isInTrouble(draft, thing)) return 0;
+  return isSetting(draft, thing) ? -1.45 : -0.8;
+}
+
+function isInTrouble(draft: Draft, thing: Range): boolean {
+  return (
+    !isSetting(draft, thing) &&
+    spansOf(draft, "@broken").some(({ from }) => from >= thing.to && from - thing.to < 2)
+  );
+}
+
 function isSetting(draft: Draft, { from }: Range): boolean {
   return (
     spansOf(draft, "@scene").some((span) => span.from === from) ||
@@ -74,9 +98,23 @@ function cluesOf(draft: Draft): Span[] {
     .filter((span) => span.phrase.clues && span.likeness !== "slip" && isOpen(draft, span))
     .filter(
       (span) =>
-        lengthOf(span) > 1 || (standsAlone(span, draft.spans) && !isCommonWord(draft, span)),
+        lengthOf(span) > 1 ||
+        (standsAlone(span, draft.spans) &&
+          !isInLongerClue(draft, span) &&
+          !isCommonWord(draft, span)),
     )
     .sort((a, b) => lengthOf(b) - lengthOf(a));
+}
+
+/** "Sữa" in "ọc sữa" is no clue to a dairy. */
+function isInLongerClue(draft: Draft, span: Span): boolean {
+  return draft.spans.some(
+    (other) =>
+      other.phrase.clues &&
+      other.likeness !== "slip" &&
+      lengthOf(other) > 1 &&
+      overlaps(other, span),
+  );
 }
 
 /** Without accents, "tim" is far more often "tìm" than the heart. */

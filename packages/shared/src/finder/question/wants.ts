@@ -2,7 +2,7 @@ import { TRADES } from "../knowledge/trades";
 import { lineageOf } from "../reading/hierarchy";
 import { endOf, type Hit, hitCovers, startOf } from "../reading/hits";
 import { listOf } from "../reading/lexicon";
-import { isWithin } from "../reading/spans";
+import { isA, isWithin } from "../reading/spans";
 import { isCapitalised } from "../reading/words";
 import { type ScoredHit, scoredHitsOf } from "./cues";
 import { type Draft, spansOf } from "./draft";
@@ -61,8 +61,10 @@ export function wantsOf(draft: Draft): Wants {
 function tellsAStory(draft: Draft, top: ScoredHit | undefined): boolean {
   const rest = chunksOf(draft, (index) => top !== undefined && hitCovers(top, index));
   const size = rest.reduce((sum, { words }) => sum + words.length, 0);
+  if (top?.isIncidental) return true;
   if (top && !TRADES[top.cue.trade]?.kind) {
-    return top.cue.kind === "needs" || (top.cue.kind === "topics" && !top.isRequested && size > 1);
+    const isTold = size > 1 || spansOf(draft, "@broken").length > 0;
+    return top.cue.kind === "needs" || (top.cue.kind === "topics" && !top.isRequested && isTold);
   }
   if (
     top &&
@@ -72,7 +74,10 @@ function tellsAStory(draft: Draft, top: ScoredHit | undefined): boolean {
     size < 4
   )
     return false;
-  const isAskedOutright = spansOf(draft, "@request").some(({ to }) => to <= (rest[0]?.from ?? 0));
+  // "Cần làm hồ sơ năng lực" asks for a thing, where "ai" and "tìm" ask for a person.
+  const isAskedOutright = spansOf(draft, "@request").some(
+    (span) => span.to <= (rest[0]?.from ?? 0) && !isA(span, "@need"),
+  );
   if (!top && rest.length > 0 && rest.every((chunk) => isAllClues(chunk, draft))) return true;
   // "Ai làm …" names a trade, even one that the tables lack.
   if (isAskedOutright && rest[0]?.isObject && size < 6) return false;

@@ -18,7 +18,8 @@ export interface Hit {
 export const OTHER_TEXT_GAP = 30;
 
 interface HitOptions {
-  withNeeds: boolean;
+  /** Whether a problem told at this span counts. */
+  allowsNeed: (subject: Span, cue: Cue) => boolean;
   /** How much looser than the tightest reading of a subject another reading may be. */
   slack: number;
 }
@@ -28,7 +29,7 @@ export function findHits(
   words: readonly Word[],
   spans: readonly Span[],
   usable: readonly Span[],
-  { withNeeds, slack }: HitOptions,
+  { allowsNeed, slack }: HitOptions,
 ): Hit[] {
   const byTerm = new Map<string, Span[]>();
   for (const span of usable) {
@@ -41,7 +42,7 @@ export function findHits(
   const hits: Hit[] = [];
   for (const subject of usable) {
     for (const cue of subject.phrase.cues) {
-      if (cue.kind === "needs" && !withNeeds) continue;
+      if (cue.kind === "needs" && !allowsNeed(subject, cue)) continue;
       const hit = complete(cue, subject, byTerm, words, spans);
       if (hit) hits.push(hit);
     }

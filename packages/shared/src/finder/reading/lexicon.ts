@@ -39,6 +39,8 @@ export interface Lexicon {
   root: Branch;
   /** Every word of every phrase, without accents. */
   vocabulary: Set<string>;
+  /** Those of them that are in the name of a trade. */
+  tradeWords: Set<string>;
   shortWords: Set<string>;
   areaOf: Map<string, string>;
   /** For each trade, the phrases of which a record needs one to have it. */
@@ -67,6 +69,7 @@ function build(): Lexicon {
   const result: Lexicon = {
     root: {},
     vocabulary: new Set(),
+    tradeWords: new Set(),
     shortWords: new Set(listOf(SHORT_WORDS)),
     areaOf: new Map(),
     subjects: new Map(Object.keys(TRADES).map((id) => [id, []])),
@@ -103,7 +106,9 @@ function build(): Lexicon {
         if (part !== cue.parts.at(-1)) continue;
         for (const phrase of fillers) {
           phrase.cues.push(cue);
-          if (kind !== "needs") result.subjects.get(trade)!.push(phrase);
+          if (kind === "names")
+            for (const { plain } of phrase.spellings) result.tradeWords.add(plain);
+          if (kind !== "needs" || cue.parts.length === 1) result.subjects.get(trade)!.push(phrase);
           const isTelling =
             !phrase.place && (phrase.spellings.length > 1 || !phrase.spellings[0]!.isSyllable);
           if (kind === "needs" && cue.parts.length > 1 && isTelling)
@@ -146,10 +151,11 @@ function build(): Lexicon {
       for (const text of [place, ...aliases]) phraseOf(text).place = place;
     }
   }
-  const foreign = [...phrases.values()].filter(
-    ({ place }) => place && liesIn(place, ABROAD, result),
-  );
-  addGroups({ ...GROUPS, abroad: foreign.map(({ text }) => text).join(", ") }, true);
+  const namesOf = (area: string): string =>
+    [...phrases.values()]
+      .flatMap(({ place, text }) => (place && liesIn(place, area, result) ? text : []))
+      .join(", ");
+  addGroups({ ...GROUPS, abroad: namesOf(ABROAD), inland: namesOf("Việt Nam") }, true);
   for (const [id, trade] of Object.entries(TRADES)) {
     for (const label of new Set([trade.vi, trade.en])) addCue(id, "names", label);
     for (const kind of CUE_KINDS) for (const text of listOf(trade[kind])) addCue(id, kind, text);

@@ -5,7 +5,7 @@ import { areKindred } from "./hierarchy";
 import { findHits, type Hit, OTHER_TEXT_GAP } from "./hits";
 import { fieldAt, type Profile } from "./profile";
 import { isOwnName, isProperName } from "./properNames";
-import { findSpans, type Span, standsAlone } from "./spans";
+import { findSpans, isA, type Span, standsAlone } from "./spans";
 
 /** What a record says about its person. */
 export interface Meaning {
@@ -57,12 +57,23 @@ function read(profile: Profile): Meaning {
     const aboutWork = usable.filter(
       (span) => fieldAt(profile, span.from) !== "city" && !isProperName(span, profile, spans),
     );
-    const hits = findHits(words, spans, aboutWork, { withNeeds: false, slack: 10 });
+    const hits = findHits(words, spans, aboutWork, {
+      allowsNeed: (span, { parts }) => parts.length === 1 && isOffered(span, spans, profile),
+      slack: 10,
+    });
     const isOpening = hits[0] && hits[0].subject.from < PASSAGE_WORDS;
     if (isOpening && fieldAt(profile, hits[0]!.subject.from) !== "log") standing = hits;
     meaning.skills.push(...hits.map((hit) => ({ hit, weight: weightOf(hit, standing, profile) })));
   }
   return meaning;
+}
+
+/** "Chuyên trị mất ngủ" offers a cure; a bare "mất ngủ" in a note is the person's own trouble. */
+function isOffered(problem: Span, spans: readonly Span[], profile: Profile): boolean {
+  return (
+    fieldAt(profile, problem.from) === "title" ||
+    spans.some((span) => span.to === problem.from && isA(span, "@treats"))
+  );
 }
 
 /** The record itself, then each log entry apart, so that years of them cost no more than their length. */
@@ -80,6 +91,7 @@ function weightOf(hit: Hit, hits: readonly Hit[], profile: Profile): number {
   const field = fieldAt(profile, hit.subject.from);
   const isRemark = field === "note" || field === "log";
   let weight = FIELD_WEIGHT[field];
+  if (hit.cue.kind === "needs") weight *= 0.7;
   if (hit.gap === OTHER_TEXT_GAP) weight *= 0.9;
   if (hit.size === 1 && hit.subject.likeness === "guess") weight *= 0.8;
   if (hit.size === 1 && hit.cue.kind === "topics" && isRemark) weight *= 0.85;

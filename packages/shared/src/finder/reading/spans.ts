@@ -67,6 +67,13 @@ export function overlaps(a: Range, b: Range): boolean {
   return a.from < b.to && b.from < a.to;
 }
 
+/** How many different words a lone syllable without accents may be: "tang" is "tầng", "tặng"… */
+export function readingsOf(span: Span, spans: readonly Span[]): number {
+  return lengthOf(span) > 1
+    ? 1
+    : spans.filter(({ from, to }) => from === span.from && to === span.to).length;
+}
+
 export function isWithin(range: Range, others: readonly Range[]): boolean {
   for (let index = range.from; index < range.to; index++) {
     if (!others.some((other) => covers(other, index))) return false;
@@ -105,12 +112,16 @@ export function standsAlone(
 
 function isEclipsedBy(span: Span, other: Span, spans: readonly Span[]): boolean {
   if (!overlaps(span, other) || !other.phrase.isCompound) return false;
-  if (other.likeness === "slip" && !span.phrase.isContent) return false;
+  if (other.likeness === "slip" && !(span.phrase.isContent && decidesAlone(other))) return false;
   const [first, second] = span.from < other.from ? [span, other] : [other, span];
   if (first.from < second.from && first.to < second.to && yieldsTo(first, second, spans))
     return span === first;
   const lead = lengthOf(other) - lengthOf(span);
   return lead > 0 || (lead === 0 && other.from < span.from);
+}
+
+function decidesAlone({ phrase }: Span): boolean {
+  return phrase.place !== undefined || phrase.cues.some(({ parts }) => parts.length === 1);
 }
 
 /** "Bán xe nâng" reads better as "bán" and "xe nâng" than as "bán xe" and a stray "nâng". */

@@ -89,7 +89,11 @@ function spell(written: string, baseFormOf = (word: string): string => word): Sp
 
 /** No Vietnamese syllable ends in s, so this touches English alone. */
 function singular(word: string): string {
-  if (word.length < 4 || !word.endsWith("s") || /(?:ss|us|is|news|glasses)$/.test(word))
+  if (
+    word.length < 4 ||
+    !word.endsWith("s") ||
+    /(?:ss|us|is|news|glasses|customs|goods|piles|securities)$/.test(word)
+  )
     return word;
   if (word.length > 4 && word.endsWith("ies")) return `${word.slice(0, -3)}y`;
   return word.slice(0, /(?:ss|sh|x|[^a]ch|oach)es$/.test(word) ? -2 : -1);

@@ -91,7 +91,8 @@ export const LANGUAGES: Trades = {
     is: "english, languageTeacher",
     names: "@teach + @english",
     topics: "trung tâm/center/centre + @english, tesol, celta, esl",
-    needs: "@learn + @english",
+    needs: `@learn + @english,
+      tây/người nước ngoài/khách nước ngoài/foreigners + ú ớ/không nói được/không nghe được/ấp úng/ngại nói`,
     clues: "phát âm, ngữ pháp, từ vựng, giao tiếp, ấp úng, pronunciation, grammar",
   },
   englishInterpreter: {
