@@ -7,6 +7,10 @@ export function fold(text: string): string {
   return text.toLowerCase().normalize("NFD").replace(COMBINING_MARKS, "").replaceAll("đ", "d");
 }
 
+export function writtenWords(text: string): string[] {
+  return text.normalize("NFC").match(WORD) ?? [];
+}
+
 export function foldedWords(text: string): string[] {
   return fold(text).match(WORD) ?? [];
 }

@@ -21,7 +21,7 @@ export interface Asking {
 
 const NO_MODEL: Bilingual = {
   en: "No language model is connected to this server, so I cannot answer that.",
-  vi: "Máy chủ chưa kết nối mô hình ngôn ngữ nào nên chưa trả lời được câu này.",
+  vi: "Tôi chưa trả lời được câu này vì máy chủ của công ty chưa kết nối mô hình ngôn ngữ.",
 };
 const MODEL_FAILED: Bilingual = {
   en: "The language model did not answer. Please try again later.",
@@ -29,7 +29,7 @@ const MODEL_FAILED: Bilingual = {
 };
 const TRY_SUGGESTIONS: Bilingual = {
   en: "The suggested questions are answered straight from your records.",
-  vi: "Các câu hỏi gợi ý thì vẫn trả lời được ngay từ dữ liệu của bạn.",
+  vi: "Bạn hãy thử các câu hỏi gợi ý bên dưới.",
 };
 const BUILT_IN_INSTEAD: Bilingual = {
   en: "(The language model did not answer, so this is the built-in answer.)",

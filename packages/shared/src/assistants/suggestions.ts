@@ -13,6 +13,7 @@ export const SUGGESTIONS: Record<Domain, Bilingual[]> = {
   family: [
     { en: "When is the next exam?", vi: "Kỳ thi sắp tới là khi nào?" },
     { en: "What classes are there today?", vi: "Hôm nay các con học gì?" },
+    { en: "Who collects the children today?", vi: "Hôm nay ai đón con, lúc mấy giờ?" },
     { en: "What classes are there tomorrow?", vi: "Ngày mai các con học gì?" },
     { en: "Which events are coming up?", vi: "Sắp tới có sự kiện gì?" },
   ],

@@ -41,11 +41,17 @@ const RECORDS = {
   },
   family: {
     members: [
-      { id: "an", name: "An" },
+      {
+        id: "an",
+        name: "An",
+        breaks: [
+          { id: crypto.randomUUID(), name: "Nghỉ Tết", from: "2027-02-01", to: "2027-02-14" },
+        ],
+      },
       { id: "mai", name: "Mai" },
     ],
     classes: [
-      { ...lesson, id: "maths", memberId: "an", subject: "Toán" },
+      { ...lesson, id: "maths", memberId: "an", subject: "Toán", collector: "Bà" },
       { ...lesson, id: "art", memberId: "mai", subject: "Vẽ", weekday: 4 },
       {
         ...lesson,
@@ -125,6 +131,10 @@ test.each([
   ["family", "Khi nào Mai thi?", ["later"]],
   ["family", "Ngày mai Mai học gì?", ["art"]],
   ["family", "What classes are there today?", ["maths"]],
+  ["family", "Thứ 5 có học không?", ["art"]],
+  ["family", "Thứ 4 tuần sau An học gì?", ["maths"]],
+  ["family", "Chiều mai An có học không?", []],
+  ["family", "thu 5 co hoc khong", ["art"]],
   ["personal", "Who should I contact?", ["d"]],
 ])("%s: %s", (domain, text, ids) => {
   expect(ask(domain, text).refs.map(({ id }) => id)).toEqual(ids);
@@ -135,6 +145,10 @@ test.each([
   ["work", "What do I have today?", "Still overdue from before: 1."],
   ["family", "When is the next exam?", "An: Toán, 16 Jan 2027 (10 days left)"],
   ["family", "Giỗ ông nội là ngày nào?", "18 Jul 2027"],
+  ["family", "Mấy giờ tan học?", "An: 07:45, Bà collects"],
+  ["family", "Ngày mai ai đón con?", "Mai: 07:45, nobody is named"],
+  ["family", "Tết con được nghỉ từ ngày nào?", "An: 1 Feb 2027 (26 days left) – 14 Feb 2027"],
+  ["personal", "Tiền ăn uống tháng này", "Spent this month: 1,500,000"],
   ["personal", "How much did I spend this month?", "1,750,000"],
   ["personal", "Tháng trước chi bao nhiêu cho ăn uống?", "9,000,000"],
 ])("%s: %s gives %s", (domain, text, expected) => {
@@ -151,6 +165,8 @@ test.each([
   ["work", "Việc nào chưa quá hạn?"],
   ["work", "Việc nào không quá hạn?"],
   ["work", "Hùng có việc gì quá hạn?"],
+  ["family", "Thứ 2 tuần trước An học gì?"],
+  ["family", "Khi nào nghỉ hè?"],
   ["family", "How can An do better in exams?"],
 ])("%s does not answer something else for “%s”", (domain, text) => {
   expect(ask(domain, text)).toBeUndefined();

@@ -1,12 +1,10 @@
 import { counted } from "@nhip/shared/assistants/replyStyles";
-import { eachDay } from "@nhip/shared/days";
 import { upcomingEvents } from "@nhip/shared/events/dates";
 import { upcomingExams } from "@nhip/shared/family/exams";
-import { lessonsOn } from "@nhip/shared/family/lessons";
-import type { Inquiry } from "../inquiry";
-import { isIn, period, takePeriod } from "./periods";
-import type { Question } from "./question";
-import { countdown, dayText, refTo, scope, type Topic } from "./wording";
+import { takeMembers } from "./members";
+import { isIn, takeComingPeriod } from "./periods";
+import { SCHOOL_TOPICS } from "./school";
+import { countdown, refTo, scope, type Topic } from "./wording";
 
 const EVENT_WORDS = {
   birthday: "sinh nhật,birthdays,birthday",
@@ -24,28 +22,10 @@ const EVENT_NAMES = {
 };
 const SOONEST = "tiếp theo,gần nhất,bao lâu,soonest,long,until,days,left";
 
-interface Members {
-  named: string[];
-  includes(record: { memberId: string }): boolean;
-  /** "An: ", to go before a subject. */
-  prefix(record: { memberId: string }): string;
-}
-
-function takeMembers(question: Question, { records }: Inquiry): Members {
-  const names = new Map(records.members?.map(({ id, name }) => [id, name]));
-  const named = question.takeNames(names.values(), true);
-  question.take("kids,children");
-  return {
-    named,
-    includes: ({ memberId }) => named.length === 0 || named.includes(names.get(memberId) ?? ""),
-    prefix: ({ memberId }) => (names.has(memberId) ? `${names.get(memberId)}: ` : ""),
-  };
-}
-
 const exams: Topic = (question, inquiry) => {
   const { records, today, locale } = inquiry;
   if (!question.take("kỳ thi,kì thi,bài kiểm tra,kiểm tra,thi,exams,exam,tests,test")) return;
-  const within = takePeriod(question, today);
+  const within = takeComingPeriod(question, today);
   question.take(SOONEST);
   const members = takeMembers(question, inquiry);
   const subjects = question.takeNames(records.exams?.map(({ subject }) => subject) ?? []);
@@ -70,39 +50,11 @@ const exams: Topic = (question, inquiry) => {
   };
 };
 
-const lessons: Topic = (question, inquiry) => {
-  const { records, today, locale } = inquiry;
-  const onlyExtra = question.take("học thêm,extra");
-  const words = "thời khóa biểu,buổi,tiết,học,classes,class,lessons,timetable,study";
-  if (!question.take(words) && !onlyExtra) return;
-  const within = takePeriod(question, today) ?? period("today", today);
-  const members = takeMembers(question, inquiry);
-  const days = eachDay(within.from, within.to);
-  if (days.length > 7) return;
-  const classes = (records.classes ?? []).filter(
-    (session) => members.includes(session) && (!onlyExtra || session.kind === "extra"),
-  );
-  const found = days.flatMap((day) => lessonsOn({ members: records.members ?? [], classes }, day));
-  const headline = {
-    en: `${found.length ? counted(found.length, "class", "classes") : "No classes"} ${within.name.en}`,
-    vi: `${found.length ? `Có ${found.length}` : "Không có"} tiết học trong ${within.name.vi}`,
-  };
-  const extra = onlyExtra && { en: "extra classes", vi: "học thêm" }[locale];
-  return {
-    headline: `${headline[locale]}${scope(...members.named, extra)}.`,
-    items: found.map(({ session, date, startTime, endTime }) => ({
-      text: `${days.length > 1 ? `${dayText(date, locale)} ` : ""}${startTime}–${endTime} ${members.prefix(session)}${session.subject}`,
-      detail: [session.place, session.teacher],
-      ref: refTo("classes", session.id, "subject", session.subject),
-    })),
-  };
-};
-
 const events: Topic = (question, inquiry) => {
   const { records, today, locale } = inquiry;
   const kind = question.takeOne(EVENT_WORDS);
   if (!question.take("sự kiện,events,event") && !kind) return;
-  const within = takePeriod(question, today);
+  const within = takeComingPeriod(question, today);
   question.take(SOONEST);
   const all = records.events ?? [];
   const people = question.takeNames(
@@ -130,4 +82,4 @@ const events: Topic = (question, inquiry) => {
   };
 };
 
-export const FAMILY_TOPICS = [exams, lessons, events];
+export const FAMILY_TOPICS = [exams, ...SCHOOL_TOPICS, events];

@@ -7,7 +7,9 @@ import {
   startOfWeek,
 } from "@nhip/shared/days";
 import type { Bilingual } from "@nhip/shared/locale";
+import { readClosingDate } from "@nhip/shared/work/quick/dates";
 import type { Question } from "./question";
+import { dayText } from "./wording";
 
 export interface Period {
   name: Bilingual;
@@ -53,6 +55,20 @@ export function takePeriod(question: Question, today: Day): Period | undefined {
   const names = Object.keys(PERIODS) as PeriodName[];
   const name = names.find((en) => question.take(`${en},${PERIODS[en].vi}`));
   return name && period(name, today);
+}
+
+/** For what lies ahead, where "thứ 7" or "chiều mai" is the next such day. */
+export function takeComingPeriod(question: Question, today: Day): Period | undefined {
+  const day = question.takeRead((words) => {
+    // Thu is far more often a name than a short Thursday.
+    if (/^thu tu[aầ]n/i.test(words)) return undefined;
+    const read = readClosingDate(words, today);
+    return read?.rest.trim() === "" ? read.due : undefined;
+  });
+  if (!day) return takePeriod(question, today);
+  const near = [period("today", today), period("tomorrow", today)].find(({ from }) => from === day);
+  const name = { en: `on ${dayText(day, "en")}`, vi: `ngày ${dayText(day, "vi")}` };
+  return near ?? { name, from: day, to: day };
 }
 
 export function isIn({ from, to }: Period, day: Day): boolean {

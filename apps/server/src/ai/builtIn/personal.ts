@@ -17,12 +17,16 @@ const PLACE_WORDS = {
 };
 
 const money: Topic = (question, { records, today, locale }) => {
-  const asked = question.takeOne(MONEY_WORDS);
-  if (!asked) return;
+  const worded = question.takeOne(MONEY_WORDS);
   const within = takePeriod(question, today) ?? period("this month", today);
   const all = records.transactions ?? [];
   const categories = question.takeNames(all.map(({ category }) => category));
-  question.take("tiền,khoản,nhất,money,most");
+  const namesMoney = question.take("tiền,khoản,money");
+  // "Tiền điện tháng này" leaves it to the category whether that is in or out.
+  const asked =
+    worded ?? (namesMoney && all.find(({ category }) => category === categories[0])?.kind);
+  if (!asked) return;
+  question.take("nhất,most");
   const entries = all.filter(
     ({ date, category }) =>
       isIn(within, date) && (categories.length === 0 || categories.includes(category)),

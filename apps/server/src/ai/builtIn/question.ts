@@ -1,4 +1,4 @@
-import { accentedWords, fold, foldedWords } from "@nhip/shared/text";
+import { accentedWords, fold, foldedWords, writtenWords } from "@nhip/shared/text";
 
 /** Words that ask and change nothing about what is asked. */
 const FILLER = new Set(
@@ -12,7 +12,10 @@ const FILLER = new Set(
   ),
 );
 
+const LONGEST_RUN = 5;
+
 interface Word {
+  written: string;
   plain: string;
   accented: string;
 }
@@ -26,7 +29,11 @@ export class Question {
   private readonly hasAccents: boolean;
 
   constructor(text: string) {
-    this.words = accentedWords(text).map((accented) => ({ accented, plain: fold(accented) }));
+    this.words = writtenWords(text).map((written) => ({
+      written,
+      accented: accentedWords(written).join(""),
+      plain: fold(written),
+    }));
     // At the end these only ask. Anywhere else they negate, which no topic understands.
     if (["khong", "chua"].includes(this.words.at(-1)?.plain ?? "")) this.words.pop();
     this.hasAccents = this.words.some(({ accented, plain }) => accented !== plain);
@@ -44,6 +51,20 @@ export class Question {
   /** The first key whose phrases are there. */
   takeOne<Key extends string>(choices: Record<Key, string>): Key | undefined {
     return (Object.keys(choices) as Key[]).find((key) => this.take(choices[key]));
+  }
+
+  /** Takes out the longest run of a few words that `read` understands, and gives its meaning. */
+  takeRead<Meaning>(read: (words: string) => Meaning | undefined): Meaning | undefined {
+    for (let length = LONGEST_RUN; length > 0; length--) {
+      for (let at = 0; at + length <= this.words.length; at++) {
+        const run = this.words.slice(at, at + length).map(({ written }) => written);
+        const meaning = read(run.join(" "));
+        if (meaning === undefined) continue;
+        this.words.splice(at, length);
+        return meaning;
+      }
+    }
+    return undefined;
   }
 
   /** Those of the names that are there whole or, with `byGivenName`, by their last word. */
