@@ -1,18 +1,12 @@
-import { type ReactNode, useState } from "react";
+import { Fragment, type ReactNode, useState } from "react";
 import { t } from "../../strings/assistants";
 import { common } from "../../strings/common";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Card } from "../kit/Card";
+import { sentFacts } from "./sentFacts";
 
 const PAGE = 25;
-
-function linesOf(item: object): string {
-  return Object.entries(item)
-    .filter(([, value]) => value !== null && value !== undefined)
-    .map(([key, value]) => `${key}: ${typeof value === "string" ? value : JSON.stringify(value)}`)
-    .join("\n");
-}
 
 /** The very objects that would be sent, field by field. */
 export function ExactContents({
@@ -29,7 +23,14 @@ export function ExactContents({
       <Button look="quiet" icon="chevron-back" label={common("back")} onPress={onBack} />
       {items.slice(0, count).map((item, index) => (
         <Card key={index}>
-          <AppText variant="small">{linesOf(item)}</AppText>
+          <AppText variant="small" tone="muted">
+            {sentFacts(item).map(([label, value], line) => (
+              <Fragment key={line}>
+                {line > 0 && "\n"}
+                {label}: <AppText variant="small">{value}</AppText>
+              </Fragment>
+            ))}
+          </AppText>
         </Card>
       ))}
       {rest > 0 && (

@@ -1,0 +1,31 @@
+import { CHOICE_WORDS, FIELD_WORDS } from "@nhip/shared/assistants/sentWords";
+import { currentLocale } from "../../state/preferences";
+import { formatDay, formatWeekday } from "../../ui/format";
+
+const CHOICES = /^(kind|\w+Kind|status|category|every|role|domain|style)$/;
+
+function valueText(field: string, value: unknown): string {
+  if (value === null || value === undefined) return "";
+  if (Array.isArray(value)) return value.map((each) => valueText(field, each)).join("; ");
+  if (typeof value === "object") {
+    return sentFacts(value)
+      .map((fact) => fact.join(": "))
+      .join(", ");
+  }
+  if (field.startsWith("weekday")) return formatWeekday(Number(value));
+  const text = String(value);
+  if (/^\d{4}-\d\d-\d\d$/.test(text)) return formatDay(text);
+  const isChoice = typeof value === "boolean" || CHOICES.test(field);
+  return (isChoice && CHOICE_WORDS[text]?.[currentLocale()]) || text;
+}
+
+/** Every filled field of something to be sent, in the user's words, with its own code last. */
+export function sentFacts(item: object): [label: string, value: string][] {
+  return Object.entries(item)
+    .sort(([a], [b]) => Number(/id$/i.test(a)) - Number(/id$/i.test(b)))
+    .map(([field, value]): [string, string] => {
+      const word = field === "title" && "name" in item ? "jobTitle" : field;
+      return [FIELD_WORDS[word]?.[currentLocale()] ?? field, valueText(field, value)];
+    })
+    .filter(([, value]) => value !== "");
+}
