@@ -45,7 +45,7 @@ export const t = defineStrings("peopleImport", {
     addsDetails: "Bổ sung cho người đã có",
     shortened: "Đã cắt bớt nội dung quá dài",
     nothingNew: "Không có ai mới để nhập",
-    skipped: "Bỏ qua",
+    skipped: "Không nhập được",
     card: "Liên hệ thứ {{position}}",
     nameless: "Không có tên",
     unreadable: "Tên bị lỗi phông: hãy xuất lại tệp bằng mã UTF-8",

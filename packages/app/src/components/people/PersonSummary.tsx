@@ -3,12 +3,11 @@ import type { Person } from "@nhip/shared/people/records";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useToday } from "../../state/clock";
-import { t } from "../../strings/people";
 import { AppText } from "../kit/AppText";
 import { Avatar } from "../kit/Avatar";
 import { Column, Row } from "../kit/Layout";
 import { ClosenessDots } from "./ClosenessDots";
-import { lastContactText, roleText } from "./personText";
+import { bareName, lastContactText, roleText } from "./personText";
 
 export function openPerson(id: string): void {
   router.push({ pathname: "/people/[id]", params: { id } });
@@ -20,7 +19,7 @@ export function PersonSummary({ person }: { person: Person }): ReactNode {
   const due = isDue(person, today);
   return (
     <Row gap={12}>
-      <Avatar name={person.name} size={44} />
+      <Avatar name={bareName(person)} size={44} />
       <Column gap={2} grow>
         <AppText variant="strong" numberOfLines={2}>
           {person.name}
@@ -33,7 +32,6 @@ export function PersonSummary({ person }: { person: Person }): ReactNode {
         <Row>
           <ClosenessDots closeness={person.closeness} />
           <AppText variant={due ? "label" : "caption"} tone={due ? "warning" : "muted"}>
-            {due ? `${t("due")} · ` : ""}
             {lastContactText(person, today)}
           </AppText>
         </Row>

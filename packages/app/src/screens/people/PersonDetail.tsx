@@ -1,11 +1,13 @@
 import { dueDay } from "@nhip/shared/people/keepInTouch";
+import { CLOSENESS_LEVELS } from "@nhip/shared/people/records";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { Field } from "../../components/forms/Field";
 import { AppText } from "../../components/kit/AppText";
-import { Column, Row } from "../../components/kit/Layout";
+import { Column } from "../../components/kit/Layout";
 import { ListRow } from "../../components/kit/ListRow";
 import { RowGroup } from "../../components/kit/RowGroup";
-import { ClosenessDots } from "../../components/people/ClosenessDots";
+import { Segmented } from "../../components/kit/Segmented";
 import { ContactLog } from "../../components/people/ContactLog";
 import { LogContactButton } from "../../components/people/LogContactButton";
 import { LogContactSheet } from "../../components/people/LogContactSheet";
@@ -21,6 +23,7 @@ import { useFoundRecord } from "../../state/records";
 import { common } from "../../strings/common";
 import { t } from "../../strings/people";
 import { formatDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 
 export function PersonDetail(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -38,16 +41,21 @@ export function PersonDetail(): ReactNode {
       onEdit={() => router.push({ pathname: "/people/form", params: { id } })}
       onDelete={() => people.remove(id)}
     >
-      <Row wrap>
-        <ClosenessDots closeness={person.closeness} />
-        <AppText variant="small" tone="muted">
-          {closenessText(person)} · {lastContactText(person, today)}
-        </AppText>
-      </Row>
+      <AppText variant="small" tone="muted">
+        {lastContactText(person, today)}
+      </AppText>
       <Column>
         <ContactActions phone={person.phone} email={person.email} onCalled={offerLog} />
         <LogContactButton person={person} onAddNote={offerLog} />
       </Column>
+      <Field label={joinFacts(t("closeness"), closenessText(person))}>
+        <Segmented
+          label={t("closeness")}
+          options={CLOSENESS_LEVELS.map((value) => ({ value, label: String(value) }))}
+          value={person.closeness}
+          onChange={(closeness) => people.update(id, { closeness })}
+        />
+      </Field>
       <Facts
         facts={[
           [t("phone"), person.phone],
