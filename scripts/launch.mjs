@@ -1,6 +1,6 @@
 // The npm commands start here, under plain Node: install what is missing, then run a task with Bun.
 import { spawnSync } from "node:child_process";
-import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { delimiter, dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { findBun, runBun } from "../bin/bun.mjs";
@@ -13,7 +13,17 @@ const task = command === "prepare" ? "build" : command;
 const stamp = join(root, "node_modules", ".installed-lock");
 const lock = readFileSync(join(root, "bun.lock"), "utf8");
 
-if (!existsSync(stamp) || readFileSync(stamp, "utf8") !== lock) {
+// npm lays packages out its own way and skips the patches, so its tree is replaced too.
+const isFromNpm = existsSync(join(root, "node_modules", ".package-lock.json"));
+
+if (isFromNpm || !existsSync(stamp) || readFileSync(stamp, "utf8") !== lock) {
+  const workspaces = ["apps", "packages"].flatMap((group) =>
+    readdirSync(join(root, group), { withFileTypes: true })
+      .filter((entry) => entry.isDirectory())
+      .map(({ name }) => join(root, group, name)),
+  );
+  for (const folder of [root, ...workspaces])
+    rmSync(join(folder, "node_modules"), { recursive: true, force: true });
   const { bun } = JSON.parse(readFileSync(join(root, "package.json"), "utf8")).dependencies;
   const { status } = spawnSync(`npx --yes bun@${bun} install --frozen-lockfile --ignore-scripts`, {
     cwd: root,
