@@ -12,12 +12,21 @@ export interface Inquiry extends ChatRequest {
   timeZone: string;
 }
 
-export function toInquiry(request: ChatRequest, locale: Locale, now: number): Inquiry {
+export function toInquiry(
+  request: ChatRequest,
+  locale: Locale,
+  now: number,
+  userId?: string,
+): Inquiry {
+  const tasks = request.records.tasks?.map(({ assigneeId, ...task }) =>
+    assigneeId ? { ...task, mine: assigneeId === userId } : task,
+  );
   const timeZone = request.timeZone ?? DEFAULT_TIME_ZONE;
   const ownDay = dayIn(now, timeZone);
   const today = request.today ?? ownDay;
   return {
     ...request,
+    records: { ...request.records, ...(tasks && { tasks }) },
     question: request.messages.at(-1)?.text ?? "",
     today,
     now: today === ownDay ? now : startOf(today, timeZone),

@@ -32,7 +32,7 @@ test("find someone answers from minimal records, with the words that matched", a
     { id: "2" },
   ]);
   expect(await find("thợ sửa ống nước")).toMatchObject({
-    text: expect.stringContaining("Nobody"),
+    text: expect.stringContaining("chưa có ai phù hợp"),
     refs: [],
   });
 });
@@ -42,7 +42,7 @@ test("general Personal chat finds people only when it is asked for someone", asy
   const records = { transactions: [], places: [], persons };
   const ask = (text) => admin.post("/ai/chat", chat("personal", records, text));
   expect((await ask("tôi có quen luật sư nào không")).refs).toMatchObject([{ id: "3" }]);
-  expect((await ask("viết thư cảm ơn luật sư")).text).toContain("No language model is connected");
+  expect((await ask("viết thư cảm ơn luật sư")).text).toContain("chưa kết nối mô hình");
 });
 
 test("with no model, Private says so in the user's language", async () => {
@@ -64,4 +64,25 @@ test("another domain's records, a stale destination and a missing question are r
     "409 conflict destination",
   );
   expect(await outcome(anonymous.send("GET", "/ai/status"))).toBe("401 unauthorized");
+});
+
+test("with no locale, a Vietnamese question is answered in Vietnamese", async () => {
+  const { admin } = await startWorld();
+  const ask = async (text, locale) =>
+    (await admin.post("/ai/chat", { ...chat("work", {}, text), today: null, locale })).text;
+  expect(await ask("Việc nào quá hạn?", null)).toBe("Không có việc nào quá hạn.");
+  expect(await ask("Việc nào quá hạn?", "en")).toBe("Nothing is overdue.");
+  const english = { "Accept-Language": "en-US" };
+  const { body } = await admin.send("POST", "/ai/chat", chat("work", {}, "Việc quá hạn"), english);
+  expect(body.text).toBe("Nothing is overdue.");
+  expect(await ask("Call Trần Văn Hùng")).toContain("No language model");
+});
+
+test("a colleague's task, sent as the API gives it, is not counted as mine", async () => {
+  const { admin, join, addTask } = await startWorld();
+  const due = "2027-01-01";
+  const mine = await addTask(admin, { due });
+  const tasks = [mine, await addTask(admin, { due, assigneeId: (await join("staff")).id })];
+  const { refs } = await admin.post("/ai/chat", chat("work", { tasks }, "my overdue tasks"));
+  expect(refs).toMatchObject([{ id: mine.id }]);
 });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { timeZone } from "../api/accounts";
-import { day, text } from "../fields";
+import { day, omissible, text } from "../fields";
 import { LOCALES } from "../locale";
 import { problem } from "../problems";
 import {
@@ -34,10 +34,16 @@ const OTHER_CENTURY = {
 const message = z.object({ role: z.enum(["user", "assistant"]), text: text(ANSWER_LENGTH) });
 export type Message = z.output<typeof message>;
 
+/** A task as the API gives it names its assignee by id, from which the server works out `mine`. */
+const received = { ...SENT, tasks: SENT.tasks.extend({ assigneeId: z.string().nullish() }) };
+type ReceivedRecords = Omit<SentRecords, "tasks"> & { tasks?: z.output<typeof received.tasks>[] };
+
 // Loose, so that a key of no domain is refused below instead of being dropped.
 const records = z.looseObject(
-  Object.fromEntries(Object.entries(SENT).map(([kind, one]) => [kind, z.array(one).optional()])),
-) as z.ZodType<SentRecords>;
+  Object.fromEntries(
+    Object.entries(received).map(([kind, one]) => [kind, z.array(one).optional()]),
+  ),
+) as z.ZodType<ReceivedRecords>;
 
 export const chatRequest = z
   .object({
@@ -45,13 +51,13 @@ export const chatRequest = z
     style: z.enum(REPLY_STYLES).default("brief"),
     messages: z.array(message).min(1).max(MAX_MESSAGES),
     records: records.default({}),
-    today: day
-      .refine((value) => value >= "2000" && value < "2099", problem(OTHER_CENTURY))
-      .optional(),
-    locale: z.enum(LOCALES).optional(),
-    timeZone: timeZone.optional(),
+    today: omissible(
+      day.refine((value) => value >= "2000" && value < "2099", problem(OTHER_CENTURY)),
+    ),
+    locale: omissible(z.enum(LOCALES)),
+    timeZone: omissible(timeZone),
     /** The one that the user consented to. */
-    destination: z.string().max(500).optional(),
+    destination: omissible(z.string().max(500)),
   })
   .refine(
     ({ domain, records: sent }) =>

@@ -8,6 +8,7 @@ const says = (content) => Response.json({ choices: [{ message: { content } }] })
 const ask = (domain, text, records = {}) => ({
   domain,
   style: "formal",
+  locale: "en",
   records,
   messages: [{ role: "user", text }],
 });
@@ -41,12 +42,14 @@ async function withModel(respond, settings = {}) {
   });
   afterTest(() => model.stop(true));
   const env = { NHIP_AI_URL: `${model.url}v1/`, NHIP_AI_MODEL: "tiny", NHIP_AI_KEY: "secret" };
-  const { admin } = await startWorld({
+  const { admin, join, memberId } = await startWorld({
     model: { ...readSettings(env).model, ...settings },
     log: pino({}, { write: (line) => logged.push(line) }),
   });
   return {
     admin,
+    join,
+    memberId,
     received,
     logged,
     host: model.url.host,
@@ -146,3 +149,12 @@ test.skipIf(!process.env.TEST_AI_URL)(
   },
   600_000,
 );
+
+test("someone who was removed from the company no longer reaches its model", async () => {
+  const { admin, join, memberId, received } = await withModel(() => says("Here."));
+  const leaver = await join("staff");
+  await admin.delete(`/members/${await memberId(leaver)}`);
+  expect(await leaver.get("/ai/status")).toEqual({ destination: "built-in" });
+  expect((await leaver.post("/ai/chat", ask("private", "Hello"))).source).toBe("builtIn");
+  expect(received).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import { BUILT_IN, MAX_MODEL_SECONDS } from "@nhip/shared/assistants/chat";
 import { z } from "zod";
+import { wholeSetting } from "../../wholeSetting";
 
 /** An OpenAI-compatible server that the company runs. */
 export interface ModelSettings {
@@ -11,8 +12,6 @@ export interface ModelSettings {
   timeoutMs: number;
 }
 
-const whole = z.coerce.number({ error: "must be a whole number" }).int();
-
 export const modelEnvironment = z.object({
   NHIP_AI_URL: z
     .url({ protocol: /^https?$/, error: "must start with https:// or http://" })
@@ -20,8 +19,8 @@ export const modelEnvironment = z.object({
   NHIP_AI_MODEL: z.string().trim().max(200).optional(),
   NHIP_AI_KEY: z.string().trim().optional(),
   // Ollama's default, past which it drops messages without a word.
-  NHIP_AI_CONTEXT: whole.min(2048).default(4096),
-  NHIP_AI_TIMEOUT: whole.min(1).max(MAX_MODEL_SECONDS).default(20),
+  NHIP_AI_CONTEXT: wholeSetting(2048).default(4096),
+  NHIP_AI_TIMEOUT: wholeSetting(1, MAX_MODEL_SECONDS).default(20),
 });
 
 export function modelSettings(env: z.output<typeof modelEnvironment>): ModelSettings | undefined {
