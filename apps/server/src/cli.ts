@@ -2,7 +2,11 @@ import { program } from "commander";
 import { version } from "../package.json";
 import { printResetLink, restoreBackup, saveBackup, serve, serveDemo } from "./commands";
 
-program.name("nhip").description("The Nhịp server").version(version);
+program
+  .name("nhip")
+  .description("The Nhịp server")
+  .version(version)
+  .showHelpAfterError("Run nhip --help for the commands.");
 
 program
   .command("serve", { isDefault: true })
@@ -22,4 +26,9 @@ program
   .description("print a link that sets a new password for an email or phone number")
   .action(printResetLink);
 
-await program.parseAsync().catch((error: Error) => program.error(error.message));
+await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  console.error(
+    error.code === "EADDRINUSE" ? `${error.message} Set PORT to another.` : error.message,
+  );
+  process.exit(1);
+});

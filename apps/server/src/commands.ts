@@ -1,5 +1,5 @@
-import { existsSync, mkdirSync } from "node:fs";
-import { join, resolve } from "node:path";
+import { existsSync, mkdirSync, statSync } from "node:fs";
+import { dirname, join, resolve } from "node:path";
 import { issueCode } from "./accounts/codes";
 import { pendingSetupCode } from "./accounts/setupRoutes";
 import { findByLogin, normalizeLogin } from "./accounts/users";
@@ -26,6 +26,11 @@ function existingDatabase({ database }: Settings): string {
   throw new Error(`There is no database at ${database}. Check NHIP_DATA_DIR or DATABASE_URL.`);
 }
 
+function refuseFolder(file: string): void {
+  if (existsSync(file) && statSync(file).isDirectory())
+    throw new Error(`${file} is a folder. Name a file, such as ${join(file, "backup.nhip")}.`);
+}
+
 export async function serve(): Promise<void> {
   const settings = readSettings();
   await listen(await createServer({ ...settings, webRoot: findWebRoot() }), settings);
@@ -46,12 +51,16 @@ export async function saveBackup(file: string): Promise<void> {
   if (resolve(file).startsWith(`${location}-`) || resolve(file) === location) {
     throw new Error("That file is the database itself. Choose another name.");
   }
+  refuseFolder(file);
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
   await withDatabase(location, (db) => backUp(db, file));
   console.log(`Saved a backup to ${file}`);
 }
 
 export async function restoreBackup(file: string): Promise<void> {
   const { database, dataDir } = readSettings();
+  refuseFolder(file);
+  if (!existsSync(file)) throw new Error(`There is no file ${file}. Nothing was changed.`);
   const { createdAt } = await checkBackup(file);
   await withDatabase(database, async (db) => {
     const isEmpty = await pendingSetupCode(db, {});

@@ -60,6 +60,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     const words = { en: "There is no such route", vi: "Không có đường dẫn này" };
     return errorReply(new Refusal("not_found", words), c, services.log);
   });
+  app.get("/help/", (c) => c.redirect("/help"));
   app.get("/help/:screenCode?", (c) => serveHelp(c, db));
 
   return { fetch: async (request, env) => app.fetch(request, env), services, close: db.close };

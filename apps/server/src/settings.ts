@@ -1,13 +1,13 @@
+import { existsSync, statSync } from "node:fs";
 import { homedir } from "node:os";
 import { join, resolve } from "node:path";
 import { z } from "zod";
 import { modelEnvironment, type ModelSettings, modelSettings } from "./ai/model/settings";
 import { isPostgresUrl } from "./db/database";
-
-const whole = z.coerce.number({ error: "must be a whole number" }).int().min(0);
+import { wholeSetting } from "./wholeSetting";
 
 const environment = z.object({
-  PORT: whole.max(65_535).default(4680),
+  PORT: wholeSetting(0, 65_535).default(4680),
   HOST: z.string().default("127.0.0.1"),
   NHIP_DATA_DIR: z.string().optional(),
   NHIP_PUBLIC_URL: z
@@ -15,7 +15,7 @@ const environment = z.object({
     .optional(),
   DATABASE_URL: z.string().refine(isPostgresUrl, "must start with postgres://").optional(),
   NHIP_SETUP_CODE: z.string().trim().optional(),
-  NHIP_RATE_LIMIT: whole.optional(),
+  NHIP_RATE_LIMIT: wholeSetting(0).optional(),
   ...modelEnvironment.shape,
 });
 
@@ -45,6 +45,8 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
   if (error)
     throw new Error(error.issues.map(({ path, message }) => `${path}: ${message}`).join("\n"));
   const dataDir = resolve(data.NHIP_DATA_DIR ?? join(userDataDir(), "nhip"));
+  if (existsSync(dataDir) && !statSync(dataDir).isDirectory())
+    throw new Error(`NHIP_DATA_DIR: must be a folder, and ${dataDir} is a file`);
   return {
     port: data.PORT,
     host: data.HOST,

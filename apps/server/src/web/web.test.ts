@@ -70,6 +70,7 @@ test("the web help shows bundled guides, and an admin's HTML and script links st
   const html = async (path) => (await page(server, path, { "Accept-Language": "vi" })).text();
   const title = bundledGuide("sign-in", "vi").split("\n")[0].slice(2);
   expect(await html("/help/sign-in")).toContain(`<h1>${title}</h1>`);
+  expect((await page(server, "/help/")).headers.get("location")).toBe("/help");
   expect((await page(server, "/help/nothing")).status).toBe(404);
 
   const bodyMarkdown =
