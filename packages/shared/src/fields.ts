@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { problem } from "./problems";
+import { withoutInvisible } from "./text";
 
 /** The building blocks of every record. An absent value is `null`, so that a patch can clear it. */
 
@@ -13,6 +14,7 @@ function cleanText(max: number): z.ZodString {
     .string()
     .normalize("NFC")
     .trim()
+    .overwrite((value) => (withoutInvisible(value).trim() ? value : ""))
     .max(max)
     .refine(
       (value) => !/[\0\p{Surrogate}]/u.test(value),
@@ -33,9 +35,19 @@ export function optionalText(max: number): z.ZodType<string | null, string | nul
     .transform((value) => value || null);
 }
 
-export const email = text(254).toLowerCase().check(z.email());
+/** For a request's field that has a default: `null` asks for it, as leaving the field out does. */
+export function omissible<T>(field: z.ZodType<T>): z.ZodOptional<z.ZodType<T | undefined>> {
+  return field
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+}
 
-export const optionalEmail = optionalText(254).refine(
-  (value) => value === null || email.safeParse(value).success,
-  problem({ en: "Enter an address like name@example.com", vi: "Hãy nhập dạng ten@congty.vn" }),
-);
+export const email = text(254).overwrite(withoutInvisible).trim().toLowerCase().check(z.email());
+
+export const optionalEmail = optionalText(254)
+  .overwrite((value) => value && withoutInvisible(value).trim())
+  .refine(
+    (value) => value === null || email.safeParse(value).success,
+    problem({ en: "Enter an address like name@example.com", vi: "Hãy nhập dạng ten@congty.vn" }),
+  );

@@ -1,7 +1,9 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js";
+import { withoutInvisible } from "./text";
 
 /** The international form of a number, so that `0912…` and `+84 912…` are one. */
 export function normalizePhone(typed: string): string | undefined {
-  const phone = parsePhoneNumberFromString(typed.trim(), { defaultCountry: "VN", extract: false });
+  const bare = withoutInvisible(typed).replace(/[\s()]/g, "");
+  const phone = parsePhoneNumberFromString(bare, { defaultCountry: "VN", extract: false });
   return phone?.isPossible() ? phone.number : undefined;
 }

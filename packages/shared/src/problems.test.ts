@@ -15,8 +15,14 @@ test("trims, composes accents, and turns blank optional text into null", () => {
   expect(check(schema, good, "en").value).toEqual({ ...good, title: "Hòa", note: null });
 });
 
+test("an email pasted from a chat loses its invisible marks", () => {
+  const pasted = { ...good, email: "\u202alan@congty.vn\u202c " };
+  expect(check(schema, pasted, "en").value.email).toBe("lan@congty.vn");
+});
+
 test.each([
   [{ title: "  " }, "title", "This is required", "Không được để trống"],
+  [{ title: "\u200b \u200e" }, "title", "This is required", "Không được để trống"],
   [{ title: "a".repeat(201) }, "title", "At most 200 characters", "Tối đa 200 ký tự"],
   [{ due: "2027-02-30" }, "due", "Enter a real date", "Hãy nhập một ngày có thật"],
   [

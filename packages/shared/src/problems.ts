@@ -11,11 +11,15 @@ export function problem(
 
 const REQUIRED: Bilingual = { en: "This is required", vi: "Không được để trống" };
 const INVALID: Bilingual = { en: "This value is not valid", vi: "Giá trị không hợp lệ" };
-const DATE: Bilingual = { en: "Enter a real date", vi: "Hãy nhập một ngày có thật" };
+export const REAL_DATE: Bilingual = { en: "Enter a real date", vi: "Hãy nhập một ngày có thật" };
 
 const FORMATS: Record<string, Bilingual> = {
-  date: DATE,
-  datetime: DATE,
+  date: REAL_DATE,
+  datetime: {
+    en: "Enter a date and time like 2027-01-15T09:00:00+07:00",
+    vi: "Hãy nhập ngày giờ dạng 2027-01-15T09:00:00+07:00",
+  },
+  guid: { en: "This must be a UUID", vi: "Mã phải có dạng UUID" },
   time: { en: "Enter a time like 07:30", vi: "Hãy nhập giờ dạng 07:30" },
   email: { en: "Enter an address like name@example.com", vi: "Hãy nhập dạng ten@congty.vn" },
 };

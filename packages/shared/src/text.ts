@@ -1,6 +1,12 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const TONE_MARKS = /[\u0300\u0301\u0303\u0309\u0323]/g;
+const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
+
+/** Chats and address books wrap what is copied from them in marks that nobody can see. */
+export function withoutInvisible(text: string): string {
+  return text.replace(INVISIBLE, "");
+}
 
 /** Lower case without accents, đ included: the form in which every search compares. */
 export function fold(text: string): string {

@@ -23,10 +23,10 @@ test("a phone number, an email and a password are the same however they are type
   const invitation = { companyId, name: "Lan", phone: "0912 345 678", role: "staff" };
   const { code } = await admin.post("/invitations", invitation);
   await anonymous.post("/auth/accept", { code, password: PASSWORD.normalize("NFD") });
-  for (const login of ["0912345678", "+84 912 345 678", " 0912.345.678 "]) {
+  for (const login of ["0912345678", "+84 912 345 678", " 0912.345.678 ", "(+84) 912 345 678"]) {
     expect((await (await signIn(login)).get("/me")).user.phone).toBe("+84912345678");
   }
-  expect((await (await signIn(" ADMIN@Example.test")).get("/me")).user.id).toBe(admin.id);
+  expect((await (await signIn(" ADMIN@Example.test\u200b")).get("/me")).user.id).toBe(admin.id);
 });
 
 test("attempts are limited, and say nothing of who has an account", async () => {

@@ -1,11 +1,14 @@
 import { normalizePhone } from "@nhip/shared/phone";
+import { withoutInvisible } from "@nhip/shared/text";
 import type { Session } from "../db/driver";
 import { findOnce, runOnce } from "../db/statement";
 import type { UserRow } from "../db/tables";
 
 /** The form in which an email or phone number is stored. */
 export function normalizeLogin(typed: string): string {
-  return typed.includes("@") ? typed.trim().toLowerCase() : (normalizePhone(typed) ?? typed);
+  return typed.includes("@")
+    ? withoutInvisible(typed).trim().toLowerCase()
+    : (normalizePhone(typed) ?? typed);
 }
 
 /** The user who has the first of these stored logins that anyone has. */

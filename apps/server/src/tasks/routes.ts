@@ -1,5 +1,5 @@
 import { historyEntry } from "@nhip/shared/api/history";
-import { LIMITS } from "@nhip/shared/api/limits";
+import { taskBatch } from "@nhip/shared/api/taskBatch";
 import { tasks } from "@nhip/shared/records/task";
 import { z } from "zod";
 import { pageOf } from "../http/params";
@@ -27,7 +27,7 @@ export const taskRoutes = [
     method: "POST",
     path: "/tasks/batch",
     summary: "Add several tasks, all or none",
-    body: z.object({ items: z.array(tasks.draft).min(1).max(LIMITS.batchItems) }),
+    body: taskBatch,
     reply: z.object({ items: z.array(tasks.record) }),
     status: 201,
     async handle(call) {

@@ -11,6 +11,8 @@ export interface YearlyDate {
 
 /** Today counts. Where a month is too short for the day, its last day is taken. */
 export function nextOccurrence(date: YearlyDate, today: Day): Day {
+  if (!(date.day >= 1 && date.day <= 31 && date.month >= 1 && date.month <= 12))
+    throw new RangeError(`There is no day ${date.day} of month ${date.month}`);
   const thisYear = Number(today.slice(0, 4));
   // Until Tết, the lunar year is still the one before.
   const next = [thisYear - 1, thisYear, thisYear + 1]

@@ -22,6 +22,7 @@ export function toLunar(date: Day): LunarDate {
     .filter(({ start }) => start <= date)
     .at(-1);
   if (!found || !hasLunarDate(date)) throw outsideTable(date);
+  if (addDays(date, 0) !== date) throw new RangeError(`${date} is not a real date`);
   const { year, month, leap, start } = found;
   return { year, month, day: daysBetween(start, date) + 1, leap };
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { id, instant } from "../fields";
+import { id, instant, omissible } from "../fields";
 import type { Bilingual } from "../locale";
 import type { Viewer } from "./viewer";
 
@@ -86,6 +86,10 @@ export type TypesOf<R> =
     ? { record: T; fields: Values<F>; optional: D }
     : never;
 
+function defaulted(field: z.ZodType): z.ZodType {
+  return field.safeParse(null).success ? field.optional() : omissible(field);
+}
+
 export function defineResource<
   F extends Shape,
   D extends keyof F = never,
@@ -100,17 +104,17 @@ export function defineResource<
   return {
     ...description,
     draft: z.object({
-      id: id.optional(),
+      id: omissible(id),
       companyId: groupWide ? companyId.optional() : companyId,
       ...Object.fromEntries(
-        entries.map(([key, field]) => [key, optional.includes(key) ? field.optional() : field]),
+        entries.map(([key, field]) => [key, optional.includes(key) ? defaulted(field) : field]),
       ),
-      updatedAt: instant.optional(),
+      updatedAt: omissible(instant),
     }),
     patch: z
       .object({
         ...Object.fromEntries(entries.filter(([key]) => !fixed.includes(key))),
-        updatedAt: instant,
+        updatedAt: omissible(instant),
       })
       .partial(),
     record: z.object({

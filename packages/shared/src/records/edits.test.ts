@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { applyChanges, checkChanges, newRecord, winningChanges } from "./edits";
+import { applyChanges, checkChanges, checkDraft, newRecord, winningChanges } from "./edits";
 
 const stampOf = (second) => new Date(second * 1000).toISOString();
 const created = newRecord(
@@ -15,6 +15,28 @@ test("a patch holds only the fields that it names", () => {
     value: { title: "New" },
   });
 });
+
+test("in a draft, null asks for a field's default", () => {
+  const draft = { companyId: crypto.randomUUID(), title: "T" };
+  const nulls = { id: null, assigneeId: null, status: null, calendarKind: null, updatedAt: null };
+  const { value } = checkDraft("tasks", { ...draft, ...nulls }, "en");
+  expect(value).toEqual(draft);
+  expect(newRecord("tasks", value, { userId: "u", stamp: stampOf(0) })).toMatchObject({
+    assigneeId: "u",
+    status: "todo",
+    calendarKind: "task",
+  });
+  expect(checkChanges("tasks", { assigneeId: null }, "en").ok).toBe(false);
+});
+
+test.each(["15/01/2027", "2027-01-15T10:00:00", "2027-01-15 10:00"])(
+  "the due date %s is refused with the form to use",
+  (due) => {
+    expect(checkChanges("tasks", { due }, "en").problems).toEqual([
+      { field: "due", message: expect.stringContaining("2027-01-15T09:00:00+07:00") },
+    ]);
+  },
+);
 
 test("edits give the same task in any order of arrival", () => {
   const day = fc.constantFrom(null, "2027-01-06", "2027-02-01");

@@ -2,25 +2,31 @@ import { tzOffset } from "@date-fns/tz";
 import { z } from "zod";
 import { addDays, type Day } from "../days";
 import { day, instant } from "../fields";
-import { problem } from "../problems";
+import { problem, REAL_DATE } from "../problems";
 
 export const DEFAULT_TIME_ZONE = "Asia/Ho_Chi_Minh";
 
 /** A plain date, or an instant. */
 export type When = string;
 
-const REAL_DATE = problem({ en: "Enter a real date", vi: "Hãy nhập một ngày có thật" });
+const NOT_REAL = problem(REAL_DATE);
+const OTHER_FORM = problem({
+  en: "Enter a date like 2027-01-15, or a date and time like 2027-01-15T09:00:00+07:00",
+  vi: "Hãy nhập ngày dạng 2027-01-15, hoặc ngày giờ dạng 2027-01-15T09:00:00+07:00",
+});
+const WHEN_FORM = /^\d{4,6}-\d\d-\d\d(T\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d))?$/;
 const isInRange = (value: string): boolean =>
   value >= "1900" && value < "3000" && value.length <= 40;
 
-export const boundedDay = day.refine(isInRange, REAL_DATE);
-export const boundedInstant = instant.refine(isInRange, REAL_DATE);
+export const boundedDay = day.refine(isInRange, NOT_REAL);
+export const boundedInstant = instant.refine(isInRange, NOT_REAL);
 
 export const when = z
   .string()
+  .refine((value) => WHEN_FORM.test(value), { ...OTHER_FORM, abort: true })
   .refine(
     (value) => isInRange(value) && (isPlainDay(value) ? day : instant).safeParse(value).success,
-    REAL_DATE,
+    NOT_REAL,
   )
   .meta({ anyOf: [{ format: "date" }, { format: "date-time" }] });
 

@@ -1,3 +1,5 @@
+import { withoutInvisible } from "../../text";
+
 const BULLETS = [
   /[0-9#*]\ufe0f?\u20e3/,
   /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]|\ufe0f|\u200d/u,
@@ -10,12 +12,10 @@ const BULLETS = [
   /\d{1,3}(?:\.\d{1,2})*[.)] |\d{1,3}[/:] |\d{1,3}(?:[.)/]| ?[-–] )(?=[\p{L}@]|$)/u,
 ];
 const BULLET = new RegExp(`^(?:(?:${BULLETS.map(({ source }) => source).join("|")}) ?){1,12}`, "u");
-const INVISIBLE = /[\u200b\u200e\u200f\u2060\u2066-\u2069\ufeff]/g;
 
 /** The lines of a pasted list, without their bullets. Lines that say nothing are dropped. */
 export function listLines(text: string): string[] {
-  return text
-    .replace(INVISIBLE, "")
+  return withoutInvisible(text)
     .normalize("NFC")
     .split(/[\n\r\u2028\u2029]/)
     .map((line) => line.replace(/\s+/g, " ").trim().replace(BULLET, ""))
