@@ -27,16 +27,17 @@ export class Journal {
   constructor(private readonly store: KeyValues) {}
 
   /** Picks up what the last run left, and lists every key. */
-  async open(): Promise<string[]> {
-    const keys = new Set(await this.store.getAllKeys());
-    this.partKeys = [...keys].filter((key) => key.startsWith(PART_PREFIX));
-    if (keys.has(COMMIT_KEY)) {
-      const [count] = await this.read([COMMIT_KEY]);
-      const parts = await this.read(
-        Array.from({ length: Number(count) }, (_, index) => PART_PREFIX + index),
-      );
-      this.unfinished = new Map(parts.flatMap((part) => JSON.parse(part)));
-    }
+  async open(): Promise<readonly string[]> {
+    const stored = await this.store.getAllKeys();
+    this.partKeys = stored.filter((key) => key.startsWith(PART_PREFIX));
+    if (!stored.includes(COMMIT_KEY)) return stored;
+
+    const [count] = await this.read([COMMIT_KEY]);
+    const parts = await this.read(
+      Array.from({ length: Number(count) }, (_, index) => PART_PREFIX + index),
+    );
+    this.unfinished = new Map(parts.flatMap((part) => JSON.parse(part)));
+    const keys = new Set(stored);
     for (const [key, value] of this.unfinished) {
       if (value === null) keys.delete(key);
       else keys.add(key);

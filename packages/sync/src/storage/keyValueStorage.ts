@@ -1,45 +1,31 @@
 import { obtain } from "../maps";
 import { type Batch, Journal, type KeyValues } from "./journal";
 import type { Storage, Write } from "./storage";
-
-const KEY = /^nhip\|([^|]*)\|([^|]*)\|(.*)$/s;
-
-function keyOf(table: string, shelf: string, id: string): string {
-  return `nhip|${table}|${encodeURIComponent(shelf)}|${id}`;
-}
-
-/** The shelf of each id. */
-type Shelving = Map<string, string>;
+import { keyOf, TableKeys, tablesOf } from "./tableKeys";
 
 /** Storage over AsyncStorage, with one key for each row. Calls must not overlap. */
 export class KeyValueStorage implements Storage {
   private readonly journal: Journal;
-  private tables?: Map<string, Shelving>;
+  private tables?: Map<string, TableKeys>;
 
   constructor(store: KeyValues) {
     this.journal = new Journal(store);
   }
 
   async get(table: string, ids: string[]): Promise<(string | undefined)[]> {
-    const shelving = await this.shelving(table);
-    const present = ids.filter((id) => shelving.has(id));
-    const values = await this.journal.read(
-      present.map((id) => keyOf(table, shelving.get(id) ?? "", id)),
-    );
-    const byId = new Map(present.map((id, index) => [id, values[index]]));
-    return ids.map((id) => byId.get(id));
+    const held = (await this.index()).get(table);
+    const keys = ids.map((id) => held?.keyOf(id));
+    const values = await this.journal.read(keys.filter((key) => key !== undefined));
+    let next = 0;
+    return keys.map((key) => key && values[next++]);
   }
 
-  async values(table: string, wanted?: string): Promise<string[]> {
-    const keys: string[] = [];
-    for (const [id, shelf] of await this.shelving(table)) {
-      if (wanted === undefined || shelf === wanted) keys.push(keyOf(table, shelf, id));
-    }
-    return this.journal.read(keys);
+  async values(table: string, shelf?: string): Promise<string[]> {
+    return this.journal.read((await this.index()).get(table)?.keys(shelf) ?? []);
   }
 
   async shelves(table: string): Promise<string[]> {
-    return [...new Set((await this.shelving(table)).values())];
+    return [...((await this.index()).get(table)?.byShelf.keys() ?? [])];
   }
 
   async write(writes: Write[]): Promise<void> {
@@ -47,37 +33,27 @@ export class KeyValueStorage implements Storage {
     const latest = new Map(writes.map((write) => [`${write.table}|${write.id}`, write]));
     const batch: Batch = new Map();
     for (const { table, id, shelf = "", value } of latest.values()) {
-      const former = tables.get(table)?.get(id);
-      if (former !== undefined) batch.set(keyOf(table, former, id), null);
+      const former = tables.get(table)?.keyOf(id);
+      if (former !== undefined) batch.set(former, null);
       if (value !== null) batch.set(keyOf(table, shelf, id), value);
     }
     await this.journal.write(batch);
     for (const { table, id, shelf = "", value } of latest.values()) {
-      if (value === null) tables.get(table)?.delete(id);
-      else obtain(tables, table, () => new Map()).set(id, shelf);
+      const held = obtain(tables, table, () => new TableKeys(table));
+      held.remove(id);
+      if (value !== null) held.add(id, shelf);
     }
   }
 
   async drop(prefix: string): Promise<void> {
-    for (const [table, shelving] of await this.index()) {
+    for (const [table, held] of await this.index()) {
       if (!table.startsWith(prefix)) continue;
-      await this.write([...shelving.keys()].map((id) => ({ table, id, value: null })));
+      await this.write(held.ids().map((id) => ({ table, id, value: null })));
     }
-  }
-
-  private async shelving(table: string): Promise<Shelving> {
-    return (await this.index()).get(table) ?? new Map();
   }
 
   /** AsyncStorage cannot list keys by prefix, so they are listed once and followed from then on. */
-  private async index(): Promise<Map<string, Shelving>> {
-    if (this.tables) return this.tables;
-    const tables = new Map<string, Shelving>();
-    for (const key of await this.journal.open()) {
-      const [, table, shelf = "", id = ""] = KEY.exec(key) ?? [];
-      if (table) obtain(tables, table, () => new Map()).set(id, decodeURIComponent(shelf));
-    }
-    this.tables = tables;
-    return tables;
+  private async index(): Promise<Map<string, TableKeys>> {
+    return (this.tables ??= tablesOf(await this.journal.open()));
   }
 }
