@@ -44,10 +44,11 @@ export const storage: Storage = {
   async shelves(table) {
     const index = (await database()).transaction("rows").store.index("shelf");
     const shelves: string[] = [];
-    let cursor = await index.openKeyCursor(startingWith(`${table}|`), "nextunique");
+    let cursor = await index.openKeyCursor(startingWith(`${table}|`));
     while (cursor) {
       shelves.push(cursor.key.slice(table.length + 1));
-      cursor = await cursor.continue();
+      // Jumps to the next shelf, where "nextunique" would read every row on the way.
+      cursor = await cursor.continue(`${cursor.key}\0`);
     }
     return shelves;
   },
