@@ -24,3 +24,10 @@ test("needs every word, in any order, as the start of a word", () => {
   expect(find(["Gửi báo giá", "Báo cáo", "Thông báo"], "gi bao")).toEqual(["Gửi báo giá"]);
   expect(find(["Thông báo"], "ong")).toEqual([]);
 });
+
+test("finds the same in one list whatever was typed before", () => {
+  const records = ["Báo cáo", "Báo giá", "Bàn giao", "Gia hạn"].map((name) => ({ name }));
+  for (const query of ["b", "ba", "bao", "bao g", "bao", "ban", "g", "gia h", "giao"]) {
+    expect(search(records, query)).toEqual(search([...records], query));
+  }
+});

@@ -10,14 +10,23 @@ export function createSearch<T extends object>(
   const folded = memoizedWords((record: T) => foldedWords(textOf(record).join(" ")));
   const accented = memoizedWords((record: T) => accentedWords(textOf(record).join(" ")));
 
+  /** One more letter can only narrow what the last search of a list found. */
+  const latest = new WeakMap<readonly T[], { typed: string; matches: readonly T[] }>();
+
   return (records, query) => {
     const typed = foldedWords(query);
     if (typed.length === 0) return records;
-    const matches = records.filter(hasWords(folded, typed));
+    const before = latest.get(records);
+    const candidates = before && typed.join().startsWith(before.typed) ? before.matches : records;
+    const matches = candidates.filter(hasWords(folded, typed));
+    latest.set(records, { typed: typed.join(), matches });
     const typedAccents = accentedWords(query);
     if (typedAccents.join() === typed.join()) return matches;
     const isExact = hasWords(accented, typedAccents);
-    return [...matches.filter(isExact), ...matches.filter((record) => !isExact(record))];
+    const exact: T[] = [];
+    const others: T[] = [];
+    for (const record of matches) (isExact(record) ? exact : others).push(record);
+    return exact.concat(others);
   };
 }
 
@@ -25,7 +34,8 @@ function hasWords<T>(wordsOf: (record: T) => string, words: string[]): (record: 
   const starts = words.map((word) => ` ${word}`);
   return (record) => {
     const text = wordsOf(record);
-    return starts.every((start) => text.includes(start));
+    for (const start of starts) if (!text.includes(start)) return false;
+    return true;
   };
 }
 

@@ -1,6 +1,6 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const TONE_MARKS = /[\u0300\u0301\u0303\u0309\u0323]/g;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const TONE_AND_REST = /([\u0300\u0301\u0303\u0309\u0323])([\p{L}\p{N}\p{M}]+)/gu;
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
 /** Chats and address books wrap what is copied from them in marks that nobody can see. */
@@ -23,6 +23,5 @@ export function foldedWords(text: string): string[] {
 
 /** Lower-case words that keep their accents, with the tone last so that "hoà" equals "hòa". */
 export function accentedWords(text: string): string[] {
-  const words = text.toLowerCase().normalize("NFD").match(WORD) ?? [];
-  return words.map((word) => word.replace(TONE_MARKS, "") + (word.match(TONE_MARKS)?.[0] ?? ""));
+  return text.toLowerCase().normalize("NFD").replace(TONE_AND_REST, "$2$1").match(WORD) ?? [];
 }

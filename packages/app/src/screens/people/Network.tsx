@@ -9,6 +9,7 @@ import { openPerson, PersonSummary } from "../../components/people/PersonSummary
 import { RecordList } from "../../components/records/RecordList";
 import { ModuleScreen } from "../../components/shell/ModuleScreen";
 import { usePage } from "../../hooks/usePage";
+import { useSearch } from "../../hooks/useSearch";
 import { useDuePeople, usePeople } from "../../state/people/usePeople";
 import { common } from "../../strings/common";
 import { moduleName } from "../../strings/modules";
@@ -53,9 +54,8 @@ export function Network(): ReactNode {
 
 function Everyone({ query }: { query: string }): ReactNode {
   const { records, isComplete, status, retry } = usePeople();
-  const sorted = byCloseness(records);
-  const found = searchPeople(sorted, query);
-  const mayBeMore = status === "ready" && !isComplete && found.length === 0;
+  const { found, ...search } = useSearch(searchPeople, byCloseness(records), query);
+  const mayBeMore = status === "ready" && !(isComplete && search.isComplete);
   return (
     <RecordList
       source={{ status: mayBeMore ? "loading" : status, retry }}

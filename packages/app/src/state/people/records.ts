@@ -11,7 +11,7 @@ import { personalRecords } from "../records";
 
 export const people = personalRecords(persons);
 
-const SCREENFUL = 20;
+export const SCREENFUL = 20;
 
 export async function logContact(person: Person, entry: LogEntry): Promise<void> {
   await people.update(person.id, withContact(people.get(person.id) ?? person, entry));

@@ -1,16 +1,18 @@
 import { duePeople } from "@nhip/shared/people/keepInTouch";
 import type { Person } from "@nhip/shared/people/records";
 import { useEffect, useState, useSyncExternalStore } from "react";
+import { useDebounce } from "use-debounce";
 import type { Loading } from "../../components/records/RecordList";
 import { useToday } from "../clock";
 import { useRecords } from "../records";
-import { loadClosest, loadDue, people } from "./records";
+import { loadClosest, loadDue, people, SCREENFUL } from "./records";
 
 type Loaded = Loading & { records: readonly Person[] };
 
 /** Nobody is on this shelf. It stops being loaded when a restore or a sign-out empties memory. */
 const EMPTY_SHELF = "empty";
 const NOBODY: readonly Person[] = [];
+const DRAWING_MS = 300;
 
 /** Whoever is in memory, once `load` has read its part. */
 function usePart(load: (part: string) => Promise<void>, part: string): Loaded {
@@ -54,7 +56,10 @@ export function useDuePeople(): Loaded {
 /** Everyone: the closest at once, and the rest as soon as those are shown. */
 export function usePeople(): Loaded & { isComplete: boolean } {
   const closest = usePart(loadClosest, "");
-  const rest = useRecords(people, closest.status === "ready" ? undefined : EMPTY_SHELF);
+  const isReady = closest.status === "ready";
+  const [isDrawn] = useDebounce(isReady, DRAWING_MS);
+  const wantsRest = isReady && (isDrawn || closest.records.length < SCREENFUL);
+  const rest = useRecords(people, wantsRest ? undefined : EMPTY_SHELF);
   if (rest.status === "failed") return { ...rest, isComplete: false };
-  return { ...closest, isComplete: closest.status === "ready" && rest.status === "ready" };
+  return { ...closest, isComplete: wantsRest && rest.status === "ready" };
 }

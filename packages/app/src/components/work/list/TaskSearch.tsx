@@ -1,9 +1,10 @@
 import type { CalendarKind, Task } from "@nhip/shared/records/task";
-import { createSearch } from "@nhip/shared/search";
 import { groupTasks } from "@nhip/shared/work/groups";
-import { inListOrder, TASK_GROUPS } from "@nhip/shared/work/placement";
+import { inListOrder, type Moment, TASK_GROUPS } from "@nhip/shared/work/placement";
+import { searchTasks } from "@nhip/shared/work/search";
 import { type ReactNode, useState } from "react";
 import { useDebounce } from "use-debounce";
+import { useSearch } from "../../../hooks/useSearch";
 import { useScope } from "../../../state/work/scope";
 import { useMoment } from "../../../state/work/time";
 import { useOlderTasks } from "../../../state/work/useOlderTasks";
@@ -21,19 +22,11 @@ interface Props {
   kinds?: readonly CalendarKind[];
 }
 
-const search = createSearch((task: Task) => [
-  task.title,
-  task.description,
-  task.location,
-  task.type,
-]);
 const SCREENFUL = 20;
 const SERVER_PAUSE_MS = 250;
 const OLDER_HEAD = { id: "older" };
 
-/** A hook, so that the compiler keeps its result from one keystroke to the next. */
-function useByUrgency(tasks: readonly Task[], companyId: string): Task[] {
-  const moment = useMoment(companyId);
+function byUrgency(tasks: readonly Task[], moment: Moment): Task[] {
   const groups = groupTasks(tasks, moment);
   return TASK_GROUPS.flatMap((group) => inListOrder(groups[group], () => moment));
 }
@@ -43,18 +36,18 @@ export function TaskSearch({ companyId, query, kinds }: Props): ReactNode {
   const scope = useScope(companyId, kinds);
   const source = usePhoneTasks(scope, true);
   const moment = useMoment(companyId);
-  const sorted = useByUrgency(source.tasks, companyId);
-  const found = search(sorted, query);
+  const { found, isComplete } = useSearch(searchTasks, byUrgency(source.tasks, moment), query);
 
   const [reached, setReached] = useState({ query: "", wanted: 0 });
   const [settledQuery] = useDebounce(query, SERVER_PAUSE_MS);
   const wanted = reached.query === query ? reached.wanted : 0;
-  const needsServer = source.status === "ready" && (wanted > 0 || found.length < SCREENFUL);
+  const isSearched = source.status === "ready" && isComplete;
+  const needsServer = isSearched && (wanted > 0 || found.length < SCREENFUL);
   const older = useOlderTasks(
     needsServer && settledQuery === query ? { ...scope, q: query } : undefined,
     { wanted: wanted || SCREENFUL, held: source.held, moment },
   );
-  const isWaiting = settledQuery !== query || older.status === "loading";
+  const isWaiting = !isComplete || settledQuery !== query || older.status === "loading";
 
   return (
     <RecordList
