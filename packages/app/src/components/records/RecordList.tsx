@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { common } from "../../strings/common";
 import { EmptyState, type EmptyStateProps } from "../kit/EmptyState";
 import { List, type ListProps } from "../kit/List";
@@ -18,14 +18,26 @@ interface Props<Item> extends Omit<ListProps<Item>, "keyOf" | "empty"> {
   empty: EmptyStateProps;
 }
 
+/** Legend List works through all its items at each change, so it gets more only as they near. */
+const FIRST_ROWS = 100;
+
 /** A list of records with its loading, failed, empty and no-match states. */
 export function RecordList<Item extends { id: string }>({
   source,
   filtered,
   empty,
   items,
+  footer,
+  onEndReached,
   ...list
 }: Props<Item>): ReactNode {
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const hasMore = items.length > limit;
+  function reachEnd(): void {
+    setLimit(Math.max(limit, 2 * Math.min(limit, items.length)));
+    if (!hasMore) onEndReached?.();
+  }
+
   const placeholders = {
     loading: <Skeleton />,
     failed: <LoadFailure retry={source.retry} />,
@@ -42,7 +54,9 @@ export function RecordList<Item extends { id: string }>({
   return (
     <List
       {...list}
-      items={source.status === "failed" ? [] : items}
+      items={source.status === "failed" ? [] : items.slice(0, limit)}
+      footer={hasMore ? undefined : footer}
+      onEndReached={reachEnd}
       keyOf={idOf}
       empty={placeholders[source.status]}
     />

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useCompanies } from "../../state/session";
 import { useTodaysTasks } from "../../state/work/useTodaysTasks";
 import { t } from "../../strings/work";
@@ -15,6 +15,8 @@ import { useLoadingText } from "../sync/useLoadingText";
 import { TaskCard } from "./TaskCard";
 
 const MAX_CARDS = 4;
+/** Home stays mounted behind other screens, where an edit must not draw all its cards again. */
+const KeptCard = memo(TaskCard);
 
 export function TodayTasks(): ReactNode {
   const companies = useCompanies();
@@ -41,7 +43,7 @@ export function TodayTasks(): ReactNode {
         </Card>
       )}
       {shown.map((task) => (
-        <TaskCard key={task.id} task={task} note={companyOf(task)} />
+        <KeptCard key={task.id} task={task} note={companyOf(task)} />
       ))}
       {count > shown.length && (
         <Button

@@ -18,5 +18,8 @@ export function useCompanyDay(companyId: string): { today: Day; timeZone: string
 
 /** Changes every minute. */
 export function useMoment(companyId: string): Moment {
-  return momentIn(useNow(), timeZoneOf(useMe().companies, companyId));
+  // Hooks first: the compiler cannot keep the result of a call that has one among its arguments.
+  const now = useNow();
+  const { companies } = useMe();
+  return momentIn(now, timeZoneOf(companies, companyId));
 }

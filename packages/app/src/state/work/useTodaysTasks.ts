@@ -17,7 +17,9 @@ interface TodaysTasks {
 export function useTodaysTasks(): TodaysTasks {
   const companies = useCompanies();
   const { records, status, retry } = useRecords(companyRecords("tasks"), "mine");
-  const { overdue, today } = todaysTasks(records, useUser().id, useNow(), companies);
+  const userId = useUser().id;
+  const now = useNow();
+  const { overdue, today } = todaysTasks(records, userId, now, companies);
   const areSeveral = new Set([...overdue, ...today].map((task) => task.companyId)).size > 1;
   return {
     overdue,
