@@ -1,9 +1,10 @@
+import { obtain } from "@nhip/sync/maps";
 import { AppState } from "react-native";
 import { today$ } from "../../state/clock";
 import { preferences$ } from "../../state/preferences";
 import { localValue } from "../../state/records";
 import { notifier } from "./notifier";
-import { type ReminderSource, soonestReminders } from "./reminder";
+import { type Reminder, type ReminderSource, soonestReminders } from "./reminder";
 
 /** Long enough for launch to finish first, and for a burst of edits to count as one. */
 const SETTLE_MS = 2000;
@@ -24,10 +25,14 @@ export function startReminders(sources: readonly ReminderSource[]): () => void {
   let work = Promise.resolve();
   let scheduled: string | undefined;
   let isStopped = false;
+  /** What each source last gave, until it changes. */
+  const collections = new Map<ReminderSource, Promise<Reminder[]>>();
 
   async function reschedule(): Promise<void> {
     const now = Date.now();
-    const collected = await Promise.all(sources.map((source) => source.collect(now)));
+    const collected = await Promise.all(
+      sources.map((source) => obtain(collections, source, () => source.collect(now))),
+    );
     const reminders = soonestReminders(collected.flat(), now);
     const plan = JSON.stringify(reminders);
     if (isStopped || plan === scheduled || !(await mayNotify(reminders.length > 0))) return;
@@ -35,17 +40,24 @@ export function startReminders(sources: readonly ReminderSource[]): () => void {
     scheduled = plan;
   }
 
-  function rescheduleSoon(): void {
-    clearTimeout(timer);
-    timer = setTimeout(() => (work = work.then(reschedule).catch(console.warn)), SETTLE_MS);
+  function forgetAfter(error: unknown): void {
+    collections.clear();
+    console.warn(error);
   }
 
-  rescheduleSoon();
-  const appState = AppState.addEventListener("change", rescheduleSoon);
+  function rescheduleSoon(changed: readonly ReminderSource[]): void {
+    for (const source of changed) collections.delete(source);
+    clearTimeout(timer);
+    timer = setTimeout(() => (work = work.then(reschedule).catch(forgetAfter)), SETTLE_MS);
+  }
+
+  const rescheduleAll = (): void => rescheduleSoon(sources);
+  rescheduleAll();
+  const appState = AppState.addEventListener("change", rescheduleAll);
   const stops = [
-    ...sources.map((source) => source.watch(rescheduleSoon)),
-    today$.onChange(rescheduleSoon),
-    preferences$.language.onChange(rescheduleSoon),
+    ...sources.map((source) => source.watch(() => rescheduleSoon([source]))),
+    today$.onChange(rescheduleAll),
+    preferences$.language.onChange(rescheduleAll),
     () => appState.remove(),
   ];
   return () => {
