@@ -85,7 +85,8 @@ Người thực hiện, người tạo và quản lý được sửa. Chỉ ngư
 Paste a list from a chat, type it, or dictate a line at a time. Each line becomes a task; bullets and blank lines are dropped.
 
 - **Who:** managers write \`@Lan\`, or \`@Ngọc Lan\` if two people share the name.
-- **When:** end the line with \`tomorrow\`, \`Friday\`, \`next Monday\` or \`15/1\` (day first). Vietnamese works too.
+- **When:** end the line with \`tomorrow\`, \`Friday\`, \`next Monday\` or \`15/1\` (day first), with a time if you like: \`tomorrow at 3pm\`. Vietnamese works too.
+- **Headings:** a line such as \`@Lan:\` or \`For Friday:\` makes no task, and applies to the lines below it.
 
 The preview shows what was read. If a reading is wrong, tap it and the words go back into the title. Lines that name nobody or no date get the assignee and due date below the preview.`,
     vi: `# Nhập nhanh
@@ -93,7 +94,8 @@ The preview shows what was read. If a reading is wrong, tap it and the words go 
 Dán danh sách từ nhóm chat, gõ, hoặc đọc từng dòng. Mỗi dòng thành một việc; dấu đầu dòng và dòng trống được bỏ đi.
 
 - **Giao cho ai:** quản lý ghi \`@Lan\`, hoặc \`@Ngọc Lan\` nếu có người trùng tên.
-- **Hạn:** ghi ở cuối dòng, như \`ngày mai\`, \`thứ 6\`, \`thứ 2 tuần sau\` hoặc \`15/1\`. Gõ không dấu cũng được.
+- **Hạn:** ghi ở cuối dòng, như \`ngày mai\`, \`thứ 6\`, \`thứ 2 tuần sau\` hoặc \`15/1\`; có thể kèm giờ, như \`trước 17h thứ 6\`. Gõ không dấu cũng được.
+- **Đề mục:** dòng như \`@Lan:\` hay \`Việc ngày mai:\` không tạo việc mà áp dụng cho các dòng bên dưới.
 
 Phần xem trước cho biết Nhịp đã hiểu thế nào. Nếu sai, chạm vào đó để giữ nguyên chữ trong tiêu đề. Dòng không ghi tên hay hạn sẽ dùng người thực hiện và hạn chung ở bên dưới.`,
   },

@@ -1,7 +1,9 @@
 import { isManager } from "@nhip/shared/records/viewer";
+import { whenAt } from "@nhip/shared/work/clock";
 import { MAX_QUICK_LINES, quickFormSchema, type QuickValues } from "@nhip/shared/work/quick/form";
 import { listLines } from "@nhip/shared/work/quick/lines";
-import { type Reading, readQuickLine } from "@nhip/shared/work/quick/readQuickLines";
+import { previewLines } from "@nhip/shared/work/quick/preview";
+import type { Reading } from "@nhip/shared/work/quick/readQuickLines";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { FormScreen } from "../../components/forms/FormScreen";
@@ -32,7 +34,7 @@ export function QuickTasks(): ReactNode {
 function QuickForm({ companyId, defaults }: NewTaskProps): ReactNode {
   const company = useCompany();
   const viewer = useViewer(companyId);
-  const { today } = useCompanyDay(companyId);
+  const { today, timeZone } = useCompanyDay(companyId);
   const members = useMembers(companyId);
   const assignees = useMemberOptions(companyId);
   const projects = useProjectOptions(companyId);
@@ -44,22 +46,30 @@ function QuickForm({ companyId, defaults }: NewTaskProps): ReactNode {
   const mayAssign = isManager(viewer);
   const context = { today, members, onlyAssignee: mayAssign ? undefined : viewer.userId };
   const lines = listLines(text);
-  const previews = lines.slice(0, MAX_QUICK_LINES).map((line) => {
-    const undone = undoneByLine.get(line) ?? [];
-    return { line, undone, ...readQuickLine(line, context, undone) };
-  });
+  const previews = previewLines(
+    lines.slice(0, MAX_QUICK_LINES),
+    context,
+    (line) => undoneByLine.get(line) ?? [],
+  );
+  const tasks = previews.filter(({ isHeading }) => !isHeading).map(({ task }) => task);
 
   async function save({ text: _text, ...shared }: QuickValues): Promise<void> {
-    previews.forEach(({ task }, index) => {
+    tasks.forEach((task, index) => {
       const problem = titleProblem(task);
       if (problem) throw new Error(t("lineProblem", { line: index + 1, problem }));
     });
     // Tasks made in the same moment are listed by id.
-    const ids = previews.map(() => newId()).sort();
+    const ids = tasks.map(() => newId()).sort();
     await companyRecords("tasks").createMany(
-      previews.map(({ task }, index) => ({ ...shared, ...task, companyId, id: ids[index] })),
+      tasks.map(({ due, time = null, ...task }, index) => ({
+        ...shared,
+        ...task,
+        due: due ? whenAt(due, time, timeZone) : shared.due,
+        companyId,
+        id: ids[index],
+      })),
     );
-    showToast(t("addedMany", { count: previews.length }));
+    showToast(t("addedMany", { count: tasks.length }));
   }
 
   return (
@@ -90,7 +100,9 @@ function QuickForm({ companyId, defaults }: NewTaskProps): ReactNode {
       />
       {previews.length > 0 && (
         <Column>
-          <SectionLabel>{t("preview", { count: lines.length })}</SectionLabel>
+          <SectionLabel>
+            {t("preview", { count: lines.length - (previews.length - tasks.length) })}
+          </SectionLabel>
           {previews.map(({ line, ...preview }, index) => (
             <PreviewCard
               key={index}

@@ -1,15 +1,6 @@
-import { addDays, type Day, startOfWeek, weekdayOf } from "../../days";
+import { addDays, type Day, endOfMonth, startOfWeek, weekdayOf } from "../../days";
 import { boundedDay } from "../../tasks/when";
-import { fold } from "../../text";
-
-/** Each accented word also matches without its accents, but never with other ones. */
-function pattern(source: string): RegExp {
-  const eitherWay = (word: string): string =>
-    fold(word) === word.toLowerCase() ? word : `(?:${word}|${fold(word)})`;
-  return new RegExp(source.replace(/\p{L}+/gu, eitherWay), "iu");
-}
-
-const ending = (source: string): RegExp => pattern(`(?<=^|[ (,:;])(?:${source})$`);
+import { ending, PART_OF_DAY } from "./patterns";
 
 const WEEKDAYS = [
   "thứ ?(?:2|hai)|monday|mon",
@@ -31,7 +22,6 @@ const MONTH =
   "january|february|march|april|june|july|august|september|sept|october|november|december|" +
   MONTHS.join("|");
 
-const PART_OF_DAY = "sáng|trưa|chiều|tối";
 const BY = "hạn|hạn chót|deadline|trước|vào|by|on|due";
 const AFTER_BY = `(?<=(?:^|[ (])(?:${BY}):? )`;
 const NAMED = `(?:(?:${WEEKDAY}),? (?:ngày )?)?`;
@@ -50,6 +40,9 @@ const inWeek =
     addDays(startOfWeek(today), 7 * weeks + weekdayNumber(name) - 1);
 const nextWeekday: Read = ([name], today) =>
   addDays(today, (weekdayNumber(name) - weekdayOf(today) + 7) % 7);
+
+const lastOfWeek: Read = (_parts, today) => addDays(startOfWeek(today), 6);
+const lastOfMonth: Read = (_parts, today) => endOfMonth(today);
 
 /** Without a year, the next such day: 29 February can be eight years away. */
 const dayAndMonth: Read = ([day = "", month = "", year], today) => {
@@ -74,6 +67,15 @@ const FORMS = (
     [`(${ANY_WEEKDAY}) (?:tuần này|this week)`, inWeek(0)],
     [`(?:this )?(${WEEKDAY})(?: này| tới)?`, nextWeekday],
     [`${AFTER_BY}(${ANY_WEEKDAY})`, nextWeekday],
+    // Alone, "cuối tháng" and "trong tuần" often say what the work is about.
+    [
+      `${AFTER_BY}(?:cuối tuần(?: này)?|(?:the )?end of (?:the )?week)|xong trong tuần(?: này)?`,
+      lastOfWeek,
+    ],
+    [
+      `${AFTER_BY}(?:cuối tháng(?: này)?|(?:the )?end of (?:the )?month)|xong trong tháng(?: này)?`,
+      lastOfMonth,
+    ],
     [`${NAMED}(?:${AFTER_BY}|(?!24/7$))(\\d\\d?)/(\\d\\d?)(?:/(\\d{4}|\\d\\d))?`, dayAndMonth],
     [`${NAMED}(\\d\\d?)[.-](\\d\\d?)[.-](\\d{4})`, dayAndMonth],
     [`(?<=(?:^|[ (])(?:hạn|hạn chót|ngày|deadline|due):? )(\\d\\d?)[.-](\\d\\d?)`, dayAndMonth],
@@ -107,9 +109,13 @@ const LEAD_INS = [
   unlessAfter("(?<!bao |danh )gia|hết|quá|đáo|giới|kỳ", "(?:thời )?hạn(?: chót| cuối| là)?"),
   unlessAfter("ăn|bữa|cơm|tiệc|ca|buổi|đối|hộ|máy|chiếu|\\d+(?:h\\d*|:\\d\\d| giờ)", PART_OF_DAY),
   unlessAfter("tuần|tháng|quý|năm|đầu|bên", "trước|vào|trong"),
+  "(?<=[,;(–-] ?)(?:xong|hoàn thành)",
   "ngày|deadline|due|by|on|before",
 ];
 const LEAD_IN = ending(`(?:(?:${LEAD_INS.join("|")}):? ){1,4}`);
+
+/** Without the closing words that introduce a date or a time. */
+export const withoutLeadIn = (text: string): string => text.replace(LEAD_IN, "");
 
 /** No date is longer, and so the patterns never scan a long line. */
 const TAIL = 80;
@@ -125,7 +131,7 @@ export function readClosingDate(text: string, today: Day): { rest: string; due: 
     const before = tail.slice(0, match.index);
     const due = NOT_A_DEADLINE.test(before) ? undefined : read(match.slice(1), today);
     if (!due) return undefined;
-    const rest = (head + before.replace(LEAD_IN, "")).replace(/\( ?$/, "");
+    const rest = (head + withoutLeadIn(before)).replace(/\( ?$/, "");
     const closesEarlierBracket = rest.lastIndexOf("(") > rest.lastIndexOf(")");
     return { rest: closesEarlierBracket ? `${rest.replace(/[ ,;]+$/, "")})` : rest, due };
   }

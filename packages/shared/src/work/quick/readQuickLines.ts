@@ -1,5 +1,5 @@
 import type { Day } from "../../days";
-import { readClosingDate } from "./dates";
+import { readDeadline } from "./deadline";
 import { listLines } from "./lines";
 import { findMentions, type Mention, type Mentionable } from "./mentions";
 
@@ -14,6 +14,8 @@ export interface QuickTask {
   title: string;
   assigneeId?: string;
   due?: Day;
+  /** `HH:mm` on the due day. */
+  time?: string;
 }
 
 /** An `@name` that stays in the title, and why. */
@@ -23,7 +25,7 @@ export interface NameFlag {
 }
 
 /** A reading that the user has undone, so that its words stay in the title. */
-export type Reading = "assigneeId" | "due";
+export type Reading = "assigneeId" | "due" | "time" | "heading";
 
 function obstacleTo({ userIds }: Mention, onlyAssignee?: string): NameFlag["reason"] | undefined {
   if (userIds.length !== 1) return userIds.length === 0 ? "nobody" : "several";
@@ -63,10 +65,13 @@ export function readQuickLine(
   for (const { text } of [...mentions].reverse()) {
     if (beforeNames.endsWith(text)) beforeNames = beforeNames.slice(0, -text.length).trimEnd();
   }
-  const dated = undone.includes("due") ? undefined : readClosingDate(beforeNames, today);
+  const dated = undone.includes("due")
+    ? undefined
+    : readDeadline(beforeNames, today, !undone.includes("time"));
   if (dated && hasWords(dated.rest)) {
     task.title = joined(dated.rest, task.title.slice(beforeNames.length));
     task.due = dated.due;
+    if (dated.time) task.time = dated.time;
   }
 
   const flags = mentions
@@ -78,7 +83,7 @@ export function readQuickLine(
   return { task, flags };
 }
 
-/** One task for each line of a list as people write it in a chat. */
+/** One task for each line of a list as people write it in a chat. Times stay in the titles. */
 export function readQuickLines(text: string, context: QuickContext): QuickTask[] {
-  return listLines(text).map((line) => readQuickLine(line, context).task);
+  return listLines(text).map((line) => readQuickLine(line, context, ["time"]).task);
 }

@@ -1,7 +1,8 @@
 import type { Day } from "@nhip/shared/days";
 import { check } from "@nhip/shared/problems";
 import { tasks } from "@nhip/shared/records/task";
-import type { NameFlag, QuickTask, Reading } from "@nhip/shared/work/quick/readQuickLines";
+import type { PreviewLine } from "@nhip/shared/work/quick/preview";
+import type { QuickTask, Reading } from "@nhip/shared/work/quick/readQuickLines";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { currentLocale } from "../../../state/preferences";
@@ -15,11 +16,8 @@ import type { IconName } from "../../kit/Icon";
 import { Row } from "../../kit/Layout";
 import { RemovableChip } from "../RemovableChip";
 
-interface Props {
-  task: QuickTask;
-  flags: NameFlag[];
+interface Props extends Omit<PreviewLine, "line"> {
   today: Day;
-  undone: Reading[];
   onUndone: (undone: Reading[]) => void;
 }
 
@@ -28,9 +26,9 @@ export function titleProblem({ title }: QuickTask): string | undefined {
   return checked.ok ? undefined : `${t("title")}: ${checked.problems[0].message}`;
 }
 
-export function PreviewCard({ task, flags, today, undone, onUndone }: Props): ReactNode {
+export function PreviewCard({ task, flags, isHeading, today, undone, onUndone }: Props): ReactNode {
   const { memberName } = useNames();
-  const problem = titleProblem(task);
+  const problem = isHeading ? undefined : titleProblem(task);
   const chip = (reading: Reading, icon: IconName, text: string): ReactNode => (
     <RemovableChip
       icon={icon}
@@ -41,12 +39,25 @@ export function PreviewCard({ task, flags, today, undone, onUndone }: Props): Re
   );
   return (
     <Card style={styles.card}>
-      <AppText variant="strong" numberOfLines={4}>
+      <AppText
+        variant={isHeading ? "body" : "strong"}
+        tone={isHeading ? "muted" : "text"}
+        numberOfLines={4}
+      >
         {task.title}
       </AppText>
       <Row wrap style={styles.chips}>
         {task.assigneeId && chip("assigneeId", "person-outline", memberName(task.assigneeId))}
         {task.due && chip("due", "calendar-outline", formatNearDay(task.due, today))}
+        {task.time && chip("time", "time-outline", task.time)}
+        {isHeading && (
+          <RemovableChip
+            icon="list-outline"
+            text={t("heading")}
+            label={t("undoHeading", { line: task.title })}
+            onRemove={() => onUndone([...undone, "heading"])}
+          />
+        )}
         {undone.length > 0 && (
           <Chip icon="refresh" label={t("redoReading")} onPress={() => onUndone([])} />
         )}
