@@ -1,5 +1,6 @@
 import { acceptBody, type CodeInfo } from "@nhip/shared/api/accounts";
 import { LIMITS } from "@nhip/shared/api/limits";
+import { loginText } from "@nhip/shared/spellings";
 import { appLink, type CodeLink } from "@nhip/sync/api/address";
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
@@ -27,7 +28,7 @@ export function AcceptForm({ link, info }: { link: CodeLink; info: CodeInfo }): 
       leading="none"
       guide="accept"
       title={isReset ? t("resetTitle") : t("joinTitle", { company: companyName ?? "" })}
-      hint={t(hint, { name, login })}
+      hint={t(hint, { name, login: loginText(login) })}
     >
       {/* Anyone can send a link, so a phone says where the password is about to go. */}
       {!ownServer && (

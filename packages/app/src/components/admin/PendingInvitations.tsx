@@ -1,5 +1,6 @@
 import type { Invitation } from "@nhip/shared/api/accounts";
 import type { Page } from "@nhip/shared/api/sync";
+import { loginText } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
 import { useServerData } from "../../hooks/useServerData";
 import { useToday } from "../../state/clock";
@@ -36,7 +37,7 @@ export function PendingInvitations({ companyId }: { companyId: string }): ReactN
           key={invitation.id}
           title={invitation.name}
           subtitle={[
-            `${t(invitation.role)} · ${invitation.email ?? invitation.phone}`,
+            `${t(invitation.role)} · ${invitation.email ?? loginText(invitation.phone ?? "")}`,
             t("expires", { time: formatInstant(invitation.expiresAt, today) }),
           ].join("\n")}
           trailing={

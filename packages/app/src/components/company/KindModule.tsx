@@ -24,6 +24,8 @@ interface Props<R extends PlainType, Key> {
   tabs?: { pages: readonly ModulePage<Key>[]; page: Key; onPage: (key: Key) => void };
   /** Which records belong on the page. */
   where?: (record: RecordOf<R>) => boolean;
+  /** For readers who cannot know which page holds the answer. */
+  searchesEveryPage?: boolean;
   /** Filter chips, and what the chosen one lets through. */
   filter?: { chips: ReactNode; test: ((record: RecordOf<R>) => boolean) | undefined };
   /** Overrides the user's chosen company. A null `companyId` is the whole group. */
@@ -43,6 +45,7 @@ export function KindModule<R extends PlainType, Key>({
   kind,
   tabs,
   where,
+  searchesEveryPage,
   filter,
   scope,
   preset,
@@ -62,9 +65,10 @@ export function KindModule<R extends PlainType, Key>({
   const isWholeGroup = scope?.companyId === null;
   const inScope = (record: RecordOf<R>): boolean =>
     isWholeGroup || record.companyId === null || record.companyId === companyId;
+  const isEverywhere = !where || (searchesEveryPage && query.trim() !== "");
   const onPage = inOrder(
     kind,
-    source.records.filter((record) => inScope(record) && (!where || where(record))),
+    source.records.filter((record) => inScope(record) && (isEverywhere || where(record))),
   );
   const items = kind.search(filter?.test ? onPage.filter(filter.test) : onPage, query);
   const add =

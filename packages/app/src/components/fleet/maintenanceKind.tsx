@@ -1,6 +1,7 @@
 import { addDays, type Day } from "@nhip/shared/days";
+import { createLinkedSearch } from "@nhip/shared/linkedSearch";
 import type { RecordOf } from "@nhip/shared/records/resources";
-import { createSearch } from "@nhip/shared/search";
+import { plateSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
 import { today$, useToday } from "../../state/clock";
 import { confirm } from "../../state/confirm";
@@ -117,7 +118,13 @@ export const maintenanceKind: Kind<typeof type> = {
   guide: "maintenance",
   keepers: "byManagers",
   titleOf: ({ title }) => title,
-  search: createSearch(({ title }) => [title]),
+  search: createLinkedSearch(
+    ({ title }) => [title],
+    ({ vehicleId }) => {
+      const vehicle = vehicleId ? vehicles.get(vehicleId) : undefined;
+      return [...plateSpellings(vehicle?.plate), vehicle?.model];
+    },
+  ),
   blank: ({ today }) => ({ title: "", vehicleId: null, dueDate: today, status: "pending" }),
   compare,
   actions,

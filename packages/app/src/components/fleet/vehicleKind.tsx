@@ -1,5 +1,6 @@
 import type { RecordOf } from "@nhip/shared/records/resources";
 import { createSearch } from "@nhip/shared/search";
+import { plateSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
 import { companyRecords } from "../../state/records";
 import { useViewer } from "../../state/session";
@@ -99,13 +100,7 @@ export const vehicleKind: Kind<typeof type> = {
   keepers: "byManagers",
   deleteMessage: "deleteVehicle",
   titleOf: ({ plate }) => plate,
-  // People type "51A-123.45" as "51A12345" or "12345" too.
-  search: createSearch(({ plate, model }) => [
-    plate,
-    plate.replace(/\W/g, ""),
-    plate.replace(".", ""),
-    model,
-  ]),
+  search: createSearch(({ plate, model }) => [...plateSpellings(plate), model]),
   blank: () => ({ plate: "", model: "", assignedTo: null }),
   actions,
   Card,

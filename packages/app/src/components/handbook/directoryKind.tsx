@@ -1,5 +1,6 @@
 import { DIRECTORY_GROUPS } from "@nhip/shared/records/office";
 import { createSearch } from "@nhip/shared/search";
+import { phoneSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
 import { useMe } from "../../state/session";
 import { t } from "../../strings/company";
@@ -75,7 +76,12 @@ export const directoryKind: Kind<typeof type> = {
   guide: "directory",
   keepers: "byAdmins",
   titleOf: ({ name }) => name,
-  search: createSearch(({ name, position, phone, email }) => [name, position, phone, email]),
+  search: createSearch(({ name, position, phone, email }) => [
+    name,
+    position,
+    ...phoneSpellings(phone),
+    email,
+  ]),
   compare: (first, second) =>
     DIRECTORY_GROUPS.indexOf(first.group) - DIRECTORY_GROUPS.indexOf(second.group) ||
     compareText(givenName(first.name), givenName(second.name)),

@@ -1,5 +1,6 @@
 import { LISTING_SIDES } from "@nhip/shared/records/sales";
 import { createSearch } from "@nhip/shared/search";
+import { phoneSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
 import { useNames } from "../../state/work/names";
 import { t } from "../../strings/company";
@@ -71,7 +72,7 @@ export const listingKind: Kind<typeof type> = {
     title,
     description,
     contactName,
-    contactPhone,
+    ...phoneSpellings(contactPhone),
   ]),
   compare: newestFirst,
   blank: () => ({

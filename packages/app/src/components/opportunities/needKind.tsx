@@ -1,11 +1,11 @@
+import { createLinkedSearch } from "@nhip/shared/linkedSearch";
 import type { RecordOf } from "@nhip/shared/records/resources";
 import { NEED_OWNER_TYPES, NEED_STATUSES } from "@nhip/shared/records/sales";
-import { createSearch } from "@nhip/shared/search";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { companyRecords, useRecord } from "../../state/records";
 import { t } from "../../strings/company";
-import type { FieldsProps, Kind, RecordProps } from "../company/kind";
+import type { FieldsProps, Kind, RecordProps, Rights } from "../company/kind";
 import { openRecord } from "../company/kind";
 import { KindCard } from "../company/KindCard";
 import { useRecordOptions } from "../company/options";
@@ -17,6 +17,7 @@ import { Badge } from "../kit/Badge";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { Segmented } from "../kit/Segmented";
+import type { SwipeAction } from "../kit/SwipeRow";
 import { Facts } from "../records/Facts";
 
 const type = "needs";
@@ -26,6 +27,25 @@ const TITLE_LENGTH = 60;
 
 function useOwnerName({ ownerType, ownerId }: RecordOf<typeof type>): string | undefined {
   return useRecord(companyRecords(OWNER_TYPES[ownerType]), ownerId)?.name;
+}
+
+/** A contact's need is found by their company too. */
+function ownerNames({ ownerType, ownerId }: RecordOf<typeof type>): (string | undefined)[] {
+  const contact =
+    ownerType === "contact" ? companyRecords("prospect-contacts").get(ownerId) : undefined;
+  const company = companyRecords("prospect-companies").get(contact?.prospectCompanyId ?? ownerId);
+  return [contact?.name, company?.name];
+}
+
+function actions({ id, status }: RecordOf<typeof type>, { mayEdit }: Rights): SwipeAction[] {
+  if (!mayEdit) return [];
+  const mark = (next: typeof status) => () => companyRecords(type).update(id, { status: next });
+  if (status !== "open")
+    return [{ label: t("reopen"), icon: "refresh", tone: "accent", onPress: mark("open") }];
+  return [
+    { label: t("won"), icon: "checkmark", tone: "success", onPress: mark("won") },
+    { label: t("lost"), icon: "close", tone: "warning", onPress: mark("lost") },
+  ];
 }
 
 function titleOf({ description }: RecordOf<typeof type>): string {
@@ -102,7 +122,8 @@ export const needKind: Kind<typeof type> = {
   guide: "opportunities",
   keepers: "bySales",
   titleOf,
-  search: createSearch(({ description }) => [description]),
+  search: createLinkedSearch(({ description }) => [description], ownerNames),
+  actions,
   compare: newestFirst,
   blank: () => ({ description: "", ownerType: "company", ownerId: "", status: "open" }),
   Card,

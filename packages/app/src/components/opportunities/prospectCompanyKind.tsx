@@ -1,5 +1,6 @@
 import { isManager } from "@nhip/shared/records/viewer";
 import { createSearch } from "@nhip/shared/search";
+import { phoneSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
 import { useViewer } from "../../state/session";
 import { useNames } from "../../state/work/names";
@@ -84,7 +85,12 @@ export const prospectCompanyKind: Kind<typeof type> = {
   keepers: "bySales",
   deleteMessage: "deleteCompany",
   titleOf: ({ name }) => name,
-  search: createSearch(({ name, industry, phone, email }) => [name, industry, phone, email]),
+  search: createSearch(({ name, industry, phone, email }) => [
+    name,
+    industry,
+    ...phoneSpellings(phone),
+    email,
+  ]),
   blank: ({ userId }) => ({ name: "", industry: null, phone: null, email: null, ownerId: userId }),
   Card,
   Details,

@@ -1,4 +1,5 @@
-import { createSearch } from "@nhip/shared/search";
+import { createLinkedSearch } from "@nhip/shared/linkedSearch";
+import { phoneSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
 import { companyRecords, useRecord } from "../../state/records";
 import { t } from "../../strings/company";
@@ -91,7 +92,10 @@ export const prospectContactKind: Kind<typeof type> = {
   keepers: "bySales",
   deleteMessage: "deleteContact",
   titleOf: ({ name }) => name,
-  search: createSearch(({ name, title, phone, email }) => [name, title, phone, email]),
+  search: createLinkedSearch(
+    ({ name, title, phone, email }) => [name, title, ...phoneSpellings(phone), email],
+    ({ prospectCompanyId: id }) => [id && prospects.get(id)?.name],
+  ),
   blank: () => ({ name: "", title: null, prospectCompanyId: null, phone: null, email: null }),
   Card,
   Details,

@@ -1,8 +1,10 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
 import { useCompanies } from "../../state/session";
 import { useTodaysTasks } from "../../state/work/useTodaysTasks";
 import { t } from "../../strings/work";
+import { TOUCH_TARGET } from "../../ui/theme";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Card } from "../kit/Card";
@@ -10,6 +12,7 @@ import { Icon } from "../kit/Icon";
 import { Column, Row } from "../kit/Layout";
 import { SectionLabel } from "../kit/SectionLabel";
 import { Skeleton } from "../kit/Skeleton";
+import { Tap } from "../kit/Tap";
 import { LoadFailure } from "../records/LoadFailure";
 import { useLoadingText } from "../sync/useLoadingText";
 import { TaskCard } from "./TaskCard";
@@ -31,7 +34,17 @@ export function TodayTasks(): ReactNode {
 
   return (
     <Column>
-      <SectionLabel>{t("todayTitle")}</SectionLabel>
+      <Row>
+        <Column grow>
+          <SectionLabel>{t("todayTitle")}</SectionLabel>
+        </Column>
+        <Tap onPress={() => router.push("/work")} style={styles.link}>
+          <AppText variant="small" tone="accent">
+            {t("allTasks")}
+          </AppText>
+          <Icon name="chevron-forward" size={16} tone="accent" />
+        </Tap>
+      </Row>
       {(status === "loading" || isFirstSync) && count === 0 && <Skeleton cards={1} />}
       {status === "failed" && <LoadFailure retry={retry} />}
       {status === "ready" && !isFirstSync && count === 0 && (
@@ -55,3 +68,14 @@ export function TodayTasks(): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // A thumb's height, without pushing the cards down.
+  link: {
+    minHeight: TOUCH_TARGET,
+    marginVertical: -8,
+    gap: 2,
+    flexDirection: "row",
+    alignItems: "center",
+  },
+});

@@ -1,7 +1,7 @@
 import type { LinkReply } from "@nhip/shared/api/accounts";
 import { invitationForm } from "@nhip/shared/api/invitationForm";
 import { type ReactNode, useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { type AdminProps, forAdmins } from "../../components/admin/forAdmins";
 import { LinkCard } from "../../components/admin/LinkCard";
 import { RoleChoice } from "../../components/admin/RoleChoice";
@@ -12,12 +12,14 @@ import { useRecordForm } from "../../components/forms/useRecordForm";
 import { Button } from "../../components/kit/Button";
 import { Page } from "../../components/kit/Page";
 import { Screen } from "../../components/shell/Screen";
+import { useAdminCompanies } from "../../state/admin/company";
 import { useTeamOptions } from "../../state/admin/namedRecords";
 import { api, syncNow } from "../../state/session";
 import { t } from "../../strings/admin";
 
 interface Invited {
   name: string;
+  companyId: string;
   link: LinkReply;
 }
 
@@ -25,28 +27,40 @@ function InviteForm({
   company,
   onInvited,
 }: AdminProps & { onInvited: (invited: Invited) => void }): ReactNode {
-  const form = useRecordForm(invitationForm, { name: "", login: "", role: "staff", teamId: null });
+  const form = useRecordForm(invitationForm, {
+    companyId: company.id,
+    name: "",
+    login: "",
+    role: "staff",
+    teamId: null,
+  });
   const { field: role } = useController({ control: form.control, name: "role" });
-  const teams = useTeamOptions(company.id);
+  const companies = useAdminCompanies().map(({ id, name }) => ({ value: id, label: name }));
+  const teams = useTeamOptions(useWatch({ control: form.control, name: "companyId" }));
   return (
     <FormScreen
       title={t("invite")}
-      subtitle={company.name}
+      subtitle={companies.length > 1 ? undefined : company.name}
       form={form}
       saveLabel={t("createLink")}
       onSave={async (values) => {
+        // A team chosen before the company was changed no longer shows.
+        const teamId = teams.find(({ value }) => value === values.teamId)?.value ?? null;
         // A team that was just added must reach the server first.
-        if (values.teamId) await syncNow();
+        if (teamId) await syncNow();
         const link = await api().post<LinkReply>("/invitations", {
           ...values,
-          companyId: company.id,
+          teamId,
         });
-        onInvited({ name: values.name, link });
+        onInvited({ name: values.name, companyId: values.companyId, link });
       }}
       afterSave={() => {}}
     >
       <TextField form={form} name="name" label={t("fullName")} autoCapitalize="words" />
       <TextField form={form} name="login" kind="email" label={t("login")} hint={t("loginHint")} />
+      {companies.length > 1 && (
+        <PickerField form={form} name="companyId" label={t("company")} options={companies} />
+      )}
       <RoleChoice value={role.value} onChange={role.onChange} />
       {teams.length > 0 && (
         <PickerField
@@ -60,9 +74,17 @@ function InviteForm({
   );
 }
 
-function InviteSteps({ company }: AdminProps): ReactNode {
+function InviteSteps(chosen: AdminProps): ReactNode {
   const [invited, setInvited] = useState<Invited>();
-  if (!invited) return <InviteForm company={company} onInvited={setInvited} />;
+  const [lastCompanyId, setLastCompanyId] = useState<string>();
+  const company = useAdminCompanies().find(({ id }) => id === lastCompanyId) ?? chosen.company;
+
+  function show(next: Invited): void {
+    setInvited(next);
+    setLastCompanyId(next.companyId);
+  }
+
+  if (!invited) return <InviteForm company={company} onInvited={show} />;
   const { name, link } = invited;
   return (
     <Screen compact leading="close" title={t("inviteReady")} subtitle={name}>

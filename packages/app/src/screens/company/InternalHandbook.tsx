@@ -28,6 +28,7 @@ export function InternalHandbook(): ReactNode {
       {...frame}
       kind={articleKind}
       where={(article) => sectionOf(article) === page}
+      searchesEveryPage
       preset={{ section: page }}
       round={askAi({ domain: "work", lookup: "handbook" })}
     />

@@ -30,6 +30,7 @@ export function SpecialisedHandbook(): ReactNode {
       kind={articleKind}
       tabs={{ pages, page, onPage }}
       where={(article) => sectionOf(article) === page}
+      searchesEveryPage
       preset={{ section: page }}
       round={askAi({ domain: "work", lookup: "handbook" })}
     />

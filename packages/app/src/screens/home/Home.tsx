@@ -3,6 +3,7 @@ import { InviteCard } from "../../components/admin/InviteCard";
 import { Countdowns } from "../../components/home/Countdowns";
 import { Greeting } from "../../components/home/Greeting";
 import { ModuleGrid } from "../../components/home/ModuleGrid";
+import { NoCompanyBanner } from "../../components/home/NoCompanyBanner";
 import { InboxButton } from "../../components/inbox/InboxButton";
 import { Page } from "../../components/kit/Page";
 import { FindSomeoneButton } from "../../components/people/FindSomeoneButton";
@@ -26,6 +27,7 @@ export function Home(): ReactNode {
       <Page>
         <Greeting />
         <SyncBanner />
+        <NoCompanyBanner />
         <InviteCard />
         <Countdowns />
         <TodayTasks />
