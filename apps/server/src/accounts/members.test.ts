@@ -128,3 +128,10 @@ test("an avatar is a real image, stored as its pixels alone", async () => {
   );
   expect(await outcome(upload(Buffer.alloc(600_000)))).toBe("413 too_large image");
 });
+
+test("a member company with no time zone takes its parent's", async () => {
+  const { admin, companyId } = await startWorld();
+  await admin.patch(`/companies/${companyId}`, { timeZone: "Asia/Tokyo" });
+  const body = { name: "Branch", parentGroupId: companyId, timeZone: null };
+  expect((await admin.post("/companies", body)).timeZone).toBe("Asia/Tokyo");
+});

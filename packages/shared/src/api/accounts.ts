@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { email, id, instant, optionalEmail, optionalText, text } from "../fields";
+import { email, id, instant, omissible, optionalEmail, optionalText, text } from "../fields";
 import { LOCALES } from "../locale";
 import { normalizePhone } from "../phone";
 import { problem } from "../problems";
@@ -59,7 +59,7 @@ export const profileBody = z
 /** `image` is a PNG, JPEG or WebP as a base64 data URI. */
 export const avatarBody = z.object({ image: z.string() });
 
-export const companyBody = z.object({ name, parentGroupId: id, timeZone: timeZone.optional() });
+export const companyBody = z.object({ name, parentGroupId: id, timeZone: omissible(timeZone) });
 export const companyChanges = z.object({ name, timeZone }).partial();
 
 export const invitationBody = z
