@@ -37,13 +37,22 @@ export function isPlainDay(value: When): boolean {
 const QUARTER_HOUR_MS = 900_000;
 const offsets = new Map<string, number>();
 
-/** Asking `Intl` is slow, and clocks change only on a quarter hour. */
-function offsetMs(timeZone: string, time: number): number {
+const VIETNAM = { since: Date.parse("1975-06-13"), offsetMs: 7 * 3_600_000 };
+
+/** An iPhone knows only one of each zone's names. For the others, its own zone stands in. */
+function offsetMinutes(timeZone: string, date: Date): number {
+  const minutes = tzOffset(timeZone, date);
+  return Number.isNaN(minutes) ? -date.getTimezoneOffset() : minutes;
+}
+
+/** Asking `Intl` is slow, above all on Android, and clocks change only on a quarter hour. */
+export function offsetMs(timeZone: string, time: number): number {
+  if (timeZone === DEFAULT_TIME_ZONE && time >= VIETNAM.since) return VIETNAM.offsetMs;
   const key = `${Math.floor(time / QUARTER_HOUR_MS)}${timeZone}`;
   let offset = offsets.get(key);
   if (offset === undefined) {
     if (offsets.size > 20_000) offsets.clear();
-    offsets.set(key, (offset = Math.round(tzOffset(timeZone, new Date(time)) * 60_000)));
+    offsets.set(key, (offset = Math.round(offsetMinutes(timeZone, new Date(time)) * 60_000)));
   }
   return offset;
 }
@@ -56,7 +65,7 @@ export function dayIn(value: When | number, timeZone: string): Day {
 }
 
 /** The first instant at which the zone's clocks show `wallTime` or later. */
-function instantAt(wallTime: number, timeZone: string): number {
+export function instantAt(wallTime: number, timeZone: string): number {
   const before = wallTime - offsetMs(timeZone, wallTime - 86_400_000);
   const after = wallTime - offsetMs(timeZone, wallTime + 86_400_000);
   const first = Math.min(before, after);

@@ -9,3 +9,9 @@ it.each([
   expect(whenAt(day, time, zone)).toBe(when);
   expect(timeIn(when, zone)).toBe(time);
 });
+
+it("goes by the device's clocks in a zone that the device does not know", () => {
+  const nine = new Date(2027, 2, 10, 9).toISOString();
+  expect(whenAt("2027-03-10", "09:00", "Asia/Unheard_Of")).toBe(nine);
+  expect(timeIn(nine, "Asia/Unheard_Of")).toBe("09:00");
+});
