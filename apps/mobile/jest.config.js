@@ -1,6 +1,7 @@
 const { dirname, join } = require("node:path");
 
 const rootDir = dirname(dirname(__dirname));
+const STAND_INS = ["hermes.js", "nativeModules.js"].map((name) => join(__dirname, "testing", name));
 
 module.exports = {
   testTimeout: 60_000,
@@ -18,6 +19,7 @@ module.exports = {
           "babel-jest",
           {
             configFile: join(__dirname, "babel.config.js"),
+            plugins: ["@babel/plugin-transform-dynamic-import"],
             caller: { name: "metro", bundler: "metro", platform },
           },
         ],
@@ -27,9 +29,12 @@ module.exports = {
       ],
       moduleNameMapper: {
         ...preset.moduleNameMapper,
+        // The source, as Metro takes it: the compiled copy has lost its worklets.
+        "^react-native-gesture-handler/ReanimatedSwipeable$":
+          "react-native-gesture-handler/src/components/ReanimatedSwipeable",
         "^@nhip/app/(.*)$": "<rootDir>/packages/app/src/$1",
       },
-      setupFiles: [...preset.setupFiles, join(__dirname, "jest.setup.js")],
+      setupFiles: [...preset.setupFiles, ...STAND_INS],
     };
   }),
 };

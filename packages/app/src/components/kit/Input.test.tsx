@@ -3,23 +3,9 @@ import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recogniti
 import Toast from "react-native-toast-message";
 import { preferences$ } from "../../state/preferences";
 import { Input } from "./Input";
+import { InSheet } from "./sheetContext";
 
-jest.mock("expo-speech-recognition", () => {
-  const listeners = new Map();
-  return {
-    ExpoSpeechRecognitionModule: {
-      isRecognitionAvailable: () => true,
-      requestPermissionsAsync: jest.fn(),
-      start: jest.fn(),
-      abort: () => listeners.get("end")(),
-      addListener(name, listener) {
-        listeners.set(name, listener);
-        return { remove: () => listeners.delete(name) };
-      },
-      emit: (name, event) => listeners.get(name)(event),
-    },
-  };
-});
+jest.mock("./SheetTextInput", () => ({ SheetTextInput: require("react-native").TextInput }));
 
 async function dictate(granted) {
   const onChange = jest.fn();
@@ -49,4 +35,19 @@ test("a denied microphone says to type instead", async () => {
   await dictate(false);
   expect(recognizer.start).not.toHaveBeenCalled();
   expect(show.mock.calls[0][0].text1).toContain("gõ chữ");
+});
+
+test("in a sheet, a value that comes back late undoes no typing, and a new one is shown", () => {
+  const box = (value) => (
+    <InSheet value>
+      <Input label="Note" value={value} onChange={() => {}} />
+    </InSheet>
+  );
+  render(box(""));
+  for (const text of ["v", "vi"]) fireEvent.changeText(screen.getByLabelText("Note"), text);
+  screen.rerender(box("v"));
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("vi");
+  screen.rerender(box("vi"));
+  screen.rerender(box(""));
+  expect(screen.getByLabelText("Note")).toHaveDisplayValue("");
 });

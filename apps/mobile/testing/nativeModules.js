@@ -1,0 +1,34 @@
+// The libraries' own stand-ins for their native halves.
+require("react-native-gesture-handler/jestSetup");
+require("react-native-unistyles/mocks");
+require("@nhip/app/ui/unistyles");
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-enriched-markdown", () => ({
+  EnrichedMarkdownText: "EnrichedMarkdownText",
+}));
+
+// Node's own, where the library only wraps the same algorithms.
+jest.mock("react-native-quick-crypto", () => require("node:crypto").webcrypto);
+jest.mock("react-native-quick-base64", () => require("base64-js"));
+jest.mock("expo-crypto", () => {
+  const { randomUUID, getRandomValues } = require("node:crypto");
+  return { randomUUID, getRandomValues };
+});
+
+jest.mock("expo-secure-store", () => require("./keychain"));
+jest.mock("expo-speech-recognition", () => require("./recognizer"));
+jest.mock("expo-notifications", () => require("./notifications"));
+jest.mock("expo-contacts", () => ({
+  ContactField: jest.requireActual("../../../node_modules/expo-contacts/src/types/Contact.props")
+    .ContactField,
+  Contact: { getAllDetails: jest.fn() },
+  requestPermissionsAsync: jest.fn(),
+}));
