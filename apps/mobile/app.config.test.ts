@@ -30,6 +30,8 @@ test("Android asks only for what is used", () => {
     "INTERNET",
     "READ_CONTACTS",
     "RECORD_AUDIO",
+    "SCHEDULE_EXACT_ALARM",
+    "USE_EXACT_ALARM",
     "VIBRATE",
   ]);
 });

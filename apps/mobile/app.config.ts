@@ -5,6 +5,7 @@ import english from "./locales/en.json";
 const APP_ID = process.env.NHIP_APP_ID ?? "app.nhip.mobile";
 const MAPS_KEY = process.env.NHIP_MAPS_KEY;
 const asks = english.ios;
+const androidPermission = (name: string): string => `android.permission.${name}`;
 
 const config: ExpoConfig = {
   name: "Nhịp",
@@ -15,7 +16,13 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   locales: { en: "./locales/en.json", vi: "./locales/vi.json" },
-  ios: { bundleIdentifier: APP_ID, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSLocalNetworkUsageDescription: asks.NSLocalNetworkUsageDescription,
+    },
+  },
   android: {
     package: APP_ID,
     // Personal data must not be copied to a cloud account unasked.
@@ -25,13 +32,15 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/mark.png",
       backgroundColor: "#5b4fd6",
     },
+    // Without these a reminder may come up to an hour late, after its meeting has begun.
+    permissions: ["SCHEDULE_EXACT_ALARM", "USE_EXACT_ALARM"].map(androidPermission),
     blockedPermissions: [
       "CAMERA",
       "WRITE_CONTACTS",
       "SYSTEM_ALERT_WINDOW",
       "READ_EXTERNAL_STORAGE",
       "WRITE_EXTERNAL_STORAGE",
-    ].map((name) => `android.permission.${name}`),
+    ].map(androidPermission),
   },
   web: { output: "single", favicon: "./assets/icon.png" },
   extra: { mapsKey: MAPS_KEY },

@@ -1,13 +1,14 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { observable } from "@legendapp/state";
 import { keepOfflineCopy } from "../services/offlineCopy";
+import { notifier } from "../services/reminders/notifier";
 import { showError } from "../services/toast";
 import { followAppearance } from "../ui/appearance";
 import { startClock } from "./clock";
 import { startInbox } from "./inbox/inbox";
 import { loadPreferences } from "./preferences";
 import { guardLastReport } from "./report/lastReport";
-import { startSession } from "./session";
+import { session$, startSession } from "./session";
 
 export const themed$ = observable(false);
 
@@ -23,4 +24,6 @@ export async function launch(): Promise<void> {
   guardLastReport();
   await startSession();
   keepOfflineCopy();
+  // The app may have been closed before a sign-out had removed that user's reminders.
+  if (session$.status.peek() === "signedOut") await notifier.clear();
 }

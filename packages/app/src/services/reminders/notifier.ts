@@ -9,7 +9,8 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -19,7 +20,7 @@ function contentOf({
   body,
   href,
 }: Omit<Reminder, "at">): Notifications.NotificationContentInput {
-  return { title, body, data: { href } };
+  return { title, body, sound: true, data: { href } };
 }
 
 function stateOf({
@@ -55,7 +56,11 @@ export const notifier: Notifier = {
   },
   async schedule(reminders) {
     await ensureChannel();
-    await Notifications.cancelAllScheduledNotificationsAsync();
+    // Those that stay are replaced in place, so none is lost if the app is suspended halfway.
+    const wanted = new Set(reminders.map(({ id }) => id));
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (!wanted.has(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
     for (const reminder of reminders) {
       await Notifications.scheduleNotificationAsync({
         identifier: reminder.id,
@@ -69,6 +74,7 @@ export const notifier: Notifier = {
     }
   },
   async clear() {
+    Notifications.clearLastNotificationResponse();
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
   },

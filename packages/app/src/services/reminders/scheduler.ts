@@ -14,7 +14,8 @@ const hasAsked = localValue("askedForNotifications", false);
 async function mayNotify(hasReminders: boolean): Promise<boolean> {
   const permission = await notifier.permission();
   if (permission !== "undetermined") return permission === "granted";
-  if (!hasReminders || !notifier.asksUnprompted || (await hasAsked.read())) return false;
+  const mayAsk = notifier.asksUnprompted && AppState.currentState === "active";
+  if (!hasReminders || !mayAsk || (await hasAsked.read())) return false;
   await hasAsked.set(true);
   return (await notifier.askPermission()) === "granted";
 }
@@ -45,15 +46,23 @@ export function startReminders(sources: readonly ReminderSource[]): () => void {
     console.warn(error);
   }
 
+  function rescheduleNow(): void {
+    clearTimeout(timer);
+    work = work.then(reschedule).catch(forgetAfter);
+  }
+
   function rescheduleSoon(changed: readonly ReminderSource[]): void {
     for (const source of changed) collections.delete(source);
     clearTimeout(timer);
-    timer = setTimeout(() => (work = work.then(reschedule).catch(forgetAfter)), SETTLE_MS);
+    timer = setTimeout(rescheduleNow, SETTLE_MS);
   }
 
   const rescheduleAll = (): void => rescheduleSoon(sources);
   rescheduleAll();
-  const appState = AppState.addEventListener("change", rescheduleAll);
+  // Timers stop once the app is left.
+  const appState = AppState.addEventListener("change", (state) =>
+    state === "active" ? rescheduleAll() : rescheduleNow(),
+  );
   const stops = [
     ...sources.map((source) => source.watch(() => rescheduleSoon([source]))),
     today$.onChange(rescheduleAll),
