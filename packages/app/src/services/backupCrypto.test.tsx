@@ -3,11 +3,6 @@ import contents from "../../../shared/src/backup/fixtures/version-1-contents.jso
 import released from "../../../shared/src/backup/fixtures/version-1.json";
 import { backupCrypto } from "./backupCrypto";
 
-// Node's OpenSSL stands in for the native modules; the text codecs are the phone's own.
-jest.mock("react-native-quick-crypto", () => ({ subtle: require("node:crypto").subtle }));
-jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
-jest.mock("react-native-quick-base64", () => require("base64-js"));
-
 const PASSWORD = "mật khẩu của tôi";
 const options = { crypto: backupCrypto, locale: "en", now: new Date() };
 

@@ -19,7 +19,8 @@ export const files: Files = {
       name: asset.name,
       size: file.size,
       bytes: () => file.bytes(),
-      text: () => file.text(),
+      // iOS refuses a file that is not text. Its reader says better what is wrong with it.
+      text: () => file.text().catch(async () => new TextDecoder().decode(await file.bytes())),
     };
   },
 };

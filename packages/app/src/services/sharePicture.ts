@@ -5,7 +5,9 @@ import { files } from "./files";
 
 /** The view needs `collapsable={false}` and a background of its own. */
 export async function sharePicture(view: View, name: string): Promise<void> {
-  const base64 = await captureRef(view, { format: "png", result: "base64" });
+  // iOS's default way gives a blank picture of a very tall view.
+  const options = { format: "png", result: "base64", useRenderInContext: true } as const;
+  const base64 = await captureRef(view, options);
   await files.share({
     name: `${name}.png`,
     mimeType: "image/png",

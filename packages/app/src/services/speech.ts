@@ -50,19 +50,21 @@ export async function listen({
   }
 
   let problem: SpeechProblem | undefined = "silence";
+  let hasHeard = false;
   let markEnded: () => void;
   const session = { ended: new Promise<void>((resolve) => (markEnded = resolve)) };
   const end = (): void => {
     subscriptions.forEach((subscription) => subscription.remove());
     active = undefined;
     markEnded();
-    onEnd(problem);
+    // iOS and Android may report silence after they have given words.
+    onEnd(hasHeard && problem === "silence" ? undefined : problem);
   };
   const subscriptions = [
     recognizer.addListener("result", ({ results }) => {
       const transcript = results[0]?.transcript.trim().normalize("NFC");
       if (!transcript) return;
-      problem = undefined;
+      hasHeard = true;
       onTranscript(transcript);
     }),
     recognizer.addListener("error", ({ error }) => {

@@ -1,7 +1,14 @@
+import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
 
+function show(type: "info" | "error", text: string, visibilityTime: number): void {
+  Toast.show({ type, text1: text, visibilityTime });
+  // Only browsers read out an alert by themselves.
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
 export function showToast(text: string): void {
-  Toast.show({ type: "info", text1: text, visibilityTime: 3000 });
+  show("info", text, 3000);
 }
 
 export function messageOf(error: unknown): string {
@@ -9,5 +16,5 @@ export function messageOf(error: unknown): string {
 }
 
 export function showError(error: unknown): void {
-  Toast.show({ type: "error", text1: messageOf(error), visibilityTime: 6000 });
+  show("error", messageOf(error), 6000);
 }

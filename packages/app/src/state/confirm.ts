@@ -1,4 +1,5 @@
 import { observable, ObservableHint } from "@legendapp/state";
+import { Keyboard } from "react-native";
 import { common } from "../strings/common";
 
 export interface Question {
@@ -20,6 +21,8 @@ export function answerQuestion(confirmed: boolean): void {
 /** Asks in the app's own dialog, since `Alert.alert` does nothing on the web. */
 export function confirm(question: Question): Promise<boolean> {
   resolveQuestion?.(false);
+  // On a small phone it would cover the dialog's buttons.
+  Keyboard.dismiss();
   question$.set(ObservableHint.opaque(question));
   return new Promise((resolve) => (resolveQuestion = resolve));
 }

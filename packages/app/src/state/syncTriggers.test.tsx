@@ -4,7 +4,6 @@ import { calls, session } from "./deviceSession";
 import { keepInSync } from "./syncTriggers";
 
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
-jest.mock("react-native-quick-crypto", () => ({}));
 jest.useFakeTimers();
 
 test("a phone syncs on reconnecting, on return and on the timer, and soon after a failure", async () => {

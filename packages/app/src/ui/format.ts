@@ -1,4 +1,5 @@
 import { type Day, daysBetween, deviceDay } from "@nhip/shared/days";
+import type { Locale } from "@nhip/shared/locale";
 import { format } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { vi } from "date-fns/locale/vi";
@@ -42,6 +43,10 @@ export function formatInstant(instant: string | number, today: Day): string {
   return `${formatNearDay(deviceDay(instant), today)} ${formatTime(instant)}`;
 }
 
+// Kept, because Hermes builds a native formatter on every `toLocaleString`.
+const countFormats: Partial<Record<Locale, Intl.NumberFormat>> = {};
+
 export function formatCount(count: number): string {
-  return count.toLocaleString(currentLocale() === "vi" ? "vi-VN" : "en-US");
+  const locale = currentLocale();
+  return (countFormats[locale] ??= new Intl.NumberFormat(locale)).format(count);
 }

@@ -23,7 +23,7 @@ export function LinkCard({ link, message }: { link: LinkReply; message: string }
   return (
     <Column gap={12}>
       <Card style={styles.card}>
-        <View role="img" aria-label={t("qrCode")} style={styles.code}>
+        <View accessible role="img" aria-label={t("qrCode")} style={styles.code}>
           <QRCode value={link.url} size={200} quietZone={24} />
         </View>
         <AppText selectable variant="caption" tone="muted" center>

@@ -109,7 +109,9 @@ function actions(item: Item, { mayEdit }: Rights): SwipeAction[] {
 /** Pending work first, soonest on top; then what is done, latest on top. */
 function compare(first: Item, second: Item): number {
   if (first.status !== second.status) return first.status === "pending" ? -1 : 1;
-  return first.dueDate.localeCompare(second.dueDate) * (first.status === "pending" ? 1 : -1);
+  return (
+    (Date.parse(first.dueDate) - Date.parse(second.dueDate)) * (first.status === "pending" ? 1 : -1)
+  );
 }
 
 export const maintenanceKind: Kind<typeof type> = {

@@ -36,12 +36,13 @@ export function DatePicker({ mode, label, value, onChange, children }: DatePicke
         {children}
       </Tap>
       {draft && (
-        <Sheet open title={label} onClose={() => setDraft(undefined)}>
+        <Sheet open ownsDrags title={label} onClose={() => setDraft(undefined)}>
           <SystemPicker
             mode={mode}
             display={mode === "date" ? "inline" : "spinner"}
             locale={currentLocale() === "vi" ? "vi-VN" : "en-GB"}
             value={draft}
+            style={CENTRED}
             onValueChange={(_event, date) => setDraft(date)}
           />
           <Button
@@ -56,3 +57,5 @@ export function DatePicker({ mode, label, value, onChange, children }: DatePicke
     </>
   );
 }
+
+const CENTRED = { alignSelf: "center" } as const;

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
-import { Keyboard } from "react-native";
 import { common } from "../../strings/common";
 import { type PickerOption, PickerSheet } from "../kit/PickerSheet";
 import { Tap } from "../kit/Tap";
@@ -34,13 +33,7 @@ export function PickerField<Typed extends FieldValues>({
     .join(", ");
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
-      <Tap
-        aria-label={`${label}: ${text || common("choose")}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpen(true);
-        }}
-      >
+      <Tap aria-label={`${label}: ${text || common("choose")}`} onPress={() => setOpen(true)}>
         <SelectBox text={text} icon="chevron-down" invalid={fieldState.invalid} />
       </Tap>
       <PickerSheet

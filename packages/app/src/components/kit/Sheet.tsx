@@ -5,8 +5,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { useDismissKey } from "../../hooks/useDismissKey";
 import { common } from "../../strings/common";
@@ -20,6 +21,8 @@ interface Props {
   open: boolean;
   onClose: () => void;
   title: string;
+  /** Leaves drags to the content, such as a picker's wheel. The grabber still drags the sheet. */
+  ownsDrags?: boolean;
   children: ReactNode;
 }
 
@@ -27,13 +30,17 @@ export function Sheet({ open, ...rest }: Props): ReactNode {
   return open ? <OpenSheet {...rest} /> : null;
 }
 
-function OpenSheet({ onClose, title, children }: Omit<Props, "open">): ReactNode {
+function OpenSheet({ onClose, title, ownsDrags, children }: Omit<Props, "open">): ReactNode {
   const sheet = useRef<BottomSheetModal>(null);
   // The library reports a dismissal after unmounting too, when another sheet may have opened.
   const isOpen = useRef(false);
   const { rt } = useUnistyles();
+  const navigation = useNavigation();
   useDismissKey(onClose);
+  // Sheets are drawn above every screen, so one would cover a screen that a notification opens.
+  useEffect(() => navigation.addListener("blur", onClose), [navigation, onClose]);
   useEffect(() => {
+    Keyboard.dismiss();
     isOpen.current = true;
     const modal = sheet.current;
     modal?.present();
@@ -49,6 +56,7 @@ function OpenSheet({ onClose, title, children }: Omit<Props, "open">): ReactNode
       ref={sheet}
       onDismiss={() => isOpen.current && onClose()}
       stackBehavior="push"
+      enableContentPanningGesture={!ownsDrags}
       topInset={rt.insets.top + 24}
       animationConfigs={ANIMATION}
       keyboardBlurBehavior="restore"

@@ -6,7 +6,7 @@ import { t } from "../../strings/people";
 
 export function ClosenessDots({ closeness }: { closeness: number }): ReactNode {
   return (
-    <View role="img" aria-label={`${t("closeness")} ${closeness}/5`} style={styles.dots}>
+    <View accessible role="img" aria-label={`${t("closeness")} ${closeness}/5`} style={styles.dots}>
       {CLOSENESS_LEVELS.map((level, index) => (
         <View key={level} style={[styles.dot, index < closeness && styles.filled]} />
       ))}

@@ -84,6 +84,13 @@ export function Screen({
 
 const styles = StyleSheet.create((theme, rt) => ({
   screen: { flex: 1, paddingTop: rt.insets.top, backgroundColor: theme.colors.canvas },
-  bar: { minHeight: 52, paddingHorizontal: 6, gap: 2, flexDirection: "row", alignItems: "center" },
+  bar: {
+    minHeight: 52,
+    paddingVertical: 4,
+    paddingHorizontal: 6,
+    gap: 2,
+    flexDirection: "row",
+    alignItems: "center",
+  },
   header: { gap: 8, paddingHorizontal: GUTTER, paddingBottom: 8 },
 }));

@@ -11,18 +11,6 @@ jest.mock("expo-router", () => ({
   useLocalSearchParams: () => ({ server: "nhip.test" }),
   router: {},
 }));
-jest.mock("expo-speech-recognition", () => ({}));
-jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
-jest.mock("react-native-quick-crypto", () => require("node:crypto").webcrypto);
-jest.mock("expo-secure-store", () => {
-  const keychain = new Map([["nhip.credential", "left by an earlier install"]]);
-  return {
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "this device only",
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: jest.fn(async (key, value) => keychain.set(key, value)),
-    deleteItemAsync: jest.fn(async (key) => keychain.delete(key)),
-  };
-});
 
 const user = { id: webcrypto.randomUUID(), name: "Lan", email: null, phone: "+84912345678" };
 const me = { user, memberships: [], companies: [], formerMembers: [], now: new Date() };
