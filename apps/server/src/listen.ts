@@ -1,6 +1,7 @@
 import { pendingSetupCode } from "./accounts/setupRoutes";
 import { forgetExpired } from "./housekeeping";
 import { markPastTasks } from "./records/past";
+import { preloadFacts } from "./reports/facts";
 import type { Server } from "./server";
 import { localUrl, type Settings } from "./settings";
 
@@ -8,7 +9,7 @@ const HOUR_MS = 3_600_000;
 
 /** Opens the socket, says where, and serves until the process is told to stop. */
 export async function listen(server: Server, { host, port, publicUrl }: Settings): Promise<void> {
-  const { db, log, now, options } = server.services;
+  const { db, facts, log, now, options } = server.services;
   const setupCode = await pendingSetupCode(db, options);
   const bindings = { peerAddress: (request: Request) => socket.requestIP(request)?.address };
   const socket: Bun.Server<undefined> = Bun.serve({
@@ -28,10 +29,12 @@ export async function listen(server: Server, { host, port, publicUrl }: Settings
     console.log(`Set up your company with this one-time link: ${link}`);
   }
 
-  const tidy = (): Promise<void> =>
-    forgetExpired(db, now())
-      .then(() => markPastTasks(db, now()))
-      .catch((error: Error) => log.warn(error.message));
+  const warn = (error: Error): void => log.warn(error.message);
+  const tidy = (): Promise<unknown> =>
+    Promise.all([forgetExpired(db, now()), markPastTasks(db, now())]).catch(warn);
+  preloadFacts(db, facts).catch(warn);
+  // Soon after starting too, for a server that never runs six hours on end.
+  setTimeout(tidy, HOUR_MS / 6).unref();
   setInterval(tidy, 6 * HOUR_MS).unref();
 
   const stop = async (): Promise<void> => {

@@ -20,7 +20,6 @@ import { reportRoute } from "./reports/routes";
 import { createServices, type ServerOptions, type Services } from "./services";
 import { syncRoute } from "./sync/routes";
 import { taskRoutes } from "./tasks/routes";
-import { serveHelp } from "./web/help";
 import { serveWebApp } from "./web/webApp";
 
 export interface Server {
@@ -61,7 +60,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     return errorReply(new Refusal("not_found", words), c, services.log);
   });
   app.get("/help/", (c) => c.redirect("/help"));
-  app.get("/help/:screenCode?", (c) => serveHelp(c, db));
+  app.get("/help/:screenCode?", async (c) => (await import("./web/help")).serveHelp(c, db));
 
   return { fetch: async (request, env) => app.fetch(request, env), services, close: db.close };
 }

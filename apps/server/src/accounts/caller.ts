@@ -54,7 +54,7 @@ const membershipsOf = statement((db, p: { id: string }) =>
     .$castTo<Membership>(),
 );
 
-const allCompanies = statement((db) =>
+export const allCompanies = statement((db) =>
   db.selectFrom("companies").select(["id", "name", "parentGroupId", "timeZone"]).orderBy("n"),
 );
 

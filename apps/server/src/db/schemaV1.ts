@@ -10,6 +10,8 @@ export function schemaV1(dialect: Dialect): string[] {
     ? [
         `create virtual table search using fts5(words, content='', contentless_delete=1,
            detail=none, tokenize=ascii, prefix='1 2 3 4 5 6 7 8')`,
+        // Reading newest first decodes a whole page of each segment, so small pages are quicker.
+        `insert into search (search, rank) values ('pgsz', 500)`,
       ]
     : [
         `create table search (rowid bigint primary key, words tsvector not null)`,

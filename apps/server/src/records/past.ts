@@ -1,9 +1,9 @@
 import { windowStart } from "@nhip/shared/tasks/window";
-import { DAY_MS } from "../accounts/caller";
+import { allCompanies, DAY_MS } from "../accounts/caller";
 import type { Database } from "../db/database";
 import type { Session } from "../db/driver";
 import { recordsBy } from "../db/plans";
-import { runOnce, statement } from "../db/statement";
+import { statement } from "../db/statement";
 import { saveReaders } from "./readers";
 import { entryOf, findRow } from "./rows";
 
@@ -56,7 +56,7 @@ async function markStep(
 
 /** Works in small steps, between other writes. */
 export async function markPastTasks(database: Database, now: number): Promise<void> {
-  for (const { id } of await runOnce(database, (db) => db.selectFrom("companies").select("id"))) {
+  for (const { id } of await allCompanies(database)) {
     for (let after: number | undefined = 0; after !== undefined;) {
       const from: number = after;
       after = await database.write((tx) => markStep(tx, id, from, now));

@@ -1,4 +1,4 @@
-import { CALENDAR_KINDS, TASK_STATUSES } from "@nhip/shared/records/task";
+import { CALENDAR_KINDS, type CalendarKind, TASK_STATUSES } from "@nhip/shared/records/task";
 import { isOpen } from "@nhip/shared/tasks/rules";
 import type { TaskColumns } from "../db/tables";
 import { type Fact, Shelf, withRoom } from "./shelf";
@@ -12,7 +12,7 @@ export type FactRow = { n: number } & Omit<
 export const SLOTS = 7;
 export const FLAGGED = TASK_STATUSES.length;
 
-const PERIOD_DAYS = 92;
+const PERIOD_DAYS = 183;
 const NOT_DONE = -(2 ** 31);
 const DELETED = -1;
 
@@ -33,7 +33,9 @@ export class Dictionary<T = string | null> {
 }
 
 /** The closed tasks of one kind and type, counted under `number * SLOTS + slot`. */
-interface ClosedCounts extends Pick<Fact, "kindBit" | "type"> {
+interface ClosedCounts {
+  kind: CalendarKind;
+  type: number;
   byProject: Map<number, number>;
   byPerson: Map<number, number>;
 }
@@ -42,13 +44,17 @@ function placeColumns(length: number) {
   return { n: new Float64Array(length), shelf: new Int32Array(length) };
 }
 
+function withKind(key: number, kind: CalendarKind): number {
+  return key * CALENDAR_KINDS.length + CALENDAR_KINDS.indexOf(kind);
+}
+
 function addTo(counts: Map<number, number>, key: number, step: number): void {
   counts.set(key, (counts.get(key) ?? 0) + step);
 }
 
 /**
- * What reports need of a company's tasks, about 50 bytes each. They are shelved by project and
- * period, and closed ones are also kept counted, so that a report need not walk through past years.
+ * What reports need of a company's tasks, about 50 bytes each. They are shelved by project, kind
+ * and period, and closed ones are also kept counted, so that a report need not walk through past years.
  */
 export class FactTable {
   readonly projects = new Dictionary();
@@ -77,7 +83,6 @@ export class FactTable {
   private shelve(row: FactRow): number {
     const fact: Fact = {
       n: row.n,
-      kindBit: 1 << CALENDAR_KINDS.indexOf(row.kind!),
       slot: TASK_STATUSES.indexOf(row.status!) + FLAGGED * row.doneLate!,
       person: this.people.add(row.assigneeId),
       type: this.types.add(row.taskType),
@@ -89,19 +94,22 @@ export class FactTable {
     const open = isOpen({ status: row.status! });
     // Dates lie within 5,000 periods of 1970, so no two shelves share a key.
     const period = open ? 5000 : Math.floor(fact.reportDay / PERIOD_DAYS);
-    const number = this.shelfKeys.add(project * 10_000 + period);
-    const shelf = (this.shelves[number] ??= new Shelf(project, open));
+    const number = this.shelfKeys.add(withKind(project * 10_000 + period, row.kind!));
+    const shelf = (this.shelves[number] ??= new Shelf(project, row.kind!, open));
     shelf.add(fact, row.doneDay !== null);
     this.count(shelf, fact, 1);
     return number;
   }
 
-  private count(shelf: Shelf, { kindBit, type, person, slot }: Fact, step: 1 | -1): void {
+  private count(shelf: Shelf, { type, person, slot }: Fact, step: 1 | -1): void {
     if (shelf.isOpen) return;
-    const key = (type << CALENDAR_KINDS.length) | kindBit;
+    const key = withKind(type, shelf.kind);
     let counts = this.closed.get(key);
     if (!counts) {
-      this.closed.set(key, (counts = { kindBit, type, byProject: new Map(), byPerson: new Map() }));
+      this.closed.set(
+        key,
+        (counts = { kind: shelf.kind, type, byProject: new Map(), byPerson: new Map() }),
+      );
     }
     addTo(counts.byProject, shelf.project * SLOTS + slot, step);
     addTo(counts.byPerson, person * SLOTS + slot, step);

@@ -1,6 +1,9 @@
-import { type Caller, timeZoneOf } from "../accounts/caller";
+import type { Company } from "@nhip/shared/api/accounts";
+import { allCompanies } from "../accounts/caller";
+import { readMeta } from "../db/database";
 import type { Session } from "../db/driver";
 import { statement } from "../db/statement";
+import type { Meta } from "../db/tables";
 import { FactTable } from "./factTable";
 
 interface Facts {
@@ -27,7 +30,7 @@ const COLUMNS = [
   "overdueFrom",
 ] as const;
 
-const LOAD_STEP = 2000;
+const LOAD_STEP = 500;
 /** Past this many changes, loading afresh in steps is kinder than one large read. */
 const MAX_CATCH_UP = 50_000;
 
@@ -59,17 +62,16 @@ const changedTasks = statement((db, p: Range) =>
 );
 
 /**
- * A company's facts as of the caller's request. They are loaded by the first report and then follow
- * the change numbers, so writes pay nothing for them and other processes' writes are seen too.
+ * A company's facts as of a change number. Once loaded they follow the change numbers, so writes
+ * pay nothing for them and other processes' writes are seen too.
  */
 export async function factsOf(
   session: Session,
   cache: FactsCache,
-  caller: Caller,
-  companyId: string,
+  { epoch, seq: until }: Pick<Meta, "epoch" | "seq">,
+  { id: companyId, timeZone }: Pick<Company, "id" | "timeZone">,
 ): Promise<FactTable> {
-  const basis = `${caller.epoch} ${timeZoneOf(caller, companyId)}`;
-  const until = caller.seq;
+  const basis = `${epoch} ${timeZone}`;
   const update = async (facts: Facts | undefined): Promise<Facts> => {
     if (facts?.basis !== basis || until - facts.seq > MAX_CATCH_UP) {
       return { table: await load(session, companyId, until), seq: until, basis };
@@ -85,6 +87,12 @@ export async function factsOf(
     updated.catch(() => undefined),
   );
   return (await updated).table;
+}
+
+/** Spares the first manager the wait. */
+export async function preloadFacts(session: Session, cache: FactsCache): Promise<void> {
+  const meta = (await readMeta(session))!;
+  for (const company of await allCompanies(session)) await factsOf(session, cache, meta, company);
 }
 
 async function load(session: Session, companyId: string, until: number): Promise<FactTable> {

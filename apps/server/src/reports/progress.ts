@@ -48,6 +48,21 @@ function listRows<K extends string, V>(rows: Rows, field: K): (Counts & Record<K
   return listed as (Counts & Record<K, V>)[];
 }
 
+const dayNames = new Map<number, Day>();
+
+/** Remembered, since writing a year of dates costs more than counting a project. */
+function dayOf(epochDay: number): Day {
+  return dayNames.getOrInsertComputed(epochDay, () => addDays("1970-01-01", epochDay));
+}
+
+function listTrend(counts: Int32Array, firstDay: number): Report["trend"] {
+  const listed: Report["trend"] = [];
+  counts.forEach((done, offset) => {
+    if (done > 0) listed.push({ day: dayOf(firstDay + offset), done });
+  });
+  return listed;
+}
+
 /** The range itself, if it is at most a year. An open or longer one shows its latest year so far. */
 function trendRangeOf({ from, to }: ReportQuery, today: Day): { from: Day; to: Day } {
   if (from && to && daysBetween(from, to) < TREND_DAYS) return { from, to };
@@ -101,9 +116,7 @@ export function progressReport(
     byProject: listRows<"projectId", string | null>(projects, "projectId"),
     byPerson: listRows<"assigneeId", string>(people, "assigneeId"),
     byType: listRows<"type", string | null>(types, "type"),
-    trend: [...trend].flatMap((done, offset) =>
-      done > 0 ? { day: addDays(trendRange.from, offset), done } : [],
-    ),
+    trend: listTrend(trend, scope.trendFrom),
     trendRange,
     previous: before ? { ...before, total: countsOf(previous) } : null,
     overdueBefore,

@@ -22,10 +22,11 @@ export const reportRoute = route({
         vi: "Ngày kết thúc không được trước ngày bắt đầu",
       });
     }
+    const companies = query.companyId.map((id) => ({ id, timeZone: timeZoneOf(caller, id) }));
     const tables = await Promise.all(
-      query.companyId.map((companyId) => factsOf(db, services.facts, caller, companyId)),
+      companies.map((company) => factsOf(db, services.facts, caller, company)),
     );
-    const todays = query.companyId.map((companyId) => dayIn(now, timeZoneOf(caller, companyId)));
+    const todays = companies.map(({ timeZone }) => dayIn(now, timeZone));
     return progressReport(query, tables, now, todays.sort().at(-1)!);
   },
 });

@@ -1,3 +1,5 @@
+import type { CalendarKind } from "@nhip/shared/records/task";
+
 /** What a report needs of one task. Days are epoch days, and names are dictionary numbers. */
 export type Fact = Record<keyof ReturnType<typeof factColumns>, number>;
 
@@ -6,8 +8,6 @@ type Columns = Record<string, Float64Array | Int32Array | Uint8Array>;
 function factColumns(length: number) {
   return {
     n: new Float64Array(length),
-    /** One bit for each calendar kind. */
-    kindBit: new Uint8Array(length),
     slot: new Uint8Array(length),
     person: new Int32Array(length),
     type: new Int32Array(length),
@@ -29,7 +29,7 @@ export function withRoom<C extends Columns & { n: Float64Array }>(
   return longer;
 }
 
-/** One project's open tasks, or its closed ones of a period, in packed columns and no order. */
+/** A project's tasks of one kind, open or else closed in one period, packed and in no order. */
 export class Shelf {
   columns = factColumns(0);
   size = 0;
@@ -41,6 +41,7 @@ export class Shelf {
 
   constructor(
     readonly project: number,
+    readonly kind: CalendarKind,
     readonly isOpen: boolean,
   ) {}
 
@@ -48,7 +49,6 @@ export class Shelf {
     const columns = (this.columns = withRoom(this.columns, this.size, factColumns));
     const at = this.size++;
     columns.n[at] = fact.n;
-    columns.kindBit[at] = fact.kindBit;
     columns.slot[at] = fact.slot;
     columns.person[at] = fact.person;
     columns.type[at] = fact.type;

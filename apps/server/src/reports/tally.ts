@@ -1,5 +1,5 @@
 import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
-import { CALENDAR_KINDS, type CalendarKind } from "@nhip/shared/records/task";
+import type { CalendarKind } from "@nhip/shared/records/task";
 import { type FactTable, FLAGGED, SLOTS } from "./factTable";
 import type { Shelf } from "./shelf";
 
@@ -31,17 +31,9 @@ export interface Tallies {
   trend: Int32Array;
 }
 
-interface Sieve {
-  kindBits: number;
-  onlyType: number;
-}
-
 export function tally(table: FactTable, scope: Scope): Tallies {
-  const { projectId, from, to, previousFrom, trendFrom, trendTo } = scope;
-  const sieve = {
-    kindBits: scope.kinds.reduce((bits, kind) => bits | (1 << CALENDAR_KINDS.indexOf(kind)), 0),
-    onlyType: scope.type ? table.types.find(scope.type) : ANY,
-  };
+  const { projectId, kinds, from, to, previousFrom, trendFrom, trendTo } = scope;
+  const onlyType = scope.type ? table.types.find(scope.type) : ANY;
   const project = projectId
     ? table.projects.find(projectId === NO_PROJECT ? null : projectId)
     : ANY;
@@ -55,28 +47,29 @@ export function tally(table: FactTable, scope: Scope): Tallies {
   };
 
   const takesAllClosed = project === ANY && from === EARLIEST && to === LATEST;
-  if (takesAllClosed) addClosed(tallies, table, sieve);
+  if (takesAllClosed) addClosed(tallies, table, kinds, onlyType);
   const since = Math.min(from, previousFrom);
   for (const shelf of table.shelves) {
     if (project !== ANY && shelf.project !== project) continue;
+    if (!kinds.includes(shelf.kind)) continue;
     if (shelf.isOpen || (!takesAllClosed && shelf.lastDay >= since && shelf.firstDay <= to)) {
-      addShelf(tallies, shelf, sieve, scope);
+      addShelf(tallies, shelf, onlyType, scope);
     }
     if (shelf.lastDoneDay >= trendFrom && shelf.firstDoneDay <= trendTo) {
-      addTrend(tallies, shelf, sieve, scope);
+      addTrend(tallies, shelf, onlyType, scope);
     }
   }
   return tallies;
 }
 
-/** 1 or 0, without a branch: kinds come in no order, so the processor would guess wrong. */
-function weightOf({ kindBits, onlyType }: Sieve, kindBit: number, type: number): number {
-  return +((kindBit & kindBits) !== 0) & (+(onlyType === ANY) | +(type === onlyType));
-}
-
-function addClosed(tallies: Tallies, table: FactTable, sieve: Sieve): void {
-  for (const { kindBit, type, byProject, byPerson } of table.closed.values()) {
-    if (!weightOf(sieve, kindBit, type)) continue;
+function addClosed(
+  tallies: Tallies,
+  table: FactTable,
+  kinds: Scope["kinds"],
+  onlyType: number,
+): void {
+  for (const { kind, type, byProject, byPerson } of table.closed.values()) {
+    if (!kinds.includes(kind) || (onlyType !== ANY && type !== onlyType)) continue;
     byPerson.forEach((count, key) => (tallies.byPerson[key]! += count));
     byProject.forEach((count, key) => {
       tallies.byProject[key]! += count;
@@ -85,33 +78,33 @@ function addClosed(tallies: Tallies, table: FactTable, sieve: Sieve): void {
   }
 }
 
-function addShelf(tallies: Tallies, shelf: Shelf, sieve: Sieve, scope: Scope): void {
+function addShelf(tallies: Tallies, shelf: Shelf, onlyType: number, scope: Scope): void {
   const { byProject, byPerson, byType, previous } = tallies;
-  const { kindBit, slot: slots, person, type, reportDay, overdueFrom } = shelf.columns;
+  const { slot: slots, person, type, reportDay, overdueFrom } = shelf.columns;
   const { from, to, previousFrom, now } = scope;
   const projectAt = shelf.project * SLOTS;
   for (let i = 0, size = shelf.size; i < size; i++) {
-    const weight = weightOf(sieve, kindBit[i]!, type[i]!);
-    const isOverdue = +(overdueFrom[i]! <= now);
+    if (onlyType !== ANY && type[i] !== onlyType) continue;
+    const isOverdue = overdueFrom[i]! <= now ? 1 : 0;
     const slot = slots[i]! + FLAGGED * isOverdue;
     const day = reportDay[i]!;
     if (day < from) {
-      tallies.overdueBefore += isOverdue & weight;
-      if (day >= previousFrom) previous[slot]! += weight;
+      tallies.overdueBefore += isOverdue;
+      if (day >= previousFrom) previous[slot]!++;
     } else if (day <= to) {
-      byProject[projectAt + slot]! += weight;
-      byPerson[person[i]! * SLOTS + slot]! += weight;
-      byType[type[i]! * SLOTS + slot]! += weight;
+      byProject[projectAt + slot]!++;
+      byPerson[person[i]! * SLOTS + slot]!++;
+      byType[type[i]! * SLOTS + slot]!++;
     }
   }
 }
 
-function addTrend({ trend }: Tallies, shelf: Shelf, sieve: Sieve, scope: Scope): void {
-  const { kindBit, type, doneDay } = shelf.columns;
+function addTrend({ trend }: Tallies, shelf: Shelf, onlyType: number, scope: Scope): void {
+  const { type, doneDay } = shelf.columns;
   const { trendFrom, trendTo } = scope;
   for (let i = 0, size = shelf.size; i < size; i++) {
+    if (onlyType !== ANY && type[i] !== onlyType) continue;
     const day = doneDay[i]!;
-    if (day < trendFrom || day > trendTo) continue;
-    trend[day - trendFrom]! += weightOf(sieve, kindBit[i]!, type[i]!);
+    if (day >= trendFrom && day <= trendTo) trend[day - trendFrom]!++;
   }
 }

@@ -1,12 +1,13 @@
 import { isManager } from "@nhip/shared/records/viewer";
 import { DAY_MS, requireRole } from "../accounts/caller";
+import type { Session } from "../db/driver";
 import type { Call } from "../http/route";
 import { pageJson, type Position, positionOf } from "../records/list";
 import { NEVER, UNDATED } from "./columns";
 import { filtersOf, type FilterValues, type ParsedTaskQuery } from "./filters";
-import { selectTasks, type Spans, type TaskRow } from "./listSql";
+import { selectTasks, type Shape, type Spans, type TaskRow } from "./listSql";
 import { searchPasses } from "./search";
-import { catchUpIndex } from "./searchIndex";
+import { catchUpIndex, isCommon } from "./searchIndex";
 
 /** No zone's day starts or ends further than this from UTC's. */
 const ZONE_MS = 14 * 3_600_000;
@@ -27,6 +28,17 @@ function spansOf({ from, to, overdue }: FilterValues, [, after, afterN]: Positio
   };
 }
 
+async function frequencyOf(
+  session: Session,
+  pass: string | undefined,
+  byDue: boolean,
+): Promise<Shape["words"]> {
+  if (pass === undefined) return undefined;
+  // FTS5 gives its newest matches first, and is as quick with either kind.
+  if (session.dialect === "sqlite" && !byDue) return "common";
+  return (await isCommon(session, pass)) ? "common" : "rare";
+}
+
 export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<Buffer> {
   const { db, caller, query, now } = call;
   const userId = caller.user.id;
@@ -35,7 +47,6 @@ export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<B
   const readerId = seesAll.includes(true) ? undefined : userId;
   const passes = query.q ? searchPasses(query.q, db.dialect, readerId) : [];
   const byDue = query.sort === "due";
-  const run = selectTasks({ ...filters, seesAll, isSearch: passes.length > 0, byDue });
   if (passes.length > 0) await catchUpIndex(db);
 
   const start: Position = [0, -NEVER, byDue ? 0 : NEVER];
@@ -44,7 +55,8 @@ export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<B
   let rows: (TaskRow & { pass?: number })[] = [];
   for (let pass = position[0]; pass < (passes.length || 1) && rows.length <= query.limit; pass++) {
     const after = pass === position[0] ? position : start;
-    const found = await run(db, {
+    const words = await frequencyOf(db, passes[pass], byDue);
+    const found = await selectTasks({ ...filters, seesAll, words, byDue })(db, {
       ...values,
       ...companies,
       ...spansOf(values, byDue ? after : start),

@@ -11,7 +11,8 @@ import { matches } from "./search";
 export interface Shape extends FilterShape {
   /** For each company asked for, whether the caller sees all of its tasks. */
   seesAll: boolean[];
-  isSearch: boolean;
+  /** Rare words are looked up first. Common ones are met while walking the list. */
+  words?: "rare" | "common";
   byDue: boolean;
 }
 
@@ -92,6 +93,10 @@ function union<T>(parts: Expression<unknown>[]): RawBuilder<T> {
   return sql.join(selects, sql` union all `) as RawBuilder<T>;
 }
 
+function hitsOf({ p, dialect }: Build): RawBuilder<number> {
+  return sql`(select rowid from search where ${matches(p.pass, dialect)})`;
+}
+
 /** The numbers of a few tasks that include every match, read from an index alone. */
 function candidatesOf(build: Build): Expression<number> | undefined {
   const { db, p, dialect, shape } = build;
@@ -103,10 +108,7 @@ function candidatesOf(build: Build): Expression<number> | undefined {
       .where("companyId", "in", companiesOf(build))
       .where((eb) => eb.and(conditionsOf(eb, { used: filters.filter((name) => has(name)) }, p)));
 
-  if (shape.isSearch) {
-    if (!shape.byDue) return undefined;
-    return sql`(select rowid from search where ${matches(p.pass, dialect)})`;
-  }
+  if (shape.words) return shape.words === "rare" ? hitsOf(build) : undefined;
   if (has("completedFrom")) {
     return sql`${numbersIn("tasks_done", "completedFrom", "completedTo")}`;
   }
@@ -140,7 +142,9 @@ export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dia
 
   const candidates = candidatesOf(build);
   if (candidates) {
-    const query = rowsBy({ index: "n" }).where("records.n", "in", candidates as never);
+    // An array makes PostgreSQL find them first, whatever it guesses their number to be.
+    const among = dialect === "sqlite" ? sql`in ${candidates}` : sql`= any(array${candidates})`;
+    const query = rowsBy({ index: "n" }).where(sql<SqlBool>`records.n ${among}`);
     if (!shape.byDue) return newestFirst(query);
     return query
       .where(sql<SqlBool>`("dueOrder", n) > (${p.after0}, ${p.afterN0})`)
@@ -149,11 +153,19 @@ export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dia
   }
   if (shape.byDue) {
     const { index, runs } = runsOf(build);
-    const parts = runs.map((run) => rowsBy({ index }).where(run).orderBy("dueOrder").orderBy("n"));
+    const parts = runs.map((run) =>
+      rowsBy({ index })
+        .where(run)
+        .$if(shape.words !== undefined, (query) =>
+          query.where(sql<SqlBool>`records.n in ${hitsOf(build)}`),
+        )
+        .orderBy("dueOrder")
+        .orderBy("n"),
+    );
     const merged = sql<TaskRow>`${union(parts)} order by "dueOrder", n limit ${p.limit}`;
     return parts.length === 1 ? parts[0]! : { compile: () => merged.compile(db) };
   }
-  if (shape.isSearch) {
+  if (shape.words) {
     const found = rowsBy({ before: "search", index: "n" })
       .where(matches(p.pass, dialect))
       .where(sql<SqlBool>`records.n = search.rowid`);

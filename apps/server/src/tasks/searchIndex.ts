@@ -3,7 +3,7 @@ import type { Database } from "../db/database";
 import type { Session } from "../db/driver";
 import { lookup, statement } from "../db/statement";
 import type { RecordRow } from "../db/tables";
-import { termsOf } from "./search";
+import { matches, termsOf } from "./search";
 
 /**
  * Indexing a task by itself costs more than all the rest of saving it. So a write only queues it,
@@ -52,6 +52,23 @@ const insertTerms = statement((db, p: { n: number; terms: string }, dialect) => 
 const dequeue = statement((db, p: { n: number }) =>
   db.deleteFrom("unindexed").where("n", "<=", p.n),
 );
+
+/** Counts matches in a bounded sample: FTS5 can stop early, and PostgreSQL looks at the newest. */
+const sampleMatches = lookup((db, p: { pass: string }, dialect) => {
+  const isMatch = matches(p.pass, dialect);
+  const query =
+    dialect === "sqlite"
+      ? sql<{ many: boolean }>`select count(*) = 250 as many
+          from (select 1 from search where ${isMatch} limit 250)`
+      : sql<{ many: boolean }>`select count(*) > 2 as many
+          from (select words from search order by rowid desc limit 250) as search where ${isMatch}`;
+  return { compile: () => query.compile(db) };
+});
+
+/** Whether so many tasks match that walking a list in order soon fills a page. */
+export async function isCommon(session: Session, pass: string): Promise<boolean> {
+  return Boolean((await sampleMatches(session, { pass }))!.many);
+}
 
 export async function indexQueued(tx: Session): Promise<void> {
   for (let rows = await nextQueued(tx); rows.length > 0; rows = await nextQueued(tx)) {
