@@ -74,7 +74,12 @@ test("a 30-lesson week takes at most 50 taps, and is copied to a new term", asyn
   await button(page, "Done").click();
   await saveForm(page);
   await page.goto("/family?page=timetable");
-  await expect(block(page, "Mon, 4 Jan · 07:15–11:30 · Assembly, Maths")).toBeVisible();
+  await block(page, "Mon, 4 Jan · 07:00–11:15 · Assembly, Maths").click();
+  await button(page, "Cancel all these lessons").click();
+  await block(page, "Mon, 4 Jan(.*Cancelled){5}").click();
+  await button(page, "Hold them as usual").click();
+  await expect(block(page, `Mon, 4 Jan.*${WEEK["Mon, 4 Jan"]}`)).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
   await swipeLeft(page);
   await expect(block(page, "Mon, 11 Jan · 07:15–11:30 · Chemistry, Maths")).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();

@@ -82,6 +82,8 @@ test("with no microphone and no connection, typing finds people on the device", 
   });
   await button(page, "Call").click();
   await expect(page.getByRole("dialog", { name: "Contact with Ngô Minh Châu" })).toBeVisible();
+  await field(page, "Note").pressSequentially("asked about the new warehouse");
+  await expect(field(page, "Note")).toHaveValue("asked about the new warehouse");
 });
 
 test("an import merges duplicates, names what it skips, and refuses other files", async ({

@@ -1,10 +1,14 @@
+import { isHeld } from "@nhip/shared/family/lessons";
 import type { FamilyMember } from "@nhip/shared/family/records";
 import { lessonKey, type Run } from "@nhip/shared/family/runs";
 import { type ReactNode, useState } from "react";
 import type { ViewProps } from "react-native";
 import { openLesson } from "../../services/family/links";
+import { changeLessons } from "../../state/family/edits";
+import { t } from "../../strings/family";
 import { formatDay } from "../../ui/format";
 import { joinFacts } from "../../ui/joinFacts";
+import { Button } from "../kit/Button";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { Sheet } from "../kit/Sheet";
@@ -26,6 +30,14 @@ export function RunTap({ run, member, style, children }: Props): ReactNode {
   const subjects = run.lessons.map((lesson) =>
     joinFacts(lesson.session.subject, lessonTag(lesson)),
   );
+  const held = run.lessons.filter(isHeld);
+  const cancelled = run.lessons.filter(({ state }) => state === "cancelled");
+
+  function changeAll(...change: Parameters<typeof changeLessons>): Promise<void> {
+    setOpen(false);
+    return changeLessons(...change);
+  }
+
   return (
     <>
       <Tap
@@ -56,6 +68,22 @@ export function RunTap({ run, member, style, children }: Props): ReactNode {
               />
             ))}
           </RowGroup>
+          {held.length > 0 && (
+            <Button
+              look="soft"
+              icon="close-circle-outline"
+              label={t("cancelRun")}
+              onPress={() => changeAll(held, "cancelled")}
+            />
+          )}
+          {cancelled.length > 0 && (
+            <Button
+              look="quiet"
+              icon="arrow-undo-outline"
+              label={t("restoreRun")}
+              onPress={() => changeAll(cancelled, "usual")}
+            />
+          )}
         </Sheet>
       )}
     </>

@@ -6,6 +6,10 @@ import { joinFacts } from "../../ui/joinFacts";
 
 const DAYS_IN_MONTH = 30.44;
 
+export const CLOSENESS_OPTIONS = [...CLOSENESS_LEVELS]
+  .reverse()
+  .map((value) => ({ value, label: `${value}` }));
+
 export function closenessText({ closeness }: Person): string {
   return t(`closeness${CLOSENESS_LEVELS.find((level) => level === closeness) ?? 1}`);
 }

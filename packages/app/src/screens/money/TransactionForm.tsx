@@ -5,6 +5,7 @@ import { type Transaction, TRANSACTION_KINDS } from "@nhip/shared/money/records"
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
+import { ChipCloud } from "../../components/family/forms/ChipCloud";
 import { ChoiceField } from "../../components/forms/ChoiceField";
 import { DateField } from "../../components/forms/DateField";
 import { FormScreen } from "../../components/forms/FormScreen";
@@ -13,7 +14,6 @@ import { useRecordForm } from "../../components/forms/useRecordForm";
 import { AppText } from "../../components/kit/AppText";
 import { Chip } from "../../components/kit/Chip";
 import { Column } from "../../components/kit/Layout";
-import { Strip } from "../../components/kit/Strip";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { transactions } from "../../state/money/transactions";
@@ -78,7 +78,7 @@ function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean })
       </Column>
       <Column gap={4}>
         <TextField form={form} name="category" label={t("category")} />
-        <Strip>
+        <ChipCloud label={t("category")}>
           {t(`${kind}Categories`)
             .split("|")
             .map((label) => (
@@ -91,7 +91,7 @@ function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean })
                 }
               />
             ))}
-        </Strip>
+        </ChipCloud>
       </Column>
       <DateField form={form} name="date" label={t("date")} />
       <TextField form={form} name="note" kind="multiline" label={t("note")} />

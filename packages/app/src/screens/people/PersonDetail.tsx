@@ -1,5 +1,4 @@
 import { dueDay } from "@nhip/shared/people/keepInTouch";
-import { CLOSENESS_LEVELS } from "@nhip/shared/people/records";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Field } from "../../components/forms/Field";
@@ -11,7 +10,12 @@ import { Segmented } from "../../components/kit/Segmented";
 import { ContactLog } from "../../components/people/ContactLog";
 import { LogContactButton } from "../../components/people/LogContactButton";
 import { LogContactSheet } from "../../components/people/LogContactSheet";
-import { closenessText, lastContactText, roleText } from "../../components/people/personText";
+import {
+  CLOSENESS_OPTIONS,
+  closenessText,
+  lastContactText,
+  roleText,
+} from "../../components/people/personText";
 import { ContactActions } from "../../components/records/ContactActions";
 import { DetailScreen } from "../../components/records/DetailScreen";
 import { Facts } from "../../components/records/Facts";
@@ -51,7 +55,7 @@ export function PersonDetail(): ReactNode {
       <Field label={joinFacts(t("closeness"), closenessText(person))}>
         <Segmented
           label={t("closeness")}
-          options={CLOSENESS_LEVELS.map((value) => ({ value, label: String(value) }))}
+          options={CLOSENESS_OPTIONS}
           value={person.closeness}
           onChange={(closeness) => people.update(id, { closeness })}
         />

@@ -1,5 +1,5 @@
 import { personForm } from "@nhip/shared/people/form";
-import { CLOSENESS_LEVELS, type Person } from "@nhip/shared/people/records";
+import type { Person } from "@nhip/shared/people/records";
 import { problem } from "@nhip/shared/problems";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
@@ -11,6 +11,7 @@ import { useRecordForm } from "../../components/forms/useRecordForm";
 import { Chip } from "../../components/kit/Chip";
 import { Column } from "../../components/kit/Layout";
 import { Strip } from "../../components/kit/Strip";
+import { CLOSENESS_OPTIONS } from "../../components/people/personText";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { people } from "../../state/people/records";
@@ -19,7 +20,6 @@ import { common } from "../../strings/common";
 import { t } from "../../strings/people";
 
 const USUAL_INTERVALS = [7, 30, 90, 180, 365];
-const CLOSENESS = [...CLOSENESS_LEVELS].reverse().map((value) => ({ value, label: `${value}` }));
 
 export function PersonForm(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
@@ -65,7 +65,7 @@ function Fields({ person }: { person: Person | undefined }): ReactNode {
         name="closeness"
         label={t("closeness")}
         hint={t("closenessHint")}
-        options={CLOSENESS}
+        options={CLOSENESS_OPTIONS}
       />
       <Column gap={0}>
         <TextField

@@ -1,4 +1,5 @@
 import { changeLesson, type ClassEdit } from "@nhip/shared/family/classEdits";
+import type { Lesson } from "@nhip/shared/family/lessons";
 import type { ClassSession } from "@nhip/shared/family/records";
 import { classes, exams, familyMembers } from "./records";
 
@@ -11,6 +12,16 @@ export function saveLessonChange(
   ...change: Parameters<typeof changeLesson>
 ): Promise<ClassSession> {
   return classes.update(change[0].id, { changes: changeLesson(...change) });
+}
+
+/** One at a time, since a moved lesson can share its class with another of the same day. */
+export async function changeLessons(
+  lessons: readonly Lesson[],
+  change: "cancelled" | "usual",
+): Promise<void> {
+  for (const { session, usualDate } of lessons) {
+    await saveLessonChange(classes.get(session.id) ?? session, usualDate, change);
+  }
 }
 
 /** The member goes last, so that an interruption leaves no class without its owner. */
