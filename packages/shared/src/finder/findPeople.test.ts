@@ -30,6 +30,7 @@ describe("trades", () => {
     person("land", { title: "Môi giới", tags: ["đất nền"] }),
     person("valuer", { title: "Thẩm định viên về giá" }),
     person("banker", { organization: "Vietcombank" }),
+    person("solar", { title: "lắp giàn năng lượng" }),
     person("sleep", { name: "Cô Tám", note: "chuyên trị mất ngủ" }),
     person("sleepless", { note: "mất ngủ kinh niên" }),
     person("logged", {
@@ -52,6 +53,7 @@ describe("trades", () => {
     ["cứ mưa là trần nhà ố", ["logged"]],
     ["ai làm guốc sơn son", ["clogs"]],
     ["ai bán đất", ["land"]],
+    ["ai lắp pin mặt trời", ["solar"]],
     ["I have insomnia", ["sleep"]],
     ["ai dạy ca ra tê", ["karate"]],
     ["ai làm pê xê xê xê", ["fire"]],

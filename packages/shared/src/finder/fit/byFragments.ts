@@ -4,14 +4,13 @@ import { lexicon, type Phrase } from "../reading/lexicon";
 import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
 import type { Range } from "../reading/spans";
+import { usageOf } from "../reading/usage";
 import { isCapitalised, type Spelling } from "../reading/words";
 import type { Fit } from "./fit";
 
 /** A fragment that more trades use says nothing of any one. */
-const MOST_TRADES = 3;
+const MOST_TRADES = 4;
 const SCORE = 0.4;
-
-let owners: Map<string, Set<string>> | undefined;
 
 /**
  * The last resort, for records whose trade the tables could not read: "lắp giàn năng lượng" has no
@@ -19,14 +18,16 @@ let owners: Map<string, Set<string>> | undefined;
  */
 export function fragmentFits(trade: string, profiles: readonly Profile[]): Fit[] {
   const telling = new Set(
-    fragmentsOfTrade(trade).filter((fragment) => ownersOf(fragment) <= MOST_TRADES),
+    fragmentsOf(trade)
+      .filter((fragment) => usageOf(fragment, false).size <= MOST_TRADES)
+      .map(textOf),
   );
   return profiles.flatMap((profile) => {
     const { words } = profile;
     const ranges = words.flatMap((word, from): Range[] => {
       const next = words[from + 1]?.clause === word.clause ? words[from + 1] : undefined;
       if (word.text === 0 && isCapitalised(word)) return [];
-      if (next && telling.has(pairOf(word.spelling, next.spelling)))
+      if (next && telling.has(textOf([word.spelling, next.spelling])))
         return [{ from, to: from + 2 }];
       return telling.has(word.spelling.exact) ? [{ from, to: from + 1 }] : [];
     });
@@ -41,18 +42,7 @@ function isUnread(profile: Profile, trade: string): boolean {
   );
 }
 
-function ownersOf(fragment: string): number {
-  if (!owners) {
-    owners = new Map();
-    for (const trade of Object.keys(TRADES)) {
-      for (const own of fragmentsOfTrade(trade))
-        owners.set(own, (owners.get(own) ?? new Set<string>()).add(trade));
-    }
-  }
-  return owners.get(fragment)?.size ?? 0;
-}
-
-function fragmentsOfTrade(trade: string): string[] {
+function fragmentsOf(trade: string): Spelling[][] {
   const isOwn = ({ cues }: Phrase): boolean =>
     cues.some((cue) => cue.trade === trade && cue.kind !== "needs" && cue.parts.length === 1);
   return lexicon()
@@ -61,12 +51,12 @@ function fragmentsOfTrade(trade: string): string[] {
     .flatMap(({ spellings }) =>
       spellings.flatMap((spelling, at) => [
         // One Vietnamese syllable has too many meanings.
-        ...(spelling.isSyllable || spelling.plain.length < 6 ? [] : [spelling.exact]),
-        ...(at > 0 ? [pairOf(spellings[at - 1]!, spelling)] : []),
+        ...(spelling.isSyllable || spelling.plain.length < 6 ? [] : [[spelling]]),
+        ...(at > 0 ? [[spellings[at - 1]!, spelling]] : []),
       ]),
     );
 }
 
-function pairOf(first: Spelling, second: Spelling): string {
-  return `${first.exact} ${second.exact}`;
+function textOf(fragment: readonly Spelling[]): string {
+  return fragment.map(({ exact }) => exact).join(" ");
 }

@@ -28,15 +28,15 @@ export function mayFit(weights: ReadonlyMap<string, number>): (profile: Profile)
   for (const [trade, phrases] of lexicon().subjects) {
     if (![...lineageOf(trade)].some((broader) => weights.has(broader))) continue;
     for (const { spellings } of phrases) {
-      const { sound } = spellings[0]!;
-      openings.set(sound, (openings.get(sound) ?? new Set()).add(spellings[1]?.sound));
+      const { plain } = spellings[0]!;
+      openings.set(plain, (openings.get(plain) ?? new Set()).add(spellings[1]?.plain));
     }
   }
   return ({ words }) =>
     words.some(({ spelling }, index) => {
-      const next = openings.get(spelling.sound);
+      const next = openings.get(spelling.plain);
       return (
-        next !== undefined && (next.has(undefined) || next.has(words[index + 1]?.spelling.sound))
+        next !== undefined && (next.has(undefined) || next.has(words[index + 1]?.spelling.plain))
       );
     });
 }

@@ -1,6 +1,8 @@
+import { TRADES } from "../knowledge/trades";
 import { type Chunk, type Echo, echoOf } from "../question/leftovers";
+import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
-import { lengthOf, type Range } from "../reading/spans";
+import { isWithin, lengthOf, type Range } from "../reading/spans";
 import type { Spelling } from "../reading/words";
 import type { Fit } from "./fit";
 
@@ -46,12 +48,20 @@ export function storyFits(chunks: readonly Chunk[], profiles: readonly Profile[]
     const fit: Fit = { profile: profiles[index]!, score: 0, ranges: [] };
     for (const range of found.flatMap(({ ranges }) => ranges)) {
       const { exact, isSyllable } = wordAt(index, range);
+      if (isTie(range, fit.profile)) continue;
       if (lengthOf(range) === 1 && counts.get(exact)! > few) continue;
       fit.score += lengthOf(range) > 1 ? lengthOf(range) * 0.13 : isSyllable ? 0.1 : 0.2;
       fit.ranges.push(range);
     }
     return fit.score > 0.25 ? [{ ...fit, score: Math.min(fit.score, 0.6) }] : [];
   });
+}
+
+/** A neighbour in a story is no reason to call one's own neighbours. */
+function isTie(range: Range, profile: Profile): boolean {
+  return meaningOf(profile).skills.some(
+    ({ hit }) => TRADES[hit.cue.trade]?.kind === "tie" && isWithin(range, hit.spans),
+  );
 }
 
 function isTelling(

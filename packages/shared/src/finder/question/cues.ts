@@ -61,6 +61,7 @@ function isModifier(draft: Draft, hit: Hit): boolean {
   const { from } = subject;
   const isSyllable = lengthOf(subject) === 1 && draft.words[from]!.spelling.isSyllable;
   if (cue.kind !== "topics" || !isSyllable || hitCovers(hit, from - 1)) return false;
+  if (isA(subject, "@material")) return false;
   const chunk = chunksOf(draft).find((found) => covers(found, from));
   if (!chunk?.isObject || chunk.from === from || chunk.words.length > 3) return false;
   return !draft.spans.some(

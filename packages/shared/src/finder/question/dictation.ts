@@ -43,7 +43,7 @@ const SHORT_QUESTION = 3;
 
 /** English joins a thing to its trade: "shoemaker", "pawnshop". */
 const COMPOUND =
-  /^([a-z]{3,})(maker|making|shop|store|seller|builder|keeper|smith|monger|master|work)$/;
+  /^([a-z]{3,})(maker|making|shop|store|seller|builder|keeper|smith|monger|master|work|bug)$/;
 
 /** Repairs what dictation and hasty typing do to whole words. */
 export function tidied(
@@ -98,11 +98,11 @@ function meantBy({ spelling: { plain } }: Word, questionLength: number): string[
     return [];
   const [, thing = "", doer = ""] = COMPOUND.exec(plain) ?? [];
   if (vocabulary.has(thing)) return [thing, doer];
-  return nearestKnown(plain, questionLength > SHORT_QUESTION ? tradeWords : vocabulary);
+  return nearestKnown(plain, questionLength > SHORT_QUESTION ? tradeWords : vocabulary.keys());
 }
 
 /** A long word a letter or two away from a known one: "acountant". */
-function nearestKnown(word: string, among: ReadonlySet<string>): string[] {
+function nearestKnown(word: string, among: Iterable<string>): string[] {
   const alike = [...among].filter(
     (known) => known.length > 5 && known.startsWith(word.slice(0, word.length > 7 ? 2 : 3)),
   );

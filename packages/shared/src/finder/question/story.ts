@@ -1,6 +1,7 @@
 import { TRADES } from "../knowledge/trades";
 import { lineageOf } from "../reading/hierarchy";
 import {
+  covers,
   isA,
   lengthOf,
   overlaps,
@@ -11,17 +12,20 @@ import {
 } from "../reading/spans";
 import type { ScoredHit } from "./cues";
 import { type Draft, follows, isOpen, spansOf } from "./draft";
+import { hintsOf } from "./hints";
 
 /** One clue that few trades share, or two weak ones. */
-const LEAST_SCORE = 0.68;
-const LEAST_SHARE_OF_BEST = 0.35;
+const LEAST_SCORE = 0.85;
+const LEAST_SHARE_OF_BEST = 0.5;
+/** Words that already made a cue or a clue count for less as hints. */
+const SAID_BEFORE = 0.5;
 
 interface Tally {
   score: number;
   counted: Range[];
 }
 
-/** Lets every cue and clue of a told problem vote. Returns weights from 1 down, best first. */
+/** Lets every cue, clue and hint of a told problem vote. Returns weights from 1 down, best first. */
 export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string, number> {
   const tallies = new Map<string, Tally>();
   function vote(trade: string, spans: readonly Range[], first: number, later: number): void {
@@ -50,6 +54,13 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
       readingsOf(span, draft.spans) ** 0.3;
     for (const [trade, strength] of clues!)
       vote(trade, [span], weight * strength, weight * strength);
+  }
+  for (const { trade, range, strength } of hintsOf(draft)) {
+    if (TRADES[trade]?.kind) continue;
+    const tally = tallies.get(trade) ?? { score: 0, counted: [] };
+    const isCounted = tally.counted.some((counted) => covers(counted, range.from));
+    tally.score += strength * (isCounted ? SAID_BEFORE : 1);
+    tallies.set(trade, tally);
   }
   const scores = [...tallies].map(([trade, { score }]): [string, number] => {
     const isNamedBroadly = hits.some(

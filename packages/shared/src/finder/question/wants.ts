@@ -26,7 +26,7 @@ const STAND_IN_WEIGHT = 0.6;
 
 export function wantsOf(draft: Draft): Wants {
   const hits = scoredHitsOf(draft);
-  const story = tellsAStory(draft, hits[0]) ? weighStory(draft, hits) : undefined;
+  const story = tellsAStory(draft, hits) ? weighStory(draft, hits) : undefined;
   if (story && (story.size > 0 || hits.length === 0)) {
     const main = hits.filter(({ cue }) => (story.get(cue.trade) ?? 0) > 0.7);
     return {
@@ -58,8 +58,10 @@ export function wantsOf(draft: Draft): Wants {
   return { isStory: false, trades: [...asked.keys()], weights, main, context };
 }
 
-function tellsAStory(draft: Draft, top: ScoredHit | undefined): boolean {
-  const rest = chunksOf(draft, (index) => top !== undefined && hitCovers(top, index));
+function tellsAStory(draft: Draft, hits: readonly ScoredHit[]): boolean {
+  const [top] = hits;
+  const said = hits.filter((hit) => hit === top || TRADES[hit.cue.trade]?.kind === "tie");
+  const rest = chunksOf(draft, (index) => said.some((hit) => hitCovers(hit, index)));
   const size = rest.reduce((sum, { words }) => sum + words.length, 0);
   if (top?.isIncidental) return true;
   if (top && !TRADES[top.cue.trade]?.kind) {

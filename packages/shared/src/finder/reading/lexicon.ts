@@ -1,5 +1,5 @@
 import { GRAMMAR, SHORT_WORDS } from "../knowledge/grammar";
-import { GROUPS } from "../knowledge/groups";
+import { GROUPS, VAGUE_GROUPS } from "../knowledge/groups";
 import { ABROAD, PLACES } from "../knowledge/places";
 import { TRADES } from "../knowledge/trades";
 import { createSpeller, hasAccent, type Spelling } from "./words";
@@ -19,6 +19,8 @@ export interface Phrase {
   terms: string[];
   /** Cues whose last part this phrase fills. */
   cues: Cue[];
+  /** The trade of each cue or clue that it is any part of. */
+  trades: string[];
   /** Trades that it hints at, each with its strength. */
   clues?: Map<string, number>;
   place?: string;
@@ -37,8 +39,8 @@ export interface Branch {
 
 export interface Lexicon {
   root: Branch;
-  /** Every word of every phrase, without accents. */
-  vocabulary: Set<string>;
+  /** Every word, without accents, and the phrases that hold it. */
+  vocabulary: Map<string, Phrase[]>;
   /** Those of them that are in the name of a trade. */
   tradeWords: Set<string>;
   shortWords: Set<string>;
@@ -68,7 +70,7 @@ export function liesIn(place: string, area: string, { areaOf } = lexicon()): boo
 function build(): Lexicon {
   const result: Lexicon = {
     root: {},
-    vocabulary: new Set(),
+    vocabulary: new Map(),
     tradeWords: new Set(),
     shortWords: new Set(listOf(SHORT_WORDS)),
     areaOf: new Map(),
@@ -88,6 +90,7 @@ function build(): Lexicon {
         spellings,
         terms: [text],
         cues: [],
+        trades: [],
         isContent,
         isCompound: false,
         needsCapitals,
@@ -103,6 +106,8 @@ function build(): Lexicon {
     for (const part of cue.parts) {
       for (const term of part) {
         const fillers = groups.get(term) ?? [phraseOf(term)];
+        const isVague = VAGUE_GROUPS.includes(term);
+        if (!isVague) for (const phrase of fillers) phrase.trades.push(trade);
         if (part !== cue.parts.at(-1)) continue;
         for (const phrase of fillers) {
           phrase.cues.push(cue);
@@ -110,7 +115,9 @@ function build(): Lexicon {
             for (const { plain } of phrase.spellings) result.tradeWords.add(plain);
           if (kind !== "needs" || cue.parts.length === 1) result.subjects.get(trade)!.push(phrase);
           const isTelling =
-            !phrase.place && (phrase.spellings.length > 1 || !phrase.spellings[0]!.isSyllable);
+            !phrase.place &&
+            !isVague &&
+            (phrase.spellings.length > 1 || !phrase.spellings[0]!.isSyllable);
           if (kind === "needs" && cue.parts.length > 1 && isTelling)
             addClue(trade, phrase, HALF_A_NEED);
         }
@@ -169,7 +176,10 @@ function build(): Lexicon {
   addGroups(GRAMMAR, false);
   for (const [id, { clues }] of Object.entries(TRADES)) {
     for (const text of listOf(clues))
-      for (const phrase of groups.get(text) ?? [phraseOf(text, false)]) addClue(id, phrase, 1);
+      for (const phrase of groups.get(text) ?? [phraseOf(text, false)]) {
+        addClue(id, phrase, 1);
+        phrase.trades.push(id);
+      }
   }
   return result;
 }
@@ -177,7 +187,7 @@ function build(): Lexicon {
 function plant({ root, vocabulary }: Lexicon, phrase: Phrase): void {
   let branch = root;
   for (const { sound, plain } of phrase.spellings) {
-    vocabulary.add(plain);
+    if (!vocabulary.get(plain)?.push(phrase)) vocabulary.set(plain, [phrase]);
     branch.next ??= new Map();
     let next = branch.next.get(sound);
     if (!next) branch.next.set(sound, (next = {}));

@@ -5,7 +5,7 @@ import { areKindred } from "./hierarchy";
 import { findHits, type Hit, OTHER_TEXT_GAP } from "./hits";
 import { fieldAt, type Profile } from "./profile";
 import { isOwnName, isProperName } from "./properNames";
-import { findSpans, isA, type Span, standsAlone } from "./spans";
+import { findSpans, isA, lengthOf, type Span, standsAlone } from "./spans";
 
 /** What a record says about its person. */
 export interface Meaning {
@@ -70,6 +70,7 @@ function read(profile: Profile): Meaning {
 
 /** "Chuyên trị mất ngủ" offers a cure; a bare "mất ngủ" in a note is the person's own trouble. */
 function isOffered(problem: Span, spans: readonly Span[], profile: Profile): boolean {
+  if (problem.likeness !== "exact" && lengthOf(problem) === 1) return false;
   return (
     fieldAt(profile, problem.from) === "title" ||
     spans.some((span) => span.to === problem.from && isA(span, "@treats"))

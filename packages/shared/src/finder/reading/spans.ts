@@ -113,6 +113,10 @@ export function standsAlone(
 function isEclipsedBy(span: Span, other: Span, spans: readonly Span[]): boolean {
   if (!overlaps(span, other) || !other.phrase.isCompound) return false;
   if (other.likeness === "slip" && !(span.phrase.isContent && decidesAlone(other))) return false;
+  // "Nổi mề đay" is only half of a cue, so it leaves "mề đay" to speak for itself.
+  const isMerePart = !decidesAlone(other) && !isA(other, "@neutral") && other.phrase.isContent;
+  if (isMerePart && lengthOf(span) > 1 && decidesAlone(span) && isWithin(span, [other]))
+    return false;
   const [first, second] = span.from < other.from ? [span, other] : [other, span];
   if (first.from < second.from && first.to < second.to && yieldsTo(first, second, spans))
     return span === first;
@@ -183,7 +187,7 @@ function hasBetterReading(span: Span, spans: readonly Span[], words: readonly Wo
         (other.likeness === "exact" || (isBare && other.likeness === "guess")) &&
         covers(other, span.from + at) &&
         (lengthOf(other) > 1 ||
-          (span.likeness === "slip" && isA(other, "@filler") && lengthOf(span) < 3)),
+          ((span.likeness === "slip" || !isBare) && isA(other, "@filler") && lengthOf(span) < 3)),
     );
   });
 }

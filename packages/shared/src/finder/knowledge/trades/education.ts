@@ -182,7 +182,7 @@ export const EDUCATION: Trades = {
       nursery school, MN, trường mn, gvmn, nhóm trẻ, lớp mầm, lớp chồi, lớp lá, creche,
       nursery teacher`,
     needs: "gửi trẻ, gửi con",
-    clues: "đi lớp, đi trẻ, gửi, tuổi, bán trú",
+    clues: "đi lớp, đi trẻ, bán trú",
   },
   lecturer: {
     vi: "giảng viên",
@@ -210,7 +210,8 @@ export const EDUCATION: Trades = {
       qua/sang/đi + học đại học/học thạc sĩ/học cấp 3/học tiếp,
       học/đại học/trường/thạc sĩ/study/university/college/school/master + @abroad, xin học bổng`,
     clues: `học đại học, học thạc sĩ, nước ngoài, bài luận, nộp hồ sơ, trường bên, university,
-      college, abroad, apply`,
+      college, abroad, apply, thư giới thiệu, trường nội trú, dự bị đại học, ivy league,
+      boarding school, personal statement, tuition, admissions`,
   },
   careerAdvice: {
     vi: "chuyên gia hướng nghiệp",
@@ -264,7 +265,8 @@ export const EDUCATION: Trades = {
     names: "@coach + thuyết trình/giao tiếp/nói trước đám đông/presentation",
     topics: "thuyết trình, luyện giọng nói, hùng biện, public speaking",
     needs: `trước đám đông, phát biểu + run/sợ/ngại, nói + run/ấp úng, stage fright,
-      speaking/speak/speech/presenting/presentation + nervous/crowd/audience/scared/freeze`,
+      speaking/speak/speech/presenting/presentation + nervous/crowd/audience/scared/freeze,
+      lên sân khấu/đứng lớp/cầm mic/on stage + run/sợ/nervous/freeze`,
   },
   historian: {
     vi: "nhà sử học",

@@ -11,9 +11,11 @@ export const EVENTS: Trades = {
       kỷ niệm thành lập, tiệc công ty, tiệc cuối năm, company party, grand opening, anniversary,
       làm/tổ chức/lo/organize/organise/plan/throw + tiệc/lễ/buổi lễ/liên hoan/party/ceremony/launch,
       tròn/kỷ niệm/mừng + mười năm/10 năm/20 năm/hai mươi năm/năm năm/15 năm, hội nghị khách hàng,
-      lễ ra mắt, lễ ký kết`,
+      lễ ra mắt, lễ ký kết, sắp khai trương, sắp khánh thành, opening ceremony`,
     clues: `tiệc, khách mời, chương trình, buổi lễ, kỷ niệm, khai trương, ra mắt, tri ân,
-      trăm khách, party, ceremony, guests, celebration, hoành tráng, rình rang`,
+      trăm khách, party, ceremony, guests, celebration, hoành tráng, rình rang,
+      kịch bản chương trình, khách vip, lễ trao giải, đại hội, ngày hội, attendees, reception,
+      awards night, kickoff`,
   },
   teamBuilding: {
     vi: "người tổ chức team building",
@@ -35,6 +37,7 @@ export const EVENTS: Trades = {
     vi: "tiệm áo cưới",
     en: "bridal shop",
     topics: "áo cưới, váy cưới, bridal, wedding dress",
+    needs: "cô dâu/bride + váy/áo/dress",
     clues: "váy, soiree, gown",
   },
   host: {
@@ -209,6 +212,7 @@ export const EVENTS: Trades = {
     en: "trophy maker",
     is: "gifts",
     topics: "kỷ niệm chương, cúp pha lê, huy chương, huy hiệu, bảng vinh danh, trophy, medal",
+    needs: "vinh danh, cúp + trao/giải, award + staff/winners",
   },
   photoBooths: {
     vi: "người cho thuê máy chụp ảnh lấy liền",

@@ -21,7 +21,8 @@ export const FARMING: Trades = {
       cháy lá, lem lép, khô cành, thối gốc, chết dần,
       @crop/cây mai/cây cảnh + sắp chết/không ra trái/không ra hoa/còi cọc/èo uột`,
     clues: `@crop, lá, rễ, sâu, héo, rụng trái, không đậu, ra hoa, năng suất, đạo ôn, xì mủ, yield,
-      wilting, blight`,
+      wilting, blight, bón phân, đất chua, bọ trĩ, nhện đỏ, sâu đục, thán thư, nứt trái, aphids,
+      soil, fungus, harvest`,
   },
   farmSupplies: {
     vi: "đại lý vật tư nông nghiệp",
@@ -116,7 +117,8 @@ export const FARMING: Trades = {
       hoa khai trương, bán hoa, flower, bouquet, floral, wreath, bán bông, bông tươi, giỏ bông,
       bó bông, lẵng bông, chậu bông`,
     needs: `đặt hoa, mua hoa, tặng hoa, gửi hoa, đặt bông, mua bông, tặng bông, 20 tháng 10,
-      8 tháng 3, 20 tháng 11, lẵng, forgot + anniversary, valentine, mother's day, women's day`,
+      8 tháng 3, 20 tháng 11, lẵng, forgot + anniversary, valentine, mother's day, women's day,
+      kỷ niệm ngày cưới, wedding anniversary`,
     clues: `hoa, bông, khai trương, sinh nhật vợ, kỷ niệm ngày cưới, 8 3, 20 10, chúc mừng, viếng,
       chia buồn, valentine, hoa hồng, rose, anniversary`,
   },
@@ -149,6 +151,7 @@ export const FARMING: Trades = {
     en: "greenhouse builder",
     is: "farming",
     topics: "nhà màng, nhà kính, nhà lưới, greenhouse",
+    needs: "trồng/grow + nhà có mái/trong nhà/under cover",
   },
   seedlings: {
     vi: "người bán cây giống",

@@ -59,7 +59,8 @@ export const GOVERNMENT: Trades = {
       smoke detector, đầu báo khói, họng nước, hydrant`,
     needs: "lối thoát hiểm, thoát nạn, fire exit",
     clues: `cháy, bình cứu hỏa, nghiệm thu, thẩm duyệt, thoát hiểm, báo khói, hỏa hoạn, fire,
-      smoke detector`,
+      smoke detector, họng nước, chuông báo, cửa chống cháy, tiêu lệnh, evacuation, flammable,
+      fire code`,
   },
   customsOffice: {
     vi: "cán bộ hải quan",

@@ -29,8 +29,10 @@ export const HOSPITALITY: Trades = {
       đám giỗ, cỗ, nấu thuê, nấu giỗ, nấu cưới, cỗ thuê, finger food, tiệc ngọt, outside catering`,
     needs: `đám giỗ, giỗ, tân gia, thôi nôi, đầy tháng, nấu + mâm/bàn,
       nấu/đồ ăn/món/food/cook + @party/chục người/trăm người/khách/guests,
-      đãi/mời/feed/host + khách/người/guests/people + ở nhà/tại nhà/at home`,
-    clues: "mâm, bàn, nấu, tiệc, món, đãi, chục bàn, chục mâm, guests, feed, food",
+      đãi/mời/feed/host + khách/người/guests/people + ở nhà/tại nhà/at home, đồ ăn nhẹ, tiệc trà,
+      snacks + meeting/event`,
+    clues: `mâm, bàn, nấu, tiệc, món, đãi, chục bàn, chục mâm, guests, feed, food, thực đơn tiệc,
+      cỗ bàn, đãi tiệc, mấy mâm, họ hàng tới, canapes, platters, banquet`,
   },
   canteen: {
     vi: "nhà cung cấp suất ăn",
@@ -94,7 +96,7 @@ export const HOSPITALITY: Trades = {
     vi: "người bán hải sản",
     en: "seafood supplier",
     topics: `hải sản, thủy hải sản, tôm, cua biển, tôm hùm, cá hồi, seafood, shrimp, lobster, crab,
-      fish, ghẹ, cá biển, cá ngừ, cua cà mau, tuna, salmon, squid, fishmonger`,
+      fish, cá biển, cá ngừ, cua cà mau, tuna, salmon, squid, fishmonger`,
     clues: "tươi sống, ghẹ, mực, cua, ốc, hàu, oyster",
   },
   meat: {
@@ -133,8 +135,10 @@ export const HOSPITALITY: Trades = {
       đi chơi/nghỉ/holiday + @abroad,
       week/days/fortnight/tuần/mấy ngày + @abroad + like/want/muốn/cả nhà/family, đi đâu đó,
       đổi gió, đi đâu chơi,
-      đi/ra/lên/vào + @inland/@abroad + cả nhà/cả công ty/gia đình/ba ngày/mấy ngày/nghỉ lễ/hè này/tết này`,
-    clues: "chuyến đi, nghỉ, lịch trình, cả nhà, nghỉ lễ, đi biển, tham quan, itinerary, getaway",
+      đi/ra/lên/vào + @inland/@abroad + cả nhà/cả công ty/gia đình/ba ngày/mấy ngày/nghỉ lễ/hè này/tết này,
+      ngắm/xem + hoa anh đào/lá đỏ/tuyết/cực quang`,
+    clues: `chuyến đi, nghỉ, lịch trình, cả nhà, nghỉ lễ, đi biển, tham quan, itinerary, getaway,
+      đi nghỉ, đi phượt, kỳ nghỉ lễ, đi xa, sightseeing, resort package, backpacking, tour package`,
   },
   tourGuide: {
     vi: "hướng dẫn viên",
@@ -142,7 +146,7 @@ export const HOSPITALITY: Trades = {
     is: "travel",
     names: "hdv, hướng dẫn viên du lịch, guide, gai, tua gai, thuyết minh viên, tour leader",
     topics: "dẫn đoàn, dẫn tour, thuyết minh du lịch, dẫn khách",
-    needs: "dẫn/đưa + tham quan, show + around",
+    needs: "dẫn/đưa + tham quan, show + around, dẫn + đi chơi/đi dạo/đi thăm",
     clues: "tham quan, dạo, thăm thú, sightseeing",
   },
   airTickets: {
@@ -166,7 +170,9 @@ export const HOSPITALITY: Trades = {
     needs: `@paperwork + đi/sang/qua/trip/travel/go + @abroad, @expired + passport/hộ chiếu,
       bị từ chối/rớt/trượt + lãnh sự/đại sứ quán, phỏng vấn/interview + đi/sang/qua + @abroad,
       lãnh sự + phỏng vấn/hẹn`,
-    clues: "xuất cảnh, phỏng vấn, lãnh sự, nhập cảnh, thăm thân, gia hạn, giấy tờ đi, embassy",
+    clues: `xuất cảnh, phỏng vấn, lãnh sự, nhập cảnh, thăm thân, gia hạn, giấy tờ đi, embassy,
+      thư mời, chứng minh công việc, đại sứ, lăn tay, xin thị thực, entry, consulate,
+      invitation letter`,
   },
   workPermit: {
     vi: "dịch vụ giấy phép lao động",
@@ -338,7 +344,7 @@ export const HOSPITALITY: Trades = {
     vi: "người làm giò chả",
     en: "sausage maker",
     is: "meat",
-    topics: "giò lụa, chả lụa, nem chua, lạp xưởng, xúc xích, giò chả, sausage, ham",
+    topics: "giò lụa, chả lụa, nem chua, lạp xưởng, xúc xích, giò chả, sausage",
   },
   sushi: {
     vi: "đầu bếp món Nhật",

@@ -43,6 +43,7 @@ export const INDUSTRY: Trades = {
     needs: `@broken + dây chuyền/máy móc/production line/machine,
       @broken + máy ép/máy cắt/máy dập/máy trộn/máy tiện/máy cnc/máy nghiền/máy dệt/press/lathe,
       máy + xưởng/nhà máy + @broken`,
+    clues: "ngừng sản xuất, hư máy, phụ tùng máy, bảo trì định kỳ, downtime, gearbox, spindle",
   },
   quality: {
     vi: "chuyên gia ISO và chất lượng",
@@ -76,7 +77,8 @@ export const INDUSTRY: Trades = {
     vi: "nhà cung cấp bao bì",
     en: "packaging supplier",
     topics: "bao bì, túi giấy, đóng gói, packaging, box",
-    clues: "hộp, thùng, túi, bao, đựng, gói, móp, pack, wrap, bag",
+    clues: `hộp, thùng, túi, bao, đựng, gói, móp, pack, wrap, bag, vỏ hộp, quy cách, chống sốc,
+      hút chân không, pouch, carton, wrapping`,
   },
   plastics: {
     vi: "nhà cung cấp nhựa",
@@ -126,7 +128,7 @@ export const INDUSTRY: Trades = {
     en: "shoe maker",
     names: "shoemaker, thợ đóng giày",
     topics: `giày, giày dép, da giày, đồ da, túi xách, footwear, shoe, leather, handbag, đóng giày,
-      sandal, sneaker`,
+      sandal, sneaker, dép, làm dép`,
     clues: "dép, đế",
   },
   electronicsMaking: {
@@ -179,6 +181,7 @@ export const INDUSTRY: Trades = {
     vi: "thợ khắc dấu",
     en: "stamp maker",
     topics: "khắc dấu, làm con dấu, dấu tròn, company seal, rubber stamp",
+    needs: "con dấu, dấu công ty, dấu chức danh",
     clues: "dấu, mộc, stamp, seal",
   },
   retail: {
@@ -214,6 +217,7 @@ export const INDUSTRY: Trades = {
     en: "boiler engineer",
     is: "machinery",
     topics: "lò hơi, nồi hơi, boiler",
+    needs: "lò + áp/hơi/đóng cặn",
     clues: "hơi, steam",
   },
   hydraulics: {
@@ -241,12 +245,14 @@ export const INDUSTRY: Trades = {
     en: "weighing scale supplier",
     topics: `cân điện tử, trạm cân, cân ô tô, cân xe tải, weighbridge, weighing scale, cân bàn,
       cân sàn, cân đồng hồ, @fix/@sell + cân`,
+    needs: "cái cân/cân + sai/lệch/nhảy số/không chuẩn",
   },
   calibration: {
     vi: "người kiểm định và hiệu chuẩn",
     en: "calibration provider",
     is: "quality",
     topics: "hiệu chuẩn, kiểm định, đo lường, kiểm định an toàn, calibration, metrology",
+    needs: "cái cân/đồng hồ đo/thước/gauge + sai/lệch/không chuẩn/inaccurate",
     clues: "cân, sai số, đồng hồ đo, tem kiểm định",
   },
   testingLab: {
@@ -262,6 +268,7 @@ export const INDUSTRY: Trades = {
     en: "halal certifier",
     is: "quality",
     topics: "halal",
+    needs: "hồi giáo, đạo hồi, muslim, trung đông + xuất/bán",
   },
   foundry: {
     vi: "xưởng đúc",
@@ -307,6 +314,7 @@ export const INDUSTRY: Trades = {
     vi: "người làm mã vạch",
     en: "barcode provider",
     topics: "mã vạch, truy xuất nguồn gốc, tem chống giả, barcode, traceability",
+    needs: "mã quét, mã số mã vạch, quét mã + sản phẩm",
   },
   wasteCollection: {
     vi: "đơn vị thu gom chất thải",
@@ -351,6 +359,7 @@ export const INDUSTRY: Trades = {
     is: "printing",
     or: "printing",
     topics: "tem nhãn, nhãn mác, decal, in tem, label, sticker",
+    needs: "chai/hộp/hũ/sản phẩm + nhãn/tem",
   },
   screenPrinting: {
     vi: "xưởng in lụa",

@@ -41,6 +41,7 @@ export const LIFESTYLE: Trades = {
     names: "masseur, masseuse, thợ đấm bóp",
     topics: `mát xa, massage, mát sa, xoa bóp, bấm huyệt, tẩm quất, giác hơi, ma sa, đấm bóp,
       foot massage, reflexology, diện chẩn, trị liệu cổ vai gáy`,
+    needs: "mỏi/ê/đau + hết người/cả người/toàn thân/khắp người, aching all over",
     clues: "mỏi, nhức mỏi, ê ẩm, thư giãn, đấm bóp, cổ vai gáy, relax, tense",
   },
   tattoo: {
@@ -101,9 +102,10 @@ export const LIFESTYLE: Trades = {
     needs: `giảm cân, giảm mỡ, giảm béo, tăng cơ, bụng bia, tập thể dục, lose weight, get fit,
       in shape, build muscle, lose/giảm/xuống + kilo/kg/ký/cân/pound/belly,
       put on/gained/tăng/lên + kilo/kg/ký/cân/weight, phát tướng, phát phì, xuống cân, giảm ký,
-      out of shape, slim down`,
+      out of shape, slim down, khỏe lại, khỏe lên, lấy lại dáng, lấy lại phong độ, get stronger`,
     clues: `bụng, mập, béo, cân, tập, thể lực, lên cân, sáu múi, vóc dáng, kilo, weight, exercise,
-      muscle, belly, overweight`,
+      muscle, belly, overweight, mỡ thừa, săn chắc, sức bền, lên cơ, eo, stamina, abs, toned,
+      strength, flabby`,
   },
   yoga: {
     vi: "giáo viên yoga",

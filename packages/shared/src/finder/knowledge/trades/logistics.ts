@@ -28,7 +28,8 @@ export const LOGISTICS: Trades = {
       cont/container/công hàng/pallet + @abroad, vỏ cont, rớt tàu, hết chỗ tàu, lịch tàu,
       công hàng`,
     clues: `container, cont, tàu, cước, xuất, đi mỹ, đi châu âu, lịch tàu, vận đơn, ship, overseas,
-      vessel, booking, pallet`,
+      vessel, booking, pallet, hàng lẻ, đóng hàng, cảng đích, đi biển, đi air, bill tàu,
+      consignment, incoterms, bill of lading, cif, fob`,
   },
   trucking: {
     vi: "nhà xe tải",
@@ -43,7 +44,8 @@ export const LOGISTICS: Trades = {
     needs: `chở + @goods/tấn, @send + tấn/ton/tonne,
       tấn/tonne/ton/pallet + ra/vào/vô/lên/xuống/đi/to + @inland,
       chở/chuyển/shift/haul/transport + @bulky`,
-    clues: "chở, tấn, chuyến, bắc nam, hàng nặng, cồng kềnh, kéo cont, haul, ton, load",
+    clues: `chở, tấn, chuyến, bắc nam, hàng nặng, cồng kềnh, kéo cont, haul, ton, load, xe hàng,
+      về kho, giao tỉnh, ghép hàng, tải trọng, truckload, deliveries`,
   },
   courier: {
     vi: "người giao hàng",
@@ -71,7 +73,8 @@ export const LOGISTICS: Trades = {
       về cảng/tới cảng/đến cảng/ở cảng + chưa lấy/chưa ra/không lấy/lưu bãi/cả tuần, phí lưu công,
       lưu cont, demurrage`,
     clues: `cảng, lô, container, kiểm hóa, luồng vàng, chưa lấy ra, áp mã, chứng từ, cửa khẩu,
-      nhập về, clearance, clear, duty, tariff`,
+      nhập về, clearance, clear, duty, tariff, thuế suất, xuất xứ, kiểm tra chuyên ngành,
+      tham vấn giá, truy thu thuế nhập, seized, paperwork at the port, origin`,
   },
   importExport: {
     vi: "người làm xuất nhập khẩu",
@@ -102,7 +105,8 @@ export const LOGISTICS: Trades = {
       storage, fulfillment, kho ngoại quan, 3pl, self storage, kho mini, bonded warehouse`,
     needs: `chứa hàng, trữ hàng, chỗ để hàng, store + @goods/inventory,
       @goods + không có chỗ/hết chỗ/không đủ chỗ/chất đầy/no room/no space,
-      out of space/no space/no room + stock/inventory/boxes`,
+      out of space/no space/no room + stock/inventory/boxes, chỗ chứa, chỗ cất, chỗ trữ,
+      somewhere to store`,
     clues: "chứa, chất, tồn, hết chỗ, không đủ chỗ, gửi hàng, để hàng, store, inventory, space",
   },
   procurement: {
@@ -117,6 +121,7 @@ export const LOGISTICS: Trades = {
     en: "cold store",
     is: "warehouse",
     topics: "cold storage, kho đông, kho mát, trữ đông, cấp đông, cold chain",
+    needs: "giữ mát, giữ lạnh, keep cold, keep frozen, keep chilled",
     clues: "đông lạnh, bảo quản, âm độ, giữ lạnh, trữ, frozen, chilled, âm",
   },
   stevedore: {
@@ -131,6 +136,7 @@ export const LOGISTICS: Trades = {
     en: "fumigator",
     or: "pestControl",
     topics: "hun trùng, khử trùng hàng, fumigation",
+    needs: "khử/xông/xử lý + mọt/côn trùng + xuất/lô/container/pallet",
   },
   quarantine: {
     vi: "cán bộ kiểm dịch",

@@ -23,7 +23,9 @@ export const VEHICLES: Trades = {
       đèn cá vàng, xe + báo đèn/sáng đèn/báo lỗi, pulls/pulling/drifts/shakes/vibrates + @car`,
     clues: `xe, đề, nổ máy, ga, vô lăng, gầm, két nước, đèn báo, khói, ì, đâm, tông, quẹt, húc,
       dashboard, steering, bumper, clutch, start, crash, thắng, côn, nhớt, ống xả, giảm xóc, phuộc,
-      táp lô, hood, exhaust, radiator, suspension, mileage`,
+      táp lô, hood, exhaust, radiator, suspension, mileage, máy nóng, kim nhiệt, rò nhớt,
+      dây curoa, lọc gió, bảo dưỡng định kỳ, vạn cây, rung lắc, coolant, transmission, ignition,
+      misfire, stall`,
   },
   carSales: {
     vi: "người bán ô tô",
@@ -42,7 +44,8 @@ export const VEHICLES: Trades = {
     or: "carRepair",
     topics: "cứu hộ, kéo xe, xe kéo, cứu hộ xe, tow, towing, tow truck, roadside assistance",
     needs: "@broken/chết máy + giữa đường/cao tốc/highway, kích bình, câu bình",
-    clues: "giữa đường, nằm đường, cao tốc, sa lầy, ngập, lật, stranded, roadside, ditch",
+    clues: `giữa đường, nằm đường, cao tốc, sa lầy, ngập, lật, stranded, roadside, ditch, sụp hố,
+      lọt mương, nằm giữa, chết giữa, không nhúc nhích, broken down, motorway, stuck in mud`,
   },
   tyres: {
     vi: "cửa hàng lốp và ắc quy",
@@ -72,6 +75,7 @@ export const VEHICLES: Trades = {
     vi: "đăng kiểm viên",
     en: "vehicle inspector",
     topics: "đăng kiểm, đăng kiểm + @car, xét xe, kiểm định xe, vehicle inspection",
+    needs: "xe + tới hạn/đến hạn/hết hạn + xét/kiểm định/khám",
     clues: "hết hạn, tem, kiểm định, hết đát",
   },
   motorbikeRepair: {
@@ -106,7 +110,8 @@ export const VEHICLES: Trades = {
       xe/bus/van + chở/đưa/đón/take + @staff/đoàn/người/khách/cả nhà/people/team, chưa có xe,
       không có xe, thiếu xe, cần xe, need a bus, need a van, chưa có xe/không có xe + đi/người,
       đón/đưa/chở/transport/get + đoàn/cả đoàn/cả công ty/cả phòng/delegation,
-      @staff/people + need to get to/need a ride/need transport`,
+      @staff/people + need to get to/need a ride/need transport,
+      chưa có xe/không có xe + nghỉ mát/du lịch/đi chơi/về quê`,
     clues: `đoàn, cả nhà, cả công ty, chở, đưa đón, rước dâu, chục người, về quê, seats, seater,
       group`,
   },
@@ -122,7 +127,8 @@ export const VEHICLES: Trades = {
       không lái về, không dám lái, drive me, a lift, a ride,
       nhậu/say/uống/drinking/drunk + không tự về/không về được/đưa về/chở về/get home,
       ra/lên/đón/tiễn/đưa/get to/collect + @airport, đi tỉnh + không muốn lái/không ai lái/mệt`,
-    clues: "chở, đưa đón, đón, say, nhậu, không lái được, đi tỉnh, drive, ride, pick up",
+    clues: `chở, đưa đón, đón, say, nhậu, không lái được, đi tỉnh, drive, ride, pick up, đưa về,
+      đón về, chạy đường dài, cầm lái, đi công tác tỉnh, behind the wheel, drop off, school run`,
   },
   drivingSchool: {
     vi: "thầy dạy lái xe",
@@ -192,7 +198,8 @@ export const VEHICLES: Trades = {
     is: "boats",
     names: "@fix + tàu/ghe/thuyền/tàu biển/sà lan/máy tàu/máy thủy/ship/boat/vessel",
     topics: "lên đà, ụ nổi, ụ tàu, đóng ghe, máy thủy, dry dock, drydock",
-    needs: "@broken + tàu/ghe/thuyền/máy tàu/ship/boat/vessel",
+    needs: `@broken + tàu/ghe/thuyền/máy tàu/ship/boat/vessel,
+      phá nước/thủng/vô nước/taking on water + @boat`,
     clues: "tàu, vỏ tàu, chân vịt, hull",
   },
   shipAgent: {
@@ -233,6 +240,7 @@ export const VEHICLES: Trades = {
     vi: "người làm trạm sạc",
     en: "EV charging installer",
     topics: "trạm sạc, trụ sạc, ev charger, charging station",
+    needs: "chỗ sạc, lắp sạc, charger + @car",
   },
   carBody: {
     vi: "thợ đồng sơn",
@@ -241,7 +249,8 @@ export const VEHICLES: Trades = {
     or: "carRepair",
     names: "panel beater",
     topics: "đồng sơn, gò hàn, sơn xe, body shop, bodywork",
-    needs: "móp/trầy/xước/quẹt/va quẹt/dent/dented/scratch/scratched + @car/xe",
+    needs: `móp/trầy/xước/quẹt/va quẹt/dent/dented/scratch/scratched + @car/xe, reversed into,
+      backed into, scraped, bumped into + car, lùi + đụng/trúng/quệt, cà quẹt, quệt`,
   },
   carElectrics: {
     vi: "thợ điện ô tô",
@@ -269,6 +278,7 @@ export const VEHICLES: Trades = {
     is: "carHire",
     or: "carHire",
     topics: "xe hoa, xe cưới, xe rước dâu, wedding car",
+    needs: "rước dâu/đón dâu + xe",
   },
   boatHire: {
     vi: "người cho thuê tàu thuyền",
@@ -281,13 +291,16 @@ export const VEHICLES: Trades = {
   vehicleTracking: {
     vi: "người lắp định vị xe",
     en: "vehicle tracking installer",
-    topics: `định vị, giám sát hành trình, camera hành trình, hộp đen, gps, dashcam, fleet tracking`,
+    topics: `định vị, giám sát hành trình, camera hành trình, hộp đen, gps, dashcam,
+      fleet tracking`,
+    needs: "xe/xe tải/tài xế/trucks/drivers + đang ở đâu/chạy đâu/đi đâu/track/where",
   },
   vehiclePapers: {
     vi: "dịch vụ giấy tờ xe",
     en: "vehicle registration agent",
     or: "trafficPolice",
     topics: "đăng ký xe, sang tên xe, rút hồ sơ xe, cà vẹt, biển số đẹp, vehicle registration",
+    needs: "xe/@car/@motorbike + sang tên/đổi biển/mất đăng ký/mất cà vẹt",
   },
   cyclo: {
     vi: "người đạp xích lô",
