@@ -1,6 +1,7 @@
 import { program } from "commander";
 import { version } from "../package.json";
 import { printResetLink, restoreBackup, saveBackup, serve, serveDemo } from "./commands";
+import { UnavailableError } from "./db/driver";
 
 program
   .name("nhip")
@@ -26,9 +27,13 @@ program
   .description("print a link that sets a new password for an email or phone number")
   .action(printResetLink);
 
-await program.parseAsync().catch((error: NodeJS.ErrnoException) => {
-  console.error(
-    error.code === "EADDRINUSE" ? `${error.message} Set PORT to another.` : error.message,
-  );
+function explain(error: NodeJS.ErrnoException): string {
+  if (error instanceof UnavailableError)
+    return `${error.message}: ${(error.cause as Error).message}. Check DATABASE_URL or NHIP_DATA_DIR.`;
+  return error.code === "EADDRINUSE" ? `${error.message} Set PORT to another.` : error.message;
+}
+
+await program.parseAsync().catch((error: Error) => {
+  console.error(explain(error));
   process.exit(1);
 });

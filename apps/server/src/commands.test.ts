@@ -16,7 +16,7 @@ test("a wrong setting is named, with what it must be", () => {
   }
 });
 
-test("a path that cannot be a backup is refused in plain words", async () => {
+test("a wrong path or an empty database is refused in plain words", async () => {
   const database = scratchSqlite();
   await startServer({ database });
   const folder = dirname(database);
@@ -24,6 +24,7 @@ test("a path that cannot be a backup is refused in plain words", async () => {
   for (const [command, path, words] of [
     ["backup", folder, "is a folder"],
     ["backup", missing, "There is no folder"],
+    ["backup", join(folder, "backup.nhip"), "no company yet"],
     ["restore", missing, "There is no file"],
   ]) {
     expect(await runCli(database, command, path)).toEqual({
@@ -31,4 +32,13 @@ test("a path that cannot be a backup is refused in plain words", async () => {
       output: expect.stringContaining(words),
     });
   }
+}, 60_000);
+
+test("a PostgreSQL that does not answer is named, without its password", async () => {
+  const closed = Bun.listen({ hostname: "127.0.0.1", port: 0, socket: { data() {} } });
+  const url = `postgres://nhip:secret@127.0.0.1:${closed.port}/nhip`;
+  closed.stop(true);
+  const { code, output } = await runCli(url);
+  expect([code, output]).toEqual([1, expect.stringMatching(/127\.0\.0\.1.*Check DATABASE_URL/)]);
+  expect(output).not.toContain("secret");
 }, 60_000);

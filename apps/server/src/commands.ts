@@ -53,7 +53,11 @@ export async function saveBackup(file: string): Promise<void> {
   }
   refuseFolder(file);
   if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
-  await withDatabase(location, (db) => backUp(db, file));
+  await withDatabase(location, async (db) => {
+    if (await pendingSetupCode(db, {}))
+      throw new Error("The database has no company yet. Check NHIP_DATA_DIR or DATABASE_URL.");
+    await backUp(db, file);
+  });
   console.log(`Saved a backup to ${file}`);
 }
 
