@@ -19,8 +19,8 @@ export function findBun() {
 }
 
 /** Runs Bun in the foreground, passing on stop signals and its exit code. */
-export function runBun(args) {
-  const child = spawn(findBun(), args, { stdio: "inherit" });
+export function runBun(args, stdio = "inherit") {
+  const child = spawn(findBun(), args, { stdio });
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
     process.on(signal, () => child.kill(signal));
   child.on("exit", (code) => process.exit(code ?? 1));

@@ -38,4 +38,8 @@ process.env.PATH = [dirname(findBun()), join(root, "node_modules", ".bin"), proc
   delimiter,
 );
 process.chdir(root);
-runBun([join("scripts", `${task}.ts`), ...args]);
+// Programs read what `npm pack` prints, so the build reports on the error stream.
+runBun(
+  [join("scripts", `${task}.ts`), ...args],
+  command === "prepare" ? ["ignore", 2, 2] : "inherit",
+);

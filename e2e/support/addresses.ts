@@ -34,7 +34,7 @@ function routes() {
 }
 
 /** One of the demo's personal records, once the app has stored them. */
-async function personalRecord(page, kind) {
+export async function personalRecord(page, kind) {
   const find = () =>
     page.evaluate(async (table) => {
       const result = (request) =>
