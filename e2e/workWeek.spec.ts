@@ -46,7 +46,10 @@ test("postponing a repeating task leaves the next one on its usual day", async (
     .toEqual(["2099-01-03", "2099-01-09"]);
 });
 
-test("one day of a repeating meeting is skipped, and brought back", async ({ page, admin }) => {
+test("one day of a repeating meeting is skipped and brought back, and then all are called off", async ({
+  page,
+  admin,
+}) => {
   const { id } = await admin.post("/tasks", {
     companyId: admin.companyId,
     title: "Giao ban",
@@ -66,6 +69,10 @@ test("one day of a repeating meeting is skipped, and brought back", async ({ pag
   await page.getByRole("button", { name: /^Bring back/ }).click();
   await button(page, "Save").click();
   await expect.poll(skipped).toEqual([]);
+
+  await button(page, "Call off the series").click();
+  await answer(page, "Call off the series");
+  await expect(button(page, "Reopen")).toBeVisible();
 });
 
 test("a need is found by its contact's company, and marked won", async ({ page, admin }) => {

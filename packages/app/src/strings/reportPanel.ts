@@ -26,7 +26,7 @@ export const t = defineStrings("reportPanel", {
     taskTypes: "Loại công việc",
     project: "Dự án",
     allProjects: "Tất cả dự án",
-    noProject: "Ngoài dự án",
+    noProject: "Không thuộc dự án",
     moreProjects: "Xem thêm…",
     newProject: "Thêm dự án",
     editProject: "Đổi tên, lưu trữ",

@@ -38,6 +38,11 @@ export const t = defineStrings("workTask", {
     skipMessage: "The other days stay as they are. You can bring it back under Edit.",
     skipped: "Skipped days",
     unskip: "Bring back {{day}}",
+    skippedDay: "Skipped {{day}}",
+    cancelSeries: "Call off the series",
+    cancelSeriesTitle: "Call off every day of this series?",
+    cancelSeriesMessage:
+      "Its past days leave the calendar too. To keep them, give it a last day under Edit instead.",
     deleteSeries:
       "Every day of this series is deleted, with its checklist and comments. This cannot be undone.",
     repeatTaskHint: "Completing it adds the next one.",
@@ -123,6 +128,11 @@ export const t = defineStrings("workTask", {
     skipMessage: "Các ngày khác vẫn giữ nguyên. Muốn khôi phục, hãy vào Sửa.",
     skipped: "Các ngày nghỉ",
     unskip: "Khôi phục ngày {{day}}",
+    skippedDay: "Đã bỏ lịch ngày {{day}}",
+    cancelSeries: "Hủy cả lịch lặp",
+    cancelSeriesTitle: "Hủy toàn bộ lịch lặp này?",
+    cancelSeriesMessage:
+      "Các lần đã qua cũng không còn hiện trên lịch. Muốn giữ lại, hãy vào Sửa và điền Lặp đến ngày.",
     deleteSeries: "Toàn bộ lịch lặp sẽ bị xóa, kể cả các bước và bình luận. Không khôi phục được.",
     repeatTaskHint: "Xong lần này, lần kế tiếp sẽ tự được tạo.",
     repeatEventHint: "Lịch sẽ hiện vào mọi ngày lặp.",

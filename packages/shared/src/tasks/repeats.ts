@@ -2,7 +2,7 @@ import { v5 } from "uuid";
 import { addDays, addMonths, type Day, daysBetween, endOfMonth, weekdayOf } from "../days";
 import type { Repeat, Task } from "../records/task";
 import { isEvent, isOpen } from "./rules";
-import { dayIn, shiftDays, type When } from "./when";
+import { dayIn, endOf, shiftDays, startOf, type When } from "./when";
 
 type Dated = Pick<Task, "start" | "due" | "repeat" | "status" | "calendarKind">;
 
@@ -117,11 +117,14 @@ export function nextDates(
   const anchor = scheduledDay(repeat, own);
   const day = nextRepeatDay(repeat, anchor, own > anchor ? own : anchor);
   if (!day) return undefined;
+  const { start, due } = shifted(current, daysBetween(own, day), timeZone);
+  // Postponing leaves the start where it was, but an edit may have moved it along since.
+  const usualStart = start && shiftDays(start, daysBetween(anchor, own), timeZone);
+  const fits = usualStart && due && startOf(usualStart, timeZone) < endOf(due, timeZone);
   const { postponed: _, ...usual } = repeat;
   return {
-    // Postponing leaves the start where it was.
-    start: current.start && shiftDays(current.start, daysBetween(anchor, day), timeZone),
-    due: current.due && shiftDays(current.due, daysBetween(own, day), timeZone),
+    start: fits ? usualStart : start,
+    due,
     repeat: repeat.every === "month" ? { ...usual, monthDay: dayOfMonth(repeat, anchor) } : usual,
   };
 }

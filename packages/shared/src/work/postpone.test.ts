@@ -45,6 +45,14 @@ it("moves the series when the due date is edited after a postponement", () => {
   expect(next({ ...postponed, due: "2027-01-12" }).due).toBe("2027-01-19");
 });
 
+it("never starts the next task after it is due", () => {
+  const postponed = postpone(repeating("week", { due: "2027-01-08" }), "2027-01-11");
+  expect(next({ ...postponed, start: "2027-01-11" })).toMatchObject({
+    start: "2027-01-15",
+    due: "2027-01-15",
+  });
+});
+
 it("skips single occurrences of a meeting, the first and the last too", () => {
   const series = repeating("week", { calendarKind: "meeting", start: "2027-01-04" }, "2027-02-01");
   const without = (...days) => ({ ...series, repeat: days.reduce(skipping, series.repeat) });

@@ -3,6 +3,7 @@ import { isSkipped, recurrenceOf } from "@nhip/shared/tasks/repeats";
 import { currentOccurrence } from "@nhip/shared/work/placement";
 import { skipping } from "@nhip/shared/work/postpone";
 import type { ReactNode } from "react";
+import { showToast } from "../../../services/toast";
 import { confirm } from "../../../state/confirm";
 import { changeTask } from "../../../state/work/actions";
 import { useCompanyDay } from "../../../state/work/time";
@@ -23,8 +24,9 @@ export function SkipChip({ task }: { task: Task }): ReactNode {
 
   const skip = async (): Promise<void> => {
     const title = t("skipTitle", { day: formatDay(day) });
-    if (await confirm({ title, message: t("skipMessage"), confirmLabel: t("skip") }))
-      await changeTask(task.id, { repeat });
+    if (!(await confirm({ title, message: t("skipMessage"), confirmLabel: t("skip") }))) return;
+    await changeTask(task.id, { repeat });
+    showToast(t("skippedDay", { day: formatDay(day) }));
   };
   return <Chip icon="play-skip-forward-outline" label={t("skip")} onPress={skip} />;
 }

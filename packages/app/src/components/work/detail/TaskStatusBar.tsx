@@ -1,10 +1,12 @@
 import { useValue } from "@legendapp/state/react";
 import { type Task, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
 import { isManager } from "@nhip/shared/records/viewer";
+import { recurrenceOf } from "@nhip/shared/tasks/repeats";
 import { isDoneLate, isEvent, isOpen, isOverdue } from "@nhip/shared/tasks/rules";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { now$ } from "../../../state/clock";
+import { confirm } from "../../../state/confirm";
 import { useViewer } from "../../../state/session";
 import { askAndComplete, changeTask } from "../../../state/work/actions";
 import { useMemberOptions } from "../../../state/work/choices";
@@ -30,7 +32,9 @@ export function TaskStatusBar({ task, mayEdit }: { task: Task; mayEdit: boolean 
   return (
     <Column>
       <Row wrap>
-        <Badge tone={STATUS_TONES[task.status]} label={words(task.status)} />
+        {!(isEvent(task) && task.status === "todo") && (
+          <Badge tone={STATUS_TONES[task.status]} label={words(task.status)} />
+        )}
         {overdue && <Badge tone="danger" label={words("overdue")} />}
         {isDoneLate(task, timeZone) && <Badge tone="warning" label={t("doneLate")} />}
         {task.important && <Badge tone="warning" label={words("important")} />}
@@ -52,12 +56,18 @@ function StatusActions({ task }: { task: Task }): ReactNode {
   const [sheet, setSheet] = useState<"status" | "postpone" | "assignee">();
   const mayAssign = isManager(useViewer(task.companyId));
   const members = useMemberOptions(task.companyId, [task.assigneeId]);
-  const isSeries = isEvent(task) && task.repeat !== null;
+  const isSeries = recurrenceOf(task) !== null;
   const close = (): void => setSheet(undefined);
 
   async function setStatus(status: TaskStatus): Promise<void> {
     if (status === task.status) return;
     await (status === "done" ? askAndComplete(task) : changeTask(task.id, { status }));
+  }
+
+  async function cancelSeries(): Promise<void> {
+    const question = { title: t("cancelSeriesTitle"), message: t("cancelSeriesMessage") };
+    if (await confirm({ ...question, confirmLabel: t("cancelSeries") }))
+      await setStatus("cancelled");
   }
 
   return (
@@ -92,7 +102,11 @@ function StatusActions({ task }: { task: Task }): ReactNode {
             onPress={() => setSheet("assignee")}
           />
         )}
-        <Chip icon="swap-vertical" label={t("status")} onPress={() => setSheet("status")} />
+        {isSeries ? (
+          <Chip icon="close-circle-outline" label={t("cancelSeries")} onPress={cancelSeries} />
+        ) : (
+          <Chip icon="swap-vertical" label={t("status")} onPress={() => setSheet("status")} />
+        )}
       </Row>
       <PickerSheet
         open={sheet === "status"}
