@@ -38,7 +38,7 @@ test("from speech to consent to the right card to Log contact", async ({ page, a
 
   await sendMessage(page, "con tôi bị sốt, quen ai không");
   await button(page.getByRole("dialog"), /^People/).click();
-  await expect(page.getByRole("dialog")).toContainText("note: số khác …");
+  await expect(page.getByRole("dialog")).toContainText("Note: số khác …");
   await button(page.getByRole("dialog"), "Back").click();
   expect(sent).toEqual([]);
   await decide(page, "Allow");

@@ -38,7 +38,7 @@ For an extra class choose **Add class**: it can take several days, every other w
 
 ## Changes
 
-Tap a lesson to cancel it, move it or add a make-up class. Other weeks stay as they are. **Add break** pauses classes for Tết or summer.
+Tap a lesson to cancel it, move it or add a make-up class. For a sick day, **Cancel all these lessons** takes the whole morning off. Other weeks stay as they are. **Add break** pauses classes for Tết or summer.
 
 ## Share
 
@@ -59,7 +59,7 @@ Với lớp học thêm, chọn **Thêm lớp học**: có thể học nhiều b
 
 ## Khi có thay đổi
 
-Chạm vào buổi học để cho nghỉ, dời buổi hoặc thêm buổi học bù. Các tuần khác giữ nguyên. Dịp Tết hay hè, hãy dùng **Thêm kỳ nghỉ**.
+Chạm vào buổi học để cho nghỉ, dời buổi hoặc thêm buổi học bù. Khi con ốm, chỉ cần chọn **Nghỉ cả buổi**. Các tuần khác giữ nguyên. Dịp Tết hay hè, hãy dùng **Thêm kỳ nghỉ**.
 
 ## Chia sẻ
 

@@ -3,6 +3,7 @@ import type { TimeSpan } from "@nhip/shared/family/clock";
 import type { Lesson } from "@nhip/shared/family/lessons";
 import type { MemberDay } from "@nhip/shared/family/memberDay";
 import type { ClassSession, Exam, Term } from "@nhip/shared/family/records";
+import type { Run } from "@nhip/shared/family/runs";
 import { t } from "../../strings/family";
 import { formatDay, formatWeekday } from "../../ui/format";
 import { joinFacts } from "../../ui/joinFacts";
@@ -34,6 +35,12 @@ export function lessonTag({ state, session }: Lesson): string | undefined {
   if (state !== "usual") return t(state);
   if (session.onlyOn) return t("oneOff");
   return session.kind === "extra" ? t("extra") : undefined;
+}
+
+/** A run that is cancelled whole says so once, at its end. */
+export function tagInRun(lesson: Lesson, { lessons }: Run): string | undefined {
+  const isOff = lessons.every(({ state }) => state === "cancelled");
+  return isOff && lesson !== lessons.at(-1) ? undefined : lessonTag(lesson);
 }
 
 export function examFacts({ examKind, date, time }: Exam): string {

@@ -38,7 +38,13 @@ export function LogContactSheet({ person, open, onClose }: Props): ReactNode {
   return (
     <Sheet open={open} onClose={onClose} title={t("logTitle", { name: person.name })}>
       <Field label={t("note")} hint={t("logNoteHint")}>
-        <NoteInput initial={note} onChange={setNote} />
+        <Input
+          kind="multiline"
+          label={t("note")}
+          maxLength={PERSON_LIMITS.logNote}
+          value={note}
+          onChange={setNote}
+        />
       </Field>
       <Field label={t("date")} error={isFuture ? { message: t("notInFuture") } : undefined}>
         <DateInput
@@ -54,28 +60,5 @@ export function LogContactSheet({ person, open, onClose }: Props): ReactNode {
         <Button grow label={common("save")} disabled={isFuture} onPress={save} />
       </Row>
     </Sheet>
-  );
-}
-
-/** A sheet hears of its owner's state a render late, which would drop letters typed quickly. */
-function NoteInput({
-  initial,
-  onChange,
-}: {
-  initial: string;
-  onChange: (note: string) => void;
-}): ReactNode {
-  const [note, setNote] = useState(initial);
-  return (
-    <Input
-      kind="multiline"
-      label={t("note")}
-      maxLength={PERSON_LIMITS.logNote}
-      value={note}
-      onChange={(typed) => {
-        setNote(typed);
-        onChange(typed);
-      }}
-    />
   );
 }

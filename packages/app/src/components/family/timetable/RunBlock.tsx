@@ -10,7 +10,7 @@ import { Icon } from "../../kit/Icon";
 import { Row } from "../../kit/Layout";
 import { RunTap } from "../RunTap";
 import { useMemberInks } from "../useMemberInks";
-import { formatSpan, lessonTag } from "../wording";
+import { formatSpan, tagInRun } from "../wording";
 import { blockStyles } from "./blockStyles";
 import { BlockText } from "./BlockText";
 
@@ -38,7 +38,7 @@ export function RunBlock({ run, member, now }: Props): ReactNode {
       </BlockText>
       {run.lessons.map((lesson) => {
         const isNow = now !== undefined && isUnderWay(lesson, now);
-        const tag = lessonTag(lesson);
+        const tag = tagInRun(lesson, run);
         const color = isHeld(lesson) ? colors.text : colors.muted;
         return (
           <View key={lessonKey(lesson)} style={[styles.lesson, isNow && styles.underWay]}>

@@ -16,7 +16,7 @@ import { Tap } from "../../kit/Tap";
 import { MemberName } from "../MemberName";
 import { RunTap } from "../RunTap";
 import { useMemberInks } from "../useMemberInks";
-import { lessonTag, whyFree } from "../wording";
+import { tagInRun, whyFree } from "../wording";
 
 export function MemberDayCard({ day }: { day: MemberDay }): ReactNode {
   const { member, exams, lessons } = day;
@@ -72,7 +72,7 @@ function RunRow({ run, member }: { run: Run; member: FamilyMember }): ReactNode 
             >
               {index > 0 && ", "}
               {lesson.session.subject}
-              {lessonTag(lesson) && ` (${lessonTag(lesson)})`}
+              {tagInRun(lesson, run) && ` (${tagInRun(lesson, run)})`}
             </AppText>
           ))}
         </AppText>
