@@ -6,6 +6,7 @@ const DIST = join(MOBILE, "dist");
 const STAMP = join(MOBILE, ".expo", "web-build-sources");
 const SOURCES = [
   "bun.lock",
+  "patches/*",
   "scripts/lib/webBuild.ts",
   "packages/*/src/**",
   "apps/mobile/*.{ts,js}",
