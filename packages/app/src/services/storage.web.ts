@@ -1,5 +1,5 @@
 import type { Storage } from "@nhip/sync/storage/storage";
-import { type DBSchema, type IDBPDatabase, openDB } from "idb";
+import { type DBSchema, type IDBPDatabase, openDB, unwrap } from "idb";
 
 interface Schema extends DBSchema {
   rows: { key: string; value: { shelf: string; text: string }; indexes: { shelf: string } };
@@ -56,12 +56,13 @@ export const storage: Storage = {
   async write(writes) {
     const db = await database();
     const { store, done } = db.transaction("rows", "readwrite", { durability: "strict" });
-    const requests = writes.map(({ table, id, shelf = "", value }) =>
-      value === null
-        ? store.delete(`${table}|${id}`)
-        : store.put({ shelf: `${table}|${shelf}`, text: value }, `${table}|${id}`),
-    );
-    await Promise.all([done, ...requests]);
+    // Without a promise for each row: any that fails aborts the whole transaction.
+    const rows = unwrap(store);
+    for (const { table, id, shelf = "", value } of writes) {
+      if (value === null) rows.delete(`${table}|${id}`);
+      else rows.put({ shelf: `${table}|${shelf}`, text: value }, `${table}|${id}`);
+    }
+    await done;
   },
 
   async drop(prefix) {
