@@ -1,3 +1,4 @@
 // Themes must exist before any route's styles are made.
 import "@nhip/app/ui/unistyles";
 import "expo-router/entry";
+import "./firstScreens";

@@ -1,5 +1,6 @@
 import { type Href, router } from "expo-router";
 import { useEffect } from "react";
+import { preloadScreens } from "../services/preloadScreens";
 import { notifier } from "../services/reminders/notifier";
 import { startReminders } from "../services/reminders/scheduler";
 import { REMINDER_SOURCES } from "../services/reminders/sources";
@@ -11,6 +12,7 @@ export function useUserServices(userId: string | undefined): void {
   useEffect(() => {
     if (!userId) return;
     if (currentMe().demo) fillDemo().catch(showError);
+    preloadScreens().catch(console.warn);
     const stops = [
       startReminders(REMINDER_SOURCES),
       notifier.onOpen((href) => router.push(href as Href)),

@@ -1,0 +1,2 @@
+// A phone's bundle is not split. See the web sibling.
+export {};
