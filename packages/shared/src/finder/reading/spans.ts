@@ -113,15 +113,20 @@ export function standsAlone(
 function isEclipsedBy(span: Span, other: Span, spans: readonly Span[]): boolean {
   if (!overlaps(span, other) || !other.phrase.isCompound) return false;
   if (other.likeness === "slip" && !(span.phrase.isContent && decidesAlone(other))) return false;
-  // "Nổi mề đay" is only half of a cue, so it leaves "mề đay" to speak for itself.
-  const isMerePart = !decidesAlone(other) && !isA(other, "@neutral") && other.phrase.isContent;
-  if (isMerePart && lengthOf(span) > 1 && decidesAlone(span) && isWithin(span, [other]))
-    return false;
+  if (isWithin(span, [other]) && speaksForItself(span, other)) return false;
   const [first, second] = span.from < other.from ? [span, other] : [other, span];
   if (first.from < second.from && first.to < second.to && yieldsTo(first, second, spans))
     return span === first;
   const lead = lengthOf(other) - lengthOf(span);
   return lead > 0 || (lead === 0 && other.from < span.from);
+}
+
+/** "Nổi mề đay" and "our brand" are only halves of cues, so they hide no whole word or phrase. */
+function speaksForItself(inner: Span, outer: Span): boolean {
+  if (!outer.phrase.isContent || decidesAlone(outer) || isA(outer, "@neutral")) return false;
+  if (lengthOf(inner) > 1) return decidesAlone(inner);
+  const isInNoGroup = outer.phrase.terms.length === 1;
+  return isInNoGroup && lengthOf(outer) > 1 && !inner.phrase.spellings[0]!.isSyllable;
 }
 
 function decidesAlone({ phrase }: Span): boolean {
@@ -187,7 +192,14 @@ function hasBetterReading(span: Span, spans: readonly Span[], words: readonly Wo
         (other.likeness === "exact" || (isBare && other.likeness === "guess")) &&
         covers(other, span.from + at) &&
         (lengthOf(other) > 1 ||
-          ((span.likeness === "slip" || !isBare) && isA(other, "@filler") && lengthOf(span) < 3)),
+          (lengthOf(span) < 3 && (span.likeness === "slip" || !isBare) && isEveryday(other))),
     );
   });
+}
+
+/** Grammar, or a trade's own word: "đặt bánh" is no slip for "đặt bàn". */
+function isEveryday(span: Span): boolean {
+  return (
+    isA(span, "@filler") || (span.likeness === "exact" && !span.phrase.place && decidesAlone(span))
+  );
 }

@@ -219,7 +219,7 @@ export const CONSTRUCTION: Trades = {
       landscaping, landscape, garden, gardening, lawn, vườn tược, chăm vườn, chăm cây,
       chăm sóc cây, tỉa cây, trồng cây, vườn tường, cây công trình`,
     needs: `cây/cành/tree/branch + đổ/bão/cưa/đốn/tỉa/to quá/trim/prune/cut down,
-      cỏ/grass/weeds + mọc/um tùm/cao/overgrown`,
+      cỏ/grass/weeds + mọc/um tùm/cao/overgrown, sân/vườn/yard + muốn trồng/trống trơn`,
     clues: "cỏ, sân, vườn, um tùm, cành, hàng cây, hedge, grass, yard, overgrown, branch",
   },
   pool: {
@@ -538,7 +538,7 @@ export const CONSTRUCTION: Trades = {
     vi: "đội khoan cắt bê tông",
     en: "concrete cutter",
     is: "earthworks",
-    or: "demolition, mason",
+    or: "demolition, mason, earthworks",
     topics: `khoan cắt, khoan cắt bê tông, rút lõi, khoan rút lõi, đục tường, cắt bê tông,
       core drilling, concrete cutting`,
     needs: "đục/phá/đập/thông/knock through/remove + tường/bức tường/wall",

@@ -176,7 +176,7 @@ export const EVENTS: Trades = {
     en: "piano tuner",
     is: "instruments",
     topics: "lên dây/chỉnh dây/tune/tuning + đàn/piano/đàn piano",
-    needs: "lạc tiếng, phô, out of tune",
+    needs: "lạc tiếng, phô, out of tune, cây đàn/đàn/piano + lạc/sai nốt/chênh",
   },
   puppetry: {
     vi: "nghệ sĩ múa rối",

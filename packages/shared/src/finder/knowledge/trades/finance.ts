@@ -42,7 +42,8 @@ export const FINANCE: Trades = {
       thuế/tax/vat + giấy mời/giải trình/thông báo/phạt/kiểm tra/thanh tra/hạn nộp/letter/notice/fine/deadline/owe,
       declare/khai/kê khai + income/thu nhập/doanh thu, đóng/nộp + cho nhà nước/ngân sách,
       cưỡng chế hóa đơn, hóa đơn khống, hóa đơn sai, giảm trừ gia cảnh, người phụ thuộc, tax bill,
-      hóa đơn + bị loại/đầu vào/không hợp lệ, haven't filed, never filed, not filed, filed late`,
+      hóa đơn + bị loại/đầu vào/không hợp lệ, haven't filed, never filed, not filed, filed late,
+      nộp tờ khai`,
     clues: "hóa đơn, kê khai, tờ khai, mã số thuế, chậm nộp, khấu trừ, underpaid, filing",
   },
   taxOffice: {

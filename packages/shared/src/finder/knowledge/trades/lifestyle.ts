@@ -71,7 +71,7 @@ export const LIFESTYLE: Trades = {
     vi: "người làm thời trang",
     en: "fashion designer",
     topics: `thời trang, thiết kế thời trang, quần áo, hàng hiệu, fashion, boutique, local brand,
-      @sell/@design + clothes/clothing`,
+      clothing, clothes`,
   },
   jeweller: {
     vi: "tiệm vàng",
@@ -457,6 +457,7 @@ export const LIFESTYLE: Trades = {
     vi: "người bán và sửa máy tập",
     en: "gym equipment dealer",
     is: "sportsShop",
+    or: "sportsShop",
     topics: `máy tập, máy tập thể dục, máy chạy bộ, ghế massage, xe đạp tập, treadmill,
       gym equipment, exercise machine, massage chair`,
   },

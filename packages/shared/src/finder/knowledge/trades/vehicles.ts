@@ -137,7 +137,8 @@ export const VEHICLES: Trades = {
       giấy phép lái xe, gplx, sát hạch, bổ túc tay lái, đào tạo lái xe, tập lái, driving school,
       driving lesson, driving licence, driving license, driver's license,
       @teach/@learn + lái/lái xe/drive/driving`,
-    needs: `thi/lấy/đổi + bằng ô tô/bằng xe/bằng b2/bằng b1/bằng b, thi bằng, lấy bằng, driving test`,
+    needs: `thi/lấy/đổi + bằng ô tô/bằng xe/bằng b2/bằng b1/bằng b, thi bằng, lấy bằng,
+      driving test, có bằng + không dám/chưa dám`,
     clues: "bằng, lái, tay lái, sa hình, lùi chuồng, licence, license",
   },
   pilot: {
@@ -357,7 +358,7 @@ export const VEHICLES: Trades = {
     vi: "xưởng đóng tàu",
     en: "shipbuilder",
     is: "boats",
-    or: "shipRepair",
+    or: "shipRepair, boats",
     names: "boat builder, shipwright, naval architect",
     topics: "đóng/build/@make + @boat, boatyard, shipyard, shipbuilding",
   },
