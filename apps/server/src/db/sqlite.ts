@@ -14,7 +14,7 @@ export function openSqlite(path: string): Driver {
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma fullfsync = on;
-    pragma cache_size = -16000;
+    pragma cache_size = -6000;
     pragma wal_autocheckpoint = 4000;
     pragma journal_size_limit = 33554432;
   `);
