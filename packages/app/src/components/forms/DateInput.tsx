@@ -20,6 +20,7 @@ export function DateInput({ optional, invalid, ...picker }: Props): ReactNode {
         <DatePicker {...picker}>
           <SelectBox
             text={value && mode === "date" ? formatDay(value) : value}
+            placeholder={common(mode === "date" ? "chooseDate" : "chooseTime")}
             icon={mode === "date" ? "calendar-outline" : "time-outline"}
             invalid={invalid}
           />

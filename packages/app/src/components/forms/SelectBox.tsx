@@ -7,16 +7,17 @@ import { Icon, type IconName } from "../kit/Icon";
 
 interface Props {
   text: string | null;
+  placeholder?: string;
   icon: IconName;
   invalid?: boolean;
 }
 
 /** The look of a field whose value is picked rather than typed. */
-export function SelectBox({ text, icon, invalid }: Props): ReactNode {
+export function SelectBox({ text, placeholder, icon, invalid }: Props): ReactNode {
   return (
     <View style={[styles.box, invalid && styles.invalid]}>
       <AppText grow tone={text ? "text" : "muted"}>
-        {text || common("choose")}
+        {text || (placeholder ?? common("choose"))}
       </AppText>
       <Icon name={icon} size={18} tone="muted" />
     </View>

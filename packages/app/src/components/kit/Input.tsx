@@ -24,6 +24,9 @@ const KINDS = {
   password: VERBATIM,
 } satisfies Record<string, TextInputProps>;
 
+// A phone's box grows with its text by itself; a browser's must be told to.
+const GROWING = { fieldSizing: "content", maxHeight: 280 };
+
 export type InputKind = keyof typeof KINDS;
 const DICTATED: InputKind[] = ["text", "multiline", "lines", "search"];
 
@@ -100,6 +103,7 @@ function TextBox({
           paddingRight: 8,
           fontSize: theme.type.body.fontSize,
           color: theme.colors.text,
+          ...(isTall && GROWING),
         }}
       />
       {kind === "search" && value !== "" && (
