@@ -5,6 +5,8 @@ const STAND_INS = ["hermes.js", "nativeModules.js"].map((name) => join(__dirname
 
 module.exports = {
   testTimeout: 60_000,
+  // The app's clock and sync timer never stop.
+  forceExit: true,
   projects: ["ios", "android"].map((platform) => {
     const preset = require(`jest-expo/${platform}/jest-preset`);
     const { watchPlugins: _, ...settings } = preset;

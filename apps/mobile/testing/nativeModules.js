@@ -32,3 +32,8 @@ jest.mock("expo-contacts", () => ({
   Contact: { getAllDetails: jest.fn() },
   requestPermissionsAsync: jest.fn(),
 }));
+jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
+jest.mock("expo-network", () => ({
+  useNetworkState: jest.fn(() => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn(),
+}));

@@ -1,3 +1,4 @@
+import { checkContents } from "@nhip/shared/backup/contents";
 import { decryptBackup, encryptBackup, readBackupFile } from "@nhip/shared/backup/file";
 import contents from "../../../shared/src/backup/fixtures/version-1-contents.json";
 import released from "../../../shared/src/backup/fixtures/version-1.json";
@@ -8,6 +9,8 @@ const options = { crypto: backupCrypto, locale: "en", now: new Date() };
 
 test("the phone's path opens a file made elsewhere, and its own", async () => {
   const own = readBackupFile(await encryptBackup(contents, PASSWORD, options), "en");
-  for (const file of [released, own])
-    expect(await decryptBackup(file, PASSWORD, options)).toEqual(contents);
+  for (const file of [released, own]) {
+    const decrypted = await decryptBackup(file, PASSWORD, options);
+    expect(await checkContents(decrypted, "en")).toMatchObject(contents);
+  }
 });

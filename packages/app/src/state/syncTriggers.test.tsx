@@ -3,7 +3,6 @@ import { AppState } from "react-native";
 import { calls, session } from "./deviceSession";
 import { keepInSync } from "./syncTriggers";
 
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
 jest.useFakeTimers();
 
 test("a phone syncs on reconnecting, on return and on the timer, and soon after a failure", async () => {

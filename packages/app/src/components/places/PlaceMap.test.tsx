@@ -5,7 +5,6 @@ import { openDirections } from "../../services/maps";
 import { PlaceMap } from "./PlaceMap";
 
 jest.mock("expo-constants", () => ({ expoConfig: { extra: { mapsKey: "key" } } }));
-jest.mock("expo-network", () => ({ useNetworkState: jest.fn() }));
 jest.mock("react-native-maps", () => {
   const { View } = require("react-native");
   return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: "google" };
