@@ -20,7 +20,6 @@ export const ANSWER_SOURCES = ["builtIn", "model", "fallback"] as const;
 export type Domain = (typeof DOMAINS)[number];
 export type ReplyStyle = (typeof REPLY_STYLES)[number];
 export type PresetAvatar = (typeof PRESET_AVATARS)[number];
-export type AnswerSource = (typeof ANSWER_SOURCES)[number];
 
 export const QUESTION_LENGTH = 4000;
 export const ANSWER_LENGTH = 20_000;

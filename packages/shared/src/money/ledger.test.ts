@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { ledgerOf, searchTransactions } from "./ledger";
-import { monthTotals } from "./totals";
+import { monthOf, totalsOf } from "./totals";
 
 const entry = (category, kind, amountMinor, date, createdAt = null) => ({
   category,
@@ -16,6 +16,7 @@ const entries = [
   entry("Điện", "expense", 1_500_000, "2026-12-31"),
   entry("Ăn tối", "expense", 300_000, "2027-01-31", "2027-01-31T12:00:00Z"),
 ];
+const monthTotals = (list, month) => totalsOf(list.filter(({ date }) => monthOf(date) === month));
 const categories = (list) => list.map(({ category }) => category);
 
 test("a month's totals count its first and last day, and no other month", () => {

@@ -12,19 +12,14 @@ export interface Totals {
 interface Entry {
   kind: "income" | "expense";
   amountMinor: number;
-  date: Day;
 }
 
 export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
 
-export function totalsOf(entries: readonly Omit<Entry, "date">[]): Totals {
+export function totalsOf(entries: readonly Entry[]): Totals {
   const sums = { income: 0, expense: 0 };
   for (const { kind, amountMinor } of entries) sums[kind] += amountMinor;
   return { ...sums, balance: sums.income - sums.expense };
-}
-
-export function monthTotals(entries: readonly Entry[], month: Month): Totals {
-  return totalsOf(entries.filter(({ date }) => monthOf(date) === month));
 }
