@@ -1,0 +1,103 @@
+import type { Trades } from "../types";
+
+export const BUILDING_SUPPLIES: Trades = {
+  buildingMaterials: {
+    vi: "nhà cung cấp vật liệu xây dựng",
+    en: "building materials supplier",
+    topics: "vật liệu xây dựng, vlxd, building material, construction material",
+  },
+  cement: {
+    vi: "nhà cung cấp xi măng",
+    en: "cement supplier",
+    is: "buildingMaterials",
+    topics: "xi măng, cement",
+    clues: "bao xi, đổ, vữa",
+  },
+  steel: {
+    vi: "nhà cung cấp thép",
+    en: "steel supplier",
+    topics: `thép, sắt thép, sắt, tôn, tôn thép, xà gồ, hòa phát, steel, rebar, sắt xây dựng,
+      thép hình, thép ống, tôn lợp, pomina, hoa sen + tôn`,
+    clues: "cây thép, tấm, cuộn, ống thép, beams",
+  },
+  tiles: {
+    vi: "nhà cung cấp gạch",
+    en: "tile supplier",
+    is: "buildingMaterials",
+    topics: `gạch, gạch men, gạch ốp lát, ngói, tile, brick, lò gạch, gạch không nung, gạch bông,
+      brickworks`,
+  },
+  stone: {
+    vi: "người làm đá ốp lát",
+    en: "stone supplier",
+    topics: `đá hoa cương, đá granite, đá tự nhiên, đá ốp lát, đá mỹ nghệ, granite, marble, mặt đá,
+      đá marble, đá bếp, đá cầu thang, đá tấm, countertop, quartz, làm đá, thợ đá`,
+  },
+  timber: {
+    vi: "nhà cung cấp gỗ",
+    en: "timber supplier",
+    topics: "gỗ, ván ép, gỗ công nghiệp, mdf, timber, lumber, plywood, wood",
+    clues: "ván, khối gỗ, planks",
+  },
+  paintSupplier: {
+    vi: "đại lý sơn",
+    en: "paint supplier",
+    topics: "@sell/@buy/@make + sơn/paint, dulux, jotun, sơn nước",
+  },
+  heavyEquipment: {
+    vi: "người cho thuê máy công trình",
+    en: "heavy equipment supplier",
+    topics: `máy xúc, máy đào, xe cuốc, xe lu, máy công trình, excavator, máy ủi, xe ủi, máy cuốc,
+      xe múc, máy múc, cơ giới, bulldozer, digger, backhoe, plant hire`,
+  },
+  crane: {
+    vi: "dịch vụ xe cẩu",
+    en: "crane service",
+    is: "heavyEquipment",
+    topics: `xe cẩu, cần cẩu, cẩu hàng, cẩu tháp, cầu trục, crane, cẩu, cẩu chuyên dùng,
+      cẩu tự hành, nâng hạ, di dời máy móc, siêu trường, siêu trọng, heavy lift, rigging`,
+    needs: "tấn/ton/tonne + lên tầng/lên lầu/lên mái/lên nóc/lên cao/nhấc/onto the roof/upstairs",
+    clues: "nhấc, nâng, tấn, lên cao, lên nóc, hạ, lift, hoist, ton, tonne, heavy",
+  },
+  forklift: {
+    vi: "dịch vụ xe nâng",
+    en: "forklift supplier",
+    is: "heavyEquipment",
+    topics: "xe nâng, forklift",
+    needs: "dỡ/nâng/bốc/unload/lift + pallet",
+    clues: "pallet, nâng hàng, dỡ hàng, bốc hàng, lên kệ, unload",
+  },
+  scaffolding: {
+    vi: "người cho thuê giàn giáo",
+    en: "scaffolder",
+    is: "heavyEquipment",
+    topics: "giàn giáo, dàn giáo, cốp pha, coppha, scaffolding, formwork",
+    clues: "trên cao, giáo",
+  },
+  readyMix: {
+    vi: "nhà cung cấp bê tông",
+    en: "concrete supplier",
+    is: "cement",
+    or: "cement",
+    topics: "bê tông, bê tông tươi, trạm trộn, concrete, ready mix",
+    needs: "đổ sàn, đổ mái, đổ móng",
+  },
+  aggregates: {
+    vi: "nhà cung cấp cát đá",
+    en: "sand and gravel supplier",
+    is: "buildingMaterials",
+    or: "buildingMaterials",
+    topics: "cát đá, cát sỏi, bãi cát, vựa cát, cát xây dựng, sand, gravel",
+  },
+  sanitaryWare: {
+    vi: "người bán thiết bị vệ sinh",
+    en: "sanitary ware supplier",
+    is: "buildingMaterials",
+    topics: "thiết bị vệ sinh, sen vòi, sanitary ware, bathroom fittings",
+  },
+  containerCabins: {
+    vi: "người bán nhà container",
+    en: "site cabin supplier",
+    topics: `container văn phòng, nhà container, nhà lắp ghép, nhà vệ sinh di động, portable toilet`,
+  },
+};
