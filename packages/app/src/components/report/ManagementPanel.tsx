@@ -1,5 +1,5 @@
 import { isManager } from "@nhip/shared/records/viewer";
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { useCompany, useViewer } from "../../state/session";
 import { workFilter$ } from "../../state/work/filter";
@@ -23,7 +23,7 @@ export function ManagementPanel({
   const viewer = useViewer();
   if (!company || !isManager(viewer)) return null;
 
-  function leaveFor(href: string): void {
+  function leaveFor(href: Href): void {
     onClose();
     router.push(href);
   }

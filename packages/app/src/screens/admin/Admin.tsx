@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { type AdminProps, forAdmins } from "../../components/admin/forAdmins";
 import { InviteButton, InviteCard } from "../../components/admin/InviteCard";
@@ -23,7 +23,7 @@ function Menu({ company }: AdminProps): ReactNode {
   const [switching, setSwitching] = useState(false);
 
   /** These screens work in the chosen company, which may be one that the user does not administer. */
-  function openInCompany(href: string): void {
+  function openInCompany(href: Href): void {
     chooseCompany(company.id);
     router.push(href);
   }

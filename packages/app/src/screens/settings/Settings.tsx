@@ -44,7 +44,7 @@ export function Settings(): ReactNode {
           <ListRow
             icon="sparkles-outline"
             title={t("aiSettings")}
-            onPress={() => router.push("/assistants/settings")}
+            onPress={() => router.push("/assistants?page=settings")}
           />
           <NotificationsRow />
           <ListRow
