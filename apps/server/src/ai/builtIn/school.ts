@@ -67,6 +67,8 @@ const lessons: Topic = (question, inquiry) => {
   };
 };
 
+const finishOf = (run: Run): string => `${run.lessons[0].date} ${run.endTime}`;
+
 const pickups: Topic = (question, inquiry) => {
   const { locale } = inquiry;
   const onlyExtra = question.take("học thêm,extra");
@@ -81,15 +83,17 @@ const pickups: Topic = (question, inquiry) => {
     : { en: `No classes ${within.name.en}`, vi: `Không có tiết học trong ${within.name.vi}` };
   return {
     headline: `${headline[locale]}${narrowed}.`,
-    items: runs.map((run) => {
-      const who = run.collector
-        ? { en: `${run.collector} collects`, vi: `${run.collector} đón` }
-        : { en: "nobody is named to collect", vi: "chưa ghi người đón" };
-      return {
-        text: `${dateOf(run)}${members.prefix(run)}${run.endTime}, ${who[locale]}`,
-        detail: [run.place],
-      };
-    }),
+    items: runs
+      .toSorted((a, b) => finishOf(a).localeCompare(finishOf(b)))
+      .map((run) => {
+        const who = run.collector
+          ? { en: `${run.collector} collects`, vi: `${run.collector} đón` }
+          : { en: "nobody is named to collect", vi: "chưa ghi người đón" };
+        return {
+          text: `${dateOf(run)}${members.prefix(run)}${run.endTime}, ${who[locale]}`,
+          detail: [run.place],
+        };
+      }),
   };
 };
 

@@ -71,7 +71,13 @@ function RunRow({ run, member }: { run: Run; member: FamilyMember }): ReactNode 
               tone={isHeld(lesson) ? "text" : "muted"}
             >
               {index > 0 && ", "}
-              {lesson.session.subject}
+              <AppText
+                variant="small"
+                tone={isHeld(lesson) ? "text" : "muted"}
+                style={!isHeld(lesson) && styles.struck}
+              >
+                {lesson.session.subject}
+              </AppText>
               {tagInRun(lesson, run) && ` (${tagInRun(lesson, run)})`}
             </AppText>
           ))}
@@ -89,6 +95,7 @@ function RunRow({ run, member }: { run: Run; member: FamilyMember }): ReactNode 
 const styles = StyleSheet.create((theme) => ({
   card: { gap: 10 },
   head: { justifyContent: "space-between", rowGap: 0 },
+  struck: { textDecorationLine: "line-through" },
   bold: { fontWeight: "600" },
   time: { flexShrink: 0, fontVariant: ["tabular-nums"] },
   exam: (ink: string) => ({
