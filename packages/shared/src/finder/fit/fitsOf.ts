@@ -16,6 +16,9 @@ import { bestOf, type Fit, joined } from "./fit";
 
 type Profiles = readonly Profile[];
 
+/** The most that a name scores when it only sounds like the one asked for. */
+const SOUND_ALIKE = 0.5;
+
 /** Everyone who fits a subject, each once. */
 export function fitsOf(subject: Subject, profiles: Profiles): Fit[] {
   const best = new Map<Profile, Fit>();
@@ -31,7 +34,12 @@ export function fitsOf(subject: Subject, profiles: Profiles): Fit[] {
 
 function search(subject: Subject, profiles: Profiles): Fit[] {
   const { name, wants, speciality, chunks } = subject;
-  if (name) return named(name, subject, profiles);
+  if (name) {
+    const fits = named(name, subject, profiles);
+    // In "sinh nhật bé Na mà chưa có bánh" the name is only a part of the story.
+    const isInStory = wants.isStory && (chunks[0]?.words[0]!.offset ?? 0) < name.words[0]!.offset;
+    if (fits.length > 0 || !isInStory) return fits;
+  }
   if (wants.isStory) {
     return [
       ...ofTrade(subject, profiles),
@@ -109,13 +117,14 @@ function named(name: Name, subject: Subject, profiles: Profiles): Fit[] {
   if (withTrade.length > 0) return withTrade;
   // In "bé Na bị sốt" the name is the patient's.
   if (cue.kind === "needs") return ofTrade(subject, profiles);
-  // A namesake known to do something else is not who was meant.
+  // A namesake known to do something else is not who was meant, nor is a name that only sounds alike.
   return fits.filter(
-    ({ profile }) =>
+    ({ profile, score }) =>
       TRADES[cue.trade]?.kind ||
       chunks.some((chunk) => echoOf(chunk, profile)) ||
-      meaningOf(profile).skills.every(
-        ({ hit }) => TRADES[hit.cue.trade]?.kind || areKindred(hit.cue.trade, cue.trade),
-      ),
+      (score > SOUND_ALIKE &&
+        meaningOf(profile).skills.every(
+          ({ hit }) => TRADES[hit.cue.trade]?.kind || areKindred(hit.cue.trade, cue.trade),
+        )),
   );
 }

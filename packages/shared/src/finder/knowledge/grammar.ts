@@ -192,6 +192,12 @@ export const GRAMMAR: Record<string, string> = {
   treats: `chuyên, chuyên trị, chuyên về, chữa, trị, điều trị, xử lý, chuyên xử lý, giải quyết,
     nhận, treats, handles, specialises in, specializes in, specialising in, specializing in,
     expert in, helps with`,
+  /** Roles that many fields have, so the field beside one says who is meant. */
+  anyField: `contractor, builder, exporter, importer, mechanic, developer, designer, editor, writer,
+    trainer, therapist, counsellor, counselor, surveyor, auditor, cleaner, painter, printer, guide,
+    nhà thầu, thầu, chủ thầu, nghệ nhân, nghệ sĩ, cố vấn`,
+  /** What follows is the trouble, and what comes before only suffers it. */
+  suffers: "bị, toàn, đầy, full of",
   /** A thing named after one of these is still that trade's: "lọ gốm". */
   material: `gỗ, gốm, sứ, nhựa, vàng, vải, lụa, sắt, thép, tôn, gạch, ngói, inox, trà, chè, gạo,
     thịt, rượu, bia, rau, bánh, giày, rèm, nệm, bạt, xốp, tóc, răng, thuế, luật, kho, tranh`,

@@ -83,6 +83,7 @@ function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
     score -= 1.3;
 
   const specific = hits.filter((other) => !TRADES[other.cue.trade]?.kind);
+  if (isQualifiedRole(draft, hit, specific)) score -= 1.8;
   const meaningful = chunksOf(draft).flatMap(({ from, words }) => words.map((_, at) => from + at));
   const isRequested = draft.spans.some(
     (request) =>
@@ -115,6 +116,18 @@ function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
     spansOf(draft, "@acts").some((span) => span.from === end);
   const isIncidental = isActor || (!isRequested && isStraySyllables(draft, hit));
   return { ...hit, score: score - (isIncidental ? 1 : 0), isRequested, isIncidental };
+}
+
+/** "A fire safety contractor" and "nhà thầu PCCC" ask for fire safety, not for any contractor. */
+function isQualifiedRole({ words }: Draft, hit: Hit, others: readonly Hit[]): boolean {
+  if (hit.spans.length > 1 || !isA(hit.subject, "@anyField")) return false;
+  const isVietnamese = words[hit.subject.from]!.spelling.isSyllable;
+  return others.some(
+    (other) =>
+      other.cue.kind !== "needs" &&
+      !isA(other.subject, "@scene") &&
+      (isVietnamese ? startOf(other) === endOf(hit) : endOf(other) === startOf(hit)),
+  );
 }
 
 /** In a sentence without accents, "vet" is more likely "vết" and "cai" "cái". */

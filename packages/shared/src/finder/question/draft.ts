@@ -31,7 +31,24 @@ export function draftOf(
     speller,
     isInRecords,
   );
-  return { words, spans: findSpans(words, true), isTaken: words.map(() => false) };
+  const spans = findSpans(words, true);
+  return {
+    words,
+    spans: spans.filter((span) => !swallowsRequest(span, spans)),
+    isTaken: words.map(() => false),
+  };
+}
+
+/** A question that opens with "can xe tai" needs a lorry, not a weighbridge ("cân xe tải"). */
+function swallowsRequest({ from, to, likeness, phrase }: Span, spans: readonly Span[]): boolean {
+  if (from > 0 || to < 2 || likeness === "exact") return false;
+  return spans.some(
+    (request) =>
+      request.to === 1 &&
+      isA(request, "@request") &&
+      request.phrase.text !== phrase.spellings[0]!.exact &&
+      spans.some((rest) => rest.from === 1 && rest.to >= to && rest.phrase.cues.length > 0),
+  );
 }
 
 export function take(draft: Draft, range: Range): void {

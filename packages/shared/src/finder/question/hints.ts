@@ -1,5 +1,6 @@
 import { isA, isWithin, overlaps, type Range } from "../reading/spans";
 import { usageOf } from "../reading/usage";
+import { isCapitalised } from "../reading/words";
 import { type Draft, isOpen } from "./draft";
 
 /** Words of a question that a trade's phrases also use, though none of those phrases is there. */
@@ -33,7 +34,11 @@ export function hintsOf(draft: Draft): Hint[] {
 
 function hintsAt(draft: Draft, range: Range, strength: number): Hint[] {
   if (range.to > draft.words.length || !isOpen(draft, range)) return [];
-  const run = draft.words.slice(range.from, range.to).map(({ spelling }) => spelling);
+  const words = draft.words.slice(range.from, range.to);
+  // A name means nothing: "Hậu" is no hint at "hậu môn".
+  if (range.from > 0 && words.every((word) => isCapitalised(word) && word.spelling.isSyllable))
+    return [];
+  const run = words.map(({ spelling }) => spelling);
   const usage = [...usageOf(run, draft.words[range.from]!.isBare)];
   const total = usage.reduce((sum, [, count]) => sum + Math.sqrt(count), 0);
   return usage.map(([trade, count]) => ({

@@ -5,7 +5,7 @@ import { fieldAt, type Profile } from "../reading/profile";
 import { lengthOf, type Span, standsAlone } from "../reading/spans";
 import { hasAccent, isCapitalised } from "../reading/words";
 import type { Condition } from "./condition";
-import { type Draft, follows, isOpen, take } from "./draft";
+import { type Draft, follows, isOpen, spansOf, take } from "./draft";
 
 export interface PlaceReading {
   conditions: Condition[];
@@ -52,7 +52,7 @@ export function takePlaces(
     }
     const isRequired = liesIn(place, ABROAD)
       ? follows(draft, span.from, "@at") && !isAboutTravel
-      : !follows(draft, span.from, "@towards");
+      : !isDestination(draft, span);
     isHometown ||= follows(draft, span.from, "@hometown");
     (isRequired ? required : mentioned).push(place);
     take(draft, span);
@@ -64,6 +64,18 @@ export function takePlaces(
     conditions: narrowest.length > 0 ? [inPlaces([...new Set(narrowest)], isHometown)] : [],
     mentioned,
   };
+}
+
+/** "Đi Huế", or "to a hospital in Huế". */
+function isDestination(draft: Draft, { from }: Span): boolean {
+  return (
+    follows(draft, from, "@towards") ||
+    spansOf(draft, "@scene").some(
+      (scene) =>
+        scene.to === from - 1 &&
+        [scene.from, scene.from - 1].some((at) => follows(draft, at, "@towards")),
+    )
+  );
 }
 
 export function inPlaces(places: readonly string[], anywhereInRecord = false): Condition {

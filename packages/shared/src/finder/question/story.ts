@@ -48,8 +48,9 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
   for (const span of cluesOf(draft)) {
     const { clues } = span.phrase;
     const isTelling = lengthOf(span) > 1 || !draft.words[span.from]!.spelling.isSyllable;
+    const isStressed = isWished(draft, span) || follows(draft, span.from, "@suffers");
     const weight =
-      ((isTelling ? 1.35 : 0.8) * (isWished(draft, span) ? 1.5 : 1)) /
+      ((isTelling ? 1.35 : 0.8) * (isStressed ? 1.5 : 1)) /
       clues!.size ** 0.2 /
       readingsOf(span, draft.spans) ** 0.3;
     for (const [trade, strength] of clues!)

@@ -71,7 +71,7 @@ function tellsAStory(draft: Draft, hits: readonly ScoredHit[]): boolean {
   if (
     top &&
     TRADES[top.cue.trade]?.kind === "broad" &&
-    top.isRequested &&
+    (top.isRequested || rest.every(({ words }) => words.every(isCapitalised))) &&
     rest.every(({ from }) => from >= endOf(top)) &&
     size < 4
   )

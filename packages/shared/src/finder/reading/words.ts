@@ -107,11 +107,16 @@ const SAME_ONSET: Record<string, string> = {
   z: "d",
   l: "n",
   k: "c",
+  f: "ph",
+  w: "qu",
+  gh: "g",
+  ngh: "ng",
 };
 
 function soundOf(plain: string): string {
   return plain
-    .replace(/^(?:tr|x|gi(?=[aeou])|r|z|l|k(?!h))/, (onset) => SAME_ONSET[onset] ?? onset)
+    .replace(/^(?:tr|x|gi(?=[aeou])|r|z|l|k(?!h)|f|w|n?gh)/, (onset) => SAME_ONSET[onset] ?? onset)
+    .replace(/(?<=u)o(?=[uim]$)|(?<=i)e(?=[ump]$)/, "")
     .replace(/n[gh]$/, "n")
     .replace(/ch?$/, "t");
 }

@@ -4,9 +4,9 @@ export const EVENTS: Trades = {
   events: {
     vi: "người tổ chức sự kiện",
     en: "event organiser",
-    names: "event organizer, event planner, bầu sự kiện",
+    names: "event organizer, event planner, bầu sự kiện, event manager, event coordinator",
     topics: `sự kiện, tổ chức sự kiện, event, i ven, hội nghị, hội thảo, triển lãm, activation,
-      conference, exhibition, tcsk, event agency`,
+      conference, exhibition, tcsk, event agency, event management, ì ven`,
     needs: `tất niên, tân niên, year end party, gala, lễ khai trương, khánh thành, lễ kỷ niệm,
       kỷ niệm thành lập, tiệc công ty, tiệc cuối năm, company party, grand opening, anniversary,
       làm/tổ chức/lo/organize/organise/plan/throw + tiệc/lễ/buổi lễ/liên hoan/party/ceremony/launch,
@@ -43,8 +43,8 @@ export const EVENTS: Trades = {
   host: {
     vi: "người dẫn chương trình",
     en: "MC",
-    names: `mc, em xi, emcee, presenter, host, master of ceremonies, hoạt náo viên, dẫn tiệc, compere,
-      anchor`,
+    names: `mc, em xi, emcee, presenter, host, master of ceremonies, hoạt náo viên, dẫn tiệc,
+      compere, anchor, toastmaster, announcer`,
     topics: "dẫn chương trình",
     needs: "dẫn + tiệc/đám cưới/sự kiện/gala/lễ, dẫn/host/emcee + @party, người dẫn",
     clues: "dẫn, cầm mic, khuấy động, sân khấu, lên nói",
@@ -56,7 +56,8 @@ export const EVENTS: Trades = {
     topics: `âm thanh, ánh sáng, âm thanh ánh sáng, sân khấu, màn hình led, loa, loa đài,
       dàn karaoke, nhà bạt, dựng rạp, audio, sound system, stage, led screen, speaker, sound,
       màn led, dàn âm thanh, loa kéo, pa system, microphone, ánh sáng sân khấu, dàn nhạc,
-      cho thuê loa, av`,
+      cho thuê loa, av, loudspeaker, stage lighting, audio equipment, giàn âm thanh,
+      loa đài ánh sáng`,
     clues: "mic, micro, đèn, hú, rè, speaker, microphone",
   },
   decorations: {

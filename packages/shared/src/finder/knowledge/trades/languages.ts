@@ -24,7 +24,7 @@ function commonLanguage(vi: string, en: string, country: string, origins: string
       is: `${id}, interpreter`,
       or: id,
       names: `@translate + @${id}/${country}`,
-      needs: `khách/đoàn/đối tác/sếp/chuyên gia/họp/client/guest/team/delegation/visitor/meeting + ${origins},
+      needs: `@visitors + ${origins},
         @unread/hợp đồng/tài liệu/email/thư/contract/document + @${id}`,
       clues: "không hiểu, nói chuyện, đọc, understand",
     },
@@ -32,7 +32,7 @@ function commonLanguage(vi: string, en: string, country: string, origins: string
 }
 
 /** So few have a rare language that whoever does will do for any use of it. */
-function rareLanguage(vi: string, en: string, otherNames?: string): Trades {
+function rareLanguage(vi: string, en: string, origins: string, otherNames?: string): Trades {
   const [id, name] = [en.toLowerCase(), `tiếng ${vi.toLowerCase()}`];
   return {
     [id]: {
@@ -40,6 +40,8 @@ function rareLanguage(vi: string, en: string, otherNames?: string): Trades {
       en: `${en} speaker`,
       names: `@translate/@teach/@speak + ${name}/${id}`,
       topics: otherNames ? `${name}, ${otherNames}` : name,
+      needs: `@visitors/@unread + ${origins}`,
+      clues: "không hiểu, nói chuyện, đọc, understand",
     },
   };
 }
@@ -124,22 +126,27 @@ export const LANGUAGES: Trades = {
   ),
   ...commonLanguage("Pháp", "French", "pháp/france", "pháp/paris/french/france"),
   ...commonLanguage("Đức", "German", "đức/germany", "đức/berlin/german/germany"),
-  ...rareLanguage("Nga", "Russian", "russian"),
-  ...rareLanguage("Tây Ban Nha", "Spanish", "spanish"),
-  ...rareLanguage("Ý", "Italian", "italian, tiếng italia"),
-  ...rareLanguage("Bồ Đào Nha", "Portuguese", "portuguese"),
-  ...rareLanguage("Thái", "Thai"),
-  ...rareLanguage("Khmer", "Khmer", "khmer, tiếng campuchia, tiếng miên"),
-  ...rareLanguage("Lào", "Lao"),
-  ...rareLanguage("Ả Rập", "Arabic", "arabic"),
-  ...rareLanguage("Indonesia", "Indonesian", "indonesian, bahasa"),
-  ...rareLanguage("Hà Lan", "Dutch", "dutch"),
-  ...rareLanguage("Thụy Điển", "Swedish", "swedish"),
-  ...rareLanguage("Ba Lan", "Polish"),
-  ...rareLanguage("Séc", "Czech", "tiếng tiệp"),
-  ...rareLanguage("Hindi", "Hindi", "hindi, tiếng ấn độ"),
-  ...rareLanguage("Myanmar", "Burmese", "burmese"),
-  ...rareLanguage("Thổ Nhĩ Kỳ", "Turkish", "turkish"),
+  ...rareLanguage("Nga", "Russian", "nga/moscow/mát xcơ va/russia", "russian"),
+  ...rareLanguage("Tây Ban Nha", "Spanish", "tây ban nha/madrid/barcelona/mexico/spain", "spanish"),
+  ...rareLanguage("Ý", "Italian", "người ý/nước ý/milan/rome/italy", "italian, tiếng italia"),
+  ...rareLanguage("Bồ Đào Nha", "Portuguese", "bồ đào nha/brazil/lisbon/portugal", "portuguese"),
+  ...rareLanguage("Thái", "Thai", "thái lan/bangkok/thailand"),
+  ...rareLanguage(
+    "Khmer",
+    "Khmer",
+    "campuchia/phnom penh/cambodia/cambodian",
+    "khmer, tiếng campuchia, tiếng miên",
+  ),
+  ...rareLanguage("Lào", "Lao", "lào/viêng chăn/laos/vientiane"),
+  ...rareLanguage("Ả Rập", "Arabic", "ả rập/dubai/saudi/qatar/arab", "arabic"),
+  ...rareLanguage("Indonesia", "Indonesian", "indonesia/jakarta", "indonesian, bahasa"),
+  ...rareLanguage("Hà Lan", "Dutch", "hà lan/amsterdam/netherlands", "dutch"),
+  ...rareLanguage("Thụy Điển", "Swedish", "thụy điển/stockholm/sweden", "swedish"),
+  ...rareLanguage("Ba Lan", "Polish", "ba lan/warsaw/poland"),
+  ...rareLanguage("Séc", "Czech", "séc/prague", "tiếng tiệp"),
+  ...rareLanguage("Hindi", "Hindi", "ấn độ/delhi/mumbai/india", "hindi, tiếng ấn độ"),
+  ...rareLanguage("Myanmar", "Burmese", "myanmar/yangon", "burmese"),
+  ...rareLanguage("Thổ Nhĩ Kỳ", "Turkish", "thổ nhĩ kỳ/istanbul", "turkish"),
   translationAgency: {
     vi: "dịch vụ dịch thuật",
     en: "translation agency",

@@ -19,7 +19,7 @@ export const MENTAL_HEALTH: Trades = {
     or: "psychiatry",
     names: "bác sĩ tâm lý, nhà tâm lý, therapist, psychotherapist, counsellor, counselor, shrink",
     topics: `tâm lý, tham vấn, trị liệu tâm lý, psychology, counselling, counseling, mental health,
-      therapy`,
+      therapy, psychotherapy, chữa lành, sức khỏe tinh thần, sức khỏe tâm thần`,
     needs: `trầm cảm, stress, căng thẳng, lo âu, khủng hoảng tinh thần, áp lực, kiệt sức, nổi loạn,
       nghiện game, anxiety, anxious, burnout, burned out, depression, depressed, stressed,
       panic attack, mất ngủ, không nói chuyện với ai, không chịu ra khỏi phòng, không muốn làm gì,
