@@ -7,6 +7,8 @@ module.exports = {
   testTimeout: 60_000,
   // The app's clock and sync timer never stop.
   forceExit: true,
+  // One for each platform's long test, on two cores too.
+  maxWorkers: 2,
   projects: ["ios", "android"].map((platform) => {
     const preset = require(`jest-expo/${platform}/jest-preset`);
     const { watchPlugins: _, ...settings } = preset;

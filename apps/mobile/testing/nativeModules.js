@@ -37,3 +37,8 @@ jest.mock("expo-network", () => ({
   useNetworkState: jest.fn(() => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(),
 }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

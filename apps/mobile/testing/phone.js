@@ -44,15 +44,16 @@ function measureLists() {
 
 /** Lets the app run until `check` stops throwing, and at least once. */
 export async function until(check) {
-  for (const deadline = Date.now() + 90_000; ;) {
+  // Counted, not timed: one turn can wait a minute for Babel.
+  for (let turn = 0; ; turn++) {
     await act(async () => {
       measureLists();
-      await new Promise((resolve) => setTimeout(resolve, 10));
+      await new Promise((resolve) => setTimeout(resolve, 20));
     });
     try {
       return await check();
     } catch (error) {
-      if (Date.now() > deadline) throw error;
+      if (turn === 1000) throw error;
     }
   }
 }

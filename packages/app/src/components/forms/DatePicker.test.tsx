@@ -4,11 +4,6 @@ import { Platform } from "react-native";
 import { DatePicker } from "./DatePicker";
 
 jest.mock("../kit/Sheet", () => ({ Sheet: ({ children }) => children }));
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 /** Android's is a dialog with its own OK; iOS's is a view in our sheet. */
 function pick(date) {
