@@ -58,6 +58,12 @@ describe("trades", () => {
     ["ai dạy ca ra tê", ["karate"]],
     ["ai làm pê xê xê xê", ["fire"]],
     ["a cardiologyst please", ["heart"]],
+    ["ai làm trống thấm sân thượng", ["logged"]],
+    ["ai sữa máy lạnh", ["aircon"]],
+    ["ai làm sờ pờ rin cờ lơ", ["fire"]],
+    ["a fire safety contractor", ["fire"]],
+    ["máy của kế toán hỏng, phòng họp thì nóng hầm", ["aircon"]],
+    ["dạo này hay hồi hộp, muốn có người nói chuyện", ["heart"]],
     ["tìm Phan Văn Luật", ["named"]],
     ["số anh Tư", ["aircon"]],
   ])("%s", (question, ids) => {

@@ -36,9 +36,7 @@ function search(subject: Subject, profiles: Profiles): Fit[] {
   const { name, wants, speciality, chunks } = subject;
   if (name) {
     const fits = named(name, subject, profiles);
-    // In "sinh nhật bé Na mà chưa có bánh" the name is only a part of the story.
-    const isInStory = wants.isStory && (chunks[0]?.words[0]!.offset ?? 0) < name.words[0]!.offset;
-    if (fits.length > 0 || !isInStory) return fits;
+    if (fits.some(({ score }) => score > SOUND_ALIKE) || !mayBeInStory(name, subject)) return fits;
   }
   if (wants.isStory) {
     return [
@@ -69,6 +67,12 @@ function search(subject: Subject, profiles: Profiles): Fit[] {
     ...each(profiles, (profile) => chunkAsName(chunks, profile)),
     ...each(profiles, (profile) => wordFit(chunks, profile)),
   ]);
+}
+
+/** "Sinh nhật bé Na mà chưa có bánh" does not ask for Na, and "bé ăn ít quá" names nobody. */
+function mayBeInStory({ words: [first] }: Name, { wants, chunks }: Subject): boolean {
+  const opensStory = (chunks[0]?.words[0]!.offset ?? Infinity) > first!.offset;
+  return wants.isStory && (!opensStory || (!first!.isBare && !isCapitalised(first!)));
 }
 
 function each(profiles: Profiles, fitOf: (profile: Profile) => Fit | undefined): Fit[] {

@@ -85,7 +85,8 @@ export const GRAMMAR: Record<string, string> = {
   notCloseness: `bản thân, người thân, thân nhân, độc thân, toàn thân, thân xe, thân vỏ,
     thân thiện, thân chủ, không cần thân, đau ruột, ruột thừa, đường ruột, ruột xe, anh ruột,
     em ruột, chị ruột, close the, close a, close down, close my, close our, close by, t close the,
-    tùy thân, thân hình, thân cây, thân tàu, thân máy, phòng thân, ly thân, thăm thân`,
+    tùy thân, thân hình, thân cây, thân tàu, thân máy, phòng thân, ly thân, thăm thân, closed,
+    closing`,
   closenessLevel: `mức, mức thân, độ thân, mức độ thân, thân mức, độ thân thiết, mức độ thân thiết,
     thân thiết mức, closeness, closeness level, closeness of`,
   orMore: "trở lên, or more, or higher, or above, and up",
@@ -105,7 +106,8 @@ export const GRAMMAR: Record<string, string> = {
     trừ lương, không làm được, không làm việc, không làm lạnh, không làm sao, không lấy được,
     không tính được, not close, not very close, not that close, not so close, isn't close,
     không ở với, không làm đá, không làm nổi, không làm kịp, not good, not enough, not happy,
-    not know, not understand, not coming, not open, the outside, the outside of`,
+    not know, not understand, not coming, not open, the outside, the outside of, outside window,
+    outside wall, outside light, outside tap, outside unit`,
   besides: "ngoài",
   scopeEnd: "mà, nhưng, thì, ra, but, còn",
   narrowing: "thôi, chỉ, chỉ lấy, lọc, nữa thôi, only, just, instead",
@@ -174,7 +176,7 @@ export const GRAMMAR: Record<string, string> = {
   scene: `nhà hàng, khách sạn, quán, quán ăn, quán cà phê, resort, homestay, kho, nhà kho, spa,
     siêu thị, bệnh viện, trường học, sân bay, cảng, công trình, trang trại, khu công nghiệp,
     du lịch, sự kiện, hội nghị, đám cưới, mặt bằng, restaurant, hotel, cafe, warehouse, school,
-    hospital, airport, farm, wedding, event, conference`,
+    hospital, airport, farm, wedding, event, conference, bungalow, lodge, villa, nhà máy, xưởng`,
   /** Words that end a phrase, and so seldom belong to a compound that starts before them. */
   particle: `không, ko, hông, nào, gì, ở, cho, mà, thì, giùm, giúp, dùm, nhé, nhỉ, vậy, ơi, tôi, đó, này,
     là, rồi`,
@@ -183,7 +185,8 @@ export const GRAMMAR: Record<string, string> = {
   acts: `bảo, nói, kêu, đòi, bắt, yêu cầu, báo, gọi lên, dọa, giữ, nghỉ ngang, nghỉ việc, xin nghỉ,
     bỏ đi, bỏ việc, rút đi, làm sai, làm ẩu, chê, phàn nàn, từ chối, không chịu, khuyên, want,
     says, said, told, took, quit, left, resigned, refuses, refused, asked, insists, demands,
-    rejected, complained, messed up, is trying, just quit, kept, won't, lấn, vi phạm, phát mãi`,
+    rejected, complained, messed up, is trying, just quit, kept, won't, lấn, vi phạm, phát mãi,
+    nghỉ, hẹn, nhắc, than, dặn, chẩn đoán, phán, reported, warned, announced`,
   /** These leave a thing what it is: "bột trà" is tea, but "pháo đất" is not land. */
   portion: `hạt, bột, tấm, cây, ống, cuộn, thanh, viên, bao, thùng, chai, hộp, bộ, giống, lá, trái,
     quả, củ, sợi, miếng, khung, sàn, cửa, mặt, dàn, giàn, máy, xe, bình, nguồn, lô, ký, tấn,
@@ -196,6 +199,12 @@ export const GRAMMAR: Record<string, string> = {
   anyField: `contractor, builder, exporter, importer, mechanic, developer, designer, editor, writer,
     trainer, therapist, counsellor, counselor, surveyor, auditor, cleaner, painter, printer, guide,
     nhà thầu, thầu, chủ thầu, nghệ nhân, nghệ sĩ, cố vấn`,
+  /** Signs that a problem is being told, besides `@broken`. */
+  trouble: `bị, nghi, chỉ thấy, không ai, chưa ai, chẳng ai, hoài, mãi, quá trời, nobody, keeps, suspect,
+    hasn't, haven't, didn't`,
+  beforeVerb: "ai, thợ, người, chỗ, nào, biết, nhận, chuyên, tiệm, thầy",
+  /** What follows is the point of a story: "máy giặt hư mà còn cả đống ga dơ". */
+  turn: "mà, nhưng, nên, giờ, but, so",
   /** What follows is the trouble, and what comes before only suffers it. */
   suffers: "bị, toàn, đầy, full of",
   /** A thing named after one of these is still that trade's: "lọ gốm". */

@@ -63,6 +63,7 @@ const LONG_AGO = pattern(
 const LATELY = pattern(
   `gan day|moi day|dao nay|recently|lately|(?:vua moi|moi|vua|just) (?:${VERB})`,
 );
+const WISH = pattern("muon|can|want|need");
 const OLDER = pattern("hon|tren|qua|over|more than|at least");
 const DUE = pattern(
   "(?:den han|qua han|toi han) (?:lien lac|hoi tham|goi)|(?:overdue|due) for a (?:call|catch up)",
@@ -102,6 +103,8 @@ export function takeContact(draft: Draft, today: Day): Condition[] {
   const [found, period] = periodIn(text, today) ?? [];
   const vague = (silence ? LONG_AGO.exec(text) : null) ?? LATELY.exec(text);
   const never = silence && NEVER.exec(text);
+  // "Dạo này buồn, muốn có người nói chuyện" wishes for a talk and recalls none.
+  if (!silence && vague && WISH.test(text.slice(vague.index, contact.index))) return [];
   // "Sốt 3 ngày rồi, gọi ai" counts no days since a call.
   const isPast = silence !== null || vague !== null || spansOf(draft, "@past").length > 0;
   if (!isPast || !(found ?? vague ?? never)) return [];

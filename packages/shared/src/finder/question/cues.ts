@@ -23,6 +23,7 @@ export function hitsOf(draft: Draft): Hit[] {
     (hit) =>
       hit.gap < 12 &&
       !isModifier(draft, hit) &&
+      !isGrammarUnaccented(draft, hit.subject) &&
       !(hit.size === 1 && (isFillerToo(draft, hit) || isInProperName(draft, hit))),
   );
 }
@@ -42,6 +43,15 @@ function isFillerToo(draft: Draft, { subject }: Hit): boolean {
       covers(span, subject.from) &&
       groups.some((group) => isA(span, group)) &&
       (lengthOf(span) > 1 || subject.likeness === "guess"),
+  );
+}
+
+/** "Chuyen vien" is "chuyên viên" long before it is "chuyển viện". */
+function isGrammarUnaccented(draft: Draft, subject: Span): boolean {
+  if (subject.likeness !== "guess" || lengthOf(subject) < 2 || isA(subject, "@filler"))
+    return false;
+  return draft.spans.some(
+    (span) => span.from === subject.from && span.to === subject.to && isA(span, "@filler"),
   );
 }
 
@@ -114,7 +124,9 @@ function scored(hit: Hit, hits: readonly Hit[], draft: Draft): ScoredHit {
     !isRequested &&
     hit.cue.kind !== "needs" &&
     spansOf(draft, "@acts").some((span) => span.from === end);
-  const isIncidental = isActor || (!isRequested && isStraySyllables(draft, hit));
+  const isIncidental =
+    isActor ||
+    (!isRequested && (isStraySyllables(draft, hit) || isCharacter(draft, hit, meaningful)));
   return { ...hit, score: score - (isIncidental ? 1 : 0), isRequested, isIncidental };
 }
 
@@ -128,6 +140,14 @@ function isQualifiedRole({ words }: Draft, hit: Hit, others: readonly Hit[]): bo
       !isA(other.subject, "@scene") &&
       (isVietnamese ? startOf(other) === endOf(hit) : endOf(other) === startOf(hit)),
   );
+}
+
+/** Nobody is asked for in "máy của kế toán chỉ thấy màn hình đen": the accountant is in the story. */
+function isCharacter(draft: Draft, hit: Hit, meaningful: readonly number[]): boolean {
+  if (hit.cue.kind !== "names" || TRADES[hit.cue.trade]?.kind) return false;
+  const others = meaningful.filter((index) => !hitCovers(hit, index));
+  const tellsTrouble = ["@broken", "@trouble"].some((group) => spansOf(draft, group).length > 0);
+  return tellsTrouble && others.length > 1 && !follows(draft, startOf(hit), "@wish");
 }
 
 /** In a sentence without accents, "vet" is more likely "vết" and "cai" "cái". */

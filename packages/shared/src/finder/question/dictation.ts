@@ -1,6 +1,6 @@
 import SearchableMap from "minisearch/SearchableMap";
 import { lexicon } from "../reading/lexicon";
-import { findSpans } from "../reading/spans";
+import { covers, findSpans, isA, lengthOf, type Span } from "../reading/spans";
 import { isCapitalised, type Speller, type Word } from "../reading/words";
 import { splitWord } from "./loanwords";
 
@@ -41,6 +41,8 @@ const LETTERS: Record<string, string> = {
 /** In a longer one, an unknown word is mostly a real word: "properly" is not "property". */
 const SHORT_QUESTION = 3;
 
+const VERBS = ["sửa", "bán", "dạy", "lắp", "chụp", "trồng", "nuôi"];
+
 /** English joins a thing to its trade: "shoemaker", "pawnshop". */
 const COMPOUND =
   /^([a-z]{3,})(maker|making|shop|store|seller|builder|keeper|smith|monger|master|work|bug)$/;
@@ -64,17 +66,36 @@ export function tidied(
       at += size;
     } else {
       const isName = isCapitalised(word) && at > 0;
+      const verb = misheardVerb(words, at, spans, speller);
       const meant = word.spelling.isSyllable || isName ? [] : meantBy(word, words.length);
       const known = meant.map((text) => ({
         ...word,
         written: meant.length > 1 ? text : word.written,
         spelling: speller(text),
       }));
-      result.push(...(known.length > 0 && !isInRecords(word) ? known : [word]));
+      result.push(...(known.length > 0 && !isInRecords(word) ? known : [verb ?? word]));
       at++;
     }
   }
   return result;
+}
+
+/** Between "ai" and a thing stands a verb, so "ai sữa điện thoại" asks for no milk. */
+function misheardVerb(
+  words: readonly Word[],
+  at: number,
+  spans: readonly Span[],
+  speller: Speller,
+): Word | undefined {
+  const word = words[at]!;
+  if (word.isBare || (at > 0 && isCapitalised(word))) return undefined;
+  const spelling = VERBS.map(speller).find(({ sound }) => sound === word.spelling.sound);
+  const isVerbsPlace =
+    spelling &&
+    spans.some((span) => span.to === at && isA(span, "@beforeVerb")) &&
+    spans.some((span) => span.from === at + 1 && span.phrase.isContent) &&
+    !spans.some((span) => covers(span, at) && (lengthOf(span) > 1 || isA(span, "@filler")));
+  return isVerbsPlace ? { ...word, spelling } : undefined;
 }
 
 function spelledOut(

@@ -41,12 +41,12 @@ export function draftOf(
 
 /** A question that opens with "can xe tai" needs a lorry, not a weighbridge ("cân xe tải"). */
 function swallowsRequest({ from, to, likeness, phrase }: Span, spans: readonly Span[]): boolean {
-  if (from > 0 || to < 2 || likeness === "exact") return false;
+  if (from > 0 || to < 3 || likeness === "exact") return false;
   return spans.some(
     (request) =>
       request.to === 1 &&
       isA(request, "@request") &&
-      request.phrase.text !== phrase.spellings[0]!.exact &&
+      request.phrase.spellings[0]!.exact !== phrase.spellings[0]!.exact &&
       spans.some((rest) => rest.from === 1 && rest.to >= to && rest.phrase.cues.length > 0),
   );
 }

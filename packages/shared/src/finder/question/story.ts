@@ -16,9 +16,11 @@ import { hintsOf } from "./hints";
 
 /** One clue that few trades share, or two weak ones. */
 const LEAST_SCORE = 0.85;
-const LEAST_SHARE_OF_BEST = 0.5;
+const LEAST_SHARE_OF_BEST = 0.42;
 /** Words that already made a cue or a clue count for less as hints. */
 const SAID_BEFORE = 0.5;
+/** A story ends on what is needed. */
+const TURN_BONUS = 0.5;
 
 interface Tally {
   score: number;
@@ -41,7 +43,10 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
     const isPassedOver =
       !isRequested && hits.some((other) => other.isRequested && !TRADES[other.cue.trade]?.kind);
     const isThing = cue.kind === "topics" && !isRequested;
-    const first = score + (isThing ? standingOf(draft, spans[0]!) : 0);
+    const first =
+      score +
+      (isThing ? standingOf(draft, spans[0]!) : 0) +
+      (isAfterTurn(draft, spans) ? TURN_BONUS : 0);
     if (TRADES[cue.trade]?.kind !== "tie")
       vote(cue.trade, spans, first - (isPassedOver ? 0.6 : 0), 0.9);
   }
@@ -85,6 +90,10 @@ function standingOf(draft: Draft, thing: Range): number {
   if (follows(draft, thing.from, "@missing")) return 1.2;
   if (isWished(draft, thing) || isInTrouble(draft, thing)) return 0;
   return isSetting(draft, thing) ? -1.45 : -0.8;
+}
+
+function isAfterTurn(draft: Draft, spans: readonly Range[]): boolean {
+  return spansOf(draft, "@turn").some(({ to }) => to > 2 && spans.every(({ from }) => from >= to));
 }
 
 function isInTrouble(draft: Draft, thing: Range): boolean {

@@ -1,5 +1,5 @@
 import { type Branch, lexicon, type Phrase } from "./lexicon";
-import { hasAccent, type Word } from "./words";
+import { hasAccent, marksOf, type Word } from "./words";
 
 /** `guess` supplies accents that were left out; `slip` overrules what was written. */
 export type Likeness = "exact" | "guess" | "slip";
@@ -182,6 +182,10 @@ function likenessOf(phrase: Phrase, words: readonly Word[], from: number): Liken
 
 function hasBetterReading(span: Span, spans: readonly Span[], words: readonly Word[]): boolean {
   if (span.likeness === "guess" && words[span.from]!.isBare) return false;
+  const isAlike = span.likeness === "slip" && isHomophone(span, words);
+  const isCloser = (other: Span): boolean =>
+    other.from === span.from && other.to === span.to && isHomophone(other, words);
+  if (span.likeness === "slip" && !isAlike && spans.some(isCloser)) return true;
   // A word is not a slip if it makes sense as it was written.
   return span.phrase.spellings.some(({ exact, plain }, at) => {
     const { spelling, isBare } = words[span.from + at]!;
@@ -192,14 +196,23 @@ function hasBetterReading(span: Span, spans: readonly Span[], words: readonly Wo
         (other.likeness === "exact" || (isBare && other.likeness === "guess")) &&
         covers(other, span.from + at) &&
         (lengthOf(other) > 1 ||
-          (lengthOf(span) < 3 && (span.likeness === "slip" || !isBare) && isEveryday(other))),
+          (lengthOf(span) < 3 &&
+            (span.likeness === "slip" || !isBare) &&
+            isEveryday(other, isAlike))),
     );
   });
 }
 
-/** Grammar, or a trade's own word: "đặt bánh" is no slip for "đặt bàn". */
-function isEveryday(span: Span): boolean {
+/** Said just as it was written, as "chống thấm" is for "trống thấm". */
+function isHomophone({ phrase, from }: Span, words: readonly Word[]): boolean {
   return (
-    isA(span, "@filler") || (span.likeness === "exact" && !span.phrase.place && decidesAlone(span))
+    !words[from]!.isBare &&
+    phrase.spellings.every((wanted, at) => marksOf(wanted) === marksOf(words[from + at]!.spelling))
   );
+}
+
+/** Grammar, or a trade's own word: "đặt bánh" is no slip for "đặt bàn", which sounds different. */
+function isEveryday(span: Span, againstHomophone: boolean): boolean {
+  if (isA(span, "@filler")) return true;
+  return !againstHomophone && span.likeness === "exact" && !span.phrase.place && decidesAlone(span);
 }

@@ -31,7 +31,7 @@ const ACCENT = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]/;
 const ENGLISH =
   /\b(?:who|the [a-z]{5}|and|for|with|is|are|need|needs|someone|anyone|know|find|our|of|at|from|has|have)\b/i;
 const SYLLABLE = /^(?:[bcdghklmnpqrstvx]|[cgknpt]h|ngh?|tr)?[aeiouy]{1,3}(?:[cmnpt]|ch|n[gh])?$/;
-const FINAL_Y = /^(s|k|l|m|t|h|v|qu)y(?![a-z])/;
+const FINAL_Y = /^(s|k|l|m|n|t|h|v|qu)y(?![a-z])/;
 
 /** Spells each distinct word once. */
 export function createSpeller(baseFormOf?: (word: string) => string): Speller {
@@ -80,6 +80,14 @@ export function isSameWord(a: Word, b: Word): boolean {
   return a.spelling.exact === b.spelling.exact || a.isBare || b.isBare;
 }
 
+/** The accents, with the two tones that half the country says alike made one. */
+export function marksOf({ exact }: Spelling): string {
+  return exact
+    .normalize("NFD")
+    .replace(/[^\u0300-\u036fđ]/g, "")
+    .replace("\u0303", "\u0309");
+}
+
 function spell(written: string, baseFormOf = (word: string): string => word): Spelling {
   const accented = ACCENT.test(written) ? accentedWords(written).join("") : written.toLowerCase();
   const exact = baseFormOf(singular(accented)).replace(FINAL_Y, "$1i");
@@ -103,6 +111,7 @@ const SAME_ONSET: Record<string, string> = {
   tr: "ch",
   x: "s",
   gi: "d",
+  g: "d",
   r: "d",
   z: "d",
   l: "n",
@@ -115,7 +124,10 @@ const SAME_ONSET: Record<string, string> = {
 
 function soundOf(plain: string): string {
   return plain
-    .replace(/^(?:tr|x|gi(?=[aeou])|r|z|l|k(?!h)|f|w|n?gh)/, (onset) => SAME_ONSET[onset] ?? onset)
+    .replace(
+      /^(?:tr|x|gi(?=[aou])|g(?=i)|r|z|l|k(?!h)|f|w|n?gh)/,
+      (onset) => SAME_ONSET[onset] ?? onset,
+    )
     .replace(/(?<=u)o(?=[uim]$)|(?<=i)e(?=[ump]$)/, "")
     .replace(/n[gh]$/, "n")
     .replace(/ch?$/, "t");

@@ -10,13 +10,14 @@ export const BEAUTY: Trades = {
       hair salon, barbershop, tạo mẫu tóc, nối tóc, 30shine, duỗi tóc, colourist, colorist,
       hairdressing, tiệm tóc, tiệm hớt tóc`,
     clues: "bạc, đầu, kiểu đầu, uốn, nhuộm, trim",
+    needs: "bạc/dài/xơ/rối/grey/too long + tóc/hair",
   },
   makeup: {
     vi: "thợ trang điểm",
     en: "make-up artist",
     names: "makeup artist, MUA",
     topics: "trang điểm, makeup, make up, mếch cúp, mếch úp, mếc cúp, mếch ấp",
-    needs: "cô dâu/bride + mặt/face/làm đẹp",
+    needs: "cô dâu/bride + mặt/face/làm đẹp, làm mặt, họa mặt, tô son điểm phấn, my face done",
     clues: "cô dâu, dự tiệc, lên hình, kẻ mắt, bride",
   },
   nails: {
@@ -26,6 +27,7 @@ export const BEAUTY: Trades = {
     topics: `nail, làm móng, sơn móng, manicure, pedicure, làm neo, thợ neo, tiệm neo, vẽ móng,
       sơn gel, đắp bột`,
     clues: "móng, móng tay",
+    needs: "gãy/xấu/bong/chipped + móng tay/bộ móng",
   },
   spa: {
     vi: "chủ spa",
@@ -50,6 +52,7 @@ export const BEAUTY: Trades = {
     en: "tattoo artist",
     topics: "xăm, xăm hình, hình xăm, tattoo",
     clues: "hình, ink",
+    needs: "che sẹo, cover up + scar",
   },
   cosmetics: {
     vi: "người bán mỹ phẩm",
@@ -100,6 +103,7 @@ export const BEAUTY: Trades = {
     is: "spa",
     or: "nails",
     topics: "nối mi, uốn mi, eyelash, lash",
+    needs: "mi/lông mi + thưa/ngắn/cong",
   },
   aoDai: {
     vi: "thợ may áo dài",

@@ -12,6 +12,7 @@ export const BUILDING_SUPPLIES: Trades = {
     is: "buildingMaterials",
     topics: "xi măng, cement",
     clues: "bao xi, đổ, vữa",
+    needs: "@outOf + xi măng/xi/cement",
   },
   steel: {
     vi: "nhà cung cấp thép",
@@ -33,6 +34,7 @@ export const BUILDING_SUPPLIES: Trades = {
     en: "stone supplier",
     topics: `đá hoa cương, đá granite, đá tự nhiên, đá ốp lát, đá mỹ nghệ, granite, marble, mặt đá,
       đá marble, đá bếp, đá cầu thang, đá tấm, countertop, quartz, làm đá, thợ đá`,
+    needs: "ố/xước/mẻ/nứt/stained/chipped + mặt bếp/bàn đá/sàn đá/worktop",
   },
   timber: {
     vi: "nhà cung cấp gỗ",
@@ -51,7 +53,7 @@ export const BUILDING_SUPPLIES: Trades = {
     en: "heavy equipment supplier",
     topics: `máy xúc, máy đào, xe cuốc, xe lu, máy công trình, excavator, máy ủi, xe ủi, máy cuốc,
       xe múc, máy múc, cơ giới, bulldozer, digger, backhoe, plant hire, earthmoving, road roller,
-      construction equipment, máy xây dựng, xe cơ giới, kobe, xe kobe`,
+      construction equipment, máy xây dựng, xe cơ giới, xe kobe`,
   },
   crane: {
     vi: "dịch vụ xe cẩu",
@@ -69,7 +71,7 @@ export const BUILDING_SUPPLIES: Trades = {
     is: "heavyEquipment",
     topics: `xe nâng, forklift, lift truck, reach truck, pallet jack, material handling,
       xe nâng tay`,
-    needs: "dỡ/nâng/bốc/unload/lift + pallet",
+    needs: "dỡ/nâng/bốc/unload/lift + pallet, hạ/xuống/nhấc/xếp/chất/load/stack + pallet",
     clues: "pallet, nâng hàng, dỡ hàng, bốc hàng, lên kệ, unload",
   },
   aerialLifts: {
@@ -85,6 +87,7 @@ export const BUILDING_SUPPLIES: Trades = {
     is: "heavyEquipment",
     topics: "giàn giáo, dàn giáo, cốp pha, coppha, scaffolding, formwork",
     clues: "trên cao, giáo",
+    needs: "sơn/trát/thi công/làm/work + trên cao/mặt ngoài/at height + đứng/leo/stand/reach",
   },
   readyMix: {
     vi: "nhà cung cấp bê tông",

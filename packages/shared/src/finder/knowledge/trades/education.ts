@@ -178,11 +178,11 @@ export const EDUCATION: Trades = {
     vi: "giáo viên mầm non",
     en: "kindergarten teacher",
     is: "school",
-    names: "cô nuôi dạy trẻ, cô mẫu giáo, cô bảo mẫu",
+    names: "cô nuôi dạy trẻ, cô mẫu giáo",
     topics: `mầm non, mẫu giáo, nhà trẻ, montessori, kindergarten, preschool, daycare,
       nursery school, MN, trường mn, gvmn, nhóm trẻ, lớp mầm, lớp chồi, lớp lá, creche,
       nursery teacher, pre school, early childhood, playschool, trường mẫu giáo, vườn trẻ`,
-    needs: "gửi trẻ, gửi con",
+    needs: "gửi trẻ, gửi con, chỗ gửi/nơi gửi/gửi ban ngày/đi lớp/đi nhà trẻ + @child",
     clues: "đi lớp, đi trẻ, bán trú",
   },
   lecturer: {
@@ -219,7 +219,8 @@ export const EDUCATION: Trades = {
     vi: "chuyên gia hướng nghiệp",
     en: "career coach",
     topics: "hướng nghiệp, career",
-    needs: "chọn ngành, chọn nghề",
+    needs: `chọn ngành, chọn nghề,
+      chưa biết/không biết/phân vân/băn khoăn/can't decide/no idea + ngành nào/nghề nào/ngành gì/nghề gì/học gì/what to study/which major`,
     clues: "ngành gì, nghề gì, nguyện vọng, định hướng, thi trường nào, major",
   },
   librarian: {

@@ -23,7 +23,9 @@ export const EVENTS: Trades = {
     is: "events",
     or: "events, travel",
     topics: `team building, teambuilding, tim biu đing, tim bin đinh, tim biu đinh, team biu đing`,
-    needs: "company trip, company retreat",
+    needs: `company trip, company retreat, gắn kết, gắn bó, đoàn kết + @staff/cả phòng/cả công ty,
+      team bonding, offsite`,
+    clues: "trò chơi, cả phòng, cả công ty, bonding",
   },
   wedding: {
     vi: "người tổ chức đám cưới",
@@ -46,7 +48,8 @@ export const EVENTS: Trades = {
     names: `mc, em xi, emcee, presenter, host, master of ceremonies, hoạt náo viên, dẫn tiệc,
       compere, anchor, toastmaster, announcer`,
     topics: "dẫn chương trình",
-    needs: "dẫn + tiệc/đám cưới/sự kiện/gala/lễ, dẫn/host/emcee + @party, người dẫn",
+    needs: `dẫn + tiệc/đám cưới/sự kiện/gala/lễ, dẫn/host/emcee + @party, người dẫn, đứng ra dẫn,
+      ai dẫn, cầm trịch`,
     clues: "dẫn, cầm mic, khuấy động, sân khấu, lên nói",
   },
   soundAndLight: {
@@ -66,6 +69,7 @@ export const EVENTS: Trades = {
     or: "events",
     topics: "trang trí + tiệc/sinh nhật/cưới/thôi nôi/sự kiện, bong bóng, bóng bay, balloon",
     clues: "trang trí, phông, cổng hoa, decorate",
+    needs: "phông/cổng/bàn gallery/backdrop + sinh nhật/thôi nôi/cưới/birthday",
   },
   singer: {
     vi: "ca sĩ",
@@ -83,7 +87,7 @@ export const EVENTS: Trades = {
     names: "ban nhạc, band, pianist, guitarist, violinist",
     topics: `nhạc sống, acoustic, saxophone, live music, chơi nhạc, đệm đàn, kéo đàn, cello,
       cellist, saxophonist, kèn, keyboardist, dàn nhạc giao hưởng, orchestra`,
-    needs: "đàn/nhạc/music/play + @party",
+    needs: "đàn/nhạc/music/play + @party, nhạc/music + buổi tối/cuối tuần/bữa tối/dinner/evening",
     clues: "đàn, nhạc, tiết mục, music",
   },
   performer: {
@@ -106,6 +110,7 @@ export const EVENTS: Trades = {
     names: "chú hề, clown",
     topics: "ảo thuật, xiếc, magic",
     clues: "sinh nhật, thiếu nhi, trò, tricks",
+    needs: "diễn trò/làm trò/mua vui/entertain + @child",
   },
   lionDance: {
     vi: "đội múa lân",
@@ -113,6 +118,7 @@ export const EVENTS: Trades = {
     is: "performer",
     topics: "múa lân, lân sư rồng, đoàn lân, đội lân, lion dance",
     clues: "khai trương, trống, lân, trung thu, ông địa",
+    needs: "khai trương/trung thu + xôm/rộn ràng/náo nhiệt/trống",
   },
   model: {
     vi: "người mẫu",
@@ -141,6 +147,7 @@ export const EVENTS: Trades = {
     is: "events",
     topics: `@rent + rạp/bàn ghế/nhà bạt/tent/marquee, rạp cưới, dựng rạp, phông rạp, che rạp, nhà bạt,
       marquee`,
+    needs: "đãi/tiệc/đám + ngoài sân/ngoài trời/trước nhà + che/mưa/nắng",
   },
   costumes: {
     vi: "người cho thuê trang phục",
@@ -152,6 +159,7 @@ export const EVENTS: Trades = {
     en: "disc jockey",
     is: "musician",
     names: "đi dây, dj",
+    needs: "chỉnh nhạc, đánh nhạc, lên nhạc, dance floor",
   },
   folkMusic: {
     vi: "nghệ sĩ nhạc dân tộc",
@@ -171,6 +179,7 @@ export const EVENTS: Trades = {
     is: "artist",
     names: "ông đồ",
     topics: "thư pháp, xin chữ, câu đối, hán nôm, calligraphy",
+    needs: "viết chữ/bức chữ/chữ phúc/chữ lộc + tặng/treo/tết",
   },
   pianoTuner: {
     vi: "thợ lên dây đàn",

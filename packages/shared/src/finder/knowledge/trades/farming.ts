@@ -52,6 +52,7 @@ export const FARMING: Trades = {
     is: "farming",
     topics: `thức ăn chăn nuôi, thức ăn gia súc, thức ăn thủy sản, tăcn, cám, animal feed, fodder,
       feed mill, livestock feed, fish feed, shrimp feed, thức ăn tôm, thức ăn cá, thức ăn gia cầm`,
+    needs: "@outOf + cám/thức ăn + @livestock/tôm/cá",
   },
   aquaculture: {
     vi: "người nuôi thủy sản",
@@ -100,6 +101,7 @@ export const FARMING: Trades = {
       rau quả, đồ hàng bông, la gim, lagim`,
     clues: "củ, xà lách, salad, greens",
     names: "greengrocer",
+    needs: "@outOf + rau/rau củ/xà lách/lettuce/vegetable/herbs",
   },
   honey: {
     vi: "người nuôi ong",
@@ -132,7 +134,7 @@ export const FARMING: Trades = {
       cắm bông`,
     needs: `đặt hoa, mua hoa, tặng hoa, gửi hoa, đặt bông, mua bông, tặng bông, 20 tháng 10,
       8 tháng 3, 20 tháng 11, lẵng, forgot + anniversary, valentine, mother's day, women's day,
-      kỷ niệm ngày cưới, wedding anniversary`,
+      kỷ niệm ngày cưới, wedding anniversary, forgot/quên + sinh nhật vợ/wife's birthday`,
     clues: `hoa, bông, khai trương, sinh nhật vợ, kỷ niệm ngày cưới, 8 3, 20 10, chúc mừng, viếng,
       chia buồn, valentine, hoa hồng, rose, anniversary`,
   },
@@ -144,7 +146,8 @@ export const FARMING: Trades = {
     names: "lái buôn, lái lúa, hàng xáo, chủ vựa, middleman, lái + @fruit/heo/trâu/bò/tôm",
     topics: `thu mua nông sản, vựa, thu mua + @crop/trái cây/tôm/cá/heo,
       thu mua + @fruit/sầu/lúa/tiêu/điều/cà phê`,
-    needs: "bao tiêu, đầu ra, được mùa, tới lứa, đến lứa, tới vụ, thu hoạch + bán/mua",
+    needs: `bao tiêu, đầu ra, được mùa, tới lứa, đến lứa, tới vụ, thu hoạch + bán/mua,
+      @harvest + chưa ai/chưa có ai/không ai/bán/no buyer + @fruit/lúa/vườn/rẫy`,
     clues: "thu hoạch, chín, rớt giá, chưa ai mua, không ai mua, có ai mua, ế, lứa, harvest, buyer",
   },
   mushrooms: {
@@ -159,14 +162,16 @@ export const FARMING: Trades = {
     is: "farming",
     topics: `hệ thống tưới, tưới nhỏ giọt, tưới tự động, béc tưới, irrigation,
       sprinkler irrigation, drip system, watering system, tưới phun, tưới tiêu`,
-    clues: "tưới, khô hạn, mùa khô, watering, drought",
+    clues: "tưới, khô hạn, mùa khô, watering, drought, hecta, công đất, béc",
+    needs: "kéo ống, tưới tay, tưới không xuể, tưới không kịp, watering by hand",
   },
   greenhouses: {
     vi: "người làm nhà màng",
     en: "greenhouse builder",
     is: "farming",
     topics: "nhà màng, nhà kính, nhà lưới, greenhouse",
-    needs: "trồng/grow + nhà có mái/trong nhà/under cover",
+    needs: `trồng/grow + nhà có mái/trong nhà/under cover,
+      mưa/sương/côn trùng + dập/hư + rau/hoa/dưa`,
   },
   seedlings: {
     vi: "người bán cây giống",
@@ -174,6 +179,7 @@ export const FARMING: Trades = {
     is: "farmSupplies",
     topics: "cây giống, hạt giống, lúa giống, giống cây, seedling, seed",
     clues: "giống, trồng mới, tái canh, replant",
+    needs: `trồng lại/trồng mới/xuống giống/trồng thêm/replant + @fruit/@crop/bơ/cà phê/keo/mẫu/hecta`,
   },
   salt: {
     vi: "người làm muối",
@@ -258,6 +264,7 @@ export const FARMING: Trades = {
     is: "quality",
     topics: `vietgap, globalgap, global gap, chứng nhận hữu cơ, rainforest, fairtrade, eudr,
       organic certification`,
+    needs: "chứng nhận/tiêu chuẩn/certified + vườn/trang trại/nông sản/hữu cơ/farm/organic",
   },
   herbs: {
     vi: "người trồng dược liệu",
@@ -340,5 +347,6 @@ export const FARMING: Trades = {
     or: "drone",
     topics: `máy bay phun thuốc, drone phun thuốc, máy bay nông nghiệp, xịt thuốc thuê,
       crop spraying`,
+    needs: "xịt/phun/spray + không xuể/không kịp/hecta/mấy chục công/từ trên cao",
   },
 };

@@ -69,6 +69,7 @@ export const HOSPITALITY: Trades = {
     en: "coffee supplier",
     or: "cafe",
     topics: "cà phê, cà phê hạt, coffee, coffee bean, robusta, arabica",
+    needs: "@outOf + hạt/cà phê/beans",
   },
   tea: {
     vi: "người bán trà",
@@ -97,6 +98,7 @@ export const HOSPITALITY: Trades = {
     en: "drinks distributor",
     topics: `bia, nước ngọt, nước giải khát, đồ uống, beer, brewery, beverage, soft drink, soda,
       juice, nước ép, nước trái cây`,
+    needs: "@outOf + bia/nước ngọt/beer/soft drink",
   },
   tableware: {
     vi: "người bán chén đĩa",
@@ -120,6 +122,7 @@ export const HOSPITALITY: Trades = {
       chế biến thủy sản, chế biến hải sản, đồ biển, shellfish, scallop, bạch tuộc`,
     clues: "tươi sống, ghẹ, mực, cua, ốc, hàu, oyster",
     or: "aquaculture",
+    needs: "@outOf + tôm/cua/ghẹ/mực/cá tươi/lobster/prawn/crab/oyster",
   },
   meat: {
     vi: "người bán thịt",
@@ -129,6 +132,7 @@ export const HOSPITALITY: Trades = {
       bò khô, thịt hun khói, jerky, smoked meat, thịt tươi, sạp thịt, phản thịt, poultry meat`,
     clues: "ký thịt, sườn, steak",
     names: "đồ tể, hàng thịt",
+    needs: "@outOf + thịt/sườn/beef/pork/steak",
   },
   food: {
     vi: "nhà cung cấp thực phẩm",
@@ -207,7 +211,8 @@ export const HOSPITALITY: Trades = {
     topics: "giấy phép lao động, gplđ, thẻ tạm trú, work permit, residence card",
     needs: `@paperwork + sang làm/qua làm/làm việc/làm ở/working + @abroad/người nước ngoài/foreigner/expat,
       @paperwork/@expired/hợp pháp/legally + @foreigner,
-      tuyển/thuê/hire/hired + @paperwork + @foreigner`,
+      tuyển/thuê/hire/hired + @paperwork + @foreigner,
+      no papers/chưa có giấy/sắp qua/sắp sang + @foreigner`,
     clues: "chuyên gia nước ngoài, người nước ngoài, hợp pháp, expat, foreigner, foreign",
   },
   emigration: {
@@ -309,7 +314,10 @@ export const HOSPITALITY: Trades = {
     vi: "người làm bán phòng trực tuyến",
     en: "hotel revenue manager",
     is: "hotel",
-    topics: "ota, booking com, agoda, revenue manager, bán phòng",
+    topics: `ota, booking com, agoda, revenue manager, bán phòng, doanh thu phòng,
+      quản lý doanh thu, revenue management, yield management, giá phòng, kênh ota,
+      channel manager`,
+    needs: "công suất phòng, phòng trống nhiều, occupancy, room rates",
   },
   specialities: {
     vi: "người bán đặc sản",

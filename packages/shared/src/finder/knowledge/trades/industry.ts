@@ -21,7 +21,7 @@ export const INDUSTRY: Trades = {
     names: "thợ tiện, thợ cơ khí, kỹ sư cơ khí, machinist, mechanical engineer",
     topics: `cơ khí, cnc, tiện phay, chế tạo máy, machining, mechanical, fabrication, thợ phay,
       phay bào, cắt dây, gia công kim loại, lathe, milling, metalworking, precision engineering,
-      cơ khí chính xác, tiện cnc, turning, grinding shop, doa, gia công cơ khí`,
+      cơ khí chính xác, tiện cnc, grinding shop, gia công cơ khí`,
     needs: `gia công + chi tiết/kim loại/linh kiện,
       làm lại/tiện/phay/đặt làm/custom/@broken + trục/bánh răng/bạc/chi tiết máy/bracket/shaft/gear/metal part`,
     clues: "chi tiết, trục, bánh răng, bản vẽ, tiện, phay, shaft, gear, metal part",
@@ -66,13 +66,14 @@ export const INDUSTRY: Trades = {
     is: "machinery",
     topics: "máy nén khí, khí nén, máy nén, compressor, compressed air, pneumatic",
     clues: "áp, tụt áp, hơi, pressure",
+    needs: "khí/hơi/air + yếu/tụt/không đủ/xì/leak/weak + súng/xi lanh/đường ống/tool/line",
   },
   boilers: {
     vi: "người làm lò hơi",
     en: "boiler engineer",
     is: "machinery",
     topics: "lò hơi, nồi hơi, boiler, steam boiler, steam system, lò dầu tải nhiệt, nồi súp de",
-    needs: "lò + áp/hơi/đóng cặn",
+    needs: "lò + áp/hơi/đóng cặn, áp hơi, thiếu hơi, không đủ hơi, steam pressure",
     clues: "hơi, steam",
     names: "boilermaker",
   },
@@ -81,13 +82,15 @@ export const INDUSTRY: Trades = {
     en: "hydraulics engineer",
     is: "machinery",
     topics: "thủy lực, hydraulic",
-    clues: "xi lanh, ben, chảy dầu, cylinder",
+    clues: "xi lanh, ben, chảy dầu, cylinder, ty ben, phốt, xì dầu",
+    needs: "xì/chảy/rò/yếu/tụt/leaking + ty ben/ben/xi lanh/cylinder/ram",
   },
   sewingMachines: {
     vi: "thợ máy may",
     en: "sewing machine mechanic",
     is: "machinery",
     topics: "máy may, máy khâu, sewing machine",
+    needs: "bỏ mũi, đứt chỉ, gãy kim, rối chỉ, skipping stitches",
   },
   farmMachines: {
     vi: "người làm máy nông nghiệp",
@@ -96,6 +99,7 @@ export const INDUSTRY: Trades = {
     topics: `máy nông nghiệp, máy cày, máy gặt, máy xới, gặt lúa, tractor, harvester,
       combine harvester, máy cấy, máy tuốt, máy suốt, máy sạ, nông cơ, máy gặt đập`,
     clues: "cày, gặt, xới, plough",
+    needs: "@harvest + cắt/gặt + lúa",
   },
   scales: {
     vi: "người làm cân điện tử",
@@ -116,7 +120,8 @@ export const INDUSTRY: Trades = {
     topics: `xi mạ, mạ kẽm, sơn tĩnh điện, mạ, nhúng nóng, phun cát, plating, galvanizing,
       galvanising, powder coating, anodizing, anodising, electroplating, sandblasting, mạ crom,
       mạ niken, surface treatment`,
-    clues: "gỉ, rỉ sét, bề mặt, rust",
+    clues: "gỉ, rỉ sét, bề mặt, rust, @rusty, chống rỉ, chống gỉ",
+    needs: "@rusty + khung sắt/chi tiết/kết cấu/sản phẩm/bu lông/parts/frames",
   },
   metals: {
     vi: "nhà cung cấp kim loại màu",
@@ -135,11 +140,13 @@ export const INDUSTRY: Trades = {
     is: "machining",
     names: "mold maker, toolmaker",
     topics: "khuôn mẫu, làm khuôn, khuôn ép, tooling, khuôn, mould, mold making",
+    needs: "ép/đúc/dập/mould + theo mẫu/mẫu riêng/kiểu riêng/custom shape",
   },
   printing3d: {
     vi: "dịch vụ in 3D",
     en: "3D printing service",
     topics: "in 3d, 3d printing, tạo mẫu nhanh, prototyping",
+    needs: "mẫu thử, làm mẫu nhanh, prototype",
   },
   laserCutting: {
     vi: "xưởng cắt laser",
@@ -147,6 +154,7 @@ export const INDUSTRY: Trades = {
     is: "machining",
     or: "machining",
     topics: "cắt laser, khắc laser, chấn gấp, đột dập, laser cutting, sheet metal, engraving",
+    needs: "cắt/cut + tôn tấm/thép tấm/inox tấm/hoa văn/steel plate",
   },
   conveyors: {
     vi: "người làm băng tải",
@@ -154,6 +162,7 @@ export const INDUSTRY: Trades = {
     is: "machinery",
     or: "automation",
     topics: "băng tải, băng chuyền, conveyor",
+    needs: "đứt/lệch/rách/trượt/slipping + dây băng/con lăn/belt/roller",
   },
   dryers: {
     vi: "người làm máy sấy nông sản",
@@ -167,6 +176,7 @@ export const INDUSTRY: Trades = {
     en: "packing machine supplier",
     is: "machinery",
     topics: "máy đóng gói, máy chiết rót, máy hút chân không, packing machine, packaging machine",
+    needs: "đóng gói/vô bao/dán/chiết/packing + bằng tay/thủ công/by hand",
   },
   transformers: {
     vi: "người làm trạm biến áp",
@@ -174,6 +184,8 @@ export const INDUSTRY: Trades = {
     is: "mep",
     or: "electrician",
     topics: "trạm biến áp, máy biến áp, trung thế, hạ trạm, biến thế, transformer, substation",
+    needs: `sụt áp/quá tải/không đủ điện/thiếu công suất/overloaded + @plant,
+      nâng công suất + điện/trạm`,
   },
   industrialDesign: {
     vi: "nhà thiết kế công nghiệp",

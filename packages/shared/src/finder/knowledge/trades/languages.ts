@@ -41,7 +41,6 @@ function rareLanguage(vi: string, en: string, origins: string, otherNames?: stri
       names: `@translate/@teach/@speak + ${name}/${id}`,
       topics: otherNames ? `${name}, ${otherNames}` : name,
       needs: `@visitors/@unread + ${origins}`,
-      clues: "không hiểu, nói chuyện, đọc, understand",
     },
   };
 }
@@ -70,7 +69,8 @@ export const LANGUAGES: Trades = {
     or: "englishTeacher",
     names: "@teach + ielts/toeic/toefl",
     topics: "ielts, ai eo, ai en, toeic, toefl, SAT",
-    needs: "6 0/6 5/7 0/7 5/8 0 + cần/lấy/đạt/thi/need/band",
+    needs: `6 0/6 5/7 0/7 5/8 0 + cần/lấy/đạt/thi/need/band, sáu chấm, bảy chấm, tám chấm,
+      năm chấm năm, band score`,
     clues: "band, chứng chỉ, 6 5, 7 0",
   },
   vietnameseTeacher: {
@@ -104,7 +104,8 @@ export const LANGUAGES: Trades = {
     is: "english, interpreter",
     or: "english, translationAgency",
     names: "@translate + @english/anh việt/việt anh",
-    needs: "hợp đồng/tài liệu/email/contract/document + @english",
+    needs: `hợp đồng/tài liệu/email/contract/document + @english,
+      chuyển sang/dịch sang/into + @english`,
   },
   signLanguage: {
     vi: "phiên dịch ngôn ngữ ký hiệu",

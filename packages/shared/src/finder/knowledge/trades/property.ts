@@ -72,5 +72,6 @@ export const PROPERTY: Trades = {
     en: "home inspector",
     or: "civilEngineer",
     topics: "nghiệm thu căn hộ, nghiệm thu nhà, home inspection, snagging",
+    needs: "nhận nhà/nhận bàn giao/handover + kiểm tra/soi lỗi/check/defects",
   },
 };

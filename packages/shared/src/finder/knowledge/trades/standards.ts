@@ -10,13 +10,15 @@ export const STANDARDS: Trades = {
       14001, 22000, brc, fssc, iatf, qms, quality management, quality system, kiểm phẩm`,
     clues: `tiêu chuẩn, chứng chỉ, đánh giá, hàng lỗi, audit, standard, certificate, certified,
       defect`,
+    needs: `đòi/yêu cầu/bắt/phải có/requires/insists + chứng chỉ/chứng nhận/tiêu chuẩn/certificate/certification`,
   },
   workSafety: {
     vi: "chuyên viên an toàn lao động",
     en: "safety officer",
     topics: `an toàn lao động, atlđ, hse, ehs, workplace safety, occupational safety,
       health and safety, ohs, an toàn vệ sinh lao động, atvslđ`,
-    needs: "@staff + bị máy/té giàn giáo/bị thương/tai nạn/injured/accident",
+    needs: `@staff + bị máy/té giàn giáo/bị thương/tai nạn/injured/accident,
+      @staff + kẹp tay/đứt tay/bị kẹp/bị cuốn/bị ngã/bị té/bị bỏng/got hurt`,
     clues: "tai nạn lao động, tai nạn, huấn luyện an toàn, accident",
   },
   environment: {
@@ -37,7 +39,8 @@ export const STANDARDS: Trades = {
     is: "quality",
     topics: `hiệu chuẩn, kiểm định, đo lường, kiểm định an toàn, calibration, metrology,
       kiểm định thiết bị, equipment inspection, pressure testing`,
-    needs: "cái cân/đồng hồ đo/thước/gauge + sai/lệch/không chuẩn/inaccurate",
+    needs: `cái cân/đồng hồ đo/thước/gauge + sai/lệch/không chuẩn/inaccurate,
+      giấy/tem/hạn/đến hạn/certificate + đồng hồ áp/áp kế/nhiệt kế/thiết bị đo/thước cặp/pressure gauge/thermometer`,
     clues: "cân, sai số, đồng hồ đo, tem kiểm định",
   },
   testingLab: {
@@ -63,7 +66,7 @@ export const STANDARDS: Trades = {
       hazardous waste, garbage, rubbish, xà bần, rác cồng kềnh, chở rác, hốt rác, đổ rác,
       vệ sinh môi trường, môi trường đô thị, phế thải, skip hire, trash collection`,
     needs: `get rid of/dispose/bỏ/đổ/hủy + solvent/chemical/used oil/hóa chất/dầu thải/bùn thải/xà bần/rubble,
-      @discard + @debris`,
+      @discard + @debris, old/used/leftover/thải/cũ/hết hạn + solvent/dung môi/hóa chất/chemicals`,
     clues: "@debris",
   },
   wastewater: {
@@ -73,6 +76,8 @@ export const STANDARDS: Trades = {
     or: "environment",
     topics: `nước thải, xử lý nước thải, wastewater, effluent, sewage treatment, sewage, xlnt,
       bể xử lý, trạm xử lý`,
+    needs: `nước xả, nước thải + hôi/đen/vượt,
+      xả/thải/discharge + mương/kênh/sông/suối/river/canal`,
   },
   lean: {
     vi: "chuyên gia cải tiến sản xuất",
@@ -81,12 +86,15 @@ export const STANDARDS: Trades = {
     or: "consultant",
     topics: "lean, kaizen, 5s, six sigma, cải tiến, tinh gọn",
     clues: "lãng phí, năng suất, hao hụt, productivity",
+    needs: `năng suất/productivity/output + thấp/giảm/kém/low + chuyền/xưởng/line/factory,
+      nghẽn chuyền, bottleneck`,
   },
   socialAudit: {
     vi: "chuyên gia đánh giá trách nhiệm xã hội",
     en: "social compliance auditor",
     is: "quality",
     topics: "bsci, smeta, sedex, sa8000, trách nhiệm xã hội, social compliance",
+    needs: `khách/buyer/brand + đánh giá/audit + giờ làm/điều kiện làm việc/tăng ca/working conditions`,
   },
   carbon: {
     vi: "chuyên gia ESG và carbon",
@@ -94,17 +102,20 @@ export const STANDARDS: Trades = {
     is: "environment",
     topics: `esg, carbon, khí nhà kính, tín chỉ carbon, phát triển bền vững, net zero, cbam,
       sustainability`,
+    needs: "phát thải, dấu chân carbon, báo cáo bền vững, carbon footprint, emissions report",
   },
   weldInspection: {
     vi: "kỹ thuật viên kiểm tra không phá hủy",
     en: "weld inspector",
     is: "quality",
     topics: "không phá hủy, ndt, siêu âm mối hàn, kiểm tra mối hàn, non destructive testing",
+    needs: "kiểm tra/nứt/rỗ/check/crack + mối hàn/weld",
   },
   energyAudit: {
     vi: "chuyên gia tiết kiệm năng lượng",
     en: "energy auditor",
     or: "solar",
     topics: "kiểm toán năng lượng, tiết kiệm năng lượng, energy audit, energy efficiency",
+    needs: "tốn điện/hao điện/wasting energy + chỗ nào/ở đâu/where",
   },
 };

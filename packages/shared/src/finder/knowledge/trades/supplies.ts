@@ -8,6 +8,7 @@ export const SUPPLIES: Trades = {
       hộp đựng, vỏ hộp`,
     clues: `hộp, thùng, túi, bao, đựng, gói, móp, pack, wrap, bag, vỏ hộp, quy cách, chống sốc,
       hút chân không, pouch, carton, wrapping`,
+    needs: "gửi/giao/vận chuyển/ship/arrive/transit + móp/bể/vỡ/dập/crushed/dented + @goods",
   },
   disposables: {
     vi: "nhà cung cấp ly và hộp dùng một lần",
@@ -16,6 +17,7 @@ export const SUPPLIES: Trades = {
     or: "packaging",
     topics: `ly giấy, ly nhựa, cốc giấy, cốc nhựa, ống hút, hộp xốp, hộp bã mía, paper cup,
       plastic cup, takeaway cup, takeaway box, drinking straw, disposable`,
+    needs: "@outOf + ly/cốc/ống hút/hộp mang về/cups/straws/lids",
   },
   plastics: {
     vi: "nhà cung cấp nhựa",
@@ -47,6 +49,7 @@ export const SUPPLIES: Trades = {
       xe bồn, nhớt, castrol, gasoline, diesel, petroleum, filling station, trạm xăng, dầu máy,
       engine oil, dầu công nghiệp`,
     clues: "xăng, dầu, lít, diesel",
+    needs: "@outOf + dầu/xăng/diesel/fuel",
   },
   stationery: {
     vi: "nhà cung cấp văn phòng phẩm",
@@ -55,6 +58,7 @@ export const SUPPLIES: Trades = {
       đồ văn phòng, dụng cụ học sinh`,
     clues: "bút, giấy, sổ tay, kẹp, bìa, ghim, pen, paper, notebook",
     names: "stationer",
+    needs: "@outOf + giấy/bút/paper/pens",
   },
   officeMachines: {
     vi: "thợ máy in và photocopy",
@@ -62,7 +66,8 @@ export const SUPPLIES: Trades = {
     or: "computerRepair",
     topics: `máy in, máy photocopy, máy photo, mực in, đổ mực, nạp mực, máy văn phòng, photocopier,
       copier, toner, ricoh, máy scan, máy hủy giấy, scanner`,
-    needs: "@broken/@fix + máy in/máy photo/máy photocopy/printer, kẹt giấy, hết mực",
+    needs: `@broken/@fix + máy in/máy photo/máy photocopy/printer, kẹt giấy, hết mực,
+      in ra/bản in/printout/prints + sọc/lem/mờ/nhòe/đen/streaks/smudged/faded`,
     clues: "in, bản in, sọc, lem, scan, mực, ink, print",
   },
   seals: {
@@ -98,16 +103,19 @@ export const SUPPLIES: Trades = {
     vi: "nhà cung cấp khí công nghiệp",
     en: "industrial gas supplier",
     topics: "khí công nghiệp, bình oxy, khí oxy, argon, nitơ, industrial gas, oxygen",
+    needs: "@outOf + oxy/khí hàn/co2/welding gas",
   },
   pallets: {
     vi: "nhà cung cấp pallet",
     en: "pallet supplier",
-    topics: "pallet, pa lét, thùng gỗ, crate",
+    topics: "pallet, pa lét, thùng gỗ, crate, ba lét",
   },
   racking: {
     vi: "nhà cung cấp kệ kho",
     en: "racking supplier",
     topics: "kệ kho, kệ sắt, kệ siêu thị, giá kệ, racking, shelving",
+    needs: "chất/xếp/stack + lên cao/nhiều tầng/higher + kho/warehouse",
+    clues: "kệ, tầng kệ, dưới đất, shelves",
   },
   barcodes: {
     vi: "người làm mã vạch",
@@ -131,6 +139,7 @@ export const SUPPLIES: Trades = {
     en: "projector supplier",
     topics: `máy chiếu, màn chiếu, thiết bị phòng họp, hội nghị truyền hình, thiết bị trình chiếu,
       projector, video conferencing, audio visual`,
+    needs: "không chiếu được, chiếu không lên, chiếu slide, trình chiếu",
   },
   labels: {
     vi: "xưởng in tem nhãn",
@@ -176,6 +185,7 @@ export const SUPPLIES: Trades = {
     topics: `amenities, đồ dùng khách sạn, thiết bị khách sạn, khăn bông, hotel linen, towel, bàn chải,
       toiletries`,
     clues: "dầu gội, dép, khăn, xà phòng, slippers, shampoo",
+    needs: "@outOf + dầu gội/sữa tắm/dép/bàn chải/shampoo/slippers",
   },
   documentStorage: {
     vi: "dịch vụ lưu trữ tài liệu",
@@ -183,6 +193,7 @@ export const SUPPLIES: Trades = {
     names: "archivist",
     topics: `lưu trữ hồ sơ, số hóa tài liệu, hủy tài liệu, chỉnh lý tài liệu, shredding, archiving,
       records management`,
+    needs: "hồ sơ cũ/chứng từ cũ/tài liệu cũ/old files/old records + chất/đầy/chật/hủy/scan/shred",
   },
   batteries: {
     vi: "người bán pin",

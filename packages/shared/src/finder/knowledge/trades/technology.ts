@@ -56,7 +56,8 @@ export const TECHNOLOGY: Trades = {
       management software, enterprise software, e rờ pê, i a pi, enterprise resource planning,
       inventory software, hr software, wms, hrm software, pms`,
     needs: `quản lý/theo dõi/ghi/track/doing/manage + bằng excel/bằng tay/sổ tay/trên giấy/on paper/by hand/in spreadsheets,
-      tồn kho/đơn hàng/inventory + lệch/loạn/rối/không khớp/mess`,
+      tồn kho/đơn hàng/inventory + lệch/loạn/rối/không khớp/mess, mỗi bên một số, mỗi nơi một số,
+      mỗi phòng một file, nhập tay, nhập đi nhập lại`,
     clues: "excel, tồn kho, quản lý kho, thủ công, sổ tay, spreadsheet",
   },
   data: {
@@ -66,6 +67,7 @@ export const TECHNOLOGY: Trades = {
     names: "data analyst, data engineer",
     topics: "dữ liệu, data, power bi, analytics, thống kê, statistics",
     clues: "số liệu, dự báo, dashboard, phân tích, forecast",
+    needs: "số liệu/dữ liệu/data + rút ra/phân tích/make sense/insight",
   },
   cyberSecurity: {
     vi: "chuyên gia an ninh mạng",
@@ -82,7 +84,10 @@ export const TECHNOLOGY: Trades = {
       data breach,
       @hacked + facebook/fanpage/zalo/email/gmail/tài khoản/dữ liệu/file/account/data/mật khẩu/password,
       got into/broke into/đăng nhập lạ/xâm nhập/vào được + email/account/tài khoản/hệ thống/system/server,
-      bấm nhầm/bấm vào/clicked + link`,
+      bấm nhầm/bấm vào/clicked + link,
+      đổi đuôi/mã hóa/khóa hết/đòi tiền/encrypted/locked + file/dữ liệu,
+      đòi/demand/pay + bitcoin/tiền chuộc/ransom, pretending to be, impersonating, mạo danh,
+      giả danh, spoofed`,
     clues: `mật khẩu, bị khóa, mã hóa, tiền chuộc, chiếm, giả mạo, email lạ, link lạ, xâm nhập,
       password, ransom, encrypted, suspicious, breach, mã otp, đăng nhập, tin tặc, lỗ hổng,
       bị nhiễm, login, hackers, vulnerability, scam email, two factor`,
@@ -98,7 +103,7 @@ export const TECHNOLOGY: Trades = {
       điện nhẹ, cabling, local network, access point, structured cabling, mạng máy tính,
       mạng nội bộ, wireless`,
     needs: `@broken/lag + @network, email/mail + bouncing/bị trả về/vào spam/không gửi được,
-      get online, no internet, mất mạng, rớt mạng`,
+      get online, no internet, mất mạng, rớt mạng, @broken + @call`,
     clues: `mạng, rớt mạng, mất mạng, sóng, kết nối, email, connection, offline, signal, chập chờn,
       sóng yếu, tốc độ, dây mạng, ổ chung, chia sẻ file, bandwidth, dead spots, firewall,
       shared drive`,
@@ -148,7 +153,9 @@ export const TECHNOLOGY: Trades = {
     or: "graphicDesign",
     names: "product designer",
     topics: `ui, ux, ui ux, giao diện, figma, trải nghiệm người dùng, user experience, thiết kế giao diện`,
-    clues: "khó dùng, rối mắt, usability, confusing, wireframe",
+    clues: `khó dùng, rối mắt, usability, confusing, wireframe, người dùng, users, user flow,
+      nút bấm`,
+    needs: "@confusing + @screen",
   },
   tester: {
     vi: "người kiểm thử phần mềm",
@@ -157,6 +164,7 @@ export const TECHNOLOGY: Trades = {
     names: "tester, qa engineer",
     topics: "kiểm thử",
     clues: "bug, lỗi, trước khi ra mắt, release",
+    needs: "nhiều lỗi/đầy lỗi/lắm lỗi/buggy/full of bugs + @screen",
   },
   games: {
     vi: "người làm game",
@@ -168,7 +176,8 @@ export const TECHNOLOGY: Trades = {
     vi: "người bay flycam",
     en: "drone operator",
     topics: "flycam, drone, máy bay không người lái, phờ lai cam, flai cam, phai cam, fly cam",
-    needs: "quay/chụp/shot/footage/photo + từ trên cao/trên không/aerial/from above",
+    needs: `quay/chụp/shot/footage/photo + từ trên cao/trên không/aerial/from above,
+      cảnh/hình/ảnh/quay/chụp/view/shot + từ trên xuống/toàn cảnh/bird's eye`,
   },
   posSystems: {
     vi: "người bán máy tính tiền",
@@ -176,6 +185,7 @@ export const TECHNOLOGY: Trades = {
     is: "businessSoftware",
     topics: `máy tính tiền, phần mềm tính tiền, kiotviet, sapo, point of sale, pos, cash register,
       máy bán hàng pos, máy in bill, ipos, cukcuk, phần mềm order`,
+    needs: "tính tiền/ghi order/ghi bill + bằng tay/nhầm/sai/chậm",
   },
   cameraRepair: {
     vi: "người bán và sửa máy ảnh",
@@ -196,6 +206,7 @@ export const TECHNOLOGY: Trades = {
     topics: `cloud, điện toán đám mây, aws, gcp, kubernetes, data center, vps, microsoft azure,
       azure cloud`,
     clues: "sập, quá tải, scale, deploy, downtime",
+    needs: `sập/quá tải/treo/goes down/crashes + khuyến mãi/đông khách/cao điểm/traffic spike + hệ thống/server/@screen`,
   },
   artificialIntelligence: {
     vi: "chuyên gia AI",
@@ -229,11 +240,13 @@ export const TECHNOLOGY: Trades = {
     or: "software",
     names: "dba",
     topics: "cơ sở dữ liệu, csdl, database, sql, oracle",
+    needs: "truy vấn/query/queries + chậm/treo/slow",
   },
   spreadsheets: {
     vi: "người rành Excel",
     en: "spreadsheet expert",
     topics: "excel, vba, tin học văn phòng, google sheet",
+    needs: "công thức/hàm/formula/pivot + bảng tính/file/sheet",
   },
   domains: {
     vi: "nhà cung cấp tên miền và hosting",
@@ -241,5 +254,6 @@ export const TECHNOLOGY: Trades = {
     is: "web",
     or: "web",
     topics: "tên miền, hosting, domain, email doanh nghiệp",
+    needs: "@expired + tên miền/domain/ssl",
   },
 };

@@ -25,6 +25,7 @@ export const TEXTILES: Trades = {
     topics: `vải, dệt, nhuộm, sợi, vải vóc, fabric, textile, yarn, cloth, vải thun, vải kate,
       vải lanh, linen, denim, cotton, weaving, weaver, vải sợi, kéo sợi, spinning mill`,
     clues: "mét vải, cây vải, chất liệu, cotton",
+    needs: "@outOf + vải/fabric",
   },
   footwear: {
     vi: "xưởng giày da",
@@ -45,6 +46,7 @@ export const TEXTILES: Trades = {
     en: "embroiderer",
     is: "garments",
     topics: "thêu, thêu vi tính, thêu tay, embroidery",
+    needs: "logo/tên/name + lên áo/lên mũ/lên khăn + thêu/stitched",
   },
   dyeing: {
     vi: "xưởng nhuộm",

@@ -36,7 +36,8 @@ export const VEHICLES: Trades = {
     topics: `@sell/tư vấn bán hàng + @car, bán xe, xe cũ, xe lướt, toyota, hyundai, vinfast,
       mercedes, ford, mazda, kia motors, bmw, thaco, second hand car, used car, ô tô cũ,
       xe ô tô cũ`,
-    needs: "@buy/đổi + @car, mua xe, đổi xe, getting/get/upgrade/trade in/lên đời + @car",
+    needs: `@buy/đổi + @car, mua xe, đổi xe, getting/get/upgrade/trade in/lên đời + @car,
+      mua/đổi/sắm/tậu + bảy chỗ/7 chỗ/năm chỗ/bốn chỗ`,
   },
   towing: {
     vi: "cứu hộ giao thông",
@@ -58,7 +59,8 @@ export const VEHICLES: Trades = {
       car battery, wheel alignment, cân mâm, cân chỉnh thước lái`,
     needs: `xịt lốp, thủng lốp, bể bánh, xẹp bánh, hết bình, puncture, got a flat, flat tyre,
       flat tire, cán đinh, dính đinh, nổ lốp, nổ vỏ, lủng bánh, non hơi, dead battery + car,
-      blowout`,
+      blowout,
+      xẹp/xẹp lép/non/xì/mềm/mòn/phù/lủng/flat/bald + bánh sau/bánh trước/bánh xe/lốp/wheel`,
     clues: "bánh xe, đinh, cán đinh, xì hơi, mòn, flat, wheel, battery",
   },
   carParts: {
@@ -73,6 +75,7 @@ export const VEHICLES: Trades = {
     is: "automotive",
     topics: `rửa xe, chăm sóc xe, phủ ceramic, dán phim, phim cách nhiệt, detailing, car wash,
       rửa/wash + @car`,
+    needs: "hôi/dơ/mốc/xỉn/smells/filthy + @car/nội thất xe/trong xe",
   },
   inspection: {
     vi: "đăng kiểm viên",
@@ -86,7 +89,8 @@ export const VEHICLES: Trades = {
     en: "motorbike mechanic",
     names: "@fix + @motorbike, @fix + hon đa/honda",
     topics: "sửa xe, vá xe",
-    needs: "@broken/chết máy/thủng + @motorbike",
+    needs: `@broken/chết máy/thủng + @motorbike,
+      giật/hụt ga/hao xăng/ì/khó nổ/đề không nổ + @motorbike`,
     clues: "xe, bugi, nhông, sên, đạp không nổ",
   },
   motorbikeSales: {
@@ -99,6 +103,7 @@ export const VEHICLES: Trades = {
     en: "bicycle shop",
     topics: "xe đạp, bicycle, bike shop",
     clues: "xích, sên, líp, pedal, chain",
+    needs: "tuột xích, tuột sên, đứt xích, đứt sên",
   },
   carHire: {
     vi: "dịch vụ cho thuê xe",
@@ -197,6 +202,7 @@ export const VEHICLES: Trades = {
     en: "crewing agent",
     is: "seafarer",
     topics: "cung ứng thuyền viên, crewing, crew manning",
+    needs: "@outOf/cần tuyển + thủy thủ/thuyền viên/crew",
   },
   shipRepair: {
     vi: "xưởng sửa tàu",
@@ -215,6 +221,7 @@ export const VEHICLES: Trades = {
     names: "shipping agent, shipbroker, ship chandler",
     topics: `đại lý tàu, đại lý hàng hải, môi giới tàu, thuê tàu, cung ứng tàu biển, chartering,
       ship agency, port agent`,
+    needs: `tàu/vessel/ship + sắp cập/cập cảng/vào cảng/arriving/berthing + thủ tục/formalities/clearance`,
   },
   barges: {
     vi: "chủ sà lan",
@@ -223,6 +230,7 @@ export const VEHICLES: Trades = {
     topics: `sà lan, xà lan, vận tải thủy, đường thủy, ghe chở, tàu kéo, tàu lai, lai dắt, barge, tugboat,
       tug`,
     clues: "sông, đường sông, river",
+    needs: "chở/chuyển/move + đường sông/bằng ghe/by river",
   },
   fisher: {
     vi: "ngư dân",
@@ -249,7 +257,8 @@ export const VEHICLES: Trades = {
     vi: "người làm trạm sạc",
     en: "EV charging installer",
     topics: "trạm sạc, trụ sạc, ev charger, charging station",
-    needs: "chỗ sạc, lắp sạc, charger + @car",
+    needs: `chỗ sạc, lắp sạc, charger + @car,
+      sạc/charge + ở nhà/hầm xe/tại nhà/at home + @car/xe điện`,
   },
   carBody: {
     vi: "thợ đồng sơn",
@@ -275,6 +284,7 @@ export const VEHICLES: Trades = {
     is: "automotive",
     or: "carRepair",
     topics: "kính ô tô, kính xe, kính lái, kính chắn gió, windscreen, windshield",
+    needs: "đá văng/nứt/rạn/vỡ/chip/cracked + kính + @car/xe",
   },
   motorbikeHire: {
     vi: "người cho thuê xe máy",
@@ -287,7 +297,7 @@ export const VEHICLES: Trades = {
     is: "carHire",
     or: "carHire",
     topics: "xe hoa, xe cưới, xe rước dâu, wedding car",
-    needs: "rước dâu/đón dâu + xe",
+    needs: "rước dâu/đón dâu + xe, chưa có xe + cưới/rước dâu",
   },
   boatHire: {
     vi: "người cho thuê tàu thuyền",
@@ -313,7 +323,8 @@ export const VEHICLES: Trades = {
     en: "vehicle registration agent",
     or: "trafficPolice",
     topics: "đăng ký xe, sang tên xe, rút hồ sơ xe, cà vẹt, biển số đẹp, vehicle registration",
-    needs: "xe/@car/@motorbike + sang tên/đổi biển/mất đăng ký/mất cà vẹt",
+    needs: `xe/@car/@motorbike + sang tên/đổi biển/mất đăng ký/mất cà vẹt,
+      mua xe cũ + giấy tờ/chính chủ`,
   },
   cyclo: {
     vi: "người đạp xích lô",
@@ -374,5 +385,6 @@ export const VEHICLES: Trades = {
     or: "shipRepair, boats",
     names: "boat builder, shipwright, naval architect",
     topics: "đóng/build/@make + @boat, boatyard, shipyard, shipbuilding",
+    needs: "đóng mới + @boat",
   },
 };
