@@ -77,7 +77,7 @@ function Details({ record }: RecordProps<typeof type>): ReactNode {
         ]}
       />
       <RowGroup title={t("belongsTo")}>
-        {owner && (
+        {!!owner && (
           <ListRow
             title={owner}
             value={t(ownerType)}

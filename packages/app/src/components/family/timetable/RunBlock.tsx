@@ -45,7 +45,7 @@ export function RunBlock({ run, member, now }: Props): ReactNode {
             <BlockText face="subject" color={isNow ? ink : color} struck={!isHeld(lesson)}>
               {lesson.session.subject}
             </BlockText>
-            {tag && (
+            {!!tag && (
               <BlockText face="fact" color={colors.muted}>
                 {tag}
               </BlockText>
