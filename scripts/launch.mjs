@@ -31,6 +31,8 @@ if (isFromNpm || !existsSync(stamp) || readFileSync(stamp, "utf8") !== lock) {
     stdio: ["ignore", 2, 2],
   });
   if (status !== 0) process.exit(status ?? 1);
+  // The one install script that is wanted: it makes node_modules/.bin/bun work.
+  spawnSync(process.execPath, ["install.js"], { cwd: join(root, "node_modules", "bun") });
   writeFileSync(stamp, lock);
 }
 
