@@ -36,6 +36,7 @@ describe("trades", () => {
     person("logged", {
       log: [{ date: today, note: "Gọi hỏi thăm, giờ nhận chống thấm sân thượng" }],
     }),
+    person("vendor", { tags: ["ncc"], note: "giao mỗi sáng" }),
     person("karate", { title: "HLV karate" }),
     person("fire", { tags: ["PCCC"] }),
   ];
@@ -62,6 +63,7 @@ describe("trades", () => {
     ["ai sữa máy lạnh", ["aircon"]],
     ["ai làm sờ pờ rin cờ lơ", ["fire"]],
     ["a fire safety contractor", ["fire"]],
+    ["a saffron supplier", []],
     ["máy của kế toán hỏng, phòng họp thì nóng hầm", ["aircon"]],
     ["dạo này hay hồi hộp, muốn có người nói chuyện", ["heart"]],
     ["tìm Phan Văn Luật", ["named"]],

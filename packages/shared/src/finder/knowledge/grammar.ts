@@ -196,9 +196,10 @@ export const GRAMMAR: Record<string, string> = {
     nhận, treats, handles, specialises in, specializes in, specialising in, specializing in,
     expert in, helps with`,
   /** Roles that many fields have, so the field beside one says who is meant. */
-  anyField: `contractor, builder, exporter, importer, mechanic, developer, designer, editor, writer,
-    trainer, therapist, counsellor, counselor, surveyor, auditor, cleaner, painter, printer, guide,
-    nhà thầu, thầu, chủ thầu, nghệ nhân, nghệ sĩ, cố vấn`,
+  anyField: `contractor, builder, exporter, importer, mechanic, developer, designer, editor,
+    writer, trainer, therapist, counsellor, counselor, surveyor, auditor, cleaner, painter,
+    printer, guide, nhà thầu, thầu, chủ thầu, nghệ nhân, nghệ sĩ, cố vấn, artist, driver, breeder,
+    hacker`,
   /** Signs that a problem is being told, besides `@broken`. */
   trouble: `bị, nghi, chỉ thấy, không ai, chưa ai, chẳng ai, hoài, mãi, quá trời, nobody, keeps, suspect,
     hasn't, haven't, didn't`,

@@ -63,7 +63,11 @@ function hearingOf(pieces: readonly Word[]): Hearing | undefined {
       isBroken ||
       pieces.some(({ written }) => FOREIGN_SYLLABLE.test(written.normalize().toLowerCase()));
     if (!isForeign || spellings.some(({ plain }) => plain.length > 5)) return undefined;
-    const sounds = evened(spellings.map(({ plain }) => syllableSounds(plain)).join(""));
+    // "Bờ lốc" is "block": that vowel only parts two consonants.
+    const syllables = pieces.map(({ written, spelling: { plain } }) =>
+      syllableSounds(written.normalize().endsWith("ờ") ? plain.slice(0, -1) : plain),
+    );
+    const sounds = evened(syllables.join(""));
     return { sounds, tolerance: pieces.length > 2 ? 0.16 : 0.06 };
   }
   if (!isBroken || pieces.length > 3) return undefined;

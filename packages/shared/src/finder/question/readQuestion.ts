@@ -98,7 +98,9 @@ function specialityOf(
   { main: [hit], isStory }: Wants,
   leftovers: readonly Chunk[],
 ): Chunk | undefined {
-  if (!hit || isStory || TRADES[hit.cue.trade]?.kind !== "broad") return undefined;
+  if (!hit || isStory) return undefined;
+  // Not just any supplier will do for "a garlic supplier".
+  if (TRADES[hit.cue.trade]?.kind !== "broad" && hit.cue.trade !== "supplier") return undefined;
   return leftovers.find(
     (chunk) =>
       (chunk.from >= endOf(hit) && chunk.from - endOf(hit) < 2) || chunk.to === startOf(hit),

@@ -22,6 +22,12 @@ export const BUILDING_SUPPLIES: Trades = {
       roofing sheet, corrugated iron`,
     clues: "cây thép, tấm, cuộn, ống thép, beams",
   },
+  wireMesh: {
+    vi: "nhà cung cấp lưới thép",
+    en: "wire mesh supplier",
+    is: "steel",
+    topics: "lưới b40, lưới thép, kẽm gai, wire mesh, barbed wire",
+  },
   tiles: {
     vi: "nhà cung cấp gạch",
     en: "tile supplier",
@@ -94,7 +100,7 @@ export const BUILDING_SUPPLIES: Trades = {
     en: "concrete supplier",
     is: "cement",
     or: "cement",
-    topics: "bê tông, bê tông tươi, trạm trộn, concrete, ready mix",
+    topics: "bê tông, bê tông tươi, trạm trộn, concrete, ready mix, precast, đúc sẵn, cống bê tông",
     needs: "đổ sàn, đổ mái, đổ móng",
   },
   aggregates: {

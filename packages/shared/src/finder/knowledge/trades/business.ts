@@ -111,7 +111,15 @@ export const BUSINESS: Trades = {
     vi: "người chăm sóc khách hàng",
     en: "customer service agent",
     kind: "tie",
-    topics: "chăm sóc khách hàng, cskh, telesale, call center, customer service",
+    topics: `chăm sóc khách hàng, cskh, telesale, call center, customer service, call centre,
+      contact center, telemarketing, tổng đài viên`,
+    names: "telemarketer",
+  },
+  dataEntry: {
+    vi: "người nhập liệu",
+    en: "data entry clerk",
+    names: "typist, stenographer",
+    topics: "nhập liệu, đánh máy",
   },
   director: {
     vi: "giám đốc",

@@ -48,7 +48,7 @@ export const CONSTRUCTION: Trades = {
       kỹ sư công trình, kỹ sư kết cấu, ks kết cấu, ks cầu đường, ks giám sát, kỹ sư hiện trường,
       kỹ sư thủy lợi, bridge engineer`,
     topics: `kết cấu, cầu đường, nền móng, kiểm định công trình, structural, civil engineering,
-      công chánh`,
+      công chánh, tunnel, công trình ngầm, dam engineering, công trình thủy`,
     needs: `nứt + tường/nhà/trần/dầm/cột, lún, sụt lún, nhà nghiêng, crack/cracked + wall/ceiling,
       sàn/floor/dầm/mái + chịu nổi/chịu được/tải trọng/hold/bear/take the weight,
       vết nứt + cột/dầm/tường`,
@@ -93,7 +93,8 @@ export const CONSTRUCTION: Trades = {
     is: "engineer",
     or: "electrician",
     names: "kỹ sư điện, ks điện",
-    topics: "cơ điện, mep, m e, điện công nghiệp, tủ điện",
+    topics: `cơ điện, mep, m e, điện công nghiệp, tủ điện, switchgear, switchboard, tụ bù,
+      thang máng cáp, máng cáp, cable tray`,
   },
   earthworks: {
     vi: "đội san lấp và phá dỡ",
@@ -149,7 +150,8 @@ export const CONSTRUCTION: Trades = {
     vi: "nhà thầu làm đường",
     en: "road contractor",
     is: "construction",
-    topics: "làm đường, thảm nhựa, nhựa đường, cầu đường, hạ tầng giao thông, asphalt, paving",
+    topics: `làm đường, thảm nhựa, nhựa đường, cầu đường, hạ tầng giao thông, asphalt, paving,
+      bitumen, sơn kẻ đường, kẻ vạch, road marking`,
   },
   dredging: {
     vi: "đơn vị nạo vét",
@@ -159,6 +161,13 @@ export const CONSTRUCTION: Trades = {
     needs: `dig + pond,
       cạn/bồi/bồi lắng/lấp/silted/shallow + luồng/bến/kênh/mương/lòng hồ/channel/berth/canal`,
     clues: "bùn, phù sa, mắc cạn, silt",
+  },
+  embankments: {
+    vi: "nhà thầu kè và đê",
+    en: "embankment contractor",
+    is: "construction",
+    topics: "bờ kè, xây kè, kè sông, kè biển, đê điều, rọ đá, revetment, seawall",
+    needs: "sạt lở, lở bờ, xói lở, erosion, landslide",
   },
   insulation: {
     vi: "người làm cách âm cách nhiệt",

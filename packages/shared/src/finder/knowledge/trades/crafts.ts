@@ -15,7 +15,7 @@ export const CRAFTS: Trades = {
   incense: {
     vi: "người làm nhang và trầm",
     en: "incense maker",
-    topics: "trầm hương, nhang, nến thơm, agarwood, incense, candle",
+    topics: "trầm hương, nhang, nến thơm, agarwood, incense, candle, làm nến, bán nến",
   },
   lacquer: {
     vi: "nghệ nhân sơn mài",
@@ -27,7 +27,8 @@ export const CRAFTS: Trades = {
     vi: "nghệ nhân mây tre",
     en: "rattan weaver",
     is: "crafts",
-    topics: "mây tre, mây tre đan, đan lát, tre nứa, lục bình, rattan, bamboo, wicker",
+    topics: `mây tre, mây tre đan, đan lát, tre nứa, lục bình, rattan, bamboo, wicker, basket,
+      basketry, đan giỏ`,
   },
   lanterns: {
     vi: "người làm đèn lồng",

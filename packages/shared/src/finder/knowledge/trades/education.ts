@@ -223,6 +223,12 @@ export const EDUCATION: Trades = {
       chưa biết/không biết/phân vân/băn khoăn/can't decide/no idea + ngành nào/nghề nào/ngành gì/nghề gì/học gì/what to study/which major`,
     clues: "ngành gì, nghề gì, nguyện vọng, định hướng, thi trường nào, major",
   },
+  parenting: {
+    vi: "chuyên gia nuôi dạy con",
+    en: "parenting coach",
+    or: "psychology",
+    topics: "nuôi dạy con, làm cha mẹ, parenting, homeschooling",
+  },
   librarian: {
     vi: "thủ thư",
     en: "librarian",
@@ -296,6 +302,32 @@ export const EDUCATION: Trades = {
     en: "marine biologist",
     is: "researcher",
     topics: "sinh vật biển, hải dương học, san hô, oceanography, coral",
+  },
+  botanist: {
+    vi: "nhà thực vật học",
+    en: "botanist",
+    is: "researcher",
+    topics: "thực vật học, botany",
+  },
+  zoologist: {
+    vi: "nhà động vật học",
+    en: "zoologist",
+    is: "researcher",
+    names: "entomologist",
+    topics: "động vật học, côn trùng học, zoology",
+  },
+  sociologist: {
+    vi: "nhà xã hội học",
+    en: "sociologist",
+    is: "researcher",
+    names: "anthropologist",
+    topics: "xã hội học, nhân học, dân tộc học",
+  },
+  linguist: {
+    vi: "nhà ngôn ngữ học",
+    en: "linguist",
+    is: "researcher",
+    topics: "ngôn ngữ học, linguistics",
   },
   biotechnology: {
     vi: "kỹ sư công nghệ sinh học",

@@ -35,7 +35,7 @@ export const FARMING: Trades = {
     topics: `phân bón, thuốc trừ sâu, thuốc sâu, thuốc bvtv, vật tư nông nghiệp, vtnn, fertilizer,
       fertiliser, pesticide, bán phân, đại lý phân, phân thuốc, phân hữu cơ, agrochemical,
       herbicide, insecticide, fungicide, crop protection, thuốc cỏ, thuốc diệt cỏ, phân vi sinh,
-      phân urê, nông dược`,
+      phân urê, nông dược, compost, phân trùn, phân chuồng, vôi bột`,
     clues: "bón, phân, xịt, phun, npk",
   },
   animalFarming: {
@@ -51,7 +51,8 @@ export const FARMING: Trades = {
     en: "animal feed supplier",
     is: "farming",
     topics: `thức ăn chăn nuôi, thức ăn gia súc, thức ăn thủy sản, tăcn, cám, animal feed, fodder,
-      feed mill, livestock feed, fish feed, shrimp feed, thức ăn tôm, thức ăn cá, thức ăn gia cầm`,
+      feed mill, livestock feed, fish feed, shrimp feed, thức ăn tôm, thức ăn cá, thức ăn gia cầm,
+      thức ăn + tôm/cá/@livestock`,
     needs: "@outOf + cám/thức ăn + @livestock/tôm/cá",
   },
   aquaculture: {
@@ -131,7 +132,7 @@ export const FARMING: Trades = {
     topics: `hoa tươi, điện hoa, cắm hoa, lẵng hoa, bó hoa, giỏ hoa, kệ hoa, vòng hoa, hoa cưới,
       hoa khai trương, bán hoa, flower, bouquet, floral, wreath, bán bông, bông tươi, giỏ bông,
       bó bông, lẵng bông, chậu bông, flower arrangement, floristry, hoa chúc mừng, hoa chia buồn,
-      cắm bông`,
+      cắm bông, hoa khô, hoa sáp, hoa lụa, dried flower`,
     needs: `đặt hoa, mua hoa, tặng hoa, gửi hoa, đặt bông, mua bông, tặng bông, 20 tháng 10,
       8 tháng 3, 20 tháng 11, lẵng, forgot + anniversary, valentine, mother's day, women's day,
       kỷ niệm ngày cưới, wedding anniversary, forgot/quên + sinh nhật vợ/wife's birthday`,
@@ -164,6 +165,11 @@ export const FARMING: Trades = {
       sprinkler irrigation, drip system, watering system, tưới phun, tưới tiêu`,
     clues: "tưới, khô hạn, mùa khô, watering, drought, hecta, công đất, béc",
     needs: "kéo ống, tưới tay, tưới không xuể, tưới không kịp, watering by hand",
+  },
+  biogas: {
+    vi: "người làm hầm biogas",
+    en: "biogas installer",
+    topics: "biogas, khí sinh học, bi ô ga",
   },
   greenhouses: {
     vi: "người làm nhà màng",
@@ -218,6 +224,13 @@ export const FARMING: Trades = {
     en: "pepper trader",
     is: "produce",
     topics: "hồ tiêu, hạt tiêu, tiêu đen, pepper",
+  },
+  spices: {
+    vi: "người buôn gừng tỏi ớt",
+    en: "spice trader",
+    is: "produce",
+    topics: `gừng, tỏi, ớt, củ nghệ, hành tím, ginger, garlic, chilli, turmeric, shallot,
+      lemongrass`,
   },
   cocoa: {
     vi: "người làm ca cao",
@@ -332,7 +345,7 @@ export const FARMING: Trades = {
     en: "grain trader",
     is: "produce",
     topics: `ngô hạt, bắp hạt, sắn lát, khoai mì, đậu tương, khoai lang, maize, corn, cassava,
-      soybean`,
+      soybean, đậu phộng, đậu xanh, peanut`,
   },
   turf: {
     vi: "người trồng cỏ",

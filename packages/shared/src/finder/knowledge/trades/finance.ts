@@ -105,7 +105,7 @@ export const FINANCE: Trades = {
     topics: `tín dụng, cho vay, vay vốn, vay, thế chấp, tín chấp, đáo hạn, hạn mức, giải ngân,
       credit, mortgage, lending, credit line, fe credit, home credit, hỗ trợ vay,
       thẩm định tín dụng, quỹ tín dụng, microfinance, tài chính vi mô, overdraft facility,
-      home loan, business loan`,
+      home loan, business loan, factoring, bao thanh toán`,
     needs: `vay tiền, vay + mua nhà/mua xe/ngân hàng, thiếu vốn, cần vốn, kẹt vốn, vốn lưu động,
       xoay vốn, xoay tiền, kẹt tiền, a loan, loan, borrow, working capital,
       cần/thiếu/hụt/need/short of + tỷ/vốn/money/cash/capital,

@@ -187,7 +187,7 @@ export const GOVERNMENT: Trades = {
     vi: "người làm điện lực",
     en: "power company contact",
     topics: `điện lực, evn, trạm điện, nhiệt điện, thủy điện, power plant, power company,
-      electricity company, electric utility, power grid, nhà đèn, lưới điện`,
+      electricity company, electric utility, power grid, nhà đèn, lưới điện, hydropower`,
     needs: "cúp điện, cắt điện, công tơ, đồng hồ điện, điện ba pha, điện 3 pha, power outage",
     clues: "công suất, cấp điện, đường dây, cột điện",
   },
@@ -224,6 +224,7 @@ export const GOVERNMENT: Trades = {
     vi: "người làm khí tượng",
     en: "meteorologist",
     topics: "khí tượng, thủy văn, dự báo thời tiết, weather",
+    names: "hydrologist, weather forecaster",
   },
   portAuthority: {
     vi: "cán bộ cảng vụ",

@@ -74,7 +74,7 @@ export const HOME_REPAIRS: Trades = {
     or: "airconRepair",
     names: `@fix + @appliance/đồ gia dụng/điện gia dụng, sửa đồ điện, thợ điện máy, thợ máy giặt,
       thợ tủ lạnh`,
-    topics: "@appliance",
+    topics: "@appliance, sửa quạt",
     needs: `@broken/không vắt/không đông + @appliance,
       máy + không vắt/không xả/không sấy/không làm đá, giặt + không quay/ướt sũng,
       ôi/thiu/chảy/spoiling + tủ lạnh/ngăn đá/ngăn mát/fridge`,

@@ -10,11 +10,11 @@ import { EDUCATION } from "./education";
 import { EVENTS } from "./events";
 import { FARMING } from "./farming";
 import { FINANCE } from "./finance";
+import { FOOD_AND_DRINK } from "./foodAndDrink";
 import { GOVERNMENT } from "./government";
 import { HOME_FITTINGS } from "./homeFittings";
 import { HOME_REPAIRS } from "./homeRepairs";
 import { HOME_SERVICES } from "./homeServices";
-import { HOSPITALITY } from "./hospitality";
 import { INDUSTRY } from "./industry";
 import { INTERIORS_AND_GARDENS } from "./interiorsAndGardens";
 import { LANGUAGES } from "./languages";
@@ -25,11 +25,13 @@ import { MEDIA } from "./media";
 import { MEDICINE } from "./medicine";
 import { MENTAL_HEALTH } from "./mentalHealth";
 import { PROPERTY } from "./property";
+import { SEA_AIR_AND_RAIL } from "./seaAirAndRail";
 import { STANDARDS } from "./standards";
 import { SUPPLIES } from "./supplies";
 import { SURGERY } from "./surgery";
 import { TECHNOLOGY } from "./technology";
 import { TEXTILES } from "./textiles";
+import { TRAVEL } from "./travel";
 import { VEHICLES } from "./vehicles";
 
 export const TRADES: Trades = {
@@ -44,11 +46,11 @@ export const TRADES: Trades = {
   ...EVENTS,
   ...FARMING,
   ...FINANCE,
+  ...FOOD_AND_DRINK,
   ...GOVERNMENT,
   ...HOME_FITTINGS,
   ...HOME_REPAIRS,
   ...HOME_SERVICES,
-  ...HOSPITALITY,
   ...INDUSTRY,
   ...INTERIORS_AND_GARDENS,
   ...LANGUAGES,
@@ -59,10 +61,12 @@ export const TRADES: Trades = {
   ...MEDICINE,
   ...MENTAL_HEALTH,
   ...PROPERTY,
+  ...SEA_AIR_AND_RAIL,
   ...STANDARDS,
   ...SUPPLIES,
   ...SURGERY,
   ...TECHNOLOGY,
   ...TEXTILES,
+  ...TRAVEL,
   ...VEHICLES,
 };

@@ -77,6 +77,12 @@ export const INDUSTRY: Trades = {
     clues: "hơi, steam",
     names: "boilermaker",
   },
+  kilns: {
+    vi: "người làm lò nung",
+    en: "kiln builder",
+    is: "machinery",
+    topics: "lò nung, gạch chịu lửa, vật liệu chịu lửa, kiln, furnace, refractory",
+  },
   hydraulics: {
     vi: "thợ thủy lực",
     en: "hydraulics engineer",
@@ -112,7 +118,8 @@ export const INDUSTRY: Trades = {
     vi: "xưởng đúc",
     en: "foundry",
     is: "machining",
-    topics: "đúc, đúc đồng, đúc gang, đúc nhôm, casting",
+    topics: "đúc, đúc đồng, đúc gang, đúc nhôm, casting, luyện kim, metallurgy",
+    names: "metallurgist",
   },
   coating: {
     vi: "xưởng xi mạ và sơn tĩnh điện",

@@ -76,6 +76,7 @@ export const LAW: Trades = {
       không hiểu/khó hiểu/bất lợi/gửi/sắp ký/phải ký/sign/understand/unfair + @deal`,
     clues: `đối tác, cổ đông, góp vốn, rút vốn, thỏa thuận, ký, agreement, terms, cofounder,
       term sheet, @deal`,
+    topics: "esop, corporate governance, quản trị công ty",
   },
   criminalLawyer: {
     vi: "luật sư hình sự",

@@ -116,6 +116,21 @@ export const LEISURE: Trades = {
     en: "basketball player",
     topics: "bóng rổ, basketball",
   },
+  baseball: {
+    vi: "người chơi bóng chày",
+    en: "baseball player",
+    topics: "bóng chày, baseball",
+  },
+  rugby: {
+    vi: "người chơi bóng bầu dục",
+    en: "rugby player",
+    topics: "bóng bầu dục, rugby",
+  },
+  shuttlecock: {
+    vi: "người đá cầu",
+    en: "shuttlecock player",
+    topics: "đá cầu, cầu mây, sepak takraw",
+  },
   volleyball: {
     vi: "người chơi bóng chuyền",
     en: "volleyball player",
@@ -141,7 +156,7 @@ export const LEISURE: Trades = {
   running: {
     vi: "người chạy bộ",
     en: "runner",
-    topics: "chạy bộ, marathon, triathlon",
+    topics: "chạy bộ, marathon, triathlon, điền kinh, athletics",
     clues: "chạy, km, race",
   },
   cycling: {
@@ -153,7 +168,7 @@ export const LEISURE: Trades = {
     vi: "người dạy cờ",
     en: "chess coach",
     names: "kiện tướng",
-    topics: "cờ vua, cờ tướng, chess",
+    topics: "cờ vua, cờ tướng, chess, cờ vây",
     clues: "cờ, đánh cờ",
   },
   dance: {
@@ -217,7 +232,8 @@ export const LEISURE: Trades = {
     is: "coach",
     or: "yoga",
     names: "@coach + thiền",
-    topics: "thiền, thiền định, chánh niệm, meditation, mindfulness",
+    topics: `thiền, thiền định, chánh niệm, meditation, mindfulness, chuông xoay, sound healing,
+      reiki, singing bowl`,
   },
   pilates: {
     vi: "huấn luyện viên pilates",

@@ -34,6 +34,12 @@ export const LOGISTICS: Trades = {
       vessel, booking, pallet, hàng lẻ, đóng hàng, cảng đích, đi biển, đi air, bill tàu,
       consignment, incoterms, bill of lading, cif, fob`,
   },
+  containerDepot: {
+    vi: "bãi và xưởng sửa container",
+    en: "container depot",
+    or: "forwarder",
+    topics: "@fix + container/cont, bãi container, bãi cont, depot container",
+  },
   trucking: {
     vi: "nhà xe tải",
     en: "trucking company",

@@ -180,6 +180,7 @@ export const MEDICINE: Trades = {
       ultrasound, x ray`,
     clues: "chụp phim, phim chụp, đọc phim, scan",
     needs: "chụp phim, đọc phim, chụp cắt lớp, chụp chiếu",
+    names: "radiographer, sonographer",
   },
   infectious: {
     vi: "bác sĩ truyền nhiễm",

@@ -87,7 +87,7 @@ export const SUPPLIES: Trades = {
     vi: "người bán đồ trẻ em",
     en: "baby goods seller",
     topics: `đồ chơi, mẹ và bé, bỉm, bỉm sữa, đồ sơ sinh, toy, diaper, tã, tã giấy, xe đẩy em bé,
-      sữa bột, nappy, stroller, baby formula`,
+      sữa bột, nappy, stroller, baby formula, thú nhồi bông, gấu bông, teddy bear, soft toy`,
   },
   protectiveGear: {
     vi: "người bán đồ bảo hộ lao động",
@@ -120,7 +120,7 @@ export const SUPPLIES: Trades = {
   barcodes: {
     vi: "người làm mã vạch",
     en: "barcode provider",
-    topics: "mã vạch, truy xuất nguồn gốc, tem chống giả, barcode, traceability",
+    topics: "mã vạch, truy xuất nguồn gốc, tem chống giả, barcode, traceability, rfid, máy quét mã",
     needs: "mã quét, mã số mã vạch, quét mã + sản phẩm",
   },
   charcoal: {

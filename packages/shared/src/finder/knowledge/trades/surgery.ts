@@ -107,7 +107,7 @@ export const SURGERY: Trades = {
     is: "doctor",
     or: "physio",
     names: `orthopedist, bác sĩ xương, bone doctor, rheumatologist, @doctor + khớp/xương,
-      joint doctor, back doctor, knee surgeon`,
+      joint doctor, back doctor, knee surgeon, sports doctor, bác sĩ thể thao`,
     topics: `xương khớp, cơ xương khớp, chấn thương chỉnh hình, ctch, chỉnh hình, cột sống,
       thay khớp, orthopedic, orthopaedic, y học thể thao, sports medicine, spine, nội soi khớp,
       ngoại chấn thương, traumatology, trauma surgeon, musculoskeletal, rheumatology,
@@ -206,5 +206,12 @@ export const SURGERY: Trades = {
     or: "neurology",
     names: "neurosurgeon",
     topics: "ngoại thần kinh, phẫu thuật thần kinh, mổ não, neurosurgery, brain surgery",
+  },
+  burns: {
+    vi: "bác sĩ bỏng",
+    en: "burns specialist",
+    is: "doctor",
+    or: "dermatology",
+    topics: "viện bỏng, khoa bỏng, burn unit",
   },
 };

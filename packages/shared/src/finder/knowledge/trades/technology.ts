@@ -146,6 +146,16 @@ export const TECHNOLOGY: Trades = {
       isp, internet provider, fibre, fiber optic, leased line, pbx`,
     clues: "đường truyền, gói cước, hotline, đầu số, roaming",
   },
+  radios: {
+    vi: "người bán bộ đàm",
+    en: "two-way radio supplier",
+    topics: "bộ đàm, walkie talkie",
+  },
+  satelliteTv: {
+    vi: "thợ lắp truyền hình",
+    en: "TV aerial installer",
+    topics: "chảo vệ tinh, đầu thu, ăng ten, truyền hình cáp, satellite dish, cable tv",
+  },
   productDesign: {
     vi: "nhà thiết kế giao diện",
     en: "UX designer",
@@ -196,6 +206,7 @@ export const TECHNOLOGY: Trades = {
     vi: "người làm bản đồ số",
     en: "GIS specialist",
     topics: "gis, bản đồ, viễn thám, mapping",
+    names: "cartographer",
   },
   cloud: {
     vi: "kỹ sư cloud và DevOps",

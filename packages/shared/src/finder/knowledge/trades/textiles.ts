@@ -86,7 +86,7 @@ export const TEXTILES: Trades = {
     vi: "xưởng may ba lô và túi",
     en: "bag maker",
     is: "garments",
-    topics: "ba lô, balo, túi vải, túi canvas, cặp sách, backpack, tote bag",
+    topics: "ba lô, balo, túi vải, túi canvas, cặp sách, backpack, tote bag, luggage, bán vali",
   },
   rainwear: {
     vi: "xưởng áo mưa và ô dù",
