@@ -89,10 +89,10 @@ function misheardVerb(
 ): Word | undefined {
   const word = words[at]!;
   if (word.isBare || (at > 0 && isCapitalised(word))) return undefined;
+  if (!spans.some((span) => span.to === at && isA(span, "@beforeVerb"))) return undefined;
   const spelling = VERBS.map(speller).find(({ sound }) => sound === word.spelling.sound);
   const isVerbsPlace =
     spelling &&
-    spans.some((span) => span.to === at && isA(span, "@beforeVerb")) &&
     spans.some((span) => span.from === at + 1 && span.phrase.isContent) &&
     !spans.some((span) => covers(span, at) && (lengthOf(span) > 1 || isA(span, "@filler")));
   return isVerbsPlace ? { ...word, spelling } : undefined;

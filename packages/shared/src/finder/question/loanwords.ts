@@ -17,6 +17,8 @@ interface Hearing {
 type Joined = [size: number, word: string];
 
 const MOST_PIECES = 6;
+/** Comparing sounds is slow, and a longer question has other words to go by. */
+const MOST_WORDS_TO_SOUND_OUT = 12;
 /** Syllables that stand for foreign sounds far more often than for Vietnamese words. */
 const FOREIGN_SYLLABLE = /^(?:p(?!h)|(?:[bcglmntxđ]|ph)[ơờ]$|(?:sờ|sần|sừn|xần|ri|rít|ê|e|en)$)/;
 /** A word in a trade's name is likelier than another that sounds as near. */
@@ -39,6 +41,7 @@ export function splitWord(
     const pieces = words.slice(from, to);
     const spelt = loanwords.get(evened(pieces.map(({ spelling }) => spelling.plain).join("")));
     if (spelt) return [pieces.length, spelt.word];
+    if (words.length > MOST_WORDS_TO_SOUND_OUT) continue;
     const isGrammar = (span: Span): boolean =>
       span.likeness === "exact" &&
       (isA(span, "@request") || isA(span, "@doing") || isA(span, "@particle"));

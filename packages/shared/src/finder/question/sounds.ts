@@ -10,7 +10,7 @@ const SAME_SOUND: Record<string, string> = {
 
 const VOWELS = "aeiou";
 /** Consonants that take each other's place in a borrowed word. */
-const NEAR_PAIRS = ["ts", "td", "cg", "pb", "pf", "ln", "cs", "ds", "ct"];
+const NEAR: Record<string, string> = { t: "sd", c: "gst", p: "bf", l: "n", d: "s" };
 const COST = { vowel: 0.25, extraVowel: 0.3, near: 0.55, swallowed: 0.5, other: 1.2 };
 
 /** One spelling for each sound that has several. */
@@ -65,9 +65,9 @@ function lossAt(word: string, at: number): number {
 function swapOf(a: string, b: string): number {
   if (a === b) return 0;
   if (VOWELS.includes(a) && VOWELS.includes(b)) return COST.vowel;
-  return NEAR_PAIRS.includes(a + b) || NEAR_PAIRS.includes(b + a) ? COST.near : COST.other;
+  return NEAR[a]?.includes(b) || NEAR[b]?.includes(a) ? COST.near : COST.other;
 }
 
 export function startAlike(a: string, b: string): boolean {
-  return swapOf(a[0]!, b[0]!) <= COST.vowel;
+  return a[0] === b[0] || (VOWELS.includes(a[0]!) && VOWELS.includes(b[0]!));
 }
