@@ -1,5 +1,5 @@
 import { LIMITS } from "@nhip/shared/api/limits";
-import { DAY_MS } from "./accounts/caller";
+import { DAY_MS } from "@nhip/shared/days";
 import type { Database } from "./db/database";
 import { runOnce } from "./db/statement";
 

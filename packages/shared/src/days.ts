@@ -1,7 +1,7 @@
 /** A calendar date, `YYYY-MM-DD`. It has no zone, so arithmetic on it is done in UTC. */
 export type Day = string;
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -1,5 +1,6 @@
 import type { Company, Membership } from "@nhip/shared/api/accounts";
 import { LIMITS } from "@nhip/shared/api/limits";
+import { DAY_MS } from "@nhip/shared/days";
 import { isAdmin, type Viewer, viewerOf } from "@nhip/shared/records/viewer";
 import { DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
 import type { Session } from "../db/driver";
@@ -9,8 +10,6 @@ import type { Transaction } from "../db/writer";
 import { forbidden, Refusal } from "../http/refusal";
 import type { Services } from "../services";
 import { digest, randomSecret } from "./secrets";
-
-export const DAY_MS = 86_400_000;
 
 /** A user with all that their rights depend on, as of `version`. */
 export interface Account {

@@ -1,11 +1,12 @@
 import type { LinkReply } from "@nhip/shared/api/accounts";
 import { LIMITS } from "@nhip/shared/api/limits";
+import { DAY_MS } from "@nhip/shared/days";
 import type { Session } from "../db/driver";
 import { findOnce, runOnce } from "../db/statement";
 import type { CodeRow } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import type { PublicCall } from "../http/route";
-import { type Account, administers, DAY_MS, loadAccount } from "./caller";
+import { type Account, administers, loadAccount } from "./caller";
 import { digest, randomSecret } from "./secrets";
 
 export function invalidCode(): Refusal {

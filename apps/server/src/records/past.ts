@@ -1,5 +1,6 @@
+import { DAY_MS } from "@nhip/shared/days";
 import { windowStart } from "@nhip/shared/tasks/window";
-import { allCompanies, DAY_MS } from "../accounts/caller";
+import { allCompanies } from "../accounts/caller";
 import type { Database } from "../db/database";
 import type { Session } from "../db/driver";
 import { recordsBy } from "../db/plans";

@@ -1,5 +1,6 @@
+import { DAY_MS } from "@nhip/shared/days";
 import { isManager } from "@nhip/shared/records/viewer";
-import { DAY_MS, requireRole } from "../accounts/caller";
+import { requireRole } from "../accounts/caller";
 import type { Session } from "../db/driver";
 import type { Call } from "../http/route";
 import { pageJson, type Position, positionOf } from "../records/list";
