@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useToday } from "../../state/clock";
 import { formatNearDay } from "../../ui/format";
+import { joinFacts } from "../../ui/joinFacts";
 import { AppText } from "../kit/AppText";
 import { Card } from "../kit/Card";
 import { Row } from "../kit/Layout";
@@ -24,7 +25,7 @@ export function TransactionCard({ entry }: { entry: Transaction }): ReactNode {
         </AppText>
       </Row>
       <AppText variant="small" tone="muted" numberOfLines={1}>
-        {[formatNearDay(entry.date, today), entry.note].filter(Boolean).join(" · ")}
+        {joinFacts(formatNearDay(entry.date, today), entry.note)}
       </AppText>
     </Card>
   );

@@ -10,6 +10,7 @@ import { people } from "../../state/people/records";
 import { common } from "../../strings/common";
 import { t as tPeople } from "../../strings/people";
 import { t } from "../../strings/peopleImport";
+import { joinFacts } from "../../ui/joinFacts";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Chip } from "../kit/Chip";
@@ -134,7 +135,7 @@ function ChoiceRow({ row, chosen$ }: { row: ImportRow; chosen$: Choice }): React
       <Column gap={0} grow>
         <AppText>{person.name}</AppText>
         <AppText variant="small" tone="muted">
-          {facts.filter(Boolean).join(" · ")}
+          {joinFacts(...facts)}
         </AppText>
       </Column>
     </Tap>

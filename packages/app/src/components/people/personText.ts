@@ -16,7 +16,7 @@ export function closenessText({ closeness }: Person): string {
 
 export function roleText({ title, organization, city, tags }: Person): string {
   const unbrokenCity = city?.replaceAll(" ", "\u00a0");
-  return [title ?? tags.join(", "), organization, unbrokenCity].filter(Boolean).join(" · ");
+  return joinFacts(title ?? tags.join(", "), organization, unbrokenCity);
 }
 
 /** An address book adds the trade to the name, as in "Chị Lan thuế". */

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { joinFacts } from "../../ui/joinFacts";
 import { AppText } from "../kit/AppText";
 import { Card } from "../kit/Card";
 import { Column, Row } from "../kit/Layout";
@@ -15,7 +16,7 @@ interface Props {
 }
 
 export function RecordCard({ title, facts = [], leading, trailing, onPress }: Props): ReactNode {
-  const line = facts.filter(Boolean).join(" · ");
+  const line = joinFacts(...facts);
   return (
     <Card onPress={onPress}>
       <Row gap={12}>

@@ -8,6 +8,7 @@ import { useMe } from "../../state/session";
 import { useNames } from "../../state/work/names";
 import { t } from "../../strings/report";
 import { t as panel } from "../../strings/reportPanel";
+import { joinFacts } from "../../ui/joinFacts";
 import { periodText } from "./wording";
 
 export interface NamedRow extends Counts, RowKey {
@@ -52,14 +53,12 @@ export function useNamedReport(shown: ScopedReport | undefined): NamedReport | u
 
   return {
     ...shown,
-    subject: [
+    subject: joinFacts(
       companiesText(scope.companyIds, companies),
       scope.projectId && projectText(scope.projectId),
       periodText(scope.period),
       scope.withEvents && t("withEvents"),
-    ]
-      .filter(Boolean)
-      .join(" · "),
+    ),
     companies: rankedByDelay(report.byCompany).map((row) => ({
       ...row,
       name: companiesText([row.companyId], companies),
