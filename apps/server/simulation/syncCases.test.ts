@@ -185,3 +185,30 @@ test("after the server is restored, a phone reloads and keeps its unsent edits",
   expect(await b.sync()).toBe(true);
   expect(await tasksOf(b).load()).toMatchObject([{ title: "Báo giá", description: "Unsent" }]);
 });
+
+test("offline skips, a day brought back and a new last day of one series all survive", async () => {
+  const repeat = { every: "week", weekdays: [], until: null, skipped: ["2027-01-11"] };
+  const meeting = { companyId, title: "Giao ban", calendarKind: "meeting", start: "2027-01-04" };
+  const { id } = await tasksOf(a).create({ ...meeting, assigneeId: lan.userId, repeat });
+  await a.sync();
+  await b.sync();
+  const edit = (phone, changes) => {
+    office.now += HOUR;
+    return tasksOf(phone).update(id, changes);
+  };
+  const skip = (phone, change) => {
+    const { repeat } = tasksOf(phone).get(id);
+    return edit(phone, { repeat: { ...repeat, skipped: change(repeat.skipped) } });
+  };
+  await skip(a, (days) => [...days, "2027-01-18"]);
+  await skip(b, (days) => [...days, "2027-01-25"]);
+  await skip(a, (days) => days.slice(1));
+  await edit(b, { repeat: { ...tasksOf(b).get(id).repeat, until: "2027-06-30" } });
+  for (const phone of [b, a, b]) await phone.sync();
+  for (const phone of [a, b]) {
+    expect(tasksOf(phone).get(id).repeat).toMatchObject({
+      until: "2027-06-30",
+      skipped: ["2027-01-18", "2027-01-25"],
+    });
+  }
+});

@@ -4,8 +4,9 @@ import { classFields, examSchema, familyMemberSchema } from "../family/records";
 import { transactionSchema } from "../money/records";
 import { PERSON_LIMITS } from "../people/records";
 import { placeSchema } from "../places/records";
+import { repeat } from "../records/repeat";
 import { NEED_STATUSES } from "../records/sales";
-import { CALENDAR_KINDS, repeat, TASK_STATUSES } from "../records/task";
+import { CALENDAR_KINDS, TASK_STATUSES } from "../records/task";
 import { when } from "../tasks/when";
 import type { Domain } from "./records";
 

@@ -49,6 +49,10 @@ export interface Description<F extends Shape, D extends keyof F, X extends Shape
   defaults?: (edit: Edit) => Pick<Values<F>, D>;
   /** What is worked out from the rest, and never sent. */
   derived?: X;
+  /** What only a patch holds: maps in which each key wins or loses by itself, for `settle` to apply. */
+  keyed?: Shape;
+  /** Puts a patch in the form in which it is sent and merged. */
+  prepare?: (changes: Partial<T>, record: T) => object;
   /** Fills the derived fields and keeps the others consistent, after every edit. */
   settle?: (record: T, before: T | undefined, edit: Edit, parent?: AnyRecord) => T;
   /** Fields that are set once, at creation. */
@@ -97,7 +101,7 @@ export function defineResource<
 >(
   description: Description<F, D, X, NoInfer<RecordFrom<F, X>>>,
 ): Resource<F, D, X, RecordFrom<F, X>> {
-  const { fields, derived, defaults, fixed = [], groupWide } = description;
+  const { fields, derived, keyed, defaults, fixed = [], groupWide } = description;
   const optional = Object.keys(defaults?.({ userId: "", stamp: "" }) ?? {});
   const entries = Object.entries(fields);
   const companyId = groupWide ? id.nullable() : id;
@@ -114,6 +118,7 @@ export function defineResource<
     patch: z
       .object({
         ...Object.fromEntries(entries.filter(([key]) => !fixed.includes(key))),
+        ...keyed,
         updatedAt: omissible(instant),
       })
       .partial(),

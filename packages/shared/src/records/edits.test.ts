@@ -5,7 +5,7 @@ import { applyChanges, checkChanges, checkDraft, newRecord, winningChanges } fro
 const stampOf = (second) => new Date(second * 1000).toISOString();
 const created = newRecord(
   "tasks",
-  { id: "t", companyId: "c", title: "T" },
+  { id: "t", companyId: "c", title: "T", repeat: { every: "day", skipped: [] } },
   { userId: "u", stamp: stampOf(0) },
 );
 
@@ -44,6 +44,8 @@ test("edits give the same task in any order of arrival", () => {
     fc.record({ title: fc.constantFrom("A", "B") }),
     fc.record({ status: fc.constantFrom("todo", "done", "cancelled"), important: fc.boolean() }),
     fc.record({ start: day, due: day }),
+    fc.record({ repeat: fc.record({ every: fc.constantFrom("day", "week"), until: day }) }),
+    fc.record({ skips: fc.dictionary(fc.constantFrom("2027-01-11", "2027-01-18"), fc.boolean()) }),
   );
   const orders = fc.array(changes, { minLength: 1, maxLength: 6 }).chain((list) => {
     const edits = list.map((each, index) => [each, stampOf(index + 1)]);

@@ -9,7 +9,10 @@ import {
   type ResourceName,
 } from "./resources";
 
-/** When each field was last written, in epoch milliseconds. A missing one dates from creation. */
+/**
+ * When each field, or `field.key` of a keyed one, was last written, in epoch milliseconds. A missing
+ * one dates from creation.
+ */
 export type Stamps = Record<string, number>;
 
 export function checkDraft<R extends ResourceName>(
@@ -66,10 +69,10 @@ export function withPartners<R extends ResourceName>(
   record: RecordOf<R> | AnyRecord,
   changes: ChangesOf<R>,
 ): ChangesOf<R> {
-  const whole = defined(changes);
-  // A new status without its moment takes the edit's stamp, not that of an earlier completion.
-  if (type === "tasks" && "status" in whole) whole.completedAt ??= null;
-  for (const group of resourceOf(type).together ?? []) {
+  const { prepare, together = [] } = resourceOf(type);
+  const given = defined(changes);
+  const whole = (prepare?.(given, record as AnyRecord) ?? given) as typeof given;
+  for (const group of together) {
     if (!group.some((field) => field in whole)) continue;
     for (const field of group) if (!(field in whole)) whole[field] = (record as AnyRecord)[field];
   }
@@ -91,7 +94,9 @@ export function applyChanges<R extends ResourceName>(
     ...withPartners(type, record, changes),
     updatedAt: isLatest ? edit.stamp : before.updatedAt,
   };
-  return settle(type, after, before, edit, parent) as RecordOf<R>;
+  const settled = settle(type, after, before, edit, parent);
+  for (const field in resourceOf(type).keyed) delete settled[field];
+  return settled as RecordOf<R>;
 }
 
 /** Last write wins, field by field: keeps the changes that no later edit has overtaken. */
@@ -104,13 +109,18 @@ export function winningChanges<R extends ResourceName>(
 ): { changes: ChangesOf<R>; stamps: Stamps } {
   const time = Date.parse(stamp);
   const created = Date.parse(record.createdAt);
-  const winners = Object.entries(withPartners(type, record, changes)).filter(
-    ([field]) => time >= (stamps[field] ?? created),
-  );
-  return {
-    changes: Object.fromEntries(winners) as ChangesOf<R>,
-    stamps: { ...stamps, ...Object.fromEntries(winners.map(([field]) => [field, time])) },
+  const newStamps = { ...stamps };
+  const wins = (name: string): boolean => {
+    const isLatest = time >= (stamps[name] ?? created);
+    if (isLatest) newStamps[name] = time;
+    return isLatest;
   };
+  const winners = Object.entries(withPartners(type, record, changes)).flatMap(([field, value]) => {
+    if (!resourceOf(type).keyed?.[field]) return wins(field) ? [[field, value]] : [];
+    const keys = Object.entries(value as object).filter(([key]) => wins(`${field}.${key}`));
+    return keys.length > 0 ? [[field, Object.fromEntries(keys)]] : [];
+  });
+  return { changes: Object.fromEntries(winners) as ChangesOf<R>, stamps: newStamps };
 }
 
 /** The fields of `values` that differ from the record: what a form should save. */

@@ -1,8 +1,17 @@
 import { z } from "zod";
 import { LIMITS } from "../api/limits";
 import { id, instant, optionalText, text } from "../fields";
-import { boundedDay, boundedInstant, endOf, startOf, when } from "../tasks/when";
+import { boundedInstant, endOf, startOf, when } from "../tasks/when";
 import { defineResource, type TypesOf } from "./define";
+import {
+  type Repeat,
+  repeat,
+  type Skips,
+  skips,
+  skipsBetween,
+  withoutSkipped,
+  withSkips,
+} from "./repeat";
 import { isManager, type Viewer } from "./viewer";
 
 export const TASK_STATUSES = ["todo", "doing", "done", "cancelled"] as const;
@@ -10,22 +19,24 @@ export const CALENDAR_KINDS = ["task", "work", "meeting", "trip"] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type CalendarKind = (typeof CALENDAR_KINDS)[number];
 
-export const MAX_SKIPPED_DAYS = 366;
+type SeriesChanges = { repeat?: Repeat | null; skips?: Skips };
 
-export const repeat = z.object({
-  every: z.enum(["day", "week", "month"]),
-  /** For weekly repeats, 1 (Monday) to 7. With none, the task's own weekday. */
-  weekdays: z.array(z.int().min(1).max(7)).max(7).default([]),
-  /** The last day on which an occurrence may fall. */
-  until: boundedDay.nullable().default(null),
-  /** Remembers "the 31st" while a monthly repeat passes through a shorter month. */
-  monthDay: z.int().min(1).max(31).optional(),
-  /** The first days of a meeting's or trip's occurrences that do not take place. */
-  skipped: z.array(boundedDay).max(MAX_SKIPPED_DAYS).optional(),
-  /** While a task is due on `to`, the tasks after it still count from `from`. */
-  postponed: z.object({ from: boundedDay, to: boundedDay }).optional(),
-});
-export type Repeat = z.output<typeof repeat>;
+/** A whole list of skipped days would undo the skips of others, so its changes go in its place. */
+function withSkipsApart(changes: SeriesChanges, stored: Repeat | null): SeriesChanges {
+  if (!changes.repeat?.skipped) return changes;
+  const days = skipsBetween(stored?.skipped, changes.repeat.skipped);
+  return {
+    ...changes,
+    repeat: withoutSkipped(changes.repeat),
+    ...(days && { skips: { ...days, ...changes.skips } }),
+  };
+}
+
+function settledRepeat({ repeat, skips }: SeriesChanges, stored?: Repeat | null): Repeat | null {
+  if (!repeat) return null;
+  const series = stored?.skipped ? { ...repeat, skipped: stored.skipped } : repeat;
+  return skips ? withSkips(series, skips) : series;
+}
 
 export function mayEditTask(viewer: Viewer, task: Record<string, unknown> | undefined): boolean {
   return (
@@ -66,8 +77,15 @@ export const tasks = defineResource({
     completedAt: null,
   }),
   derived: { assignedById: id, assignedAt: instant },
+  keyed: { skips },
+  prepare: (changes, task) => ({
+    ...withSkipsApart(changes, task.repeat),
+    // A new status without its moment takes the edit's stamp, not that of an earlier completion.
+    ...("status" in changes && { completedAt: changes.completedAt ?? null }),
+  }),
   settle: (task, before, edit) => ({
     ...task,
+    repeat: settledRepeat(task, before?.repeat),
     participantIds: [...new Set(task.participantIds)],
     completedAt: task.status === "done" ? (task.completedAt ?? edit.stamp) : null,
     ...(task.assigneeId !== before?.assigneeId && {
@@ -101,3 +119,4 @@ export const tasks = defineResource({
 });
 
 export type Task = TypesOf<typeof tasks>["record"];
+export type TaskChanges = Partial<Task> & SeriesChanges;

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { currentOccurrence } from "../work/placement";
 import { finalDay, nextDates, occurrences } from "./repeats";
 import { DEFAULT_TIME_ZONE as VN } from "./when";
 import { isInWindow } from "./window";
@@ -68,4 +69,10 @@ test("a meeting leaves the phone 90 days after its last occurrence", () => {
   const meeting = entry({ start: "2027-01-01" }, { every: "day", until: "2027-01-10" });
   expect(isInWindow(meeting, Date.parse("2027-04-10T12:00:00+07:00"), VN)).toBe(true);
   expect(isInWindow(meeting, Date.parse("2027-04-11T12:00:00+07:00"), VN)).toBe(false);
+});
+
+test("a weekly meeting that starts on none of its weekdays begins on the first of them", () => {
+  const meeting = entry({ start: "2027-01-04" }, { every: "week", weekdays: [3, 5] });
+  expect(days(meeting, "2027-01-01", "2027-01-10")).toEqual(["2027-01-06", "2027-01-08"]);
+  expect(currentOccurrence(meeting, "2027-01-04", VN).firstDay).toBe("2027-01-06");
 });

@@ -1,6 +1,7 @@
 import { v5 } from "uuid";
 import { addDays, addMonths, type Day, daysBetween, endOfMonth, weekdayOf } from "../days";
-import type { Repeat, Task } from "../records/task";
+import type { Repeat } from "../records/repeat";
+import type { Task } from "../records/task";
 import { isEvent, isOpen } from "./rules";
 import { dayIn, endOf, shiftDays, startOf, type When } from "./when";
 
@@ -18,8 +19,13 @@ function dayOfMonth(repeat: Repeat, anchor: Day): number {
   return anchor === endOfMonth(anchor) ? Math.max(own, repeat.monthDay ?? own) : own;
 }
 
-export function isSkipped(repeat: Repeat | null, day: Day): boolean {
-  return repeat?.skipped?.includes(day) ?? false;
+/** Whether a day is skipped, or is none of a weekly series' weekdays, as its start may be. */
+export function isLeftOut(repeat: Repeat | null, day: Day): boolean {
+  if (!repeat) return false;
+  const { every, weekdays, skipped } = repeat;
+  const isOtherWeekday =
+    every === "week" && weekdays.length > 0 && !weekdays.includes(weekdayOf(day));
+  return isOtherWeekday || (skipped?.includes(day) ?? false);
 }
 
 /** The first day after `after` in the series that begins on `anchor`, if the series lasts so long. */
@@ -36,7 +42,7 @@ export function nextRepeatDay(repeat: Repeat, anchor: Day, after: Day): Day | un
     day = inMonthOf(day) > after ? inMonthOf(day) : inMonthOf(addMonths(day, 1));
   }
   if (day > (repeat.until ?? "2999-12-31")) return undefined;
-  return isSkipped(repeat, day) ? nextRepeatDay(repeat, anchor, day) : day;
+  return isLeftOut(repeat, day) ? nextRepeatDay(repeat, anchor, day) : day;
 }
 
 /** The task's own dates, before any repeat. */
@@ -68,7 +74,7 @@ export function occurrences(task: Dated, from: Day, to: Day, timeZone: string): 
   const first = firstOccurrence(task, timeZone);
   if (!first || first.firstDay > to) return [];
   const repeat = recurrenceOf(task);
-  const found = first.lastDay >= from && !isSkipped(repeat, first.firstDay) ? [first] : [];
+  const found = first.lastDay >= from && !isLeftOut(repeat, first.firstDay) ? [first] : [];
   if (!repeat) return found;
   const tooEarly = addDays(from, -daysBetween(first.firstDay, first.lastDay) - 1);
   let day: Day | undefined = tooEarly > first.firstDay ? tooEarly : first.firstDay;

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
 import { check } from "../problems";
-import { blankTask, taskFormSchema } from "./form";
+import { blankTask, formChanges, taskFormSchema } from "./form";
 import { ME, ZONE } from "./testTask";
 
 const daily = { every: "day", weekdays: [], until: null };
@@ -24,6 +24,25 @@ it.each([
     "repeat",
     "The last day cannot be before the first",
   ],
+  [
+    {
+      calendarKind: "meeting",
+      start: "2027-01-04",
+      repeat: { every: "week", weekdays: [5], until: "2027-01-07" },
+    },
+    "repeat",
+    "The last day cannot be before the first",
+  ],
 ])("refuses %j", (fields, field, message) => {
   expect(checked(fields).problems).toEqual([{ field, message }]);
+});
+
+it("saves a series' rule and its skipped days apart, and each only if it changed", () => {
+  const skipped = ["2027-01-07", "2027-01-08"];
+  const opened = { ...blankTask(ME), repeat: { ...daily, skipped } };
+  const saving = (repeat) => formChanges(opened, { ...opened, repeat });
+  const ended = { ...daily, until: "2027-02-01" };
+  expect(saving({ ...ended, skipped })).toEqual({ repeat: ended });
+  expect(saving({ ...daily, skipped: ["2027-01-08"] })).toEqual({ skips: { "2027-01-07": false } });
+  expect(saving(null)).toEqual({ repeat: null });
 });

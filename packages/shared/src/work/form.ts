@@ -1,7 +1,10 @@
 import { z } from "zod";
+import { addDays } from "../days";
 import { problem } from "../problems";
-import { tasks, type Task } from "../records/task";
-import { firstOccurrence } from "../tasks/repeats";
+import { changedFields } from "../records/edits";
+import { skipsBetween, withoutSkipped } from "../records/repeat";
+import { tasks, type Task, type TaskChanges } from "../records/task";
+import { firstOccurrence, occurrences } from "../tasks/repeats";
 import { isEvent } from "../tasks/rules";
 
 const fields = z.object(tasks.fields).omit({ status: true, completedAt: true });
@@ -10,6 +13,16 @@ export type TypedTask = z.input<typeof fields>;
 
 export function formValuesOf(task: Task): TaskFormValues {
   return fields.parse(task);
+}
+
+/** What a form should save. It names no skipped day but those that the user changed. */
+export function formChanges(opened: TaskFormValues, saved: TaskFormValues): TaskChanges {
+  const withRule = (values: TaskFormValues): TaskFormValues => ({
+    ...values,
+    repeat: values.repeat && withoutSkipped(values.repeat),
+  });
+  const skips = saved.repeat && skipsBetween(opened.repeat?.skipped, saved.repeat.skipped);
+  return { ...changedFields(withRule(opened), withRule(saved)), ...(skips && { skips }) };
 }
 
 export function blankTask(userId: string): TaskFormValues {
@@ -49,8 +62,12 @@ function endsTooSoon(
   task: TaskFormValues,
   timeZone: string,
 ): ReturnType<NonNullable<typeof tasks.rule>> {
-  const until = task.repeat?.until;
-  if (!until || until >= (firstOccurrence(task, timeZone)?.firstDay ?? until)) return undefined;
+  const first = firstOccurrence(task, timeZone);
+  if (!task.repeat?.until || !first) return undefined;
+  const series = { ...task, status: "todo" as const, repeat: withoutSkipped(task.repeat) };
+  const weekLater = addDays(first.firstDay, 7);
+  const [begins] = occurrences(series, first.firstDay, weekLater, timeZone);
+  if (begins && begins.firstDay <= task.repeat.until) return undefined;
   const message = {
     en: "The last day cannot be before the first",
     vi: "Ngày kết thúc không được trước ngày đầu tiên",

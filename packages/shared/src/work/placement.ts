@@ -2,7 +2,7 @@ import { addDays, type Day, daysBetween, startOfWeek } from "../days";
 import type { Task } from "../records/task";
 import {
   firstOccurrence,
-  isSkipped,
+  isLeftOut,
   nextRepeatDay,
   type Occurrence,
   occurrences,
@@ -34,7 +34,7 @@ export function currentOccurrence(
   const first = firstOccurrence(task, timeZone);
   const repeat = recurrenceOf(task);
   if (!first || !repeat) return first;
-  if (first.lastDay >= today && !isSkipped(repeat, first.firstDay)) return first;
+  if (first.lastDay >= today && !isLeftOut(repeat, first.firstDay)) return first;
   const tooEarly = addDays(today, -daysBetween(first.firstDay, first.lastDay) - 1);
   const after = tooEarly > first.firstDay ? tooEarly : first.firstDay;
   const next = nextRepeatDay(repeat, first.firstDay, after);

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 import { finalDay, nextDates, occurrences } from "../tasks/repeats";
 import { currentOccurrence } from "./placement";
-import { postponeDays, postponedTo, skipping } from "./postpone";
+import { postponeDays, postponedTo } from "./postpone";
 import { testTask, ZONE } from "./testTask";
 
 it("offers days after today for late work, and after the deadline otherwise", () => {
@@ -55,8 +55,8 @@ it("never starts the next task after it is due", () => {
 
 it("skips single occurrences of a meeting, the first and the last too", () => {
   const series = repeating("week", { calendarKind: "meeting", start: "2027-01-04" }, "2027-02-01");
-  const without = (...days) => ({ ...series, repeat: days.reduce(skipping, series.repeat) });
-  const meeting = without("2027-01-04", "2027-01-18", "2027-02-01");
+  const skipped = ["2027-01-04", "2027-01-18", "2027-02-01"];
+  const meeting = { ...series, repeat: { ...series.repeat, skipped } };
   const days = occurrences(meeting, "2027-01-01", "2027-02-28", ZONE).map((one) => one.firstDay);
   expect(days).toEqual(["2027-01-11", "2027-01-25"]);
   expect(currentOccurrence(meeting, "2026-12-01", ZONE).firstDay).toBe("2027-01-11");

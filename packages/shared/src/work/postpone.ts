@@ -1,5 +1,5 @@
 import { addDays, type Day, daysBetween, startOfWeek } from "../days";
-import { MAX_SKIPPED_DAYS, type Repeat, type Task } from "../records/task";
+import type { Task } from "../records/task";
 import { firstOccurrence, scheduledDay } from "../tasks/repeats";
 import { dayIn, shiftDays, type When } from "../tasks/when";
 
@@ -36,10 +36,4 @@ export function postponedTo(
   if (!task.repeat || !own) return { due };
   const postponed = { from: scheduledDay(task.repeat, own), to: day };
   return { due, repeat: { ...task.repeat, postponed } };
-}
-
-/** A series without the occurrence that begins on `day`. */
-export function skipping(repeat: Repeat, day: Day): Repeat {
-  const skipped = [...new Set([...(repeat.skipped ?? []), day])].sort();
-  return { ...repeat, skipped: skipped.slice(-MAX_SKIPPED_DAYS) };
 }

@@ -1,7 +1,6 @@
-import { changedFields } from "@nhip/shared/records/edits";
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
-import { formValuesOf } from "@nhip/shared/work/form";
+import { formChanges, formValuesOf } from "@nhip/shared/work/form";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { EmptyState } from "../../components/kit/EmptyState";
@@ -35,7 +34,7 @@ function EditForm({ task }: { task: Task }): ReactNode {
       title={common("edit")}
       companyId={task.companyId}
       initial={initial}
-      onSave={(values) => companyRecords("tasks").update(task.id, changedFields(initial, values))}
+      onSave={(values) => companyRecords("tasks").update(task.id, formChanges(initial, values))}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { observable } from "@legendapp/state";
 import type { Day } from "@nhip/shared/days";
-import type { CalendarKind, Task } from "@nhip/shared/records/task";
+import type { CalendarKind, Task, TaskChanges } from "@nhip/shared/records/task";
 import { router } from "expo-router";
 import { showToast } from "../../services/toast";
 import { t } from "../../strings/work";
@@ -18,7 +18,7 @@ export function addTask(preset: { kind?: CalendarKind; day?: Day } = {}): void {
 }
 
 /** Also for a task that came from the server and is not on the phone. */
-export async function changeTask(id: string, changes: Partial<Task>): Promise<void> {
+export async function changeTask(id: string, changes: TaskChanges): Promise<void> {
   await adoptTask(id);
   await companyRecords("tasks").update(id, changes);
 }

@@ -1,7 +1,7 @@
+import { withSkips } from "@nhip/shared/records/repeat";
 import type { Task } from "@nhip/shared/records/task";
-import { isSkipped, recurrenceOf } from "@nhip/shared/tasks/repeats";
+import { isLeftOut, recurrenceOf } from "@nhip/shared/tasks/repeats";
 import { currentOccurrence } from "@nhip/shared/work/placement";
-import { skipping } from "@nhip/shared/work/postpone";
 import type { ReactNode } from "react";
 import { showToast } from "../../../services/toast";
 import { confirm } from "../../../state/confirm";
@@ -18,14 +18,15 @@ export function SkipChip({ task }: { task: Task }): ReactNode {
   const day = useShownOccurrence(task)?.firstDay;
   const series = recurrenceOf(task);
   if (!series || !day) return null;
-  const repeat = skipping(series, day);
+  const skips = { [day]: true };
+  const repeat = withSkips(series, skips);
   const left = currentOccurrence({ ...task, repeat }, today, timeZone);
-  if (!left || (left.lastDay >= today && isSkipped(repeat, left.firstDay))) return null;
+  if (!left || (left.lastDay >= today && isLeftOut(repeat, left.firstDay))) return null;
 
   const skip = async (): Promise<void> => {
     const title = t("skipTitle", { day: formatDay(day) });
     if (!(await confirm({ title, message: t("skipMessage"), confirmLabel: t("skip") }))) return;
-    await changeTask(task.id, { repeat });
+    await changeTask(task.id, { skips });
     showToast(t("skippedDay", { day: formatDay(day) }));
   };
   return <Chip icon="play-skip-forward-outline" label={t("skip")} onPress={skip} />;

@@ -1,5 +1,6 @@
 import type { Day } from "@nhip/shared/days";
-import type { Repeat, Task } from "@nhip/shared/records/task";
+import type { Repeat } from "@nhip/shared/records/repeat";
+import type { Task } from "@nhip/shared/records/task";
 import type { Names } from "../../../state/work/names";
 import { t as words } from "../../../strings/work";
 import { t } from "../../../strings/workTask";
