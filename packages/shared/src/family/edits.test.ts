@@ -2,11 +2,12 @@ import { v4 } from "uuid";
 import { expect, test } from "vitest";
 import { check } from "../problems";
 import { afterEdit, classEdit, classFormSchema, formOf } from "./classEdits";
-import { bellsAfter, gridEdit, readGrid } from "./periodGrid";
+import { lessonsOn } from "./lessons";
+import { bellsAfter, CELLS_PER_PART, gridEdit, readGrid } from "./periodGrid";
 import { moveBell, resizePeriods, USUAL_PERIODS } from "./periods";
 import { classSchema } from "./records";
 import { member, MONDAY, session, subjectsOn } from "./samples.fixture";
-import { copyToTerm, termAfter, termToFill } from "./terms";
+import { copyToTerm, termAfter, termsOf, termToFill } from "./terms";
 
 const an = member("An");
 const OPEN = { termStart: null, termEnd: null };
@@ -42,7 +43,7 @@ test("the grid writes only what changed, and keeps what it does not show", () =>
   expect(grid.subjects.filter(Boolean)).toEqual(["Toán", "Văn"]);
   expect(gridEdit(an, own, OPEN, grid, v4)).toEqual({ saved: [], removed: [] });
 
-  const subjects = grid.subjects.with(1, null).with(35, "Tin");
+  const subjects = grid.subjects.with(1, null).with(CELLS_PER_PART + 5, "Tin");
   const edit = gridEdit(an, own, OPEN, { ...grid, subjects, place: "Trường" }, v4);
   expect(edit.removed).toEqual([own[1].id]);
   expect(edit.saved).toMatchObject([
@@ -79,6 +80,41 @@ test("new bells leave the other terms' lessons and grids alone, and pass to the 
     const third = readGrid(after, classes, { termStart: "2027-09-05", termEnd: null });
     expect(third.periods).toEqual(grids[0].periods);
   }
+});
+
+test("new bells from the middle of a term leave its earlier weeks as they were", () => {
+  const term = { termStart: "2026-09-07", termEnd: "2027-05-31" };
+  const changes = [MONDAY, "2027-01-18"].map((date) => ({ date, movedTo: null }));
+  const own = [
+    session(an, "Văn", "07:00 07:45", { ...term, changes }),
+    session(an, "Sử", "12:00 12:30", term),
+  ];
+  const morning = moveBell(USUAL_PERIODS.morning, 0, "startTime", "07:30");
+  const unchanged = { ...readGrid(an, own, term), periodsFrom: "2027-01-11" };
+  expect(gridEdit(an, own, term, unchanged, v4)).toEqual({ saved: [], removed: [] });
+
+  const grid = { ...unchanged, periods: { ...USUAL_PERIODS, morning } };
+  const classes = afterEdit(own, gridEdit(an, own, term, grid, v4));
+  const startsOn = (date) =>
+    lessonsOn({ members: [an], classes }, date).map(({ startTime }) => startTime);
+  expect(["2026-12-28", MONDAY, "2027-01-11", "2027-01-18", "2027-06-07"].map(startsOn)).toEqual([
+    ["07:00", "12:00"],
+    ["12:00"],
+    ["07:30", "12:00"],
+    ["12:00"],
+    [],
+  ]);
+  const after = { ...an, bells: bellsAfter(an, own, term, grid) };
+  const grids = termsOf(classes).map((each) => readGrid(after, classes, each));
+  expect(grids.map(({ subjects, periods }) => [subjects[0], periods])).toEqual([
+    ["Văn", grid.periods],
+    ["Văn", USUAL_PERIODS],
+  ]);
+});
+
+test("the grid holds Sunday's lessons", () => {
+  const own = [session(an, "Giáo lý", "07:00 07:45", { weekday: 7 })];
+  expect(readGrid(an, own, OPEN).subjects.indexOf("Giáo lý")).toBe(30);
 });
 
 test("a copy starts the new term and ends the old one, so no lesson is doubled", () => {

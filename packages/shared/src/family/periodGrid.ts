@@ -1,7 +1,9 @@
 import { z } from "zod";
-import { text } from "../fields";
-import { type ClassEdit, withLiveChanges } from "./classEdits";
+import type { Day } from "../days";
+import { day, text } from "../fields";
+import { afterEdit, type ClassEdit, withLiveChanges } from "./classEdits";
 import type { TimeSpan } from "./clock";
+import { isInTerm } from "./lessons";
 import { type Part, PARTS, periodsOf } from "./periods";
 import {
   classFields,
@@ -12,11 +14,11 @@ import {
   periodsSchema,
   type Term,
   termInOrder,
+  WEEKDAYS,
 } from "./records";
-import { isSameTerm, isSchoolClass, termsOf } from "./terms";
+import { continueFrom, isSameTerm, isSchoolClass, termsOf } from "./terms";
 
-const SCHOOL_DAYS = [1, 2, 3, 4, 5, 6];
-export const CELLS_PER_PART = SCHOOL_DAYS.length * PERIODS_PER_PART;
+export const CELLS_PER_PART = WEEKDAYS.length * PERIODS_PER_PART;
 export const CELL_COUNT = PARTS.length * CELLS_PER_PART;
 
 /** Cells are numbered as a paper timetable is read: down each morning, then down each afternoon. */
@@ -30,7 +32,12 @@ export function cellAt(index: number): { part: Part; weekday: number; period: nu
 
 export const periodGridSchema = classFields
   .pick({ place: true, collector: true, termStart: true, termEnd: true })
-  .extend({ subjects: z.array(text(60).nullable()).length(CELL_COUNT), periods: periodsSchema })
+  .extend({
+    subjects: z.array(text(60).nullable()).length(CELL_COUNT),
+    periods: periodsSchema,
+    /** The day on which changed period times begin. With none, they hold for the whole term. */
+    periodsFrom: day.nullish(),
+  })
   .check(termInOrder);
 
 export type PeriodGrid = z.output<typeof periodGridSchema>;
@@ -53,6 +60,12 @@ function cellOf(session: ClassSession, periods: Periods): number {
       times.endTime === session.endTime
     );
   });
+}
+
+/** A class's new times, if it keeps to the bells. */
+function movedTimes(session: ClassSession, before: Periods, after: Periods): Partial<TimeSpan> {
+  const index = cellOf(session, before);
+  return index < 0 ? {} : { ...timesOf(after, index) };
 }
 
 function classesByCell(
@@ -91,8 +104,46 @@ export function readGrid(
   };
 }
 
-/** What the grid does not show is kept: teachers, changed lessons, one day's other collector. */
+/** The day on which new period times divide the term in two, if they do. */
+function dividingDay(
+  member: FamilyMember,
+  own: readonly ClassSession[],
+  term: Term,
+  { periods, periodsFrom, termStart }: PeriodGrid,
+): Day | undefined {
+  const hasLessons = own.some((session) => isSchoolClass(session) && isSameTerm(session, term));
+  const areNew = JSON.stringify(periods) !== JSON.stringify(periodsOf(member, term));
+  return hasLessons && areNew && periodsFrom && periodsFrom > (termStart ?? "")
+    ? periodsFrom
+    : undefined;
+}
+
+/** New period times from the middle of a term start a term of their own on that day. */
 export function gridEdit(
+  member: FamilyMember,
+  own: readonly ClassSession[],
+  term: Term,
+  grid: PeriodGrid,
+  newId: () => string,
+): ClassEdit {
+  const from = dividingDay(member, own, term, grid);
+  if (!from) return wholeTermEdit(member, own, term, grid, newId);
+  const periods = periodsOf(member, term);
+  const edit = wholeTermEdit(member, own, term, { ...grid, periods }, newId);
+  const running = afterEdit(own, edit).filter(
+    (each) => isSchoolClass(each) && each.termStart === grid.termStart && isInTerm(each, from),
+  );
+  const saved = continueFrom(
+    from,
+    running,
+    (each) => movedTimes(each, periods, grid.periods),
+    newId,
+  );
+  return { ...edit, saved: afterEdit(edit.saved, { saved, removed: [] }) };
+}
+
+/** What the grid does not show is kept: teachers, changed lessons, one day's other collector. */
+function wholeTermEdit(
   member: FamilyMember,
   own: readonly ClassSession[],
   term: Term,
@@ -127,14 +178,13 @@ export function gridEdit(
   const others = own
     .filter((session) => isSchoolClass(session) && !cells.includes(session))
     .filter((session) => session.termStart === term.termStart)
-    .map((session) => {
-      const index = cellOf(session, before.periods);
-      return withLiveChanges({
+    .map((session) =>
+      withLiveChanges({
         ...session,
-        ...(index >= 0 && timesOf(grid.periods, index)),
+        ...movedTimes(session, before.periods, grid.periods),
         ...(isSameTerm(session, term) && { termStart, termEnd }),
-      });
-    });
+      }),
+    );
 
   const isChanged = (session: ClassSession): boolean =>
     JSON.stringify(session) !== JSON.stringify(own.find(({ id }) => id === session.id));
@@ -154,7 +204,10 @@ export function bellsAfter(
   grid: PeriodGrid,
 ): FamilyMember["bells"] {
   const byStart = new Map(termsOf(own).map((each) => [each.termStart, periodsOf(member, each)]));
-  byStart.set(term.termStart, grid.periods).set(grid.termStart, grid.periods);
+  const from = dividingDay(member, own, term, grid);
+  const atStart = from ? periodsOf(member, term) : grid.periods;
+  byStart.set(term.termStart, atStart).set(grid.termStart, atStart);
+  if (from) byStart.set(from, grid.periods);
   return [...byStart]
     .map(([termStart, periods]) => ({ termStart, periods }))
     .sort((a, b) => (a.termStart ?? "").localeCompare(b.termStart ?? ""));

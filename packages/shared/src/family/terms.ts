@@ -60,16 +60,26 @@ export function copyToTerm(
       ? isSameTerm(session, from)
       : withExtra && !session.onlyOn && isInTerm(session, oldEnd),
   );
+  return { saved: continueFrom(termStart, originals, () => ({ termEnd }), newId), removed: [] };
+}
+
+/** Each class, ended before `termStart`, and its copy from that day on. */
+export function continueFrom(
+  termStart: Day,
+  originals: readonly ClassSession[],
+  changesOf: (original: ClassSession) => Partial<ClassSession>,
+  newId: () => string,
+): ClassSession[] {
+  const eve = addDays(termStart, -1);
   const groupIds = new Map(originals.map(({ groupId }) => [groupId, groupId && newId()]));
-  const saved = originals.flatMap((session) => [
+  return originals.flatMap((session) => [
     withLiveChanges(isInTerm(session, termStart) ? { ...session, termEnd: eve } : session),
     withLiveChanges({
       ...session,
       id: newId(),
       groupId: groupIds.get(session.groupId) ?? null,
       termStart,
-      termEnd,
+      ...changesOf(session),
     }),
   ]);
-  return { saved, removed: [] };
 }

@@ -32,7 +32,7 @@ School periods are tinted, extra classes have a dashed outline, and exams are so
 
 1. Tap **+**, then **Fill in school timetable**.
 2. Tap the subjects in the order of the paper one. **Next day** skips the rest of a day.
-3. Tap the times at the left to set the school's bells, once.
+3. Tap the times at the left to set the school's bells. If they change during the term, earlier weeks keep the old times.
 
 For an extra class choose **Add class**: it can take several days, every other week, or a single date.
 
@@ -53,7 +53,7 @@ Giờ chính khóa có nền nhạt, lớp học thêm có viền nét đứt, l
 
 1. Chạm **+**, chọn **Nhập thời khóa biểu**.
 2. Chạm lần lượt từng môn theo bản giấy. **Hôm sau** bỏ qua các tiết còn lại của ngày đó.
-3. Chạm cột giờ bên trái để chỉnh giờ vào học của trường, chỉ cần một lần.
+3. Chạm cột giờ bên trái để chỉnh giờ vào học của trường. Nếu trường đổi giờ giữa kỳ, các tuần trước vẫn giữ giờ cũ.
 
 Với lớp học thêm, chọn **Thêm lớp học**: có thể học nhiều buổi trong tuần, cách tuần hoặc chỉ một buổi.
 

@@ -1,3 +1,4 @@
+import { isInTerm } from "@nhip/shared/family/lessons";
 import type { Family } from "@nhip/shared/family/memberDay";
 import {
   bellsAfter,
@@ -20,6 +21,7 @@ import { subjectsFor, usual } from "../../components/family/forms/suggestions";
 import { TermFields } from "../../components/family/forms/TermFields";
 import { MemberRow } from "../../components/family/MemberRow";
 import { WithFamily } from "../../components/family/WithFamily";
+import { DateField } from "../../components/forms/DateField";
 import { firstMessage } from "../../components/forms/firstMessage";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useRecordForm } from "../../components/forms/useRecordForm";
@@ -88,7 +90,9 @@ function Fields({
   const own = family.classes.filter(({ memberId }) => memberId === member.id);
   const [term] = useState(linked ?? termToFill(own, today));
   const [showsTimes, setShowsTimes] = useState(false);
-  const form = useRecordForm(periodGridSchema, readGrid(member, own, term));
+  const saved = readGrid(member, own, term);
+  const periodsFrom = isInTerm(term, today) ? today : null;
+  const form = useRecordForm(periodGridSchema, { ...saved, periodsFrom });
   const { control } = form;
   const subjects = useController({ control, name: "subjects" }).field;
   const periods = useController({ control, name: "periods" }).field;
@@ -141,7 +145,17 @@ function Fields({
           periods={periods.value}
           onChange={periods.onChange}
           onClose={() => setShowsTimes(false)}
-        />
+        >
+          {saved.subjects.some(Boolean) && (
+            <DateField
+              optional
+              form={form}
+              name="periodsFrom"
+              label={formText("periodsFrom")}
+              hint={formText("periodsFromHint")}
+            />
+          )}
+        </PeriodTimesSheet>
       )}
       <PickupFields form={form} family={family} />
       <TermFields form={form} />

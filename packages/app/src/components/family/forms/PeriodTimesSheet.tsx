@@ -13,13 +13,15 @@ interface Props {
   periods: Periods;
   onChange: (periods: Periods) => void;
   onClose: () => void;
+  children: ReactNode;
 }
 
-export function PeriodTimesSheet({ periods, onChange, onClose }: Props): ReactNode {
+export function PeriodTimesSheet({ periods, onChange, onClose, children }: Props): ReactNode {
   const checked = check(periodsSchema, periods, currentLocale());
   const problems = checked.ok ? [] : checked.problems;
   return (
     <Sheet open title={formText("periodTimes")} onClose={onClose}>
+      {children}
       {PARTS.map((part) => (
         <PeriodTimes
           key={part}
