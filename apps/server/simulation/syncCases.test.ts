@@ -212,3 +212,29 @@ test("offline skips, a day brought back and a new last day of one series all sur
     });
   }
 });
+
+test("a clock set back while offline dates no edit before the last contact", async () => {
+  const id = await sharedTask();
+  office.now += 24 * HOUR;
+  await b.sync();
+  const lastContact = new Date(office.now).toISOString();
+  office.now += HOUR;
+  b.clockSkew = -1000 * HOUR;
+  await tasksOf(b).update(id, { status: "done" });
+  await b.launch();
+  await tasksOf(b).create({ companyId, title: "New" });
+  await b.sync();
+  expect(await tasksOf(b).load()).toContainEqual(
+    expect.objectContaining({ title: "New", createdAt: lastContact }),
+  );
+  expect(tasksOf(b).get(id).completedAt).toBe(lastContact);
+});
+
+test("deleting what someone else has deleted is no refusal", async () => {
+  const { id } = await tasksOf(b).create({ companyId, title: "Twice" });
+  await b.sync();
+  await office.ask(office.admin, "DELETE", `/tasks/${id}`);
+  await tasksOf(b).remove(id);
+  expect(await b.sync()).toBe(true);
+  expect([await tasksOf(b).load(), await b.store.refused.load()]).toEqual([[], []]);
+});

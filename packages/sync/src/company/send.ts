@@ -30,7 +30,10 @@ async function request(api: ApiClient, edit: Edit): Promise<Held | null> {
   const body = { ...edit.fields, updatedAt: edit.stamp };
   if (kind === "create") return api.post(`/${type}`, { ...body, id: recordId }, options);
   if (kind === "update") return api.patch(`/${type}/${recordId}`, body, options);
-  await api.delete(`/${type}/${recordId}`, options);
+  await api.delete(`/${type}/${recordId}`, options).catch((error: unknown) => {
+    // Gone already, which is what the user wanted.
+    if (!(error instanceof ApiError && error.code === "not_found")) throw error;
+  });
   return null;
 }
 

@@ -21,6 +21,8 @@ export class Standing {
   readonly changes = new Listeners();
   private readonly place: { table: string; id: string };
   private stored?: Stored;
+  /** The server's time at the last contact, in epoch milliseconds. */
+  heardAt = 0;
 
   constructor(
     private readonly disk: Disk,
@@ -51,16 +53,17 @@ export class Standing {
     return company?.timeZone ?? DEFAULT_TIME_ZONE;
   }
 
-  /** The time by the server's clock. */
+  /** The time by the server's clock. A device clock set back takes it no earlier than the last contact. */
   now(): number {
-    return this.disk.device.now() + (this.stored?.clockOffset ?? 0);
+    return Math.max(this.disk.device.now() + (this.stored?.clockOffset ?? 0), this.heardAt);
   }
 
   /** What to write for a reply that has just come; nothing, if it says nothing new. */
   changesFor({ now, ...profile }: Me): Change[] {
-    const clockOffset = Date.parse(now) - this.disk.device.now();
-    const isKnown =
-      isSame(profile, this.profile) && Math.abs(Date.parse(now) - this.now()) < CLOCK_TOLERANCE_MS;
+    this.heardAt = Date.parse(now);
+    const clockOffset = this.heardAt - this.disk.device.now();
+    const drift = Math.abs(clockOffset - (this.stored?.clockOffset ?? 0));
+    const isKnown = isSame(profile, this.profile) && drift < CLOCK_TOLERANCE_MS;
     return isKnown ? [] : [{ ...this.place, value: { profile, clockOffset } }];
   }
 }

@@ -36,6 +36,8 @@ export interface SyncReports {
 interface Times {
   syncedAt: number;
   prunedAt: number;
+  /** By the server's clock. */
+  heardAt: number;
 }
 
 const PRUNE_EVERY_MS = 86_400_000;
@@ -57,6 +59,7 @@ export class Syncer {
 
   async loadStatus(): Promise<void> {
     const times = await this.store.disk.get<Times>(this.place.table, this.place.id);
+    this.store.standing.heardAt ||= times?.heardAt ?? 0;
     this.reports.status$.set({ ...NEVER_SYNCED, lastSyncedAt: times?.syncedAt ?? null });
   }
 
@@ -108,14 +111,18 @@ export class Syncer {
   }
 
   private async finish(): Promise<void> {
-    const { disk } = this.store;
+    const { disk, standing } = this.store;
     const now = disk.device.now();
     const stored = await disk.get<Times>(this.place.table, this.place.id);
     const { prunedAt = now, syncedAt = 0 } = stored ?? {};
     const mustPrune = Math.abs(now - prunedAt) > PRUNE_EVERY_MS;
     if (mustPrune) await pruneTasks(this.store);
     if (mustPrune || Math.abs(now - syncedAt) > SAVE_TIME_EVERY_MS) {
-      const value: Times = { syncedAt: now, prunedAt: mustPrune ? now : prunedAt };
+      const value: Times = {
+        syncedAt: now,
+        prunedAt: mustPrune ? now : prunedAt,
+        heardAt: standing.heardAt,
+      };
       await disk.write([{ ...this.place, value }]);
     }
     this.report({ lastSyncedAt: now });
