@@ -12,7 +12,7 @@ import type { Transaction } from "../db/writer";
 import { publicRoute } from "../http/route";
 import { loadAccount } from "./caller";
 import { findUsableCode, invalidCode } from "./codes";
-import { forgetAttempts, limitGuess, requirePassword } from "./guesses";
+import { limitGuess, requirePassword, trustAddress } from "./guesses";
 import { setMembership } from "./memberships";
 import { hashPassword } from "./secrets";
 import { setPassword, startSession } from "./sessions";
@@ -86,9 +86,11 @@ export const acceptRoutes = [
           user?.id ?? (await createUser(tx, { name: name!, email, phone, locale, passwordHash }));
         if (code.userId) {
           await setPassword(tx, userId, passwordHash);
-          await forgetAttempts(tx, [user!.email, user!.phone]);
         } else {
           await join(tx, userId, code);
+        }
+        for (const login of user ? [user.email, user.phone] : [email, phone]) {
+          if (login) await trustAddress(tx, call, login);
         }
         return startSession(tx, userId, now);
       });

@@ -47,6 +47,46 @@ test("attempts are limited, and say nothing of who has an account", async () => 
   await signIn(SETUP.email);
 });
 
+/** Signs the admin in from an address, and gives the status. */
+async function signInFrom({ server }, address, password = PASSWORD) {
+  const anyone = clientOf((request) => server.fetch(request, { peerAddress: () => address }));
+  return (await anyone.send("POST", "/auth/sign-in", { login: SETUP.email, password })).status;
+}
+
+async function guessFrom(world, addressOf, count) {
+  const statuses = [];
+  for (let n = 0; n < count; n++) statuses.push(await signInFrom(world, addressOf(n), "wrong"));
+  return statuses.filter((status) => status === 401).length;
+}
+
+test("a stranger's guesses stop only the stranger, whose IPv6 network is one address", async () => {
+  const world = await startWorld();
+  expect(await guessFrom(world, () => "::ffff:203.0.113.9", 60)).toBe(10);
+  expect(await guessFrom(world, (n) => `2001:db8::${n + 1}`, 60)).toBe(10);
+  expect(await signInFrom(world, "::ffff:198.51.100.1")).toBe(200);
+  expect(await signInFrom(world, "203.0.113.9")).toBe(429);
+});
+
+test("guesses from many addresses are limited together, and spare the owner's own", async () => {
+  const world = await startWorld();
+  await signInFrom(world, "198.51.100.1");
+  world.clock.now += 30 * DAY;
+  expect(await guessFrom(world, (n) => `203.0.113.${n}`, 60)).toBe(50);
+  expect(await signInFrom(world, "198.51.100.2")).toBe(429);
+  expect(await signInFrom(world, "198.51.100.1")).toBe(200);
+  expect(await guessFrom(world, () => "198.51.100.1", 20)).toBe(10);
+});
+
+test("a reset link lifts the wait where it is used", async () => {
+  const world = await startWorld();
+  await guessFrom(world, () => "", 10);
+  await guessFrom(world, (n) => `203.0.113.${n}`, 50);
+  const memberId = await world.memberId(world.admin);
+  const { code } = await world.admin.post(`/members/${memberId}/reset-link`);
+  await world.anonymous.post("/auth/accept", { code, password: "a new password" });
+  expect(await signInFrom(world, "", "a new password")).toBe(200);
+});
+
 test("one address cannot try a password on every login", async () => {
   const { anonymous } = await startWorld();
   const guess = (index) =>

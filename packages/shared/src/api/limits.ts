@@ -17,6 +17,8 @@ export const LIMITS = {
   passwordMax: 200,
   requestsPerMinute: 6000,
   signInAttempts: 10,
+  signInAttemptsFromNewAddresses: 50,
+  knownAddressDays: 90,
   guessesPerAddress: 200,
   signInWindowMinutes: 15,
   invitationDays: 7,
