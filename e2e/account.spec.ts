@@ -1,5 +1,5 @@
 import { call, PASSWORD } from "./support/api";
-import { button, field, signIn, text } from "./support/app";
+import { button, field, fieldError, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { SETUP_CODE } from "./support/server";
 
@@ -20,7 +20,7 @@ test("set up a company, invite a colleague, and accept in another browser", asyn
   await field(page, "Email").fill("minh@example.com");
   await field(page, "Password").fill("short");
   await button(page, "Create company").click();
-  await expect(text(page, "Password: At least 8 characters")).toBeVisible();
+  await expect(fieldError(page, "Password: At least 8 characters")).toBeVisible();
   await field(page, "Password").fill(PASSWORD);
   await button(page, "Create company").click();
   await expect(home(page)).toBeVisible();

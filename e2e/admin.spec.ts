@@ -108,10 +108,9 @@ test("an admin adds a member company, and rewrites and restores a guide", async 
   await button(page, "Companies").click();
   await button(page, "Add member company").click();
   await field(page, "Name").fill("An Phát Lào");
-  await field(page, "Time zone").fill("Laos");
-  await button(page, "Save").click();
-  await expect(text(page, /^Time zone: Enter a time zone/)).toBeVisible();
-  await field(page, "Time zone").fill("Asia/Vientiane");
+  await button(page, "Time zone: Asia/Ho Chi Minh").click();
+  await page.getByRole("textbox", { name: "Search" }).fill("Laos");
+  await page.getByRole("checkbox", { name: /Vientiane/ }).click();
   await button(page, "Save").click();
   await expect(button(page, "An Phát Lào Asia/Vientiane")).toBeVisible();
   await button(page, "Back").click();

@@ -59,6 +59,13 @@ test("an assistant's name, style and photo are its own, and consent can be withd
   await expect(page.getByRole("dialog")).toBeVisible();
 });
 
+async function checkExamsInWords(consent) {
+  await button(consent, /^Exams/).click();
+  await expect(consent).not.toContainText(/[0-9a-f]{8}-[0-9a-f]{4}/);
+  await expect(consent).toContainText(/Member: \p{L}+/u);
+  await button(consent, "Back").click();
+}
+
 test.describe("with records of every kind", () => {
   test.use({ demo: true });
 
@@ -78,6 +85,7 @@ test.describe("with records of every kind", () => {
       await sendMessage(page, question);
       await expect(page.getByRole("dialog")).toBeVisible();
       expect(sent).toEqual([]);
+      if (domain === "family") await checkExamsInWords(page.getByRole("dialog"));
       await decide(page, "Allow");
       await expect(text(page, reply).first()).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { answer, button, field, signIn, swipe, text } from "./support/app";
+import { answer, button, field, reconnect, signIn, swipe, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 const MODULES = [
@@ -192,4 +192,41 @@ test("HTML and javascript: links in an article, a name or a phone number stay te
   await text(page, html).click();
   await expect(text(page, "javascript:alert(1)")).toBeVisible();
   await expect(page.locator("img, a")).toHaveCount(0);
+});
+
+test("staff search the whole handbook, see only their modules, and are told of removal", async ({
+  page,
+  admin,
+}) => {
+  const { companyId } = admin;
+  const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
+  for (const [section, title, bodyMarkdown] of [
+    ["company", "Giờ làm việc", "Từ 8 giờ"],
+    ["team", "Đi công trường", "Được tạm ứng 2 triệu"],
+    ["accounting", "Hoàn tạm ứng", "Trong 5 ngày"],
+  ])
+    await admin.post("/handbook-articles", { companyId, section, title, bodyMarkdown });
+  await signIn(page, lan.login);
+  await button(page, "Internal handbook").click();
+  await expect(text(page, "Giờ làm việc")).toBeVisible();
+  await expect(text(page, "Đi công trường")).toBeHidden();
+  await page.getByRole("textbox", { name: "Search" }).fill("tam ung");
+  await expect(text(page, /^(Đi công trường|Hoàn tạm ứng)$/)).toHaveCount(2);
+  await expect(text(page, "Giờ làm việc")).toBeHidden();
+
+  await button(page, "Home").click();
+  await expect(button(page, "Symbiosis")).toBeVisible();
+  await expect(button(page, "Opportunities")).toBeHidden();
+  await admin.post("/prospect-companies", { companyId, name: "Thép Việt", ownerId: lan.userId });
+  await reconnect(page);
+  await expect(button(page, "Opportunities")).toBeVisible();
+
+  const banner = text(page, /^You no longer belong to a company/);
+  await expect(banner).toBeHidden();
+  const { items } = await admin.get(`/members?companyId=${companyId}`);
+  await admin.delete(`/members/${items.find(({ userId }) => userId === lan.userId).id}`);
+  await reconnect(page);
+  await expect(banner).toBeVisible();
+  await expect(button(page, /^(Work|Opportunities|Internal handbook)$/)).toHaveCount(0);
+  await expect(button(page, "Family calendar")).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { button, field, signIn, text } from "./support/app";
+import { button, field, fieldError, signIn, text } from "./support/app";
 import { addMember, chip, saveForm, startAdding } from "./support/family";
 import { expect, test } from "./support/fixtures";
 
@@ -83,6 +83,16 @@ test("a 30-lesson week takes at most 50 taps, and is copied to a new term", asyn
   await swipeLeft(page);
   await expect(block(page, "Mon, 11 Jan · 07:15–11:30 · Chemistry, Maths")).toBeVisible();
   await expect(page.getByRole("dialog")).toBeHidden();
+
+  await page.clock.setSystemTime(new Date("2027-01-13T06:00+07:00"));
+  await page.goto("/family?page=timetable");
+  await startAdding(page, "Fill in school timetable");
+  await button(page, "Period times").click();
+  await field(page, "Morning, period 1 starts").fill("07:30");
+  await button(page, "Done").click();
+  await saveForm(page);
+  await expect(block(page, "Wed, 13 Jan · 07:30")).toBeVisible();
+  await expect(block(page, "Tue, 12 Jan · 07:15")).toBeVisible();
 });
 
 test("a bad class is explained and kept, and conflicts are warned of", async ({ page }) => {
@@ -92,7 +102,7 @@ test("a bad class is explained and kept, and conflicts are warned of", async ({ 
   await chip(page, "Mon").click();
   await field(page, "Ends").fill("17:00");
   await button(page, "Save").click();
-  await expect(page.getByText("Member: Choose who this is for")).toBeVisible();
+  await expect(fieldError(page, "Member: Choose who this is for")).toBeVisible();
   await expect(page.getByText("The end must be after the start")).toBeVisible();
   await expect(field(page, "Subject")).toHaveValue("Piano");
   await chip(page, "An").click();

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { answer, button, field, signIn, text } from "./support/app";
+import { answer, button, field, fieldError, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { addProject, figure, openPanel, times } from "./support/report";
 
@@ -33,7 +33,7 @@ test("the panel adds, renames and archives a project, and filters by assignee", 
   await button(await openPanel(page), "New project").click();
   await field(page, "Name").fill("kho");
   await button(page, "Save").click();
-  await expect(text(page, "Name: This name is already in use")).toBeVisible();
+  await expect(fieldError(page, "Name: This name is already in use")).toBeVisible();
   await field(page, "Name").fill("Xưởng");
   await button(page, "Save").click();
 
@@ -93,7 +93,7 @@ test("every figure opens the tasks that it counts, across the group", async ({ p
   await field(page, "From").fill("2020-03-01");
   await field(page, "To").fill("2020-02-01");
   await button(page, "Apply").click();
-  await expect(text(page, "To: The end cannot be before the start")).toBeVisible();
+  await expect(fieldError(page, "To: The end cannot be before the start")).toBeVisible();
   await field(page, "To").fill("2020-03-31");
   await button(page, "Apply").click();
   await expectToOpen(page, figure(page, /^Overdue from before 1/i), 1);

@@ -1,4 +1,4 @@
-import { answer, button, field, signIn, swipe, text } from "./support/app";
+import { answer, button, field, fieldError, reconnect, signIn, swipe, text } from "./support/app";
 import { PHONE } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { add, card, choice, day, openWork, saved, sheet, tasksOf } from "./support/work";
@@ -8,12 +8,12 @@ test("the form names each bad field and keeps what was typed", async ({ page, ad
   await openWork(page, admin);
   await button(page, "Add task").click();
   await button(page, "Save").click();
-  await expect(text(page, "Title: This is required")).toBeVisible();
+  await expect(fieldError(page, "Title: This is required")).toHaveText("This is required");
 
   await field(page, "Title").fill("x".repeat(201));
   await field(page, "Due").fill("0202-01-01");
-  await expect(text(page, "Title: At most 200 characters")).toBeVisible();
-  await expect(text(page, "Due: Enter a real date")).toBeVisible();
+  await expect(fieldError(page, "Title: At most 200 characters")).toBeVisible();
+  await expect(fieldError(page, "Due: Enter a real date")).toBeVisible();
   await expect(field(page, "Title")).toHaveValue("x".repeat(201));
 
   await field(page, "Title").fill("Nộp tờ khai");
@@ -21,7 +21,7 @@ test("the form names each bad field and keeps what was typed", async ({ page, ad
   await button(page, "More").click();
   await field(page, "Start").fill(day(2));
   await button(page, "Save").click();
-  await expect(text(page, "Due: The due date cannot be before the start")).toBeVisible();
+  await expect(fieldError(page, "Due: The due date cannot be before the start")).toBeVisible();
 
   await button(page, "Cancel").click();
   await answer(page, "Keep editing");
@@ -179,4 +179,41 @@ test("an edit sends only what changed, in the chosen company", async ({ page, ad
   await button(page, "Delete").click();
   await answer(page, "Delete");
   await expect(text(page, "No tasks yet")).toBeVisible();
+});
+
+test("tasks are moved together and reassigned, and a form notices a deleted project", async ({
+  page,
+  admin,
+}) => {
+  const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
+  const addProject = (name) => admin.post("/projects", { companyId: admin.companyId, name });
+  const [kept, dropped] = [await addProject("Cầu Đuống"), await addProject("Kho cũ")];
+  const tasks = await Promise.all(["Báo giá", "Hợp đồng", "Thuế"].map((one) => add(admin, one)));
+  await openWork(page, admin);
+  await card(page, "Báo giá").click({ delay: 700 });
+  await page.getByRole("checkbox", { name: /Hợp đồng/ }).click();
+  await button(page, "Move").click();
+  await choice(sheet(page), "Cầu Đuống").click();
+  await expect(text(page, "2 tasks changed")).toBeVisible();
+  for (const task of tasks.slice(0, 2))
+    await saved(admin, task).toMatchObject({ projectId: kept.id });
+
+  await card(page, "Thuế").click();
+  await button(page, "Reassign").click();
+  await choice(sheet(page), "Nguyễn Thị Lan").click();
+  await saved(admin, tasks[2]).toMatchObject({ assigneeId: lan.userId, projectId: null });
+  await expect(text(page, "Assigned by")).toBeVisible();
+
+  await button(page, "Edit").click();
+  await button(page, "Project: No project").click();
+  await choice(sheet(page), "Kho cũ").click();
+  await admin.delete(`/projects/${dropped.id}`);
+  await reconnect(page);
+  await expect(button(page, "Project: Kho cũ")).toBeHidden();
+  await button(page, "Save").click();
+  await expect(fieldError(page, "Project: This project no longer exists")).toBeVisible();
+  await button(page, "Project: Choose").click();
+  await choice(sheet(page), "Cầu Đuống").click();
+  await button(page, "Save").click();
+  await saved(admin, tasks[2]).toMatchObject({ projectId: kept.id });
 });

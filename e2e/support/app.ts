@@ -30,6 +30,11 @@ export function field(scope, label) {
   return scope.getByLabel(label, { exact: true }).filter({ visible: true });
 }
 
+/** A form's error, by its name for screen readers: `Label: message`. */
+export function fieldError(scope, name) {
+  return scope.getByRole("alert", { name, exact: true });
+}
+
 export async function answer(page, name) {
   await button(page.getByRole("alertdialog"), name).click();
 }
@@ -49,6 +54,12 @@ export async function usePreferences(page, preferences) {
     (value) => localStorage.setItem("nhip.preferences.v1", value),
     JSON.stringify(preferences),
   );
+}
+
+/** Makes the app sync without waiting for its timer. */
+export async function reconnect(page) {
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
 }
 
 /** Waits until the app could launch without a connection. */

@@ -1,6 +1,6 @@
 import { screenCode } from "@nhip/shared/api/guides";
 import { bundledGuide, bundledGuides } from "@nhip/shared/guides/index";
-import { type Locale, LOCALES } from "@nhip/shared/locale";
+import { LANGUAGE_NAMES, type Locale, LOCALES } from "@nhip/shared/locale";
 import { isSafeLink } from "@nhip/shared/markdown";
 import type { Context } from "hono";
 import { html, raw } from "hono/html";
@@ -10,8 +10,8 @@ import { guideIn, writtenGuides } from "../guides/store";
 import { requestedLocale, SAFE_HEADERS } from "../http/replies";
 
 const WORDS = {
-  en: { help: "Help", missing: "Guide not available", app: "Open Nhịp", other: "Tiếng Việt" },
-  vi: { help: "Hướng dẫn", missing: "Chưa có hướng dẫn", app: "Mở Nhịp", other: "English" },
+  en: { help: "Help", missing: "Guide not available", app: "Open Nhịp" },
+  vi: { help: "Hướng dẫn", missing: "Chưa có hướng dẫn", app: "Mở Nhịp" },
 };
 
 const STYLE = `
@@ -58,6 +58,7 @@ async function guidesIn(db: Session, locale: Locale, only?: string): Promise<[st
 export async function serveHelp(c: Context, db: Session): Promise<Response> {
   const locale = LOCALES.find((one) => one === c.req.query("locale")) ?? requestedLocale(c) ?? "en";
   const words = WORDS[locale];
+  const other = locale === "vi" ? "en" : "vi";
   const page = async (title: string, content: unknown, status: 200 | 404): Promise<Response> =>
     c.html(
       html`<!doctype html>
@@ -72,7 +73,7 @@ export async function serveHelp(c: Context, db: Session): Promise<Response> {
             <nav>
               <a href="/help?locale=${locale}">${words.help}</a>
               <a href="/">${words.app}</a>
-              <a href="?locale=${locale === "vi" ? "en" : "vi"}">${words.other}</a>
+              <a href="?locale=${other}">${LANGUAGE_NAMES[other]}</a>
             </nav>
             <main>${content}</main>
           </body>

@@ -1,6 +1,9 @@
 import type { IconName } from "../components/kit/Icon";
 
-/** Home's grid, in its default order. `company` modules need a membership, and `admin` that role. */
+/** A membership; prospects to read or the right to add them; or the admin's role. */
+type Need = "company" | "prospects" | "admin";
+
+/** Home's grid, in its default order. */
 export const MODULES = [
   { key: "work", icon: "checkbox-outline", href: "/work", needs: "company" },
   { key: "family", icon: "school-outline", href: "/family" },
@@ -9,7 +12,7 @@ export const MODULES = [
   { key: "events", icon: "gift-outline", href: "/events" },
   { key: "money", icon: "wallet-outline", href: "/money" },
   { key: "places", icon: "restaurant-outline", href: "/places" },
-  { key: "opportunities", icon: "trending-up-outline", href: "/opportunities", needs: "company" },
+  { key: "opportunities", icon: "trending-up-outline", href: "/opportunities", needs: "prospects" },
   { key: "symbiosis", icon: "swap-horizontal-outline", href: "/symbiosis", needs: "company" },
   { key: "scripts", icon: "chatbubbles-outline", href: "/scripts", needs: "company" },
   { key: "vehicles", icon: "car-outline", href: "/vehicles", needs: "company" },
@@ -19,7 +22,7 @@ export const MODULES = [
   { key: "directory", icon: "id-card-outline", href: "/directory", needs: "company" },
   { key: "admin", icon: "shield-checkmark-outline", href: "/admin", needs: "admin" },
   { key: "settings", icon: "settings-outline", href: "/settings" },
-] as const satisfies { key: string; icon: IconName; href: string; needs?: "company" | "admin" }[];
+] as const satisfies { key: string; icon: IconName; href: string; needs?: Need }[];
 
 export type Module = (typeof MODULES)[number];
 export type ModuleKey = Module["key"];

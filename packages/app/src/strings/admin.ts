@@ -68,7 +68,7 @@ export const t = defineStrings("admin", {
     companiesFooter:
       "Managers of the parent company see the work of every member company. A member company sees only its own.",
     timeZone: "Time zone",
-    timeZoneHint: "Such as Asia/Ho_Chi_Minh. It decides when a due date ends.",
+    timeZoneHint: "It decides when a due date ends.",
     guides: "Guides",
     guidesHint: "Your own text replaces the built-in guide, in the app and in the web help.",
     edited: "Edited",
@@ -166,7 +166,7 @@ export const t = defineStrings("admin", {
     companiesFooter:
       "Quản lý công ty mẹ xem được công việc của mọi công ty thành viên. Công ty thành viên chỉ xem được việc của mình.",
     timeZone: "Múi giờ",
-    timeZoneHint: "Ví dụ Asia/Ho_Chi_Minh. Múi giờ quyết định lúc nào một việc bị quá hạn.",
+    timeZoneHint: "Múi giờ quyết định lúc nào một việc bị quá hạn.",
     guides: "Hướng dẫn sử dụng",
     guidesHint: "Nội dung bạn viết sẽ thay cho hướng dẫn có sẵn, cả trong ứng dụng và trên web.",
     edited: "Đã sửa",

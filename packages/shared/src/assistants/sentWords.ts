@@ -1,10 +1,11 @@
 import type { Bilingual } from "../locale";
 
-/** The names of the fields that are sent, for the consent sheet. */
+/** Random ids, which say nothing to a reader. The consent sheet mentions them once. */
+export const UNSHOWN_FIELDS = ["id", "groupId"];
+
+/** The names of the other fields that are sent, for the consent sheet. */
 export const FIELD_WORDS: Record<string, Bilingual> = {
-  id: { en: "Code", vi: "Mã" },
-  memberId: { en: "Member’s code", vi: "Mã thành viên" },
-  groupId: { en: "Class’s code", vi: "Mã lớp" },
+  memberId: { en: "Member", vi: "Thành viên" },
   name: { en: "Name", vi: "Tên" },
   personName: { en: "Person", vi: "Của ai" },
   title: { en: "Title", vi: "Tiêu đề" },
@@ -21,6 +22,8 @@ export const FIELD_WORDS: Record<string, Bilingual> = {
   weekdays: { en: "Days of the week", vi: "Các ngày trong tuần" },
   until: { en: "Until", vi: "Đến" },
   monthDay: { en: "Day of the month", vi: "Ngày trong tháng" },
+  skipped: { en: "Skipped days", vi: "Các ngày nghỉ" },
+  postponed: { en: "Postponed", vi: "Dời hạn" },
   location: { en: "Location", vi: "Địa điểm" },
   project: { en: "Project", vi: "Dự án" },
   assignee: { en: "Assignee", vi: "Người làm" },

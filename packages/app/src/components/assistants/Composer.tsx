@@ -1,4 +1,5 @@
 import { QUESTION_LENGTH } from "@nhip/shared/assistants/records";
+import { LANGUAGE_NAMES } from "@nhip/shared/locale";
 import { type ReactNode, useEffect, useRef } from "react";
 import { TextInput, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
@@ -58,13 +59,13 @@ export function Composer({ draft, asking, placeholder, failure, onSend }: Props)
         />
         <Row gap={4}>
           <Tap
-            aria-label={t("speechLanguage", { language: t(draft.language) })}
+            aria-label={t("speechLanguage", { language: LANGUAGE_NAMES[draft.language] })}
             onPress={draft.switchLanguage}
             style={styles.language}
           >
             <Icon name="language" size={16} tone="muted" />
             <AppText variant="label" tone="muted">
-              {t(draft.language)}
+              {LANGUAGE_NAMES[draft.language]}
             </AppText>
           </Tap>
           <AppText role="status" variant="caption" tone="accent" grow numberOfLines={1}>

@@ -27,6 +27,7 @@ export function ConsentSheet({ outgoing, decide }: ConsentRequest): ReactNode {
       {opened ? (
         <ExactContents
           items={opened === "messages" ? [...messages, settings] : (records[opened] ?? [])}
+          members={records.members}
           onBack={() => setOpened(undefined)}
         />
       ) : (

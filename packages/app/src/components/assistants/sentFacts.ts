@@ -1,4 +1,4 @@
-import { CHOICE_WORDS, FIELD_WORDS } from "@nhip/shared/assistants/sentWords";
+import { CHOICE_WORDS, FIELD_WORDS, UNSHOWN_FIELDS } from "@nhip/shared/assistants/sentWords";
 import { currentLocale } from "../../state/preferences";
 import { formatDay, formatWeekday } from "../../ui/format";
 
@@ -19,10 +19,10 @@ function valueText(field: string, value: unknown): string {
   return (isChoice && CHOICE_WORDS[text]?.[currentLocale()]) || text;
 }
 
-/** Every filled field of something to be sent, in the user's words, with its own code last. */
+/** Every filled field of something to be sent, in the user's words. */
 export function sentFacts(item: object): [label: string, value: string][] {
   return Object.entries(item)
-    .sort(([a], [b]) => Number(/id$/i.test(a)) - Number(/id$/i.test(b)))
+    .filter(([field]) => !UNSHOWN_FIELDS.includes(field))
     .map(([field, value]): [string, string] => {
       const word = field === "title" && "name" in item ? "jobTitle" : field;
       return [FIELD_WORDS[word]?.[currentLocale()] ?? field, valueText(field, value)];

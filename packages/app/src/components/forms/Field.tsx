@@ -21,8 +21,8 @@ export function Field({ label, hint, error, children }: Props): ReactNode {
       </AppText>
       {children}
       {message ? (
-        <AppText role="alert" variant="small" tone="danger">
-          {label}: {message}
+        <AppText role="alert" aria-label={`${label}: ${message}`} variant="small" tone="danger">
+          {message}
         </AppText>
       ) : hint ? (
         <AppText variant="caption" tone="muted">

@@ -1,4 +1,5 @@
 import { useValue } from "@legendapp/state/react";
+import { LANGUAGE_OPTIONS } from "@nhip/shared/locale";
 import type { ReactNode } from "react";
 import {
   changePreferences,
@@ -25,11 +26,7 @@ export function DisplayGroup(): ReactNode {
       <ChoiceRow
         icon="language-outline"
         title={t("language")}
-        options={[
-          { value: "system", label: t("system") },
-          { value: "vi", label: "Tiếng Việt" },
-          { value: "en", label: "English" },
-        ]}
+        options={[{ value: "system", label: t("system") }, ...LANGUAGE_OPTIONS]}
         value={useValue(preferences$.language)}
         onChange={changeLanguage}
       />

@@ -3,7 +3,9 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import type { AdminProps } from "../../components/admin/forAdmins";
 import { Restricted } from "../../components/admin/Restricted";
+import { timeZoneOptions } from "../../components/admin/timeZones";
 import { FormScreen } from "../../components/forms/FormScreen";
+import { PickerField } from "../../components/forms/PickerField";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { useAdminCompanies } from "../../state/admin/company";
@@ -34,10 +36,10 @@ function Fields({ company, isNew }: AdminProps & { isNew: boolean }): ReactNode 
       }}
     >
       <TextField form={form} name="name" label={t("name")} />
-      <TextField
+      <PickerField
         form={form}
         name="timeZone"
-        kind="code"
+        options={timeZoneOptions(company.timeZone)}
         label={t("timeZone")}
         hint={t("timeZoneHint")}
       />

@@ -1,7 +1,7 @@
 import { guideForm, type GuideTexts } from "@nhip/shared/api/guideForm";
 import type { Guide } from "@nhip/shared/api/guides";
 import { bundledGuide } from "@nhip/shared/guides/index";
-import { type Locale, LOCALES } from "@nhip/shared/locale";
+import { LANGUAGE_OPTIONS, type Locale, LOCALES } from "@nhip/shared/locale";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -25,11 +25,6 @@ import { currentLocale } from "../../state/preferences";
 import { api, useViewer } from "../../state/session";
 import { t } from "../../strings/admin";
 import { common } from "../../strings/common";
-
-const LANGUAGES = [
-  { value: "vi", label: "Tiếng Việt" },
-  { value: "en", label: "English" },
-] as const;
 
 export function GuideForm(): ReactNode {
   const { code } = useLocalSearchParams<{ code?: string }>();
@@ -80,7 +75,7 @@ function Fields({ code = "", guides }: { code?: string; guides: Guide[] }): Reac
       {!code && <TextField form={form} name="code" kind="code" label={t("screenCode")} />}
       <Segmented
         label={t("language")}
-        options={LANGUAGES}
+        options={LANGUAGE_OPTIONS}
         value={language}
         onChange={setLanguage}
       />

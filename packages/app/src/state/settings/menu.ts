@@ -2,6 +2,7 @@ import { arrangeMenu, MENU_ID, menuDefinition, type MenuItem } from "@nhip/share
 import { type Module, MODULES } from "../modules";
 import { type LoadStatus, personalRecords, useFoundRecord } from "../records";
 import { useCompanies, useMe } from "../session";
+import { useHasProspects } from "./useHasProspects";
 
 export type MenuEntry = Module & MenuItem;
 
@@ -12,6 +13,7 @@ export function useMenu(): { entries: MenuEntry[]; status: LoadStatus; retry(): 
   const { record, status, retry } = useFoundRecord(menus, MENU_ID);
   const has = {
     company: useCompanies().length > 0,
+    prospects: useHasProspects(),
     admin: useMe().memberships.some(({ role }) => role === "admin"),
   };
   const modules = MODULES.filter((module) => !("needs" in module) || has[module.needs]);

@@ -1,0 +1,54 @@
+import { BackupError } from "@nhip/shared/backup/errors";
+import { decryptBackup, encryptBackup, readBackupFile } from "@nhip/shared/backup/file";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { backupCrypto } from "../../services/backupCrypto";
+import { files } from "../../services/files";
+import { preferences$ } from "../../state/preferences";
+import { ConfirmDialog } from "../shell/ConfirmDialog";
+import { BackupForm } from "./BackupForm";
+
+jest.mock("../../services/files", () => ({ files: { share: jest.fn() } }));
+// A real 64 MB takes most of a minute here. The limit itself is tested beside `encryptBackup`.
+jest.mock("@nhip/shared/backup/file", () => {
+  const file = jest.requireActual("@nhip/shared/backup/file");
+  return { ...file, encryptBackup: jest.fn(file.encryptBackup) };
+});
+
+const PASSWORD = "mật khẩu của tôi";
+const PATIENT = { timeout: 30_000 };
+
+async function createAndAnswer(answer) {
+  encryptBackup.mockRejectedValueOnce(new BackupError("tooLarge", "en", 64));
+  fireEvent.press(screen.getByLabelText("Create backup"));
+  await screen.findByText("With the photos of places, the file would be over 64 MB.", {}, PATIENT);
+  fireEvent.press(screen.getByLabelText(answer));
+}
+
+test("a backup too large for its photos is made without them, and only if the user agrees", async () => {
+  const records = {
+    places: [{ id: "place", name: "Phở Thìn", photoUris: ["photo"] }],
+    photos: [{ id: "photo", dataUri: "data:image/jpeg;base64," }],
+  };
+  preferences$.language.set("en");
+  render(
+    <>
+      <BackupForm store={() => ({ readAll: async () => records })} />
+      <ConfirmDialog />
+    </>,
+  );
+  for (const label of ["Backup password", "Type it again"])
+    fireEvent.changeText(screen.getByLabelText(label), PASSWORD);
+
+  await createAndAnswer("Cancel");
+  await screen.findByText("A backup file can be at most 64 MB.");
+  expect(files.share).not.toHaveBeenCalled();
+
+  await createAndAnswer("Leave photos out");
+  await screen.findByText(/nhip-backup-/, {}, PATIENT);
+  const file = readBackupFile(files.share.mock.calls[0][0].content, "en");
+  const contents = await decryptBackup(file, PASSWORD, { crypto: backupCrypto, locale: "en" });
+  expect(contents.records).toEqual({
+    places: [{ ...records.places[0], photoUris: [] }],
+    photos: [],
+  });
+});
