@@ -1,5 +1,5 @@
 import { call, PASSWORD, signInByApi } from "./support/api";
-import { answer, button, field, signIn, text } from "./support/app";
+import { answer, button, field, fieldError, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 const row = (page, name) => page.getByRole("button", { name });
@@ -24,7 +24,7 @@ test("the first admin invites from Home, and withdraws an invitation", async ({
   await signIn(page, admin.login);
   await button(page, "Invite a colleague").click();
   await invite(page, "Nguyễn Thị Lan", "12");
-  await expect(text(page, /^Email or phone: Enter an address/)).toBeVisible();
+  await expect(fieldError(page, /^Email or phone: Enter an address/)).toBeVisible();
   await page.getByRole("checkbox", { name: /^Manager/ }).click();
   await invite(page, "Nguyễn Thị Lan", "0912 345 678");
   await expect(page.getByRole("img", { name: "QR code of the link" })).toBeVisible();

@@ -1,4 +1,4 @@
-import { answer, button, field, reconnect, signIn, swipe, text } from "./support/app";
+import { answer, button, field, fieldError, reconnect, signIn, swipe, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
 const MODULES = [
@@ -68,7 +68,7 @@ for (const { path, resource, add, name, fields } of MODULES) {
     await page.goto(path);
     await button(page, add).last().click();
     await button(page, "Save").click();
-    await expect(text(page, `${name}: This is required`)).toBeVisible();
+    await expect(fieldError(page, `${name}: This is required`)).toBeVisible();
     for (const [label, value] of Object.entries({ [name]: "Đặng một", ...fields }))
       await field(page, label).fill(value);
     await button(page, "Save").click();
