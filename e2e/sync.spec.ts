@@ -1,6 +1,7 @@
 import { PASSWORD } from "./support/api";
 import { answer, button, field, signIn, text, waitForOfflineCopy } from "./support/app";
 import { expect, test } from "./support/fixtures";
+import { withStorage } from "./support/storage";
 
 test.use({ serviceWorkers: "allow" });
 
@@ -138,14 +139,10 @@ test("a slow call shows a spinner, then a toast after 15 seconds", async ({ page
 
 test("data saved by a newer version is refused by name", async ({ page, admin }) => {
   await signIn(page, admin.login);
-  await page.evaluate(async () => {
-    const done = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const rows = (await done(indexedDB.open("nhip")))
-      .transaction("rows", "readwrite")
-      .objectStore("rows");
-    await done(rows.put({ shelf: "device|", text: "999" }, "device|format"));
-  });
-  await page.reload();
+  await page.goto("/icon.svg");
+  await withStorage(page, (storage) =>
+    storage.write([{ table: "device", id: "format", value: 999 }]),
+  );
+  await page.goto("/");
   await expect(page.getByText("saved by a newer version of Nhịp")).toBeVisible();
 });

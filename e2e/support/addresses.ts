@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { expect } from "@playwright/test";
 import { addDays, deviceDay, eachDay } from "../../packages/shared/src/days";
 import { fallsOn } from "../../packages/shared/src/family/lessons";
+import { withStorage } from "./storage";
 
 const PAGES = {
   "/work": ["list", "work", "meeting", "trip"],
@@ -36,17 +37,10 @@ function routes() {
 /** One of the demo's personal records, once the app has stored them. */
 export async function personalRecord(page, kind) {
   const find = () =>
-    page.evaluate(async (table) => {
-      const result = (request) =>
-        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const db = await result(indexedDB.open("nhip"));
-      const rows = await result(db.transaction("rows").objectStore("rows").getAll());
-      db.close();
-      const row = rows.find(
-        ({ shelf }) => shelf.includes("personal") && shelf.includes(`/${table}|`),
-      );
-      return row && JSON.parse(row.text);
-    }, kind);
+    withStorage(page, async (storage, tables) => {
+      const table = tables.find((name) => name.includes("/personal/") && name.endsWith(`/${kind}`));
+      return table && (await storage.rows(table))[0]?.[2];
+    });
   await expect.poll(find).toBeDefined();
   return find();
 }

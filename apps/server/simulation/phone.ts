@@ -1,7 +1,7 @@
 import type { CompanyStore } from "@nhip/sync/company/companyStore";
 import { ONLY_TAB } from "@nhip/sync/device";
 import { Session } from "@nhip/sync/session/session";
-import { KeyValueStorage } from "@nhip/sync/storage/keyValueStorage";
+import { PagedStorage } from "@nhip/sync/storage/pagedStorage";
 import { MemoryKeyValues } from "@nhip/sync/testing/memoryKeyValues";
 import axios from "axios";
 import { ADDRESS, type Office, PASSWORD } from "./office";
@@ -72,7 +72,7 @@ export class Phone {
 
     this.session = new Session({
       device: {
-        storage: new KeyValueStorage(keyValues),
+        storage: new PagedStorage(keyValues),
         tabs: ONLY_TAB,
         newId: () => this.ids[this.ids.push(this.random.id()) - 1] as string,
         now: () => this.office.now + this.clockSkew,

@@ -1,5 +1,7 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createSearch } from "./search";
+import { foldedWords } from "./text";
 
 const search = createSearch((record) => [record.name]);
 const find = (names, query) =>
@@ -30,4 +32,19 @@ test("finds the same in one list whatever was typed before", () => {
   for (const query of ["b", "ba", "bao", "bao g", "bao", "ban", "g", "gia h", "giao"]) {
     expect(search(records, query)).toEqual(search([...records], query));
   }
+});
+
+test("finds what comparing folded words finds, as the server's search does", () => {
+  const unit = fc.constantFrom(..."aAdĐđệỆơ1 -.(\n\u0301\ufe0f李𠮷😀İ");
+  const [text, typed] = [12, 3].map((maxLength) => fc.string({ unit, maxLength }));
+  fc.assert(
+    fc.property(fc.array(text), typed, (names, query) => {
+      const matches = (name) =>
+        foldedWords(query).every((start) =>
+          foldedWords(name).some((word) => word.startsWith(start)),
+        );
+      expect(find(names, query).sort()).toEqual(names.filter(matches).sort());
+    }),
+    { seed: 3, numRuns: 2000 },
+  );
 });

@@ -1,49 +1,93 @@
 import { accentedWords, foldedWords } from "./text";
 
+/** The records that have the typed accents, and those that match only without them. */
+export type Ranked<T> = [exact: readonly T[], others: readonly T[]];
+
+export interface Search<T> {
+  (records: readonly T[], query: string): readonly T[];
+  ranked(records: readonly T[], query: string): Ranked<T>;
+}
+
+const ACCENTS = "[\\u0300-\\u036f]";
+const INSIDE_A_WORD = new RegExp(`(?<=(?!${ACCENTS})[\\p{L}\\p{N}\\p{M}]${ACCENTS}*)`, "uy");
+
+interface Typed {
+  query: string;
+  folded: string;
+  patterns: RegExp[];
+  /** Undefined if no accent was typed. */
+  accented?: string[];
+}
+
 /**
  * Makes a search over immutable records. Each typed word must start a word of the record, whatever
  * its case and accents. Records that have the typed accents come first; otherwise order is kept.
  */
 export function createSearch<T extends object>(
   textOf: (record: T) => (string | null | undefined)[],
-): (records: readonly T[], query: string) => readonly T[] {
-  const folded = memoizedWords((record: T) => foldedWords(textOf(record).join(" ")));
-  const accented = memoizedWords((record: T) => accentedWords(textOf(record).join(" ")));
-
+): Search<T> {
+  // The patterns step over accents, since folding every record would take ten times as long.
+  const decomposed = memoized((record: T) =>
+    textOf(record).join(" ").toLowerCase().normalize("NFD"),
+  );
+  const accented = memoized((record: T) => ` ${accentedWords(decomposed(record)).join(" ")}`);
   /** One more letter can only narrow what the last search of a list found. */
-  const latest = new WeakMap<readonly T[], { typed: string; matches: readonly T[] }>();
+  const latest = new WeakMap<readonly T[], { folded: string; matches: readonly T[] }>();
+  let typed = read("");
 
-  return (records, query) => {
-    const typed = foldedWords(query);
-    if (typed.length === 0) return records;
+  function ranked(records: readonly T[], query: string): Ranked<T> {
+    if (typed.query !== query) typed = read(query);
+    const { folded, patterns, accented: starts } = typed;
+    if (patterns.length === 0) return [records, []];
     const before = latest.get(records);
-    const candidates = before && typed.join().startsWith(before.typed) ? before.matches : records;
-    const matches = candidates.filter(hasWords(folded, typed));
-    latest.set(records, { typed: typed.join(), matches });
-    const typedAccents = accentedWords(query);
-    if (typedAccents.join() === typed.join()) return matches;
-    const isExact = hasWords(accented, typedAccents);
-    const exact: T[] = [];
-    const others: T[] = [];
-    for (const record of matches) (isExact(record) ? exact : others).push(record);
-    return exact.concat(others);
+    let matches = before && folded.startsWith(before.folded) ? before.matches : records;
+    for (const pattern of patterns) {
+      matches = matches.filter((record) => startsAWord(pattern, decomposed(record)));
+    }
+    latest.set(records, { folded, matches });
+    if (!starts) return [matches, []];
+    const [exact, others]: [T[], T[]] = [[], []];
+    for (const record of matches) {
+      const words = accented(record);
+      (starts.every((start) => words.includes(start)) ? exact : others).push(record);
+    }
+    return [exact, others];
+  }
+
+  function search(records: readonly T[], query: string): readonly T[] {
+    const [exact, others] = ranked(records, query);
+    return others.length > 0 ? exact.concat(others) : exact;
+  }
+  return Object.assign(search, { ranked });
+}
+
+function read(query: string): Typed {
+  const [words, accented] = [foldedWords(query), accentedWords(query)];
+  const patternOf = (word: string): string =>
+    Array.from(word, (letter) => (letter === "d" ? "[dđ]" : letter)).join(`${ACCENTS}*`);
+  return {
+    query,
+    folded: words.join(),
+    patterns: words.map((word) => new RegExp(patternOf(word), "g")),
+    accented: accented.join() === words.join() ? undefined : accented.map((word) => ` ${word}`),
   };
 }
 
-function hasWords<T>(wordsOf: (record: T) => string, words: string[]): (record: T) => boolean {
-  const starts = words.map((word) => ` ${word}`);
-  return (record) => {
-    const text = wordsOf(record);
-    for (const start of starts) if (!text.includes(start)) return false;
-    return true;
-  };
+function startsAWord(pattern: RegExp, text: string): boolean {
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    INSIDE_A_WORD.lastIndex = match.index;
+    if (!INSIDE_A_WORD.test(text)) return true;
+    pattern.lastIndex = match.index + 1;
+  }
+  return false;
 }
 
-function memoizedWords<T extends object>(split: (record: T) => string[]): (record: T) => string {
+function memoized<T extends object>(make: (record: T) => string): (record: T) => string {
   const cache = new WeakMap<T, string>();
   return (record) => {
-    let words = cache.get(record);
-    if (words === undefined) cache.set(record, (words = ` ${split(record).join(" ")}`));
-    return words;
+    let text = cache.get(record);
+    if (text === undefined) cache.set(record, (text = make(record)));
+    return text;
   };
 }

@@ -33,7 +33,9 @@ test("one edit re-renders one row", async () => {
 test("a failed read is reported, not shown as an empty list, and can be tried again", async () => {
   const keyValues = new MemoryKeyValues();
   const first = await tasksOn(keyValues);
-  await testDisk(keyValues).write([first.put({ id: "t", status: "done" })]);
+  await testDisk(keyValues).write([
+    first.put({ id: "t", status: "done", title: "x".repeat(2000) }),
+  ]);
   const tasks = await tasksOn(keyValues);
   keyValues.beforeRead = jest.fn().mockImplementationOnce(() => {
     throw new Error("I/O error");

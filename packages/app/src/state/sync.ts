@@ -11,7 +11,7 @@ export const refusedEdits = followedReadonly(
 );
 
 const onOutboxChange = followedSubscription(
-  (listener) => session.current?.company.outbox.changes.add(listener),
+  (listener) => session.current?.company.outbox.changes.add(() => listener()),
   session.switches.add,
 );
 

@@ -29,7 +29,7 @@ test("a month's totals count its first and last day, and no other month", () => 
 });
 
 test("the newest comes first, within a day too", () => {
-  expect(categories(ledgerOf(entries, "expense"))).toEqual(["Ăn tối", "Ăn sáng", "Điện"]);
+  expect(categories(ledgerOf(entries))).toEqual(["Ăn tối", "Ăn sáng", "Lương", "Điện"]);
 });
 
 test.each(["dien", "1500000", "1.500.000", "1,500,000"])(

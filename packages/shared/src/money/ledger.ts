@@ -1,15 +1,12 @@
 import { createSearch } from "../search";
 import { groupDigits } from "./format";
-import type { Transaction, TransactionKind } from "./records";
+import type { Transaction } from "./records";
 
-/** One kind, or both, newest first. */
-export function ledgerOf(
-  entries: readonly Transaction[],
-  kind: TransactionKind | "all",
-): Transaction[] {
-  return entries
-    .filter((entry) => kind === "all" || entry.kind === kind)
-    .sort((a, b) => descending(a.date, b.date) || descending(a.createdAt ?? "", b.createdAt ?? ""));
+/** Newest first. */
+export function ledgerOf(entries: readonly Transaction[]): Transaction[] {
+  return [...entries].sort(
+    (a, b) => descending(a.date, b.date) || descending(a.createdAt ?? "", b.createdAt ?? ""),
+  );
 }
 
 export const searchTransactions = createSearch(({ category, note, amountMinor }: Transaction) => [

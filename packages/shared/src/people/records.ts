@@ -57,11 +57,19 @@ export const persons = definePersonal({
   shelf: (one) => `${one.closeness}_${dueDay(one)?.slice(0, 7) ?? initialOf(one.name)}`,
 });
 
-function initialOf(name: string): string {
-  return fold(name).match(/^[a-z]/)?.[0] ?? "0";
+/** A letter, or "0" for any other start. */
+export function initialOf(name: string): string {
+  return fold(name.charAt(0)).match(/^[a-z]/)?.[0] ?? "0";
 }
 
-export function readShelf(shelf: string): { closeness: number; dueMonth: string | null } {
-  const [closeness, rest = ""] = shelf.split("_");
-  return { closeness: Number(closeness), dueMonth: rest.length > 1 ? rest : null };
+interface PersonShelf {
+  shelf: string;
+  dueMonth: string | null;
+  initial: string | null;
+}
+
+export function readShelf(shelf: string): PersonShelf {
+  const rest = shelf.slice(2);
+  const isMonth = rest.length > 1;
+  return { shelf, dueMonth: isMonth ? rest : null, initial: isMonth ? null : rest };
 }

@@ -1,6 +1,6 @@
 import { tzOffset } from "@date-fns/tz";
 import { z } from "zod";
-import { addDays, type Day } from "../days";
+import { addDays, type Day, DAY_MS } from "../days";
 import { day, instant } from "../fields";
 import { problem, REAL_DATE } from "../problems";
 
@@ -79,7 +79,8 @@ export function startOf(value: When, timeZone: string): number {
 
 /** The first millisecond after a plain date or an instant. */
 export function endOf(value: When, timeZone: string): number {
-  return isPlainDay(value) ? startOf(addDays(value, 1), timeZone) : Date.parse(value) + 1;
+  const time = Date.parse(value);
+  return isPlainDay(value) ? instantAt(time + DAY_MS, timeZone) : time + 1;
 }
 
 /** Moves by whole days. An instant keeps its time on the zone's clocks. */

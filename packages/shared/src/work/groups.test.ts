@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { countViews, todaysTasks } from "./groups";
+import { createBoard } from "./board";
+import { todaysTasks } from "./groups";
 import { groupOf, inListOrder, momentIn } from "./placement";
 import { ME, testTask, ZONE } from "./testTask";
 
@@ -59,7 +60,8 @@ it("counts unfinished work for each chip", () => {
     testTask({ assigneeId: "lan", assignedById: "lan" }),
     testTask({ status: "done", important: true }),
   ];
-  const counts = countViews(tasks, ME, at("15:00"));
+  const scope = { companyId: [tasks[0].companyId] };
+  const { counts } = createBoard()([tasks], { scope, userId: ME, moment: at("15:00") });
   expect(counts).toEqual({ mine: 1, assigned: 1, overdue: 1, important: 1 });
 });
 

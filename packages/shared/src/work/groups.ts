@@ -24,33 +24,6 @@ export function isInView(task: Task, view: TaskView, userId: string, moment: Mom
   }
 }
 
-/** How much unfinished work each view holds. */
-export function countViews(
-  tasks: readonly Task[],
-  userId: string,
-  moment: Moment,
-): Record<TaskView, number> {
-  const unfinished = tasks.filter((task) => groupOf(task, moment) !== "done");
-  const count = (view: TaskView): number =>
-    unfinished.filter((task) => isInView(task, view, userId, moment)).length;
-  return {
-    mine: count("mine"),
-    assigned: count("assigned"),
-    overdue: count("overdue"),
-    important: count("important"),
-  };
-}
-
-/** Each group keeps the order given. */
-export function groupTasks(tasks: readonly Task[], moment: Moment): Record<TaskGroup, Task[]> {
-  const groups = { overdue: [], today: [], week: [], later: [], undated: [], done: [] } as Record<
-    TaskGroup,
-    Task[]
-  >;
-  for (const task of tasks) groups[groupOf(task, moment)].push(task);
-  return groups;
-}
-
 /** The user's own work for today, each task by its company's clocks. */
 export function todaysTasks(
   tasks: readonly Task[],

@@ -1,4 +1,4 @@
-import { addDays, type Day, daysBetween, startOfWeek } from "../days";
+import { addDays, type Day, daysBetween, weekdayOf } from "../days";
 import type { Task } from "../records/task";
 import {
   firstOccurrence,
@@ -57,12 +57,8 @@ function placementOf(task: Task, { today, timeZone }: Moment): Placement {
   const known = placements.get(task);
   if (known?.today === today && known.timeZone === timeZone) return known;
   const late = isOpen(task) ? lateFrom(task, timeZone) : null;
-  const placement = {
-    today,
-    timeZone,
-    lateFrom: late ?? Infinity,
-    ...place(task, today, timeZone),
-  };
+  const { group, order } = place(task, today, timeZone);
+  const placement = { today, timeZone, group, order, lateFrom: late ?? Infinity };
   placements.set(task, placement);
   return placement;
 }
@@ -70,27 +66,27 @@ function placementOf(task: Task, { today, timeZone }: Moment): Placement {
 function place(task: Task, today: Day, timeZone: string): Pick<Placement, "group" | "order"> {
   if (!isOpen(task))
     return { group: "done", order: -Date.parse(task.completedAt ?? task.updatedAt) };
-  // By the second, so that the lines of one pasted list keep their order.
-  const undated = {
-    group: "undated",
-    order: -Math.floor(Date.parse(task.createdAt) / 1000),
-  } as const;
   const dates = currentOccurrence(task, today, timeZone);
-  if (!dates) return undated;
+  if (!dates) return undated(task);
   const { firstDay, lastDay, start, due } = dates;
   if (isEvent(task)) {
     const begins = startOf(start ?? due ?? firstDay, timeZone);
     if (lastDay < today) return { group: "done", order: -begins };
     return { group: groupOfDay(firstDay, today), order: begins };
   }
-  if (!due && firstDay < today) return undated;
+  if (!due && firstDay < today) return undated(task);
   const group = firstDay === today ? "today" : groupOfDay(lastDay, today);
   return { group, order: endOf(due ?? start ?? lastDay, timeZone) };
 }
 
+function undated({ createdAt }: Task): Pick<Placement, "group" | "order"> {
+  // By the second, so that the lines of one pasted list keep their order.
+  return { group: "undated", order: -Math.floor(Date.parse(createdAt) / 1000) };
+}
+
 function groupOfDay(day: Day, today: Day): TaskGroup {
   if (day <= today) return "today";
-  return daysBetween(startOfWeek(today), day) < 7 ? "week" : "later";
+  return weekdayOf(today) + daysBetween(today, day) <= 7 ? "week" : "later";
 }
 
 export function groupOf(task: Task, moment: Moment): TaskGroup {
@@ -98,19 +94,46 @@ export function groupOf(task: Task, moment: Moment): TaskGroup {
   return moment.now >= placement.lateFrom ? "overdue" : placement.group;
 }
 
-function isOlder(one: Task, other: Task): boolean {
-  return one.createdAt === other.createdAt ? one.id < other.id : one.createdAt < other.createdAt;
+/** The first millisecond at which the task is overdue, or infinity. */
+export function overdueFrom(task: Task, moment: Moment): number {
+  return placementOf(task, moment).lateFrom;
+}
+
+interface Ordered {
+  task: Task;
+  order: number;
+}
+
+function ordered(task: Task, moment: Moment): Ordered {
+  return { task, order: placementOf(task, moment).order };
+}
+
+function compare(a: Ordered, b: Ordered): number {
+  if (a.order !== b.order) return a.order - b.order;
+  const one = a.task;
+  const other = b.task;
+  if (one.important !== other.important) return one.important ? -1 : 1;
+  const isOlder =
+    one.createdAt === other.createdAt ? one.id < other.id : one.createdAt < other.createdAt;
+  return isOlder ? -1 : 1;
 }
 
 /** Soonest first; finished and undated work newest first. Among equals, important work leads. */
 export function inListOrder(tasks: readonly Task[], momentOf: (task: Task) => Moment): Task[] {
   return tasks
-    .map((task) => ({ task, order: placementOf(task, momentOf(task)).order }))
-    .sort(
-      (a, b) =>
-        a.order - b.order ||
-        Number(b.task.important) - Number(a.task.important) ||
-        (isOlder(a.task, b.task) ? -1 : 1),
-    )
+    .map((task) => ordered(task, momentOf(task)))
+    .sort(compare)
     .map(({ task }) => task);
+}
+
+/** Where a task belongs among tasks in list order. */
+export function placeInList(tasks: readonly Task[], task: Task, moment: Moment): number {
+  const placed = ordered(task, moment);
+  let [low, high] = [0, tasks.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (compare(ordered(tasks[middle] as Task, moment), placed) < 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

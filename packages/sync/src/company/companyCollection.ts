@@ -83,8 +83,10 @@ export class CompanyCollection<R extends ResourceName>
   }
 
   protected override present(id: string, stored?: RecordOf<R>): RecordOf<R> | undefined {
-    const edits = this.around.outbox.editsOf(id).filter((edit) => edit.type === this.type);
-    return withEdits<R>(stored, edits, this.around.userId);
+    const edits = this.around.outbox.editsOf(id);
+    if (edits.length === 0) return stored;
+    const own = edits.filter((edit) => edit.type === this.type);
+    return withEdits<R>(stored, own, this.around.userId);
   }
 
   /** An edit, with the record that it makes once that has passed the rules across fields. */

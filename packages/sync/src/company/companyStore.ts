@@ -89,6 +89,7 @@ export class CompanyStore {
       ...cursors.flat(),
       ...changes,
     ]);
+    if (left.length > 0) await this.disk.purge();
   }
 
   dismissRefused(ids: string[]): Promise<void> {

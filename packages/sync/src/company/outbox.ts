@@ -23,8 +23,8 @@ export class Outbox {
   }
 
   async load(): Promise<void> {
-    await this.disk.values<Edit>(this.table, undefined, (edits) =>
-      this.follow(edits.map((edit) => ({ id: edit.id, value: edit }))),
+    await this.disk.load<Edit>(this.table, undefined, (rows) =>
+      this.follow(rows.map(([, id, value]) => ({ id, value }))),
     );
   }
 

@@ -49,8 +49,10 @@ export class PersonalCollection<T extends Identified, Input>
     return this.removeMany([id]);
   }
 
-  removeMany(ids: readonly string[]): Promise<void> {
-    return this.editing(() => this.disk.write(ids.map((id) => this.erase(id))));
+  async removeMany(ids: readonly string[]): Promise<void> {
+    await this.editing(() => this.disk.write(ids.map((id) => this.erase(id))));
+    // What a user deletes should not linger in storage until later writes replace it.
+    this.disk.purge().catch(() => {});
   }
 
   moveTo(folder: string): void {

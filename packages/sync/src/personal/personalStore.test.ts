@@ -60,13 +60,13 @@ test("one bad record names its field and keeps the whole batch out", async () =>
 
 test("a shelf is read alone, and a record is found and moved from any shelf", async () => {
   const { keyValues, collection: first } = await launch();
-  await first.createMany(many(500));
+  await first.createMany(many(500, "x".repeat(1000)));
   const { collection } = await launch(keyValues);
   const read = [];
   keyValues.beforeRead = (keys) => read.push(...keys);
 
   expect(await collection.load("m7")).toHaveLength(5);
-  expect(read).toHaveLength(5);
+  expect(read.length).toBeLessThanOrEqual(2);
   await collection.update("n8", { month: "m7" });
   expect(collection.all("m7")).toHaveLength(6);
   expect(await (await launch(keyValues)).collection.load("m8")).toHaveLength(4);
@@ -80,6 +80,15 @@ test("an edit changes one record's identity, and only its own shelf's array", as
   await collection.update("n1", { text: "new" });
   expect(collection.all().filter((note) => !all.includes(note))).toEqual([collection.get("n1")]);
   expect(collection.all("m2")).toBe(other);
+});
+
+test("a deleted record leaves no trace in storage", async () => {
+  const { keyValues, collection } = await launch();
+  await collection.createMany(many(300));
+  await collection.update("n1", { text: "secret" });
+  await collection.remove("n1");
+  expect(await collection.load()).toHaveLength(299);
+  expect([...keyValues.entries.values()].join()).not.toContain("secret");
 });
 
 test("two edits at once both count", async () => {
@@ -102,9 +111,9 @@ test("a restore replaces everything with progress, and can be undone after a res
   const { keyValues, store, collection } = await launch();
   await collection.create({ id: "mine", month: "m", text: "before" });
   const onProgress = vi.fn();
-  await store.replaceAll([notes], { notes: many(1000) }, onProgress);
+  await store.replaceAll([notes], { notes: many(2000) }, onProgress);
   expect(onProgress.mock.calls.flat()).toEqual([0, 0.5, 1]);
-  expect(await collection.load()).toHaveLength(1000);
+  expect(await collection.load()).toHaveLength(2000);
 
   const again = await launch(keyValues);
   expect(again.store.canUndoReplace()).toBe(true);
@@ -116,7 +125,7 @@ test("a restore replaces everything with progress, and can be undone after a res
 
 test("a restore that is killed at any key leaves the old records or the new, never a mix", async () => {
   const outcomes = new Set();
-  for (let limit = 0; limit < 16; limit++) {
+  for (let limit = 0; limit < 60; limit++) {
     const { keyValues, store, collection } = await launch();
     await collection.createMany(many(2, "old"));
     let keys = limit;

@@ -1,7 +1,7 @@
 import type { PersonalDefinition, PersonalDraft } from "@nhip/shared/personal/define";
 import { obtain } from "../maps";
 import type { Collection, Identified } from "../records/collection";
-import type { Disk } from "../storage/disk";
+import type { Change, Disk } from "../storage/disk";
 import { PERSONAL_LOCK, PersonalCollection } from "./personalCollection";
 
 /** Records by the name of their definition. */
@@ -16,7 +16,7 @@ interface Generations {
 const FIRST: Generations = { current: 0, previous: null };
 /** One in use, one to undo to, and one to write the next restore into. */
 const SLOTS = [0, 1, 2];
-const RECORDS_PER_WRITE = 500;
+const RECORDS_PER_WRITE = 1000;
 
 /** One user's personal records. A restore writes a new generation of them and flips one pointer. */
 export class PersonalStore {
@@ -67,15 +67,10 @@ export class PersonalStore {
     return this.disk.exclusively(PERSONAL_LOCK, async () => {
       const { current, previous } = this.generations;
       const next = SLOTS.find((slot) => slot !== current && slot !== previous) as number;
-      const changes = definitions.flatMap(({ name, shelf }) =>
-        (data[name] ?? []).map((record) => ({
-          table: this.folder(next) + name,
-          id: record.id,
-          shelf: shelf?.(record),
-          value: record,
-        })),
+      const changes = definitions.flatMap((one) =>
+        changesByShelf(this.folder(next), one, data[one.name] ?? []),
       );
-      await this.disk.drop(this.folder(next));
+      await this.disk.purge(this.folder(next));
       for (let done = 0; done < changes.length; done += RECORDS_PER_WRITE) {
         onProgress?.(done / changes.length);
         await this.disk.write(changes.slice(done, done + RECORDS_PER_WRITE));
@@ -83,7 +78,7 @@ export class PersonalStore {
       await this.point({ current: next, previous: current });
       onProgress?.(1);
       // Only frees space; a slot is emptied again before it is used.
-      if (previous !== null) await this.disk.drop(this.folder(previous)).catch(() => {});
+      if (previous !== null) await this.disk.purge(this.folder(previous)).catch(() => {});
     });
   }
 
@@ -111,4 +106,18 @@ export class PersonalStore {
   private folder(generation = this.generations.current): string {
     return `${this.pointerTable}/${generation}/`;
   }
+}
+
+/** A shelf's records come together, so that each page is written once. */
+function changesByShelf(
+  folder: string,
+  { name, shelf: shelfOf }: PersonalDefinition,
+  records: readonly Identified[],
+): Change[] {
+  const byShelf = new Map<string | undefined, Change[]>();
+  for (const value of records) {
+    const shelf = shelfOf?.(value);
+    obtain(byShelf, shelf, () => []).push({ table: folder + name, id: value.id, shelf, value });
+  }
+  return [...byShelf.values()].flat();
 }

@@ -2,6 +2,9 @@ export interface Identified {
   id: string;
 }
 
+/** "load" means that more is in memory, and no record has changed. */
+export type Listener = (cause: "load" | void) => void;
+
 /** Records are immutable: an unchanged one keeps its identity, and so does an unchanged array. */
 export interface ReadonlyCollection<T extends Identified> {
   /** From memory. `find` also looks on the disk. */
@@ -14,9 +17,9 @@ export interface ReadonlyCollection<T extends Identified> {
   /** Reads a shelf, or everything, once; memory then follows every change. Returns `all(shelf)`. */
   load(shelf?: string): Promise<readonly T[]>;
   isLoaded(shelf?: string): boolean;
-  /** The shelves that hold a record, in ascending order. */
-  shelves(): Promise<string[]>;
-  subscribe(listener: () => void): () => void;
+  /** In ascending order. One whose last record has just left may still be among them. */
+  shelves(): Promise<readonly string[]>;
+  subscribe(listener: Listener): () => void;
 }
 
 /** Each edit is validated, resolves once it is on disk, and else rejects with a readable message. */

@@ -1,12 +1,12 @@
-import type { Collection, Identified, ReadonlyCollection } from "./collection";
+import type { Collection, Identified, Listener, ReadonlyCollection } from "./collection";
 
-type Subscribe = (listener: () => void) => () => void;
+type Subscribe = (listener: Listener) => () => void;
 
 const NONE: readonly never[] = [];
 
 /** A subscription that moves to each new source, and reports the move as a change. */
 export function followedSubscription(
-  subscribe: (listener: () => void) => (() => void) | undefined,
+  subscribe: (listener: Listener) => (() => void) | undefined,
   onSwitch: Subscribe,
 ): Subscribe {
   return (listener) => {

@@ -1,6 +1,7 @@
 import { Listeners } from "../listeners";
 import { obtain } from "../maps";
 import type { Change, Disk } from "../storage/disk";
+import type { Row } from "../storage/storage";
 import type { Identified, ReadonlyCollection } from "./collection";
 
 /** A shelf's name, or `undefined` for the whole table. */
@@ -11,10 +12,12 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
   /** `undefined` marks an id that is known to have no record. */
   private readonly stored = new Map<string, T | undefined>();
   private readonly shown = new Map<string, T>();
+  private readonly shelved = new Map<string, Map<string, T>>();
   private readonly lists = new Map<Part, readonly T[]>();
   private readonly loads = new Map<Part, Promise<unknown>>();
   private readonly loaded = new Set<Part>();
-  private readonly listeners = new Listeners();
+  private readonly listeners = new Listeners<"load" | void>();
+  private shelfNames?: Promise<readonly string[]>;
   private unwatch: () => void;
 
   constructor(
@@ -41,10 +44,8 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
   }
 
   all(shelf?: string): readonly T[] {
-    return obtain(this.lists, shelf, () => {
-      const records = [...this.shown.values()];
-      return shelf === undefined ? records : records.filter((one) => this.shelfOf(one) === shelf);
-    });
+    const records = shelf === undefined ? this.shown : this.onShelf(shelf);
+    return obtain(this.lists, shelf, () => Array.from(records.values()));
   }
 
   async load(shelf?: string): Promise<readonly T[]> {
@@ -56,8 +57,10 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
     return this.loaded.has(undefined) || this.loaded.has(shelf);
   }
 
-  async shelves(): Promise<string[]> {
-    return (await this.disk.shelves(this.name)).sort();
+  shelves(): Promise<readonly string[]> {
+    this.shelfNames ??= this.disk.shelves(this.name).then((names) => names.sort());
+    this.shelfNames.catch(() => (this.shelfNames = undefined));
+    return this.shelfNames;
   }
 
   /** Straight from the disk, without unsent edits and without keeping them in memory. */
@@ -87,18 +90,7 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
   /** Works out again what is shown for these ids. */
   protected refresh(ids: Iterable<string>, mustNotify = false): void {
     let changed = false;
-    for (const id of ids) {
-      const before = this.shown.get(id);
-      const after = this.present(id, this.stored.get(id));
-      if (isSame(before, after)) continue;
-      changed = true;
-      if (after) this.shown.set(id, after);
-      else this.shown.delete(id);
-      if (this.lists.size === 0) continue;
-      this.lists.delete(undefined);
-      if (before) this.lists.delete(this.shelfOf(before));
-      if (after) this.lists.delete(this.shelfOf(after));
-    }
+    for (const id of ids) changed = this.show(id) || changed;
     if (changed || mustNotify) this.listeners.emit();
   }
 
@@ -106,28 +98,55 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
   protected switchTo(name: string): void {
     this.unwatch();
     this.name = name;
+    this.shelfNames = undefined;
     this.unwatch = this.watch();
-    for (const held of [this.stored, this.shown, this.lists, this.loaded]) held.clear();
+    for (const held of [this.stored, this.shown, this.shelved, this.lists, this.loaded])
+      held.clear();
     this.listeners.emit();
+  }
+
+  /** Whether what is shown changed. A stored record's shelf is passed if it is known. */
+  private show(id: string, storedShelf?: string): boolean {
+    const before = this.shown.get(id);
+    const stored = this.stored.get(id);
+    const after = this.present(id, stored);
+    if (isSame(before, after)) return false;
+    const from = before && this.shelfOf(before);
+    const to = after && ((after === stored ? storedShelf : undefined) ?? this.shelfOf(after));
+    if (from !== undefined && from !== to) this.onShelf(from).delete(id);
+    if (after) {
+      this.shown.set(id, after);
+      this.onShelf(to as string).set(id, after);
+    } else this.shown.delete(id);
+    this.lists.delete(undefined);
+    this.lists.delete(from);
+    this.lists.delete(to);
+    return true;
+  }
+
+  private onShelf(shelf: string): Map<string, T> {
+    return obtain(this.shelved, shelf, newMap<T>);
   }
 
   private async read(shelf: Part): Promise<void> {
     const { name } = this;
-    const receive = (records: T[]): void => {
+    const receive = (rows: Row<T>[]): void => {
       if (name !== this.name) return;
-      const fresh = records.filter(({ id }) => !this.stored.has(id));
-      for (const record of fresh) this.stored.set(record.id, record);
+      for (const row of rows) {
+        const id = row[1];
+        if (this.stored.has(id)) continue;
+        this.stored.set(id, row[2]);
+        this.show(id, row[0]);
+      }
       this.loaded.add(shelf);
-      this.refresh(
-        fresh.map(({ id }) => id),
-        true,
-      );
+      this.listeners.emit("load");
     };
-    await this.disk.values(name, shelf, receive).finally(() => this.loads.delete(shelf));
+    await this.disk.load(name, shelf, receive).finally(() => this.loads.delete(shelf));
   }
 
   private watch(): () => void {
     return this.disk.watch<T>(this.name, (changes) => {
+      this.shelfNames = undefined;
       const isNews = changes.some(({ id }) => !this.isKnown(id));
       for (const { id, value } of changes) this.stored.set(id, value ?? undefined);
       this.refresh(
@@ -136,6 +155,10 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
       );
     });
   }
+}
+
+function newMap<T>(): Map<string, T> {
+  return new Map();
 }
 
 export function isSame(one: unknown, other: unknown): boolean {

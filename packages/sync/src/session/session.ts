@@ -135,8 +135,8 @@ export class Session {
     await syncer.api.delete("/me");
     await this.leave(credential.address);
     this.state$.hasExpired.set(false);
-    await exchangeLock(company, () => this.disk.drop(`${userId}/`));
     await this.knownUsers.forget(userId);
+    await exchangeLock(company, () => this.disk.purge(`${userId}/`));
     this.accounts.delete(userId);
   }
 

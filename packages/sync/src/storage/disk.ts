@@ -3,7 +3,7 @@ import { LocalError } from "../errors";
 import { Listeners } from "../listeners";
 import { obtain } from "../maps";
 import { createQueue, type Queue } from "../queue";
-import type { Place, Write } from "./storage";
+import type { Place, Row, Write } from "./storage";
 
 export type Change<T = unknown> = Write<T>;
 
@@ -22,17 +22,23 @@ export class Disk {
 
   async get<T>(table: string, id: string): Promise<T | undefined> {
     const [value] = await this.reading(() => this.device.storage.get(table, [id]));
-    return value === undefined ? undefined : this.parse<T>(value);
+    return (value as T | null) ?? undefined;
+  }
+
+  async values<T>(table: string, shelf?: string): Promise<T[]> {
+    const rows = await this.reading(() => this.device.storage.rows(table, shelf));
+    return rows.map((row) => row[2] as T);
   }
 
   /** `receive` runs before any later write is reported, so what it is given is never stale. */
-  values<T>(table: string, shelf?: string, receive?: (values: T[]) => void): Promise<T[]> {
-    return this.reading(async () => {
-      const texts = await this.device.storage.values(table, shelf);
-      const values = texts.map((text) => this.parse<T>(text));
-      receive?.(values);
-      return values;
-    });
+  load<T>(
+    table: string,
+    shelf: string | undefined,
+    receive: (rows: Row<T>[]) => void,
+  ): Promise<void> {
+    return this.reading(async () =>
+      receive((await this.device.storage.rows(table, shelf)) as Row<T>[]),
+    );
   }
 
   shelves(table: string): Promise<string[]> {
@@ -46,10 +52,8 @@ export class Disk {
       for (const [table, group] of byTable(places)) {
         if (!this.watchers.has(table)) continue;
         const ids = group.map(({ id }) => id);
-        const texts = await this.device.storage.get(table, ids);
-        ids.forEach((id, index) =>
-          changes.push({ table, id, value: this.parse(texts[index] ?? "null") }),
-        );
+        const values = await this.device.storage.get(table, ids);
+        ids.forEach((id, index) => changes.push({ table, id, value: values[index] }));
       }
       this.report(changes);
     });
@@ -57,21 +61,19 @@ export class Disk {
 
   /** All or none. */
   write(changes: Change[]): Promise<void> {
-    const writes = changes.map((change) => ({
-      ...change,
-      value: change.value === null ? null : JSON.stringify(change.value),
-    }));
     return this.inTurn(async () => {
-      if (writes.length === 0) return;
-      await this.device.storage.write(writes).catch(this.failure("unwritable"));
+      if (changes.length === 0) return;
+      await this.device.storage.write(changes).catch(this.failure("unwritable"));
       this.report(changes);
       this.device.tabs.announce(changes.map(({ table, id }) => ({ table, id })));
+      // The writer does not wait for it. If it keeps failing, a later write fails and tells.
+      this.inTurn(() => this.device.storage.tidy()).catch(() => {});
     });
   }
 
-  /** Removes tables that nothing shows. Watchers are not told. */
-  drop(prefix: string): Promise<void> {
-    return this.inTurn(() => this.device.storage.drop(prefix).catch(this.failure("unwritable")));
+  /** Wipes out removed rows, and the tables with this prefix. Their watchers are not told. */
+  purge(prefix?: string): Promise<void> {
+    return this.inTurn(() => this.device.storage.purge(prefix).catch(this.failure("unwritable")));
   }
 
   watch<T>(table: string, listener: (changes: Change<T>[]) => void): () => void {
@@ -90,14 +92,6 @@ export class Disk {
 
   private reading<T>(read: () => Promise<T>): Promise<T> {
     return this.inTurn(read).catch(this.failure("unreadable"));
-  }
-
-  private parse<T>(text: string): T {
-    try {
-      return JSON.parse(text);
-    } catch (cause) {
-      return this.failure("unreadable")(cause);
-    }
   }
 
   private failure(code: "unreadable" | "unwritable"): (cause: unknown) => never {

@@ -21,7 +21,7 @@ async function launch(changes = {}) {
   return { session, keyValues };
 }
 
-test("a phone of format 1, killed in the middle of a write, opens whole and offline", async () => {
+test("a phone of format 1, killed in the middle of a merge, opens whole and offline", async () => {
   const { session } = await launch();
   const { company, personal, values } = session.current;
   expect(session.state$.me.user.email.peek()).toBe("lan@example.com");
@@ -34,6 +34,7 @@ test("a phone of format 1, killed in the middle of a write, opens whole and offl
   ]);
   const { id, companyId } = tasks.find(({ status }) => status === "doing");
   expect(await company.records("comments").load(id)).toMatchObject([{ text: "Đã gọi khách" }]);
+  expect(await company.records("tasks").load("closed")).toHaveLength(2);
   expect(company.outbox.size).toBe(3);
   expect(await company.refused.load()).toMatchObject([{ label: "Dự án bị từ chối" }]);
   expect(await company.cursors.position(companyId)).toMatchObject({ isFull: false });
@@ -47,7 +48,10 @@ test("a phone of format 1, killed in the middle of a write, opens whole and offl
 });
 
 test("data from a newer app is refused and left as it is", async () => {
-  const newer = { "nhip|device||format": String(FORMAT_VERSION + 1) };
+  const root = JSON.parse(format1.asyncStorage["nhip/root"]);
+  const rows = root.tables.device.value.pages[0].rows.value;
+  rows.find(([, id]) => id === "format")[2] = FORMAT_VERSION + 1;
+  const newer = { "nhip/root": JSON.stringify(root) };
   const { session, keyValues } = await launch(newer);
   expect(session.state$.peek()).toMatchObject({
     status: "signedOut",

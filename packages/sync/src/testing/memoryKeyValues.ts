@@ -1,4 +1,4 @@
-import type { KeyValues } from "../storage/journal";
+import type { KeyValues } from "../storage/keyValues";
 
 /** AsyncStorage in memory. As on iOS, a write of several keys can stop between any two. */
 export class MemoryKeyValues implements KeyValues {
@@ -7,10 +7,6 @@ export class MemoryKeyValues implements KeyValues {
   beforeRead: (keys: string[]) => void = () => {};
 
   constructor(readonly entries = new Map<string, string>()) {}
-
-  async getAllKeys(): Promise<string[]> {
-    return [...this.entries.keys()];
-  }
 
   async multiGet(keys: string[]): Promise<[string, string | null][]> {
     this.beforeRead(keys);

@@ -15,6 +15,8 @@ export interface ListProps<Item> {
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
+  /** The rows shown are not yet the final ones. */
+  isBusy?: boolean;
   rowHeight?: number;
   onEndReached?: () => void;
   ref?: Ref<LegendListRef>;
@@ -29,35 +31,39 @@ export function List<Item>({
   header,
   footer,
   empty,
+  isBusy = false,
   rowHeight = 84,
   onEndReached,
   ref,
 }: ListProps<Item>): ReactNode {
   const paddingBottom = useBottomClearance();
   return (
-    <LegendList
-      ref={ref}
-      data={items}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-      estimatedItemSize={rowHeight}
-      recycleItems={false}
-      ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
-      ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
-      ListEmptyComponent={empty && <View style={styles.row}>{empty}</View>}
-      onEndReached={onEndReached}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // Legend List drops Unistyles' styles, so these are plain objects.
-      style={FILL}
-      contentContainerStyle={{ paddingBottom }}
-    />
+    <View aria-busy={isBusy} style={styles.frame}>
+      <LegendList
+        ref={ref}
+        data={items}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        estimatedItemSize={rowHeight}
+        recycleItems={false}
+        ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+        ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
+        ListEmptyComponent={empty && <View style={styles.row}>{empty}</View>}
+        onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // Legend List drops Unistyles' styles, so these are plain objects.
+        style={FILL}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </View>
   );
 }
 
 const FILL = { flex: 1 };
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   row: { paddingHorizontal: GUTTER, paddingBottom: 8 },
 });

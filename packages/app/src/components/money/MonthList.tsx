@@ -1,6 +1,8 @@
 import type { TransactionKind } from "@nhip/shared/money/records";
+import { type LedgerRow, listMonths } from "@nhip/sync/lists/money";
 import type { ReactNode } from "react";
-import { type LedgerRow, useRecentMonths } from "../../state/money/useRecentMonths";
+import { useListing } from "../../hooks/useListing";
+import { transactions } from "../../state/money/transactions";
 import { formatDay } from "../../ui/format";
 import type { EmptyStateProps } from "../kit/EmptyState";
 import { RecordList } from "../records/RecordList";
@@ -13,7 +15,7 @@ export interface LedgerProps {
 }
 
 export function MonthList({ kind, empty }: LedgerProps): ReactNode {
-  const ledger = useRecentMonths(kind);
+  const ledger = useListing(listMonths, transactions, { option: kind });
   return (
     <RecordList
       source={ledger}

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useDuePeople } from "../../state/people/usePeople";
+import { useDuePeople } from "../../state/people/records";
 import { entry } from "../../strings/peopleEntry";
 import { IconButton } from "../kit/IconButton";
 
@@ -9,7 +9,7 @@ export function KeepInTouchBell(): ReactNode {
     <IconButton
       icon="notifications-outline"
       label={entry("keepInTouch")}
-      badge={useDuePeople().records.length}
+      badge={useDuePeople().rows.length}
       onPress={() => router.push("/people?page=reminders")}
     />
   );

@@ -10,7 +10,7 @@ export interface Loading {
   retry: () => unknown;
 }
 
-interface Props<Item> extends Omit<ListProps<Item>, "keyOf" | "empty"> {
+interface Props<Item> extends Omit<ListProps<Item>, "keyOf" | "empty" | "isBusy"> {
   /** What `useRecords` returned. */
   source: Loading;
   /** True when a search or a filter may be why the list is empty. */
@@ -57,6 +57,7 @@ export function RecordList<Item extends { id: string }>({
       items={source.status === "failed" ? [] : items.slice(0, limit)}
       footer={hasMore ? undefined : footer}
       onEndReached={reachEnd}
+      isBusy={source.status === "loading"}
       keyOf={idOf}
       empty={placeholders[source.status]}
     />

@@ -16,7 +16,8 @@ import { nameOf, useAssistant } from "../../state/assistants/settings";
 import { useAsking } from "../../state/assistants/useAsking";
 import { useDraft } from "../../state/assistants/useDraft";
 import { nameHints, search, type Search } from "../../state/people/finding";
-import { usePeople } from "../../state/people/usePeople";
+import { people } from "../../state/people/records";
+import { useRecords } from "../../state/records";
 import { entry } from "../../strings/peopleEntry";
 import { t } from "../../strings/peopleFind";
 
@@ -26,7 +27,7 @@ export function FindSomeone(): ReactNode {
   const { listen } = useLocalSearchParams<{ listen?: string }>();
   const draft = useDraft({ speechReplaces: true, hints: nameHints });
   const asking = useAsking();
-  const network = usePeople();
+  const network = useRecords(people);
   const [found, setFound] = useState<Search>();
   const [failure, setFailure] = useState<string>();
   const scroller = useRef<ScrollView>(null);
@@ -79,7 +80,7 @@ export function FindSomeone(): ReactNode {
           />
         }
       >
-        {network.isComplete && network.records.length === 0 && (
+        {network.status === "ready" && network.records.length === 0 && (
           <Banner
             tone="accent"
             text={t("nobodyYet")}

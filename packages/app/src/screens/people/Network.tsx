@@ -1,4 +1,4 @@
-import { byCloseness, searchPeople } from "@nhip/shared/people/listing";
+import { listPeople } from "@nhip/sync/lists/people";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Card } from "../../components/kit/Card";
@@ -8,9 +8,9 @@ import { PersonCard } from "../../components/people/PersonCard";
 import { openPerson, PersonSummary } from "../../components/people/PersonSummary";
 import { RecordList } from "../../components/records/RecordList";
 import { ModuleScreen } from "../../components/shell/ModuleScreen";
+import { useListing } from "../../hooks/useListing";
 import { usePage } from "../../hooks/usePage";
-import { useSearch } from "../../hooks/useSearch";
-import { useDuePeople, usePeople } from "../../state/people/usePeople";
+import { people, useDuePeople } from "../../state/people/records";
 import { common } from "../../strings/common";
 import { moduleName } from "../../strings/modules";
 import { t } from "../../strings/people";
@@ -53,16 +53,15 @@ export function Network(): ReactNode {
 }
 
 function Everyone({ query }: { query: string }): ReactNode {
-  const { records, isComplete, status, retry } = usePeople();
-  const { found, ...search } = useSearch(searchPeople, byCloseness(records), query);
-  const mayBeMore = status === "ready" && !(isComplete && search.isComplete);
+  const source = useListing(listPeople, people, { query });
   return (
     <RecordList
-      source={{ status: mayBeMore ? "loading" : status, retry }}
-      items={found}
+      source={source}
+      items={source.rows}
+      onEndReached={source.showMore}
       filtered={query !== ""}
       rowHeight={108}
-      header={records.length > 0 && !query ? <FindSomeoneButton /> : undefined}
+      header={source.rows.length > 0 && !query ? <FindSomeoneButton /> : undefined}
       renderRow={(person) => (
         <Card onPress={() => openPerson(person.id)}>
           <PersonSummary person={person} />
@@ -79,11 +78,11 @@ function Everyone({ query }: { query: string }): ReactNode {
 }
 
 function Due({ query }: { query: string }): ReactNode {
-  const due = useDuePeople();
+  const due = useDuePeople(query);
   return (
     <RecordList
       source={due}
-      items={searchPeople(due.records, query)}
+      items={due.rows}
       filtered={query !== ""}
       rowHeight={170}
       renderRow={({ id }) => <PersonCard id={id} />}

@@ -1,6 +1,7 @@
 import { addMonths, type Day, deviceDay, endOfMonth } from "@nhip/shared/days";
 import { dueDay } from "@nhip/shared/people/keepInTouch";
-import { loadDue, people } from "../../state/people/records";
+import { loadDue } from "@nhip/sync/lists/people";
+import { people } from "../../state/people/records";
 import { entry } from "../../strings/peopleEntry";
 import type { ReminderSource } from "./reminder";
 
@@ -12,9 +13,8 @@ export const peopleReminders: ReminderSource = {
   async collect(now) {
     const today = deviceDay(now);
     const until = endOfMonth(addMonths(today, 1));
-    await loadDue(until, today);
     const namesByDay = new Map<Day, string[]>();
-    for (const person of people.all()) {
+    for (const person of await loadDue(people, until, today)) {
       const day = dueDay(person);
       if (!day || day < today || day > until) continue;
       namesByDay.set(day, [...(namesByDay.get(day) ?? []), person.name]);

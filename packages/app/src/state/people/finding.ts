@@ -1,12 +1,13 @@
 import type { ChatReply } from "@nhip/shared/assistants/chat";
 import { sentPerson } from "@nhip/shared/assistants/sentPerson";
-import { byCloseness } from "@nhip/shared/people/listing";
+import { readRuns } from "@nhip/sync/lists/listing";
+import { listPeople } from "@nhip/sync/lists/people";
 import { readAssistant } from "../assistants/settings";
 import type { Asking } from "../assistants/useAsking";
 import { today$ } from "../clock";
 import { currentLocale } from "../preferences";
 import { UnreachableError } from "../session";
-import { loadClosest, people } from "./records";
+import { people } from "./records";
 
 export interface Search extends Pick<ChatReply, "text" | "refs"> {
   /** This search's questions, oldest first. A later one may narrow an earlier one. */
@@ -16,6 +17,7 @@ export interface Search extends Pick<ChatReply, "text" | "refs"> {
 }
 
 const REMEMBERED_QUESTIONS = 6;
+const HINTED_NAMES = 100;
 
 /** Sends persons alone, and no chat but this search's own questions. */
 export async function search(
@@ -48,6 +50,9 @@ export async function search(
 
 /** The closest people's names, for the recogniser. */
 export async function nameHints(): Promise<string[]> {
-  await loadClosest();
-  return byCloseness(people.all()).map(({ name }) => name);
+  let names: string[] = [];
+  await readRuns(listPeople(people, ""), { rows: HINTED_NAMES }, ({ rows }) => {
+    names = rows.map(({ name }) => name);
+  });
+  return names;
 }

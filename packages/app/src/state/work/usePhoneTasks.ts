@@ -1,23 +1,23 @@
 import type { Task } from "@nhip/shared/records/task";
+import { inScope, type Scope } from "@nhip/shared/work/scope";
 import { companyRecords, type LoadStatus, type TaskShelf, useRecords } from "../records";
-import { inScope, type Scope } from "./scope";
 
 export interface PhoneTasks {
   tasks: Task[];
   /** Those outside the scope too. */
   held: Task[];
-  /** "loading" until every shelf asked for is in; `tasks` holds those that are. */
+  /** "loading" until every shelf is in; `tasks` holds those that are. */
   status: LoadStatus;
   retry(): void;
 }
 
-/** Loads the user's own tasks, then colleagues', then if asked the closed ones: each shows at once. */
-export function usePhoneTasks(scope: Scope, withClosed: boolean): PhoneTasks {
+/** Loads the user's own tasks, then colleagues', then the closed ones: each shows at once. */
+export function usePhoneTasks(scope: Scope): PhoneTasks {
   const collection = companyRecords("tasks");
   const mine = useRecords(collection, "mine");
   const second: TaskShelf = mine.status === "ready" ? "others" : "mine";
   const others = useRecords(collection, second);
-  const third: TaskShelf = withClosed && others.status === "ready" ? "closed" : second;
+  const third: TaskShelf = others.status === "ready" ? "closed" : second;
   const closed = useRecords(collection, third);
   const shelves = [mine, others, closed];
   const held = [...new Set([mine.records, others.records, closed.records])].flat();

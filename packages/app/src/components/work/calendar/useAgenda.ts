@@ -27,7 +27,7 @@ export function useAgenda(companyId: string, calendar: Calendar, month: Day): Ag
   const days = monthAround(month);
   const from = days[0] ?? month;
   const to = days.at(-1) ?? month;
-  const source = usePhoneTasks(scope, true);
+  const source = usePhoneTasks(scope);
   const isOld = from <= addDays(today, -WINDOW_DAYS);
   const older = useOlderTasks(isOld ? { ...scope, occursFrom: from, occursTo: to } : undefined, {
     wanted: Infinity,

@@ -13,7 +13,7 @@ import { IconButton } from "../../kit/IconButton";
 export interface GroupHead {
   id: TaskGroup;
   /** Undefined until they have been loaded. */
-  tasks: Task[] | undefined;
+  tasks: readonly Task[] | undefined;
   open: boolean;
   today: Day;
   onToggle: () => void;

@@ -59,7 +59,7 @@ export function TaskList({ companyId, onOffersAdd }: Props): ReactNode {
         <Chip
           key={one}
           label={t(one)}
-          count={counts[one]}
+          count={counts?.[one]}
           selected={one === view}
           onPress={() => choose(one === view ? undefined : one)}
         />

@@ -1,47 +1,55 @@
 import type { Task } from "@nhip/shared/records/task";
-import { countViews, groupTasks, isInView, type TaskView } from "@nhip/shared/work/groups";
-import { inListOrder, TASK_GROUPS, type TaskGroup } from "@nhip/shared/work/placement";
+import type { Board } from "@nhip/shared/work/board";
+import { isInView, type TaskView } from "@nhip/shared/work/groups";
+import { TASK_GROUPS, type TaskGroup } from "@nhip/shared/work/placement";
 import { useState } from "react";
-import { useUser } from "../../../state/session";
 import { useScope } from "../../../state/work/scope";
-import { useMoment } from "../../../state/work/time";
-import { type PhoneTasks, usePhoneTasks } from "../../../state/work/usePhoneTasks";
+import { useBoard, useSetting } from "../../../state/work/useBoard";
+import type { Loading } from "../../records/RecordList";
 import type { GroupHead } from "./TaskGroupHeader";
 
 /** With more open tasks than this, Done starts folded and its tasks stay on disk. */
 const SHORT_LIST = 20;
 
+type Row = GroupHead | Task;
+
 interface TaskGroups {
-  source: PhoneTasks;
-  rows: (GroupHead | Task)[];
-  counts: Record<TaskView, number>;
+  source: Loading;
+  rows: Row[];
+  counts: Board["counts"] | undefined;
+}
+
+function sizeOf({ groups }: Board): number {
+  return TASK_GROUPS.reduce((sum, group) => sum + groups[group].length, 0);
 }
 
 export function useTaskGroups(companyId: string, view: TaskView | undefined): TaskGroups {
-  const userId = useUser().id;
-  const moment = useMoment(companyId);
   const scope = useScope(companyId);
+  const setting = useSetting(scope);
+  const { userId, moment } = setting;
   const [toggled, setToggled] = useState<Partial<Record<TaskGroup, boolean>>>({});
-  const open = usePhoneTasks(scope, false);
-  const isShort = open.status === "ready" && open.tasks.length <= SHORT_LIST;
+  const open = useBoard(setting, false).board;
+  const isShort = open !== undefined && sizeOf(open) <= SHORT_LIST;
   const withClosed = isShort || toggled.done !== undefined;
-  const source = usePhoneTasks(scope, withClosed);
+  const source = useBoard(setting, withClosed);
+  const board = source.board ?? open;
+  if (!board) return { source, rows: [], counts: undefined };
 
-  const shown = source.tasks.filter((task) => !view || isInView(task, view, userId, moment));
-  const groups = groupTasks(shown, moment);
-  const rows = TASK_GROUPS.flatMap((id) => {
+  const sections = TASK_GROUPS.map((id): Row[] => {
+    const all = board.groups[id];
+    const tasks = view ? all.filter((task) => isInView(task, view, userId, moment)) : all;
     const isUnread = id === "done" && (!withClosed || source.status === "loading");
-    const mayHaveMore = isUnread && !isShort && open.status === "ready" && view !== "overdue";
-    if (groups[id].length === 0 && !mayHaveMore) return [];
+    const mayHaveMore = isUnread && !isShort && view !== "overdue";
+    if (tasks.length === 0 && !mayHaveMore) return [];
     const isOpen = toggled[id] ?? (id !== "done" || isShort);
     const head: GroupHead = {
       id,
-      tasks: isUnread ? undefined : groups[id],
+      tasks: isUnread ? undefined : tasks,
       open: isOpen,
       today: moment.today,
       onToggle: () => setToggled((before) => ({ ...before, [id]: !isOpen })),
     };
-    return isOpen ? [head, ...inListOrder(groups[id], () => moment)] : [head];
+    return isOpen ? ([head] as Row[]).concat(tasks) : [head];
   });
-  return { source, rows, counts: countViews(open.tasks, userId, moment) };
+  return { source, rows: ([] as Row[]).concat(...sections), counts: board.counts };
 }

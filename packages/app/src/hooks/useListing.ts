@@ -1,0 +1,85 @@
+import { type Listed, readRuns, type Runs, SCREENFUL } from "@nhip/sync/lists/listing";
+import type { Identified, ReadonlyCollection } from "@nhip/sync/records/collection";
+import { useLayoutEffect, useState, useSyncExternalStore } from "react";
+import type { LoadStatus } from "./useRecords";
+
+export interface Listing<Row> {
+  rows: readonly Row[];
+  /** "loading" until the first screenful of this query is final. Earlier rows stay meanwhile. */
+  status: LoadStatus;
+  isWhole: boolean;
+  showMore(): void;
+  retry(): void;
+}
+
+interface Answer<Row> extends Listed<Row> {
+  query?: string;
+  hasFailed?: boolean;
+}
+
+/** Outside React's state, so that an answer from memory is drawn in the frame of its key press. */
+function createAnswer<Row>() {
+  let answer: Answer<Row> = { rows: [], extent: "partial" };
+  let notify = (): void => {};
+  return {
+    get: () => answer,
+    set(next: Answer<Row>): void {
+      answer = next;
+      notify();
+    },
+    subscribe(listener: () => void): () => void {
+      notify = listener;
+      return () => (notify = () => {});
+    },
+  };
+}
+
+/** As much of one of `@nhip/sync/lists` as the screen needs. It follows every edit. */
+export function useListing<T extends Identified, Row, Option>(
+  list: (collection: ReadonlyCollection<T>, query: string, option: Option) => Runs<Row>,
+  collection: ReadonlyCollection<T>,
+  { query = "", option, toEnd }: { query?: string; option?: Option; toEnd?: boolean },
+): Listing<Row> {
+  const [store] = useState(createAnswer<Row>);
+  const answer = useSyncExternalStore(store.subscribe, store.get);
+  const [asked, setAsked] = useState({ query, rows: SCREENFUL });
+  const wanted = asked.query === query ? asked.rows : SCREENFUL;
+  const [attempt, setAttempt] = useState(0);
+
+  useLayoutEffect(() => {
+    let latest = 0;
+    function read(): void {
+      const turn = ++latest;
+      const isStopped = (): boolean => turn !== latest;
+      const receive = (listed: Listed<Row>): void => {
+        // A list that is read again must not shrink under the user's thumb on the way.
+        const shown = store.get();
+        const isLess = listed.extent === "partial" || (toEnd && listed.extent === "enough");
+        if (isLess && shown.query === query && listed.rows.length <= shown.rows.length) return;
+        store.set({ ...listed, query });
+      };
+      readRuns(
+        list(collection, query, option as Option),
+        { rows: wanted, toEnd, isStopped },
+        receive,
+      ).catch(() => isStopped() || store.set({ rows: [], extent: "partial", hasFailed: true }));
+    }
+    read();
+    const unsubscribe = collection.subscribe((cause) => cause === "load" || read());
+    return () => {
+      latest++;
+      unsubscribe();
+    };
+  }, [list, collection, query, option, toEnd, wanted, attempt, store]);
+
+  const isCurrent = answer.query === query && answer.extent !== "partial";
+  return {
+    rows: answer.rows,
+    status: answer.hasFailed ? "failed" : isCurrent ? "ready" : "loading",
+    isWhole: isCurrent && answer.extent === "whole",
+    showMore() {
+      if (answer.extent === "enough" && !toEnd) setAsked({ query, rows: 2 * answer.rows.length });
+    },
+    retry: () => setAttempt(attempt + 1),
+  };
+}

@@ -1,0 +1,21 @@
+import { NO_PROJECT } from "../api/taskQuery";
+import type { CalendarKind, Task } from "../records/task";
+
+/** What a Work page is about. It is also a query for the server. */
+export interface Scope {
+  companyId: string[];
+  projectId?: string;
+  assigneeId?: string;
+  kinds?: readonly CalendarKind[];
+}
+
+export function inScope(tasks: readonly Task[], scope: Scope): Task[] {
+  const { companyId, projectId, assigneeId, kinds } = scope;
+  return tasks.filter(
+    (task) =>
+      companyId.includes(task.companyId) &&
+      (!projectId || (task.projectId ?? NO_PROJECT) === projectId) &&
+      (!assigneeId || task.assigneeId === assigneeId) &&
+      (!kinds || kinds.includes(task.calendarKind)),
+  );
+}
