@@ -1,5 +1,5 @@
-import { run } from "./lib/run";
+import { buildServer } from "./lib/serverBuild";
 import { buildWeb } from "./lib/webBuild";
 
 await buildWeb();
-await run(["bun", "build", "apps/server/src/cli.ts", "--target=bun", "--outfile=dist/server.js"]);
+await buildServer();

@@ -1,8 +1,10 @@
+import { buildServer, SERVER_BUNDLE } from "./serverBuild";
 import { buildWeb } from "./webBuild";
 
-/** Runs the server's command line from source, in this process. */
+/** Builds what has changed, and runs the server's command line in this process. */
 export async function serve(args: string[]): Promise<void> {
   await buildWeb();
+  await buildServer();
   process.argv.splice(2, Infinity, ...args);
-  await import("../../apps/server/src/cli");
+  await import(SERVER_BUNDLE);
 }
