@@ -15,8 +15,8 @@ export function openSqlite(path: string): Driver {
     pragma synchronous = full;
     pragma fullfsync = on;
     pragma cache_size = -6000;
-    pragma wal_autocheckpoint = 4000;
-    pragma journal_size_limit = 33554432;
+    pragma wal_autocheckpoint = 16000;
+    pragma journal_size_limit = 83886080;
   `);
   const prepared = new WeakMap<Sql, Statement>();
 

@@ -36,9 +36,18 @@ export function createWriter(driver: Driver): { write: Write; idle(): Promise<vo
   const waiting: Job[] = [];
   let draining: Promise<void> | undefined;
 
+  /** Lets the event loop turn for as long as each turn brings more writes. */
+  async function gather(): Promise<void> {
+    let count: number;
+    do {
+      count = waiting.length;
+      await new Promise(setImmediate);
+    } while (waiting.length > count && waiting.length < MAX_GROUP);
+  }
+
   async function drain(): Promise<void> {
     do {
-      await new Promise(setImmediate);
+      await gather();
       waiting.unshift(...(await commit(driver, waiting.splice(0, MAX_GROUP))));
     } while (waiting.length > 0);
     draining = undefined;
