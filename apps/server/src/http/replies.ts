@@ -16,12 +16,29 @@ export const SAFE_HEADERS = {
 const EMPTY_HEADERS = new Headers({ ...SAFE_HEADERS, "Cache-Control": "no-store" });
 const JSON_HEADERS = new Headers([...EMPTY_HEADERS, ["Content-Type", "application/json"]]);
 
+/** Before a longer body that is not a stream, Bun sends each piece of each header by itself. */
+const SEND_BUFFER_BYTES = 16_384;
+
 export function reply(body: object | string | void, status = 200): Response {
   if (body instanceof Response) return body;
   if (body === undefined) return new Response(null, { status: 204, headers: EMPTY_HEADERS });
-  const json =
-    typeof body === "string" || Buffer.isBuffer(body) ? (body as BodyInit) : JSON.stringify(body);
-  return new Response(json, { status, headers: JSON_HEADERS });
+  const json = typeof body === "string" || Buffer.isBuffer(body) ? body : JSON.stringify(body);
+  const isLarge = Buffer.byteLength(json) >= SEND_BUFFER_BYTES;
+  return new Response(isLarge ? streamOf(json) : (json as BodyInit), {
+    status,
+    headers: JSON_HEADERS,
+  });
+}
+
+function streamOf(json: string | Buffer): ReadableStream {
+  const source: Bun.DirectUnderlyingSource = {
+    type: "direct",
+    pull(controller) {
+      controller.write(json);
+      controller.close();
+    },
+  };
+  return new ReadableStream(source as never);
 }
 
 export function requestedLocale(c: Context): Locale | undefined {
