@@ -1,6 +1,6 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import { type Logger, pino } from "pino";
-import type { Account } from "./accounts/caller";
+import type { SignIn } from "./accounts/authenticate";
 import type { ModelSettings } from "./ai/model/settings";
 import type { Database } from "./db/database";
 import { createLimiter, type Limiter } from "./http/limiter";
@@ -34,7 +34,8 @@ export interface Services {
   log: Logger;
   requestLimiter: Limiter;
   guessLimiter: Limiter;
-  accounts: Map<string, Account>;
+  /** By the hash of their token. */
+  signIns: Map<string, SignIn>;
   facts: FactsCache;
 }
 
@@ -46,7 +47,7 @@ export function createServices(db: Database, options: ServerOptions): Services {
     log: options.log ?? pino({ base: undefined }, process.stderr),
     requestLimiter: createLimiter(options.rateLimit ?? LIMITS.requestsPerMinute, 60_000),
     guessLimiter: createLimiter(LIMITS.guessesPerAddress, LIMITS.signInWindowMinutes * 60_000),
-    accounts: new Map(),
+    signIns: new Map(),
     facts: new Map(),
   };
 }

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { runOnce } from "../db/statement";
 import { Refusal } from "../http/refusal";
 import { publicRoute, route } from "../http/route";
-import { loadAccount } from "./caller";
+import { accountsChanged, loadAccount } from "./caller";
 import { limitGuess, requirePassword, tryPassword } from "./guesses";
 import { hashPassword } from "./secrets";
 import { setPassword, startSession } from "./sessions";
@@ -48,6 +48,7 @@ export const authRoutes = [
     handle: ({ write }) =>
       write(async (tx, { tokenHash }) => {
         await runOnce(tx, (db) => db.deleteFrom("sessions").where("tokenHash", "=", tokenHash));
+        accountsChanged(tx);
         return {};
       }),
   }),

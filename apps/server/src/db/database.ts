@@ -1,11 +1,13 @@
 import type { Driver } from "./driver";
 import { migrate } from "./migrations";
+import { createMomentReader, type Moment } from "./moment";
 import { openSqlite } from "./sqlite";
 import { lookup } from "./statement";
 import { createWriter, type Write } from "./writer";
 
 export interface Database extends Driver {
   write: Write;
+  moment(): Promise<Moment>;
 }
 
 export function isPostgresUrl(location: string): boolean {
@@ -24,7 +26,12 @@ export async function openDatabase(location: string): Promise<Database> {
     throw error;
   }
   const { write, idle } = createWriter(driver);
-  return { ...driver, write, close: () => idle().then(driver.close) };
+  return {
+    ...driver,
+    write,
+    moment: createMomentReader(driver),
+    close: () => idle().then(driver.close),
+  };
 }
 
 export const readMeta = lookup((db) => db.selectFrom("meta").selectAll());

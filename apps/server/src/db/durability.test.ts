@@ -72,6 +72,8 @@ test(
     expect(await list()).toBe("200");
     await admin.delete(`/members/${await memberId(staff)}`);
     expect(await list()).toBe("403 forbidden");
+    await staff.post("/auth/sign-out");
+    expect(await list()).toBe("401 unauthorized");
   },
   SLOW,
 );

@@ -10,8 +10,8 @@ export function schemaV1(dialect: Dialect): string[] {
     ? [
         `create virtual table search using fts5(words, content='', contentless_delete=1,
            detail=none, tokenize=ascii, prefix='1 2 3 4 5 6 7 8')`,
-        // Reading newest first decodes a whole page of each segment, so small pages are quicker.
-        `insert into search (search, rank) values ('pgsz', 500)`,
+        // A search scans one page of each segment for each word, so small pages are quicker.
+        `insert into search (search, rank) values ('pgsz', 1000)`,
       ]
     : [
         `create table search (rowid bigint primary key, words tsvector not null)`,

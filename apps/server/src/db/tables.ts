@@ -37,7 +37,7 @@ export interface Meta {
   seq: number;
   /** Renewed by a restore. */
   epoch: string;
-  /** Renewed when a user, company or membership changes. */
+  /** Renewed when a user, company or membership changes, or a sign-in ends. */
   accountsVersion: string;
   setupCode: string;
 }

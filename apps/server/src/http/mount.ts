@@ -1,6 +1,8 @@
+import type { Locale } from "@nhip/shared/locale";
 import { check } from "@nhip/shared/problems";
 import type { Context, Hono } from "hono";
-import { authenticate, callerIn } from "../accounts/caller";
+import { z } from "zod";
+import { authenticate, callerIn } from "../accounts/authenticate";
 import type { Services } from "../services";
 import { readBody } from "./body";
 import { accepted, notFound } from "./refusal";
@@ -20,6 +22,9 @@ const LOOPBACK = /^(::1$|(::ffff:)?127\.)/;
 export function mountRoutes(app: App, routes: Route[], services: Services): void {
   const { db } = services;
   for (const route of routes) {
+    const [checkBody, checkQuery] = [route.body, route.query].map(
+      (schema) => schema && checker(schema),
+    );
     app.on(route.method, `/api${route.path}`, async (c) => {
       const request = c.req.raw;
       const now = services.now();
@@ -37,14 +42,20 @@ export function mountRoutes(app: App, routes: Route[], services: Services): void
         locale,
         now,
         caller: caller!,
-        body: route.body && accepted(check(route.body, await readBody(c, route), locale)),
-        query: route.query && accepted(check(route.query, queryOf(c), locale)),
+        body: checkBody?.(await readBody(c, route), locale),
+        query: checkQuery?.(queryOf(c), locale),
         address: () => addressOf(request, c.env?.peerAddress?.(request) ?? ""),
         write: (work) => db.write(async (tx) => work(tx, await callerIn(tx, caller!))),
       };
       return reply(await route.handle(call), route.status);
     });
   }
+}
+
+/** Compiles the schema when its route is first used. */
+function checker(schema: z.ZodType): (value: unknown, locale: Locale) => unknown {
+  let compiled: z.ZodType | undefined;
+  return (value, locale) => accepted(check((compiled ??= z.compile(schema)), value, locale));
 }
 
 /** A parameter that is repeated becomes an array, and an empty one is left out. */

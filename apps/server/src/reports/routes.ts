@@ -24,7 +24,7 @@ export const reportRoute = route({
     }
     const companies = query.companyId.map((id) => ({ id, timeZone: timeZoneOf(caller, id) }));
     const tables = await Promise.all(
-      companies.map((company) => factsOf(db, services.facts, caller, company)),
+      companies.map((company) => factsOf(db, services.facts, caller.moment, company)),
     );
     const todays = companies.map(({ timeZone }) => dayIn(now, timeZone));
     return progressReport(query, tables, now, todays.sort().at(-1)!);

@@ -15,7 +15,7 @@ import { readChanges } from "./changes";
 const CURSOR = /^(\w+)\.(\d{1,15})(?:\.(\d{1,15}))?$/;
 
 /** A cursor holds only for one user, company, set of rights and epoch of the database. */
-function sealOf({ epoch, user }: Caller, companyId: string): string {
+function sealOf({ moment: { epoch }, user }: Caller, companyId: string): string {
   return Bun.hash.wyhash(`${epoch} ${user.id} ${user.rightsVersion} ${companyId}`).toString(36);
 }
 
@@ -44,9 +44,9 @@ export const syncRoute = route({
     const viewer = requireRole(caller, companyId);
     const seal = sealOf(caller, companyId);
     const [, givenSeal, last, began] = CURSOR.exec(cursor ?? "") ?? [];
-    const holds = givenSeal === seal && Number(began ?? last) <= caller.seq;
+    const holds = givenSeal === seal && Number(began ?? last) <= caller.moment.seq;
     const isFullPull = !holds || began !== undefined;
-    const until = holds && began ? Number(began) : caller.seq;
+    const until = holds && began ? Number(began) : caller.moment.seq;
 
     const rows = await readChanges(
       db,
@@ -64,7 +64,7 @@ export const syncRoute = route({
     const position = isCut ? [page.at(-1)!.seq, ...(isFullPull ? [until] : [])] : [until];
     const rest = JSON.stringify({
       cursor: [seal, ...position].join("."),
-      more: isCut || until < caller.seq,
+      more: isCut || until < caller.moment.seq,
       reset: (cursor !== undefined && !holds) || undefined,
       now: new Date(now),
     });

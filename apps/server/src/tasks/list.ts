@@ -8,7 +8,7 @@ import { NEVER, UNDATED } from "./columns";
 import { filtersOf, type FilterValues, type ParsedTaskQuery } from "./filters";
 import { selectTasks, type Shape, type Spans, type TaskRow } from "./listSql";
 import { searchPasses } from "./search";
-import { catchUpIndex, isCommon } from "./searchIndex";
+import { indexQueued, isCommon } from "./searchIndex";
 
 /** No zone's day starts or ends further than this from UTC's. */
 const ZONE_MS = 14 * 3_600_000;
@@ -48,7 +48,7 @@ export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<B
   const readerId = seesAll.includes(true) ? undefined : userId;
   const passes = query.q ? searchPasses(query.q, db.dialect, readerId) : [];
   const byDue = query.sort === "due";
-  if (passes.length > 0) await catchUpIndex(db);
+  if (passes.length > 0 && caller.moment.unindexed !== null) await db.write(indexQueued);
 
   const start: Position = [0, -NEVER, byDue ? 0 : NEVER];
   const position = positionOf(query.cursor) ?? start;

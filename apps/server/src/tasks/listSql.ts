@@ -94,7 +94,7 @@ function union<T>(parts: Expression<unknown>[]): RawBuilder<T> {
 }
 
 function hitsOf({ p, dialect }: Build): RawBuilder<number> {
-  return sql`(select rowid from search where ${matches(p.pass, dialect)})`;
+  return sql`(select -rowid from search where ${matches(p.pass, dialect)})`;
 }
 
 /** The numbers of a few tasks that include every match, read from an index alone. */
@@ -166,10 +166,12 @@ export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dia
     return parts.length === 1 ? parts[0]! : { compile: () => merged.compile(db) };
   }
   if (shape.words) {
-    const found = rowsBy({ before: "search", index: "n" })
+    return rowsBy({ before: "search", index: "n" })
       .where(matches(p.pass, dialect))
-      .where(sql<SqlBool>`records.n = search.rowid`);
-    return newestFirst(found, "search.rowid");
+      .where(
+        sql<SqlBool>`records.n = -search.rowid and search.rowid > -cast(${p.beforeN} as bigint)`,
+      )
+      .orderBy(sql.ref("search.rowid"));
   }
   if (shape.seesAll.includes(true)) return newestFirst(rowsBy({ index: "records_list" }));
   const own = sql<SqlBool>`readers."userId" = ${p.userId} and records.n = readers.n`;

@@ -1,5 +1,4 @@
 import { sql } from "kysely";
-import type { Database } from "../db/database";
 import type { Session } from "../db/driver";
 import { lookup, statement } from "../db/statement";
 import type { RecordRow } from "../db/tables";
@@ -8,10 +7,11 @@ import { matches, termsOf } from "./search";
 /**
  * Indexing a task by itself costs more than all the rest of saving it. So a write only queues it,
  * in the same transaction, and the queue is indexed in bulk: now and then, and before any search.
+ * A task's `rowid` in the index is minus its `n`, because FTS5 reads forwards more quickly.
  */
 
 /** A prime, so that no regular pattern of writes steps around it. */
-const CHANGES_BETWEEN_RUNS = 101;
+const CHANGES_BETWEEN_RUNS = 499;
 const STEP = 1000;
 
 const enqueue = statement((db, p: { n: number }) =>
@@ -21,10 +21,6 @@ const enqueue = statement((db, p: { n: number }) =>
     .onConflict((conflict) => conflict.doNothing()),
 );
 
-const anyQueued = lookup((db) =>
-  db.selectFrom("unindexed").select((eb) => eb.fn.min<number | null>("n").as("n")),
-);
-
 const nextQueued = statement((db) =>
   db
     .selectFrom("unindexed")
@@ -32,25 +28,25 @@ const nextQueued = statement((db) =>
       "n",
       eb.selectFrom("records").select("json").whereRef("records.n", "=", "unindexed.n").as("json"),
     ])
-    .orderBy("n")
+    .orderBy("n", "desc")
     .limit(sql.lit(STEP)),
 );
 
 const dropTerms = statement((db, p: { n: number }) => ({
   compile: () =>
-    sql`delete from search where rowid in (select n from unindexed where n <= ${p.n})`.compile(db),
+    sql`delete from search where rowid in (select -n from unindexed where n >= ${p.n})`.compile(db),
 }));
 
-const insertTerms = statement((db, p: { n: number; terms: string }, dialect) => {
+const insertTerms = statement((db, p: { rowid: number; terms: string }, dialect) => {
   const words =
     dialect === "sqlite" ? p.terms : sql`array_to_tsvector(string_to_array(${p.terms}, ' '))`;
   return {
-    compile: () => sql`insert into search (rowid, words) values (${p.n}, ${words})`.compile(db),
+    compile: () => sql`insert into search (rowid, words) values (${p.rowid}, ${words})`.compile(db),
   };
 });
 
 const dequeue = statement((db, p: { n: number }) =>
-  db.deleteFrom("unindexed").where("n", "<=", p.n),
+  db.deleteFrom("unindexed").where("n", ">=", p.n),
 );
 
 /** Counts matches in a bounded sample: FTS5 can stop early, and PostgreSQL looks at the newest. */
@@ -61,7 +57,7 @@ const sampleMatches = lookup((db, p: { pass: string }, dialect) => {
       ? sql<{ many: boolean }>`select count(*) = 250 as many
           from (select 1 from search where ${isMatch} limit 250)`
       : sql<{ many: boolean }>`select count(*) > 2 as many
-          from (select words from search order by rowid desc limit 250) as search where ${isMatch}`;
+          from (select words from search order by rowid limit 250) as search where ${isMatch}`;
   return { compile: () => query.compile(db) };
 });
 
@@ -74,7 +70,7 @@ export async function indexQueued(tx: Session): Promise<void> {
   for (let rows = await nextQueued(tx); rows.length > 0; rows = await nextQueued(tx)) {
     await dropTerms(tx, rows.at(-1)!);
     for (const { n, json } of rows) {
-      if (json !== null) await insertTerms(tx, { n, terms: termsOf(JSON.parse(json)) });
+      if (json !== null) await insertTerms(tx, { rowid: -n, terms: termsOf(JSON.parse(json)) });
     }
     await dequeue(tx, rows.at(-1)!);
   }
@@ -84,8 +80,4 @@ export async function indexQueued(tx: Session): Promise<void> {
 export async function reindexLater(tx: Session, row: RecordRow): Promise<void> {
   await enqueue(tx, row);
   if (row.seq % CHANGES_BETWEEN_RUNS === 0) await indexQueued(tx);
-}
-
-export async function catchUpIndex(db: Database): Promise<void> {
-  if ((await anyQueued(db))!.n !== null) await db.write(indexQueued);
 }

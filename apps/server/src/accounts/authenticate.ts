@@ -1,0 +1,76 @@
+import { LIMITS } from "@nhip/shared/api/limits";
+import { DAY_MS } from "@nhip/shared/days";
+import type { Database } from "../db/database";
+import { lookup, statement } from "../db/statement";
+import type { Transaction } from "../db/writer";
+import { Refusal } from "../http/refusal";
+import type { Services } from "../services";
+import { type Account, type Caller, loadAccount } from "./caller";
+import { digest } from "./secrets";
+
+/** The account behind a token. It holds for a day from `usedAt`, unless the version changes. */
+export interface SignIn {
+  account: Account;
+  usedAt: number;
+  accountsVersion: string;
+}
+
+/** Past this, the remembered sign-ins are read afresh, which drops those that have ended. */
+const MAX_SIGN_INS = 20_000;
+
+const findSession = lookup((db, p: { tokenHash: string }) =>
+  db.selectFrom("sessions").select(["userId", "usedAt"]).where("tokenHash", "=", p.tokenHash),
+);
+
+const touchSession = statement((db, p: { tokenHash: string; now: number }) =>
+  db.updateTable("sessions").set({ usedAt: p.now }).where("tokenHash", "=", p.tokenHash),
+);
+
+function signedOut(): Refusal {
+  return new Refusal("unauthorized", { en: "Please sign in again", vi: "Vui lòng đăng nhập lại" });
+}
+
+async function readSignIn(
+  db: Database,
+  tokenHash: string,
+  accountsVersion: string,
+  now: number,
+): Promise<SignIn> {
+  const session = await findSession(db, { tokenHash });
+  if (!session || now - session.usedAt > LIMITS.idleTokenDays * DAY_MS) throw signedOut();
+  if (now - session.usedAt > DAY_MS) {
+    // Reading must go on while the disk is full; the next request tries again.
+    await db.write((tx) => touchSession(tx, { tokenHash, now })).catch(() => {});
+  }
+  return {
+    account: await loadAccount(db, session.userId),
+    usedAt: session.usedAt,
+    accountsVersion,
+  };
+}
+
+export async function authenticate(
+  { db, signIns }: Services,
+  request: Request,
+  now: number,
+): Promise<Caller> {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.get("authorization") ?? "")?.[1];
+  if (!token) throw signedOut();
+  const tokenHash = digest(token);
+  const moment = await db.moment();
+  let signIn = signIns.get(tokenHash);
+  if (signIn?.accountsVersion !== moment.accountsVersion || now - signIn.usedAt > DAY_MS) {
+    signIn = await readSignIn(db, tokenHash, moment.accountsVersion, now);
+    if (signIns.size >= MAX_SIGN_INS) signIns.clear();
+    signIns.set(tokenHash, signIn);
+  }
+  const { user, memberships, companies } = signIn.account;
+  return { user, memberships, companies, tokenHash, moment };
+}
+
+/** The caller as a transaction sees them: their rights may have changed while they waited. */
+export async function callerIn(tx: Transaction, caller: Caller): Promise<Caller> {
+  if (caller.moment.accountsVersion === tx.accountsVersion) return caller;
+  if (!(await findSession(tx, caller))) throw signedOut();
+  return { ...caller, ...(await loadAccount(tx, caller.user.id)) };
+}
