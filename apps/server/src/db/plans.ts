@@ -1,4 +1,4 @@
-import { type RawBuilder, sql } from "kysely";
+import { sql } from "kysely";
 import type { Dialect } from "./driver";
 
 /** `n` is the primary key; the rest are indexes of `records`. */
@@ -21,11 +21,6 @@ export interface Plan {
   /** A table to read first, or next. */
   before?: "readers" | "search";
   after?: "readers";
-}
-
-/** SQLite compiles a statement afresh on every run if its limit is a bare parameter. */
-export function limitOf(count: number): RawBuilder<number> {
-  return sql`cast(${count} as integer)`;
 }
 
 /**

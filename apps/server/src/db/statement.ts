@@ -16,6 +16,13 @@ export type Builder = Kysely<Tables>;
 type Build<P, R> = (db: Builder, params: P, dialect: Dialect) => Compilable<R>;
 export type Statement<P, R> = (session: Session, params: P) => Promise<R[]>;
 
+/** SQLite plans some statements afresh on every run if it can see a parameter's value. */
+class PlanOnceCompiler extends SqliteQueryCompiler {
+  protected override getCurrentParameterPlaceholder(): string {
+    return "+?";
+  }
+}
+
 /** Kysely only builds and compiles; the drivers run what it made. */
 export const BUILDERS: Record<Dialect, Builder> = {
   sqlite: new Kysely({
@@ -23,7 +30,7 @@ export const BUILDERS: Record<Dialect, Builder> = {
       createAdapter: () => new SqliteAdapter(),
       createDriver: () => new DummyDriver(),
       createIntrospector: (db) => new SqliteIntrospector(db),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => new PlanOnceCompiler(),
     },
   }),
   postgres: new Kysely({

@@ -17,7 +17,7 @@ const EMPTY_HEADERS = new Headers({ ...SAFE_HEADERS, "Cache-Control": "no-store"
 const JSON_HEADERS = new Headers([...EMPTY_HEADERS, ["Content-Type", "application/json"]]);
 
 /** Before a longer body that is not a stream, Bun sends each piece of each header by itself. */
-const SEND_BUFFER_BYTES = 16_384;
+const SEND_BUFFER_BYTES = 15_000;
 
 export function reply(body: object | string | void, status = 200): Response {
   if (body instanceof Response) return body;

@@ -4,7 +4,7 @@ import { isManager, viewerOf } from "@nhip/shared/records/viewer";
 import { type ExpressionBuilder, type Expression, type SqlBool } from "kysely";
 import type { z } from "zod";
 import { requireRole } from "../accounts/caller";
-import { limitOf, recordsBy } from "../db/plans";
+import { recordsBy } from "../db/plans";
 import { statementFamily } from "../db/statement";
 import type { Tables } from "../db/tables";
 import { pageQuery } from "../http/params";
@@ -81,7 +81,7 @@ const select = statementFamily(
         .$if(shape.ofParent, (query) => query.where("parentN", "=", p.parentN!))
         .$if(shape.ownOnly, (query) => query.where((eb) => isReadBy(eb, p.userId)))
         .orderBy("n")
-        .limit(limitOf(p.limit)),
+        .limit(p.limit),
 );
 
 /** A page of any resource but tasks, oldest first. */

@@ -1,7 +1,7 @@
 import { TASK_STATUSES } from "@nhip/shared/records/task";
 import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
 import type { Dialect } from "../db/driver";
-import { limitOf, type RecordIndex, recordsBy } from "../db/plans";
+import { type RecordIndex, recordsBy } from "../db/plans";
 import { type Builder, statementFamily } from "../db/statement";
 import { type Conditions, isReadBy } from "../records/list";
 import { type StoredJson, storedJson } from "../records/storedJson";
@@ -135,7 +135,7 @@ export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dia
       .selectFrom(recordsBy(plan, dialect))
       .select(["records.n", "dueOrder", storedJson(dialect)])
       .where((eb) => isWanted(eb, build))
-      .limit(limitOf(p.limit))
+      .limit(p.limit)
       .$castTo<TaskRow>();
   const newestFirst = (query: ReturnType<typeof rowsBy>, order = "records.n") =>
     query.where(sql.ref(order), "<", p.beforeN).orderBy(sql.ref(order), "desc");
@@ -162,7 +162,7 @@ export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dia
         .orderBy("dueOrder")
         .orderBy("n"),
     );
-    const merged = sql<TaskRow>`${union(parts)} order by "dueOrder", n limit ${limitOf(p.limit)}`;
+    const merged = sql<TaskRow>`${union(parts)} order by "dueOrder", n limit ${p.limit}`;
     return parts.length === 1 ? parts[0]! : { compile: () => merged.compile(db) };
   }
   if (shape.words) {
