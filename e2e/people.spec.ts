@@ -113,3 +113,29 @@ test("an import merges duplicates, names what it skips, and refuses other files"
   await expect(text(page, "Phạm Thu Hà")).toBeVisible();
   await expect(text(page, /Ngô Minh Châu|Võ Thành Tâm/)).toHaveCount(0);
 });
+
+test("a long list scrolls to its end, and a search then starts from the top", async ({
+  page,
+  admin,
+}) => {
+  const names = [..."ABCDEGHK"].flatMap((initial) =>
+    Array.from({ length: 25 }, (_, n) => `${initial}an Số ${10 + n}`),
+  );
+  await signIn(page, admin.login);
+  await button(page, "Network").click();
+  await button(page, "Import contacts").click();
+  await chooseFile(
+    page,
+    FROM_FILE,
+    vcf(...names.map((name, n) => `FN:${name}\nTEL:0903000${100 + n}`)),
+  );
+  await button(page, "Import 200 people").click();
+  await text(page, names[0]).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(text(page, names.at(-1))).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+
+  await page.getByRole("textbox", { name: "Search" }).fill("so 1");
+  await expect(text(page, names[0])).toBeInViewport();
+});

@@ -22,6 +22,10 @@ test("reads either place of the tone mark as the same word", () => {
   expect(find(["hoa", "hòa"], "hoà")).toEqual(["hòa", "hoa"]);
 });
 
+test("ranks by a tone that is typed before its word is finished", () => {
+  expect(find(["Duyên", "Duyệt"], "duyệ")).toEqual(["Duyệt", "Duyên"]);
+});
+
 test("needs every word, in any order, as the start of a word", () => {
   expect(find(["Gửi báo giá", "Báo cáo", "Thông báo"], "gi bao")).toEqual(["Gửi báo giá"]);
   expect(find(["Thông báo"], "ong")).toEqual([]);

@@ -9,6 +9,7 @@ export interface Search<T> {
 }
 
 const ACCENTS = "[\\u0300-\\u036f]";
+const LAST_TONE = /[\u0300\u0301\u0303\u0309\u0323]$/;
 const INSIDE_A_WORD = new RegExp(`(?<=(?!${ACCENTS})[\\p{L}\\p{N}\\p{M}]${ACCENTS}*)`, "uy");
 
 interface Typed {
@@ -16,7 +17,7 @@ interface Typed {
   folded: string;
   patterns: RegExp[];
   /** Undefined if no accent was typed. */
-  accented?: string[];
+  accented?: RegExp[];
 }
 
 /**
@@ -37,7 +38,7 @@ export function createSearch<T extends object>(
 
   function ranked(records: readonly T[], query: string): Ranked<T> {
     if (typed.query !== query) typed = read(query);
-    const { folded, patterns, accented: starts } = typed;
+    const { folded, patterns, accented: exactPatterns } = typed;
     if (patterns.length === 0) return [records, []];
     const before = latest.get(records);
     let matches = before && folded.startsWith(before.folded) ? before.matches : records;
@@ -45,11 +46,11 @@ export function createSearch<T extends object>(
       matches = matches.filter((record) => startsAWord(pattern, decomposed(record)));
     }
     latest.set(records, { folded, matches });
-    if (!starts) return [matches, []];
+    if (!exactPatterns) return [matches, []];
     const [exact, others]: [T[], T[]] = [[], []];
     for (const record of matches) {
       const words = accented(record);
-      (starts.every((start) => words.includes(start)) ? exact : others).push(record);
+      (exactPatterns.every((pattern) => pattern.test(words)) ? exact : others).push(record);
     }
     return [exact, others];
   }
@@ -69,8 +70,13 @@ function read(query: string): Typed {
     query,
     folded: words.join(),
     patterns: words.map((word) => new RegExp(patternOf(word), "g")),
-    accented: accented.join() === words.join() ? undefined : accented.map((word) => ` ${word}`),
+    accented: accented.join() === words.join() ? undefined : accented.map(withAccents),
   };
+}
+
+/** The tone comes last in an accented word, so the letters yet to be typed go before it. */
+function withAccents(word: string): RegExp {
+  return new RegExp(` ${word.replace(LAST_TONE, "[^ ]*$&")}`);
 }
 
 function startsAWord(pattern: RegExp, text: string): boolean {

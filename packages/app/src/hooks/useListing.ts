@@ -8,6 +8,8 @@ export interface Listing<Row> {
   /** "loading" until the first screenful of this query is final. Earlier rows stay meanwhile. */
   status: LoadStatus;
   isWhole: boolean;
+  /** The one that `rows` answer. */
+  query?: string;
   showMore(): void;
   retry(): void;
 }
@@ -34,16 +36,20 @@ function createAnswer<Row>() {
   };
 }
 
-/** As much of one of `@nhip/sync/lists` as the screen needs. It follows every edit. */
+/**
+ * As much of one of `@nhip/sync/lists` as the screen needs, following every edit. A search reads
+ * on behind its first rows, so that the next key finds everything in memory.
+ */
 export function useListing<T extends Identified, Row, Option>(
   list: (collection: ReadonlyCollection<T>, query: string, option: Option) => Runs<Row>,
   collection: ReadonlyCollection<T>,
-  { query = "", option, toEnd }: { query?: string; option?: Option; toEnd?: boolean },
+  { query = "", option }: { query?: string; option?: Option },
 ): Listing<Row> {
   const [store] = useState(createAnswer<Row>);
   const answer = useSyncExternalStore(store.subscribe, store.get);
-  const [asked, setAsked] = useState({ query, rows: SCREENFUL });
-  const wanted = asked.query === query ? asked.rows : SCREENFUL;
+  const [rows, setRows] = useState(SCREENFUL);
+  const toEnd = query !== "";
+  const wanted = toEnd ? SCREENFUL : rows;
   const [attempt, setAttempt] = useState(0);
 
   useLayoutEffect(() => {
@@ -51,18 +57,13 @@ export function useListing<T extends Identified, Row, Option>(
     function read(): void {
       const turn = ++latest;
       const isStopped = (): boolean => turn !== latest;
-      const receive = (listed: Listed<Row>): void => {
-        // A list that is read again must not shrink under the user's thumb on the way.
-        const shown = store.get();
-        const isLess = listed.extent === "partial" || (toEnd && listed.extent === "enough");
-        if (isLess && shown.query === query && listed.rows.length <= shown.rows.length) return;
-        store.set({ ...listed, query });
-      };
-      readRuns(
-        list(collection, query, option as Option),
-        { rows: wanted, toEnd, isStopped },
-        receive,
-      ).catch(() => isStopped() || store.set({ rows: [], extent: "partial", hasFailed: true }));
+      // A list that is read again must not shrink under the user's thumb.
+      const shown = store.get();
+      const kept = shown.query === query && shown.extent !== "partial" ? shown.rows.length : 0;
+      const wish = { rows: Math.max(wanted, kept), toEnd, isStopped };
+      readRuns(list(collection, query, option as Option), wish, (listed) => {
+        if (kept === 0 || listed.extent !== "partial") store.set({ ...listed, query });
+      }).catch(() => isStopped() || store.set({ rows: [], extent: "partial", hasFailed: true }));
     }
     read();
     const unsubscribe = collection.subscribe((cause) => cause === "load" || read());
@@ -75,10 +76,11 @@ export function useListing<T extends Identified, Row, Option>(
   const isCurrent = answer.query === query && answer.extent !== "partial";
   return {
     rows: answer.rows,
+    query: answer.query,
     status: answer.hasFailed ? "failed" : isCurrent ? "ready" : "loading",
     isWhole: isCurrent && answer.extent === "whole",
     showMore() {
-      if (answer.extent === "enough" && !toEnd) setAsked({ query, rows: 2 * answer.rows.length });
+      if (answer.extent === "enough" && !toEnd) setRows(2 * answer.rows.length);
     },
     retry: () => setAttempt(attempt + 1),
   };

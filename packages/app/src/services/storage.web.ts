@@ -1,7 +1,7 @@
 import type { KeyValues } from "@nhip/sync/storage/keyValues";
 import { PagedStorage } from "@nhip/sync/storage/pagedStorage";
 import type { Storage } from "@nhip/sync/storage/storage";
-import { type IDBPDatabase, openDB } from "idb";
+import { type IDBPDatabase, type IDBPObjectStore, openDB, unwrap } from "idb";
 
 const STORE = "keys";
 
@@ -22,18 +22,39 @@ function database(): Promise<IDBPDatabase> {
   return opening;
 }
 
+type Store = IDBPObjectStore<unknown, [typeof STORE], typeof STORE, "readwrite">;
+
+function keyValuesOf(store: Store): KeyValues {
+  return {
+    multiGet: (keys) =>
+      Promise.all(keys.map(async (key) => [key, (await store.get(key)) ?? null] as const)),
+    multiSet: async (entries) =>
+      void (await Promise.all(entries.map(([key, value]) => store.put(value, key)))),
+    multiRemove: async (keys) => void (await Promise.all(keys.map((key) => store.delete(key)))),
+  };
+}
+
+/** Only a request tells whether a transaction still takes them. */
+function isActive(store: Store): boolean {
+  try {
+    unwrap(store).getKey("");
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Reads that follow each other at once share a transaction, which saves each a wait. */
+let reading: { store: Store; keyValues: KeyValues } | undefined;
+
 export const storage: Storage = new PagedStorage({
   async transact(mode, job) {
+    if (mode === "readonly" && reading && isActive(reading.store)) return job(reading.keyValues);
     const db = await database();
-    const transaction = db.transaction(STORE, mode as "readwrite", { durability: "strict" });
-    const { store, done } = transaction;
-    const keyValues: KeyValues = {
-      multiGet: (keys) =>
-        Promise.all(keys.map(async (key) => [key, (await store.get(key)) ?? null] as const)),
-      multiSet: async (entries) =>
-        void (await Promise.all(entries.map(([key, value]) => store.put(value, key)))),
-      multiRemove: async (keys) => void (await Promise.all(keys.map((key) => store.delete(key)))),
-    };
+    const { store, done } = db.transaction(STORE, mode as "readwrite", { durability: "strict" });
+    const keyValues = keyValuesOf(store);
+    reading = mode === "readonly" ? { store, keyValues } : undefined;
+    // A failed request has already failed the job.
     done.catch(() => {});
     const result = await job(keyValues);
     if (mode === "readwrite") await done;

@@ -26,11 +26,15 @@ export function defineStrings<English extends Record<string, string>>(
 ): Translate<Exclude<keyof English & string, Singular>> {
   i18n.addResourceBundle("en", namespace, strings.en);
   i18n.addResourceBundle("vi", namespace, strings.vi);
+  // A lookup is many times quicker than i18next, and most strings take no values.
+  const plain = (key: string): string => (strings[currentLocale()] as English)[key] ?? key;
   return (key, values) =>
-    i18n.t(key as string, {
-      ns: namespace,
-      lng: currentLocale(),
-      count: typeof values?.count === "number" ? values.count : undefined,
-      replace: values,
-    });
+    !values
+      ? plain(key)
+      : i18n.t(key as string, {
+          ns: namespace,
+          lng: currentLocale(),
+          count: typeof values?.count === "number" ? values.count : undefined,
+          replace: values,
+        });
 }

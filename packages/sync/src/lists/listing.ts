@@ -64,7 +64,7 @@ export async function readRuns<T>(
 
 /** The matches among the runs, in the order that `search` gives for the whole list. */
 export async function* matching<T>(
-  runs: AsyncIterable<readonly T[]>,
+  runs: AsyncIterable<readonly T[]> | Lists<T>,
   search: Search<T>,
   query: string,
 ): Runs<T> {

@@ -1,8 +1,8 @@
 import type { Task } from "@nhip/shared/records/task";
 import { type Board, createBoard, type Setting } from "@nhip/shared/work/board";
-import { TASK_GROUPS } from "@nhip/shared/work/placement";
+import { inListOrder, TASK_GROUPS } from "@nhip/shared/work/placement";
+import { inScope } from "@nhip/shared/work/scope";
 import { searchTasks } from "@nhip/shared/work/search";
-import type { TaskShelf } from "../company/shelves";
 import type { ReadonlyCollection } from "../records/collection";
 import { matching, type Runs } from "./listing";
 
@@ -10,24 +10,26 @@ type Tasks = ReadonlyCollection<Task>;
 
 /** Of the shelves "mine" and "others". */
 export const openBoard = createBoard();
-/** Of those and "closed". */
-export const wholeBoard = createBoard();
-
-function loadAll(tasks: Tasks, shelves: TaskShelf[]): Promise<(readonly Task[])[]> {
-  return Promise.all(shelves.map((shelf) => tasks.load(shelf)));
-}
 
 export async function loadOpenBoard(tasks: Tasks, setting: Setting): Promise<Board> {
-  return openBoard(await loadAll(tasks, ["mine", "others"]), setting);
+  return openBoard(await Promise.all([tasks.load("mine"), tasks.load("others")]), setting);
 }
 
-/** Most urgent first. Closed tasks stay on the disk until the open ones run out. */
-async function* inOrder(tasks: Tasks, setting: Setting): AsyncIterable<readonly Task[]> {
+/** The matches, most urgent first. */
+export async function* listTasks(tasks: Tasks, query: string, setting: Setting): Runs<Task> {
   const { groups } = await loadOpenBoard(tasks, setting);
-  for (const group of TASK_GROUPS) if (group !== "done") yield groups[group];
-  yield wholeBoard(await loadAll(tasks, ["mine", "others", "closed"]), setting).groups.done;
-}
+  const unfinished = TASK_GROUPS.filter((group) => group !== "done").map((group) => groups[group]);
+  yield* matching(unfinished, searchTasks, query);
 
-export function listTasks(tasks: Tasks, query: string, setting: Setting): Runs<Task> {
-  return matching(inOrder(tasks, setting), searchTasks, query);
+  // Finished tasks are many, so they are searched first and only the matches are sorted.
+  const [exact, last]: [Task[], Task[]] = [[], []];
+  for await (const run of matching([groups.done, await tasks.load("closed")], searchTasks, query)) {
+    if ("last" in run) last.push(...run.last);
+    else exact.push(...run);
+    yield [];
+  }
+  const listed = (found: Task[]): Task[] =>
+    inListOrder(inScope(found, setting.scope), () => setting.moment);
+  yield listed(exact);
+  yield { last: listed(last) };
 }

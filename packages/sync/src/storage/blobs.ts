@@ -5,6 +5,8 @@ export type Blob<T> = { value: T } | { keys: number[] };
 
 /** Android cannot read back a value of more than about 2 MB, and a character takes up to 3 bytes. */
 const PART_LENGTH = 400_000;
+/** The screen can draw between two reads. */
+const BLOBS_PER_READ = 25;
 /** A part must not end inside an emoji, whose halves do not survive storage apart. */
 const HALF_CHARACTER = /[\ud800-\udbff]/;
 
@@ -17,14 +19,18 @@ export function keysOf(blob: Blob<unknown>): number[] {
 }
 
 export async function readBlobs<T>(store: KeyValues, blobs: Blob<T>[]): Promise<T[]> {
-  const texts = await readKeys(store, blobs.flatMap(keysOf).map(blobKey));
-  if (texts.includes(undefined)) throw new Error("A part of the stored data is missing");
-  let next = 0;
-  return blobs.map((blob) =>
-    "value" in blob
-      ? blob.value
-      : JSON.parse(texts.slice(next, (next += blob.keys.length)).join("")),
-  );
+  const values: T[] = [];
+  while (values.length < blobs.length) {
+    const some = blobs.slice(values.length, values.length + BLOBS_PER_READ);
+    const texts = await readKeys(store, some.flatMap(keysOf).map(blobKey));
+    if (texts.includes(undefined)) throw new Error("A part of the stored data is missing");
+    for (const blob of some) {
+      values.push(
+        "value" in blob ? blob.value : JSON.parse(texts.splice(0, blob.keys.length).join("")),
+      );
+    }
+  }
+  return values;
 }
 
 /** The blobs that one merge makes, and those that it makes needless. */

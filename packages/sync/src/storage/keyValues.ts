@@ -7,20 +7,15 @@ export interface KeyValues {
 
 /** Keys that other tabs use too. A job has them to itself, and its writes may be undone if it fails. */
 export interface SharedKeyValues {
+  /** Jobs that share a transaction are given the same `store`. */
   transact<T>(mode: "readonly" | "readwrite", job: (store: KeyValues) => Promise<T>): Promise<T>;
 }
 
 /** iOS keeps all shorter values in one file, and writes that whole file to change any of them. */
 export const OWN_FILE_LENGTH = 1025;
-/** AsyncStorage's `multiGet` takes time quadratic in the number of keys. */
-const KEYS_PER_READ = 250;
 
 export async function readKeys(store: KeyValues, keys: string[]): Promise<(string | undefined)[]> {
-  const found = new Map<string, string | null>();
-  for (let done = 0; done < keys.length; done += KEYS_PER_READ) {
-    const entries = await store.multiGet(keys.slice(done, done + KEYS_PER_READ));
-    for (const [key, value] of entries) found.set(key, value);
-  }
+  const found = new Map(keys.length > 0 ? await store.multiGet(keys) : []);
   return keys.map((key) => found.get(key) ?? undefined);
 }
 

@@ -72,7 +72,9 @@ test("a write that is cut short at any key is there whole or not at all, and lea
 
 test("tabs see each other's writes, through many turns of the log", async () => {
   const keyValues = new MemoryKeyValues();
-  const tabs = [0, 1].map(() => new PagedStorage({ transact: (_mode, job) => job(keyValues) }));
+  const tabs = [0, 1].map(
+    () => new PagedStorage({ transact: (_mode, job) => job(Object.create(keyValues)) }),
+  );
   const writes = fc.sample(batch, { seed: 7, numRuns: 40 }).flat().slice(0, 300);
   for (const [index, write] of writes.entries()) {
     await tabs[Number(index % 5 < 3)].write([write]);

@@ -37,6 +37,8 @@ const TIDY_AT = 24;
  */
 export class PagedStorage implements Storage {
   private view?: View;
+  /** The transaction in which the view was last known to be current. */
+  private checkedIn?: KeyValues;
 
   constructor(private readonly keys: KeyValues | SharedKeyValues) {}
 
@@ -101,8 +103,11 @@ export class PagedStorage implements Storage {
     if (!("transact" in keys)) return job(keys, (this.view ??= await readView(keys)));
     try {
       return await keys.transact(mode, async (store) => {
-        if (!this.view || !(await isCurrent(store, this.view))) this.view = await readView(store);
-        return job(store, this.view);
+        let { view } = this;
+        const isKept = view && (store === this.checkedIn || (await isCurrent(store, view)));
+        if (!view || !isKept) this.view = view = await readView(store);
+        this.checkedIn = store;
+        return job(store, view);
       });
     } catch (error) {
       this.view = undefined;

@@ -17,6 +17,8 @@ export interface ListProps<Item> {
   empty?: ReactElement;
   /** The rows shown are not yet the final ones. */
   isBusy?: boolean;
+  /** Reuses drawn rows for other items, which is quicker. Only for rows that keep no state. */
+  recycles?: boolean;
   rowHeight?: number;
   onEndReached?: () => void;
   ref?: Ref<LegendListRef>;
@@ -32,6 +34,7 @@ export function List<Item>({
   footer,
   empty,
   isBusy = false,
+  recycles = false,
   rowHeight = 84,
   onEndReached,
   ref,
@@ -46,7 +49,7 @@ export function List<Item>({
         getItemType={kindOf}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
         estimatedItemSize={rowHeight}
-        recycleItems={false}
+        recycleItems={recycles}
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
         ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
         ListEmptyComponent={empty && <View style={styles.row}>{empty}</View>}

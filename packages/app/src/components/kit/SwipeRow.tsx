@@ -1,6 +1,6 @@
-import { type ReactNode, useRef, useState } from "react";
-import { View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { type ReactNode, useState } from "react";
+import { Animated, Pressable, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
 import { AppText } from "./AppText";
 import { SOFT_GROUNDS, type StatusTone } from "./Badge";
@@ -14,56 +14,95 @@ export interface SwipeAction {
   onPress: Action;
 }
 
-/** Swiping left uncovers shortcuts. Each must also be on the record's own screen, and none deletes. */
-export function SwipeRow({
-  actions,
-  children,
-}: {
+interface Props {
   actions: SwipeAction[];
   children: ReactNode;
-}): ReactNode {
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [uncovered, setUncovered] = useState(false);
-  if (actions.length === 0) return children;
-
-  const renderActions = (): ReactNode => (
-    <View style={styles.actions(actions.length)}>
-      {uncovered &&
-        actions.map(({ label, icon, tone, onPress }) => (
-          <Tap
-            key={label}
-            style={styles.action(tone)}
-            onPress={() => {
-              swipeable.current?.close();
-              return onPress();
-            }}
-          >
-            <Icon name={icon} tone={tone} />
-            <AppText variant="label" tone={tone} center>
-              {label}
-            </AppText>
-          </Tap>
-        ))}
-    </View>
-  );
-
-  return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setUncovered(true)}
-      onSwipeableClose={() => setUncovered(false)}
-    >
-      <PressesIgnored value={uncovered}>{children}</PressesIgnored>
-    </Swipeable>
-  );
 }
 
 const ACTION_WIDTH = 96;
+const DRAG_START = 10;
+/** A flick counts as the distance that it would cover in this time. */
+const FLICK_SECONDS = 0.1;
+
+/** Swiping left uncovers shortcuts. Each must also be on the record's own screen, and none deletes. */
+export function SwipeRow(props: Props): ReactNode {
+  return props.actions.length > 0 ? <Swiping {...props} /> : props.children;
+}
+
+/** One gesture and one animated value. The library's swipeable costs more than the card inside it. */
+function Swiping({ actions, children }: Props): ReactNode {
+  const [offset] = useState(() => new Animated.Value(0));
+  const [isOpen, setOpen] = useState(false);
+  const [uncovered, setUncovered] = useState(false);
+  const width = actions.length * ACTION_WIDTH;
+  const rest = isOpen ? -width : 0;
+
+  function settle(opens: boolean): void {
+    const slide = { toValue: opens ? -width : 0, duration: 160, useNativeDriver: false };
+    setOpen(opens);
+    Animated.timing(offset, slide).start(({ finished }) => finished && setUncovered(opens));
+  }
+
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_START, DRAG_START])
+    .onStart(() => setUncovered(true))
+    .onUpdate(({ translationX }) =>
+      offset.setValue(Math.max(-width, Math.min(0, rest + translationX))),
+    )
+    .onEnd(({ translationX, velocityX }) =>
+      settle(rest + translationX + velocityX * FLICK_SECONDS < -width / 2),
+    );
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={styles.row}>
+        {uncovered && (
+          <View style={styles.actions(width)}>
+            {actions.map(({ label, icon, tone, onPress }) => (
+              <Tap
+                key={label}
+                style={styles.action(tone)}
+                onPress={() => {
+                  settle(false);
+                  return onPress();
+                }}
+              >
+                <Icon name={icon} tone={tone} />
+                <AppText variant="label" tone={tone} center>
+                  {label}
+                </AppText>
+              </Tap>
+            ))}
+          </View>
+        )}
+        <Animated.View style={{ transform: [{ translateX: offset }] }}>
+          <PressesIgnored value={uncovered}>{children}</PressesIgnored>
+          {isOpen && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              style={styles.cover}
+              onPress={() => settle(false)}
+            />
+          )}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
 
 const styles = StyleSheet.create((theme) => ({
-  actions: (count: number) => ({ width: count * ACTION_WIDTH, flexDirection: "row" }),
+  row: { overflow: "hidden" },
+  cover: { position: "absolute", top: 0, bottom: 0, left: 0, right: 0 },
+  actions: (width: number) => ({
+    position: "absolute",
+    top: 0,
+    bottom: 0,
+    right: 0,
+    width,
+    flexDirection: "row",
+  }),
   action: (tone: StatusTone) => ({
     flex: 1,
     marginLeft: 6,

@@ -12,7 +12,7 @@ import { TransactionCard } from "./TransactionCard";
 
 /** The matches from every month, under their own totals. The newest show first, and the totals last. */
 export function FoundList({ kind, query, empty }: LedgerProps & { query: string }): ReactNode {
-  const source = useListing(listEntries, transactions, { query, option: kind, toEnd: true });
+  const source = useListing(listEntries, transactions, { query, option: kind });
   const found = source.rows;
   const totals = source.isWhole ? (
     <TotalsCard title={t("found", { count: found.length })} totals={totalsOf(found)} />
@@ -24,6 +24,7 @@ export function FoundList({ kind, query, empty }: LedgerProps & { query: string 
       source={source}
       items={found}
       filtered
+      recycles
       header={found.length > 0 ? totals : undefined}
       renderRow={(entry) => <TransactionCard entry={entry} />}
       empty={empty}

@@ -21,6 +21,7 @@ export function MonthList({ kind, empty }: LedgerProps): ReactNode {
       source={ledger}
       items={ledger.rows}
       kindOf={(row) => ("totals" in row ? "month" : "entry")}
+      recycles
       renderRow={renderRow}
       onEndReached={ledger.showMore}
       empty={empty}

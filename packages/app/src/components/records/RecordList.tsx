@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from "react";
+import type { LegendListRef } from "@legendapp/list/react-native";
+import { type ReactNode, useLayoutEffect, useRef, useState } from "react";
 import { common } from "../../strings/common";
 import { EmptyState, type EmptyStateProps } from "../kit/EmptyState";
 import { List, type ListProps } from "../kit/List";
@@ -10,9 +11,9 @@ export interface Loading {
   retry: () => unknown;
 }
 
-interface Props<Item> extends Omit<ListProps<Item>, "keyOf" | "empty" | "isBusy"> {
-  /** What `useRecords` returned. */
-  source: Loading;
+interface Props<Item> extends Omit<ListProps<Item>, "keyOf" | "empty" | "isBusy" | "ref"> {
+  /** What `useRecords` or `useListing` returned. */
+  source: Loading & { query?: string };
   /** True when a search or a filter may be why the list is empty. */
   filtered?: boolean;
   empty: EmptyStateProps;
@@ -38,6 +39,12 @@ export function RecordList<Item extends { id: string }>({
     if (!hasMore) onEndReached?.();
   }
 
+  // A new search starts at its best match.
+  const scroller = useRef<LegendListRef>(null);
+  useLayoutEffect(() => {
+    if (source.query) void scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [source.query]);
+
   const placeholders = {
     loading: <Skeleton />,
     failed: <LoadFailure retry={source.retry} />,
@@ -58,6 +65,7 @@ export function RecordList<Item extends { id: string }>({
       footer={hasMore ? undefined : footer}
       onEndReached={reachEnd}
       isBusy={source.status === "loading"}
+      ref={scroller}
       keyOf={idOf}
       empty={placeholders[source.status]}
     />

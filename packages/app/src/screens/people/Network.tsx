@@ -60,6 +60,7 @@ function Everyone({ query }: { query: string }): ReactNode {
       items={source.rows}
       onEndReached={source.showMore}
       filtered={query !== ""}
+      recycles
       rowHeight={108}
       header={source.rows.length > 0 && !query ? <FindSomeoneButton /> : undefined}
       renderRow={(person) => (

@@ -6,15 +6,20 @@ import { t } from "../../strings/events";
 import { formatCountdown, formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
 import { joinFacts } from "../../ui/joinFacts";
-import type { ReminderSource } from "./reminder";
+import { type ReminderSource, soonestReminders } from "./reminder";
 
 const TIME = "08:00";
 
 export const eventReminders: ReminderSource = {
   async collect(now) {
-    return eventNotices(await lifeEvents.load(), deviceDay(now)).map(({ event, date, on }) => ({
+    const notices = eventNotices(await lifeEvents.load(), deviceDay(now)).map((notice) => ({
+      ...notice,
+      at: parseISO(`${notice.on}T${TIME}`).getTime(),
+    }));
+    // Wording is the slow part, so it is done only for those that can be scheduled.
+    return soonestReminders(notices, now).map(({ event, date, on, at }) => ({
       id: `event:${event.id}:${on}`,
-      at: parseISO(`${on}T${TIME}`).getTime(),
+      at,
       title: `${t(event.kind)}: ${event.personName}`,
       body: joinFacts(
         formatCountdown(date, on),

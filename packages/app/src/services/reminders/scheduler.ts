@@ -64,7 +64,9 @@ export function startReminders(sources: readonly ReminderSource[]): () => void {
     state === "active" ? rescheduleAll() : rescheduleNow(),
   );
   const stops = [
-    ...sources.map((source) => source.watch(() => rescheduleSoon([source]))),
+    ...sources.map((source) =>
+      source.watch((cause) => cause === "load" || rescheduleSoon([source])),
+    ),
     today$.onChange(rescheduleAll),
     preferences$.language.onChange(rescheduleAll),
     () => appState.remove(),

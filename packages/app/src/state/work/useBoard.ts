@@ -1,7 +1,7 @@
-import type { Board, Setting } from "@nhip/shared/work/board";
+import { type Board, createBoard, type Setting } from "@nhip/shared/work/board";
 import { momentIn } from "@nhip/shared/work/placement";
 import type { Scope } from "@nhip/shared/work/scope";
-import { loadOpenBoard, openBoard, wholeBoard } from "@nhip/sync/lists/tasks";
+import { loadOpenBoard, openBoard } from "@nhip/sync/lists/tasks";
 import { useEffect } from "react";
 import { now$ } from "../clock";
 import { companyRecords, type LoadStatus, useRecords } from "../records";
@@ -9,6 +9,7 @@ import { useCompany, useUser } from "../session";
 import { useMoment } from "./time";
 
 const tasks = companyRecords("tasks");
+const wholeBoard = createBoard();
 const HOME_FIRST_MS = 500;
 
 export interface LoadedBoard {

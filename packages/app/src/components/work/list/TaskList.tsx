@@ -12,7 +12,7 @@ import { Strip } from "../../kit/Strip";
 import { RecordList } from "../../records/RecordList";
 import { useLoadingText } from "../../sync/useLoadingText";
 import { type GroupHead, TaskGroupHeader } from "./TaskGroupHeader";
-import { TaskRow } from "./TaskRow";
+import { TASK_ROW_HEIGHT, TaskRow } from "./TaskRow";
 import { useTaskGroups } from "./useTaskGroups";
 
 interface Props {
@@ -72,6 +72,7 @@ export function TaskList({ companyId, onOffersAdd }: Props): ReactNode {
       items={rows}
       header={isBlank ? undefined : chips}
       kindOf={kindOf}
+      rowHeight={TASK_ROW_HEIGHT}
       renderRow={renderRow}
       empty={empty}
     />

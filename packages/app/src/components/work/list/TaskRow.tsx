@@ -19,6 +19,9 @@ import { PostponeSheet } from "../PostponeSheet";
 import { TaskCard } from "../TaskCard";
 import { TaskSummary, type TaskSummaryProps } from "../TaskSummary";
 
+/** Of a typical card. Too low a guess makes the list draw rows that are out of sight. */
+export const TASK_ROW_HEIGHT = 108;
+
 /** A card on a Work page: it swipes, and a manager can select it. */
 export function TaskRow(props: TaskSummaryProps): ReactNode {
   const { task } = props;

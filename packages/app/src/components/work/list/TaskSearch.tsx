@@ -13,7 +13,7 @@ import { t } from "../../../strings/workPages";
 import { SectionLabel } from "../../kit/SectionLabel";
 import { RecordList } from "../../records/RecordList";
 import { OlderTasksNotice } from "../OlderTasksNotice";
-import { TaskRow } from "./TaskRow";
+import { TASK_ROW_HEIGHT, TaskRow } from "./TaskRow";
 
 interface Props {
   companyId: string;
@@ -46,9 +46,8 @@ export function TaskSearch({ companyId, query, kinds }: Props): ReactNode {
       source={source.status === "ready" && isWaiting ? { ...source, status: "loading" } : source}
       items={older.tasks.length > 0 ? [...found, OLDER_HEAD, ...older.tasks] : found}
       renderRow={renderRow}
-      onEndReached={() =>
-        isWhole ? setReached({ query, wanted: older.tasks.length + SCREENFUL }) : source.showMore()
-      }
+      rowHeight={TASK_ROW_HEIGHT}
+      onEndReached={() => setReached({ query, wanted: older.tasks.length + SCREENFUL })}
       footer={<OlderTasksNotice older={older} />}
       empty={{ icon: "search-outline", title: common("noMatches"), hint: common("noMatchesHint") }}
     />
