@@ -6,12 +6,14 @@ export function schemaV1(dialect: Dialect): string[] {
   // In SQLite only `integer primary key` is the row id, and every integer has 64 bits.
   const int = isSqlite ? "integer" : "bigint";
   const clustered = isSqlite ? "without rowid" : "";
+  // See `sharesKey` in `plans.ts`.
+  const key = (column: string): string => (isSqlite ? `substr("${column}", -6)` : `"${column}"`);
   const search = isSqlite
     ? [
         `create virtual table search using fts5(words, content='', contentless_delete=1,
            detail=none, tokenize=ascii, prefix='1 2 3 4 5 6 7 8')`,
         // A search scans one page of each segment for each word, so small pages are quicker.
-        `insert into search (search, rank) values ('pgsz', 1000)`,
+        `insert into search (search, rank) values ('pgsz', 980)`,
       ]
     : [
         `create table search (rowid bigint primary key, words tsvector not null)`,
@@ -43,20 +45,21 @@ export function schemaV1(dialect: Dialect): string[] {
        status text, "reportDay" ${int}, "doneDay" ${int}, "doneLate" ${int}, "overdueFrom" ${int},
        "dueOrder" ${int}, "closedAt" ${int}, "firstDay" ${int}, "finalDay" ${int},
        stamps text, json text)`,
-    `create index records_feed on records (feed, seq)`,
-    `create index records_current on records (feed, seq) where "isPast" is null`,
-    `create index records_public_feed on records (feed, seq) where "accessN" is null`,
+    `create index records_current on records (${key("feed")}, seq) where "isPast" is null`,
+    `create index records_past on records (${key("feed")}, seq) where "isPast" is not null`,
+    `create index records_public_feed on records (${key("feed")}, seq) where "accessN" is null`,
     `create index records_list on records ("companyId", type, n)`,
     `create index records_children on records ("parentN") where "parentN" is not null`,
-    `create index tasks_project on records ("projectId", status, "dueOrder", n)
+    `create index tasks_project on records (${key("projectId")}, status, "dueOrder", n)
        where "projectId" is not null`,
-    `create index tasks_assignee on records ("assigneeId", status, "dueOrder", n)
+    `create index tasks_assignee on records (${key("assigneeId")}, status, "dueOrder", n)
        where "assigneeId" is not null`,
-    `create index tasks_company on records ("companyId", status, "dueOrder", n)
+    `create index tasks_company on records (${key("companyId")}, status, "dueOrder", n)
        where status is not null`,
-    `create index tasks_calendar on records ("companyId", kind, "finalDay", "firstDay")
+    `create index tasks_calendar on records (${key("companyId")}, kind, "finalDay", "firstDay")
        where "finalDay" is not null`,
-    `create index tasks_done on records ("companyId", "doneDay") where "doneDay" is not null`,
+    `create index tasks_done on records (${key("companyId")}, "doneDay")
+       where "doneDay" is not null`,
     `create table readers ("userId" text not null, n ${int} not null, "lostAt" ${int},
        "isPast" ${int}, primary key ("userId", n)) ${clustered}`,
     `create table history (n ${int} not null, seq ${int} not null, "userId" text not null,

@@ -9,13 +9,15 @@ const PASSING_FAULT = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|P
 export function openSqlite(path: string): Driver {
   if (path !== IN_MEMORY) makePrivateFile(path);
   const db = new Database(path);
+  // A write logs and flushes a whole page of each index that it touches, so pages are small.
   db.run(`
     pragma busy_timeout = 5000;
+    pragma page_size = 2048;
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma fullfsync = on;
     pragma cache_size = -6000;
-    pragma wal_autocheckpoint = 16000;
+    pragma wal_autocheckpoint = 32000;
     pragma journal_size_limit = 83886080;
   `);
   const prepared = new WeakMap<Sql, Statement>();

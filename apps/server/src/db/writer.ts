@@ -36,11 +36,12 @@ export function createWriter(driver: Driver): { write: Write; idle(): Promise<vo
   const waiting: Job[] = [];
   let draining: Promise<void> | undefined;
 
-  /** Lets the event loop turn for as long as each turn brings more writes. */
+  /** Waits while more writes keep coming. A request takes two turns of the event loop to get here. */
   async function gather(): Promise<void> {
     let count: number;
     do {
       count = waiting.length;
+      await new Promise(setImmediate);
       await new Promise(setImmediate);
     } while (waiting.length > count && waiting.length < MAX_GROUP);
   }

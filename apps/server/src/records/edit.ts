@@ -5,6 +5,7 @@ import { can, canChange } from "@nhip/shared/records/rights";
 import { viewerOf } from "@nhip/shared/records/viewer";
 import { timeZoneOf } from "../accounts/caller";
 import { leaveTeam } from "../accounts/memberships";
+import { hasId } from "../db/plans";
 import { lookup } from "../db/statement";
 import { accepted, forbidden, Refusal } from "../http/refusal";
 import { recordHistory } from "../tasks/history";
@@ -94,8 +95,12 @@ export async function patchRecord(
   return entry;
 }
 
-const anyTaskOf = lookup((db, p: { id: string }) =>
-  db.selectFrom("records").select("n").where("projectId", "=", p.id).limit(1),
+const anyTaskOf = lookup((db, p: { id: string }, dialect) =>
+  db
+    .selectFrom("records")
+    .select("n")
+    .where(hasId("projectId", [p.id], dialect))
+    .limit(1),
 );
 
 export async function deleteRecord(

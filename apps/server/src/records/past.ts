@@ -3,7 +3,7 @@ import { windowStart } from "@nhip/shared/tasks/window";
 import { allCompanies } from "../accounts/caller";
 import type { Database } from "../db/database";
 import type { Session } from "../db/driver";
-import { recordsBy } from "../db/plans";
+import { inFeed, type Plan, recordsBy } from "../db/plans";
 import { statement } from "../db/statement";
 import { saveReaders } from "./readers";
 import { entryOf, findRow } from "./rows";
@@ -16,6 +16,7 @@ import { entryOf, findRow } from "./rows";
 /** Covers a change of time zone, or a clock that runs fast. */
 const MARGIN_DAYS = 7;
 const STEP = 100;
+const CURRENT: Plan = { index: "records_current" };
 
 export function isPast(closedAt: number | null | undefined, now: number): boolean {
   return (closedAt ?? Infinity) < windowStart(now) - MARGIN_DAYS * DAY_MS;
@@ -23,11 +24,9 @@ export function isPast(closedAt: number | null | undefined, now: number): boolea
 
 const nextUnmarked = statement((db, p: { feed: string; after: number }, dialect) =>
   db
-    .selectFrom(recordsBy({ index: "records_current" }, dialect))
+    .selectFrom(recordsBy(CURRENT, dialect))
     .select(["id", "seq", "closedAt"])
-    .where("feed", "=", p.feed)
-    .where("isPast", "is", null)
-    .where("seq", ">", p.after)
+    .where(inFeed(CURRENT, p.feed, p.after, dialect))
     .orderBy("seq")
     .limit(STEP),
 );

@@ -2,6 +2,7 @@ import type { Company } from "@nhip/shared/api/accounts";
 import { allCompanies } from "../accounts/caller";
 import { readMeta } from "../db/database";
 import type { Session } from "../db/driver";
+import { FEED_PARTS, inFeed, recordsBy, union } from "../db/plans";
 import { statement } from "../db/statement";
 import type { Meta } from "../db/tables";
 import { FactTable } from "./factTable";
@@ -52,14 +53,16 @@ const createdTasks = statement((db, p: Range) =>
     .limit(LOAD_STEP),
 );
 
-const changedTasks = statement((db, p: Range) =>
-  db
-    .selectFrom("records")
-    .select(COLUMNS)
-    .where("feed", "=", p.companyId)
-    .where("seq", ">", p.after)
-    .where("type", "=", "tasks"),
-);
+const changedTasks = statement((db, p: Range, dialect) => {
+  const parts = FEED_PARTS.map((plan) =>
+    db
+      .selectFrom(recordsBy(plan, dialect))
+      .select(COLUMNS)
+      .where(inFeed(plan, p.companyId, p.after, dialect))
+      .where("type", "=", "tasks"),
+  );
+  return { compile: () => union(parts).compile(db) };
+});
 
 /**
  * A company's facts as of a change number. Once loaded they follow the change numbers, so writes

@@ -1,7 +1,7 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import { type Expression, sql, type SqlBool } from "kysely";
 import type { Session } from "../db/driver";
-import { type Plan, recordsBy } from "../db/plans";
+import { FEED_PARTS, inFeed, type Plan, recordsBy, union } from "../db/plans";
 import { statement, type Statement } from "../db/statement";
 import { GROUP_FEED, type RecordRow } from "../db/tables";
 import { type StoredJson, storedJson } from "../records/storedJson";
@@ -24,23 +24,25 @@ function changeJson(record: string): string {
     || coalesce(${record}, 'null') || '}'`;
 }
 
-/** A query for the first rows of a span. */
+/** A query for the first rows of a span. It is one statement, so no row slips between its plans. */
 function changesBy(
-  plan: Plan,
+  plans: Plan[],
   condition: (p: Span) => Expression<SqlBool>,
   json = "records.json",
 ): Statement<Span, ChangeRow> {
-  return statement((db, p: Span, dialect) =>
-    db
-      .selectFrom(recordsBy(plan, dialect))
-      .select(["records.seq", storedJson(dialect, changeJson(json))])
-      .where("records.feed", "=", p.feed)
-      .where("records.seq", ">", p.after)
-      .where("records.seq", "<=", p.until)
-      .where(condition(p))
-      .orderBy("records.seq")
-      .limit(sql.lit(LIMITS.syncPageItems + 1)),
-  );
+  return statement((db, p: Span, dialect) => {
+    const parts = plans.map((plan) =>
+      db
+        .selectFrom(recordsBy(plan, dialect))
+        .select(["records.seq", storedJson(dialect, changeJson(json))])
+        .where(inFeed(plan, p.feed, p.after, dialect))
+        .where("records.seq", "<=", p.until)
+        .where(condition(p))
+        .orderBy("records.seq")
+        .limit(sql.lit(LIMITS.syncPageItems + 1)),
+    );
+    return { compile: () => union(parts).compile(db) };
+  });
 }
 
 const isCurrent = (p: Span): Expression<SqlBool> => sql`
@@ -50,21 +52,18 @@ const isCurrent = (p: Span): Expression<SqlBool> => sql`
     ${p.windowStart}
   ) >= ${p.windowStart}`;
 
-const FEED: Plan = { index: "records_feed" };
-const everyChange = changesBy(FEED, () => sql`1 = 1`);
-const everythingCurrent = changesBy(
-  { index: "records_current" },
-  (p) => sql`records."isPast" is null and ${isCurrent(p)}`,
-);
+const isAny = (): Expression<SqlBool> => sql`1 = 1`;
 
-const PUBLIC_FEED: Plan = { index: "records_public_feed" };
-const isPublic = sql<SqlBool>`records."accessN" is null`;
-const publicChanges = changesBy(PUBLIC_FEED, () => isPublic);
-const publicCurrent = changesBy(PUBLIC_FEED, () => sql`${isPublic} and records.json is not null`);
+const everyChange = changesBy(FEED_PARTS, isAny);
+const everythingCurrent = changesBy([{ index: "records_current" }], isCurrent);
+
+const PUBLIC_FEED: Plan[] = [{ index: "records_public_feed" }];
+const publicChanges = changesBy(PUBLIC_FEED, isAny);
+const publicCurrent = changesBy(PUBLIC_FEED, () => sql`records.json is not null`);
 
 /** A former reader gets removals, but only of what existed while they could read it. */
 const ownChanges = changesBy(
-  { ...FEED, after: "readers" },
+  FEED_PARTS.map((plan) => ({ ...plan, after: "readers" })),
   (p) => sql`readers."userId" = ${p.userId} and readers.n = records."accessN"
     and (readers."lostAt" is null or records.n < readers."lostAt")`,
   `case when readers."lostAt" is null then records.json end`,
@@ -73,7 +72,7 @@ const ownChanges = changesBy(
 /** These start from the user's own records, so that their cost does not grow with the company. */
 const ownCurrent = (["n", "records_children"] as const).map((index) =>
   changesBy(
-    { before: "readers", index },
+    [{ before: "readers", index }],
     (p) => sql`readers."userId" = ${p.userId} and readers."lostAt" is null
       and readers."isPast" is null
       and ${sql.ref(index === "n" ? "records.n" : "records.parentN")} = readers.n

@@ -20,10 +20,13 @@ test.each(["Pacific/Kiritimati", "Pacific/Pago_Pago"])(
     await admin.patch(`/companies/${companyId}`, { timeZone });
     const staff = await join("staff");
     const project = await admin.post("/projects", { companyId, name: "P" });
+    // SQLite's indexes cannot tell these two apart.
+    const alike = crypto.randomUUID().slice(0, 24) + project.id.slice(24);
+    await admin.post("/projects", { companyId, id: alike, name: "Q" });
     const draft = fc.record({
       companyId: fc.constant(companyId),
       title: fc.constantFrom("thuong", "thuong", "thuong", "thuong hiem"),
-      projectId: fc.constantFrom(null, project.id),
+      projectId: fc.constantFrom(null, project.id, alike),
       assigneeId: fc.constantFrom(admin.id, staff.id),
       status: fc.constantFrom(...TASK_STATUSES),
       calendarKind: fc.constantFrom(...CALENDAR_KINDS),

@@ -1,7 +1,7 @@
 import { TASK_STATUSES } from "@nhip/shared/records/task";
 import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
 import type { Dialect } from "../db/driver";
-import { type RecordIndex, recordsBy } from "../db/plans";
+import { hasId, type RecordIndex, recordsBy, sharesKey, union } from "../db/plans";
 import { type Builder, statementFamily } from "../db/statement";
 import { type Conditions, isReadBy } from "../records/list";
 import { type StoredJson, storedJson } from "../records/storedJson";
@@ -70,15 +70,18 @@ function isWanted(eb: Conditions, build: Build): Expression<SqlBool> {
 }
 
 /** The runs of one index that hold every match. Each is in order of due date. */
-function runsOf(build: Build): { index: RecordIndex; runs: RawBuilder<SqlBool>[] } {
-  const { shape, p } = build;
+function runsOf(
+  build: Build,
+  isOwner: typeof hasId,
+): { index: RecordIndex; runs: RawBuilder<SqlBool>[] } {
+  const { shape, p, dialect } = build;
   const column = (["projectId", "assigneeId"] as const).find((name) => shape.used.includes(name));
-  const ids = column ? [p[column]] : companiesOf(build);
+  const ids = column ? [p[column] as string] : companiesOf(build);
   const runs = (ids.length > MAX_MERGED_COMPANIES ? [ids] : ids.map((id) => [id])).flatMap(
     (owners) =>
       (shape.status ?? TASK_STATUSES).flatMap((status) =>
         (hasRange(shape) ? [0, 1] : [0]).map(
-          (span) => sql<SqlBool>`${sql.ref(column ?? "companyId")} in (${sql.join(owners)})
+          (span) => sql<SqlBool>`${isOwner(column ?? "companyId", owners, dialect)}
           and status = ${sql.lit(status)} and status is not null
           and ("dueOrder", n) > (${p[`after${span}`]}, ${p[`afterN${span}`]})
           and "dueOrder" <= ${p[`until${span}`]}`,
@@ -86,11 +89,6 @@ function runsOf(build: Build): { index: RecordIndex; runs: RawBuilder<SqlBool>[]
       ),
   );
   return { index: column ? DUE_INDEXES[column] : "tasks_company", runs };
-}
-
-function union<T>(parts: Expression<unknown>[]): RawBuilder<T> {
-  const selects = parts.map((part) => sql`select * from ${part} as part`);
-  return sql.join(selects, sql` union all `) as RawBuilder<T>;
 }
 
 function hitsOf({ p, dialect }: Build): RawBuilder<number> {
@@ -105,7 +103,7 @@ function candidatesOf(build: Build): Expression<number> | undefined {
     db
       .selectFrom(recordsBy({ index }, dialect))
       .select("n")
-      .where("companyId", "in", companiesOf(build))
+      .where(sharesKey("companyId", companiesOf(build), dialect))
       .where((eb) => eb.and(conditionsOf(eb, { used: filters.filter((name) => has(name)) }, p)));
 
   if (shape.words) return shape.words === "rare" ? hitsOf(build) : undefined;
@@ -122,7 +120,7 @@ function candidatesOf(build: Build): Expression<number> | undefined {
     return sql`(select n from readers where "userId" = ${p.userId})`;
   }
   if (shape.byDue || !has("projectId", "assigneeId", "overdue", "from")) return undefined;
-  const { index, runs } = runsOf(build);
+  const { index, runs } = runsOf(build, sharesKey);
   const numbers = db.selectFrom(recordsBy({ index }, dialect)).select("n");
   return sql`(${union(runs.map((run) => numbers.where(run)))})`;
 }
@@ -152,7 +150,7 @@ export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dia
       .orderBy("n");
   }
   if (shape.byDue) {
-    const { index, runs } = runsOf(build);
+    const { index, runs } = runsOf(build, hasId);
     const parts = runs.map((run) =>
       rowsBy({ index })
         .where(run)

@@ -1,3 +1,4 @@
+import { hasId, recordsBy } from "../db/plans";
 import { runOnce } from "../db/statement";
 import type { Writing } from "../records/access";
 import { patchRecord } from "../records/edit";
@@ -8,11 +9,12 @@ export async function reassignOpenTasks(
   fromUserId: string,
   assigneeId: string,
 ): Promise<void> {
+  const { dialect } = writing.tx;
   const open = await runOnce(writing.tx, (db) =>
     db
-      .selectFrom("records")
+      .selectFrom(recordsBy({ index: "tasks_assignee" }, dialect))
       .select("id")
-      .where("assigneeId", "=", fromUserId)
+      .where(hasId("assigneeId", [fromUserId], dialect))
       .where("companyId", "=", companyId)
       .where("status", "in", ["todo", "doing"]),
   );
