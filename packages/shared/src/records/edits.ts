@@ -125,12 +125,14 @@ export function winningChanges<R extends ResourceName>(
 
 /** The fields of `values` that differ from the record: what a form should save. */
 export function changedFields<T extends object>(record: T, values: Partial<T>): Partial<T> {
-  return Object.fromEntries(
-    Object.entries(defined(values)).filter(([field, value]) => {
-      const old = record[field as keyof T];
-      return value !== old && JSON.stringify(value) !== JSON.stringify(old);
-    }),
-  ) as Partial<T>;
+  const changed: Partial<T> = {};
+  for (const field in values) {
+    const [value, old] = [values[field], record[field]];
+    if (value === undefined || value === old) continue;
+    const isSame = typeof value === "object" && JSON.stringify(value) === JSON.stringify(old);
+    if (!isSame) changed[field] = value;
+  }
+  return changed;
 }
 
 function settle(
