@@ -4,6 +4,8 @@ export type Dialect = "sqlite" | "postgres";
 export interface Sql {
   text: string;
   writes: boolean;
+  /** A write that gives no rows, so that nothing needs its answer before the next statement. */
+  isSilent?: boolean;
   /** Set where PostgreSQL may reuse one plan for every call. */
   name?: string;
 }

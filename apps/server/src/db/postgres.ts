@@ -9,6 +9,8 @@ const BEGIN = {
   write: "begin isolation level read committed",
 };
 
+const MAX_UNANSWERED = 32;
+
 export function openPostgres(connectionString: string): Driver {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -19,6 +21,7 @@ export function openPostgres(connectionString: string): Driver {
     // A network that goes silent must not hold the queue of writes for ever.
     query_timeout: 60_000,
     keepAlive: true,
+    pipeline: true,
   });
   // A lost connection also fails the query that meets it, which is where it is reported.
   pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
@@ -30,7 +33,9 @@ export function openPostgres(connectionString: string): Driver {
       let isBroken = false;
       try {
         await client.query(BEGIN[mode]).catch(rethrow);
-        const result = await work(sessionOn(client));
+        const session = pipelined(sessionOn(client));
+        const result = await work(session);
+        await session.wait();
         await client.query("commit").catch(rethrow);
         return result;
       } catch (error) {
@@ -49,6 +54,33 @@ function sessionOn(client: pg.Pool | pg.PoolClient): Session {
     dialect: "postgres",
     run: ({ text, name }, values) =>
       client.query({ text, name, values }).then(({ rows }) => rows, rethrow),
+  };
+}
+
+/**
+ * Sends silent writes without waiting for them. Answers come in order, so the next wait reports
+ * the first failure.
+ */
+function pipelined(transaction: Session): Session & { wait(): Promise<unknown[]> } {
+  let failure: unknown;
+  let latest: Promise<unknown[]> = Promise.resolve([]);
+  let unanswered = 0;
+  async function wait(): Promise<unknown[]> {
+    unanswered = 0;
+    const rows = await latest;
+    if (failure) throw failure;
+    return rows;
+  }
+  return {
+    dialect: "postgres",
+    wait,
+    async run(sql, values) {
+      latest = transaction.run(sql, values).catch((error: unknown) => {
+        failure ??= error;
+        return [];
+      });
+      return sql.isSilent && ++unanswered < MAX_UNANSWERED ? [] : wait();
+    },
   };
 }
 

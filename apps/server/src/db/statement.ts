@@ -63,7 +63,8 @@ export function statement<R, P = void>(
     const query = build(BUILDERS[dialect], placeholders as P, dialect).compile();
     const name = samePlan ? `nhip${namedCount++}` : undefined;
     const writes = !query.sql.startsWith("select");
-    return { sql: { text: query.sql, writes, name }, slots: query.parameters };
+    const isSilent = writes && !query.sql.includes(" returning ");
+    return { sql: { text: query.sql, writes, isSilent, name }, slots: query.parameters };
   };
   return (session, params) => {
     const { sql, slots } = (compiled[session.dialect] ??= compile(session.dialect));

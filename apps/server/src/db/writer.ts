@@ -49,7 +49,7 @@ export function createWriter(driver: Driver): { write: Write; idle(): Promise<vo
   async function drain(): Promise<void> {
     do {
       await gather();
-      waiting.unshift(...(await commit(driver, waiting.splice(0, MAX_GROUP))));
+      await commit(driver, waiting.splice(0, MAX_GROUP));
     } while (waiting.length > 0);
     draining = undefined;
   }
@@ -66,11 +66,10 @@ export function createWriter(driver: Driver): { write: Write; idle(): Promise<vo
 }
 
 /**
- * Returns the jobs to run again. A job that fails before writing costs the others nothing; one that
- * fails halfway rolls the group back, which is cheaper than a savepoint around every job.
+ * A job that fails before writing costs the others nothing. One that fails halfway rolls the group
+ * back, and each is then run alone, which is cheaper than a savepoint around every job.
  */
-async function commit(driver: Driver, jobs: Job[]): Promise<Job[]> {
-  let spoiler: Job | undefined;
+async function commit(driver: Driver, jobs: Job[]): Promise<void> {
   try {
     const answers = await driver.transaction("write", async (session) => {
       const before = (await lockMeta(session))!;
@@ -95,10 +94,7 @@ async function commit(driver: Driver, jobs: Job[]): Promise<Job[]> {
           const result = await job.work(tx);
           answers.push(() => job.resolve(result));
         } catch (error) {
-          if (isSpoiled) {
-            spoiler = job;
-            throw error;
-          }
+          if (isSpoiled) throw error;
           answers.push(() => job.reject(error));
         }
       }
@@ -108,10 +104,11 @@ async function commit(driver: Driver, jobs: Job[]): Promise<Job[]> {
       return answers;
     });
     for (const answer of answers) answer();
-    return [];
   } catch (error) {
-    const failed = spoiler && !(error instanceof UnavailableError) ? [spoiler] : jobs;
-    for (const job of failed) job.reject(error);
-    return jobs.filter((job) => !failed.includes(job));
+    const isFinal = jobs.length === 1 || error instanceof UnavailableError;
+    for (const job of jobs) {
+      if (isFinal) job.reject(error);
+      else await commit(driver, [job]);
+    }
   }
 }
