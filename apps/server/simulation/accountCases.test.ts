@@ -32,7 +32,7 @@ beforeEach(async () => {
   await tasks().create({ companyId, title: "Unsent" });
 });
 
-afterEach(() => office.server.close());
+afterEach(() => office.close());
 
 test("A signs out and B signs in: nothing of A's is shown to B or sent as B", async () => {
   await phone.session.current.values.set("consent", true);

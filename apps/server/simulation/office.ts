@@ -74,6 +74,12 @@ export class Office {
     return text ? JSON.parse(text) : (undefined as T);
   }
 
+  /** A phone's last request may still be waiting for its turn. */
+  async close(): Promise<void> {
+    await new Promise(setImmediate);
+    await this.server.close();
+  }
+
   /** What a person may read of a resource in a company, by the plain list and not by `/sync`. */
   async list<T = AnyRecord>(person: Person, type: string, companyId: string): Promise<T[]> {
     return (await this.ask<Page<T>>(person, "GET", `/${type}?companyId=${companyId}&limit=5000`))

@@ -26,7 +26,7 @@ export async function simulate(seed: number): Promise<Tally> {
   try {
     return await new Simulation(office, seed).run();
   } finally {
-    await office.server.close();
+    await office.close();
   }
 }
 

@@ -38,7 +38,7 @@ beforeEach(async () => {
   b = await phoneOf("b", lan);
 });
 
-afterEach(() => office.server.close());
+afterEach(() => office.close());
 
 test("a create whose reply is lost and that is retried makes one task", async () => {
   await tasksOf(a).create({ companyId, title: "Once" });

@@ -39,7 +39,11 @@ export function sharesKey(
 ): RawBuilder<SqlBool> {
   const own = sql.ref(`records.${column}`);
   const key = (id: unknown): unknown => (dialect === "sqlite" ? sql`substr(${id}, -6)` : id);
-  return sql`${key(own)} in (${sql.join(ids.map(key))}) and ${own} is not null`;
+  const isShared = sql<SqlBool>`${key(own)} in (${sql.join(ids.map(key))})`;
+  // The other two are in partial indexes, whose condition a query must repeat.
+  return column === "feed" || column === "companyId"
+    ? isShared
+    : sql`${isShared} and ${own} is not null`;
 }
 
 /** The column is one of `ids`, said in a way that its indexes can answer. */

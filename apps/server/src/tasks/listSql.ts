@@ -91,8 +91,8 @@ function runsOf(
   return { index: column ? DUE_INDEXES[column] : "tasks_company", runs };
 }
 
-function hitsOf({ p, dialect }: Build): RawBuilder<number> {
-  return sql`(select -rowid from search where ${matches(p.pass, dialect)})`;
+function hitsOf({ p, dialect }: Build, what: "rowid" | "-rowid"): RawBuilder<number> {
+  return sql`(select ${sql.raw(what)} from search where ${matches(p.pass, dialect)})`;
 }
 
 /** The numbers of a few tasks that include every match, read from an index alone. */
@@ -106,7 +106,7 @@ function candidatesOf(build: Build): Expression<number> | undefined {
       .where(sharesKey("companyId", companiesOf(build), dialect))
       .where((eb) => eb.and(conditionsOf(eb, { used: filters.filter((name) => has(name)) }, p)));
 
-  if (shape.words) return shape.words === "rare" ? hitsOf(build) : undefined;
+  if (shape.words) return shape.words === "rare" ? hitsOf(build, "-rowid") : undefined;
   if (has("completedFrom")) {
     return sql`${numbersIn("tasks_done", "completedFrom", "completedTo")}`;
   }
@@ -155,7 +155,7 @@ export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dia
       rowsBy({ index })
         .where(run)
         .$if(shape.words !== undefined, (query) =>
-          query.where(sql<SqlBool>`records.n in ${hitsOf(build)}`),
+          query.where(sql<SqlBool>`-records.n in ${hitsOf(build, "rowid")}`),
         )
         .orderBy("dueOrder")
         .orderBy("n"),
