@@ -201,3 +201,12 @@ test("the report equals a plain count, and each figure the length of the list it
     }
   }
 }, 120_000);
+
+test("a range has no period before it if that would start before the year 0", async () => {
+  const { admin, companyId } = await startWorld();
+  const previousOf = async (range) =>
+    (await admin.get(`/reports/progress?companyId=${companyId}&${range}`)).previous;
+  expect(await previousOf("from=0020-02-28&to=2027-01-06")).toBeNull();
+  expect(await previousOf("from=0020-01-01&to=2026-12-31")).toBeNull();
+  expect(await previousOf("from=0020-01-01&to=0020-12-31")).toMatchObject({ from: "0019-01-01" });
+});

@@ -63,12 +63,19 @@ function listTrend(counts: Int32Array, firstDay: number): Report["trend"] {
   return listed;
 }
 
+const FIRST_DAY = "0000-01-01";
+
+function previousRangeOf({ from, to }: ReportQuery): { from: Day; to: Day } | undefined {
+  const range = from && to ? periodBefore(from, to) : undefined;
+  return range && range.from >= FIRST_DAY ? range : undefined;
+}
+
 /** The range itself, if it is at most a year. An open or longer one shows its latest year so far. */
 function trendRangeOf({ from, to }: ReportQuery, today: Day): { from: Day; to: Day } {
   if (from && to && daysBetween(from, to) < TREND_DAYS) return { from, to };
   const end = [to ?? today, today].sort()[0]!;
   if (from && from > end) return { from, to: from };
-  return { from: [from ?? "0000-01-01", addDays(end, 1 - TREND_DAYS)].sort()[1]!, to: end };
+  return { from: [from ?? FIRST_DAY, addDays(end, 1 - TREND_DAYS)].sort()[1]!, to: end };
 }
 
 /** `tables` are in the order of `query.companyId`. Companies combine by adding their counts. */
@@ -79,7 +86,7 @@ export function progressReport(
   today: Day,
 ): Report {
   const { from, to } = query;
-  const before = from && to ? periodBefore(from, to) : undefined;
+  const before = previousRangeOf(query);
   const trendRange = trendRangeOf(query, today);
   const scope = {
     ...query,
