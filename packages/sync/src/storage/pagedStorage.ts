@@ -18,6 +18,8 @@ interface View {
   root: Root;
   /** Undefined while nothing is stored. */
   rootJson: string | undefined;
+  /** A write of the root failed, so the disk may hold either that one or `root`. */
+  isInDoubt?: boolean;
   log: Log;
   tables: Map<string, PagedTable>;
 }
@@ -71,7 +73,7 @@ export class PagedStorage implements Storage {
   }
 
   write(writes: Write[]): Promise<void> {
-    return this.using("readwrite", async (store, view) => {
+    return this.changing(async (store, view) => {
       const { log, rootJson } = view;
       const entry: Entry = { number: log.nextNumber, writes };
       const hasRoom = rootJson && log.size < LOG_KEYS.length && writes.length <= ENTRY_WRITES;
@@ -84,14 +86,22 @@ export class PagedStorage implements Storage {
 
   async tidy(): Promise<void> {
     if (!this.view || this.view.log.size < TIDY_AT) return;
-    await this.using("readwrite", (store, view) => merge(store, view, []));
+    await this.changing((store, view) => merge(store, view, []));
   }
 
   purge(prefix?: string): Promise<void> {
-    return this.using("readwrite", async (store, view) => {
+    return this.changing(async (store, view) => {
       await merge(store, view, [], prefix);
       await sweep(store, view.root);
       await store.multiRemove(LOG_KEYS);
+    });
+  }
+
+  private changing(job: (store: KeyValues, view: View) => Promise<void>): Promise<void> {
+    return this.using("readwrite", async (store, view) => {
+      // Reading it back would not tell: iOS caches a value whose file it failed to write.
+      if (view.isInDoubt) await writeRoot(store, view, view.root);
+      await job(store, view);
     });
   }
 
@@ -183,14 +193,15 @@ async function merge(
     for (const name of changed) view.tables.delete(name);
   } finally {
     // It only frees space, and the next merge tries again.
-    await sweep(store, view.root).catch(() => {});
+    if (!view.isInDoubt) await sweep(store, view.root).catch(() => {});
   }
 }
 
 async function writeRoot(store: KeyValues, view: View, root: Root): Promise<void> {
   const rootJson = JSON.stringify(root);
+  view.isInDoubt = true;
   await writeJson(store, ROOT_KEY, rootJson);
-  Object.assign(view, { root, rootJson });
+  Object.assign(view, { root, rootJson, isInDoubt: false });
 }
 
 async function sweep(store: KeyValues, root: Root): Promise<void> {

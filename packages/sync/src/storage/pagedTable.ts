@@ -31,6 +31,8 @@ const FEW_IDS = 20;
 /** One table's rows as the last merge left them, in pages by shelf. */
 export class PagedTable {
   private endings?: string[];
+  /** Small shelves share a page, and tend to be read one after another. */
+  private lastRead?: { page: Page; rows: Row[] };
 
   constructor(readonly directory: Directory) {}
 
@@ -42,7 +44,11 @@ export class PagedTable {
     const { pages } = this.directory;
     if (shelf === undefined) return readPages(store, pages);
     const own = pages.filter((page) => page.shelves.includes(shelf));
-    return (await readPages(store, own)).filter((row) => row[0] === shelf);
+    const page = own.length === 1 ? own[0] : undefined;
+    const rows =
+      page && page === this.lastRead?.page ? this.lastRead.rows : await readPages(store, own);
+    if (page) this.lastRead = { page, rows };
+    return rows.filter((row) => row[0] === shelf);
   }
 
   /** The rows of these ids, among others. */
