@@ -36,12 +36,18 @@ export class Ledger {
   /** Ids of deletes that found nothing which their user could see. */
   readonly needless = new Set<string>();
   /** Accepted requests, by their edit's id. */
-  readonly applied = new Map<string, { fields: Fields; token: string }>();
+  readonly applied = new Map<string, { fields: Fields; userId?: string }>();
+  /** Whose each token is, in the server's own words. Every sign-in asks. */
+  private readonly owners = new Map<string | undefined, string>();
 
   constructor(private readonly types: readonly string[]) {}
 
-  note({ method, url, headers, body }: Call, { status }: Reply, now: number): void {
+  note({ method, url, headers, body }: Call, { status, text }: Reply, now: number): void {
     const [, type = "", pathId] = WRITE.exec(url) ?? [];
+    if (type === "me" && status === 200)
+      this.owners.set(headers.Authorization, JSON.parse(text).user.id);
+    if (type === "me" && status === 200)
+      this.owners.set(headers.Authorization, JSON.parse(text).user.id);
     if (method === "GET" || !this.types.includes(type)) return;
     const editId = headers["Idempotency-Key"] ?? `direct ${this.applied.size}`;
     assert(!this.disowned.has(editId), "An edit that had failed was sent");
@@ -50,10 +56,7 @@ export class Ledger {
     if (status >= 300 || this.applied.has(editId)) return;
 
     const fields: Fields = body ? JSON.parse(body) : {};
-    this.applied.set(editId, {
-      fields,
-      token: String(headers.Authorization).slice("Bearer ".length),
-    });
+    this.applied.set(editId, { fields, userId: this.owners.get(headers.Authorization) });
     const stamp = Math.min(now, fields.updatedAt ? Date.parse(String(fields.updatedAt)) : now);
     const id = pathId ?? String(fields.id);
     if (method === "POST") {

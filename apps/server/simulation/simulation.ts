@@ -36,8 +36,6 @@ class Simulation {
   private readonly ledger = new Ledger(SIMULATED);
   private readonly phones: Phone[];
   private readonly people: Person[] = [];
-  /** The user of each token that a phone has held. */
-  private readonly owners = new Map<string, string>();
   private readonly oldTaskIds: string[] = [];
   /** Not in every seed: the reload that follows would hide what a pull had missed. */
   private readonly rolesChange: boolean;
@@ -119,11 +117,9 @@ class Simulation {
     await this.tend();
   }
 
-  /** Restarts killed apps, and notes whose token each phone holds. */
+  /** Restarts killed apps. */
   private async tend(): Promise<void> {
     for (const phone of this.phones) {
-      const credential = phone.session.current?.credential;
-      if (credential) this.owners.set(credential.token, credential.userId);
       if (!phone.isKilled) continue;
       this.tally.kills++;
       await phone.launch();
@@ -229,7 +225,7 @@ class Simulation {
       await verifyPhone(phone, views.get(person) as View, office);
       await phone.launch();
       await verifyPhone(phone, views.get(person) as View, office);
-      this.tally.refused += await verifyEdits(phone, ledger, this.owners);
+      this.tally.refused += await verifyEdits(phone, ledger);
     });
   }
 

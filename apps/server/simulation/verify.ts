@@ -67,11 +67,7 @@ export async function verifyPhone(phone: Phone, view: View, office: Office): Pro
 }
 
 /** Each edit that the user was told was saved reached the server whole, or is listed as refused. */
-export async function verifyEdits(
-  phone: Phone,
-  ledger: Ledger,
-  owners: Map<string, string>,
-): Promise<number> {
+export async function verifyEdits(phone: Phone, ledger: Ledger): Promise<number> {
   const { userId, outbox, refused } = phone.store;
   assert.equal(outbox.size, 0, `${phone.name} has unsent edits`);
   await refused.load();
@@ -82,8 +78,7 @@ export async function verifyEdits(
     const outcome = applied ?? refused.get(edit.editId);
     assert(outcome, `${phone.name} lost an edit to ${edit.recordId}`);
     assert.deepEqual({ ...outcome.fields, ...edit.fields }, outcome.fields, "An edit was altered");
-    if (applied)
-      assert.equal(owners.get(applied.token), userId, "An edit was sent as someone else");
+    if (applied) assert.equal(applied.userId, userId, "An edit was sent as someone else");
   }
   return refused.all().length;
 }
