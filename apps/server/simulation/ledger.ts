@@ -46,8 +46,6 @@ export class Ledger {
     const [, type = "", pathId] = WRITE.exec(url) ?? [];
     if (type === "me" && status === 200)
       this.owners.set(headers.Authorization, JSON.parse(text).user.id);
-    if (type === "me" && status === 200)
-      this.owners.set(headers.Authorization, JSON.parse(text).user.id);
     if (method === "GET" || !this.types.includes(type)) return;
     const editId = headers["Idempotency-Key"] ?? `direct ${this.applied.size}`;
     assert(!this.disowned.has(editId), "An edit that had failed was sent");
