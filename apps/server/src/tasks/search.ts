@@ -1,5 +1,6 @@
 import type { Task } from "@nhip/shared/records/task";
 import { accentedWords, foldedWords } from "@nhip/shared/text";
+import { searchedTexts } from "@nhip/shared/work/search";
 import { type RawBuilder, sql, type SqlBool } from "kysely";
 import type { Dialect } from "../db/driver";
 import { readersOf } from "../records/readers";
@@ -11,7 +12,7 @@ const MAX_WORD = 40;
 const ENDS_IN_TONE = /[\u0300\u0301\u0303\u0309\u0323]$/;
 
 export function textOf(task: Task): string {
-  return [task.title, task.description, task.location, task.type].join(" ");
+  return searchedTexts(task).join(" ");
 }
 
 function clip(word: string): string {
