@@ -5,6 +5,7 @@ import {
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
+  type RawBuilder,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -13,7 +14,7 @@ import type { Dialect, Session, Sql } from "./driver";
 import type { Tables } from "./tables";
 
 export type Builder = Kysely<Tables>;
-type Build<P, R> = (db: Builder, params: P, dialect: Dialect) => Compilable<R>;
+type Build<P, R> = (db: Builder, params: P, dialect: Dialect) => Compilable<R> | RawBuilder<R>;
 export type Statement<P, R> = (session: Session, params: P) => Promise<R[]>;
 
 /** SQLite plans some statements afresh on every run if it can see a parameter's value. */
@@ -60,7 +61,8 @@ export function statement<R, P = void>(
 ): Statement<P, R> {
   const compiled: Partial<Record<Dialect, { sql: Sql; slots: readonly unknown[] }>> = {};
   const compile = (dialect: Dialect): { sql: Sql; slots: readonly unknown[] } => {
-    const query = build(BUILDERS[dialect], placeholders as P, dialect).compile();
+    const db = BUILDERS[dialect];
+    const query = build(db, placeholders as P, dialect).compile(db);
     const name = samePlan ? `nhip${namedCount++}` : undefined;
     const writes = !query.sql.startsWith("select");
     const isSilent = writes && !query.sql.includes(" returning ");

@@ -61,7 +61,7 @@ const changedTasks = statement((db, p: Range, dialect) => {
       .where(inFeed(plan, p.companyId, p.after, dialect))
       .where("type", "=", "tasks"),
   );
-  return { compile: () => union(parts).compile(db) };
+  return union(parts);
 });
 
 /**

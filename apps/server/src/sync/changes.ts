@@ -41,7 +41,7 @@ function changesBy(
         .orderBy("records.seq")
         .limit(sql.lit(LIMITS.syncPageItems + 1)),
     );
-    return { compile: () => union(parts).compile(db) };
+    return union(parts);
   });
 }
 

@@ -161,7 +161,7 @@ export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dia
         .orderBy("n"),
     );
     const merged = sql<TaskRow>`${union(parts)} order by "dueOrder", n limit ${p.limit}`;
-    return parts.length === 1 ? parts[0]! : { compile: () => merged.compile(db) };
+    return parts.length === 1 ? parts[0]! : merged;
   }
   if (shape.words) {
     return rowsBy({ before: "search", index: "n" })

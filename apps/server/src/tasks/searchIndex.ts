@@ -32,17 +32,15 @@ const nextQueued = statement((db) =>
     .limit(sql.lit(STEP)),
 );
 
-const dropTerms = statement((db, p: { n: number }) => ({
-  compile: () =>
-    sql`delete from search where rowid in (select -n from unindexed where n >= ${p.n})`.compile(db),
-}));
+const dropTerms = statement(
+  (_db, p: { n: number }) =>
+    sql`delete from search where rowid in (select -n from unindexed where n >= ${p.n})`,
+);
 
-const insertTerms = statement((db, p: { rowid: number; terms: string }, dialect) => {
+const insertTerms = statement((_db, p: { rowid: number; terms: string }, dialect) => {
   const words =
     dialect === "sqlite" ? p.terms : sql`array_to_tsvector(string_to_array(${p.terms}, ' '))`;
-  return {
-    compile: () => sql`insert into search (rowid, words) values (${p.rowid}, ${words})`.compile(db),
-  };
+  return sql`insert into search (rowid, words) values (${p.rowid}, ${words})`;
 });
 
 const dequeue = statement((db, p: { n: number }) =>
@@ -50,15 +48,13 @@ const dequeue = statement((db, p: { n: number }) =>
 );
 
 /** Counts matches in a bounded sample: FTS5 can stop early, and PostgreSQL looks at the newest. */
-const sampleMatches = lookup((db, p: { pass: string }, dialect) => {
+const sampleMatches = lookup((_db, p: { pass: string }, dialect) => {
   const isMatch = matches(p.pass, dialect);
-  const query =
-    dialect === "sqlite"
-      ? sql<{ many: boolean }>`select count(*) = 250 as many
+  return dialect === "sqlite"
+    ? sql<{ many: boolean }>`select count(*) = 250 as many
           from (select 1 from search where ${isMatch} limit 250)`
-      : sql<{ many: boolean }>`select count(*) > 2 as many
+    : sql<{ many: boolean }>`select count(*) > 2 as many
           from (select words from search order by rowid limit 250) as search where ${isMatch}`;
-  return { compile: () => query.compile(db) };
 });
 
 /** Whether so many tasks match that walking a list in order soon fills a page. */
