@@ -66,8 +66,8 @@ export function dayIn(value: When | number, timeZone: string): Day {
 
 /** The first instant at which the zone's clocks show `wallTime` or later. */
 export function instantAt(wallTime: number, timeZone: string): number {
-  const before = wallTime - offsetMs(timeZone, wallTime - 86_400_000);
-  const after = wallTime - offsetMs(timeZone, wallTime + 86_400_000);
+  const before = wallTime - offsetMs(timeZone, wallTime - DAY_MS);
+  const after = wallTime - offsetMs(timeZone, wallTime + DAY_MS);
   const first = Math.min(before, after);
   return first + offsetMs(timeZone, first) >= wallTime ? first : Math.max(before, after);
 }
@@ -87,6 +87,6 @@ export function endOf(value: When, timeZone: string): number {
 export function shiftDays(value: When, count: number, timeZone: string): When {
   if (isPlainDay(value)) return addDays(value, count);
   const time = Date.parse(value);
-  const wallTime = time + offsetMs(timeZone, time) + count * 86_400_000;
+  const wallTime = time + offsetMs(timeZone, time) + count * DAY_MS;
   return new Date(instantAt(wallTime, timeZone)).toISOString();
 }

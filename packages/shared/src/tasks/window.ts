@@ -1,3 +1,4 @@
+import { DAY_MS } from "../days";
 import type { Task } from "../records/task";
 import { finalDay } from "./repeats";
 import { isEvent, isOpen } from "./rules";
@@ -13,7 +14,7 @@ export function closedAt(task: Task, timeZone: string): number | null {
 }
 
 export function windowStart(now: number): number {
-  return now - WINDOW_DAYS * 86_400_000;
+  return now - WINDOW_DAYS * DAY_MS;
 }
 
 /** Whether a phone keeps the task. Older ones are read from the server. */

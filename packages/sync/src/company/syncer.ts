@@ -1,5 +1,6 @@
 import type { Observable } from "@legendapp/state";
 import type { Me } from "@nhip/shared/api/accounts";
+import { DAY_MS } from "@nhip/shared/days";
 import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
 import type { Listeners } from "../listeners";
@@ -40,7 +41,7 @@ interface Times {
   heardAt: number;
 }
 
-const PRUNE_EVERY_MS = 86_400_000;
+const PRUNE_EVERY_MS = DAY_MS;
 /** So that a pull with nothing new usually writes nothing. */
 const SAVE_TIME_EVERY_MS = 300_000;
 
