@@ -1,3 +1,4 @@
+import { Listeners } from "@nhip/sync/listeners";
 import { type Listed, readRuns, type Runs, SCREENFUL } from "@nhip/sync/lists/listing";
 import type { Identified, ReadonlyCollection } from "@nhip/sync/records/collection";
 import { useLayoutEffect, useState, useSyncExternalStore } from "react";
@@ -22,17 +23,14 @@ interface Answer<Row> extends Listed<Row> {
 /** Outside React's state, so that an answer from memory is drawn in the frame of its key press. */
 function createAnswer<Row>() {
   let answer: Answer<Row> = { rows: [], extent: "partial" };
-  let notify = (): void => {};
+  const listeners = new Listeners();
   return {
     get: () => answer,
     set(next: Answer<Row>): void {
       answer = next;
-      notify();
+      listeners.emit();
     },
-    subscribe(listener: () => void): () => void {
-      notify = listener;
-      return () => (notify = () => {});
-    },
+    subscribe: listeners.add,
   };
 }
 

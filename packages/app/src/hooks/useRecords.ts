@@ -31,6 +31,14 @@ export function useRecords<T extends Identified>(
   };
 }
 
+/** Several loads as one, with the status of the first that is not ready. */
+export function combinedLoading(loads: readonly Loading[]): Loading {
+  return {
+    status: loads.find(({ status }) => status !== "ready")?.status ?? "ready",
+    retry: () => loads.forEach(({ retry }) => retry()),
+  };
+}
+
 /** One record, from whichever shelf it is on. "ready" without a record means that there is none. */
 export function useFoundRecord<T extends Identified>(
   collection: ReadonlyCollection<T>,

@@ -9,7 +9,13 @@ import type { Account } from "@nhip/sync/session/account";
 import { session } from "./deviceSession";
 
 export type { TaskShelf } from "@nhip/sync/company/shelves";
-export { type LoadStatus, useFoundRecord, useRecord, useRecords } from "../hooks/useRecords";
+export {
+  combinedLoading,
+  type LoadStatus,
+  useFoundRecord,
+  useRecord,
+  useRecords,
+} from "../hooks/useRecords";
 export { type LocalValue, localValue, useLocalValue } from "./localValues";
 export { useUnsent } from "./sync";
 export type { Collection, ReadonlyCollection };

@@ -4,7 +4,7 @@ import type { Scope } from "@nhip/shared/work/scope";
 import { loadOpenBoard, openBoard } from "@nhip/sync/lists/tasks";
 import { useEffect } from "react";
 import { now$ } from "../clock";
-import { companyRecords, type LoadStatus, useRecords } from "../records";
+import { combinedLoading, companyRecords, type LoadStatus, useRecords } from "../records";
 import { useCompany, useUser } from "../session";
 import { useMoment } from "./time";
 
@@ -31,12 +31,12 @@ export function useBoard(setting: Setting, withClosed: boolean): LoadedBoard {
   const others = useRecords(tasks, "others");
   const closed = useRecords(tasks, withClosed ? "closed" : "mine");
   const shelves = withClosed ? [mine, others, closed] : [mine, others];
-  const status = shelves.find((shelf) => shelf.status !== "ready")?.status ?? "ready";
+  const { status, retry } = combinedLoading(shelves);
   const records = shelves.map((shelf) => shelf.records);
   return {
     board: status === "ready" ? (withClosed ? wholeBoard : openBoard)(records, setting) : undefined,
     status,
-    retry: () => shelves.forEach(({ retry }) => retry()),
+    retry,
   };
 }
 

@@ -1,6 +1,12 @@
 import type { Task } from "@nhip/shared/records/task";
 import { inScope, type Scope } from "@nhip/shared/work/scope";
-import { companyRecords, type LoadStatus, type TaskShelf, useRecords } from "../records";
+import {
+  combinedLoading,
+  companyRecords,
+  type LoadStatus,
+  type TaskShelf,
+  useRecords,
+} from "../records";
 
 export interface PhoneTasks {
   tasks: Task[];
@@ -19,12 +25,10 @@ export function usePhoneTasks(scope: Scope): PhoneTasks {
   const others = useRecords(collection, second);
   const third: TaskShelf = others.status === "ready" ? "closed" : second;
   const closed = useRecords(collection, third);
-  const shelves = [mine, others, closed];
   const held = [...new Set([mine.records, others.records, closed.records])].flat();
   return {
     tasks: inScope(held, scope),
     held,
-    status: shelves.find(({ status }) => status !== "ready")?.status ?? "ready",
-    retry: () => shelves.forEach(({ retry }) => retry()),
+    ...combinedLoading([mine, others, closed]),
   };
 }
