@@ -33,9 +33,6 @@ module.exports = {
       ],
       moduleNameMapper: {
         ...preset.moduleNameMapper,
-        // The source, as Metro takes it: the compiled copy has lost its worklets.
-        "^react-native-gesture-handler/ReanimatedSwipeable$":
-          "react-native-gesture-handler/src/components/ReanimatedSwipeable",
         "^@nhip/app/(.*)$": "<rootDir>/packages/app/src/$1",
       },
       setupFiles: [...preset.setupFiles, ...STAND_INS],
