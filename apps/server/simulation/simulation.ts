@@ -138,7 +138,7 @@ class Simulation {
     if (random.chance(70)) await collection.load();
 
     const record = random.chance(65) ? random.pick(seen(type)) : undefined;
-    const companyIds = store.standing.companyIds();
+    const companyIds = store.profileStore.companyIds();
     const companyId = record?.companyId ?? random.pick([companyIds[0], ...companyIds]);
     const choices: Choices = {
       random,

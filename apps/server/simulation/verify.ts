@@ -3,8 +3,8 @@ import type { Me, Member } from "@nhip/shared/api/accounts";
 import type { AnyRecord } from "@nhip/shared/records/define";
 import type { Task } from "@nhip/shared/records/task";
 import { workCompanies } from "@nhip/shared/records/viewer";
-import { DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
-import { isInWindow } from "@nhip/shared/tasks/window";
+import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
+import { isInWindow } from "@nhip/shared/work/window";
 import { SIMULATED, type Simulated } from "./edits";
 import type { Ledger } from "./ledger";
 import type { Office, Person } from "./office";
@@ -58,7 +58,7 @@ export async function verifyPhone(phone: Phone, view: View, office: Office): Pro
 
   const members = (await phone.store.members.load()).filter(({ inherited }) => !inherited);
   const expected: Member[] = [];
-  for (const companyId of phone.store.standing.companyIds()) {
+  for (const companyId of phone.store.profileStore.companyIds()) {
     expected.push(...(await office.list<Member>(office.admin, "members", companyId)));
   }
   const roles = (list: readonly Member[]): string[] =>

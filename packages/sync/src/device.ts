@@ -1,12 +1,12 @@
 import type { Locale } from "@nhip/shared/locale";
-import type { Place, Storage } from "./storage/storage";
+import type { RowAddress, Storage } from "./storage/storage";
 
 /** Other browser tabs that share this storage. */
 export interface Tabs {
   /** Runs the job while no other tab holds the lock of that name. */
   lock<T>(name: string, job: () => Promise<T>): Promise<T>;
-  announce(changed: Place[]): void;
-  onAnnounce(listener: (changed: Place[]) => void): void;
+  announce(changed: RowAddress[]): void;
+  onAnnounce(listener: (changed: RowAddress[]) => void): void;
 }
 
 export const ONLY_TAB: Tabs = {

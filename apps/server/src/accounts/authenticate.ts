@@ -57,20 +57,20 @@ export async function authenticate(
   const token = /^Bearer (\S+)$/i.exec(request.headers.get("authorization") ?? "")?.[1];
   if (!token) throw signedOut();
   const tokenHash = digest(token);
-  const moment = await db.moment();
+  const revision = await db.revision();
   let signIn = signIns.get(tokenHash);
-  if (signIn?.accountsVersion !== moment.accountsVersion || now - signIn.usedAt > DAY_MS) {
-    signIn = await readSignIn(db, tokenHash, moment.accountsVersion, now);
+  if (signIn?.accountsVersion !== revision.accountsVersion || now - signIn.usedAt > DAY_MS) {
+    signIn = await readSignIn(db, tokenHash, revision.accountsVersion, now);
     if (signIns.size >= MAX_SIGN_INS) signIns.clear();
     signIns.set(tokenHash, signIn);
   }
   const { user, memberships, companies } = signIn.account;
-  return { user, memberships, companies, tokenHash, moment };
+  return { user, memberships, companies, tokenHash, revision };
 }
 
 /** The caller as a transaction sees them: their rights may have changed while they waited. */
 export async function callerIn(tx: Transaction, caller: Caller): Promise<Caller> {
-  if (caller.moment.accountsVersion === tx.accountsVersion) return caller;
+  if (caller.revision.accountsVersion === tx.accountsVersion) return caller;
   if (!(await findSession(tx, caller))) throw signedOut();
   return { ...caller, ...(await loadAccount(tx, caller.user.id)) };
 }

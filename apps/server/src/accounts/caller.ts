@@ -1,8 +1,8 @@
 import type { Company, Membership } from "@nhip/shared/api/accounts";
 import { isAdmin, type Viewer, viewerOf } from "@nhip/shared/records/viewer";
-import { DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
+import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
 import type { Session } from "../db/driver";
-import type { Moment } from "../db/moment";
+import type { Revision } from "../db/revision";
 import { lookup, statement } from "../db/statement";
 import type { UserRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
@@ -20,7 +20,7 @@ export interface Account {
 export interface Caller extends Account {
   tokenHash: string;
   /** When the request arrived. */
-  moment: Moment;
+  revision: Revision;
 }
 
 const findUser = lookup((db, p: { id: string }) =>

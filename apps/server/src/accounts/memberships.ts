@@ -9,12 +9,12 @@ import { findRow, insertRow, updateRow } from "../records/rows";
 import { accountsChanged, loadAccount } from "./caller";
 import { avatarUrl } from "./users";
 
-interface Place {
+interface MembershipKey {
   userId: string;
   companyId: string;
 }
 
-const findMembership = lookup((db, p: Place) =>
+const findMembership = lookup((db, p: MembershipKey) =>
   db
     .selectFrom("memberships")
     .selectAll()
@@ -23,26 +23,26 @@ const findMembership = lookup((db, p: Place) =>
 );
 
 /** Whether the user holds a role in the company, directly or through its parent. */
-export async function holdsRole(session: Session, place: Place): Promise<boolean> {
-  return (await findMembership(session, place))?.hasLeft === 0;
+export async function holdsRole(session: Session, key: MembershipKey): Promise<boolean> {
+  return (await findMembership(session, key))?.hasLeft === 0;
 }
 
 /** Adds, changes or (with a null role) ends a membership. */
 export async function setMembership(
   tx: Transaction,
-  place: Place,
+  key: MembershipKey,
   { role, teamId }: Pick<MembershipRow, "role" | "teamId">,
 ): Promise<void> {
-  const before = await findMembership(tx, place);
-  if (before?.role === "admin" && role !== "admin") await requireAnotherAdmin(tx, place);
-  await saveMembership(tx, place, { role, teamId, hasLeft: role ? 0 : 1 });
-  await publishMember(tx, place.userId);
+  const before = await findMembership(tx, key);
+  if (before?.role === "admin" && role !== "admin") await requireAnotherAdmin(tx, key);
+  await saveMembership(tx, key, { role, teamId, hasLeft: role ? 0 : 1 });
+  await publishMember(tx, key.userId);
   if (before?.role === role) return;
   await runOnce(tx, (db) =>
     db
       .updateTable("users")
       .set((eb) => ({ rightsVersion: eb("rightsVersion", "+", 1) }))
-      .where("id", "=", place.userId),
+      .where("id", "=", key.userId),
   );
 }
 
@@ -51,13 +51,13 @@ export async function publishMember(tx: Transaction, userId: string): Promise<vo
   accountsChanged(tx);
   const account = await loadAccount(tx, userId);
   for (const { id: companyId } of account.companies) {
-    const place = { userId, companyId };
+    const key = { userId, companyId };
     const { role } = viewerOf(account, companyId);
-    if (!role && !(await findMembership(tx, place))) continue;
-    const own = await saveMembership(tx, place, { hasLeft: role ? 0 : 1 });
+    if (!role && !(await findMembership(tx, key))) continue;
+    const own = await saveMembership(tx, key, { hasLeft: role ? 0 : 1 });
     const member: Member | null = role && {
       id: own.id,
-      ...place,
+      ...key,
       name: account.user.name,
       avatarUrl: avatarUrl(account.user),
       role: own.role ?? role,
@@ -98,7 +98,7 @@ export async function leaveTeam(tx: Transaction, teamId: string): Promise<void> 
 
 async function saveMembership(
   tx: Transaction,
-  { userId, companyId }: Place,
+  { userId, companyId }: MembershipKey,
   values: Partial<MembershipRow> & { hasLeft: number },
 ): Promise<MembershipRow> {
   const saved = await findOnce(tx, (db) =>
@@ -112,7 +112,10 @@ async function saveMembership(
 }
 
 /** The top company's admins are admins of its member companies too, so those always have one. */
-async function requireAnotherAdmin(tx: Session, { userId, companyId }: Place): Promise<void> {
+async function requireAnotherAdmin(
+  tx: Session,
+  { userId, companyId }: MembershipKey,
+): Promise<void> {
   const other = await findOnce(tx, (db) =>
     db
       .selectFrom("memberships")

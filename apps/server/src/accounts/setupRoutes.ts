@@ -1,5 +1,5 @@
 import { health, type Health, setupBody, tokenReply } from "@nhip/shared/api/accounts";
-import { DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
+import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
 import { readMeta } from "../db/database";
 import type { Session } from "../db/driver";
 import { lookup } from "../db/statement";

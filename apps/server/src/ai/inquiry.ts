@@ -1,7 +1,7 @@
 import type { ChatRequest } from "@nhip/shared/assistants/chat";
 import type { Day } from "@nhip/shared/days";
 import type { Locale } from "@nhip/shared/locale";
-import { dayIn, DEFAULT_TIME_ZONE, startOf } from "@nhip/shared/tasks/when";
+import { dayIn, DEFAULT_TIME_ZONE, startOf } from "@nhip/shared/work/when";
 
 /** A chat request with nothing left unsaid. */
 export interface Inquiry extends ChatRequest {

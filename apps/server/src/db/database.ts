@@ -1,13 +1,13 @@
 import type { Driver } from "./driver";
 import { migrate } from "./migrations";
-import { createMomentReader, type Moment } from "./moment";
+import { createRevisionReader, type Revision } from "./revision";
 import { openSqlite } from "./sqlite";
 import { lookup } from "./statement";
 import { createWriter, type Write } from "./writer";
 
 export interface Database extends Driver {
   write: Write;
-  moment(): Promise<Moment>;
+  revision(): Promise<Revision>;
 }
 
 export function isPostgresUrl(location: string): boolean {
@@ -29,7 +29,7 @@ export async function openDatabase(location: string): Promise<Database> {
   return {
     ...driver,
     write,
-    moment: createMomentReader(driver),
+    revision: createRevisionReader(driver),
     close: () => idle().then(driver.close),
   };
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from "@nhip/shared/days";
-import { windowStart } from "@nhip/shared/tasks/window";
+import { windowStart } from "@nhip/shared/work/window";
 import { allCompanies } from "../accounts/caller";
 import type { Database } from "../db/database";
 import type { Session } from "../db/driver";

@@ -1,5 +1,5 @@
 import { CALENDAR_KINDS, type CalendarKind, TASK_STATUSES } from "@nhip/shared/records/task";
-import { isOpen } from "@nhip/shared/tasks/rules";
+import { isOpen } from "@nhip/shared/work/rules";
 import type { TaskColumns } from "../db/tables";
 import { type Fact, Shelf, withRoom } from "./shelf";
 

@@ -1,7 +1,7 @@
 import { type Counts, periodBefore, type Report, TREND_DAYS } from "@nhip/shared/api/report";
 import { REPORT_KINDS, type ReportQuery } from "@nhip/shared/api/taskQuery";
 import { addDays, type Day, daysBetween } from "@nhip/shared/days";
-import { percentDone } from "@nhip/shared/tasks/rules";
+import { percentDone } from "@nhip/shared/work/rules";
 import { dayNumber } from "../tasks/columns";
 import { type Dictionary, type FactTable, FLAGGED, SLOTS } from "./factTable";
 import { EARLIEST, LATEST, tally } from "./tally";

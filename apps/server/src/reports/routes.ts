@@ -1,6 +1,6 @@
 import { report } from "@nhip/shared/api/report";
 import { isManager } from "@nhip/shared/records/viewer";
-import { dayIn } from "@nhip/shared/tasks/when";
+import { dayIn } from "@nhip/shared/work/when";
 import { requireRole, timeZoneOf } from "../accounts/caller";
 import { invalid } from "../http/refusal";
 import { route } from "../http/route";
@@ -24,7 +24,7 @@ export const reportRoute = route({
     }
     const companies = query.companyId.map((id) => ({ id, timeZone: timeZoneOf(caller, id) }));
     const tables = await Promise.all(
-      companies.map((company) => factsOf(db, services.facts, caller.moment, company)),
+      companies.map((company) => factsOf(db, services.facts, caller.revision, company)),
     );
     const todays = companies.map(({ timeZone }) => dayIn(now, timeZone));
     return progressReport(query, tables, now, todays.sort().at(-1)!);

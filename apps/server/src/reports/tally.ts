@@ -9,7 +9,7 @@ export const LATEST = 4_000_000;
 const ANY = -2;
 
 /** Days are epoch days, and both ends of a range are included. */
-export interface Scope {
+export interface TallyFilter {
   projectId?: string;
   type?: string;
   kinds: readonly CalendarKind[];
@@ -31,9 +31,9 @@ export interface Tallies {
   trend: Int32Array;
 }
 
-export function tally(table: FactTable, scope: Scope): Tallies {
-  const { projectId, kinds, from, to, previousFrom, trendFrom, trendTo } = scope;
-  const onlyType = scope.type ? table.types.find(scope.type) : ANY;
+export function tally(table: FactTable, filter: TallyFilter): Tallies {
+  const { projectId, kinds, from, to, previousFrom, trendFrom, trendTo } = filter;
+  const onlyType = filter.type ? table.types.find(filter.type) : ANY;
   const project = projectId
     ? table.projects.find(projectId === NO_PROJECT ? null : projectId)
     : ANY;
@@ -53,10 +53,10 @@ export function tally(table: FactTable, scope: Scope): Tallies {
     if (project !== ANY && shelf.project !== project) continue;
     if (!kinds.includes(shelf.kind)) continue;
     if (shelf.isOpen || (!takesAllClosed && shelf.lastDay >= since && shelf.firstDay <= to)) {
-      addShelf(tallies, shelf, onlyType, scope);
+      addShelf(tallies, shelf, onlyType, filter);
     }
     if (shelf.lastDoneDay >= trendFrom && shelf.firstDoneDay <= trendTo) {
-      addTrend(tallies, shelf, onlyType, scope);
+      addTrend(tallies, shelf, onlyType, filter);
     }
   }
   return tallies;
@@ -65,7 +65,7 @@ export function tally(table: FactTable, scope: Scope): Tallies {
 function addClosed(
   tallies: Tallies,
   table: FactTable,
-  kinds: Scope["kinds"],
+  kinds: TallyFilter["kinds"],
   onlyType: number,
 ): void {
   for (const { kind, type, byProject, byPerson } of table.closed.values()) {
@@ -78,10 +78,10 @@ function addClosed(
   }
 }
 
-function addShelf(tallies: Tallies, shelf: Shelf, onlyType: number, scope: Scope): void {
+function addShelf(tallies: Tallies, shelf: Shelf, onlyType: number, filter: TallyFilter): void {
   const { byProject, byPerson, byType, previous } = tallies;
   const { slot: slots, person, type, reportDay, overdueFrom } = shelf.columns;
-  const { from, to, previousFrom, now } = scope;
+  const { from, to, previousFrom, now } = filter;
   const projectAt = shelf.project * SLOTS;
   for (let i = 0, size = shelf.size; i < size; i++) {
     if (onlyType !== ANY && type[i] !== onlyType) continue;
@@ -99,9 +99,9 @@ function addShelf(tallies: Tallies, shelf: Shelf, onlyType: number, scope: Scope
   }
 }
 
-function addTrend({ trend }: Tallies, shelf: Shelf, onlyType: number, scope: Scope): void {
+function addTrend({ trend }: Tallies, shelf: Shelf, onlyType: number, filter: TallyFilter): void {
   const { type, doneDay } = shelf.columns;
-  const { trendFrom, trendTo } = scope;
+  const { trendFrom, trendTo } = filter;
   for (let i = 0, size = shelf.size; i < size; i++) {
     if (onlyType !== ANY && type[i] !== onlyType) continue;
     const day = doneDay[i]!;

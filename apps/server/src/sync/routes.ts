@@ -3,7 +3,7 @@ import { LIMITS } from "@nhip/shared/api/limits";
 import { id, instant } from "@nhip/shared/fields";
 import { RESOURCE_NAMES, resourceOf } from "@nhip/shared/records/resources";
 import { isManager } from "@nhip/shared/records/viewer";
-import { windowStart } from "@nhip/shared/tasks/window";
+import { windowStart } from "@nhip/shared/work/window";
 import { z } from "zod";
 import { type Caller, requireRole } from "../accounts/caller";
 import { companyQuery, limitUpTo } from "../http/params";
@@ -15,7 +15,7 @@ import { readChanges } from "./changes";
 const CURSOR = /^(\w+)\.(\d{1,15})(?:\.(\d{1,15}))?$/;
 
 /** A cursor holds only for one user, company, set of rights and epoch of the database. */
-function sealOf({ moment: { epoch }, user }: Caller, companyId: string): string {
+function sealOf({ revision: { epoch }, user }: Caller, companyId: string): string {
   return Bun.hash.wyhash(`${epoch} ${user.id} ${user.rightsVersion} ${companyId}`).toString(36);
 }
 
@@ -44,9 +44,9 @@ export const syncRoute = route({
     const viewer = requireRole(caller, companyId);
     const seal = sealOf(caller, companyId);
     const [, givenSeal, last, began] = CURSOR.exec(cursor ?? "") ?? [];
-    const holds = givenSeal === seal && Number(began ?? last) <= caller.moment.seq;
+    const holds = givenSeal === seal && Number(began ?? last) <= caller.revision.seq;
     const isFullPull = !holds || began !== undefined;
-    const until = holds && began ? Number(began) : caller.moment.seq;
+    const until = holds && began ? Number(began) : caller.revision.seq;
 
     const rows = await readChanges(
       db,
@@ -64,7 +64,7 @@ export const syncRoute = route({
     const position = isCut ? [page.at(-1)!.seq, ...(isFullPull ? [until] : [])] : [until];
     const rest = JSON.stringify({
       cursor: [seal, ...position].join("."),
-      more: isCut || until < caller.moment.seq,
+      more: isCut || until < caller.revision.seq,
       reset: (cursor !== undefined && !holds) || undefined,
       now: new Date(now),
     });

@@ -1,10 +1,10 @@
 import { DAY_MS } from "@nhip/shared/days";
 import type { Day } from "@nhip/shared/days";
 import type { Task } from "@nhip/shared/records/task";
-import { finalDay, firstOccurrence } from "@nhip/shared/tasks/repeats";
-import { isDoneLate, isOpen, lateFrom, reportDay } from "@nhip/shared/tasks/rules";
-import { dayIn, endOf } from "@nhip/shared/tasks/when";
-import { closedAt } from "@nhip/shared/tasks/window";
+import { finalDay, firstOccurrence } from "@nhip/shared/work/repeats";
+import { isDoneLate, isOpen, lateFrom, reportDay } from "@nhip/shared/work/rules";
+import { dayIn, endOf } from "@nhip/shared/work/when";
+import { closedAt } from "@nhip/shared/work/window";
 import type { TaskColumns } from "../db/tables";
 import { TASK_COLUMNS } from "../records/rows";
 

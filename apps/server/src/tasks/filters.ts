@@ -2,7 +2,7 @@ import { LIMITS } from "@nhip/shared/api/limits";
 import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
 import { day, id, optionalText, text } from "@nhip/shared/fields";
 import { CALENDAR_KINDS, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
-import { isOpen } from "@nhip/shared/tasks/rules";
+import { isOpen } from "@nhip/shared/work/rules";
 import { type Expression, sql, type SqlBool } from "kysely";
 import { z } from "zod";
 import { flag, ids, listOf, pageQuery } from "../http/params";

@@ -2,8 +2,8 @@ import { expect, test } from "bun:test";
 import { queryString } from "@nhip/shared/api/taskQuery";
 import { addDays } from "@nhip/shared/days";
 import { CALENDAR_KINDS, TASK_STATUSES } from "@nhip/shared/records/task";
-import { isOverdue, reportDay } from "@nhip/shared/tasks/rules";
-import { endOf } from "@nhip/shared/tasks/when";
+import { isOverdue, reportDay } from "@nhip/shared/work/rules";
+import { endOf } from "@nhip/shared/work/when";
 import fc from "fast-check";
 import { START, startWorld } from "../testing/world";
 

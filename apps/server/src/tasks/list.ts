@@ -48,7 +48,7 @@ export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<B
   const readerId = seesAll.includes(true) ? undefined : userId;
   const passes = query.q ? searchPasses(query.q, db.dialect, readerId) : [];
   const byDue = query.sort === "due";
-  if (passes.length > 0 && caller.moment.unindexed !== null) await db.write(indexQueued);
+  if (passes.length > 0 && caller.revision.unindexed !== null) await db.write(indexQueued);
 
   const start: Position = [0, -NEVER, byDue ? 0 : NEVER];
   const position = positionOf(query.cursor) ?? start;

@@ -1,6 +1,6 @@
 import type { Edit } from "@nhip/shared/records/define";
 import type { Task } from "@nhip/shared/records/task";
-import { nextDates, successorId } from "@nhip/shared/tasks/repeats";
+import { nextDates, successorId } from "@nhip/shared/work/repeats";
 import { timeZoneOf } from "../accounts/caller";
 import { holdsRole } from "../accounts/memberships";
 import type { Writing } from "../records/access";

@@ -58,8 +58,8 @@ export function useListing<T extends Identified, Row, Option>(
       // A list that is read again must not shrink under the user's thumb.
       const shown = store.get();
       const kept = shown.query === query && shown.extent !== "partial" ? shown.rows.length : 0;
-      const wish = { rows: Math.max(wanted, kept), toEnd, isStopped };
-      readRuns(list(collection, query, option as Option), wish, (listed) => {
+      const request = { rows: Math.max(wanted, kept), toEnd, isStopped };
+      readRuns(list(collection, query, option as Option), request, (listed) => {
         if (kept === 0 || listed.extent !== "partial") store.set({ ...listed, query });
       }).catch(() => isStopped() || store.set({ rows: [], extent: "partial", hasFailed: true }));
     }

@@ -1,6 +1,6 @@
 import type { RecordOf } from "@nhip/shared/records/resources";
-import { DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
-import { isInWindow } from "@nhip/shared/tasks/window";
+import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
+import { isInWindow } from "@nhip/shared/work/window";
 import { useEffect, useState } from "react";
 import { useToday } from "../state/clock";
 import { session } from "../state/deviceSession";

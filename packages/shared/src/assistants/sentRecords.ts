@@ -7,7 +7,7 @@ import { placeSchema } from "../places/records";
 import { repeat } from "../records/repeat";
 import { NEED_STATUSES } from "../records/sales";
 import { CALENDAR_KINDS, TASK_STATUSES } from "../records/task";
-import { when } from "../tasks/when";
+import { when } from "../work/when";
 import type { Domain } from "./records";
 
 export const MAX_SENT_RECORDS = 50_000;

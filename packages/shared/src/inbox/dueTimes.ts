@@ -1,8 +1,8 @@
 import { addDays } from "../days";
 import type { Task } from "../records/task";
-import { occurrences } from "../tasks/repeats";
-import { isEvent, isOpen } from "../tasks/rules";
-import { dayIn, isPlainDay, startOf, type When } from "../tasks/when";
+import { occurrences } from "../work/repeats";
+import { isEvent, isOpen } from "../work/rules";
+import { dayIn, isPlainDay, startOf, type When } from "../work/when";
 
 const MINUTE_MS = 60_000;
 const MORNING_MS = 8 * 60 * MINUTE_MS;

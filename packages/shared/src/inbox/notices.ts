@@ -1,6 +1,6 @@
 import type { RecordOf } from "../records/resources";
 import type { Task } from "../records/task";
-import { isOpen } from "../tasks/rules";
+import { isOpen } from "../work/rules";
 
 /** It holds no text, so that it can show nothing that the user may no longer see. */
 export interface Notice {

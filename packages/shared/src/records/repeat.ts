@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Day } from "../days";
-import { boundedDay } from "../tasks/when";
+import { boundedDay } from "../work/when";
 
 const MAX_SKIPPED_DAYS = 366;
 

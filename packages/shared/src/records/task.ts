@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../api/limits";
 import { id, instant, optionalText, text } from "../fields";
-import { boundedInstant, endOf, startOf, when } from "../tasks/when";
+import { boundedInstant, endOf, startOf, when } from "../work/when";
 import { defineResource, type TypesOf } from "./define";
 import {
   type Repeat,

@@ -12,7 +12,7 @@ export interface Viewer {
   isGroupAdmin: boolean;
 }
 
-export interface Standing {
+export interface Affiliations {
   user: { id: string };
   memberships: readonly { companyId: string; role: Role }[];
   companies: readonly { id: string; parentGroupId: string | null }[];
@@ -27,21 +27,21 @@ export function isAdmin(viewer: Pick<Viewer, "role">): boolean {
 }
 
 /** `companyId` is null for what belongs to the whole group. */
-export function viewerOf(standing: Standing, companyId: string | null): Viewer {
+export function viewerOf(who: Affiliations, companyId: string | null): Viewer {
   const roleIn = (id: string | null | undefined): Role | null =>
-    standing.memberships.find((membership) => membership.companyId === id)?.role ?? null;
-  const { companies } = standing;
+    who.memberships.find((membership) => membership.companyId === id)?.role ?? null;
+  const { companies } = who;
   const own = roleIn(companyId);
   const inParent = roleIn(companies.find((company) => company.id === companyId)?.parentGroupId);
   return {
-    userId: standing.user.id,
+    userId: who.user.id,
     role: isManager({ role: inParent }) && own !== "admin" ? inParent : own,
-    inGroup: standing.memberships.length > 0,
+    inGroup: who.memberships.length > 0,
     isGroupAdmin: roleIn(companies.find((company) => !company.parentGroupId)?.id) === "admin",
   };
 }
 
 /** The companies in which the user holds a role, and so the ones to pull. */
-export function workCompanies<S extends Standing>(standing: S): S["companies"][number][] {
-  return standing.companies.filter((company) => viewerOf(standing, company.id).role !== null);
+export function workCompanies<S extends Affiliations>(who: S): S["companies"][number][] {
+  return who.companies.filter((company) => viewerOf(who, company.id).role !== null);
 }

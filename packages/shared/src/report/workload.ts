@@ -1,13 +1,13 @@
 import { NO_PROJECT } from "../api/taskQuery";
 import type { Task } from "../records/task";
-import { isEvent, isOpen, isOverdue } from "../tasks/rules";
+import { isEvent, isOpen, isOverdue } from "../work/rules";
 
 export interface Workload {
   open: number;
   overdue: number;
 }
 
-interface Scope {
+interface WorkloadFilter {
   companyId: string;
   projectId: string | null;
   timeZone: string;
@@ -16,16 +16,16 @@ interface Scope {
 /** Each assignee's open work. Like the report, it leaves out meetings and trips. */
 export function workloads(
   tasks: readonly Task[],
-  scope: Scope,
+  filter: WorkloadFilter,
   now: number,
 ): Map<string, Workload> {
   const loads = new Map<string, Workload>();
   for (const task of tasks) {
-    if (task.companyId !== scope.companyId || !isOpen(task) || isEvent(task)) continue;
-    if (scope.projectId && scope.projectId !== (task.projectId ?? NO_PROJECT)) continue;
+    if (task.companyId !== filter.companyId || !isOpen(task) || isEvent(task)) continue;
+    if (filter.projectId && filter.projectId !== (task.projectId ?? NO_PROJECT)) continue;
     const load = loads.get(task.assigneeId) ?? { open: 0, overdue: 0 };
     load.open += 1;
-    if (isOverdue(task, now, scope.timeZone)) load.overdue += 1;
+    if (isOverdue(task, now, filter.timeZone)) load.overdue += 1;
     loads.set(task.assigneeId, load);
   }
   return loads;

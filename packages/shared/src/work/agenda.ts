@@ -1,9 +1,9 @@
 import { addDays, type Day, eachDay, endOfMonth, startOfMonth, startOfWeek } from "../days";
 import type { CalendarKind, Task } from "../records/task";
-import { type Occurrence, occurrences } from "../tasks/repeats";
-import { isEvent, isOpen } from "../tasks/rules";
-import { isPlainDay, startOf } from "../tasks/when";
 import { currentOccurrence } from "./placement";
+import { type Occurrence, occurrences } from "./repeats";
+import { isEvent, isOpen } from "./rules";
+import { isPlainDay, startOf } from "./when";
 
 /** The kinds that each calendar shows. */
 export const CALENDARS = {

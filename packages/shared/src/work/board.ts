@@ -9,7 +9,7 @@ import {
   TASK_GROUPS,
   type TaskGroup,
 } from "./placement";
-import { inScope, type Scope } from "./scope";
+import { filterTasks, type TaskFilter } from "./taskFilter";
 
 export interface Board {
   /** Each in list order. */
@@ -19,7 +19,7 @@ export interface Board {
 }
 
 export interface Setting {
-  scope: Scope;
+  scope: TaskFilter;
   userId: string;
   moment: Moment;
 }
@@ -54,7 +54,7 @@ export function createBoard(): (shelves: Shelves, setting: Setting) => Board {
       last = { key, shelves, board: EMPTY, from: moment.now, until: Infinity };
       [gone, come] = [[], joined(shelves)];
     }
-    [gone, come] = [inScope(gone, scope), inScope(come, scope)];
+    [gone, come] = [filterTasks(gone, scope), filterTasks(come, scope)];
     let { board, until } = last;
     if (gone.length + come.length > 0) board = changed(board, gone, come, setting);
     for (const task of come) {

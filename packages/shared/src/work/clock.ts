@@ -1,5 +1,5 @@
 import type { Day } from "../days";
-import { instantAt, isPlainDay, offsetMs, type When } from "../tasks/when";
+import { instantAt, isPlainDay, offsetMs, type When } from "./when";
 
 /** `HH:mm` on the zone's clocks, or null for a plain date. */
 export function timeIn(when: When, timeZone: string): string | null {

@@ -4,8 +4,8 @@ import { problem } from "../problems";
 import { changedFields } from "../records/edits";
 import { skipsBetween, withoutSkipped } from "../records/repeat";
 import { tasks, type Task, type TaskChanges } from "../records/task";
-import { firstOccurrence, occurrences } from "../tasks/repeats";
-import { isEvent } from "../tasks/rules";
+import { firstOccurrence, occurrences } from "./repeats";
+import { isEvent } from "./rules";
 
 const fields = z.object(tasks.fields).omit({ status: true, completedAt: true });
 export type TaskFormValues = z.output<typeof fields>;

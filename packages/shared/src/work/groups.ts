@@ -1,6 +1,6 @@
 import type { Task } from "../records/task";
-import { isEvent } from "../tasks/rules";
 import { groupOf, inListOrder, type Moment, momentIn, type TaskGroup } from "./placement";
+import { isEvent } from "./rules";
 
 export const TASK_VIEWS = ["mine", "assigned", "overdue", "important"] as const;
 export type TaskView = (typeof TASK_VIEWS)[number];

@@ -7,9 +7,9 @@ import {
   type Occurrence,
   occurrences,
   recurrenceOf,
-} from "../tasks/repeats";
-import { isEvent, isOpen, lateFrom } from "../tasks/rules";
-import { dayIn, endOf, startOf } from "../tasks/when";
+} from "./repeats";
+import { isEvent, isOpen, lateFrom } from "./rules";
+import { dayIn, endOf, startOf } from "./when";
 
 export const TASK_GROUPS = ["overdue", "today", "week", "later", "undated", "done"] as const;
 export type TaskGroup = (typeof TASK_GROUPS)[number];

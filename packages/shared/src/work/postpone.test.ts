@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
-import { finalDay, nextDates, occurrences } from "../tasks/repeats";
 import { currentOccurrence } from "./placement";
 import { postponeDays, postponedTo } from "./postpone";
+import { finalDay, nextDates, occurrences } from "./repeats";
 import { testTask, ZONE } from "./testTask";
 
 it("offers days after today for late work, and after the deadline otherwise", () => {

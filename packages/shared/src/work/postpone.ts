@@ -1,7 +1,7 @@
 import { addDays, type Day, daysBetween, startOfWeek } from "../days";
 import type { Task } from "../records/task";
-import { firstOccurrence, scheduledDay } from "../tasks/repeats";
-import { dayIn, shiftDays, type When } from "../tasks/when";
+import { firstOccurrence, scheduledDay } from "./repeats";
+import { dayIn, shiftDays, type When } from "./when";
 
 /** Days to offer, all after both today and the task's own dates. */
 export function postponeDays(

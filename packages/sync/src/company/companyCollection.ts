@@ -7,14 +7,14 @@ import { givenFields, valid } from "../records/validate";
 import type { Disk } from "../storage/disk";
 import { type Edit, labelOf, type NewEdit, withEdits } from "./edit";
 import type { Outbox } from "./outbox";
+import type { ProfileStore } from "./profileStore";
 import { shelfOf } from "./shelves";
-import type { Standing } from "./standing";
 
-export interface Surroundings {
+export interface CollectionParts {
   disk: Disk;
   userId: string;
   outbox: Outbox;
-  standing: Standing;
+  profileStore: ProfileStore;
 }
 
 /** One resource in all the user's companies: confirmed records, with unsent edits laid over them. */
@@ -24,7 +24,7 @@ export class CompanyCollection<R extends ResourceName>
 {
   constructor(
     private readonly type: R,
-    private readonly around: Surroundings,
+    private readonly around: CollectionParts,
   ) {
     const { disk, userId, outbox } = around;
     super(disk, `${userId}/records/${type}`, (record) => shelfOf(type, record, userId));
@@ -98,7 +98,7 @@ export class CompanyCollection<R extends ResourceName>
   ): { edit: NewEdit; record: RecordOf<R> } {
     const edit = this.draft(kind, recordId, fields, before);
     const record = withEdits<R>(before, [edit], this.around.userId) as RecordOf<R>;
-    const timeZone = this.around.standing.timeZoneOf(record.companyId);
+    const timeZone = this.around.profileStore.timeZoneOf(record.companyId);
     valid(checkRules(this.type, record, timeZone, this.disk.device.locale()));
     return { edit, record };
   }
@@ -111,7 +111,7 @@ export class CompanyCollection<R extends ResourceName>
   ): NewEdit {
     // Later than all that the user saw, so that a slow clock cannot make their edit lose to it.
     const time = Math.max(
-      this.around.standing.now(),
+      this.around.profileStore.now(),
       before ? Date.parse(before.updatedAt) + 1 : 0,
     );
     return {

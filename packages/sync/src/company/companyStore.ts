@@ -9,9 +9,9 @@ import { CompanyCollection } from "./companyCollection";
 import { Cursors, type RecordKey } from "./cursors";
 import type { RefusedEdit } from "./edit";
 import { Outbox } from "./outbox";
-import { Standing } from "./standing";
+import { ProfileStore } from "./profileStore";
 
-export interface Held {
+export interface RecordInCompany {
   id: string;
   companyId: string | null;
 }
@@ -20,7 +20,7 @@ const SYNC_TYPES: SyncType[] = [...RESOURCE_NAMES, "members"];
 
 /** All that one user's phone holds of the server's. */
 export class CompanyStore {
-  readonly standing: Standing;
+  readonly profileStore: ProfileStore;
   readonly outbox: Outbox;
   readonly cursors: Cursors;
   readonly members: Table<Member>;
@@ -30,7 +30,7 @@ export class CompanyStore {
   /** Reads the profile, the outbox and the records that it edits. The rest waits to be asked for. */
   static async open(disk: Disk, userId: string): Promise<CompanyStore> {
     const store = new CompanyStore(disk, userId);
-    await Promise.all([store.standing.load(), store.outbox.load()]);
+    await Promise.all([store.profileStore.load(), store.outbox.load()]);
     const edits = store.outbox.list();
     for (const type of new Set(edits.map((edit) => edit.type))) {
       const ids = edits.filter((edit) => edit.type === type).map((edit) => edit.recordId);
@@ -43,7 +43,7 @@ export class CompanyStore {
     readonly disk: Disk,
     readonly userId: string,
   ) {
-    this.standing = new Standing(disk, userId);
+    this.profileStore = new ProfileStore(disk, userId);
     this.outbox = new Outbox(disk, userId);
     this.cursors = new Cursors(disk, userId);
     this.members = new Table(disk, `${userId}/records/members`);
@@ -56,17 +56,21 @@ export class CompanyStore {
     return obtain(this.collections, type, make) as CompanyCollection<R>;
   }
 
-  table(type: SyncType): Table<Held> {
-    return (type === "members" ? this.members : this.records(type)) as unknown as Table<Held>;
+  table(type: SyncType): Table<RecordInCompany> {
+    return (type === "members"
+      ? this.members
+      : this.records(type)) as unknown as Table<RecordInCompany>;
   }
 
   /** The change that stores a record as the server has it, or removes it. */
-  confirm({ type, id }: RecordKey, record: Held | null): Change {
+  confirm({ type, id }: RecordKey, record: RecordInCompany | null): Change {
     return record ? this.table(type).put(record) : this.table(type).erase(id);
   }
 
   /** Every stored record that passes the test. It reads them all, so it is for rare events. */
-  async keysWhere(test: (type: SyncType, record: Held) => boolean): Promise<RecordKey[]> {
+  async keysWhere(
+    test: (type: SyncType, record: RecordInCompany) => boolean,
+  ): Promise<RecordKey[]> {
     const keys: RecordKey[] = [];
     for (const type of SYNC_TYPES) {
       for (const record of await this.table(type).readStored()) {
@@ -78,9 +82,9 @@ export class CompanyStore {
 
   /** Stores a reply of `/me`, and in the same write drops the companies that the user has left. */
   async receiveMe(me: Me): Promise<void> {
-    const changes = this.standing.changesFor(me);
+    const changes = this.profileStore.changesFor(me);
     const kept = workCompanies(me).map(({ id }) => id);
-    const left = this.standing.companyIds().filter((id) => !kept.includes(id));
+    const left = this.profileStore.companyIds().filter((id) => !kept.includes(id));
     const lost =
       left.length === 0 ? [] : await this.keysWhere((type, one) => !isPulledBy(kept, type, one));
     const cursors = await Promise.all(left.map((id) => this.cursors.forget(id)));
@@ -98,7 +102,11 @@ export class CompanyStore {
 }
 
 /** Each company's pull carries its own records and those of the whole group. */
-export function isPulledBy(companyIds: string[], type: SyncType, { companyId }: Held): boolean {
+export function isPulledBy(
+  companyIds: string[],
+  type: SyncType,
+  { companyId }: RecordInCompany,
+): boolean {
   const isGroupWide = type !== "members" && resourceOf(type).rights.read === "group";
   return companyId === null || isGroupWide ? companyIds.length > 0 : companyIds.includes(companyId);
 }

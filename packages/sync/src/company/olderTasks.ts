@@ -1,16 +1,16 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import type { Page } from "@nhip/shared/api/sync";
 import type { Task } from "@nhip/shared/records/task";
-import { isInWindow } from "@nhip/shared/tasks/window";
+import { isInWindow } from "@nhip/shared/work/window";
 import type { ApiClient } from "../api/client";
 import type { Change } from "../storage/disk";
-import { type CompanyStore, type Held, isPulledBy } from "./companyStore";
+import { type CompanyStore, type RecordInCompany, isPulledBy } from "./companyStore";
 import { TASK_PARTS } from "./shelves";
 
 /** Fetches a task that the phone does not hold, with its comments and checklist. */
 export async function adoptTask(store: CompanyStore, api: ApiClient, id: string): Promise<void> {
   const task = await api.get<Task>(`/tasks/${encodeURIComponent(id)}`);
-  if (!isPulledBy(store.standing.companyIds(), "tasks", task)) return;
+  if (!isPulledBy(store.profileStore.companyIds(), "tasks", task)) return;
   await store.disk.write([store.records("tasks").put(task), ...(await partsOf(store, api, task))]);
 }
 
@@ -21,7 +21,9 @@ async function partsOf(store: CompanyStore, api: ApiClient, task: Task): Promise
     const params = { companyId: task.companyId, taskId: task.id, limit: LIMITS.pageItems };
     let cursor: string | null = null;
     do {
-      const page: Page<Held> = await api.get(`/${type}`, { params: { ...params, cursor } });
+      const page: Page<RecordInCompany> = await api.get(`/${type}`, {
+        params: { ...params, cursor },
+      });
       for (const record of page.items) changes.push(store.table(type).put(record));
       cursor = page.nextCursor;
     } while (cursor);
@@ -31,12 +33,12 @@ async function partsOf(store: CompanyStore, api: ApiClient, task: Task): Promise
 
 /** Drops tasks that closed long ago, unless an edit to them waits, and parts that have no task. */
 export async function pruneTasks(store: CompanyStore): Promise<void> {
-  const { standing, outbox } = store;
+  const { profileStore, outbox } = store;
   const tasks = store.records("tasks");
   const changes: Change[] = [];
   const kept = new Set<string>();
   for (const task of await tasks.readStored()) {
-    const isCurrent = isInWindow(task, standing.now(), standing.timeZoneOf(task.companyId));
+    const isCurrent = isInWindow(task, profileStore.now(), profileStore.timeZoneOf(task.companyId));
     if (isCurrent || outbox.editsOf(task.id).length > 0) kept.add(task.id);
     else changes.push(tasks.erase(task.id));
   }

@@ -1,6 +1,6 @@
 import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
-import { type CompanyStore, type Held, isPulledBy } from "./companyStore";
+import { type CompanyStore, type RecordInCompany, isPulledBy } from "./companyStore";
 import { type Edit, type RefusedEdit, withDependents } from "./edit";
 
 /**
@@ -24,7 +24,7 @@ export async function sendOutbox(
   }
 }
 
-async function request(api: ApiClient, edit: Edit): Promise<Held | null> {
+async function request(api: ApiClient, edit: Edit): Promise<RecordInCompany | null> {
   const { kind, type, recordId } = edit;
   const options = { idempotencyKey: edit.id };
   const body = { ...edit.fields, updatedAt: edit.stamp };
@@ -37,9 +37,9 @@ async function request(api: ApiClient, edit: Edit): Promise<Held | null> {
   return null;
 }
 
-function confirm(store: CompanyStore, edit: Edit, record: Held | null): Promise<void> {
+function confirm(store: CompanyStore, edit: Edit, record: RecordInCompany | null): Promise<void> {
   // A record that no pull follows would stay on the phone for ever.
-  const isFollowed = record && isPulledBy(store.standing.companyIds(), edit.type, record);
+  const isFollowed = record && isPulledBy(store.profileStore.companyIds(), edit.type, record);
   return store.disk.write([
     store.confirm({ type: edit.type, id: edit.recordId }, isFollowed ? record : null),
     store.outbox.erase(edit),

@@ -1,6 +1,6 @@
 import type { ResourceName } from "@nhip/shared/records/resources";
 import type { Task } from "@nhip/shared/records/task";
-import { isEvent, isOpen } from "@nhip/shared/tasks/rules";
+import { isEvent, isOpen } from "@nhip/shared/work/rules";
 
 /** Open tasks that the user does or takes part in, other open ones, and those done or cancelled. */
 export type TaskShelf = "mine" | "others" | "closed";

@@ -4,7 +4,7 @@ import { DAY_MS } from "@nhip/shared/days";
 import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
 import type { Listeners } from "../listeners";
-import type { Place } from "../storage/storage";
+import type { RowAddress } from "../storage/storage";
 import type { CompanyStore } from "./companyStore";
 import type { RefusedEdit } from "./edit";
 import { adoptTask, pruneTasks } from "./olderTasks";
@@ -47,7 +47,7 @@ const SAVE_TIME_EVERY_MS = 300_000;
 
 /** Exchanges with the server, one at a time across tabs, so that no reply overtakes a newer one. */
 export class Syncer {
-  private readonly place: Place;
+  private readonly place: RowAddress;
   private next?: Promise<boolean>;
 
   constructor(
@@ -60,7 +60,7 @@ export class Syncer {
 
   async loadStatus(): Promise<void> {
     const times = await this.store.disk.get<Times>(this.place.table, this.place.id);
-    this.store.standing.heardAt ||= times?.heardAt ?? 0;
+    this.store.profileStore.heardAt ||= times?.heardAt ?? 0;
     this.reports.status$.set({ ...NEVER_SYNCED, lastSyncedAt: times?.syncedAt ?? null });
   }
 
@@ -97,7 +97,7 @@ export class Syncer {
     });
     await this.fetchMe();
     let received = 0;
-    for (const companyId of this.store.standing.companyIds()) {
+    for (const companyId of this.store.profileStore.companyIds()) {
       await pullCompany(this.store, this.api, companyId, (page) => {
         if (page.isFull) this.report({ received: (received += page.changes.length) });
         this.reports.pulls.emit(page);
@@ -112,7 +112,7 @@ export class Syncer {
   }
 
   private async finish(): Promise<void> {
-    const { disk, standing } = this.store;
+    const { disk, profileStore } = this.store;
     const now = disk.device.now();
     const stored = await disk.get<Times>(this.place.table, this.place.id);
     const { prunedAt = now, syncedAt = 0 } = stored ?? {};
@@ -122,7 +122,7 @@ export class Syncer {
       const value: Times = {
         syncedAt: now,
         prunedAt: mustPrune ? now : prunedAt,
-        heardAt: standing.heardAt,
+        heardAt: profileStore.heardAt,
       };
       await disk.write([{ ...this.place, value }]);
     }

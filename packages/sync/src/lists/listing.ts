@@ -14,7 +14,7 @@ export interface Listed<T> {
   extent: "partial" | "enough" | "whole";
 }
 
-export interface Wish {
+export interface ListRequest {
   rows: number;
   /** Reads on to the end once those rows are given. */
   toEnd?: boolean;
@@ -27,10 +27,10 @@ const PART = 50;
 const TURN_MS = 12;
 const PATIENCE_MS = 100;
 
-/** Reads runs until the wish is met, and lets the screen draw and take keys meanwhile. */
+/** Reads runs until the request is met, and lets the screen draw and take keys meanwhile. */
 export async function readRuns<T>(
   runs: Runs<T>,
-  wish: Wish,
+  request: ListRequest,
   receive: (listed: Listed<T>) => void,
 ): Promise<void> {
   const read: T[] = [];
@@ -42,24 +42,24 @@ export async function readRuns<T>(
   let partialAt = performance.now();
   let turnAt = partialAt;
   for await (const run of runs) {
-    if (wish.isStopped?.()) return;
+    if (request.isStopped?.()) return;
     if ("last" in run) for (const row of run.last) last.push(row);
     else for (const row of run) read.push(row);
     const now = performance.now();
-    if (!isMet && read.length >= wish.rows) {
+    if (!isMet && read.length >= request.rows) {
       give("enough");
-      if (!wish.toEnd) return;
+      if (!request.toEnd) return;
       isMet = true;
     } else if (now - turnAt < TURN_MS) continue;
 
-    if (!isMet && partialCount < wish.rows && now - partialAt > PATIENCE_MS) {
+    if (!isMet && partialCount < request.rows && now - partialAt > PATIENCE_MS) {
       give("partial");
       [partialCount, partialAt] = [read.length + last.length, now];
     }
     await new Promise((resolve) => setTimeout(resolve));
     turnAt = performance.now();
   }
-  if (!wish.isStopped?.()) give("whole");
+  if (!request.isStopped?.()) give("whole");
 }
 
 /** The matches among the runs, in the order that `search` gives for the whole list. */

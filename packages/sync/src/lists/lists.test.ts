@@ -24,9 +24,9 @@ async function stored(definition, count, make) {
   return [records, await launch()];
 }
 
-async function read(runs, wish) {
+async function read(runs, request) {
   const given = [];
-  await readRuns(runs, wish, (listed) => listed.extent === "partial" || given.push(listed));
+  await readRuns(runs, request, (listed) => listed.extent === "partial" || given.push(listed));
   return given;
 }
 

@@ -1,8 +1,8 @@
 import type { Task } from "@nhip/shared/records/task";
 import { type Board, createBoard, type Setting } from "@nhip/shared/work/board";
 import { inListOrder, TASK_GROUPS } from "@nhip/shared/work/placement";
-import { inScope } from "@nhip/shared/work/scope";
 import { searchTasks } from "@nhip/shared/work/search";
+import { filterTasks } from "@nhip/shared/work/taskFilter";
 import type { ReadonlyCollection } from "../records/collection";
 import { matching, type Runs } from "./listing";
 
@@ -29,7 +29,7 @@ export async function* listTasks(tasks: Tasks, query: string, setting: Setting):
     yield [];
   }
   const listed = (found: Task[]): Task[] =>
-    inListOrder(inScope(found, setting.scope), () => setting.moment);
+    inListOrder(filterTasks(found, setting.scope), () => setting.moment);
   yield listed(exact);
   yield { last: listed(last) };
 }

@@ -12,7 +12,7 @@ export async function unlockPersonal(
   const wanted = normalizePhone(login) ?? login.trim().toLowerCase();
   for (const known of await session.knownUsers.all()) {
     const { company, personal } = await session.open(known.id);
-    const user = company.standing.profile?.user;
+    const user = company.profileStore.profile?.user;
     const isTheirs = user?.email === wanted || user?.phone === wanted;
     if (isTheirs && (await session.knownUsers.knows(known, password))) return personal;
   }

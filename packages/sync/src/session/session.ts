@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
 import type { Me, TokenReply } from "@nhip/shared/api/accounts";
 import { ApiClient, type ClientOptions } from "../api/client";
-import type { Profile } from "../company/standing";
+import type { Profile } from "../company/profileStore";
 import { exchangeLock, NEVER_SYNCED, Syncer, type SyncReports } from "../company/syncer";
 import type { Device } from "../device";
 import { LocalError } from "../errors";
@@ -151,7 +151,7 @@ export class Session {
         this.accounts.delete(userId);
         throw error;
       });
-      account.company.standing.changes.add(() => this.state$.me.set(this.profile()));
+      account.company.profileStore.changes.add(() => this.state$.me.set(this.profile()));
       return account;
     });
   }
@@ -191,6 +191,6 @@ export class Session {
   }
 
   private profile(): Profile | null {
-    return this.current?.company.standing.profile ?? null;
+    return this.current?.company.profileStore.profile ?? null;
   }
 }

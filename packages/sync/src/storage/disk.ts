@@ -3,7 +3,7 @@ import { LocalError } from "../errors";
 import { Listeners } from "../listeners";
 import { obtain } from "../maps";
 import { createQueue, type Queue } from "../queue";
-import type { Place, Row, Write } from "./storage";
+import type { RowAddress, Row, Write } from "./storage";
 
 export type Change<T = unknown> = Write<T>;
 
@@ -46,7 +46,7 @@ export class Disk {
   }
 
   /** Reads rows and reports them to their watchers. */
-  reread(places: Place[]): Promise<void> {
+  reread(places: RowAddress[]): Promise<void> {
     return this.reading(async () => {
       const changes: Change[] = [];
       for (const [table, group] of byTable(places)) {
@@ -101,7 +101,7 @@ export class Disk {
   }
 }
 
-function byTable<T extends Place>(places: T[]): Map<string, T[]> {
+function byTable<T extends RowAddress>(places: T[]): Map<string, T[]> {
   const groups = new Map<string, T[]>();
   for (const place of places) obtain(groups, place.table, () => []).push(place);
   return groups;

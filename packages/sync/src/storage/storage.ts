@@ -1,9 +1,9 @@
-export interface Place {
+export interface RowAddress {
   table: string;
   id: string;
 }
 
-export interface Write<Value = unknown> extends Place {
+export interface Write<Value = unknown> extends RowAddress {
   /** The part of the table that the row is read with. A row is on one shelf at a time. */
   shelf?: string;
   /** `null` removes the row. */

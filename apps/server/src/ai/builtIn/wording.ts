@@ -3,7 +3,7 @@ import { counted, type Finding } from "@nhip/shared/assistants/replyStyles";
 import type { RecordKind } from "@nhip/shared/assistants/sentRecords";
 import { type Day, daysBetween } from "@nhip/shared/days";
 import type { Locale } from "@nhip/shared/locale";
-import { isPlainDay, type When } from "@nhip/shared/tasks/when";
+import { isPlainDay, type When } from "@nhip/shared/work/when";
 import type { Inquiry } from "../inquiry";
 import type { Question } from "./question";
 

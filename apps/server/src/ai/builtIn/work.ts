@@ -1,9 +1,9 @@
 import { counted, type Item } from "@nhip/shared/assistants/replyStyles";
 import type { Sent } from "@nhip/shared/assistants/sentRecords";
 import { addDays, type Day } from "@nhip/shared/days";
-import { occurrences } from "@nhip/shared/tasks/repeats";
-import { isEvent, isOpen, isOverdue } from "@nhip/shared/tasks/rules";
-import { dayIn, endOf, startOf, type When } from "@nhip/shared/tasks/when";
+import { occurrences } from "@nhip/shared/work/repeats";
+import { isEvent, isOpen, isOverdue } from "@nhip/shared/work/rules";
+import { dayIn, endOf, startOf, type When } from "@nhip/shared/work/when";
 import type { Inquiry } from "../inquiry";
 import { isIn, takePeriod } from "./periods";
 import type { Question } from "./question";

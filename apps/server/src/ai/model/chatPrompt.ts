@@ -4,7 +4,7 @@ import { inStyle } from "@nhip/shared/assistants/replyStyles";
 import { kindsIn } from "@nhip/shared/assistants/sentRecords";
 import { SUGGESTIONS } from "@nhip/shared/assistants/suggestions";
 import { daysBetween } from "@nhip/shared/days";
-import { dayIn, type When } from "@nhip/shared/tasks/when";
+import { dayIn, type When } from "@nhip/shared/work/when";
 import { everydayFinding } from "../builtIn/everyday";
 import { timeText } from "../builtIn/wording";
 import type { Inquiry } from "../inquiry";

@@ -1,4 +1,4 @@
-import { DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
+import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
 import zones from "@vvo/tzdb/raw-time-zones.json";
 import { joinFacts } from "../../ui/joinFacts";
 import type { PickerOption } from "../kit/PickerSheet";

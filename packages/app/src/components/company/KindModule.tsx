@@ -63,12 +63,12 @@ export function KindModule<R extends PlainType, Key>({
   const [query, setQuery] = useState("");
 
   const isWholeGroup = scope?.companyId === null;
-  const inScope = (record: RecordOf<R>): boolean =>
+  const filterTasks = (record: RecordOf<R>): boolean =>
     isWholeGroup || record.companyId === null || record.companyId === companyId;
   const isEverywhere = !where || (searchesEveryPage && query.trim() !== "");
   const onPage = inOrder(
     kind,
-    source.records.filter((record) => inScope(record) && (isEverywhere || where(record))),
+    source.records.filter((record) => filterTasks(record) && (isEverywhere || where(record))),
   );
   const items = kind.search(filter?.test ? onPage.filter(filter.test) : onPage, query);
   const add =

@@ -1,6 +1,6 @@
 import { problem } from "@nhip/shared/problems";
 import type { Range } from "@nhip/shared/report/periods";
-import { boundedDay } from "@nhip/shared/tasks/when";
+import { boundedDay } from "@nhip/shared/work/when";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { t } from "../../strings/report";

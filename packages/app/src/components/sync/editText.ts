@@ -1,4 +1,4 @@
-import { isPlainDay } from "@nhip/shared/tasks/when";
+import { isPlainDay } from "@nhip/shared/work/when";
 import type { Edit } from "@nhip/sync/company/edit";
 import { editWord, isEditWord } from "../../strings/editWords";
 import { t } from "../../strings/sync";

@@ -1,7 +1,7 @@
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
-import { recurrenceOf } from "@nhip/shared/tasks/repeats";
-import { isEvent, isOpen } from "@nhip/shared/tasks/rules";
+import { recurrenceOf } from "@nhip/shared/work/repeats";
+import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

@@ -1,8 +1,8 @@
 import { useValue } from "@legendapp/state/react";
 import type { Task } from "@nhip/shared/records/task";
-import type { Occurrence } from "@nhip/shared/tasks/repeats";
-import { isEvent, isOpen, isOverdue } from "@nhip/shared/tasks/rules";
 import { currentOccurrence } from "@nhip/shared/work/placement";
+import type { Occurrence } from "@nhip/shared/work/repeats";
+import { isEvent, isOpen, isOverdue } from "@nhip/shared/work/rules";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

@@ -1,6 +1,6 @@
 import type { Task } from "@nhip/shared/records/task";
-import { isEvent } from "@nhip/shared/tasks/rules";
 import type { TaskFormValues } from "@nhip/shared/work/form";
+import { isEvent } from "@nhip/shared/work/rules";
 import { t } from "../../strings/workTask";
 
 export type TaskField = keyof TaskFormValues | "status";

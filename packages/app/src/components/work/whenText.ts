@@ -1,9 +1,9 @@
 import type { Day } from "@nhip/shared/days";
 import type { Task } from "@nhip/shared/records/task";
-import type { Occurrence } from "@nhip/shared/tasks/repeats";
-import { isEvent } from "@nhip/shared/tasks/rules";
-import { dayIn, type When } from "@nhip/shared/tasks/when";
 import { timeIn } from "@nhip/shared/work/clock";
+import type { Occurrence } from "@nhip/shared/work/repeats";
+import { isEvent } from "@nhip/shared/work/rules";
+import { dayIn, type When } from "@nhip/shared/work/when";
 import { t } from "../../strings/work";
 import { formatNearDay } from "../../ui/format";
 

@@ -1,7 +1,7 @@
 import { CALENDAR_KINDS } from "@nhip/shared/records/task";
-import { isEvent } from "@nhip/shared/tasks/rules";
-import { boundedDay } from "@nhip/shared/tasks/when";
 import { blankTask, type TaskFormValues } from "@nhip/shared/work/form";
+import { isEvent } from "@nhip/shared/work/rules";
+import { boundedDay } from "@nhip/shared/work/when";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { Chip } from "../../components/kit/Chip";

@@ -1,6 +1,6 @@
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
-import { recurrenceOf } from "@nhip/shared/tasks/repeats";
+import { recurrenceOf } from "@nhip/shared/work/repeats";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";

@@ -1,6 +1,6 @@
 import { type DueTime, dueTimes } from "@nhip/shared/inbox/dueTimes";
-import { isEvent } from "@nhip/shared/tasks/rules";
-import { isPlainDay } from "@nhip/shared/tasks/when";
+import { isEvent } from "@nhip/shared/work/rules";
+import { isPlainDay } from "@nhip/shared/work/when";
 import { obtain } from "@nhip/sync/maps";
 import { companyRecords } from "../../state/records";
 import { currentMe } from "../../state/session";

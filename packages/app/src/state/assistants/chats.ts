@@ -5,7 +5,7 @@ import {
   chatMessages,
   type Domain,
 } from "@nhip/shared/assistants/records";
-import { dayIn } from "@nhip/shared/tasks/when";
+import { dayIn } from "@nhip/shared/work/when";
 import { today$ } from "../clock";
 import { personalRecords } from "../records";
 import { GATHER } from "./gather";

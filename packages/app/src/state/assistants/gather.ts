@@ -11,7 +11,7 @@ import {
 import { transactionDefinition } from "@nhip/shared/money/records";
 import { monthOf } from "@nhip/shared/money/totals";
 import { placeDefinition } from "@nhip/shared/places/records";
-import { isEvent, isOpen } from "@nhip/shared/tasks/rules";
+import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { t } from "../../strings/assistants";
 import { formatDay } from "../../ui/format";
 import { people } from "../people/records";

@@ -1,5 +1,5 @@
 import type { Report } from "@nhip/shared/api/report";
-import { isManager, type Standing, viewerOf } from "@nhip/shared/records/viewer";
+import { isManager, type Affiliations, viewerOf } from "@nhip/shared/records/viewer";
 import type { ReportScope } from "@nhip/shared/report/scope";
 import { showError } from "../../services/toast";
 import { localValue } from "../records";
@@ -13,7 +13,7 @@ export interface ScopedReport {
 
 export const lastReport = localValue<ScopedReport | null>("lastReport.v1", null);
 
-export function mayRead({ scope }: ScopedReport, me: Standing): boolean {
+export function mayRead({ scope }: ScopedReport, me: Affiliations): boolean {
   return scope.companyIds.every((id) => isManager(viewerOf(me, id)));
 }
 

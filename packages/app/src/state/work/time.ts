@@ -1,8 +1,8 @@
 import { useValue } from "@legendapp/state/react";
 import type { Company } from "@nhip/shared/api/accounts";
 import type { Day } from "@nhip/shared/days";
-import { dayIn, DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
 import { type Moment, momentIn } from "@nhip/shared/work/placement";
+import { dayIn, DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
 import { now$, useNow } from "../clock";
 import { useMe } from "../session";
 

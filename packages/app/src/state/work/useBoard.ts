@@ -1,6 +1,6 @@
 import { type Board, createBoard, type Setting } from "@nhip/shared/work/board";
 import { momentIn } from "@nhip/shared/work/placement";
-import type { Scope } from "@nhip/shared/work/scope";
+import type { TaskFilter } from "@nhip/shared/work/taskFilter";
 import { loadOpenBoard, openBoard } from "@nhip/sync/lists/tasks";
 import { useEffect } from "react";
 import { now$ } from "../clock";
@@ -19,7 +19,7 @@ export interface LoadedBoard {
   retry(): void;
 }
 
-export function useSetting(scope: Scope): Setting {
+export function useSetting(scope: TaskFilter): Setting {
   const userId = useUser().id;
   const moment = useMoment(scope.companyId[0] as string);
   return { scope, userId, moment };

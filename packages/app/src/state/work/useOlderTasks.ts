@@ -1,15 +1,15 @@
 import { useValue } from "@legendapp/state/react";
 import type { TaskQuery } from "@nhip/shared/api/taskQuery";
 import type { Task } from "@nhip/shared/records/task";
-import { isInWindow } from "@nhip/shared/tasks/window";
 import type { Moment } from "@nhip/shared/work/placement";
+import { isInWindow } from "@nhip/shared/work/window";
 import { useEffect } from "react";
 import { deletedTaskIds$ } from "./actions";
 import { type TaskPages, useTaskPages } from "./useTaskPages";
 
 const PAGE_SIZE = 500;
 
-interface Wish {
+interface OlderTasksRequest {
   /** Pages are fetched until this many have been found. */
   wanted: number;
   /** The phone's tasks, which include an old one once it has been opened. */
@@ -20,7 +20,7 @@ interface Wish {
 /** The server's tasks that ended too long ago to be on the phone. */
 export function useOlderTasks(
   query: TaskQuery | undefined,
-  { wanted, held, moment }: Wish,
+  { wanted, held, moment }: OlderTasksRequest,
 ): TaskPages {
   const pages = useTaskPages(query && { ...query, limit: PAGE_SIZE });
   const deleted = useValue(deletedTaskIds$);

@@ -1,5 +1,5 @@
 import type { Task } from "@nhip/shared/records/task";
-import { inScope, type Scope } from "@nhip/shared/work/scope";
+import { filterTasks, type TaskFilter } from "@nhip/shared/work/taskFilter";
 import {
   combinedLoading,
   companyRecords,
@@ -18,7 +18,7 @@ export interface PhoneTasks {
 }
 
 /** Loads the user's own tasks, then colleagues', then the closed ones: each shows at once. */
-export function usePhoneTasks(scope: Scope): PhoneTasks {
+export function usePhoneTasks(scope: TaskFilter): PhoneTasks {
   const collection = companyRecords("tasks");
   const mine = useRecords(collection, "mine");
   const second: TaskShelf = mine.status === "ready" ? "others" : "mine";
@@ -27,7 +27,7 @@ export function usePhoneTasks(scope: Scope): PhoneTasks {
   const closed = useRecords(collection, third);
   const held = [...new Set([mine.records, others.records, closed.records])].flat();
   return {
-    tasks: inScope(held, scope),
+    tasks: filterTasks(held, scope),
     held,
     ...combinedLoading([mine, others, closed]),
   };

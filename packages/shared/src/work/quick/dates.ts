@@ -1,5 +1,5 @@
 import { addDays, type Day, endOfMonth, startOfWeek, weekdayOf } from "../../days";
-import { boundedDay } from "../../tasks/when";
+import { boundedDay } from "../when";
 import { ending, PART_OF_DAY } from "./patterns";
 
 const WEEKDAYS = [

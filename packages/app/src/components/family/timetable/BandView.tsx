@@ -15,7 +15,7 @@ import { whyFree } from "../wording";
 import { GRID_GAP } from "./blockStyles";
 import { Cells } from "./Cells";
 import { ExamBlock } from "./ExamBlock";
-import { GridRowView, type Moment } from "./GridRowView";
+import { GridRowView, type DayAndTime } from "./GridRowView";
 
 interface Props {
   band: Band;
@@ -35,7 +35,7 @@ function TickingBand(props: Props): ReactNode {
   return <BandGrid {...props} now={now} />;
 }
 
-function BandGrid({ band, members, timeless, now }: Props & { now?: Moment }): ReactNode {
+function BandGrid({ band, members, timeless, now }: Props & { now?: DayAndTime }): ReactNode {
   const { heading, across, columns, width, conflicts } = band;
   return (
     <Column gap={GRID_GAP}>

@@ -14,7 +14,7 @@ import { GRID_GAP } from "./blockStyles";
 import { Cells } from "./Cells";
 import { RunBlock } from "./RunBlock";
 
-export interface Moment {
+export interface DayAndTime {
   date: Day;
   time: ClockTime;
 }
@@ -22,7 +22,7 @@ export interface Moment {
 interface Props {
   band: Band;
   row: GridRow;
-  now?: Moment;
+  now?: DayAndTime;
 }
 
 export function GridRowView({ band, row, now }: Props): ReactNode {

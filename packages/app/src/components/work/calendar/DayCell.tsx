@@ -1,6 +1,6 @@
 import type { Day } from "@nhip/shared/days";
-import { isOpen } from "@nhip/shared/tasks/rules";
 import type { AgendaEntry } from "@nhip/shared/work/agenda";
+import { isOpen } from "@nhip/shared/work/rules";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";

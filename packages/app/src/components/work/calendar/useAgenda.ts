@@ -1,5 +1,4 @@
 import { addDays, type Day } from "@nhip/shared/days";
-import { WINDOW_DAYS } from "@nhip/shared/tasks/window";
 import {
   type AgendaEntry,
   agendaOf,
@@ -7,6 +6,7 @@ import {
   CALENDARS,
   monthAround,
 } from "@nhip/shared/work/agenda";
+import { WINDOW_DAYS } from "@nhip/shared/work/window";
 import { useScope } from "../../../state/work/scope";
 import { useMoment } from "../../../state/work/time";
 import { useOlderTasks } from "../../../state/work/useOlderTasks";

@@ -1,7 +1,7 @@
 import { withSkips } from "@nhip/shared/records/repeat";
 import type { Task } from "@nhip/shared/records/task";
-import { isLeftOut, recurrenceOf } from "@nhip/shared/tasks/repeats";
 import { currentOccurrence } from "@nhip/shared/work/placement";
+import { isLeftOut, recurrenceOf } from "@nhip/shared/work/repeats";
 import type { ReactNode } from "react";
 import { showToast } from "../../../services/toast";
 import { confirm } from "../../../state/confirm";

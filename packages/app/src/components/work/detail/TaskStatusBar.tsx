@@ -1,8 +1,8 @@
 import { useValue } from "@legendapp/state/react";
 import { type Task, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
 import { isManager } from "@nhip/shared/records/viewer";
-import { recurrenceOf } from "@nhip/shared/tasks/repeats";
-import { isDoneLate, isEvent, isOpen, isOverdue } from "@nhip/shared/tasks/rules";
+import { recurrenceOf } from "@nhip/shared/work/repeats";
+import { isDoneLate, isEvent, isOpen, isOverdue } from "@nhip/shared/work/rules";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { now$ } from "../../../state/clock";

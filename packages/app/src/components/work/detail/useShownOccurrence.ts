@@ -1,7 +1,7 @@
 import type { Task } from "@nhip/shared/records/task";
-import { type Occurrence, occurrences } from "@nhip/shared/tasks/repeats";
-import { boundedDay } from "@nhip/shared/tasks/when";
 import { currentOccurrence } from "@nhip/shared/work/placement";
+import { type Occurrence, occurrences } from "@nhip/shared/work/repeats";
+import { boundedDay } from "@nhip/shared/work/when";
 import { useLocalSearchParams } from "expo-router";
 import { useCompanyDay } from "../../../state/work/time";
 

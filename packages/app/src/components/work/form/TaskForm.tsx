@@ -1,9 +1,9 @@
 import { type Day, daysBetween } from "@nhip/shared/days";
 import { CALENDAR_KINDS } from "@nhip/shared/records/task";
 import { isManager } from "@nhip/shared/records/viewer";
-import { isEvent } from "@nhip/shared/tasks/rules";
-import { dayIn, shiftDays, when } from "@nhip/shared/tasks/when";
 import { taskFormSchema, type TaskFormValues } from "@nhip/shared/work/form";
+import { isEvent } from "@nhip/shared/work/rules";
+import { dayIn, shiftDays, when } from "@nhip/shared/work/when";
 import { Fragment, type ReactNode, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useViewer } from "../../../state/session";

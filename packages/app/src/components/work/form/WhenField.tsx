@@ -1,6 +1,6 @@
 import { addDays, type Day } from "@nhip/shared/days";
-import { boundedDay, dayIn, type When } from "@nhip/shared/tasks/when";
 import { timeIn, whenAt } from "@nhip/shared/work/clock";
+import { boundedDay, dayIn, type When } from "@nhip/shared/work/when";
 import { type ReactNode, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { StyleSheet } from "react-native-unistyles";

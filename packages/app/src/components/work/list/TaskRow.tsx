@@ -2,7 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
 import { isManager } from "@nhip/shared/records/viewer";
-import { isEvent, isOpen } from "@nhip/shared/tasks/rules";
+import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { type ReactNode, useState } from "react";
 import { useViewer } from "../../../state/session";
 import { askAndComplete } from "../../../state/work/actions";

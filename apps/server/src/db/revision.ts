@@ -3,12 +3,12 @@ import { lookup } from "./statement";
 import type { Meta } from "./tables";
 
 /** How far the database had come, whichever process wrote to it. */
-export interface Moment extends Omit<Meta, "setupCode"> {
+export interface Revision extends Omit<Meta, "setupCode"> {
   /** A task that waits for the search index, if any does. */
   unindexed: number | null;
 }
 
-const readMoment = lookup((db) =>
+const readRevision = lookup((db) =>
   db.selectFrom("meta").select((eb) => [
     "seq",
     "epoch",
@@ -22,13 +22,13 @@ const readMoment = lookup((db) =>
 
 /**
  * Those who ask in one turn of the event loop share one read. It starts after the last of them
- * has asked, so none gets a moment from before its question.
+ * has asked, so none gets a revision from before its question.
  */
-export function createMomentReader(session: Session): () => Promise<Moment> {
-  let next: Promise<Moment> | undefined;
+export function createRevisionReader(session: Session): () => Promise<Revision> {
+  let next: Promise<Revision> | undefined;
   return () =>
     (next ??= new Promise(setImmediate).then(async () => {
       next = undefined;
-      return (await readMoment(session))!;
+      return (await readRevision(session))!;
     }));
 }

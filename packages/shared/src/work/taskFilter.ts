@@ -2,14 +2,14 @@ import { NO_PROJECT } from "../api/taskQuery";
 import type { CalendarKind, Task } from "../records/task";
 
 /** What a Work page is about. It is also a query for the server. */
-export interface Scope {
+export interface TaskFilter {
   companyId: string[];
   projectId?: string;
   assigneeId?: string;
   kinds?: readonly CalendarKind[];
 }
 
-export function inScope(tasks: readonly Task[], scope: Scope): Task[] {
+export function filterTasks(tasks: readonly Task[], scope: TaskFilter): Task[] {
   const { companyId, projectId, assigneeId, kinds } = scope;
   return tasks.filter(
     (task) =>

@@ -1,6 +1,6 @@
 import type { Me } from "@nhip/shared/api/accounts";
 import { workCompanies } from "@nhip/shared/records/viewer";
-import { DEFAULT_TIME_ZONE } from "@nhip/shared/tasks/when";
+import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
 import { Listeners } from "../listeners";
 import { isSame } from "../records/table";
 import type { Change, Disk } from "../storage/disk";
@@ -17,7 +17,7 @@ interface Stored {
 const CLOCK_TOLERANCE_MS = 1000;
 
 /** What the server last said of the user, their companies and the time. */
-export class Standing {
+export class ProfileStore {
   readonly changes = new Listeners();
   private readonly place: { table: string; id: string };
   private stored?: Stored;

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { currentOccurrence } from "../work/placement";
+import { currentOccurrence } from "./placement";
 import { finalDay, nextDates, occurrences } from "./repeats";
 import { DEFAULT_TIME_ZONE as VN } from "./when";
 import { isInWindow } from "./window";
