@@ -2,19 +2,13 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { ensureBrowser } from "./lib/browser";
+import { checkTypes, lint } from "./lib/checks";
 import { MOBILE, run } from "./lib/run";
 import { buildWeb } from "./lib/webBuild";
 
 async function step(name: string, work: () => Promise<void>): Promise<void> {
   console.log(`\n== ${name}`);
   await work();
-}
-
-async function checkTypes(): Promise<void> {
-  // Generates the route types, so that tsc checks every link.
-  await run(["expo", "customize", "tsconfig.json"], { cwd: MOBILE });
-  await run(["tsc", "-p", "."]);
-  await run(["tsc", "-p", MOBILE]);
 }
 
 async function exportPhoneBundles(): Promise<void> {
@@ -31,8 +25,7 @@ const testServer = (database: string): Promise<void> =>
   run(["bun", "test", "--timeout=60000", "apps/server"], { env: { TEST_DATABASE_URL: database } });
 const postgres = process.env.TEST_DATABASE_URL;
 
-await step("Lint", () => run(["oxlint", "--deny-warnings"]));
-await step("Format", () => run(["oxfmt", "--check"]));
+await step("Lint and format", lint);
 await step("Types", checkTypes);
 await step("Rules and sync", () => run(["vitest", "run"]));
 await step("Web build", buildWeb);

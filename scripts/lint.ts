@@ -1,0 +1,3 @@
+import { lint } from "./lib/checks";
+
+await lint();

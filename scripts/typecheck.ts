@@ -1,0 +1,3 @@
+import { checkTypes } from "./lib/checks";
+
+await checkTypes();
