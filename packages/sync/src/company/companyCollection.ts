@@ -1,5 +1,6 @@
 import { checkChanges, checkDraft, checkRules, withPartners } from "@nhip/shared/records/edits";
 import type { ChangesOf, DraftOf, RecordOf, ResourceName } from "@nhip/shared/records/resources";
+import { withDefaults } from "@nhip/shared/records/withDefaults";
 import { LocalError } from "../errors";
 import type { Collection } from "../records/collection";
 import { Table } from "../records/table";
@@ -80,6 +81,10 @@ export class CompanyCollection<R extends ResourceName>
         records.flatMap((record) => (record ? this.draft("remove", record.id, {}, record) : [])),
       );
     });
+  }
+
+  protected override complete(stored: RecordOf<R>): RecordOf<R> {
+    return withDefaults(this.type, stored);
   }
 
   protected override present(id: string, stored?: RecordOf<R>): RecordOf<R> | undefined {

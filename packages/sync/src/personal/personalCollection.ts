@@ -1,3 +1,4 @@
+import { filledIn } from "@nhip/shared/defaults";
 import type { PersonalDefinition, PersonalDraft } from "@nhip/shared/personal/define";
 import { check } from "@nhip/shared/problems";
 import { LocalError } from "../errors";
@@ -57,6 +58,10 @@ export class PersonalCollection<T extends Identified, Input>
 
   moveTo(folder: string): void {
     this.switchTo(folder + this.definition.name);
+  }
+
+  protected override complete(stored: T): T {
+    return filledIn(this.definition.schema, stored);
   }
 
   private editing<Result>(job: () => Promise<Result>): Promise<Result> {

@@ -1,3 +1,4 @@
+import { filledIn } from "@nhip/shared/defaults";
 import type { PersonalDefinition, PersonalDraft } from "@nhip/shared/personal/define";
 import { obtain } from "../maps";
 import type { Collection, Identified } from "../records/collection";
@@ -53,7 +54,10 @@ export class PersonalStore {
   readAll(definitions: readonly PersonalDefinition[]): Promise<PersonalData> {
     return this.disk.exclusively(PERSONAL_LOCK, async () => {
       const data: PersonalData = {};
-      for (const { name } of definitions) data[name] = await this.disk.values(this.folder() + name);
+      for (const { name, schema } of definitions) {
+        const stored = await this.disk.values(this.folder() + name);
+        data[name] = stored.map((record) => filledIn(schema, record));
+      }
       return data;
     });
   }

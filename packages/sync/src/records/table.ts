@@ -78,6 +78,11 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
     return { table: this.name, id, value: null };
   }
 
+  /** A stored record with the fields that were added since. */
+  protected complete(stored: T): T {
+    return stored;
+  }
+
   /** What is shown for a stored record, or for the lack of one. */
   protected present(_id: string, stored: T | undefined): T | undefined {
     return stored;
@@ -135,7 +140,7 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
       for (const row of rows) {
         const id = row[1];
         if (this.stored.has(id)) continue;
-        this.stored.set(id, row[2]);
+        this.stored.set(id, this.complete(row[2]));
         this.show(id, row[0]);
       }
       this.loaded.add(shelf);
@@ -148,7 +153,8 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
     return this.disk.watch<T>(this.name, (changes) => {
       this.shelfNames = undefined;
       const isNews = changes.some(({ id }) => !this.isKnown(id));
-      for (const { id, value } of changes) this.stored.set(id, value ?? undefined);
+      for (const { id, value } of changes)
+        this.stored.set(id, value ? this.complete(value) : undefined);
       this.refresh(
         changes.map(({ id }) => id),
         isNews,
