@@ -79,7 +79,7 @@ test("a cut, altered, foreign, newer or missing backup changes nothing", async (
     [Bun.gzipSync(text.replace('{"end":true}\n', "")), "not a whole"],
     ["", "not a whole"],
     ["name,phone", "not a whole"],
-    [Bun.gzipSync(text.replace('"version":1', '"version":999')), "newer Nhịp"],
+    [Bun.gzipSync(text.replace(/"version":\d+/, '"version":999')), "newer Nhịp"],
     [Bun.gzipSync(text.replace('"passwordHash"', '"unknown"')), "unknown"],
   ]) {
     await Bun.write(file, contents);

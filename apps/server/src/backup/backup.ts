@@ -6,9 +6,20 @@ import { sql, type SqlBool } from "kysely";
 import type { Driver, Session } from "../db/driver";
 import { FORMAT_VERSION } from "../db/migrations";
 import { runOnce } from "../db/statement";
-import { BACKUP_KIND, type Header, type Line, SAVED_TABLES, type SavedTable } from "./tables";
+import {
+  BACKUP_KIND,
+  encodeRow,
+  type Header,
+  isBinary,
+  type Line,
+  type Row,
+  SAVED_TABLES,
+  type SavedTable,
+} from "./tables";
 
 const BATCH = 250;
+/** Rows that hold bytes are large. A table starts with this many, until its rows have been seen. */
+const BINARY_BATCH = 2;
 
 /** Saves one moment of the database while servers go on writing. The file appears when whole. */
 export async function backUp(db: Driver, path: string): Promise<void> {
@@ -31,10 +42,11 @@ async function* lines(snapshot: Session): AsyncGenerator<string> {
   const line = (value: Header | Line): string => `${JSON.stringify(value)}\n`;
   yield line({ kind: BACKUP_KIND, version: FORMAT_VERSION, createdAt: new Date().toISOString() });
   for (const table of Object.keys(SAVED_TABLES) as SavedTable[]) {
-    let rows = await rowsAfter(snapshot, table, undefined);
+    let rows = await rowsAfter(snapshot, table, undefined, BINARY_BATCH);
+    const batch = Object.values(rows[0] ?? {}).some(isBinary) ? BINARY_BATCH : BATCH;
     while (rows.length > 0) {
-      yield line({ table, rows });
-      rows = await rowsAfter(snapshot, table, rows.at(-1));
+      yield line({ table, rows: rows.map(encodeRow) });
+      rows = await rowsAfter(snapshot, table, rows.at(-1), batch);
     }
   }
   yield line({ end: true });
@@ -43,8 +55,9 @@ async function* lines(snapshot: Session): AsyncGenerator<string> {
 function rowsAfter(
   snapshot: Session,
   table: SavedTable,
-  last: Record<string, unknown> | undefined,
-): Promise<Record<string, unknown>[]> {
+  last: Row | undefined,
+  limit: number,
+): Promise<Row[]> {
   const keys: string[] = SAVED_TABLES[table];
   const columns = sql.join(keys.map((key) => sql.ref(key)));
   const position = sql.join(keys.map((key) => last?.[key]));
@@ -54,6 +67,6 @@ function rowsAfter(
       .selectAll()
       .$if(last !== undefined, (query) => query.where(sql<SqlBool>`(${columns}) > (${position})`))
       .orderBy(columns)
-      .limit(BATCH),
+      .limit(limit),
   );
 }

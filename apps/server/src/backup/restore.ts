@@ -1,21 +1,11 @@
 import { createReadStream } from "node:fs";
-import { createInterface } from "node:readline";
 import { pipeline } from "node:stream";
 import { createGunzip } from "node:zlib";
 import type { Driver, Session } from "../db/driver";
 import { execute, migrate, refuseNewer } from "../db/migrations";
 import { findOnce, runOnce } from "../db/statement";
 import { indexQueued } from "../tasks/searchIndex";
-import { BACKUP_KIND, type Header, type Line, SAVED_TABLES } from "./tables";
-
-const ALL_TABLES = [
-  "meta",
-  "format",
-  "attempts",
-  "search",
-  "unindexed",
-  ...Object.keys(SAVED_TABLES),
-];
+import { ALL_TABLES, BACKUP_KIND, decodeRow, type Header, type Line } from "./tables";
 
 function damaged(path: string): Error {
   return new Error(`${path} is not a whole Nhịp server backup. Nothing was changed.`);
@@ -24,7 +14,14 @@ function damaged(path: string): Error {
 async function* readLines(path: string): AsyncGenerator<unknown> {
   const input = pipeline(createReadStream(path), createGunzip(), () => {});
   try {
-    for await (const line of createInterface({ input })) yield JSON.parse(line);
+    // `readline` would read far ahead of a slow database, and a line can hold megabytes.
+    let unfinished = "";
+    for await (const text of input.setEncoding("utf8")) {
+      const lines = (text as string).split("\n");
+      lines[0] = unfinished + lines[0];
+      unfinished = lines.pop()!;
+      for (const line of lines) yield JSON.parse(line);
+    }
   } catch (error) {
     throw (error as { syscall?: string }).syscall ? error : damaged(path);
   }
@@ -54,7 +51,8 @@ export async function restore(db: Driver, path: string): Promise<void> {
     for (const table of ALL_TABLES) await execute(tx, `drop table ${table}`);
     await migrate(tx, version);
     for await (const line of readLines(path) as AsyncGenerator<Header | Line>) {
-      if ("table" in line) await runOnce(tx, (db) => db.insertInto(line.table).values(line.rows));
+      if (!("table" in line)) continue;
+      await runOnce(tx, (db) => db.insertInto(line.table).values(line.rows.map(decodeRow)));
     }
     await migrate(tx);
     await rebuildDerived(tx);

@@ -1,9 +1,10 @@
 import { randomSecret } from "../accounts/secrets";
 import type { Dialect, Session } from "./driver";
 import { schemaV1 } from "./schemaV1";
+import { schemaV2 } from "./schemaV2";
 import { findOnce, runOnce } from "./statement";
 
-const MIGRATIONS: ((dialect: Dialect) => string[])[] = [schemaV1];
+const MIGRATIONS: ((dialect: Dialect) => string[])[] = [schemaV1, schemaV2];
 
 /** The version of the database, and of a server backup. */
 export const FORMAT_VERSION = MIGRATIONS.length;

@@ -9,7 +9,9 @@ export interface Tables {
   meta: Meta;
   users: UserRow;
   avatars: { id: string; jpeg: string };
-  sessions: { tokenHash: string; userId: string; usedAt: number };
+  sessions: { tokenHash: string; userId: string; usedAt: number; device: string | null };
+  /** Sign-ins that were ended from elsewhere. Their devices are told to drop the company's records. */
+  revocations: { tokenHash: string; at: number };
   attempts: { key: string; count: number; expiresAt: number };
   companies: {
     id: string;
