@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from "react";
 import { listen, type Listening, type ListenOptions, type SpeechProblem } from "../services/speech";
 import { confirm } from "../state/confirm";
-import { changePreferences, currentLocale, preferences$ } from "../state/preferences";
+import { changePreferences, preferences$ } from "../state/preferences";
+import { readSpeechLanguage } from "../state/speechLanguage";
 import { t } from "../strings/dictation";
 
 export interface Dictation {
@@ -44,7 +45,7 @@ export function useDictation(): Dictation {
       setProblem(undefined);
       setListening(true);
       session.current = await listen({
-        locale: currentLocale(),
+        locale: await readSpeechLanguage(),
         ...options,
         onEnd(cause) {
           setListening(false);

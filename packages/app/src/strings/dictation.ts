@@ -4,6 +4,9 @@ export const t = defineStrings("dictation", {
   en: {
     dictate: "Dictate",
     stop: "Stop dictation",
+    spoken: "Dictation language",
+    sameAsApp: "Same as the app",
+    switchFrom: "Listening in {{language}}. Switch language",
     noticeTitle: "Before you dictate",
     notice:
       "Your device’s speech service turns your voice into text, and may send the audio to Apple or Google. Nhịp keeps no audio.",
@@ -18,6 +21,9 @@ export const t = defineStrings("dictation", {
   vi: {
     dictate: "Nhập bằng giọng nói",
     stop: "Dừng nghe",
+    spoken: "Ngôn ngữ nói",
+    sameAsApp: "Theo ứng dụng",
+    switchFrom: "Đang nghe {{language}}. Đổi ngôn ngữ",
     noticeTitle: "Trước khi dùng giọng nói",
     notice:
       "Dịch vụ nhận dạng của thiết bị sẽ chuyển lời nói thành chữ và có thể gửi âm thanh tới Apple hoặc Google. Nhịp không lưu âm thanh.",

@@ -7,7 +7,10 @@ import {
   type Preferences,
   preferences$,
 } from "../../state/preferences";
+import { useLocalValue } from "../../state/records";
 import { api } from "../../state/session";
+import { speechLanguage } from "../../state/speechLanguage";
+import { t as dictation } from "../../strings/dictation";
 import { t } from "../../strings/settings";
 import { RowGroup } from "../kit/RowGroup";
 import { ChoiceRow } from "./ChoiceRow";
@@ -29,6 +32,13 @@ export function DisplayGroup(): ReactNode {
         options={[{ value: "system", label: t("system") }, ...LANGUAGE_OPTIONS]}
         value={useValue(preferences$.language)}
         onChange={changeLanguage}
+      />
+      <ChoiceRow
+        icon="mic-outline"
+        title={dictation("spoken")}
+        options={[{ value: null, label: dictation("sameAsApp") }, ...LANGUAGE_OPTIONS]}
+        value={useLocalValue(speechLanguage).value}
+        onChange={speechLanguage.set}
       />
       <ChoiceRow
         icon="moon-outline"

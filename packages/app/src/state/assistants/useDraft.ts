@@ -2,8 +2,7 @@ import type { Locale } from "@nhip/shared/locale";
 import { useRef, useState } from "react";
 import { useDictation } from "../../hooks/useDictation";
 import { t } from "../../strings/dictation";
-import { currentLocale } from "../preferences";
-import { localValue, useLocalValue } from "../records";
+import { switchSpeechLanguage, useSpeechLanguage } from "../speechLanguage";
 
 /** A question being typed or spoken. */
 export interface Draft {
@@ -27,20 +26,17 @@ interface Options {
   hints?: () => Promise<string[]>;
 }
 
-const speechLanguage = localValue<Locale | null>("speechLanguage", null);
-
 export function useDraft({ initial = "", speechReplaces, hints }: Options): Draft {
   const [text, setText] = useState(initial);
   const [showsProblem, setShowsProblem] = useState(false);
   const dictation = useDictation();
-  const language = useLocalValue(speechLanguage).value ?? currentLocale();
+  const language = useSpeechLanguage();
   const takesSpeech = useRef(false);
 
   async function listen(): Promise<void> {
     const before = speechReplaces ? "" : text.trimEnd();
     takesSpeech.current = true;
     await dictation.start({
-      locale: (await speechLanguage.read()) ?? currentLocale(),
       hints: await hints?.(),
       onTranscript: (heard) => takesSpeech.current && setText(`${before} ${heard}`.trim()),
       onEnd: () => setShowsProblem(takesSpeech.current),
@@ -62,7 +58,7 @@ export function useDraft({ initial = "", speechReplaces, hints }: Options): Draf
     finishListening: dictation.stop,
     async switchLanguage() {
       dictation.stop();
-      await speechLanguage.set(language === "vi" ? "en" : "vi");
+      await switchSpeechLanguage();
     },
   };
 }
