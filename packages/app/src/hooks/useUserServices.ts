@@ -2,9 +2,10 @@ import { type Href, router } from "expo-router";
 import { useEffect } from "react";
 import { preloadScreens } from "../services/preloadScreens";
 import { notifier } from "../services/reminders/notifier";
-import { startReminders } from "../services/reminders/scheduler";
-import { REMINDER_SOURCES } from "../services/reminders/sources";
 import { showError } from "../services/toast";
+import { MODULES } from "../state/modules";
+import { startReminders } from "../state/reminders/scheduler";
+import { REMINDER_SOURCES } from "../state/reminders/sources";
 import { currentMe } from "../state/session";
 
 /** What runs in the background for as long as this user is signed in. */
@@ -12,7 +13,7 @@ export function useUserServices(userId: string | undefined): void {
   useEffect(() => {
     if (!userId) return;
     if (currentMe().demo) fillDemo().catch(showError);
-    preloadScreens().catch(console.warn);
+    preloadScreens(MODULES.map(({ href }) => href)).catch(console.warn);
     const stops = [
       startReminders(REMINDER_SOURCES),
       notifier.onOpen((href) => router.push(href as Href)),

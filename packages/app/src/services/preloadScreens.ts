@@ -1,2 +1,2 @@
 /** A phone's bundle holds every screen already. */
-export async function preloadScreens(): Promise<void> {}
+export async function preloadScreens(_modules: string[]): Promise<void> {}

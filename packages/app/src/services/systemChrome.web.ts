@@ -1,6 +1,6 @@
-import { currentLocale, type Preferences } from "../state/preferences";
+import type { Locale } from "@nhip/shared/locale";
 
-export function applySystemChrome(theme: Preferences["theme"]): void {
+export function applySystemChrome(theme: string, locale: Locale): void {
   document.documentElement.dataset.theme = theme;
-  document.documentElement.lang = currentLocale();
+  document.documentElement.lang = locale;
 }

@@ -1,12 +1,12 @@
 import { Appearance } from "react-native";
 import { UnistylesRuntime } from "react-native-unistyles";
 import { applySystemChrome } from "../services/systemChrome";
-import { preferences$ } from "../state/preferences";
+import { currentLocale, preferences$ } from "../state/preferences";
 import { createTheme } from "./theme";
 
 function applyAppearance(): void {
   const { theme, textSize } = preferences$.peek();
-  applySystemChrome(theme);
+  applySystemChrome(theme, currentLocale());
   const system = Appearance.getColorScheme() === "dark" ? "dark" : "light";
   const scheme = theme === "system" ? system : theme;
   const next = createTheme(scheme, textSize);

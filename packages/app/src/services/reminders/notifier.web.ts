@@ -1,6 +1,7 @@
-import { now$ } from "../../state/clock";
 import type { NotificationPermission, Notifier } from "./notifierTypes";
 import type { Reminder } from "./reminder";
+
+const MINUTE_MS = 60_000;
 
 // A page cannot schedule notifications, so reminders come only while it is open.
 let waiting: readonly Reminder[] = [];
@@ -23,11 +24,15 @@ async function show({ id, title, body, href }: Omit<Reminder, "at">): Promise<vo
   });
 }
 
-now$.onChange(({ value: now }) => {
+/** Each minute on the minute, since one long timer would stand still while the computer sleeps. */
+function showDue(): void {
+  const now = Date.now();
   const due = waiting.filter(({ at }) => at <= now);
   waiting = waiting.filter(({ at }) => at > now);
   due.forEach((reminder) => void show(reminder));
-});
+  setTimeout(showDue, MINUTE_MS - (now % MINUTE_MS));
+}
+showDue();
 
 export const notifier: Notifier = {
   asksUnprompted: false,

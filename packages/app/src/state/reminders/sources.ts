@@ -1,7 +1,7 @@
+import type { ReminderSource } from "../../services/reminders/reminder";
 import { eventReminders } from "./eventReminders";
 import { examReminders } from "./examReminders";
 import { peopleReminders } from "./peopleReminders";
-import type { ReminderSource } from "./reminder";
 import { workReminders } from "./workReminders";
 
 export const REMINDER_SOURCES: ReminderSource[] = [

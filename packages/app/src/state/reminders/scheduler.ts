@@ -1,10 +1,14 @@
 import { obtain } from "@nhip/sync/maps";
 import { AppState } from "react-native";
-import { today$ } from "../../state/clock";
-import { preferences$ } from "../../state/preferences";
-import { localValue } from "../../state/records";
-import { notifier } from "./notifier";
-import { type Reminder, type ReminderSource, soonestReminders } from "./reminder";
+import { notifier } from "../../services/reminders/notifier";
+import {
+  type Reminder,
+  type ReminderSource,
+  soonestReminders,
+} from "../../services/reminders/reminder";
+import { today$ } from "../clock";
+import { preferences$ } from "../preferences";
+import { localValue } from "../records";
 
 /** Long enough for launch to finish first, and for a burst of edits to count as one. */
 const SETTLE_MS = 2000;

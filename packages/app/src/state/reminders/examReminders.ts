@@ -1,11 +1,11 @@
 import { deviceDay } from "@nhip/shared/days";
 import { examNotices } from "@nhip/shared/family/exams";
 import { parseISO } from "date-fns/parseISO";
-import { exams, familyMembers } from "../../state/family/records";
+import type { ReminderSource } from "../../services/reminders/reminder";
 import { countdownText } from "../../strings/countdown";
 import { formatCountdown } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
-import type { ReminderSource } from "./reminder";
+import { exams, familyMembers } from "../family/records";
 
 /** When the family is home, and there is still an evening to revise in. */
 const TIME = "19:00";

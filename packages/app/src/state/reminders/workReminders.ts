@@ -2,12 +2,16 @@ import { type DueTime, dueTimes } from "@nhip/shared/inbox/dueTimes";
 import { isEvent } from "@nhip/shared/work/rules";
 import { isPlainDay } from "@nhip/shared/work/when";
 import { obtain } from "@nhip/sync/maps";
-import { companyRecords } from "../../state/records";
-import { currentMe } from "../../state/session";
-import { timeZoneOf } from "../../state/work/time";
+import {
+  MAX_SCHEDULED,
+  type Reminder,
+  type ReminderSource,
+} from "../../services/reminders/reminder";
 import { t } from "../../strings/inbox";
 import { formatTime } from "../../ui/format";
-import { MAX_SCHEDULED, type Reminder, type ReminderSource } from "./reminder";
+import { companyRecords } from "../records";
+import { currentMe } from "../session";
+import { timeZoneOf } from "../work/time";
 
 const MAX_TITLES = 5;
 const tasks = companyRecords("tasks");

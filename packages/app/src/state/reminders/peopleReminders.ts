@@ -1,9 +1,9 @@
 import { addMonths, type Day, deviceDay, endOfMonth } from "@nhip/shared/days";
 import { dueDay } from "@nhip/shared/people/keepInTouch";
 import { loadDue } from "@nhip/sync/lists/people";
-import { people } from "../../state/people/records";
+import type { ReminderSource } from "../../services/reminders/reminder";
 import { entry } from "../../strings/peopleEntry";
-import type { ReminderSource } from "./reminder";
+import { people } from "../people/records";
 
 const HOUR = "09:00";
 const NAMED = 3;

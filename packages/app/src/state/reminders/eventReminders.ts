@@ -1,12 +1,12 @@
 import { deviceDay } from "@nhip/shared/days";
 import { eventNotices } from "@nhip/shared/events/dates";
 import { parseISO } from "date-fns/parseISO";
-import { lifeEvents } from "../../state/events/records";
+import { type ReminderSource, soonestReminders } from "../../services/reminders/reminder";
 import { t } from "../../strings/events";
 import { formatCountdown, formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
 import { joinFacts } from "../../ui/joinFacts";
-import { type ReminderSource, soonestReminders } from "./reminder";
+import { lifeEvents } from "../events/records";
 
 const TIME = "08:00";
 

@@ -1,9 +1,9 @@
 import { requestPermissionsAsync, setNotificationChannelAsync, system } from "expo-notifications";
 import { AppState } from "react-native";
-import { notifier } from "./notifier";
+import { notifier } from "../../services/reminders/notifier";
 import { startReminders } from "./scheduler";
 
-jest.mock("../../state/records", () => ({
+jest.mock("../records", () => ({
   localValue: (_, value) => ({ read: async () => value, set: async (next) => (value = next) }),
 }));
 jest.useFakeTimers();
