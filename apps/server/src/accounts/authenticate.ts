@@ -1,7 +1,7 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import { DAY_MS } from "@nhip/shared/days";
 import type { Database } from "../db/database";
-import { lookup, statement } from "../db/statement";
+import { lookup, type Placeholders, statement } from "../db/statement";
 import type { Transaction } from "../db/writer";
 import { Refusal } from "../http/refusal";
 import type { Services } from "../services";
@@ -18,11 +18,11 @@ export interface SignIn {
 /** Past this, the remembered sign-ins are read afresh, which drops those that have ended. */
 const MAX_SIGN_INS = 20_000;
 
-const findSession = lookup((db, p: { tokenHash: string }) =>
+const findSession = lookup((db, p: Placeholders<{ tokenHash: string }>) =>
   db.selectFrom("sessions").select(["userId", "usedAt"]).where("tokenHash", "=", p.tokenHash),
 );
 
-const touchSession = statement((db, p: { tokenHash: string; now: number }) =>
+const touchSession = statement((db, p: Placeholders<{ tokenHash: string; now: number }>) =>
   db.updateTable("sessions").set({ usedAt: p.now }).where("tokenHash", "=", p.tokenHash),
 );
 

@@ -1,6 +1,6 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import type { Session } from "../db/driver";
-import { lookup, runOnce } from "../db/statement";
+import { lookup, runOnce, type Placeholders } from "../db/statement";
 import type { UserRow } from "../db/tables";
 import { tooLarge } from "../http/body";
 import { invalid, notFound } from "../http/refusal";
@@ -41,7 +41,7 @@ export async function replaceAvatar(
   return { avatarId: id };
 }
 
-const findAvatar = lookup((db, p: { id: string }) =>
+const findAvatar = lookup((db, p: Placeholders<{ id: string }>) =>
   db.selectFrom("avatars").select("jpeg").where("id", "=", p.id),
 );
 

@@ -3,7 +3,7 @@ import { isAdmin, type Viewer, viewerOf } from "@nhip/shared/records/viewer";
 import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
 import type { Session } from "../db/driver";
 import type { Revision } from "../db/revision";
-import { lookup, statement } from "../db/statement";
+import { lookup, type Placeholders, statement } from "../db/statement";
 import type { UserRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
 import { forbidden } from "../http/refusal";
@@ -23,11 +23,11 @@ export interface Caller extends Account {
   revision: Revision;
 }
 
-const findUser = lookup((db, p: { id: string }) =>
+const findUser = lookup((db, p: Placeholders<{ id: string }>) =>
   db.selectFrom("users").selectAll().where("id", "=", p.id),
 );
 
-const membershipsOf = statement((db, p: { id: string }) =>
+const membershipsOf = statement((db, p: Placeholders<{ id: string }>) =>
   db
     .selectFrom("memberships")
     .innerJoin("companies", "companies.id", "companyId")

@@ -1,7 +1,7 @@
 import type { Member } from "@nhip/shared/api/accounts";
 import { viewerOf } from "@nhip/shared/records/viewer";
 import type { Session } from "../db/driver";
-import { findOnce, lookup, runOnce } from "../db/statement";
+import { findOnce, lookup, runOnce, type Placeholders } from "../db/statement";
 import type { MembershipRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
 import { Refusal } from "../http/refusal";
@@ -14,7 +14,7 @@ interface MembershipKey {
   companyId: string;
 }
 
-const findMembership = lookup((db, p: MembershipKey) =>
+const findMembership = lookup((db, p: Placeholders<MembershipKey>) =>
   db
     .selectFrom("memberships")
     .selectAll()

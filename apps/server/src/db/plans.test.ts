@@ -1,8 +1,8 @@
-import { Database } from "bun:sqlite";
-import { expect, spyOn, test } from "bun:test";
-import { markPastTasks } from "../records/past";
-import { afterTest, scratchSqlite } from "../testing/scratch";
-import { START, startWorld } from "../testing/world";
+import { expect, test } from "bun:test";
+import { scratchSqlite } from "../testing/scratch";
+import { walks } from "../testing/walks";
+import { startWorld } from "../testing/world";
+import { execute } from "./migrations";
 
 const FILTERS = [
   "",
@@ -14,15 +14,12 @@ const FILTERS = [
   "q=task",
 ];
 
-// A lost index changes no answer, only the time, so the plans themselves are checked.
 test("lists, pulls, reports and edits never make SQLite walk all records", async () => {
-  const { admin, companyId, join, addTask, server } = await startWorld({
+  const { admin, companyId, join, addTask } = await startWorld({
     database: scratchSqlite(),
   });
   const staff = await join("staff");
   const project = await admin.post("/projects", { companyId, name: "P" });
-  const prepare = spyOn(Database.prototype, "prepare");
-  afterTest(() => prepare.mockRestore());
 
   const report = `/reports/progress?companyId=${companyId}`;
   await admin.get(report);
@@ -39,16 +36,25 @@ test("lists, pulls, reports and edits never make SQLite walk all records", async
   }
   await admin.get(report);
   await admin.delete(`/projects/${project.id}`);
-  await markPastTasks(server.services.db, START);
+  expect(walks).toEqual([]);
+});
 
-  const statements = prepare.mock.calls.map(([text]) => text);
-  expect(statements.length).toBeGreaterThan(80);
-  for (const text of statements) {
-    const values = Array(text.split("?").length - 1).fill(null);
-    const steps = await server.services.db.run({ text: `explain query plan ${text}` }, values);
-    const walks = steps
-      .map(({ detail }) => detail)
-      .filter((step) => /^SCAN (records|readers)/.test(step));
-    expect({ text, walks }).toEqual({ text, walks: [] });
-  }
+test("no route that reads, however new, walks all records", async () => {
+  const { admin, companyId, join, addTask } = await startWorld({ database: scratchSqlite() });
+  const staff = await join("staff");
+  const { id } = await addTask(staff);
+  const { paths } = await admin.get("/openapi.json");
+  const readable = Object.keys(paths).filter((path) => paths[path].get);
+  expect(readable.length).toBeGreaterThan(20);
+  for (const path of readable.map((each) => each.replace(/^\/api/, "").replace(/{\w+}/g, id)))
+    for (const who of [admin, staff])
+      expect((await who.send("GET", `${path}?companyId=${companyId}`)).status).toBeLessThan(500);
+  expect(walks).toEqual([]);
+});
+
+test("a request that does walk them is caught", async () => {
+  const { server, anonymous } = await startWorld({ database: scratchSqlite() });
+  const text = `select n from records as task where task."projectId" = 'p'`;
+  await Promise.all([anonymous.get("/health"), execute(server.services.db, text)]);
+  expect(walks.splice(0)).toEqual([text]);
 });

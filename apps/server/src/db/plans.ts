@@ -1,5 +1,13 @@
+/**
+ * How queries reach `records`, the one table that grows without bound.
+ *
+ * SQLite's indexes hold only the last characters of an id, so a plain `"companyId" = ?` walks the
+ * table. Name the index with `recordsBy`, and compare ids with `hasId` or `inFeed`. The tests'
+ * servers refuse any query that walks it (`testing/walks.ts`).
+ */
 import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
 import type { Dialect } from "./driver";
+import type { Placeholder } from "./statement";
 
 /** `n` is the primary key; the rest are indexes of `records`. */
 export type RecordIndex =
@@ -26,17 +34,14 @@ export interface Plan {
 /** A feed is in two indexes, so that a change moves one entry and a first pull skips the past. */
 export const FEED_PARTS: Plan[] = [{ index: "records_current" }, { index: "records_past" }];
 
+type Id = string | Placeholder<string>;
 type KeyedColumn = "feed" | "companyId" | "projectId" | "assigneeId";
 
 /**
  * SQLite's indexes hold only the end of an id, which halves them. This reads an index alone, and
  * so also admits any other id that ends alike.
  */
-export function sharesKey(
-  column: KeyedColumn,
-  ids: string[],
-  dialect: Dialect,
-): RawBuilder<SqlBool> {
+export function sharesKey(column: KeyedColumn, ids: Id[], dialect: Dialect): RawBuilder<SqlBool> {
   const own = sql.ref(`records.${column}`);
   const key = (id: unknown): unknown => (dialect === "sqlite" ? sql`substr(${id}, -6)` : id);
   const isShared = sql<SqlBool>`${key(own)} in (${sql.join(ids.map(key))})`;
@@ -47,7 +52,7 @@ export function sharesKey(
 }
 
 /** The column is one of `ids`, said in a way that its indexes can answer. */
-export function hasId(column: KeyedColumn, ids: string[], dialect: Dialect): RawBuilder<SqlBool> {
+export function hasId(column: KeyedColumn, ids: Id[], dialect: Dialect): RawBuilder<SqlBool> {
   const isOne = sql<SqlBool>`${sql.ref(`records.${column}`)} in (${sql.join(ids)})`;
   return dialect === "sqlite" ? sql`${sharesKey(column, ids, dialect)} and ${isOne}` : isOne;
 }
@@ -61,8 +66,8 @@ const FEED_CONDITIONS: Partial<Record<RecordIndex, string>> = {
 /** The changes of a feed after a change number, as far as the plan's index holds them. */
 export function inFeed(
   { index }: Plan,
-  feed: string,
-  after: number,
+  feed: Id,
+  after: Placeholder<number>,
   dialect: Dialect,
 ): RawBuilder<SqlBool> {
   const isHeld = sql.raw(FEED_CONDITIONS[index] ?? "1 = 1");

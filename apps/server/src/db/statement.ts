@@ -1,11 +1,13 @@
 import {
   type Compilable,
   DummyDriver,
+  type Expression,
   Kysely,
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
   type RawBuilder,
+  sql as fragment,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -14,7 +16,19 @@ import type { Dialect, Session, Sql } from "./driver";
 import type { Tables } from "./tables";
 
 export type Builder = Kysely<Tables>;
-type Build<P, R> = (db: Builder, params: P, dialect: Dialect) => Compilable<R> | RawBuilder<R>;
+
+/**
+ * Stands for a parameter while a statement is compiled. Kysely takes it wherever it takes a value,
+ * and as it is a function, the type checker refuses to test it, compare it or compute with it.
+ */
+export type Placeholder<T> = () => Expression<T>;
+export type Placeholders<P> = { [K in keyof P]-?: Placeholder<Exclude<P[K], undefined>> };
+
+type Build<P, R> = (
+  db: Builder,
+  params: Placeholders<P>,
+  dialect: Dialect,
+) => Compilable<R> | RawBuilder<R>;
 export type Statement<P, R> = (session: Session, params: P) => Promise<R[]>;
 
 /** SQLite plans some statements afresh on every run if it can see a parameter's value. */
@@ -44,17 +58,21 @@ export const BUILDERS: Record<Dialect, Builder> = {
   }),
 };
 
-class Placeholder {
+class Slot {
   constructor(readonly key: string) {}
 }
 
-const placeholders = new Proxy({}, { get: (_target, key) => new Placeholder(String(key)) });
+function placeholder(key: string): Placeholder<unknown> {
+  const refuse = (): never => {
+    throw new TypeError(`${key} is a placeholder: pass it to the query as it is`);
+  };
+  return Object.assign(() => fragment.val(new Slot(key)), { [Symbol.toPrimitive]: refuse });
+}
+
+const placeholders = new Proxy({}, { get: (_target, key) => placeholder(String(key)) });
 let namedCount = 0;
 
-/**
- * A query that is compiled once. `build` receives placeholders, not values: it may pass each
- * parameter to Kysely, but not test or compute with it.
- */
+/** A query that is compiled once. `build` receives placeholders, not values. */
 export function statement<R, P = void>(
   build: Build<P, R>,
   { samePlan = true } = {},
@@ -62,7 +80,7 @@ export function statement<R, P = void>(
   const compiled: Partial<Record<Dialect, { sql: Sql; slots: readonly unknown[] }>> = {};
   const compile = (dialect: Dialect): { sql: Sql; slots: readonly unknown[] } => {
     const db = BUILDERS[dialect];
-    const query = build(db, placeholders as P, dialect).compile(db);
+    const query = build(db, placeholders as Placeholders<P>, dialect).compile(db);
     const name = samePlan ? `nhip${namedCount++}` : undefined;
     const writes = !query.sql.startsWith("select");
     const isSilent = writes && !query.sql.includes(" returning ");
@@ -71,7 +89,7 @@ export function statement<R, P = void>(
   return (session, params) => {
     const { sql, slots } = (compiled[session.dialect] ??= compile(session.dialect));
     const values = slots.map((slot) =>
-      slot instanceof Placeholder ? (params[slot.key as keyof P] ?? null) : slot,
+      slot instanceof Slot ? (params[slot.key as keyof P] ?? null) : slot,
     );
     return session.run(sql, values) as Promise<R[]>;
   };

@@ -1,5 +1,12 @@
+/**
+ * Every write of a process goes through this one queue.
+ *
+ * A transaction first locks the single row of `meta`, so change numbers follow commit order across
+ * processes, and a pull that has seen one has seen all before it. Writes that arrive together share
+ * a transaction, and so one flush to disk; none is answered before that flush.
+ */
 import { type Driver, type Session, UnavailableError } from "./driver";
-import { lookup, statement } from "./statement";
+import { lookup, type Placeholders, statement } from "./statement";
 import type { Meta } from "./tables";
 
 export interface Transaction extends Session {
@@ -24,14 +31,10 @@ const lockMeta = lookup((db, _: void, dialect) =>
     .$if(dialect === "postgres", (query) => query.forUpdate()),
 );
 
-const saveMeta = statement((db, p: Pick<Meta, "seq" | "accountsVersion">) =>
+const saveMeta = statement((db, p: Placeholders<Pick<Meta, "seq" | "accountsVersion">>) =>
   db.updateTable("meta").set({ seq: p.seq, accountsVersion: p.accountsVersion }),
 );
 
-/**
- * Runs writes one after another. Those that arrive together share a transaction, and so one flush
- * to disk; none is answered before that flush.
- */
 export function createWriter(driver: Driver): { write: Write; idle(): Promise<void> } {
   const waiting: Job[] = [];
   let draining: Promise<void> | undefined;

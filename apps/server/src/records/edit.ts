@@ -6,7 +6,7 @@ import { viewerOf } from "@nhip/shared/records/viewer";
 import { timeZoneOf } from "../accounts/caller";
 import { leaveTeam } from "../accounts/memberships";
 import { hasId } from "../db/plans";
-import { lookup } from "../db/statement";
+import { lookup, type Placeholders } from "../db/statement";
 import { accepted, forbidden, Refusal } from "../http/refusal";
 import { recordHistory } from "../tasks/history";
 import { makeSuccessor } from "../tasks/successor";
@@ -95,7 +95,7 @@ export async function patchRecord(
   return entry;
 }
 
-const anyTaskOf = lookup((db, p: { id: string }, dialect) =>
+const anyTaskOf = lookup((db, p: Placeholders<{ id: string }>, dialect) =>
   db
     .selectFrom("records")
     .select("n")

@@ -5,7 +5,7 @@ import { type ExpressionBuilder, type Expression, type SqlBool } from "kysely";
 import type { z } from "zod";
 import { requireRole } from "../accounts/caller";
 import { recordsBy } from "../db/plans";
-import { statementFamily } from "../db/statement";
+import { type Placeholder, type Placeholders, statementFamily } from "../db/statement";
 import type { Tables } from "../db/tables";
 import { pageQuery } from "../http/params";
 import { forbidden } from "../http/refusal";
@@ -43,7 +43,7 @@ export function pageJson<R extends ListedRow>(
 }
 
 /** The user is among the readers of the row's record. */
-export function isReadBy(eb: Conditions, userId: string): Expression<SqlBool> {
+export function isReadBy(eb: Conditions, userId: Placeholder<string>): Expression<SqlBool> {
   return eb.exists(
     eb
       .selectFrom("readers")
@@ -65,7 +65,7 @@ interface Params {
 
 const select = statementFamily(
   (shape: { ownOnly: boolean; ofParent: boolean; groupWide: boolean }) =>
-    (db, p: Params, dialect) =>
+    (db, p: Placeholders<Params>, dialect) =>
       db
         .selectFrom(
           recordsBy({ index: shape.ofParent ? "records_children" : "records_list" }, dialect),
@@ -78,7 +78,7 @@ const select = statementFamily(
         .where("type", "=", p.type)
         .where("n", ">", p.after)
         .where("json", "is not", null)
-        .$if(shape.ofParent, (query) => query.where("parentN", "=", p.parentN!))
+        .$if(shape.ofParent, (query) => query.where("parentN", "=", p.parentN))
         .$if(shape.ownOnly, (query) => query.where((eb) => isReadBy(eb, p.userId)))
         .orderBy("n")
         .limit(p.limit),

@@ -4,7 +4,7 @@ import { allCompanies } from "../accounts/caller";
 import type { Database } from "../db/database";
 import type { Session } from "../db/driver";
 import { inFeed, type Plan, recordsBy } from "../db/plans";
-import { statement } from "../db/statement";
+import { type Placeholders, statement } from "../db/statement";
 import { saveReaders } from "./readers";
 import { entryOf, findRow } from "./rows";
 
@@ -22,7 +22,7 @@ export function isPast(closedAt: number | null | undefined, now: number): boolea
   return (closedAt ?? Infinity) < windowStart(now) - MARGIN_DAYS * DAY_MS;
 }
 
-const nextUnmarked = statement((db, p: { feed: string; after: number }, dialect) =>
+const nextUnmarked = statement((db, p: Placeholders<{ feed: string; after: number }>, dialect) =>
   db
     .selectFrom(recordsBy(CURRENT, dialect))
     .select(["id", "seq", "closedAt"])
@@ -31,7 +31,7 @@ const nextUnmarked = statement((db, p: { feed: string; after: number }, dialect)
     .limit(STEP),
 );
 
-const markWithChildren = statement((db, p: { n: number }) =>
+const markWithChildren = statement((db, p: Placeholders<{ n: number }>) =>
   db
     .updateTable("records")
     .set({ isPast: 1 })

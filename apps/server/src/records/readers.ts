@@ -1,10 +1,10 @@
 import type { AnyRecord } from "@nhip/shared/records/define";
 import { resourceOf, type ResourceName } from "@nhip/shared/records/resources";
 import type { Session } from "../db/driver";
-import { pick, statement } from "../db/statement";
+import { pick, type Placeholders, statement } from "../db/statement";
 import type { RecordRow, Tables } from "../db/tables";
 
-const saveReader = statement((db, p: Tables["readers"]) =>
+const saveReader = statement((db, p: Placeholders<Tables["readers"]>) =>
   db
     .insertInto("readers")
     .values(pick(p, ["userId", "n", "lostAt", "isPast"]))

@@ -1,5 +1,5 @@
 import type { ResourceName } from "@nhip/shared/records/resources";
-import { lookup, pick, statement } from "../db/statement";
+import { lookup, pick, type Placeholders, statement } from "../db/statement";
 import type { Tables } from "../db/tables";
 import { invalid, Refusal } from "../http/refusal";
 import type { Call } from "../http/route";
@@ -8,11 +8,11 @@ import type { Entry } from "./rows";
 
 const KEY = /^[\x20-\x7e]{1,200}$/;
 
-const findReceipt = lookup((db, p: { userId: string; key: string }) =>
+const findReceipt = lookup((db, p: Placeholders<{ userId: string; key: string }>) =>
   db.selectFrom("receipts").selectAll().where("userId", "=", p.userId).where("key", "=", p.key),
 );
 
-const saveReceipt = statement((db, p: Tables["receipts"]) =>
+const saveReceipt = statement((db, p: Placeholders<Tables["receipts"]>) =>
   db.insertInto("receipts").values(pick(p, ["userId", "key", "fingerprint", "ids", "at"])),
 );
 

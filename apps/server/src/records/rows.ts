@@ -1,7 +1,7 @@
 import type { AnyRecord } from "@nhip/shared/records/define";
 import type { ResourceName } from "@nhip/shared/records/resources";
 import type { Session } from "../db/driver";
-import { lookup, pick, statement, statementFamily } from "../db/statement";
+import { lookup, pick, type Placeholders, statement, statementFamily } from "../db/statement";
 import type { RecordRow, Tables } from "../db/tables";
 
 type FullRow = Tables["records"];
@@ -37,7 +37,7 @@ export function entryOf(row: RecordRow): Entry {
   return { type: row.type as ResourceName, row, record: JSON.parse(row.json!) };
 }
 
-export const findRow = lookup((db, p: { id: string }) =>
+export const findRow = lookup((db, p: Placeholders<{ id: string }>) =>
   db.selectFrom("records").select(ROW).where("id", "=", p.id),
 );
 
@@ -50,7 +50,7 @@ export async function findEntry(
   return row?.type === type && row.json !== null ? entryOf(row) : undefined;
 }
 
-const childRows = statement((db, p: { n: number }) =>
+const childRows = statement((db, p: Placeholders<{ n: number }>) =>
   db.selectFrom("records").select(ROW).where("parentN", "=", p.n).orderBy("n"),
 );
 
@@ -59,16 +59,17 @@ export async function childrenOf(session: Session, parent: Entry): Promise<Entry
 }
 
 /** A column that is not given is null. */
-export const insertRow = statement((db, p: Partial<FullRow>) =>
-  db.insertInto("records").values(pick(p as FullRow, [...ROW, ...TASK_COLUMNS])),
+export const insertRow = statement((db, p: Placeholders<Partial<FullRow>>) =>
+  db.insertInto("records").values(pick(p as Placeholders<FullRow>, [...ROW, ...TASK_COLUMNS])),
 );
 
 const update = statementFamily(
-  (taskColumns: readonly (typeof TASK_COLUMNS)[number][]) => (db, p: Partial<FullRow>) =>
-    db
-      .updateTable("records")
-      .set(pick(p, [...CHANGING, ...taskColumns]))
-      .where("n", "=", p.n!),
+  (taskColumns: readonly (typeof TASK_COLUMNS)[number][]) =>
+    (db, p: Placeholders<Partial<FullRow>>) =>
+      db
+        .updateTable("records")
+        .set(pick(p, [...CHANGING, ...taskColumns]))
+        .where("n", "=", p.n),
 );
 
 /** Writes only the task columns that are given, since each one named costs its indexes. */

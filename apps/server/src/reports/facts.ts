@@ -3,7 +3,7 @@ import { allCompanies } from "../accounts/caller";
 import { readMeta } from "../db/database";
 import type { Session } from "../db/driver";
 import { FEED_PARTS, inFeed, recordsBy, union } from "../db/plans";
-import { statement } from "../db/statement";
+import { type Placeholders, statement } from "../db/statement";
 import type { Meta } from "../db/tables";
 import { FactTable } from "./factTable";
 
@@ -41,7 +41,7 @@ interface Range {
   until: number;
 }
 
-const createdTasks = statement((db, p: Range) =>
+const createdTasks = statement((db, p: Placeholders<Range>) =>
   db
     .selectFrom("records")
     .select(COLUMNS)
@@ -53,7 +53,7 @@ const createdTasks = statement((db, p: Range) =>
     .limit(LOAD_STEP),
 );
 
-const changedTasks = statement((db, p: Range, dialect) => {
+const changedTasks = statement((db, p: Placeholders<Range>, dialect) => {
   const parts = FEED_PARTS.map((plan) =>
     db
       .selectFrom(recordsBy(plan, dialect))

@@ -2,7 +2,7 @@ import { LIMITS } from "@nhip/shared/api/limits";
 import { type Expression, sql, type SqlBool } from "kysely";
 import type { Session } from "../db/driver";
 import { FEED_PARTS, inFeed, type Plan, recordsBy, union } from "../db/plans";
-import { statement, type Statement } from "../db/statement";
+import { statement, type Statement, type Placeholders } from "../db/statement";
 import { GROUP_FEED, type RecordRow } from "../db/tables";
 import { type StoredJson, storedJson } from "../records/storedJson";
 
@@ -27,10 +27,10 @@ function changeJson(record: string): string {
 /** A query for the first rows of a span. It is one statement, so no row slips between its plans. */
 function changesBy(
   plans: Plan[],
-  condition: (p: Span) => Expression<SqlBool>,
+  condition: (p: Placeholders<Span>) => Expression<SqlBool>,
   json = "records.json",
 ): Statement<Span, ChangeRow> {
-  return statement((db, p: Span, dialect) => {
+  return statement((db, p: Placeholders<Span>, dialect) => {
     const parts = plans.map((plan) =>
       db
         .selectFrom(recordsBy(plan, dialect))
@@ -45,7 +45,7 @@ function changesBy(
   });
 }
 
-const isCurrent = (p: Span): Expression<SqlBool> => sql`
+const isCurrent = (p: Placeholders<Span>): Expression<SqlBool> => sql`
   records.json is not null and coalesce(
     records."closedAt",
     (select task."closedAt" from records as task where task.n = records."parentN"),

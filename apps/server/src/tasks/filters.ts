@@ -5,6 +5,7 @@ import { CALENDAR_KINDS, TASK_STATUSES, type TaskStatus } from "@nhip/shared/rec
 import { isOpen } from "@nhip/shared/work/rules";
 import { type Expression, sql, type SqlBool } from "kysely";
 import { z } from "zod";
+import type { Placeholders } from "../db/statement";
 import { flag, ids, listOf, pageQuery } from "../http/params";
 import type { Conditions } from "../records/list";
 import { dayNumber } from "./columns";
@@ -92,7 +93,7 @@ export function filtersOf(query: ParsedTaskQuery, now: number): [FilterShape, Fi
 export function conditionsOf(
   eb: Conditions,
   { used, status, kinds }: FilterShape,
-  values: FilterValues,
+  values: Placeholders<FilterValues>,
 ): Expression<SqlBool>[] {
   const literals = <T>(list: T[]): Expression<T>[] => list.map((value) => sql.lit(value));
   return [

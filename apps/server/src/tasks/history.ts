@@ -3,15 +3,15 @@ import type { AnyRecord, Edit } from "@nhip/shared/records/define";
 import { changedFields } from "@nhip/shared/records/edits";
 import { tasks } from "@nhip/shared/records/task";
 import type { Session } from "../db/driver";
-import { lookup, pick, statement } from "../db/statement";
+import { lookup, pick, type Placeholders, statement } from "../db/statement";
 import type { Tables } from "../db/tables";
 import type { Entry } from "../records/rows";
 
-const insertEntry = statement((db, p: Tables["history"]) =>
+const insertEntry = statement((db, p: Placeholders<Tables["history"]>) =>
   db.insertInto("history").values(pick(p, ["n", "seq", "userId", "at", "changes"])),
 );
 
-const entriesOf = statement((db, p: { n: number }) =>
+const entriesOf = statement((db, p: Placeholders<{ n: number }>) =>
   db
     .selectFrom("history")
     .innerJoin("users", "users.id", "userId")
@@ -20,11 +20,11 @@ const entriesOf = statement((db, p: { n: number }) =>
     .orderBy("seq"),
 );
 
-const nameOf = lookup((db, p: { id: string }) =>
+const nameOf = lookup((db, p: Placeholders<{ id: string }>) =>
   db.selectFrom("users").select("name").where("id", "=", p.id),
 );
 
-export const forgetHistory = statement((db, p: { n: number }) =>
+export const forgetHistory = statement((db, p: Placeholders<{ n: number }>) =>
   db.deleteFrom("history").where("n", "=", p.n),
 );
 

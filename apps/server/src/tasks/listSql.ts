@@ -2,7 +2,12 @@ import { TASK_STATUSES } from "@nhip/shared/records/task";
 import { type Expression, type RawBuilder, sql, type SqlBool } from "kysely";
 import type { Dialect } from "../db/driver";
 import { hasId, type RecordIndex, recordsBy, sharesKey, union } from "../db/plans";
-import { type Builder, statementFamily } from "../db/statement";
+import {
+  type Builder,
+  type Placeholder,
+  type Placeholders,
+  statementFamily,
+} from "../db/statement";
 import { type Conditions, isReadBy } from "../records/list";
 import { type StoredJson, storedJson } from "../records/storedJson";
 import { conditionsOf, type FilterShape, type FilterValues } from "./filters";
@@ -36,7 +41,7 @@ export interface TaskRow {
 
 interface Build {
   db: Builder;
-  p: Params;
+  p: Placeholders<Params>;
   dialect: Dialect;
   shape: Shape;
 }
@@ -45,7 +50,7 @@ interface Build {
 const MAX_MERGED_COMPANIES = 20;
 const DUE_INDEXES = { projectId: "tasks_project", assigneeId: "tasks_assignee" } as const;
 
-function companiesOf({ shape, p }: Build): string[] {
+function companiesOf({ shape, p }: Build): Placeholder<string>[] {
   return shape.seesAll.map((_, index) => p[`company${index}`]!);
 }
 
@@ -76,7 +81,7 @@ function runsOf(
 ): { index: RecordIndex; runs: RawBuilder<SqlBool>[] } {
   const { shape, p, dialect } = build;
   const column = (["projectId", "assigneeId"] as const).find((name) => shape.used.includes(name));
-  const ids = column ? [p[column] as string] : companiesOf(build);
+  const ids = column ? [p[column] as Placeholder<string>] : companiesOf(build);
   const runs = (ids.length > MAX_MERGED_COMPANIES ? [ids] : ids.map((id) => [id])).flatMap(
     (owners) =>
       (shape.status ?? TASK_STATUSES).flatMap((status) =>
@@ -126,52 +131,54 @@ function candidatesOf(build: Build): Expression<number> | undefined {
 }
 
 /** Reads no further than the page needs, so that it is as quick with years of closed tasks. */
-export const selectTasks = statementFamily((shape: Shape) => (db, p: Params, dialect) => {
-  const build = { db, p, dialect, shape };
-  const rowsBy = (plan: Parameters<typeof recordsBy>[0]) =>
-    db
-      .selectFrom(recordsBy(plan, dialect))
-      .select(["records.n", "dueOrder", storedJson(dialect)])
-      .where((eb) => isWanted(eb, build))
-      .limit(p.limit)
-      .$castTo<TaskRow>();
-  const newestFirst = (query: ReturnType<typeof rowsBy>, order = "records.n") =>
-    query.where(sql.ref(order), "<", p.beforeN).orderBy(sql.ref(order), "desc");
+export const selectTasks = statementFamily(
+  (shape: Shape) => (db, p: Placeholders<Params>, dialect) => {
+    const build = { db, p, dialect, shape };
+    const rowsBy = (plan: Parameters<typeof recordsBy>[0]) =>
+      db
+        .selectFrom(recordsBy(plan, dialect))
+        .select(["records.n", "dueOrder", storedJson(dialect)])
+        .where((eb) => isWanted(eb, build))
+        .limit(p.limit)
+        .$castTo<TaskRow>();
+    const newestFirst = (query: ReturnType<typeof rowsBy>, order = "records.n") =>
+      query.where(sql.ref(order), "<", p.beforeN).orderBy(sql.ref(order), "desc");
 
-  const candidates = candidatesOf(build);
-  if (candidates) {
-    // An array makes PostgreSQL find them first, whatever it guesses their number to be.
-    const among = dialect === "sqlite" ? sql`in ${candidates}` : sql`= any(array${candidates})`;
-    const query = rowsBy({ index: "n" }).where(sql<SqlBool>`records.n ${among}`);
-    if (!shape.byDue) return newestFirst(query);
-    return query
-      .where(sql<SqlBool>`("dueOrder", n) > (${p.after0}, ${p.afterN0})`)
-      .orderBy("dueOrder")
-      .orderBy("n");
-  }
-  if (shape.byDue) {
-    const { index, runs } = runsOf(build, hasId);
-    const parts = runs.map((run) =>
-      rowsBy({ index })
-        .where(run)
-        .$if(shape.words !== undefined, (query) =>
-          query.where(sql<SqlBool>`-records.n in ${hitsOf(build, "rowid")}`),
-        )
+    const candidates = candidatesOf(build);
+    if (candidates) {
+      // An array makes PostgreSQL find them first, whatever it guesses their number to be.
+      const among = dialect === "sqlite" ? sql`in ${candidates}` : sql`= any(array${candidates})`;
+      const query = rowsBy({ index: "n" }).where(sql<SqlBool>`records.n ${among}`);
+      if (!shape.byDue) return newestFirst(query);
+      return query
+        .where(sql<SqlBool>`("dueOrder", n) > (${p.after0}, ${p.afterN0})`)
         .orderBy("dueOrder")
-        .orderBy("n"),
-    );
-    const merged = sql<TaskRow>`${union(parts)} order by "dueOrder", n limit ${p.limit}`;
-    return parts.length === 1 ? parts[0]! : merged;
-  }
-  if (shape.words) {
-    return rowsBy({ before: "search", index: "n" })
-      .where(matches(p.pass, dialect))
-      .where(
-        sql<SqlBool>`records.n = -search.rowid and search.rowid > -cast(${p.beforeN} as bigint)`,
-      )
-      .orderBy(sql.ref("search.rowid"));
-  }
-  if (shape.seesAll.includes(true)) return newestFirst(rowsBy({ index: "records_list" }));
-  const own = sql<SqlBool>`readers."userId" = ${p.userId} and records.n = readers.n`;
-  return newestFirst(rowsBy({ before: "readers", index: "n" }).where(own), "readers.n");
-});
+        .orderBy("n");
+    }
+    if (shape.byDue) {
+      const { index, runs } = runsOf(build, hasId);
+      const parts = runs.map((run) =>
+        rowsBy({ index })
+          .where(run)
+          .$if(shape.words !== undefined, (query) =>
+            query.where(sql<SqlBool>`-records.n in ${hitsOf(build, "rowid")}`),
+          )
+          .orderBy("dueOrder")
+          .orderBy("n"),
+      );
+      const merged = sql<TaskRow>`${union(parts)} order by "dueOrder", n limit ${p.limit}`;
+      return parts.length === 1 ? parts[0]! : merged;
+    }
+    if (shape.words) {
+      return rowsBy({ before: "search", index: "n" })
+        .where(matches(p.pass, dialect))
+        .where(
+          sql<SqlBool>`records.n = -search.rowid and search.rowid > -cast(${p.beforeN} as bigint)`,
+        )
+        .orderBy(sql.ref("search.rowid"));
+    }
+    if (shape.seesAll.includes(true)) return newestFirst(rowsBy({ index: "records_list" }));
+    const own = sql<SqlBool>`readers."userId" = ${p.userId} and records.n = readers.n`;
+    return newestFirst(rowsBy({ before: "readers", index: "n" }).where(own), "readers.n");
+  },
+);

@@ -1,12 +1,12 @@
 import type { Company } from "@nhip/shared/api/accounts";
 import type { Task } from "@nhip/shared/records/task";
 import type { Session } from "../db/driver";
-import { pick, statement } from "../db/statement";
+import { pick, type Placeholders, statement } from "../db/statement";
 import type { TaskColumns } from "../db/tables";
 import { TASK_COLUMNS } from "../records/rows";
 import { taskColumns } from "./columns";
 
-const nextTasks = statement((db, p: { companyId: string; after: number }) =>
+const nextTasks = statement((db, p: Placeholders<{ companyId: string; after: number }>) =>
   db
     .selectFrom("records")
     .select(["n", "json"])
@@ -18,7 +18,7 @@ const nextTasks = statement((db, p: { companyId: string; after: number }) =>
     .limit(1000),
 );
 
-const saveColumns = statement((db, p: TaskColumns & { n: number }) =>
+const saveColumns = statement((db, p: Placeholders<TaskColumns & { n: number }>) =>
   db.updateTable("records").set(pick(p, TASK_COLUMNS)).where("n", "=", p.n),
 );
 

@@ -3,6 +3,7 @@ import { accentedWords, foldedWords } from "@nhip/shared/text";
 import { searchedTexts } from "@nhip/shared/work/search";
 import { type RawBuilder, sql, type SqlBool } from "kysely";
 import type { Dialect } from "../db/driver";
+import type { Placeholder } from "../db/statement";
 import { readersOf } from "../records/readers";
 
 /** The terms of the full-text index, FTS5 or a tsvector, and the queries over them. */
@@ -49,7 +50,7 @@ export function searchPasses(typed: string, dialect: Dialect, readerId?: string)
   return [own + accented, `(${own + folded})${butNot}(${accented})`];
 }
 
-export function matches(pass: string, dialect: Dialect): RawBuilder<SqlBool> {
+export function matches(pass: Placeholder<string>, dialect: Dialect): RawBuilder<SqlBool> {
   return dialect === "sqlite"
     ? sql`search match ${pass}`
     : sql`search.words @@ cast(${pass} as tsquery)`;

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import type { Session } from "../db/driver";
-import { lookup, statement } from "../db/statement";
+import { lookup, type Placeholders, statement } from "../db/statement";
 import type { RecordRow } from "../db/tables";
 import { matches, termsOf } from "./search";
 
@@ -14,7 +14,7 @@ import { matches, termsOf } from "./search";
 const CHANGES_BETWEEN_RUNS = 499;
 const STEP = 1000;
 
-const enqueue = statement((db, p: { n: number }) =>
+const enqueue = statement((db, p: Placeholders<{ n: number }>) =>
   db
     .insertInto("unindexed")
     .values({ n: p.n })
@@ -33,22 +33,22 @@ const nextQueued = statement((db) =>
 );
 
 const dropTerms = statement(
-  (_db, p: { n: number }) =>
+  (_db, p: Placeholders<{ n: number }>) =>
     sql`delete from search where rowid in (select -n from unindexed where n >= ${p.n})`,
 );
 
-const insertTerms = statement((_db, p: { rowid: number; terms: string }, dialect) => {
+const insertTerms = statement((_db, p: Placeholders<{ rowid: number; terms: string }>, dialect) => {
   const words =
     dialect === "sqlite" ? p.terms : sql`array_to_tsvector(string_to_array(${p.terms}, ' '))`;
   return sql`insert into search (rowid, words) values (${p.rowid}, ${words})`;
 });
 
-const dequeue = statement((db, p: { n: number }) =>
+const dequeue = statement((db, p: Placeholders<{ n: number }>) =>
   db.deleteFrom("unindexed").where("n", ">=", p.n),
 );
 
 /** Counts matches in a bounded sample: FTS5 can stop early, and PostgreSQL looks at the newest. */
-const sampleMatches = lookup((_db, p: { pass: string }, dialect) => {
+const sampleMatches = lookup((_db, p: Placeholders<{ pass: string }>, dialect) => {
   const isMatch = matches(p.pass, dialect);
   return dialect === "sqlite"
     ? sql<{ many: boolean }>`select count(*) = 250 as many

@@ -4,6 +4,7 @@ import { createServer, type Server } from "../server";
 import type { ServerOptions } from "../services";
 import { type Client, clientOf, type Fetch, type Json } from "./client";
 import { afterTest, scratchPostgres } from "./scratch";
+import { refusingWalks } from "./walks";
 
 export const PASSWORD = "mật khẩu dài";
 export const SETUP = {
@@ -50,7 +51,7 @@ export async function startServer(options: ServerOptions = {}): Promise<Server> 
     database: options.database ?? (await scratchPostgres()),
   });
   afterTest(server.close);
-  return server;
+  return refusingWalks(server);
 }
 
 export async function setUpGroup(fetch: Fetch, origin?: string): Promise<Group> {
