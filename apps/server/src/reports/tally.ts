@@ -1,7 +1,6 @@
 import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
 import type { CalendarKind } from "@nhip/shared/records/task";
-import { type FactTable, FLAGGED, SLOTS } from "./factTable";
-import type { Shelf } from "./shelf";
+import { type FactTable, FLAGGED, kindBit, SLOTS } from "./factTable";
 
 /** Epoch days beyond any date. */
 export const EARLIEST = -1_000_000;
@@ -32,79 +31,37 @@ export interface Tallies {
 }
 
 export function tally(table: FactTable, filter: TallyFilter): Tallies {
-  const { projectId, kinds, from, to, previousFrom, trendFrom, trendTo } = filter;
+  const { projectId, from, to, previousFrom, trendFrom, trendTo, now } = filter;
+  const kinds = filter.kinds.reduce((bits, kind) => bits | kindBit(kind), 0);
   const onlyType = filter.type ? table.types.find(filter.type) : ANY;
-  const project = projectId
+  const onlyProject = projectId
     ? table.projects.find(projectId === NO_PROJECT ? null : projectId)
     : ANY;
-  const tallies: Tallies = {
-    byProject: new Int32Array(table.projects.values.length * SLOTS),
-    byPerson: new Int32Array(table.people.values.length * SLOTS),
-    byType: new Int32Array(table.types.values.length * SLOTS),
-    previous: new Int32Array(SLOTS),
-    overdueBefore: 0,
-    trend: new Int32Array(Math.max(0, trendTo - trendFrom + 1)),
-  };
+  const byProject = new Int32Array(table.projects.values.length * SLOTS);
+  const byPerson = new Int32Array(table.people.values.length * SLOTS);
+  const byType = new Int32Array(table.types.values.length * SLOTS);
+  const previous = new Int32Array(SLOTS);
+  const trend = new Int32Array(Math.max(0, trendTo - trendFrom + 1));
+  let overdueBefore = 0;
 
-  const takesAllClosed = project === ANY && from === EARLIEST && to === LATEST;
-  if (takesAllClosed) addClosed(tallies, table, kinds, onlyType);
-  const since = Math.min(from, previousFrom);
-  for (const shelf of table.shelves) {
-    if (project !== ANY && shelf.project !== project) continue;
-    if (!kinds.includes(shelf.kind)) continue;
-    if (shelf.isOpen || (!takesAllClosed && shelf.lastDay >= since && shelf.firstDay <= to)) {
-      addShelf(tallies, shelf, onlyType, filter);
-    }
-    if (shelf.lastDoneDay >= trendFrom && shelf.firstDoneDay <= trendTo) {
-      addTrend(tallies, shelf, onlyType, filter);
-    }
-  }
-  return tallies;
-}
-
-function addClosed(
-  tallies: Tallies,
-  table: FactTable,
-  kinds: TallyFilter["kinds"],
-  onlyType: number,
-): void {
-  for (const { kind, type, byProject, byPerson } of table.closed.values()) {
-    if (!kinds.includes(kind) || (onlyType !== ANY && type !== onlyType)) continue;
-    byPerson.forEach((count, key) => (tallies.byPerson[key]! += count));
-    byProject.forEach((count, key) => {
-      tallies.byProject[key]! += count;
-      tallies.byType[type * SLOTS + (key % SLOTS)]! += count;
-    });
-  }
-}
-
-function addShelf(tallies: Tallies, shelf: Shelf, onlyType: number, filter: TallyFilter): void {
-  const { byProject, byPerson, byType, previous } = tallies;
-  const { slot: slots, person, type, reportDay, overdueFrom } = shelf.columns;
-  const { from, to, previousFrom, now } = filter;
-  const projectAt = shelf.project * SLOTS;
-  for (let i = 0, size = shelf.size; i < size; i++) {
+  const { kind, slot, project, person, type, reportDay, doneDay, overdueFrom } = table.columns;
+  for (let i = 0, size = table.size; i < size; i++) {
+    if (onlyProject !== ANY && project[i] !== onlyProject) continue;
     if (onlyType !== ANY && type[i] !== onlyType) continue;
+    if (!(kind[i]! & kinds)) continue;
+    const doneOn = doneDay[i]!;
+    if (doneOn >= trendFrom && doneOn <= trendTo) trend[doneOn - trendFrom]!++;
     const isOverdue = overdueFrom[i]! <= now ? 1 : 0;
-    const slot = slots[i]! + FLAGGED * isOverdue;
+    const counted = slot[i]! + FLAGGED * isOverdue;
     const day = reportDay[i]!;
     if (day < from) {
-      tallies.overdueBefore += isOverdue;
-      if (day >= previousFrom) previous[slot]!++;
+      overdueBefore += isOverdue;
+      if (day >= previousFrom) previous[counted]!++;
     } else if (day <= to) {
-      byProject[projectAt + slot]!++;
-      byPerson[person[i]! * SLOTS + slot]!++;
-      byType[type[i]! * SLOTS + slot]!++;
+      byProject[project[i]! * SLOTS + counted]!++;
+      byPerson[person[i]! * SLOTS + counted]!++;
+      byType[type[i]! * SLOTS + counted]!++;
     }
   }
-}
-
-function addTrend({ trend }: Tallies, shelf: Shelf, onlyType: number, filter: TallyFilter): void {
-  const { type, doneDay } = shelf.columns;
-  const { trendFrom, trendTo } = filter;
-  for (let i = 0, size = shelf.size; i < size; i++) {
-    if (onlyType !== ANY && type[i] !== onlyType) continue;
-    const day = doneDay[i]!;
-    if (day >= trendFrom && day <= trendTo) trend[day - trendFrom]!++;
-  }
+  return { byProject, byPerson, byType, previous, overdueBefore, trend };
 }
