@@ -15,6 +15,7 @@ import { type App, type Bindings, mountRoutes } from "./http/mount";
 import { openApiRoute } from "./http/openapi";
 import { Refusal } from "./http/refusal";
 import { errorReply } from "./http/replies";
+import { fillDefaults } from "./records/defaults";
 import { resourceRoutes } from "./records/routes";
 import { reportRoute } from "./reports/routes";
 import { createServices, type ServerOptions, type Services } from "./services";
@@ -31,6 +32,7 @@ export interface Server {
 /** The whole server, without a socket: `cli.ts` gives it one, and tests call `fetch`. */
 export async function createServer(options: ServerOptions = {}): Promise<Server> {
   const db = await openDatabase(options.database ?? IN_MEMORY);
+  await db.write(fillDefaults);
   const services = createServices(db, options);
   const routes = [
     ...setupRoutes,

@@ -3,7 +3,9 @@ import { type Logger, pino } from "pino";
 import type { SignIn } from "./accounts/authenticate";
 import type { ModelSettings } from "./ai/model/settings";
 import type { Database } from "./db/database";
+import { EFFECTS } from "./effects";
 import { createLimiter, type Limiter } from "./http/limiter";
+import type { EffectsByType } from "./records/effects";
 import type { FactsCache } from "./reports/facts";
 
 export interface ServerOptions {
@@ -32,6 +34,7 @@ export interface Services {
   options: ServerOptions;
   now(): number;
   log: Logger;
+  effects: EffectsByType;
   requestLimiter: Limiter;
   guessLimiter: Limiter;
   /** By the hash of their token. */
@@ -45,6 +48,7 @@ export function createServices(db: Database, options: ServerOptions): Services {
     options,
     now: options.now ?? Date.now,
     log: options.log ?? pino({ base: undefined }, process.stderr),
+    effects: EFFECTS,
     requestLimiter: createLimiter(options.rateLimit ?? LIMITS.requestsPerMinute, 60_000),
     guessLimiter: createLimiter(LIMITS.guessesPerAddress, LIMITS.signInWindowMinutes * 60_000),
     signIns: new Map(),

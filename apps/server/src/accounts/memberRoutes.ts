@@ -8,6 +8,7 @@ import type { MembershipRow } from "../db/tables";
 import { companyQuery, pageOf } from "../http/params";
 import { invalid, notFound, Refusal } from "../http/refusal";
 import { route } from "../http/route";
+import { writeRecords } from "../records/access";
 import { requireReference } from "../records/references";
 import { findRow } from "../records/rows";
 import { reassignOpenTasks } from "../tasks/reassign";
@@ -73,9 +74,11 @@ export const memberRoutes = [
     path: "/members/:id",
     summary: "Remove a member, and optionally hand over their open tasks",
     query: z.object({ reassignTo: id.optional() }),
-    handle: ({ write, params, query: { reassignTo }, now, locale }) =>
-      write(async (tx, caller) => {
-        const row = await administered(tx, caller, params.id!);
+    handle: (call) =>
+      writeRecords(call, async (writing) => {
+        const { tx, caller } = writing;
+        const { reassignTo } = call.query;
+        const row = await administered(tx, caller, call.params.id!);
         const { companyId, userId } = row;
         if (reassignTo === userId) {
           throw invalid("reassignTo", { en: "Choose someone else", vi: "Hãy chọn người khác" });
@@ -86,7 +89,7 @@ export const memberRoutes = [
             type: "members",
             id: reassignTo,
           });
-          await reassignOpenTasks({ tx, caller, now, locale }, companyId, userId, reassignTo);
+          await reassignOpenTasks(writing, companyId, userId, reassignTo);
         }
         await setMembership(tx, row, { role: null, teamId: null });
 

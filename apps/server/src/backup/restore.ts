@@ -4,6 +4,7 @@ import { createGunzip } from "node:zlib";
 import type { Driver, Session } from "../db/driver";
 import { execute, migrate, refuseNewer } from "../db/migrations";
 import { findOnce, runOnce } from "../db/statement";
+import { fillDefaults } from "../records/defaults";
 import { indexQueued } from "../tasks/searchIndex";
 import { ALL_TABLES, BACKUP_KIND, decodeRow, type Header, type Line } from "./tables";
 
@@ -55,6 +56,7 @@ export async function restore(db: Driver, path: string): Promise<void> {
       await runOnce(tx, (db) => db.insertInto(line.table).values(line.rows.map(decodeRow)));
     }
     await migrate(tx);
+    await fillDefaults(tx);
     await rebuildDerived(tx);
     // Without statistics PostgreSQL walks whole tables.
     if (tx.dialect === "postgres") await execute(tx, `analyze ${ALL_TABLES.join()}`);

@@ -5,6 +5,7 @@ export function schemaV2(dialect: Dialect): string[] {
   const int = dialect === "sqlite" ? "integer" : "bigint";
 
   return [
+    `alter table meta add column schemas text`,
     `alter table sessions add column device text`,
     `create table revocations ("tokenHash" text primary key, at ${int} not null)`,
   ];

@@ -42,6 +42,8 @@ export interface Meta {
   /** Renewed when a user, company or membership changes, or a sign-in ends. */
   accountsVersion: string;
   setupCode: string;
+  /** Tells which fields the stored records are known to have: see `records/defaults.ts`. */
+  schemas: string | null;
 }
 
 export interface UserRow {

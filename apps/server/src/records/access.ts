@@ -6,6 +6,8 @@ import type { Account } from "../accounts/caller";
 import type { Session } from "../db/driver";
 import type { Transaction } from "../db/writer";
 import { forbidden, notFound } from "../http/refusal";
+import type { Call } from "../http/route";
+import type { EffectsByType } from "./effects";
 import { type Entry, findEntry } from "./rows";
 
 /** One user's write. */
@@ -14,6 +16,13 @@ export interface Writing {
   caller: Account;
   now: number;
   locale: Locale;
+  effects: EffectsByType;
+}
+
+/** Runs a write of records for the caller. */
+export function writeRecords<T>(call: Call, work: (writing: Writing) => Promise<T>): Promise<T> {
+  const { now, locale, services } = call;
+  return call.write((tx, caller) => work({ tx, caller, now, locale, effects: services.effects }));
 }
 
 export interface Access extends Entry {

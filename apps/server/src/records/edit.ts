@@ -8,8 +8,6 @@ import { leaveTeam } from "../accounts/memberships";
 import { hasId } from "../db/plans";
 import { lookup, type Placeholders } from "../db/statement";
 import { accepted, forbidden, Refusal } from "../http/refusal";
-import { recordHistory } from "../tasks/history";
-import { makeSuccessor } from "../tasks/successor";
 import { findParent, reach, type Writing } from "./access";
 import { requireNewReferences } from "./references";
 import { type Entry, entryOf, findRow } from "./rows";
@@ -62,7 +60,7 @@ export async function createRecord(
   requireRules(writing, type, record);
 
   const entry = await storeNew(writing, type, record, parent);
-  if (type === "tasks") await makeSuccessor(writing, entry, edit);
+  await writing.effects[type]?.edited?.(writing, entry, edit);
   return entry;
 }
 
@@ -88,10 +86,7 @@ export async function patchRecord(
   if ("due" in changes) requireRules(writing, type, after);
 
   const entry = await storeChanged(writing, access, after, parent, stamps);
-  if (type === "tasks") {
-    await recordHistory(tx, entry, before, edit);
-    if (before.status !== "done") await makeSuccessor(writing, entry, edit);
-  }
+  await writing.effects[type]?.edited?.(writing, entry, edit, before);
   return entry;
 }
 

@@ -3,7 +3,7 @@ import { lookup, pick, type Placeholders, statement } from "../db/statement";
 import type { Tables } from "../db/tables";
 import { invalid, Refusal } from "../http/refusal";
 import type { Call } from "../http/route";
-import { reach, type Writing } from "./access";
+import { reach, writeRecords, type Writing } from "./access";
 import type { Entry } from "./rows";
 
 const KEY = /^[\x20-\x7e]{1,200}$/;
@@ -25,7 +25,6 @@ export function writeOnce(
   type: ResourceName,
   work: (writing: Writing) => Promise<Entry[]>,
 ): Promise<string[]> {
-  const { now, locale } = call;
   const key = call.request.headers.get("idempotency-key");
   if (key !== null && !KEY.test(key)) {
     throw invalid("Idempotency-Key", {
@@ -34,10 +33,11 @@ export function writeOnce(
     });
   }
 
-  return call.write(async (tx, caller) => {
+  return writeRecords(call, async (writing) => {
+    const { tx, caller, now } = writing;
     const userId = caller.user.id;
     const receipt = key === null ? undefined : await findReceipt(tx, { userId, key });
-    const entries: Entry[] = receipt ? [] : await work({ tx, caller, now, locale });
+    const entries: Entry[] = receipt ? [] : await work(writing);
     if (receipt) {
       if (receipt.fingerprint !== fingerprintOf(call, type)) throw keyReused();
       for (const id of JSON.parse(receipt.ids))

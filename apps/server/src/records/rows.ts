@@ -26,6 +26,8 @@ export const TASK_COLUMNS = [
   "finalDay",
 ] as const;
 
+export const NO_TASK_COLUMNS = Object.fromEntries(TASK_COLUMNS.map((column) => [column, null]));
+
 /** A record that has not been deleted, with its row. */
 export interface Entry {
   type: ResourceName;

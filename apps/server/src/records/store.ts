@@ -1,31 +1,27 @@
 import type { AnyRecord } from "@nhip/shared/records/define";
 import { applyChanges, changedFields, type Stamps } from "@nhip/shared/records/edits";
 import { resourceOf, type ResourceName } from "@nhip/shared/records/resources";
-import type { Task } from "@nhip/shared/records/task";
 import { timeZoneOf } from "../accounts/caller";
 import { GROUP_FEED, type RecordRow } from "../db/tables";
-import { NO_TASK_COLUMNS, taskColumns } from "../tasks/columns";
-import { forgetHistory } from "../tasks/history";
-import { textOf } from "../tasks/search";
-import { reindexLater } from "../tasks/searchIndex";
 import type { Writing } from "./access";
 import { isPast } from "./past";
 import { saveReaders } from "./readers";
-import { childrenOf, type Entry, insertRow, updateRow } from "./rows";
+import { childrenOf, type Entry, insertRow, NO_TASK_COLUMNS, updateRow } from "./rows";
 
 /** The three ways to change a record, with all that follows from each. Rights are checked before. */
 
 export async function storeNew(
-  { tx, caller, now }: Writing,
+  writing: Writing,
   type: ResourceName,
   draft: AnyRecord,
   parent?: Entry,
 ): Promise<Entry> {
+  const { tx, caller, now } = writing;
+  const effects = writing.effects[type];
   const record = { ...draft, revision: 1 };
   const { id, companyId } = record;
   const { read } = resourceOf(type).rights;
-  const columns =
-    type === "tasks" ? taskColumns(record as Task, timeZoneOf(caller, companyId)) : undefined;
+  const columns = effects?.columns?.(record, timeZoneOf(caller, companyId));
   const n = tx.nextSeq();
   const row: RecordRow = {
     n,
@@ -42,8 +38,9 @@ export async function storeNew(
   };
   await insertRow(tx, { ...row, ...columns });
   await saveReaders(tx, row, undefined, record);
-  if (type === "tasks") await reindexLater(tx, row);
-  return { type, row, record };
+  const entry = { type, row, record };
+  await effects?.stored?.(writing, entry);
+  return entry;
 }
 
 export async function storeChanged(
@@ -54,6 +51,7 @@ export async function storeChanged(
   stamps?: Stamps,
 ): Promise<Entry> {
   const { tx, caller, now } = writing;
+  const effects = writing.effects[type];
   const record = { ...changed, revision: before.revision + 1 };
   const row = {
     ...oldRow,
@@ -65,10 +63,10 @@ export async function storeChanged(
   };
   let columns = {};
   let isRevived = false;
-  if (type === "tasks") {
+  if (effects?.columns) {
     const timeZone = timeZoneOf(caller, row.companyId);
-    const oldColumns = taskColumns(before as Task, timeZone);
-    columns = changedFields(oldColumns, taskColumns(record as Task, timeZone));
+    const oldColumns = effects.columns(before, timeZone);
+    columns = changedFields(oldColumns, effects.columns(record, timeZone));
     // Phones drop the comments of a long-closed task, and need them again if it comes back.
     isRevived = "closedAt" in columns && (oldColumns.closedAt ?? Infinity) < now;
   }
@@ -76,9 +74,7 @@ export async function storeChanged(
   const entry = { type, row, record };
   const hasOtherReaders = await saveReaders(tx, row, before, record);
   if (oldRow.isPast) await saveReaders(tx, row, undefined, record);
-  if (type === "tasks" && (hasOtherReaders || textOf(before as Task) !== textOf(record as Task))) {
-    await reindexLater(tx, row);
-  }
+  await effects?.stored?.(writing, entry, before);
   if (hasOtherReaders || isRevived) await resendChildren(writing, entry);
   return entry;
 }
@@ -93,9 +89,7 @@ export async function storeDeleted(writing: Writing, entry: Entry): Promise<void
   const tombstone = { parentN: null, isPast: 1, stamps: null, json: null } as const;
   const row = { ...entry.row, ...tombstone, seq: tx.nextSeq() };
   await updateRow(tx, { ...row, ...NO_TASK_COLUMNS });
-  if (entry.type !== "tasks") return;
-  await reindexLater(tx, row);
-  await forgetHistory(tx, entry.row);
+  await writing.effects[entry.type]?.deleted?.(writing, { ...entry, row });
 }
 
 /** Children take their owner from the parent, and must reach or leave the same phones. */

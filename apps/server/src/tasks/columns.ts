@@ -6,15 +6,12 @@ import { isDoneLate, isOpen, lateFrom, reportDay } from "@nhip/shared/work/rules
 import { dayIn, endOf } from "@nhip/shared/work/when";
 import { closedAt } from "@nhip/shared/work/window";
 import type { TaskColumns } from "../db/tables";
-import { TASK_COLUMNS } from "../records/rows";
 
 /** Later than any date or instant that a task can have. */
 export const NEVER = 999_999_999_999_999;
 
 /** Where the `dueOrder` of undated tasks is counted from. Every date is within half of it of 0. */
 export const UNDATED = 600_000_000_000_000;
-
-export const NO_TASK_COLUMNS = Object.fromEntries(TASK_COLUMNS.map((column) => [column, null]));
 
 export function dayNumber(day: Day): number {
   return Date.parse(day) / DAY_MS;

@@ -12,7 +12,7 @@ const MAX_WORD = 40;
 /** An accented word has its tone last, so one that ends in a tone is whole. */
 const ENDS_IN_TONE = /[\u0300\u0301\u0303\u0309\u0323]$/;
 
-export function textOf(task: Task): string {
+function textOf(task: Task): string {
   return searchedTexts(task).join(" ");
 }
 
@@ -29,6 +29,11 @@ export function termsOf(task: Task): string {
   const text = textOf(task);
   const words = [...new Set(foldedWords(text).concat(accentedWords(text)))].map(clip);
   return words.concat([...readersOf("tasks", task)].map(readerTerm)).join(" ");
+}
+
+export function hasSameTerms(a: Task, b: Task): boolean {
+  const otherReaders = readersOf("tasks", a).symmetricDifference(readersOf("tasks", b));
+  return otherReaders.size === 0 && textOf(a) === textOf(b);
 }
 
 /**
