@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Bilingual } from "../locale";
-import { type AmountProblem, readAmount } from "./amounts";
+import { type AmountProblem, readAmount } from "../reading/amounts";
 import { transactionSchema } from "./records";
 
 const PROBLEMS: Record<AmountProblem, Bilingual> = {

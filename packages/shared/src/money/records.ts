@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { day, id, instant, optionalText, text } from "../fields";
 import { definePersonal } from "../personal/define";
-import { MAX_AMOUNT } from "./amounts";
+import { MAX_AMOUNT } from "../reading/amounts";
 import { monthOf } from "./totals";
 
 export const TRANSACTION_KINDS = ["expense", "income"] as const;

@@ -1,7 +1,7 @@
-import { readVnd } from "@nhip/shared/money/amounts";
 import { transactionForm } from "@nhip/shared/money/form";
 import { formatVnd, groupDigits } from "@nhip/shared/money/format";
 import { type Transaction, TRANSACTION_KINDS } from "@nhip/shared/money/records";
+import { readVnd } from "@nhip/shared/reading/amounts";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";

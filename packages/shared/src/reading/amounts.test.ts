@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { transactionForm } from "../money/form";
+import { formatVnd } from "../money/format";
 import { check } from "../problems";
-import { MAX_AMOUNT, readAmount, readVnd } from "./amounts";
-import { transactionForm } from "./form";
-import { formatVnd } from "./format";
+import { findAmounts, MAX_AMOUNT, readAmount, readVnd } from "./amounts";
 
 test.each(
   [
@@ -26,6 +26,14 @@ test.each([
   ["4,1tr", 4_100_000],
   ["0,125tr", 125_000],
   ["2k5", 2500],
+  ["hai trăm nghìn", 200_000],
+  ["1 triệu 2 trăm", 1_200_000],
+  ["hai triệu rưỡi", 2_500_000],
+  ["ba trăm năm mươi lăm ngàn đồng", 355_000],
+  ["một triệu không trăm năm mươi", 1_050_000],
+  ["hai trăm rưỡi nghìn", 250_000],
+  ["năm chục nghìn", 50_000],
+  ["nửa triệu", 500_000],
   ["1.500", 1500],
   ["5 trăm nghìn", 500_000],
   ["1 triệu 2 trăm nghìn", 1_200_000],
@@ -45,6 +53,15 @@ test.each([
   for (const typed of inputs) {
     expect([typed, readAmount(typed), readVnd(typed)]).toEqual([typed, problem, undefined]);
   }
+});
+
+test.each([
+  ["Ghi 500 nghìn tiền xăng", [500_000]],
+  ["chi 1tr2 mua 2 thùng sữa ngày 5/1", [1_200_000]],
+  ["ăn trưa hết hai trăm năm mươi nghìn", [250_000]],
+  ["trên 2.000.000đ trong năm 2026", [2_000_000]],
+])("finds the amounts in %j", (text, amounts) => {
+  expect(findAmounts(text).map(({ amount }) => amount)).toEqual(amounts);
 });
 
 test("reads back every amount that it shows", () => {

@@ -1,4 +1,6 @@
 import { fold } from "../text";
+import { readNumber } from "./numbers";
+import { finder, type Span } from "./phrases";
 
 export const MAX_AMOUNT = 999_999_999_999;
 const MAX_TYPED_LENGTH = 80;
@@ -39,11 +41,46 @@ export function readAmount(text: string): number | AmountProblem {
   return typeof amount === "number" && amount > MAX_AMOUNT ? "tooLarge" : amount;
 }
 
-/** Dictation leaves "trăm" (hundred) and "rưỡi" (and a half) as words. */
+const NUMBER_WORD =
+  "khong|mot|hai|ba|bon|tu|nam|lam|nham|sau|bay|tam|chin|muoi|chuc|ham|tram|linh|le";
+const SPOKEN_RUN = new RegExp(
+  `(?:\\b[1-9] (?=tram|chuc))?\\b(?:${NUMBER_WORD})\\b(?: (?:${NUMBER_WORD}|(?<=tram )(?:ruoi|\\d\\d?))\\b)*`,
+  "g",
+);
+
+/** Dictation leaves numbers as words, and "rưỡi" for "and a half". */
 function spokenAsDigits(figure: string): string {
   return figure
-    .replace(/\b([1-9]) tram (?=[a-z])/g, (_, digit) => `${digit}00 `)
+    .replace(/^nua /, "0,5 ")
+    .replace(/^(?=(?:trieu|ty|ti) .)/, "1 ")
+    .replace(SPOKEN_RUN, (run) =>
+      String(readNumber(run)).padStart(run.includes("tram") ? 3 : 1, "0"),
+    )
     .replace(/([a-z]) ruoi$/, "$1 5");
+}
+
+const FIGURE =
+  "\\d+(?:[.,]\\d+)*|một|mốt|hai|ba|bốn|tư|năm|lăm|sáu|bảy|tám|chín|mười|mươi|chục|trăm|linh|lẻ|nửa";
+const FIGURES = `(?:${FIGURE})(?: (?:${FIGURE}|rưỡi)){0,5}`;
+const UNIT = "nghìn|ngàn|triệu|tỷ|tỉ|củ|tr|k|thousand|million|billion";
+/** "1tr5", "2 triệu rưỡi", but not the count in "500k 2 ly trà". */
+const REST =
+  "\\d{1,3}| rưỡi|(?<=triệu|tỷ|củ) (?:\\d{1,3}|mốt|hai|ba|tư|năm|sáu|bảy|tám|chín)(?: trăm)?(?![/.,]\\d)";
+const DONG = " ?(?:đồng|vnđ|đ|₫)";
+
+const find = finder<undefined, { amount: number }>([
+  [
+    `((?:(?:${FIGURES}) ?(?:${UNIT}) ?){0,2}(?:${FIGURES}) ?(?:${UNIT})(?:${REST})?|\\d{1,3}(?:[.,]\\d{3})+|\\d{5,12}|\\d{1,4}000|\\d+(?=${DONG}))(?:${DONG})?`,
+    ([words = ""]) => {
+      const amount = readVnd(words);
+      return amount ? { amount } : undefined;
+    },
+  ],
+]);
+
+/** The amounts in a sentence. A small bare number is a count or a date, not money. */
+export function findAmounts(text: string): (Span & { amount: number })[] {
+  return find(text, undefined);
 }
 
 /** "2 ty 300 trieu": each term must fit below the unit before it. */
