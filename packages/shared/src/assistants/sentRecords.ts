@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { lifeEventFields } from "../events/records";
-import { classFields, examSchema, familyMemberSchema } from "../family/records";
+import { classFields, examSchema, familyMemberSchema, handoverSchema } from "../family/records";
 import { transactionSchema } from "../money/records";
 import { PERSON_LIMITS } from "../people/records";
 import { placeSchema } from "../places/records";
@@ -46,7 +46,10 @@ export const SENT = {
       .array(z.object({ description: words(10_000), status: z.enum(NEED_STATUSES) }))
       .default([]),
   }),
-  members: familyMemberSchema.pick({ name: true, relation: true, breaks: true }).extend({ id }),
+  members: familyMemberSchema.pick({ name: true, relation: true, breaks: true }).extend({
+    id,
+    handovers: z.array(handoverSchema.pick({ date: true, stay: true, collector: true })).optional(),
+  }),
   classes: classFields.extend({ id, memberId: id }),
   exams: examSchema.extend({ id, memberId: id }),
   events: lifeEventFields.extend({ id }),

@@ -1,6 +1,13 @@
 import { assistants, chatMessages } from "../assistants/records";
 import { lifeEventDefinition } from "../events/records";
-import { classDefinition, examDefinition, familyMemberDefinition } from "../family/records";
+import {
+  appointmentDefinition,
+  classDefinition,
+  examDefinition,
+  familyMemberDefinition,
+  handoverDefinition,
+  myRoleDefinition,
+} from "../family/records";
 import type { Bilingual } from "../locale";
 import { transactionDefinition } from "../money/records";
 import { persons } from "../people/records";
@@ -15,6 +22,9 @@ export const BACKUP_KINDS: (PersonalDefinition & { label: Bilingual })[] = [
   { ...familyMemberDefinition, label: { en: "Family members", vi: "Thành viên gia đình" } },
   { ...classDefinition, label: { en: "Classes", vi: "Buổi học" } },
   { ...examDefinition, label: { en: "Exams", vi: "Lịch thi" } },
+  { ...appointmentDefinition, label: { en: "Appointments", vi: "Lịch hẹn" } },
+  { ...handoverDefinition, label: { en: "Pick-ups handed over", vi: "Lần nhờ đón" } },
+  { ...myRoleDefinition, label: { en: "My place in the family", vi: "Vai của tôi trong nhà" } },
   { ...lifeEventDefinition, label: { en: "Events", vi: "Sự kiện" } },
   { ...placeDefinition, label: { en: "Places", vi: "Địa điểm" } },
   { ...photoDefinition, label: { en: "Place photos", vi: "Ảnh địa điểm" } },

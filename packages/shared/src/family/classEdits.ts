@@ -20,6 +20,7 @@ export const classFormSchema = classFields
     alternateFrom: true,
     onlyOn: true,
     groupId: true,
+    homeForLunch: true,
     changes: true,
   })
   .extend({
@@ -81,6 +82,7 @@ export function classEdit(
       groupId,
       onlyOn,
       alternateFrom: repeat === "alternate" ? date : null,
+      homeForLunch: old?.homeForLunch ?? false,
       changes: old?.changes ?? [],
     });
   });

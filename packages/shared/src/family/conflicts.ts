@@ -1,9 +1,9 @@
 import { addDays, type Day, eachDay } from "../days";
-import { accentedWords } from "../text";
 import { minutesOf, overlaps } from "./clock";
 import { isHeld, type Lesson, plannedOn, type Timetable } from "./lessons";
+import { isSameName } from "./names";
 import type { ClassSession } from "./records";
-import { isRunHeld, type Run, runsOf, toRun } from "./runs";
+import { pickupsOf, type Run, toRun } from "./runs";
 
 export interface Conflict {
   /** One member in two classes, or one adult due at two places. */
@@ -13,35 +13,31 @@ export interface Conflict {
 }
 
 /** Two finishing times closer than this leave no time to travel. */
-const TRAVEL_MINUTES = 15;
+export const TRAVEL_MINUTES = 15;
 
-function pairsOf<T>(items: readonly T[], isPair: (a: T, b: T) => boolean): [T, T][] {
+export function pairsOf<T>(items: readonly T[], isPair: (a: T, b: T) => boolean): [T, T][] {
   return items.flatMap((a, index) =>
     items.slice(index + 1).flatMap((b): [T, T][] => (isPair(a, b) ? [[a, b]] : [])),
   );
-}
-
-/** Accents count: "Ba" is a father and "Bà" a grandmother. */
-function isSame(a: string | null, b: string | null): boolean {
-  return a === b || accentedWords(a ?? "").join() === accentedWords(b ?? "").join();
 }
 
 export function isOverlap(a: Lesson, b: Lesson): boolean {
   return a.session.memberId === b.session.memberId && isHeld(a) && isHeld(b) && overlaps(a, b);
 }
 
-function isPickupClash(a: Run, b: Run): boolean {
+/** Only a place that is named twice is known to be one place. */
+export function isPickupClash(a: Run, b: Run): boolean {
   return (
     a.memberId !== b.memberId &&
     Math.abs(minutesOf(a.endTime) - minutesOf(b.endTime)) < TRAVEL_MINUTES &&
-    isSame(a.collector, b.collector) &&
-    !isSame(a.place, b.place)
+    isSameName(a.collector, b.collector) &&
+    !(a.place && isSameName(a.place, b.place))
   );
 }
 
 /** Takes what `plannedOn` gives for one day. */
 export function conflictsIn(lessons: readonly Lesson[]): Conflict[] {
-  const pickups = runsOf(lessons).filter((run) => run.collector && isRunHeld(run));
+  const pickups = pickupsOf(lessons).filter(({ collector }) => collector);
   return [
     ...pairsOf(lessons, isOverlap).map(([a, b]): Conflict => ({
       kind: "overlap",

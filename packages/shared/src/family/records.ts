@@ -98,6 +98,8 @@ export const classFields = timeSpan.extend({
   place: optionalText(120).default(null),
   teacher: optionalText(60).default(null),
   collector: optionalText(60).default(null),
+  /** On a day of morning and afternoon lessons, the child is also collected between them. */
+  homeForLunch: z.boolean().default(false),
   termStart: day.nullable().default(null),
   termEnd: day.nullable().default(null),
   /** For a class held every other week: any day of a week in which it is held. */
@@ -126,6 +128,40 @@ export const examSchema = z.object({
   note: optionalText(2000).default(null),
 });
 
+/** Another collector for one stay on one date. */
+export const handoverSchema = z.object({
+  id,
+  memberId,
+  date: day,
+  /** As `stayName` gives it. */
+  stay: text(80),
+  collector: optionalText(60),
+});
+
+export const appointmentFields = timeSpan.extend({
+  id,
+  memberId,
+  title: text(120),
+  date: day,
+  place: optionalText(120).default(null),
+  /** The adult who goes, named as a collector is. */
+  adult: optionalText(60).default(null),
+  note: optionalText(2000).default(null),
+});
+
+export const MY_ROLE_ID = "me";
+
+/** Which adult the user is. It is theirs alone, and never part of what a family shares. */
+const myRoleSchema = z.object({
+  id: z.literal(MY_ROLE_ID),
+  adult: optionalText(60).default(null),
+  /** Minutes ahead of the user's own pick-ups and appointments; null for no reminder. */
+  remindMinutes: z.int().min(0).max(240).nullable().default(30),
+});
+
+export type Handover = z.output<typeof handoverSchema>;
+export type Appointment = z.output<typeof appointmentFields>;
+export type MyRole = z.output<typeof myRoleSchema>;
 export type FamilyMember = z.output<typeof familyMemberSchema>;
 export type SchoolBreak = z.output<typeof breakFields>;
 export type Periods = z.output<typeof periodsSchema>;
@@ -140,3 +176,11 @@ export const familyMemberDefinition = definePersonal({
 });
 export const classDefinition = definePersonal({ name: "classes", schema: classSchema });
 export const examDefinition = definePersonal({ name: "exams", schema: examSchema });
+export const handoverDefinition = definePersonal({ name: "handovers", schema: handoverSchema });
+export const appointmentDefinition = definePersonal({
+  name: "appointments",
+  schema: appointmentFields.check(timesInOrder),
+});
+export const myRoleDefinition = definePersonal({ name: "familyRole", schema: myRoleSchema });
+
+export const NO_ROLE: MyRole = myRoleSchema.parse({ id: MY_ROLE_ID });

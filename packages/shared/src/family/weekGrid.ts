@@ -27,8 +27,8 @@ export function chunk<T>(items: readonly T[], size: number): T[][] {
   );
 }
 
-export function isFree({ lessons, exams }: MemberDay): boolean {
-  return lessons.length + exams.length === 0;
+export function isFree({ lessons, exams, appointments }: MemberDay): boolean {
+  return lessons.length + exams.length + appointments.length === 0;
 }
 
 export function weekBands(family: Family, shown: readonly FamilyMember[], monday: Day): Band[] {
@@ -74,12 +74,15 @@ function overlapGroups(lessons: readonly Lesson[]): Lesson[][] {
   return groups.filter((group) => group.length > 1);
 }
 
+const NO_END = { collector: null, staysOn: false };
+
 /** Part of a run. It names a collector only if the child leaves after it. */
 function pieceOf(run: Run, keep: (lesson: Lesson) => boolean): Run[] {
   const [first, ...rest] = run.lessons.filter(keep);
   if (!first) return [];
   const piece = toRun([first, ...rest]);
-  return [{ ...piece, collector: piece.endTime === run.endTime ? run.collector : null }];
+  const { collector, staysOn } = run;
+  return [{ ...piece, ...(piece.endTime === run.endTime ? { collector, staysOn } : NO_END) }];
 }
 
 /**

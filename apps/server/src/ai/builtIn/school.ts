@@ -84,6 +84,7 @@ const pickups: Topic = (question, inquiry) => {
   return {
     headline: `${headline[locale]}${narrowed}.`,
     items: runs
+      .filter(({ staysOn }) => !staysOn)
       .toSorted((a, b) => finishOf(a).localeCompare(finishOf(b)))
       .map((run) => {
         const who = run.collector

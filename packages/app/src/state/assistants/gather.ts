@@ -3,17 +3,13 @@ import { sentPerson } from "@nhip/shared/assistants/sentPerson";
 import { type DomainRecords, SENT } from "@nhip/shared/assistants/sentRecords";
 import { addDays, addMonths, type Day, startOfMonth } from "@nhip/shared/days";
 import { lifeEventDefinition } from "@nhip/shared/events/records";
-import {
-  classDefinition,
-  examDefinition,
-  familyMemberDefinition,
-} from "@nhip/shared/family/records";
 import { transactionDefinition } from "@nhip/shared/money/records";
 import { monthOf } from "@nhip/shared/money/totals";
 import { placeDefinition } from "@nhip/shared/places/records";
 import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { t } from "../../strings/assistants";
 import { formatDay } from "../../ui/format";
+import { loadFamily } from "../family/records";
 import { people } from "../people/records";
 import { companyRecords, memberRecords, personalRecords } from "../records";
 import { currentMe } from "../session";
@@ -68,10 +64,11 @@ async function work(today: Day): Promise<Gathered<"work">> {
 }
 
 async function family(): Promise<Gathered<"family">> {
+  const { members, classes, exams } = await loadFamily();
   const records = {
-    members: SENT.members.array().parse(await personalRecords(familyMemberDefinition).load()),
-    classes: SENT.classes.array().parse(await personalRecords(classDefinition).load()),
-    exams: SENT.exams.array().parse(await personalRecords(examDefinition).load()),
+    members: SENT.members.array().parse(members),
+    classes: SENT.classes.array().parse(classes),
+    exams: SENT.exams.array().parse(exams),
     events: SENT.events.array().parse(await personalRecords(lifeEventDefinition).load()),
   };
   return { records };

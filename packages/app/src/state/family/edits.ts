@@ -1,7 +1,9 @@
 import { changeLesson, type ClassEdit } from "@nhip/shared/family/classEdits";
 import type { Lesson } from "@nhip/shared/family/lessons";
-import type { ClassSession } from "@nhip/shared/family/records";
-import { classes, exams, familyMembers } from "./records";
+import { handoverOf } from "@nhip/shared/family/pickups";
+import { type ClassSession, MY_ROLE_ID, type MyRole } from "@nhip/shared/family/records";
+import type { Run } from "@nhip/shared/family/runs";
+import { classes, familyMembers, handovers, MEMBERS_RECORDS, myRole } from "./records";
 
 export async function saveClasses({ saved, removed }: ClassEdit): Promise<void> {
   if (saved.length > 0) await classes.createMany(saved);
@@ -24,9 +26,18 @@ export async function changeLessons(
   }
 }
 
+/** Names the collector of this one pick-up. */
+export async function handOver(pickup: Run, collector: string | null): Promise<void> {
+  await handovers.create(handoverOf(pickup, collector));
+}
+
+export async function saveMyRole(changes: Partial<MyRole>): Promise<void> {
+  await myRole.create({ ...(await myRole.find(MY_ROLE_ID)), ...changes, id: MY_ROLE_ID });
+}
+
 /** The member goes last, so that an interruption leaves no class without its owner. */
 export async function removeMember(id: string): Promise<void> {
-  for (const collection of [classes, exams]) {
+  for (const collection of MEMBERS_RECORDS) {
     const records: readonly { id: string; memberId: string }[] = await collection.load();
     await collection.removeMany(
       records.filter(({ memberId }) => memberId === id).map((record) => record.id),
