@@ -123,6 +123,23 @@ test("a restore replaces everything with progress, and can be undone after a res
   });
 });
 
+test("each of several restores can be undone, back to the records from before the first", async () => {
+  const { keyValues, store, collection } = await launch();
+  await collection.createMany(many(1, "mine"));
+  const restore = (text) => store.replaceAll([notes], { notes: many(1, text) });
+  for (const text of ["first", "second", "undone"]) await restore(text);
+  await store.undoReplace();
+  await restore("third");
+
+  const again = await launch(keyValues);
+  const seen = [];
+  while (again.store.canUndoReplace()) {
+    await again.store.undoReplace();
+    seen.push(...(await again.collection.load()).map(({ text }) => text));
+  }
+  expect(seen).toEqual(["second", "first", "mine"]);
+});
+
 test("a restore that is killed at any key leaves the old records or the new, never a mix", async () => {
   const outcomes = new Set();
   for (let limit = 0; limit < 60; limit++) {

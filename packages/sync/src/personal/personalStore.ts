@@ -12,11 +12,11 @@ interface Generations {
   current: number;
   /** What the last restore replaced. */
   previous: number | null;
+  /** What the restores before it replaced, latest first. */
+  earlier?: number[];
 }
 
 const FIRST: Generations = { current: 0, previous: null };
-/** One in use, one to undo to, and one to write the next restore into. */
-const SLOTS = [0, 1, 2];
 const RECORDS_PER_WRITE = 1000;
 
 /** One user's personal records. A restore writes a new generation of them and flips one pointer. */
@@ -69,8 +69,9 @@ export class PersonalStore {
     onProgress?: (fraction: number) => void,
   ): Promise<void> {
     return this.disk.exclusively(PERSONAL_LOCK, async () => {
-      const { current, previous } = this.generations;
-      const next = SLOTS.find((slot) => slot !== current && slot !== previous) as number;
+      const { current, previous, earlier = [] } = this.generations;
+      const kept = previous === null ? [] : [previous, ...earlier];
+      const next = Math.max(current, ...kept) + 1;
       const changes = definitions.flatMap((one) =>
         changesByShelf(this.folder(next), one, data[one.name] ?? []),
       );
@@ -79,10 +80,8 @@ export class PersonalStore {
         onProgress?.(done / changes.length);
         await this.disk.write(changes.slice(done, done + RECORDS_PER_WRITE));
       }
-      await this.point({ current: next, previous: current });
+      await this.point({ current: next, previous: current, earlier: kept });
       onProgress?.(1);
-      // Only frees space; a slot is emptied again before it is used.
-      if (previous !== null) await this.disk.purge(this.folder(previous)).catch(() => {});
     });
   }
 
@@ -92,8 +91,8 @@ export class PersonalStore {
 
   undoReplace(): Promise<void> {
     return this.disk.exclusively(PERSONAL_LOCK, async () => {
-      const { previous } = this.generations;
-      if (previous !== null) await this.point({ current: previous, previous: null });
+      const { previous: current, earlier: [previous = null, ...earlier] = [] } = this.generations;
+      if (current !== null) await this.point({ current, previous, earlier });
     });
   }
 

@@ -5,16 +5,19 @@ import { changePreferences, preferences$, preferencesSchema } from "../preferenc
 import { localValue, personalRecords, personalStore } from "../records";
 
 const backedUp = preferencesSchema.pick({ theme: true, language: true, textSize: true });
-const replacedSettings = localValue<Record<string, string> | null>("settingsBeforeRestore", null);
+type Settings = Record<string, string>;
+/** What each restore replaced, latest first. Version 0.1.0 stored only one, with no list. */
+const replacedSettings = localValue<Settings | Settings[]>("settingsBeforeRestore", []);
+const readReplaced = async (): Promise<Settings[]> => [await replacedSettings.read()].flat();
 // Every personal collection reports a restore and its undo; this is the smallest.
 const { subscribe } = personalRecords(menuDefinition);
 
-export function currentSettings(): Record<string, string> {
+export function currentSettings(): Settings {
   return backedUp.parse(preferences$.peek());
 }
 
-export async function restoreSettings(settings: Record<string, string>): Promise<void> {
-  await replacedSettings.set(currentSettings());
+export async function restoreSettings(settings: Settings): Promise<void> {
+  await replacedSettings.set([currentSettings(), ...(await readReplaced())]);
   await changePreferences(backedUp.parse(settings));
 }
 
@@ -23,7 +26,8 @@ export function useCanUndoRestore(): boolean {
 }
 
 export async function undoRestore(): Promise<void> {
-  const settings = await replacedSettings.read();
+  const [settings, ...earlier] = await readReplaced();
   await personalStore().undoReplace();
+  await replacedSettings.set(earlier);
   if (settings) await changePreferences(backedUp.parse(settings));
 }
