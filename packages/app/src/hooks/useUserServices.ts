@@ -7,6 +7,9 @@ import { MODULES } from "../state/modules";
 import { startReminders } from "../state/reminders/scheduler";
 import { REMINDER_SOURCES } from "../state/reminders/sources";
 import { currentMe } from "../state/session";
+import { whileSignedIn } from "../state/whileSignedIn";
+
+const remind = (): (() => void) => startReminders(REMINDER_SOURCES);
 
 /** What runs in the background for as long as this user is signed in. */
 export function useUserServices(userId: string | undefined): void {
@@ -14,11 +17,8 @@ export function useUserServices(userId: string | undefined): void {
     if (!userId) return;
     if (currentMe().demo) fillDemo().catch(showError);
     preloadScreens(MODULES.map(({ href }) => href)).catch(console.warn);
-    const stops = [
-      startReminders(REMINDER_SOURCES),
-      notifier.onOpen((href) => router.push(href as Href)),
-    ];
-    return () => stops.forEach((stop) => stop());
+    whileSignedIn(remind);
+    return notifier.onOpen((href) => router.push(href as Href));
   }, [userId]);
 }
 

@@ -25,5 +25,6 @@ export async function launch(): Promise<void> {
   await startSession();
   keepOfflineCopy();
   // The app may have been closed before a sign-out had removed that user's reminders.
-  if (session$.status.peek() === "signedOut") await notifier.clear();
+  // Storage that failed to open is no sign-out.
+  if (session$.status.peek() === "signedOut" && !session$.failure.peek()) await notifier.clear();
 }
