@@ -1,3 +1,5 @@
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import type { ExpoConfig } from "expo/config";
 import { version } from "../../package.json";
 import english from "./locales/en.json";
@@ -6,6 +8,20 @@ const APP_ID = process.env.NHIP_APP_ID ?? "app.nhip.mobile";
 const MAPS_KEY = process.env.NHIP_MAPS_KEY;
 const asks = english.ios;
 const androidPermission = (name: string): string => `android.permission.${name}`;
+
+/**
+ * This file is read at prebuild and again at each compile, perhaps without the map key set. A map
+ * with no key crashes, so whether a phone may draw one is read from the project being compiled.
+ */
+function isGenerated(path: string, text: string): boolean {
+  const file = join(__dirname, path);
+  return existsSync(file) && readFileSync(file, "utf8").includes(text);
+}
+
+const hasMap = {
+  android: isGenerated("android/app/src/main/AndroidManifest.xml", "android.geo.API_KEY"),
+  ios: isGenerated("ios/Nhp/AppDelegate.swift", "GMSServices.provideAPIKey"),
+};
 
 const config: ExpoConfig = {
   name: "Nhịp",
@@ -21,6 +37,8 @@ const config: ExpoConfig = {
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       NSLocalNetworkUsageDescription: asks.NSLocalNetworkUsageDescription,
+      // The share sheet's Save Image runs as this app.
+      NSPhotoLibraryAddUsageDescription: asks.NSPhotoLibraryAddUsageDescription,
     },
   },
   android: {
@@ -34,20 +52,19 @@ const config: ExpoConfig = {
     },
     // Without these a reminder may come up to an hour late, after its meeting has begun.
     permissions: ["SCHEDULE_EXACT_ALARM", "USE_EXACT_ALARM"].map(androidPermission),
-    blockedPermissions: [
-      "CAMERA",
-      "WRITE_CONTACTS",
-      "SYSTEM_ALERT_WINDOW",
-      "READ_EXTERNAL_STORAGE",
-      "WRITE_EXTERNAL_STORAGE",
-    ].map(androidPermission),
+    // WRITE_EXTERNAL_STORAGE stays: before Android 10 the picker opens no camera without it.
+    blockedPermissions: ["WRITE_CONTACTS", "SYSTEM_ALERT_WINDOW", "READ_EXTERNAL_STORAGE"].map(
+      androidPermission,
+    ),
   },
   web: { output: "single", favicon: "./assets/icon.png" },
-  extra: { mapsKey: MAPS_KEY },
+  extra: { mapsKey: MAPS_KEY, hasMap },
   experiments: { typedRoutes: true, reactCompiler: true },
   plugins: [
     // First, because the changes of earlier plugins are made later.
     "./plugins/withoutPush",
+    // An app built with Xcode 27 crashes at launch without it.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-router", { asyncRoutes: { web: true }, sitemap: false }],
     [
       "expo-splash-screen",
@@ -70,7 +87,10 @@ const config: ExpoConfig = {
     ],
     [
       "expo-image-picker",
-      { photosPermission: asks.NSPhotoLibraryUsageDescription, cameraPermission: false },
+      {
+        photosPermission: asks.NSPhotoLibraryUsageDescription,
+        cameraPermission: asks.NSCameraUsageDescription,
+      },
     ],
     ["expo-contacts", { contactsPermission: asks.NSContactsUsageDescription }],
     [
@@ -79,7 +99,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: asks.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The App Store wants a reason for every API that is linked, used or not.
+        motionUsagePermission: asks.NSMotionUsageDescription,
       },
     ],
     ["react-native-maps", { androidGoogleMapsApiKey: MAPS_KEY, iosGoogleMapsApiKey: MAPS_KEY }],

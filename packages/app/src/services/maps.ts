@@ -4,10 +4,16 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { openLink } from "./links";
 
-const configured: unknown = Constants.expoConfig?.extra?.mapsKey;
+const { mapsKey: configured, hasMap: generated } = Constants.expoConfig?.extra ?? {};
 
-/** Without one no map may be drawn: on Android it would crash the app. */
+/** The web build's. A phone's key is in its native project. */
 export const mapsKey = typeof configured === "string" && configured ? configured : undefined;
+
+/** Without a key no map may be drawn: on a phone it would crash the app. */
+export const hasMap: boolean = Platform.select({
+  web: mapsKey !== undefined,
+  default: generated?.[Platform.OS] === true,
+});
 
 /** The system hands these links to its map app. */
 const DIRECTIONS = Platform.select({

@@ -4,7 +4,9 @@ import { Linking, Platform } from "react-native";
 import { openDirections } from "../../services/maps";
 import { PlaceMap } from "./PlaceMap";
 
-jest.mock("expo-constants", () => ({ expoConfig: { extra: { mapsKey: "key" } } }));
+jest.mock("expo-constants", () => ({
+  expoConfig: { extra: { hasMap: { ios: true, android: true } } },
+}));
 jest.mock("react-native-maps", () => {
   const { View } = require("react-native");
   return { __esModule: true, default: View, Marker: View, PROVIDER_GOOGLE: "google" };
