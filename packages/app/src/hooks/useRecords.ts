@@ -3,32 +3,40 @@ import { useEffect, useState, useSyncExternalStore } from "react";
 
 export type LoadStatus = "loading" | "ready" | "failed";
 
-interface Loading {
+export interface Loading {
   status: LoadStatus;
   retry(): void;
 }
 
-/** The records of one shelf, or all of them. `records` is empty until `status` is "ready". */
+/** `records` is empty until `status` is "ready". */
 export function useRecords<T extends Identified>(
   collection: ReadonlyCollection<T>,
-  shelf?: string,
 ): Loading & { records: readonly T[] } {
   const records = useSyncExternalStore(collection.subscribe, () =>
-    collection.isLoaded(shelf) ? collection.all(shelf) : undefined,
+    collection.isLoaded() ? collection.all() : undefined,
   );
   const isLoaded = records !== undefined;
-  const [failure, setFailure] = useState<{ shelf?: string }>();
-  const hasFailed = failure !== undefined && failure.shelf === shelf;
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (!isLoaded && !hasFailed) collection.load(shelf).catch(() => setFailure({ shelf }));
-  }, [collection, shelf, isLoaded, hasFailed]);
+    if (!isLoaded && !hasFailed) collection.load().catch(() => setHasFailed(true));
+  }, [collection, isLoaded, hasFailed]);
 
   return {
     records: records ?? NONE,
     status: isLoaded ? "ready" : hasFailed ? "failed" : "loading",
-    retry: () => setFailure(undefined),
+    retry: () => setHasFailed(false),
   };
+}
+
+/** Those with this value in a field, such as the comments of one task. */
+export function useRecordsWhere<T extends Identified, Field extends keyof T>(
+  collection: ReadonlyCollection<T>,
+  field: Field,
+  value: T[Field],
+): Loading & { records: readonly T[] } {
+  const { records, status, retry } = useRecords(collection);
+  return { records: records.filter((record) => record[field] === value), status, retry };
 }
 
 /** Several loads as one, with the status of the first that is not ready. */
@@ -39,7 +47,7 @@ export function combinedLoading(loads: readonly Loading[]): Loading {
   };
 }
 
-/** One record, from whichever shelf it is on. "ready" without a record means that there is none. */
+/** One record, without reading the others. "ready" without a record means that there is none. */
 export function useFoundRecord<T extends Identified>(
   collection: ReadonlyCollection<T>,
   id: string | null | undefined,

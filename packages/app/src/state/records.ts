@@ -8,13 +8,13 @@ import { followed, followedReadonly } from "@nhip/sync/records/followed";
 import type { Account } from "@nhip/sync/session/account";
 import { session } from "./deviceSession";
 
-export type { TaskShelf } from "@nhip/sync/company/shelves";
 export {
   combinedLoading,
   type LoadStatus,
   useFoundRecord,
   useRecord,
   useRecords,
+  useRecordsWhere,
 } from "../hooks/useRecords";
 export { type LocalValue, localValue, useLocalValue } from "./localValues";
 export { useUnsent } from "./sync";

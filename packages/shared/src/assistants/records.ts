@@ -60,5 +60,4 @@ export type ChatMessage = z.output<typeof chatMessage>;
 export const chatMessages = definePersonal({
   name: "chat-messages",
   schema: chatMessage,
-  shelf: (message) => message.domain,
 });

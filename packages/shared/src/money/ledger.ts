@@ -1,12 +1,35 @@
 import { createSearch } from "../search";
 import { groupDigits } from "./format";
-import type { Transaction } from "./records";
+import type { Transaction, TransactionKind } from "./records";
+import { type Month, monthOf, type Totals, totalsOf } from "./totals";
+
+export type LedgerRow = { id: Month; totals: Totals } | Transaction;
+type Kind = TransactionKind | "all";
 
 /** Newest first. */
 export function ledgerOf(entries: readonly Transaction[]): Transaction[] {
   return [...entries].sort(
     (a, b) => descending(a.date, b.date) || descending(a.createdAt ?? "", b.createdAt ?? ""),
   );
+}
+
+export function ofKind(entries: readonly Transaction[], kind: Kind): Transaction[] {
+  return entries.filter((entry) => kind === "all" || entry.kind === kind);
+}
+
+/** The entries of one kind, newest first, each month under the totals of both kinds. */
+export function underMonths(entries: readonly Transaction[], kind: Kind): LedgerRow[] {
+  const months = new Map<Month, Transaction[]>();
+  for (const entry of entries) {
+    const month = monthOf(entry.date);
+    if (!months.get(month)?.push(entry)) months.set(month, [entry]);
+  }
+  return [...months]
+    .sort(([a], [b]) => descending(a, b))
+    .flatMap(([id, all]): LedgerRow[] => {
+      const shown = ledgerOf(ofKind(all, kind));
+      return shown.length > 0 ? [{ id, totals: totalsOf(all) }, ...shown] : [];
+    });
 }
 
 export const searchTransactions = createSearch(({ category, note, amountMinor }: Transaction) => [

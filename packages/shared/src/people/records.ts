@@ -1,8 +1,6 @@
 import { z } from "zod";
 import { day, id, optionalEmail, optionalText, text } from "../fields";
 import { definePersonal } from "../personal/define";
-import { fold } from "../text";
-import { dueDay } from "./keepInTouch";
 
 export const PERSON_LIMITS = {
   text: 200,
@@ -47,29 +45,4 @@ export const person = z.object({
 export type Person = z.output<typeof person>;
 export type PersonDraft = Omit<z.input<typeof person>, "id">;
 
-/**
- * A shelf is a closeness with the month in which contact falls due or, with no reminder, the name's
- * initial. So the bell reads only those who can be due, and the list only its first screen.
- */
-export const persons = definePersonal({
-  name: "persons",
-  schema: person,
-  shelf: (one) => `${one.closeness}_${dueDay(one)?.slice(0, 7) ?? initialOf(one.name)}`,
-});
-
-/** A letter, or "0" for any other start. */
-export function initialOf(name: string): string {
-  return fold(name.charAt(0)).match(/^[a-z]/)?.[0] ?? "0";
-}
-
-interface PersonShelf {
-  shelf: string;
-  dueMonth: string | null;
-  initial: string | null;
-}
-
-export function readShelf(shelf: string): PersonShelf {
-  const rest = shelf.slice(2);
-  const isMonth = rest.length > 1;
-  return { shelf, dueMonth: isMonth ? rest : null, initial: isMonth ? null : rest };
-}
+export const persons = definePersonal({ name: "persons", schema: person });

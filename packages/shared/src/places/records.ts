@@ -26,7 +26,6 @@ export type PlaceCategory = Place["category"];
 export const placeDefinition = definePersonal({
   name: "places",
   schema: placeSchema,
-  shelf: ({ category }) => category,
 });
 
 const photoSchema = z.object({

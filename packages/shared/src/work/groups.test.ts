@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { createBoard } from "./board";
+import { boardOf } from "./board";
 import { todaysTasks } from "./groups";
 import { groupOf, inListOrder, momentIn } from "./placement";
 import { ME, testTask, ZONE } from "./testTask";
@@ -61,7 +61,7 @@ it("counts unfinished work for each chip", () => {
     testTask({ status: "done", important: true }),
   ];
   const scope = { companyId: [tasks[0].companyId] };
-  const { counts } = createBoard()([tasks], { scope, userId: ME, moment: at("15:00") });
+  const { counts } = boardOf(tasks, { scope, userId: ME, moment: at("15:00") });
   expect(counts).toEqual({ mine: 1, assigned: 1, overdue: 1, important: 1 });
 });
 

@@ -1,12 +1,12 @@
 import type { Task } from "../records/task";
 import { groupOf, inListOrder, type Moment, momentIn, type TaskGroup } from "./placement";
-import { isEvent } from "./rules";
+import { isEvent, isOpen } from "./rules";
 
 export const TASK_VIEWS = ["mine", "assigned", "overdue", "important"] as const;
 export type TaskView = (typeof TASK_VIEWS)[number];
 
 /** The user does it or, for a meeting or trip, called it or takes part. */
-function isMine(task: Task, userId: string): boolean {
+export function isMine(task: Task, userId: string): boolean {
   if (task.assigneeId === userId) return true;
   return isEvent(task) && (task.creatorId === userId || task.participantIds.includes(userId));
 }
@@ -33,7 +33,9 @@ export function todaysTasks(
 ): Record<"overdue" | "today", Task[]> {
   const moments = new Map(companies.map(({ id, timeZone }) => [id, momentIn(now, timeZone)]));
   const momentOf = (task: Task): Moment => moments.get(task.companyId) as Moment;
-  const mine = tasks.filter((task) => moments.has(task.companyId) && isMine(task, userId));
+  const mine = tasks.filter(
+    (task) => isOpen(task) && moments.has(task.companyId) && isMine(task, userId),
+  );
   const inGroup = (group: TaskGroup): Task[] =>
     inListOrder(
       mine.filter((task) => groupOf(task, momentOf(task)) === group),

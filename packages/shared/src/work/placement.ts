@@ -94,11 +94,6 @@ export function groupOf(task: Task, moment: Moment): TaskGroup {
   return moment.now >= placement.lateFrom ? "overdue" : placement.group;
 }
 
-/** The first millisecond at which the task is overdue, or infinity. */
-export function overdueFrom(task: Task, moment: Moment): number {
-  return placementOf(task, moment).lateFrom;
-}
-
 interface Ordered {
   task: Task;
   order: number;
@@ -124,16 +119,4 @@ export function inListOrder(tasks: readonly Task[], momentOf: (task: Task) => Mo
     .map((task) => ordered(task, momentOf(task)))
     .sort(compare)
     .map(({ task }) => task);
-}
-
-/** Where a task belongs among tasks in list order. */
-export function placeInList(tasks: readonly Task[], task: Task, moment: Moment): number {
-  const placed = ordered(task, moment);
-  let [low, high] = [0, tasks.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (compare(ordered(tasks[middle] as Task, moment), placed) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }

@@ -5,7 +5,7 @@ import { showError } from "../../services/toast";
 import { messages } from "../../state/assistants/chats";
 import { changeAssistant, consents, nameOf, useAssistant } from "../../state/assistants/settings";
 import { confirmDelete } from "../../state/confirm";
-import { useLocalValue, useRecords } from "../../state/records";
+import { useLocalValue, useRecordsWhere } from "../../state/records";
 import { t } from "../../strings/assistants";
 import { t as tConsent } from "../../strings/assistantsConsent";
 import { Field } from "../forms/Field";
@@ -81,7 +81,7 @@ function NameField({ assistant }: { assistant: Assistant }): ReactNode {
 
 function Privacy({ assistant }: { assistant: Assistant }): ReactNode {
   const { id, askEveryTime } = assistant;
-  const chat = useRecords(messages, id).records;
+  const chat = useRecordsWhere(messages, "domain", id).records;
   const consent = useLocalValue(consents[id]).value;
   const allowed = consent
     ? t("allowed", {

@@ -1,8 +1,9 @@
+import { ledgerOf, ofKind, searchTransactions } from "@nhip/shared/money/ledger";
 import { totalsOf } from "@nhip/shared/money/totals";
-import { listEntries } from "@nhip/sync/lists/money";
 import type { ReactNode } from "react";
-import { useListing } from "../../hooks/useListing";
+import { useSearch } from "../../hooks/useSearch";
 import { transactions } from "../../state/money/transactions";
+import { useRecords } from "../../state/records";
 import { t } from "../../strings/money";
 import { Skeleton } from "../kit/Skeleton";
 import { RecordList } from "../records/RecordList";
@@ -12,7 +13,9 @@ import { TransactionCard } from "./TransactionCard";
 
 /** The matches from every month, under their own totals. The newest show first, and the totals last. */
 export function FoundList({ kind, query, empty }: LedgerProps & { query: string }): ReactNode {
-  const source = useListing(listEntries, transactions, { query, option: kind });
+  const loaded = useRecords(transactions);
+  const entries = ledgerOf(ofKind(loaded.records, kind));
+  const source = useSearch(loaded, entries, searchTransactions, query);
   const found = source.rows;
   const totals = source.isWhole ? (
     <TotalsCard title={t("found", { count: found.length })} totals={totalsOf(found)} />

@@ -1,8 +1,8 @@
+import { type LedgerRow, underMonths } from "@nhip/shared/money/ledger";
 import type { TransactionKind } from "@nhip/shared/money/records";
-import { type LedgerRow, listMonths } from "@nhip/sync/lists/money";
 import type { ReactNode } from "react";
-import { useListing } from "../../hooks/useListing";
 import { transactions } from "../../state/money/transactions";
+import { useRecords } from "../../state/records";
 import { formatDay } from "../../ui/format";
 import type { EmptyStateProps } from "../kit/EmptyState";
 import { RecordList } from "../records/RecordList";
@@ -15,15 +15,14 @@ export interface LedgerProps {
 }
 
 export function MonthList({ kind, empty }: LedgerProps): ReactNode {
-  const ledger = useListing(listMonths, transactions, { option: kind });
+  const ledger = useRecords(transactions);
   return (
     <RecordList
       source={ledger}
-      items={ledger.rows}
+      items={underMonths(ledger.records, kind)}
       kindOf={(row) => ("totals" in row ? "month" : "entry")}
       recycles
       renderRow={renderRow}
-      onEndReached={ledger.showMore}
       empty={empty}
     />
   );

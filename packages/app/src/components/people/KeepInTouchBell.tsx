@@ -9,7 +9,7 @@ export function KeepInTouchBell(): ReactNode {
     <IconButton
       icon="notifications-outline"
       label={entry("keepInTouch")}
-      badge={useDuePeople().rows.length}
+      badge={useDuePeople().records.length}
       onPress={() => router.push("/people?page=reminders")}
     />
   );

@@ -12,7 +12,7 @@ export interface Loading {
 }
 
 interface Props<Item> extends Omit<ListProps<Item>, "keyOf" | "empty" | "isBusy" | "ref"> {
-  /** What `useRecords` or `useListing` returned. */
+  /** What `useRecords` or `useSearch` returned. */
   source: Loading & { query?: string };
   /** True when a search or a filter may be why the list is empty. */
   filtered?: boolean;

@@ -32,14 +32,13 @@ export function AssigneeFilter({
 }): ReactNode {
   const projectId = useValue(workFilter$.projectId);
   const chosenId = useValue(workFilter$.assigneeId);
-  const mine = useRecords(companyRecords("tasks"), "mine").records;
-  const others = useRecords(companyRecords("tasks"), "others").records;
+  const tasks = useRecords(companyRecords("tasks")).records;
   const members = useRecords(memberRecords).records;
   const { memberName } = useNames();
   const [picking, setPicking] = useState(false);
 
   const scope = { companyId: company.id, projectId, timeZone: company.timeZone };
-  const loads = workloads([...mine, ...others], scope, useNow());
+  const loads = workloads(tasks, scope, useNow());
   const own = members.filter(({ companyId, inherited }) => companyId === company.id && !inherited);
   // People who have left stay listed for as long as they hold open work.
   const people = [...new Set([...loads.keys(), ...own.map(({ userId }) => userId)])]

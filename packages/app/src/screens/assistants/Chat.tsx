@@ -22,7 +22,7 @@ import { nameOf, useAssistant } from "../../state/assistants/settings";
 import { useAsking } from "../../state/assistants/useAsking";
 import { useDraft } from "../../state/assistants/useDraft";
 import { useLocale } from "../../state/preferences";
-import { useRecords } from "../../state/records";
+import { useRecordsWhere } from "../../state/records";
 import { UnreachableError, useCompany } from "../../state/session";
 import { t } from "../../strings/assistants";
 
@@ -40,7 +40,7 @@ function openSettings(domain: Domain): void {
 
 function DomainChat({ domain, draft: initial, lookup }: AssistantLink): ReactNode {
   const name = nameOf(useAssistant(domain));
-  const { records, status, retry } = useRecords(messages, domain);
+  const { records, status, retry } = useRecordsWhere(messages, "domain", domain);
   const chat = oldestFirst(records);
   const timeZone = useCompany()?.timeZone;
   const locale = useLocale();

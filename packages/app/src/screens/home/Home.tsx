@@ -11,10 +11,8 @@ import { KeepInTouchBell } from "../../components/people/KeepInTouchBell";
 import { Screen } from "../../components/shell/Screen";
 import { SyncBanner } from "../../components/sync/SyncBanner";
 import { TodayTasks } from "../../components/work/TodayTasks";
-import { usePreparedWork } from "../../state/work/useBoard";
 
 export function Home(): ReactNode {
-  usePreparedWork();
   return (
     <Screen
       leading="none"

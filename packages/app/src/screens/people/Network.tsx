@@ -1,4 +1,4 @@
-import { listPeople } from "@nhip/sync/lists/people";
+import { byCloseness, searchPeople } from "@nhip/shared/people/listing";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Card } from "../../components/kit/Card";
@@ -8,9 +8,10 @@ import { PersonCard } from "../../components/people/PersonCard";
 import { openPerson, PersonSummary } from "../../components/people/PersonSummary";
 import { RecordList } from "../../components/records/RecordList";
 import { ModuleScreen } from "../../components/shell/ModuleScreen";
-import { useListing } from "../../hooks/useListing";
 import { usePage } from "../../hooks/usePage";
+import { useSearch } from "../../hooks/useSearch";
 import { people, useDuePeople } from "../../state/people/records";
+import { useRecords } from "../../state/records";
 import { common } from "../../strings/common";
 import { moduleName } from "../../strings/modules";
 import { t } from "../../strings/people";
@@ -53,12 +54,12 @@ export function Network(): ReactNode {
 }
 
 function Everyone({ query }: { query: string }): ReactNode {
-  const source = useListing(listPeople, people, { query });
+  const loaded = useRecords(people);
+  const source = useSearch(loaded, byCloseness(loaded.records), searchPeople, query);
   return (
     <RecordList
       source={source}
       items={source.rows}
-      onEndReached={source.showMore}
       filtered={query !== ""}
       recycles
       rowHeight={108}
@@ -79,11 +80,11 @@ function Everyone({ query }: { query: string }): ReactNode {
 }
 
 function Due({ query }: { query: string }): ReactNode {
-  const due = useDuePeople(query);
+  const due = useDuePeople();
   return (
     <RecordList
       source={due}
-      items={due.rows}
+      items={searchPeople(due.records, query)}
       filtered={query !== ""}
       rowHeight={170}
       renderRow={({ id }) => <PersonCard id={id} />}

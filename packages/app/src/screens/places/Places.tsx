@@ -11,7 +11,7 @@ import { ModuleScreen } from "../../components/shell/ModuleScreen";
 import { usePage } from "../../hooks/usePage";
 import { places } from "../../state/places/places";
 import { askWhereabouts, useFreshWhereabouts, useHere } from "../../state/places/whereabouts";
-import { useRecords } from "../../state/records";
+import { useRecordsWhere } from "../../state/records";
 import { moduleName } from "../../strings/modules";
 import { t } from "../../strings/places";
 
@@ -24,7 +24,7 @@ const ICONS = {
 export function Places(): ReactNode {
   const [category, setCategory] = usePage(PLACE_CATEGORIES);
   const [query, setQuery] = useState("");
-  const source = useRecords(places, category);
+  const source = useRecordsWhere(places, "category", category);
   const lacksLocation = typeof useFreshWhereabouts() === "string";
   const sorted = sortPlaces(source.records, useHere());
   const add = {

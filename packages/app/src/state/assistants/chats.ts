@@ -36,7 +36,9 @@ export async function sendMessage(asking: Asking, question: Question): Promise<b
   const reply = await asking.send(async () => {
     const gathered = await GATHER[domain](today);
     leftOut = gathered.leftOut;
-    const earlier = oldestFirst(await messages.load(domain)).slice(-HISTORY);
+    const earlier = oldestFirst(
+      (await messages.load()).filter((one) => one.domain === domain),
+    ).slice(-HISTORY);
     const turns = [...earlier, { role: "user" as const, text }];
     return {
       domain,
@@ -56,7 +58,7 @@ async function keep(
   leftOut: string | undefined,
 ): Promise<void> {
   // Later than the last message even if the clock was set back, since the time is also the order.
-  const last = oldestFirst(messages.all(domain)).at(-1);
+  const last = oldestFirst(messages.all()).at(-1);
   const time = Math.max(Date.now(), last ? Date.parse(last.createdAt) + 1 : 0);
   await messages.createMany([
     { domain, role: "user", text, createdAt: new Date(time).toISOString() },

@@ -35,7 +35,7 @@ async function concernsUser(notice: Notice, userId: string): Promise<boolean> {
   const task = await tasks.find(notice.taskId);
   if (!task || !isWorthTelling(notice, task, userId)) return false;
   if (isInvolved(task, userId)) return true;
-  return (await comments.load(task.id)).some(({ creatorId }) => creatorId === userId);
+  return (await comments.load()).some((one) => one.taskId === task.id && one.creatorId === userId);
 }
 
 async function stillHolds({ id, kind, taskId }: Notice, userId: string): Promise<boolean> {

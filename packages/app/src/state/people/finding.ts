@@ -1,7 +1,6 @@
 import type { ChatReply } from "@nhip/shared/assistants/chat";
 import { sentPerson } from "@nhip/shared/assistants/sentPerson";
-import { readRuns } from "@nhip/sync/lists/listing";
-import { listPeople } from "@nhip/sync/lists/people";
+import { byCloseness } from "@nhip/shared/people/listing";
 import { readAssistant } from "../assistants/settings";
 import type { Asking } from "../assistants/useAsking";
 import { today$ } from "../clock";
@@ -50,9 +49,6 @@ export async function search(
 
 /** The closest people's names, for the recogniser. */
 export async function nameHints(): Promise<string[]> {
-  let names: string[] = [];
-  await readRuns(listPeople(people, ""), { rows: HINTED_NAMES }, ({ rows }) => {
-    names = rows.map(({ name }) => name);
-  });
-  return names;
+  const closest = byCloseness(await people.load()).slice(0, HINTED_NAMES);
+  return closest.map(({ name }) => name);
 }

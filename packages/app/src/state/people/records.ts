@@ -1,9 +1,9 @@
 import { withContact } from "@nhip/shared/people/contactLog";
+import { duePeople } from "@nhip/shared/people/keepInTouch";
 import { type LogEntry, type Person, persons } from "@nhip/shared/people/records";
-import { listDue } from "@nhip/sync/lists/people";
-import { type Listing, useListing } from "../../hooks/useListing";
+import type { Loading } from "../../hooks/useRecords";
 import { useToday } from "../clock";
-import { personalRecords } from "../records";
+import { personalRecords, useRecords } from "../records";
 
 export const people = personalRecords(persons);
 
@@ -12,7 +12,8 @@ export async function logContact(person: Person, entry: LogEntry): Promise<void>
 }
 
 /** All who are due, the longest waiting first. */
-export function useDuePeople(query?: string): Listing<Person> {
+export function useDuePeople(): Loading & { records: Person[] } {
   const today = useToday();
-  return useListing(listDue, people, { query, option: today });
+  const { records, status, retry } = useRecords(people);
+  return { records: duePeople(records, today), status, retry };
 }

@@ -1,6 +1,5 @@
 import { addMonths, type Day, deviceDay, endOfMonth } from "@nhip/shared/days";
 import { dueDay } from "@nhip/shared/people/keepInTouch";
-import { loadDue } from "@nhip/sync/lists/people";
 import type { ReminderSource } from "../../services/reminders/reminder";
 import { entry } from "../../strings/peopleEntry";
 import { people } from "../people/records";
@@ -14,7 +13,7 @@ export const peopleReminders: ReminderSource = {
     const today = deviceDay(now);
     const until = endOfMonth(addMonths(today, 1));
     const namesByDay = new Map<Day, string[]>();
-    for (const person of await loadDue(people, until, today)) {
+    for (const person of await people.load()) {
       const day = dueDay(person);
       if (!day || day < today || day > until) continue;
       namesByDay.set(day, [...(namesByDay.get(day) ?? []), person.name]);

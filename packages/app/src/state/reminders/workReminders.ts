@@ -1,4 +1,5 @@
 import { type DueTime, dueTimes } from "@nhip/shared/inbox/dueTimes";
+import { isMine } from "@nhip/shared/work/groups";
 import { isEvent } from "@nhip/shared/work/rules";
 import { isPlainDay } from "@nhip/shared/work/when";
 import { obtain } from "@nhip/sync/maps";
@@ -35,9 +36,10 @@ function reminderOf(group: [DueTime, ...DueTime[]]): Reminder {
 /** My deadlines, meetings and trips. Those without a time share one reminder each morning. */
 export const workReminders: ReminderSource = {
   async collect(now) {
-    const mine = await tasks.load("mine");
-    const { companies } = currentMe();
-    const times = mine
+    const held = await tasks.load();
+    const { companies, user } = currentMe();
+    const times = held
+      .filter((task) => isMine(task, user.id) || task.participantIds.includes(user.id))
       .flatMap((task) => dueTimes(task, now, timeZoneOf(companies, task.companyId)))
       .sort((a, b) => a.at - b.at || (a.task.id < b.task.id ? -1 : 1));
     const groups = new Map<number | DueTime, DueTime[]>();

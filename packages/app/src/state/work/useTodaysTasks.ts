@@ -16,7 +16,7 @@ interface TodaysTasks {
 /** The user's own overdue and today's work, in all their companies. */
 export function useTodaysTasks(): TodaysTasks {
   const companies = useCompanies();
-  const { records, status, retry } = useRecords(companyRecords("tasks"), "mine");
+  const { records, status, retry } = useRecords(companyRecords("tasks"));
   const userId = useUser().id;
   const now = useNow();
   const { overdue, today } = todaysTasks(records, userId, now, companies);

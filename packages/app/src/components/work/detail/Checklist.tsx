@@ -3,7 +3,7 @@ import type { Task } from "@nhip/shared/records/task";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { confirmDelete } from "../../../state/confirm";
-import { companyRecords, useRecords } from "../../../state/records";
+import { companyRecords, useRecordsWhere } from "../../../state/records";
 import { t } from "../../../strings/workTask";
 import { AppText } from "../../kit/AppText";
 import { Icon } from "../../kit/Icon";
@@ -26,7 +26,7 @@ interface Props {
 }
 
 export function Checklist({ task, mayEdit, onHasDraft }: Props): ReactNode {
-  const { records, status, retry } = useRecords(items, task.id);
+  const { records, status, retry } = useRecordsWhere(items, "taskId", task.id);
   if (status === "failed") return <LoadFailure retry={retry} />;
   if (!mayEdit && records.length === 0) return null;
   const sorted = [...records].sort((a, b) => a.position - b.position || (a.id < b.id ? -1 : 1));

@@ -3,7 +3,7 @@ import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
 import type { ReactNode } from "react";
 import { confirm } from "../../../state/confirm";
-import { companyRecords, useRecords } from "../../../state/records";
+import { companyRecords, useRecordsWhere } from "../../../state/records";
 import { useViewer } from "../../../state/session";
 import { useNames } from "../../../state/work/names";
 import { useCompanyDay } from "../../../state/work/time";
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function Comments({ task, onHasDraft }: Props): ReactNode {
-  const { records, status, retry } = useRecords(comments, task.id);
+  const { records, status, retry } = useRecordsWhere(comments, "taskId", task.id);
   const sorted = [...records].sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
   return (
     <Column>

@@ -12,8 +12,7 @@ import { IconButton } from "../../kit/IconButton";
 
 export interface GroupHead {
   id: TaskGroup;
-  /** Undefined until they have been loaded. */
-  tasks: readonly Task[] | undefined;
+  tasks: readonly Task[];
   open: boolean;
   today: Day;
   onToggle: () => void;
@@ -28,7 +27,7 @@ function dayIn(group: TaskGroup, today: Day): Day | undefined {
 export function TaskGroupHeader({ id, tasks, open, today, onToggle }: GroupHead): ReactNode {
   const selecting = useValue(workFilter$.selecting);
   const group = t(id);
-  const selectAll = open && tasks && (
+  const selectAll = open && (
     <IconButton
       icon="checkmark-done"
       tone="accent"
@@ -48,7 +47,7 @@ export function TaskGroupHeader({ id, tasks, open, today, onToggle }: GroupHead)
     <GroupHeader
       title={group}
       tone={id === "overdue" ? "danger" : undefined}
-      count={tasks?.length}
+      count={tasks.length}
       open={open}
       onToggle={onToggle}
       trailing={selecting ? selectAll : add}

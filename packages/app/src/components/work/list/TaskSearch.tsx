@@ -1,12 +1,12 @@
 import type { CalendarKind, Task } from "@nhip/shared/records/task";
-import { SCREENFUL } from "@nhip/sync/lists/listing";
-import { listTasks } from "@nhip/sync/lists/tasks";
+import { TASK_GROUPS } from "@nhip/shared/work/placement";
+import { searchTasks } from "@nhip/shared/work/search";
 import { type ReactNode, useState } from "react";
 import { useDebounce } from "use-debounce";
-import { useListing } from "../../../hooks/useListing";
-import { companyRecords } from "../../../state/records";
+import { SCREENFUL } from "../../../hooks/searchInParts";
+import { useSearch } from "../../../hooks/useSearch";
 import { useScope } from "../../../state/work/scope";
-import { useSetting } from "../../../state/work/useBoard";
+import { useBoard, useSetting } from "../../../state/work/useBoard";
 import { useOlderTasks } from "../../../state/work/useOlderTasks";
 import { common } from "../../../strings/common";
 import { t } from "../../../strings/workPages";
@@ -28,7 +28,9 @@ const OLDER_HEAD = { id: "older" };
 export function TaskSearch({ companyId, query, kinds }: Props): ReactNode {
   const scope = useScope(companyId, kinds);
   const setting = useSetting(scope);
-  const source = useListing(listTasks, companyRecords("tasks"), { query, option: setting });
+  const { board, ...loaded } = useBoard(setting);
+  const mostUrgentFirst = TASK_GROUPS.flatMap((group) => board.groups[group]);
+  const source = useSearch(loaded, mostUrgentFirst, searchTasks, query);
   const { rows: found, isWhole } = source;
 
   const [reached, setReached] = useState({ query: "", wanted: 0 });

@@ -8,7 +8,7 @@ import { useBoard, useSetting } from "../../../state/work/useBoard";
 import type { Loading } from "../../records/RecordList";
 import type { GroupHead } from "./TaskGroupHeader";
 
-/** With more open tasks than this, Done starts folded and its tasks stay on disk. */
+/** With more open tasks than this, Done starts folded. */
 const SHORT_LIST = 20;
 
 type Row = GroupHead | Task;
@@ -19,8 +19,8 @@ interface TaskGroups {
   counts: Board["counts"] | undefined;
 }
 
-function sizeOf({ groups }: Board): number {
-  return TASK_GROUPS.reduce((sum, group) => sum + groups[group].length, 0);
+function openCount({ groups }: Board): number {
+  return TASK_GROUPS.reduce((sum, id) => sum + (id === "done" ? 0 : groups[id].length), 0);
 }
 
 export function useTaskGroups(companyId: string, view: TaskView | undefined): TaskGroups {
@@ -28,23 +28,18 @@ export function useTaskGroups(companyId: string, view: TaskView | undefined): Ta
   const setting = useSetting(scope);
   const { userId, moment } = setting;
   const [toggled, setToggled] = useState<Partial<Record<TaskGroup, boolean>>>({});
-  const open = useBoard(setting, false).board;
-  const isShort = open !== undefined && sizeOf(open) <= SHORT_LIST;
-  const withClosed = isShort || toggled.done !== undefined;
-  const source = useBoard(setting, withClosed);
-  const board = source.board ?? open;
-  if (!board) return { source, rows: [], counts: undefined };
+  const { board, ...source } = useBoard(setting);
+  if (source.status !== "ready") return { source, rows: [], counts: undefined };
+  const isShort = openCount(board) <= SHORT_LIST;
 
   const sections = TASK_GROUPS.map((id): Row[] => {
     const all = board.groups[id];
     const tasks = view ? all.filter((task) => isInView(task, view, userId, moment)) : all;
-    const isUnread = id === "done" && (!withClosed || source.status === "loading");
-    const mayHaveMore = isUnread && !isShort && view !== "overdue";
-    if (tasks.length === 0 && !mayHaveMore) return [];
+    if (tasks.length === 0) return [];
     const isOpen = toggled[id] ?? (id !== "done" || isShort);
     const head: GroupHead = {
       id,
-      tasks: isUnread ? undefined : tasks,
+      tasks,
       open: isOpen,
       today: moment.today,
       onToggle: () => setToggled((before) => ({ ...before, [id]: !isOpen })),
