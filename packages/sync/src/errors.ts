@@ -15,6 +15,10 @@ const MESSAGES = {
     vi: "Dữ liệu trên máy được lưu bằng phiên bản Nhịp mới hơn. Hãy cập nhật ứng dụng để mở.",
   },
   gone: { en: "This item no longer exists.", vi: "Mục này không còn nữa." },
+  fileGone: {
+    en: "The file is no longer on this device. Attach it again.",
+    vi: "Tệp không còn trên máy. Hãy đính kèm lại.",
+  },
   otherServer: {
     en: "This account was used on this device with another server address. Open “Back up my personal data” with the password that you last used here, then sign in again.",
     vi: "Tài khoản này từng dùng trên máy với một địa chỉ máy chủ khác. Hãy mở “Sao lưu dữ liệu cá nhân” bằng mật khẩu dùng lần cuối trên máy này, rồi đăng nhập lại.",

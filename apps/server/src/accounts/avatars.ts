@@ -11,16 +11,21 @@ import { randomSecret } from "./secrets";
 const DATA_URI = /^data:image\/(?:png|jpeg|webp);base64,(.+)$/s;
 const STORED_SIDE = 512;
 
+const isWebp = (bytes: Buffer): boolean => bytes.toString("latin1", 8, 12) === "WEBP";
+
 /** Decodes the upload and encodes it anew, so that only its pixels are kept. Gives base64. */
 export async function cleanAvatar(dataUri: string): Promise<string> {
   const bytes = Buffer.from(DATA_URI.exec(dataUri)?.[1] ?? "", "base64");
   if (bytes.length > LIMITS.avatarBytes) throw tooLarge(LIMITS.avatarBytes, "image");
   const side = LIMITS.avatarSide;
   try {
-    return await new Bun.Image(bytes, { maxPixels: side * side })
-      .resize(STORED_SIDE, STORED_SIDE, { fit: "inside", withoutEnlargement: true })
-      .jpeg()
-      .toBase64();
+    const image = new Bun.Image(bytes, { maxPixels: side * side }).resize(
+      STORED_SIDE,
+      STORED_SIDE,
+      { fit: "inside", withoutEnlargement: true },
+    );
+    // Phones send a picture that may have clear parts as a WebP. In a JPEG they would turn black.
+    return await (isWebp(bytes) ? image.webp() : image.jpeg()).toBase64();
   } catch {
     throw invalid("image", {
       en: `Choose a PNG, JPEG or WebP picture of at most ${side} × ${side} pixels`,
@@ -49,14 +54,15 @@ export const avatarRoute = publicRoute({
   method: "GET",
   path: "/avatars/:code",
   summary: "An avatar. Its address cannot be guessed, and changes with the picture",
-  mediaType: "image/jpeg",
+  mediaType: "image/*",
   async handle({ db, params }) {
     const avatar = await findAvatar(db, { id: params.code! });
     if (!avatar) throw notFound();
-    return new Response(Buffer.from(avatar.jpeg, "base64"), {
+    const bytes = Buffer.from(avatar.jpeg, "base64");
+    return new Response(bytes, {
       headers: {
         ...SAFE_HEADERS,
-        "Content-Type": "image/jpeg",
+        "Content-Type": isWebp(bytes) ? "image/webp" : "image/jpeg",
         "Cache-Control": "private, max-age=31536000, immutable",
       },
     });

@@ -121,6 +121,11 @@ test("an avatar is a real image, stored as its pixels alone", async () => {
   expect(served.headers.get("content-type")).toBe("image/jpeg");
   expect(Buffer.from(served.body).includes("<script>")).toBe(false);
 
+  const clear = (await upload(await new Bun.Image(png).webp().bytes())).body.user;
+  const kept = await anonymous.send("GET", clear.avatarUrl.slice(4));
+  expect(kept.headers.get("content-type")).toBe("image/webp");
+  expect(Buffer.from(kept.body).includes("ALPH")).toBe(true);
+
   expect(await outcome(upload("<svg onload=alert(1)>"))).toBe("400 invalid image");
   expect(await outcome(upload(png.subarray(0, 40)))).toBe("400 invalid image");
   expect(await outcome(upload(await new Bun.Image(png).resize(2100, 2100).png().bytes()))).toBe(

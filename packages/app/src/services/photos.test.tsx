@@ -1,15 +1,28 @@
 import { ImageManipulator } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { Image } from "react-native";
 import { pickPhotos, pickSquarePhoto } from "./photos";
+import { showError } from "./toast";
 
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
-function choose(width, height) {
-  const image = { width, height, release() {}, saveAsync: async () => ({ base64: "AAAA" }) };
+jest.mock("expo-file-system", () => ({
+  File: class {
+    bytes = async () => new Uint8Array(3);
+  },
+}));
+jest.mock("./toast", () => ({ ...jest.requireActual("./toast"), showError: jest.fn() }));
+
+function choose(width, height, assets = [{ uri: "file:///picked.heic" }]) {
+  jest.spyOn(Image, "getSize").mockImplementation(async (uri) => {
+    if (uri.includes("broken")) throw new Error("Not a picture");
+    return uri.includes("vast") ? { width: 20_000, height: 20_000 } : { width, height };
+  });
+  const image = { width, height, release() {}, saveAsync: async () => ({ uri: "file:///saved" }) };
   const context = {
     crop: jest.fn(() => context),
     resize: jest.fn(() => context),
@@ -17,7 +30,7 @@ function choose(width, height) {
     release() {},
   };
   ImageManipulator.manipulate.mockReturnValue(context);
-  launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: "file:///picked.heic" }] });
+  launchImageLibraryAsync.mockResolvedValue({ assets });
   return context;
 }
 
@@ -43,4 +56,23 @@ test.each([
 test("cancelling gives no photo", async () => {
   launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await pickSquarePhoto()).toBeUndefined();
+});
+
+test("a picture that may have clear parts is not made a JPEG", async () => {
+  choose(640, 480, [{ uri: "file:///logo.png", mimeType: "image/png" }]);
+  expect(await pickPhotos(6)).toEqual(["data:image/webp;base64,AAAA"]);
+});
+
+test("a vast or unreadable file is named and never decoded, and the rest are kept", async () => {
+  choose(
+    640,
+    480,
+    ["vast.png", "good.jpg", "broken.jpg"].map((name) => ({ uri: `file:///${name}` })),
+  );
+  ImageManipulator.manipulate.mockClear();
+  expect(await pickPhotos(6)).toHaveLength(1);
+  expect(ImageManipulator.manipulate.mock.calls).toEqual([["file:///good.jpg"]]);
+  expect(showError).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^vast.png: .*20000 × 20000.*\nbroken.jpg: /),
+  );
 });

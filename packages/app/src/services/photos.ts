@@ -1,57 +1,56 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { type ImagePickerOptions, launchImageLibraryAsync } from "expo-image-picker";
+import { fromByteArray } from "base64-js";
 import { t } from "../strings/photos";
+import { type Picked, PictureTooLarge, type Redrawn, type Reduction } from "./pictures/frame";
+import { fromGallery } from "./pictures/gallery";
+import { bytesAt, redraw } from "./pictures/redraw";
+import { messageOf, showError } from "./toast";
 
-const SQUARE_SIDE = 256;
-const LONGEST_SIDE = 1200;
-
-/** A small JPEG as a data URI. A phone lets the user frame it; a browser takes the centre. */
+/** A small picture as a data URI. A phone lets the user frame it; a browser takes the centre. */
 export async function pickSquarePhoto(): Promise<string | undefined> {
-  const [photo] = await pick({ allowsEditing: true, aspect: [1, 1] }, SQUARE_SIDE);
+  const [photo] = await pickDataUris(1, { longestSide: 256, quality: 0.65, isSquare: true });
   return photo;
 }
 
-/** Downsized JPEGs as data URIs. */
-export function pickPhotos(selectionLimit: number): Promise<string[]> {
-  return pick({ allowsMultipleSelection: true, selectionLimit }, LONGEST_SIDE);
+/** Downsized pictures as data URIs. */
+export function pickPhotos(limit: number): Promise<string[]> {
+  return pickDataUris(limit, { longestSide: 1200, quality: 0.65 });
 }
 
-async function pick(options: ImagePickerOptions, longestSide: number): Promise<string[]> {
-  try {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: "images", ...options });
-    const photos: string[] = [];
-    // One at a time, since each is tens of megabytes once decoded. Browsers ignore the limit.
-    for (const { uri } of assets?.slice(0, options.selectionLimit) ?? []) {
-      photos.push(await redraw(uri, longestSide, options.allowsEditing));
-    }
-    return photos;
-  } catch (cause) {
-    throw new Error(t("unreadable"), { cause });
-  }
-}
-
-/** Only the pixels are written out, so EXIF tags such as the position stay behind. */
-async function redraw(uri: string, longestSide: number, square = false): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  // The picker's own width and height may be those from before the EXIF rotation.
-  const upright = await context.renderAsync();
-  const side = Math.min(upright.width, upright.height);
-  const { width, height } = square ? { width: side, height: side } : upright;
-  const scale = Math.min(1, longestSide / Math.max(width, height));
-  const image = await context
-    .crop({
-      originX: Math.floor((upright.width - width) / 2),
-      originY: Math.floor((upright.height - height) / 2),
-      width,
-      height,
-    })
-    .resize({ width: Math.round(width * scale) || 1, height: Math.round(height * scale) || 1 })
-    .renderAsync();
-  const { base64 } = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: 0.65,
-    base64: true,
+async function pickDataUris(limit: number, reduction: Reduction): Promise<string[]> {
+  return readEach(await fromGallery(limit, reduction.isSquare), limit, async (picked) => {
+    const { uri, type } = await reduced(picked, reduction);
+    return `data:${type};base64,${fromByteArray(await bytesAt(uri))}`;
   });
-  for (const held of [context, upright, image]) held.release();
-  return `data:image/jpeg;base64,${base64}`;
+}
+
+export function reduced(picked: Picked, reduction: Reduction): Promise<Redrawn> {
+  return redraw(picked, reduction).catch((cause: unknown) => {
+    throw cause instanceof PictureTooLarge ? cause : new Error(t("unreadable"), { cause });
+  });
+}
+
+/** Gives those that can be read, up to the limit, and tells the user which were left out and why. */
+export async function readEach<T>(
+  picked: readonly Picked[],
+  limit: number,
+  read: (file: Picked) => Promise<T>,
+): Promise<T[]> {
+  const results: T[] = [];
+  const problems: string[] = [];
+  // One at a time, since a photo is tens of megabytes once decoded.
+  for (const file of picked) {
+    if (results.length >= limit) {
+      problems.unshift(t("tooMany", { count: limit }));
+      break;
+    }
+    await read(file).then(
+      (result) => results.push(result),
+      (error: unknown) => problems.push(`${file.name}: ${messageOf(error)}`),
+    );
+  }
+  if (problems.length > 0) {
+    const more = problems.length > 2 ? [t("moreLeftOut", { count: problems.length - 2 })] : [];
+    showError([...problems.slice(0, 2), ...more].join("\n"));
+  }
+  return results;
 }

@@ -1,8 +1,12 @@
+export const MB = 1024 * 1024;
+
 export const LIMITS = {
   bodyBytes: 1024 * 1024,
   aiBodyBytes: 8 * 1024 * 1024,
   avatarBytes: 512 * 1024,
   avatarSide: 2048,
+  fileBytes: 25 * MB,
+  fileQuotaMb: 10_240,
   nesting: 16,
   batchItems: 500,
   pageItems: 5000,

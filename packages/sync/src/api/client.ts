@@ -33,6 +33,16 @@ export interface CallOptions {
   quiet?: boolean;
 }
 
+export interface RawRequest {
+  url: string;
+  headers: Record<string, string>;
+}
+
+export interface RawReply {
+  status: number;
+  body: string;
+}
+
 /** Calls under `/api`. Each resolves to the reply's body, or rejects with one of `./errors`. */
 export class ApiClient {
   /** Once set, nothing more is sent. */
@@ -70,23 +80,45 @@ export class ApiClient {
     return this.call("DELETE", path, undefined, options);
   }
 
-  private async call<T>(
+  /** A call that `send` makes by other means than axios, as a file needs. */
+  async raw(
+    path: string,
+    params: object | undefined,
+    send: (request: RawRequest) => Promise<RawReply>,
+  ): Promise<void> {
+    const url = this.http.getUri({ url: path, params });
+    await this.exchange(false, undefined, async (locale) => {
+      const headers = { Authorization: `Bearer ${this.options.token}`, "Accept-Language": locale };
+      const { status, body } = await send({ url, headers });
+      return { status, data: jsonIn(body) };
+    });
+  }
+
+  private call<T>(
     method: string,
     url: string,
     data: object | undefined,
     { params, idempotencyKey, timeoutMs = TIMEOUT_MS, signal, quiet }: CallOptions = {},
   ): Promise<T> {
+    return this.exchange(!quiet, signal, (locale) => {
+      const headers = { "Accept-Language": locale, "Idempotency-Key": idempotencyKey };
+      return this.http.request({ method, url, data, params, headers, signal, timeout: timeoutMs });
+    });
+  }
+
+  private async exchange<T>(
+    isWatched: boolean,
+    signal: AbortSignal | undefined,
+    send: (locale: Locale) => Promise<Reply>,
+  ): Promise<T> {
     const locale = this.options.locale();
     if (this.isClosed) throw new UnreachableError(locale);
-    const headers = { "Accept-Language": locale, "Idempotency-Key": idempotencyKey };
-    const finish = quiet ? undefined : this.options.watch?.();
+    const finish = isWatched ? this.options.watch?.() : undefined;
     try {
-      const reply = await this.http
-        .request({ method, url, data, params, headers, signal, timeout: timeoutMs })
-        .catch((cause: Error) => {
-          // Not the axios error itself, which holds the token and the body.
-          throw new UnreachableError(locale, cause.message);
-        });
+      const reply = await send(locale).catch((cause: Error) => {
+        // Not the axios error itself, which holds the token and the body.
+        throw new UnreachableError(locale, cause.message);
+      });
       const body = bodyOf<T>(reply, locale);
       finish?.(true);
       return body;
@@ -99,8 +131,18 @@ export class ApiClient {
   }
 }
 
+type Reply = Pick<AxiosResponse, "status" | "data">;
+
+function jsonIn(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return text;
+  }
+}
+
 /** A page from a proxy or a Wi-Fi portal is no answer: it must not confirm or refuse an edit. */
-function bodyOf<T>({ status, data }: AxiosResponse, locale: Locale): T {
+function bodyOf<T>({ status, data }: Reply, locale: Locale): T {
   if (status === 204) return undefined as T;
   const isJson = typeof data === "object" && data !== null;
   if (isJson && status < 300) return data;

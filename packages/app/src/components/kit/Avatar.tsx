@@ -15,7 +15,7 @@ export function givenName(name: string): string {
 }
 
 export function Avatar({ name, uri, size = 40, colors }: Props): ReactNode {
-  if (uri) return <Image aria-hidden source={{ uri }} style={styles.circle(size, undefined)} />;
+  if (uri) return <Image aria-hidden source={{ uri }} style={styles.circle(size, "white")} />;
   return (
     <View aria-hidden style={styles.circle(size, colors?.ground)}>
       <Text allowFontScaling={false} style={styles.initial(size, colors?.ink)}>

@@ -33,6 +33,7 @@ const styles = StyleSheet.create((theme) => ({
     width: side ?? "100%",
     height: side ?? 420,
     borderRadius: theme.radius.control,
-    backgroundColor: theme.colors.sunken,
+    // Dark lettering on a clear ground must show in the dark theme too.
+    backgroundColor: "white",
   }),
 }));
