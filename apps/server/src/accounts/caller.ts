@@ -1,5 +1,5 @@
 import type { Company, Membership } from "@nhip/shared/api/accounts";
-import { isAdmin, type Viewer, viewerOf } from "@nhip/shared/records/viewer";
+import { isAdmin, isHead, type Viewer, viewerOf } from "@nhip/shared/records/viewer";
 import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
 import type { Session } from "../db/driver";
 import type { Revision } from "../db/revision";
@@ -31,11 +31,15 @@ const membershipsOf = statement((db, p: Placeholders<{ id: string }>) =>
   db
     .selectFrom("memberships")
     .innerJoin("companies", "companies.id", "companyId")
-    .select(["companyId", "role", "teamId"])
+    .select(["companyId", "role", "teamId", "scope"])
     .where("userId", "=", p.id)
     .where("role", "is not", null)
     .orderBy("n")
     .$castTo<Membership>(),
+);
+
+const teamMembers = statement((db, p: Placeholders<{ teamId: string | null }>) =>
+  db.selectFrom("memberships").select("userId").where("teamId", "=", p.teamId).orderBy("userId"),
 );
 
 export const allCompanies = statement((db) =>
@@ -43,9 +47,16 @@ export const allCompanies = statement((db) =>
 );
 
 export async function loadAccount(session: Session, id: string): Promise<Account> {
+  const memberships: Membership[] = [];
+  for (const { scope, ...post } of await membershipsOf(session, { id })) {
+    const team = isHead({ ...post, scope }) && (await teamMembers(session, post));
+    memberships.push(
+      team ? { ...post, scope, managedIds: team.map(({ userId }) => userId) } : post,
+    );
+  }
   return {
     user: (await findUser(session, { id }))!,
-    memberships: await membershipsOf(session, { id }),
+    memberships,
     companies: await allCompanies(session),
   };
 }

@@ -37,9 +37,13 @@ export async function issueCode(
   const code = randomSecret();
   const expiresAt = now + (userId ? LIMITS.resetLinkDays : LIMITS.invitationDays) * DAY_MS;
   await runOnce(tx, (db) =>
-    db
-      .insertInto("codes")
-      .values({ ...purpose, id: crypto.randomUUID(), codeHash: digest(code), expiresAt }),
+    db.insertInto("codes").values({
+      ...purpose,
+      scope: purpose.scope ?? "company",
+      id: crypto.randomUUID(),
+      codeHash: digest(code),
+      expiresAt,
+    }),
   );
   return {
     code,

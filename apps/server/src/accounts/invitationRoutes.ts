@@ -42,7 +42,17 @@ export const invitationRoutes = [
       const rows = await runOnce(db, (db) =>
         db
           .selectFrom("codes")
-          .select(["id", "companyId", "name", "email", "phone", "role", "teamId", "expiresAt"])
+          .select([
+            "id",
+            "companyId",
+            "name",
+            "email",
+            "phone",
+            "role",
+            "teamId",
+            "scope",
+            "expiresAt",
+          ])
           .where("companyId", "=", query.companyId)
           .where("expiresAt", ">", now)
           .orderBy("expiresAt"),

@@ -51,7 +51,7 @@ export const memberRoutes = [
   route({
     method: "PATCH",
     path: "/members/:id",
-    summary: "Change a member's role or team",
+    summary: "Change a member's role, team or scope",
     body: memberChanges,
     reply: member,
     handle: ({ write, params, body }) =>

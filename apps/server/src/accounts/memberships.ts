@@ -1,5 +1,5 @@
 import type { Member } from "@nhip/shared/api/accounts";
-import { viewerOf } from "@nhip/shared/records/viewer";
+import { isHead, type ManagerScope, viewerOf } from "@nhip/shared/records/viewer";
 import type { Session } from "../db/driver";
 import { findOnce, lookup, runOnce, type Placeholders } from "../db/statement";
 import type { MembershipRow } from "../db/tables";
@@ -31,19 +31,38 @@ export async function holdsRole(session: Session, key: MembershipKey): Promise<b
 export async function setMembership(
   tx: Transaction,
   key: MembershipKey,
-  { role, teamId }: Pick<MembershipRow, "role" | "teamId">,
+  {
+    role,
+    teamId,
+    scope = "company",
+  }: Pick<MembershipRow, "role" | "teamId"> & { scope?: ManagerScope },
 ): Promise<void> {
   const before = await findMembership(tx, key);
   if (before?.role === "admin" && role !== "admin") await requireAnotherAdmin(tx, key);
-  await saveMembership(tx, key, { role, teamId, hasLeft: role ? 0 : 1 });
+  await saveMembership(tx, key, { role, teamId, scope, hasLeft: role ? 0 : 1 });
   await publishMember(tx, key.userId);
-  if (before?.role === role) return;
+  const wasHead = before !== undefined && isHead(before);
+  if (before?.role !== role || wasHead !== isHead({ role, scope })) await reload(tx, key.userId);
+  if ((before?.teamId ?? null) === teamId) return;
+  if (wasHead) await reload(tx, key.userId);
+  for (const id of [before?.teamId, teamId]) if (id) await reloadHeads(tx, id);
+}
+
+/** Makes the user's phones pull afresh, since they may now see other records. */
+async function reload(tx: Transaction, userId: string): Promise<void> {
   await runOnce(tx, (db) =>
     db
       .updateTable("users")
       .set((eb) => ({ rightsVersion: eb("rightsVersion", "+", 1) }))
-      .where("id", "=", key.userId),
+      .where("id", "=", userId),
   );
+}
+
+async function reloadHeads(tx: Transaction, teamId: string): Promise<void> {
+  const members = await runOnce(tx, (db) =>
+    db.selectFrom("memberships").selectAll().where("teamId", "=", teamId),
+  );
+  for (const { userId } of members.filter(isHead)) await reload(tx, userId);
 }
 
 /** Brings what phones pull about a user, in each company, into line with the account. */
@@ -62,6 +81,7 @@ export async function publishMember(tx: Transaction, userId: string): Promise<vo
       avatarUrl: avatarUrl(account.user),
       role: own.role ?? role,
       teamId: own.teamId,
+      scope: own.scope,
       inherited: own.role === null,
     };
     const json = member && JSON.stringify(member);
@@ -83,6 +103,7 @@ export async function publishMember(tx: Transaction, userId: string): Promise<vo
 }
 
 export async function leaveTeam(tx: Transaction, teamId: string): Promise<void> {
+  await reloadHeads(tx, teamId);
   await runOnce(tx, (db) =>
     db.updateTable("codes").set({ teamId: null }).where("teamId", "=", teamId),
   );
@@ -104,7 +125,7 @@ async function saveMembership(
   const saved = await findOnce(tx, (db) =>
     db
       .insertInto("memberships")
-      .values({ id: crypto.randomUUID(), userId, companyId, ...values })
+      .values({ id: crypto.randomUUID(), userId, companyId, scope: "company", ...values })
       .onConflict((conflict) => conflict.columns(["userId", "companyId"]).doUpdateSet(values))
       .returningAll(),
   );

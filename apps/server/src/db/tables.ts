@@ -1,7 +1,7 @@
 import type { SyncType } from "@nhip/shared/api/sync";
 import type { Locale } from "@nhip/shared/locale";
 import type { CalendarKind, TaskStatus } from "@nhip/shared/records/task";
-import type { Role } from "@nhip/shared/records/viewer";
+import type { ManagerScope, Role } from "@nhip/shared/records/viewer";
 
 /** Instants are epoch milliseconds, days are epoch days, and flags are 0 or 1. */
 export interface Tables {
@@ -23,7 +23,7 @@ export interface Tables {
   memberships: MembershipRow;
   codes: CodeRow;
   records: RecordRow & TaskColumns;
-  /** Who, besides managers, reads a private record. `lostAt` is the change that ended it. */
+  /** Who, besides managers, reads a private record. `lostAt` is the change that ended it. See `records/readers.ts`. */
   readers: { userId: string; n: number; lostAt: number | null; isPast: 1 | null };
   /** The tasks that wait for the search index. */
   unindexed: { n: number };
@@ -65,6 +65,7 @@ export interface MembershipRow {
   /** Null for someone who has left, or whose role comes from the parent company. */
   role: Role | null;
   teamId: string | null;
+  scope: ManagerScope;
   hasLeft: number;
 }
 
@@ -82,6 +83,7 @@ export interface CodeRow {
   phone: string | null;
   role: Role | null;
   teamId: string | null;
+  scope: ManagerScope;
 }
 
 export interface RecordRow {

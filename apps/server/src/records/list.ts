@@ -1,17 +1,17 @@
 import { id } from "@nhip/shared/fields";
 import { resourceOf, type ResourceName } from "@nhip/shared/records/resources";
 import { isManager, viewerOf } from "@nhip/shared/records/viewer";
-import { type ExpressionBuilder, type Expression, type SqlBool } from "kysely";
+import { type ExpressionBuilder, type Expression, sql, type SqlBool } from "kysely";
 import type { z } from "zod";
 import { requireRole } from "../accounts/caller";
 import { recordsBy } from "../db/plans";
-import { type Placeholder, type Placeholders, statementFamily } from "../db/statement";
+import { type Placeholders, statementFamily } from "../db/statement";
 import type { Tables } from "../db/tables";
 import { pageQuery } from "../http/params";
 import { forbidden } from "../http/refusal";
 import type { Call } from "../http/route";
 import { reach } from "./access";
-import { isPrivate } from "./readers";
+import { readerKeys, isPrivate, type Reader, readerOf } from "./readers";
 import { joinJson, type StoredJson, storedJson } from "./storedJson";
 
 export type Conditions = ExpressionBuilder<Tables, "records">;
@@ -42,22 +42,21 @@ export function pageJson<R extends ListedRow>(
   return joinJson('{"items":[', items, `],"nextCursor":${next}}`);
 }
 
-/** The user is among the readers of the row's record. */
-export function isReadBy(eb: Conditions, userId: Placeholder<string>): Expression<SqlBool> {
+/** The row's record is listed under one of these readers. */
+export function isReadBy(eb: Conditions, keys: Expression<string>): Expression<SqlBool> {
   return eb.exists(
     eb
       .selectFrom("readers")
       .select("readers.n")
-      .where("userId", "=", userId)
+      .where(sql<SqlBool>`readers."userId" in ${keys}`)
       .whereRef("readers.n", "=", "records.accessN")
       .where("lostAt", "is", null),
   );
 }
 
-interface Params {
+interface Params extends Reader {
   type: ResourceName;
   companyId: string;
-  userId: string;
   parentN?: number;
   after: number;
   limit: number;
@@ -79,7 +78,7 @@ const select = statementFamily(
         .where("n", ">", p.after)
         .where("json", "is not", null)
         .$if(shape.ofParent, (query) => query.where("parentN", "=", p.parentN))
-        .$if(shape.ownOnly, (query) => query.where((eb) => isReadBy(eb, p.userId)))
+        .$if(shape.ownOnly, (query) => query.where((eb) => isReadBy(eb, readerKeys(p))))
         .orderBy("n")
         .limit(p.limit),
 );
@@ -100,7 +99,7 @@ export async function listRecords(
   const rows = await select({ ownOnly, ofParent: task !== undefined, groupWide })(db, {
     type,
     companyId,
-    userId: viewer.userId,
+    ...readerOf(viewer),
     parentN: task?.row.n,
     after: positionOf(query.cursor)?.[2] ?? 0,
     limit: limit + 1,

@@ -4,17 +4,20 @@ import { outcome } from "../testing/client";
 import { startWorld } from "../testing/world";
 
 const MANAGERS = ["manager", "admin", "parentManager", "parentAdmin"];
+const HEADS = ["head", "otherHead", "teamlessHead"];
+const LEADERS = [...HEADS, ...MANAGERS];
 const ADMINS = ["admin", "parentAdmin"];
-const MEMBERS = ["staff", "sales", "owner", ...MANAGERS];
-const GROUP = [...MEMBERS, "parentStaff", "siblingAdmin"];
-const OWNER = ["owner", ...MANAGERS];
-const SALES = ["sales", ...OWNER];
+const MEMBERS = ["staff", "sales", "owner", ...LEADERS];
+const GROUP = [...MEMBERS, "parentHead", "parentStaff", "siblingAdmin"];
+const DRIVER = ["owner", ...MANAGERS];
+const OWNER = ["head", ...DRIVER];
+const SALES = ["sales", "owner", ...LEADERS];
 
-// `owner` is in sales, and makes each record that sales may make.
+// `owner` is in sales and in `head`'s team, and makes each record that sales may make.
 // Who may: read, create, edit, delete; and a draft, whose first field is the one that is edited.
 const RIGHTS = {
-  projects: [MEMBERS, MANAGERS, MANAGERS, MANAGERS, () => ({ name: "P" })],
-  "task-types": [MEMBERS, MANAGERS, MANAGERS, MANAGERS, () => ({ name: "T" })],
+  projects: [MEMBERS, LEADERS, MANAGERS, MANAGERS, () => ({ name: "P" })],
+  "task-types": [MEMBERS, LEADERS, MANAGERS, MANAGERS, () => ({ name: "T" })],
   teams: [MEMBERS, ADMINS, ADMINS, ADMINS, () => ({ name: "T" })],
   tasks: [OWNER, MEMBERS, OWNER, OWNER, () => ({ title: "T" })],
   comments: [OWNER, OWNER, ["owner"], OWNER, ({ taskId }) => ({ text: "C", taskId })],
@@ -39,9 +42,9 @@ const RIGHTS = {
   vehicles: [MEMBERS, MANAGERS, MANAGERS, MANAGERS, () => ({ plate: "V", model: "M" })],
   "maintenance-items": [
     MEMBERS,
-    OWNER,
-    OWNER,
-    OWNER,
+    DRIVER,
+    DRIVER,
+    DRIVER,
     ({ vehicleId }) => ({ title: "M", dueDate: "2027-02-01", vehicleId }),
   ],
   "handbook-articles": [
@@ -57,7 +60,12 @@ const RIGHTS = {
 async function cast() {
   const world = await startWorld();
   const [companyId, sibling] = [await world.addCompany("Ours"), await world.addCompany("Sibling")];
+  const { head, teamId } = await world.addDepartment(companyId);
   const people = {
+    head,
+    otherHead: (await world.addDepartment(companyId)).head,
+    teamlessHead: await world.join("manager", companyId),
+    parentHead: (await world.addDepartment()).head,
     staff: await world.join("staff", companyId),
     sales: await world.join("sales", companyId),
     owner: await world.join("sales", companyId),
@@ -69,6 +77,8 @@ async function cast() {
     siblingAdmin: await world.join("admin", sibling),
     removed: await world.join("admin", companyId),
   };
+  await world.changeMember(people.owner, { teamId }, companyId);
+  await world.changeMember(people.teamlessHead, { scope: "team" }, companyId);
   await world.admin.delete(`/members/${await world.memberId(people.removed, companyId)}`);
   return { world, companyId, people };
 }
@@ -141,7 +151,7 @@ test("the report, guides and the group's articles have their own few writers and
       readArticle: await succeeds("GET", `/handbook-articles/${id}`),
     }).toEqual({
       role,
-      report: MANAGERS.includes(role),
+      report: LEADERS.includes(role),
       guide: role === "parentAdmin",
       invite: ADMINS.includes(role),
       addArticle: role === "parentAdmin",
@@ -153,13 +163,18 @@ test("the report, guides and the group's articles have their own few writers and
   expect(listed.map((each) => each.id)).toContain(id);
 });
 
-test("staff see a colleague's task by no route", async () => {
-  const { admin, companyId, join, addTask, addCompany } = await startWorld();
-  const [staff, colleague] = [await join("staff"), await join("staff")];
+test.each(["member", "head"])("a team's %s sees an outsider's task by no route", async (who) => {
+  const { admin, companyId, join, addTask, addCompany, addDepartment } = await startWorld();
+  const [department, colleague] = [await addDepartment(), await join("staff")];
+  const staff = department[who];
   const child = await addCompany("Child");
   await join("manager", child, staff.email);
   const { cursor } = await staff.get(`/sync?companyId=${companyId}`);
-  const task = await addTask(colleague, { title: "Secret", due: "2027-01-01" });
+  const task = await addTask(colleague, {
+    title: "Secret",
+    due: "2027-01-01",
+    participantIds: who === "head" ? [department.member.id] : [],
+  });
   await colleague.post("/comments", { companyId, taskId: task.id, text: "Secret" });
   await colleague.post("/checklist-items", { companyId, taskId: task.id, text: "Secret" });
   await admin.patch(`/tasks/${task.id}`, { description: "Secret" });
@@ -167,7 +182,14 @@ test("staff see a colleague's task by no route", async () => {
   await colleague.delete(`/tasks/${gone.id}`);
 
   const mine = `companyId=${companyId}`;
-  const lists = ["", "&q=secret", "&sort=due", "&overdue=true", `&assigneeId=${colleague.id}`];
+  const lists = [
+    "",
+    "&q=secret",
+    "&sort=due",
+    "&teamId=none",
+    "&overdue=true",
+    `&assigneeId=${colleague.id}`,
+  ];
   for (const path of [
     ...lists.flatMap((filter) => [
       `/tasks?${mine}${filter}`,
@@ -192,9 +214,8 @@ test("staff see a colleague's task by no route", async () => {
   }
   const claim = (id) => staff.send("POST", "/tasks", { id, companyId, title: "Mine" });
   expect(await claim(task.id)).toMatchObject({ status: 409, body: (await claim(gone.id)).body });
-  expect(await outcome(staff.send("GET", `/reports/progress?${mine}&companyId=${child}`))).toBe(
-    "403 forbidden",
-  );
+  const report = await staff.send("GET", `/reports/progress?${mine}&companyId=${child}`);
+  expect(report).toMatchObject(who === "head" ? { body: { byPerson: [] } } : { status: 403 });
 });
 
 test("an assignee edits, a participant comments, and only managers assign to others", async () => {

@@ -1,9 +1,9 @@
 import { type Counts, periodBefore, type Report, TREND_DAYS } from "@nhip/shared/api/report";
-import { REPORT_KINDS, type ReportQuery } from "@nhip/shared/api/taskQuery";
+import { NO_TEAM, REPORT_KINDS, type ReportQuery } from "@nhip/shared/api/taskQuery";
 import { addDays, type Day, daysBetween } from "@nhip/shared/days";
 import { percentDone } from "@nhip/shared/work/rules";
 import { dayNumber } from "../tasks/columns";
-import { type Dictionary, type FactTable, FLAGGED, SLOTS } from "./factTable";
+import { type FactTable, FLAGGED, SLOTS } from "./factTable";
 import { EARLIEST, LATEST, tally } from "./tally";
 
 type Slots = number[];
@@ -17,8 +17,8 @@ function addTo(sum: Slots, counts: ArrayLike<number>, offset = 0): void {
   for (let slot = 0; slot < SLOTS; slot++) sum[slot]! += counts[offset + slot]!;
 }
 
-function addRows(rows: Rows, { values }: Dictionary, counts: Int32Array): void {
-  values.forEach((key, index) => {
+function addRows(rows: Rows, keys: (string | null)[], counts: Int32Array): void {
+  keys.forEach((key, index) => {
     let sum = rows.get(key);
     if (!sum) rows.set(key, (sum = noSlots()));
     addTo(sum, counts, index * SLOTS);
@@ -78,10 +78,18 @@ function trendRangeOf({ from, to }: ReportQuery, today: Day): { from: Day; to: D
   return { from: [from ?? FIRST_DAY, addDays(end, 1 - TREND_DAYS)].sort()[1]!, to: end };
 }
 
-/** `tables` are in the order of `query.companyId`. Companies combine by adding their counts. */
+export interface CompanyFacts {
+  table: FactTable;
+  /** By user id. */
+  teams: Map<string, string>;
+  /** Whether the caller's report counts this person's tasks. */
+  isManaged(userId: string): boolean;
+}
+
+/** `sources` are in the order of `query.companyId`. Companies combine by adding their counts. */
 export function progressReport(
   query: ReportQuery,
-  tables: FactTable[],
+  sources: CompanyFacts[],
   now: number,
   today: Day,
 ): Report {
@@ -100,14 +108,22 @@ export function progressReport(
   };
 
   const [projects, people, types]: [Rows, Rows, Rows] = [new Map(), new Map(), new Map()];
+  const departments: Rows = new Map();
   const [total, previous] = [noSlots(), noSlots()];
   const trend = new Int32Array(TREND_DAYS);
   let overdueBefore = 0;
-  const byCompany = tables.map((table, index) => {
-    const tallies = tally(table, scope);
-    addRows(projects, table.projects, tallies.byProject);
-    addRows(people, table.people, tallies.byPerson);
-    addRows(types, table.types, tallies.byType);
+  const byCompany = sources.map(({ table, teams, isManaged }, index) => {
+    const teamIds = table.people.values.map((userId) => teams.get(userId!) ?? null);
+    const isCounted = Uint8Array.from(table.people.values, (userId, person) =>
+      Number(
+        isManaged(userId!) && (!query.teamId || query.teamId === (teamIds[person] ?? NO_TEAM)),
+      ),
+    );
+    const tallies = tally(table, scope, isCounted);
+    addRows(departments, teamIds, tallies.byPerson);
+    addRows(projects, table.projects.values, tallies.byProject);
+    addRows(people, table.people.values, tallies.byPerson);
+    addRows(types, table.types.values, tallies.byType);
     addTo(previous, tallies.previous);
     tallies.trend.forEach((done, offset) => (trend[offset]! += done));
     overdueBefore += tallies.overdueBefore;
@@ -121,6 +137,7 @@ export function progressReport(
     total: countsOf(total),
     byCompany,
     byProject: listRows<"projectId", string | null>(projects, "projectId"),
+    byTeam: listRows<"teamId", string | null>(departments, "teamId"),
     byPerson: listRows<"assigneeId", string>(people, "assigneeId"),
     byType: listRows<"type", string | null>(types, "type"),
     trend: listTrend(trend, scope.trendFrom),

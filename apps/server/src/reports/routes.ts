@@ -1,7 +1,8 @@
 import { report } from "@nhip/shared/api/report";
-import { isManager } from "@nhip/shared/records/viewer";
+import { isLeader, manages } from "@nhip/shared/records/viewer";
 import { dayIn } from "@nhip/shared/work/when";
 import { requireRole, timeZoneOf } from "../accounts/caller";
+import { teamsIn } from "../accounts/teams";
 import { invalid } from "../http/refusal";
 import { route } from "../http/route";
 import { reportQuery } from "../tasks/filters";
@@ -11,11 +12,11 @@ import { progressReport } from "./progress";
 export const reportRoute = route({
   method: "GET",
   path: "/reports/progress",
-  summary: "Count tasks by company, project, person and type",
+  summary: "Count tasks by company, project, team, person and type",
   query: reportQuery,
   reply: report,
   async handle({ db, services, caller, query, now }) {
-    for (const companyId of query.companyId) requireRole(caller, companyId, isManager);
+    const viewers = query.companyId.map((id) => requireRole(caller, id, isLeader));
     if (query.from && query.to && query.to < query.from) {
       throw invalid("to", {
         en: "The range cannot end before it starts",
@@ -23,10 +24,14 @@ export const reportRoute = route({
       });
     }
     const companies = query.companyId.map((id) => ({ id, timeZone: timeZoneOf(caller, id) }));
-    const tables = await Promise.all(
-      companies.map((company) => factsOf(db, services.facts, caller.revision, company)),
+    const sources = await Promise.all(
+      companies.map(async (company, index) => ({
+        teams: await teamsIn(db, company.id),
+        table: await factsOf(db, services.facts, caller.revision, company),
+        isManaged: (userId: string) => manages(viewers[index]!, userId),
+      })),
     );
     const todays = companies.map(({ timeZone }) => dayIn(now, timeZone));
-    return progressReport(query, tables, now, todays.sort().at(-1)!);
+    return progressReport(query, sources, now, todays.sort().at(-1)!);
   },
 });

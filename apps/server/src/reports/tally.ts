@@ -30,7 +30,8 @@ export interface Tallies {
   trend: Int32Array;
 }
 
-export function tally(table: FactTable, filter: TallyFilter): Tallies {
+/** `isCounted` has a flag for each of the table's people. */
+export function tally(table: FactTable, filter: TallyFilter, isCounted: Uint8Array): Tallies {
   const { projectId, from, to, previousFrom, trendFrom, trendTo, now } = filter;
   const kinds = filter.kinds.reduce((bits, kind) => bits | kindBit(kind), 0);
   const onlyType = filter.type ? table.types.find(filter.type) : ANY;
@@ -48,7 +49,7 @@ export function tally(table: FactTable, filter: TallyFilter): Tallies {
   for (let i = 0, size = table.size; i < size; i++) {
     if (onlyProject !== ANY && project[i] !== onlyProject) continue;
     if (onlyType !== ANY && type[i] !== onlyType) continue;
-    if (!(kind[i]! & kinds)) continue;
+    if (!(kind[i]! & kinds) || !isCounted[person[i]!]) continue;
     const doneOn = doneDay[i]!;
     if (doneOn >= trendFrom && doneOn <= trendTo) trend[doneOn - trendFrom]!++;
     const isOverdue = overdueFrom[i]! <= now ? 1 : 0;

@@ -4,12 +4,12 @@ import type { Session } from "../db/driver";
 import { FEED_PARTS, inFeed, type Plan, recordsBy, union } from "../db/plans";
 import { statement, type Statement, type Placeholders } from "../db/statement";
 import { GROUP_FEED, type RecordRow } from "../db/tables";
+import { type Reader, readerKeys } from "../records/readers";
 import { type StoredJson, storedJson } from "../records/storedJson";
 
 /** The changes numbered after `after`, up to and including `until`. */
-export interface Span {
+export interface Span extends Reader {
   feed: string;
-  userId: string;
   after: number;
   until: number;
   /** In a full pull, tasks closed before this are left out, with their comments and checklists. */
@@ -69,15 +69,31 @@ const ownChanges = changesBy(
   `case when readers."lostAt" is null then records.json end`,
 );
 
+/** A department head may reach a record in several ways, and loses it with the last of them. */
+const headChanges = [true, false].map((isReadable) =>
+  changesBy(
+    FEED_PARTS,
+    (p) => {
+      const isListed = (state: Expression<SqlBool>): Expression<SqlBool> => sql`exists (
+        select 1 from readers where readers."userId" in ${readerKeys(p)}
+          and readers.n = records."accessN" and ${state})`;
+      const reads = isListed(sql`readers."lostAt" is null`);
+      return isReadable
+        ? reads
+        : sql`${isListed(sql`records.n < readers."lostAt"`)} and not ${reads}`;
+    },
+    isReadable ? "records.json" : "null",
+  ),
+);
+
 /** These start from the user's own records, so that their cost does not grow with the company. */
 const ownCurrent = (["n", "records_children"] as const).map((index) =>
-  changesBy(
-    [{ before: "readers", index }],
-    (p) => sql`readers."userId" = ${p.userId} and readers."lostAt" is null
-      and readers."isPast" is null
-      and ${sql.ref(index === "n" ? "records.n" : "records.parentN")} = readers.n
-      and records."accessN" = readers.n and ${isCurrent(p)}`,
-  ),
+  changesBy([{ index }], (p) => {
+    const listed = sql.ref(index === "n" ? "records.n" : "records.parentN");
+    return sql`${listed} in (select n from readers where readers."userId" in ${readerKeys(p)}
+        and readers."lostAt" is null and readers."isPast" is null)
+      and records."accessN" = ${listed} and ${isCurrent(p)}`;
+  }),
 );
 
 /** The next changes that a user may see, in order. It gives more than a page if more follow. */
@@ -88,9 +104,10 @@ export async function readChanges(
 ): Promise<ChangeRow[]> {
   if (span.after >= span.until) return [];
   const shared = isFullPull ? publicCurrent : publicChanges;
+  const changed = span.teamId ? headChanges : [ownChanges];
   const sources = seesAll
     ? [isFullPull ? everythingCurrent : everyChange]
-    : [shared, ...(isFullPull ? ownCurrent : [ownChanges])];
+    : [shared, ...(isFullPull ? ownCurrent : changed)];
   const lists = await Promise.all([
     shared(session, { ...span, feed: GROUP_FEED }),
     ...sources.map((source) => source(session, span)),

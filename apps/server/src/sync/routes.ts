@@ -8,6 +8,7 @@ import { z } from "zod";
 import { type Caller, requireRole } from "../accounts/caller";
 import { companyQuery, limitUpTo } from "../http/params";
 import { route } from "../http/route";
+import { readerOf } from "../records/readers";
 import { joinJson } from "../records/storedJson";
 import { readChanges } from "./changes";
 
@@ -52,7 +53,7 @@ export const syncRoute = route({
       db,
       {
         feed: companyId,
-        userId: viewer.userId,
+        ...readerOf(viewer),
         after: holds ? Number(last) : 0,
         until,
         windowStart: windowStart(now),

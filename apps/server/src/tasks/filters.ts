@@ -1,11 +1,11 @@
 import { LIMITS } from "@nhip/shared/api/limits";
-import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
+import { NO_PROJECT, NO_TEAM } from "@nhip/shared/api/taskQuery";
 import { day, id, optionalText, text } from "@nhip/shared/fields";
 import { CALENDAR_KINDS, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
 import { isOpen } from "@nhip/shared/work/rules";
 import { type Expression, sql, type SqlBool } from "kysely";
 import { z } from "zod";
-import type { Placeholders } from "../db/statement";
+import type { Placeholder, Placeholders } from "../db/statement";
 import { flag, ids, listOf, pageQuery } from "../http/params";
 import type { Conditions } from "../records/list";
 import { dayNumber } from "./columns";
@@ -13,6 +13,7 @@ import { dayNumber } from "./columns";
 export const reportQuery = z.object({
   companyId: ids,
   projectId: z.union([id, z.literal(NO_PROJECT)]).optional(),
+  teamId: z.union([id, z.literal(NO_TEAM)]).optional(),
   from: day.optional(),
   to: day.optional(),
   kinds: listOf(CALENDAR_KINDS).optional(),
@@ -36,10 +37,21 @@ export const taskQuery = reportQuery.extend({
 
 export type ParsedTaskQuery = z.output<typeof taskQuery>;
 
+function isHeldBy(members: Expression<SqlBool>): Expression<SqlBool> {
+  return sql`(records."companyId", records."assigneeId") in
+    (select "companyId", "userId" from memberships where ${members})`;
+}
+
+export function isHeldInTeam(teamId: Placeholder<string>): Expression<SqlBool> {
+  return isHeldBy(sql`"teamId" = ${teamId}`);
+}
+
 /** Each filter is a condition with at most one parameter. */
 const FILTERS = {
   projectId: (eb, value) => eb("projectId", "=", value),
   noProject: (eb) => eb("projectId", "is", null),
+  teamId: (_eb, value) => isHeldInTeam(value),
+  noTeam: (eb) => eb.not(isHeldBy(sql`"teamId" is not null`)),
   assigneeId: (eb, value) => eb("assigneeId", "=", value),
   type: (eb, value) => eb("taskType", "=", value),
   noType: (eb) => eb("taskType", "is", null),
@@ -68,6 +80,8 @@ export function filtersOf(query: ParsedTaskQuery, now: number): [FilterShape, Fi
   const values: FilterValues = {};
   if (query.projectId === NO_PROJECT) values.noProject = 1;
   else if (query.projectId) values.projectId = query.projectId;
+  if (query.teamId === NO_TEAM) values.noTeam = 1;
+  else if (query.teamId) values.teamId = query.teamId;
   if (query.assigneeId) values.assigneeId = query.assigneeId;
   if (query.type) values.type = query.type;
   if (query.noType) values.noType = 1;

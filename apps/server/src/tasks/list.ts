@@ -1,12 +1,12 @@
 import { DAY_MS } from "@nhip/shared/days";
-import { isManager } from "@nhip/shared/records/viewer";
+import { isManager, type Viewer } from "@nhip/shared/records/viewer";
 import { requireRole } from "../accounts/caller";
 import type { Session } from "../db/driver";
 import type { Call } from "../http/route";
 import { pageJson, type Position, positionOf } from "../records/list";
 import { NEVER, UNDATED } from "./columns";
 import { filtersOf, type FilterValues, type ParsedTaskQuery } from "./filters";
-import { selectTasks, type Shape, type Spans, type TaskRow } from "./listSql";
+import { seesOthers, selectTasks, type Shape, type Spans, type TaskRow } from "./listSql";
 import { searchPasses } from "./search";
 import { indexQueued, isCommon } from "./searchIndex";
 
@@ -40,24 +40,35 @@ async function frequencyOf(
   return (await isCommon(session, pass)) ? "common" : "rare";
 }
 
+function sightOf(viewer: Viewer): Shape["sights"][number] {
+  if (isManager(viewer)) return "company";
+  return viewer.department?.teamId ? "team" : "own";
+}
+
 export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<Buffer> {
   const { db, caller, query, now } = call;
   const userId = caller.user.id;
-  const seesAll = query.companyId.map((companyId) => isManager(requireRole(caller, companyId)));
+  const viewers = query.companyId.map((companyId) => requireRole(caller, companyId));
+  const sights = viewers.map(sightOf);
   const [filters, values] = filtersOf(query, now);
-  const readerId = seesAll.includes(true) ? undefined : userId;
+  const readerId = seesOthers({ sights }) ? undefined : userId;
   const passes = query.q ? searchPasses(query.q, db.dialect, readerId) : [];
   const byDue = query.sort === "due";
   if (passes.length > 0 && caller.revision.unindexed !== null) await db.write(indexQueued);
 
   const start: Position = [0, -NEVER, byDue ? 0 : NEVER];
   const position = positionOf(query.cursor) ?? start;
-  const companies = Object.fromEntries(query.companyId.map((id, index) => [`company${index}`, id]));
+  const companies = Object.fromEntries(
+    viewers.flatMap(({ department }, index) => [
+      [`company${index}`, query.companyId[index]],
+      [`team${index}`, department?.teamId],
+    ]),
+  );
   let rows: (TaskRow & { pass?: number })[] = [];
   for (let pass = position[0]; pass < (passes.length || 1) && rows.length <= query.limit; pass++) {
     const after = pass === position[0] ? position : start;
     const words = await frequencyOf(db, passes[pass], byDue);
-    const found = await selectTasks({ ...filters, seesAll, words, byDue })(db, {
+    const found = await selectTasks({ ...filters, sights, words, byDue })(db, {
       ...values,
       ...companies,
       ...spansOf(values, byDue ? after : start),

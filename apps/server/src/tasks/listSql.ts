@@ -10,12 +10,12 @@ import {
 } from "../db/statement";
 import { type Conditions, isReadBy } from "../records/list";
 import { type StoredJson, storedJson } from "../records/storedJson";
-import { conditionsOf, type FilterShape, type FilterValues } from "./filters";
+import { conditionsOf, type FilterShape, type FilterValues, isHeldInTeam } from "./filters";
 import { matches } from "./search";
 
 export interface Shape extends FilterShape {
-  /** For each company asked for, whether the caller sees all of its tasks. */
-  seesAll: boolean[];
+  /** For each company asked for, whose tasks the caller sees besides their own. */
+  sights: ("company" | "team" | "own")[];
   /** Rare words are looked up first. Common ones are met while walking the list. */
   words?: "rare" | "common";
   byDue: boolean;
@@ -30,7 +30,7 @@ export type Params = FilterValues &
     pass: string;
     beforeN: number;
     limit: number;
-    [company: `company${number}`]: string;
+    [companyOrTeam: `${"company" | "team"}${number}`]: string;
   };
 
 export interface TaskRow {
@@ -51,7 +51,11 @@ const MAX_MERGED_COMPANIES = 20;
 const DUE_INDEXES = { projectId: "tasks_project", assigneeId: "tasks_assignee" } as const;
 
 function companiesOf({ shape, p }: Build): Placeholder<string>[] {
-  return shape.seesAll.map((_, index) => p[`company${index}`]!);
+  return shape.sights.map((_, index) => p[`company${index}`]!);
+}
+
+export function seesOthers({ sights }: Pick<Shape, "sights">): boolean {
+  return sights.some((sight) => sight !== "own");
 }
 
 function hasRange({ used }: FilterShape): boolean {
@@ -62,9 +66,14 @@ function hasRange({ used }: FilterShape): boolean {
 function isWanted(eb: Conditions, build: Build): Expression<SqlBool> {
   const { shape, p } = build;
   const companies = companiesOf(build);
-  const managed = companies.filter((_, index) => shape.seesAll[index]);
-  const isOwn = isReadBy(eb, p.userId);
-  const isVisible = managed.length > 0 ? eb.or([isOwn, eb("companyId", "in", managed)]) : isOwn;
+  const managed = companies.filter((_, index) => shape.sights[index] === "company");
+  const isVisible = eb.or([
+    ...(managed.length > 0 ? [eb("companyId", "in", managed)] : []),
+    ...shape.sights.flatMap((sight, index) =>
+      sight === "team" ? isHeldInTeam(p[`team${index}`]!) : [],
+    ),
+    isReadBy(eb, sql`(${p.userId})`),
+  ]);
   return eb.and([
     eb("type", "=", sql.lit("tasks")),
     eb("dueOrder", "is not", null),
@@ -120,7 +129,7 @@ function candidatesOf(build: Build): Expression<number> | undefined {
       eb.and(conditionsOf(eb, { used: [], kinds: shape.kinds }, p)),
     )}`;
   }
-  if (!shape.seesAll.includes(true)) {
+  if (!seesOthers(shape)) {
     if (!shape.byDue) return undefined;
     return sql`(select n from readers where "userId" = ${p.userId})`;
   }
@@ -177,7 +186,7 @@ export const selectTasks = statementFamily(
         )
         .orderBy(sql.ref("search.rowid"));
     }
-    if (shape.seesAll.includes(true)) return newestFirst(rowsBy({ index: "records_list" }));
+    if (seesOthers(shape)) return newestFirst(rowsBy({ index: "records_list" }));
     const own = sql<SqlBool>`readers."userId" = ${p.userId} and records.n = readers.n`;
     return newestFirst(rowsBy({ before: "readers", index: "n" }).where(own), "readers.n");
   },

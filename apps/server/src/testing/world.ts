@@ -29,6 +29,9 @@ export interface Group {
   companyId: string;
   /** Invites someone and accepts for them. The default is a new login, in the top company. */
   join(role: Role, companyId?: string, email?: string): Promise<Person>;
+  /** A new team with a head and one other member. */
+  addDepartment(companyId?: string): Promise<{ teamId: string; head: Person; member: Person }>;
+  changeMember(person: Person, changes: object, companyId?: string): Promise<Json>;
   addCompany(name: string): Promise<string>;
   memberId(person: Person, companyId?: string): Promise<string>;
   signIn(login: string, password?: string): Promise<Client>;
@@ -64,7 +67,7 @@ export async function setUpGroup(fetch: Fetch, origin?: string): Promise<Group> 
   const admin = await enter("/setup", SETUP);
   const top: string = (await admin.get("/me")).companies[0].id;
   let joined = 0;
-  return {
+  const group: Group = {
     anonymous,
     admin,
     companyId: top,
@@ -72,6 +75,16 @@ export async function setUpGroup(fetch: Fetch, origin?: string): Promise<Group> 
       const { code } = await admin.post("/invitations", { companyId, name: role, email, role });
       return enter("/auth/accept", { code, password: PASSWORD });
     },
+    async addDepartment(companyId = top) {
+      const { id: teamId } = await admin.post("/teams", { companyId, name: "A team" });
+      const head = await group.join("manager", companyId);
+      const member = await group.join("staff", companyId);
+      await group.changeMember(head, { teamId, scope: "team" }, companyId);
+      await group.changeMember(member, { teamId }, companyId);
+      return { teamId, head, member };
+    },
+    changeMember: async (person, changes, companyId) =>
+      admin.patch(`/members/${await group.memberId(person, companyId)}`, changes),
     addCompany: async (name) => (await admin.post("/companies", { name, parentGroupId: top })).id,
     async memberId(person, companyId = top) {
       const members = await admin.all(`/members?companyId=${companyId}`);
@@ -80,6 +93,7 @@ export async function setUpGroup(fetch: Fetch, origin?: string): Promise<Group> 
     signIn: (login, password = PASSWORD) => enter("/auth/sign-in", { login, password }),
     addTask: (who, fields) => who.post("/tasks", { companyId: top, title: "A task", ...fields }),
   };
+  return group;
 }
 
 /** A server with one company and its admin, and a clock that the test sets. */

@@ -3,10 +3,11 @@ import { email, id, instant, omissible, optionalEmail, optionalText, text } from
 import { LOCALES } from "../locale";
 import { normalizePhone } from "../phone";
 import { problem } from "../problems";
-import { ROLES } from "../records/viewer";
+import { MANAGER_SCOPES, ROLES } from "../records/viewer";
 import { LIMITS } from "./limits";
 
 const name = text(LIMITS.name);
+const scope = z.enum(MANAGER_SCOPES);
 const code = text(200);
 const typedPassword = z.string().normalize("NFC").min(1).max(LIMITS.passwordMax);
 export const newPassword = z
@@ -70,6 +71,7 @@ export const invitationBody = z
     phone: loginPhone.optional(),
     role: z.enum(ROLES),
     teamId: id.nullable().optional(),
+    scope: omissible(scope),
   })
   .refine(
     (body) => body.email || body.phone,
@@ -79,7 +81,9 @@ export const invitationBody = z
     ),
   );
 
-export const memberChanges = z.object({ role: z.enum(ROLES), teamId: id.nullable() }).partial();
+export const memberChanges = z
+  .object({ role: z.enum(ROLES), teamId: id.nullable(), scope })
+  .partial();
 
 export const tokenReply = z.object({ token: z.string() });
 export const linkReply = z.object({ code: z.string(), url: z.string(), expiresAt: instant });
@@ -101,7 +105,18 @@ export const company = z.object({
   timeZone: z.string(),
 });
 
-const membership = z.object({ companyId: id, role: z.enum(ROLES), teamId: id.nullable() });
+const membership = z.object({
+  companyId: id,
+  role: z.enum(ROLES),
+  teamId: id.nullable(),
+  scope: scope.default("company"),
+});
+
+/** Only a department head has the last two: `team`, and the user ids of that team. */
+const ownMembership = membership.extend({
+  scope: scope.optional(),
+  managedIds: z.array(id).optional(),
+});
 
 export const member = membership.extend({
   id,
@@ -115,7 +130,7 @@ export const member = membership.extend({
 export const me = z.object({
   user,
   /** Direct ones only; `viewerOf` adds what the parent company gives. */
-  memberships: z.array(membership),
+  memberships: z.array(ownMembership),
   /** The whole group, parent first. */
   companies: z.array(company),
   /** Names for old tasks and comments. */
@@ -150,7 +165,7 @@ export const health = z.object({
 
 export type User = z.output<typeof user>;
 export type Company = z.output<typeof company>;
-export type Membership = z.output<typeof membership>;
+export type Membership = z.output<typeof ownMembership>;
 export type Member = z.output<typeof member>;
 export type Me = z.output<typeof me>;
 export type Invitation = z.output<typeof invitation>;

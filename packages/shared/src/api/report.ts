@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { addDays, addMonths, type Day, daysBetween, endOfMonth, startOfMonth } from "../days";
 import { day, id, instant } from "../fields";
-import { NO_PROJECT, REPORT_KINDS, type ReportQuery, type TaskQuery } from "./taskQuery";
+import { NO_PROJECT, NO_TEAM, REPORT_KINDS, type ReportQuery, type TaskQuery } from "./taskQuery";
 
 export const TREND_DAYS = 366;
 
@@ -20,6 +20,7 @@ export const report = z.object({
   /** One row for each company asked for. The other lists leave out rows that count nothing. */
   byCompany: z.array(counts.extend({ companyId: id })),
   byProject: z.array(counts.extend({ projectId: id.nullable() })),
+  byTeam: z.array(counts.extend({ teamId: id.nullable() })),
   byPerson: z.array(counts.extend({ assigneeId: id })),
   byType: z.array(counts.extend({ type: z.string().nullable() })),
   /** Tasks by the day on which they were completed, over `trendRange`. Empty days are left out. */
@@ -74,6 +75,7 @@ export function countOf(row: Counts, measure: Measure): number {
 export interface RowKey {
   companyId?: string;
   projectId?: string | null;
+  teamId?: string | null;
   assigneeId?: string;
   type?: string | null;
 }
@@ -94,12 +96,13 @@ export function figureQuery(query: ReportQuery, figure: Figure): TaskQuery {
   if (figure.measure === "overdueBefore") {
     return { ...scope, overdue: true, to: from ? addDays(from, -1) : "0001-01-01" };
   }
-  const { companyId, projectId, assigneeId, type } = figure.row ?? {};
+  const { companyId, projectId, teamId, assigneeId, type } = figure.row ?? {};
   return {
     ...scope,
     ...(figure.period === "previous" && from && to ? periodBefore(from, to) : { from, to }),
     ...(companyId && { companyId: [companyId] }),
     ...(projectId !== undefined && { projectId: projectId ?? NO_PROJECT }),
+    ...(teamId !== undefined && { teamId: teamId ?? NO_TEAM }),
     ...(assigneeId && { assigneeId }),
     ...(type === null ? { noType: true } : type && { type }),
     ...MEASURES[figure.measure],

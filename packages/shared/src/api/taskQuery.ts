@@ -6,6 +6,8 @@ export interface ReportQuery {
   companyId: string[];
   /** `NO_PROJECT` selects the tasks that have none. */
   projectId?: string;
+  /** The assignee's present team. `NO_TEAM` selects the tasks of those who have none. */
+  teamId?: string;
   /** An inclusive range over `due`, else `start`, else `createdAt`. */
   from?: Day;
   to?: Day;
@@ -33,6 +35,7 @@ export interface TaskQuery extends ReportQuery {
 }
 
 export const NO_PROJECT = "none";
+export const NO_TEAM = "none";
 export const REPORT_KINDS: readonly CalendarKind[] = ["task", "work"];
 
 /** The query string of `GET /tasks` or `GET /reports/progress`, without its question mark. */

@@ -35,6 +35,8 @@ export interface Rights<T> {
    * listed users.
    */
   read: "group" | "members" | "parent" | ((record: T) => string[]);
+  /** Of a record with listed readers: the user whose department head manages it. */
+  holder?(record: T): string;
   write(viewer: Viewer, record: T, parent?: AnyRecord): boolean;
   /** These two default to `write`. */
   create?(viewer: Viewer, record: T, parent?: AnyRecord): boolean;

@@ -1,6 +1,6 @@
 import type { AnyRecord } from "./define";
 import { type RecordOf, resourceOf, type ResourceName } from "./resources";
-import { isManager, type Viewer } from "./viewer";
+import { isManager, manages, type Viewer } from "./viewer";
 
 export type Action = "read" | "create" | "edit" | "delete";
 
@@ -25,8 +25,10 @@ export function can<R extends ResourceName>(
     if (!parent || !can(viewer, "read", "tasks", parent as AnyRecord)) return false;
   }
   if (action === "read") {
-    if (typeof rights.read !== "function" || isManager(viewer)) return true;
-    return rights.read(subject).includes(viewer.userId);
+    if (typeof rights.read !== "function") return true;
+    return (
+      manages(viewer, rights.holder?.(subject)) || rights.read(subject).includes(viewer.userId)
+    );
   }
   const test = (action !== "edit" && rights[action]) || rights.write;
   return test(viewer, subject, parent as AnyRecord | undefined);

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../api/limits";
 import { id, optionalEmail, optionalText, text } from "../fields";
 import { type AnyRecord, defineResource, type Edit } from "./define";
-import { isManager, type Viewer } from "./viewer";
+import { isLeader, manages, type Viewer } from "./viewer";
 
 export const NEED_STATUSES = ["open", "won", "lost"] as const;
 export const NEED_OWNER_TYPES = ["company", "contact"] as const;
@@ -11,8 +11,12 @@ export const LISTING_SIDES = ["sell", "buy"] as const;
 const name = text(LIMITS.name);
 export const optionalPhone = optionalText(60);
 
+function sells(viewer: Viewer): boolean {
+  return viewer.role === "sales" || isLeader(viewer);
+}
+
 function owns(viewer: Viewer, ownerId: string): boolean {
-  return isManager(viewer) || (viewer.role === "sales" && ownerId === viewer.userId);
+  return manages(viewer, ownerId) || (sells(viewer) && ownerId === viewer.userId);
 }
 
 /** The parent's owner, else the one the record already had, else its creator. */
@@ -38,6 +42,7 @@ export const prospectCompanies = defineResource({
   references: { ownerId: "members" },
   rights: {
     read: (company) => [company.ownerId],
+    holder: (company) => company.ownerId,
     write: (viewer, company) => owns(viewer, company.ownerId),
   },
 });
@@ -58,6 +63,7 @@ export const prospectContacts = defineResource({
   orphan: "unlink",
   rights: {
     read: (contact) => [contact.salesOwnerId],
+    holder: (contact) => contact.salesOwnerId,
     write: (viewer, contact) => owns(viewer, contact.salesOwnerId),
   },
 });
@@ -80,6 +86,7 @@ export const needs = defineResource({
   orphan: "delete",
   rights: {
     read: (need) => [need.salesOwnerId],
+    holder: (need) => need.salesOwnerId,
     write: (viewer, need) => owns(viewer, need.salesOwnerId),
   },
 });
@@ -99,5 +106,5 @@ export const listings = defineResource({
 
 export const salesScripts = defineResource({
   fields: { title: name, stage: text(100), body: text(LIMITS.markdown) },
-  rights: { read: "members", write: (viewer) => isManager(viewer) || viewer.role === "sales" },
+  rights: { read: "members", write: sells },
 });

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../api/limits";
 import { id, instant, optionalText, text } from "../fields";
 import { boundedInstant, endOf, startOf, when } from "../work/when";
-import { defineResource, type TypesOf } from "./define";
+import { type AnyRecord, defineResource, type TypesOf } from "./define";
 import {
   type Repeat,
   repeat,
@@ -12,7 +12,7 @@ import {
   withoutSkipped,
   withSkips,
 } from "./repeat";
-import { isManager, type Viewer } from "./viewer";
+import { manages, type Viewer } from "./viewer";
 
 export const TASK_STATUSES = ["todo", "doing", "done", "cancelled"] as const;
 export const CALENDAR_KINDS = ["task", "work", "meeting", "trip"] as const;
@@ -38,10 +38,18 @@ function settledRepeat({ repeat, skips }: SeriesChanges, stored?: Repeat | null)
   return skips ? withSkips(series, skips) : series;
 }
 
-export function mayEditTask(viewer: Viewer, task: Record<string, unknown> | undefined): boolean {
-  return (
-    isManager(viewer) || task?.assigneeId === viewer.userId || task?.creatorId === viewer.userId
-  );
+type AnyTask = { assigneeId?: unknown; creatorId?: unknown } | AnyRecord | undefined;
+
+export function managesTask(viewer: Viewer, task: AnyTask): boolean {
+  return manages(viewer, task?.assigneeId);
+}
+
+export function mayAssignTo(viewer: Viewer, userId: string): boolean {
+  return userId === viewer.userId || manages(viewer, userId);
+}
+
+export function mayEditTask(viewer: Viewer, task: AnyTask): boolean {
+  return managesTask(viewer, task) || [task?.assigneeId, task?.creatorId].includes(viewer.userId);
 }
 
 export const tasks = defineResource({
@@ -110,11 +118,12 @@ export const tasks = defineResource({
       : undefined,
   rights: {
     read: (task) => [task.assigneeId, task.creatorId, ...task.participantIds],
+    holder: (task) => task.assigneeId,
     write: mayEditTask,
-    create: (viewer, task) => isManager(viewer) || task.assigneeId === viewer.userId,
-    delete: (viewer, task) => isManager(viewer) || task.creatorId === viewer.userId,
+    create: (viewer, task) => mayAssignTo(viewer, task.assigneeId),
+    delete: (viewer, task) => managesTask(viewer, task) || task.creatorId === viewer.userId,
     change: (viewer, after, before) =>
-      isManager(viewer) || [before.assigneeId, viewer.userId].includes(after.assigneeId),
+      after.assigneeId === before.assigneeId || mayAssignTo(viewer, after.assigneeId),
   },
 });
 

@@ -2,18 +2,23 @@ import { z } from "zod";
 import { LIMITS } from "../api/limits";
 import { id, text } from "../fields";
 import { defineResource } from "./define";
-import { mayEditTask } from "./task";
-import { isManager } from "./viewer";
+import { managesTask, mayEditTask } from "./task";
+import { isLeader, isManager, type Viewer } from "./viewer";
+
+/** A department head adds to the company's lists, and changes only what they added. */
+function keepsList(viewer: Viewer, { creatorId }: { creatorId: string }): boolean {
+  return isManager(viewer) || (isLeader(viewer) && creatorId === viewer.userId);
+}
 
 export const projects = defineResource({
   fields: { name: text(LIMITS.name), archived: z.boolean() },
   defaults: () => ({ archived: false }),
-  rights: { read: "members", write: isManager },
+  rights: { read: "members", write: keepsList },
 });
 
 export const taskTypes = defineResource({
   fields: { name: text(100) },
-  rights: { read: "members", write: isManager },
+  rights: { read: "members", write: keepsList },
 });
 
 export const comments = defineResource({
@@ -25,7 +30,8 @@ export const comments = defineResource({
   rights: {
     read: "parent",
     write: (viewer, comment) => comment.creatorId === viewer.userId,
-    delete: (viewer, comment) => isManager(viewer) || comment.creatorId === viewer.userId,
+    delete: (viewer, comment, task) =>
+      managesTask(viewer, task) || comment.creatorId === viewer.userId,
   },
 });
 
