@@ -5,12 +5,13 @@ import { chooseFile } from "./personal";
 
 export const SECRET = "mật khẩu của tôi";
 
-export async function backUp(page) {
+export async function backUp(page, reply = "It is saved") {
   await field(page, "Backup password").fill(SECRET);
   await field(page, "Type it again").fill(SECRET);
   const download = page.waitForEvent("download");
   await button(page, "Create backup").click();
   const file = await download;
+  await answer(page, reply);
   const buffer = await readFile(await file.path());
   return { name: file.suggestedFilename(), mimeType: "application/json", buffer };
 }

@@ -8,9 +8,13 @@ import { startServer } from "./server";
 /** Each test gets a server of its own: empty, or the demo with `test.use({ demo: true })`. */
 export const test = base.extend({
   demo: [false, { option: true }],
-  server: async ({ demo }, provide) => {
+  serverEnv: [{}, { option: true }],
+  server: async ({ demo, serverEnv }, provide) => {
     const dataDir = await mkdtemp(join(tmpdir(), "nhip-e2e-"));
-    const server = await startServer(demo ? ["demo"] : [], { NHIP_DATA_DIR: dataDir });
+    const server = await startServer(demo ? ["demo"] : [], {
+      NHIP_DATA_DIR: dataDir,
+      ...serverEnv,
+    });
     await provide({ ...server, dataDir });
     await server.stop();
     await rm(dataDir, { recursive: true });

@@ -15,7 +15,13 @@ const { warnings } = await generateSW({
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   inlineWorkboxRuntime: true,
+  importScripts: ["/worker.js"],
+  // Otherwise a new build waits until every tab is closed. public/worker.js fills this cache.
+  skipWaiting: true,
   clientsClaim: true,
+  runtimeCaching: [
+    { urlPattern: /\/_expo\//, handler: "CacheFirst", options: { cacheName: "previous-build" } },
+  ],
   sourcemap: false,
 });
 if (warnings.length > 0) throw new Error(warnings.join("\n"));

@@ -7,7 +7,7 @@ const STAMP = join(MOBILE, ".expo", "web-build-sources");
 const SOURCES = [
   "bun.lock",
   "patches/*",
-  "scripts/lib/webBuild.ts",
+  "scripts/lib/{webBuild.ts,serviceWorker.mjs}",
   "packages/*/src/**",
   "apps/mobile/*.{ts,js}",
   "apps/mobile/{app,assets,public}/**",

@@ -8,6 +8,7 @@
     />
     <title>Nhịp</title>
     <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <script src="/theme.js"></script>
     <style>
       html {
@@ -28,6 +29,10 @@
       body {
         margin: 0;
         overflow: hidden;
+        /* Clear of the notch and home bar: on the web, Unistyles reports no insets. */
+        box-sizing: border-box;
+        padding: env(safe-area-inset-top) env(safe-area-inset-right) env(safe-area-inset-bottom)
+          env(safe-area-inset-left);
       }
       #root {
         display: flex;

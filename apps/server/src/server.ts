@@ -21,6 +21,7 @@ import { reportRoute } from "./reports/routes";
 import { createServices, type ServerOptions, type Services } from "./services";
 import { syncRoute } from "./sync/routes";
 import { taskRoutes } from "./tasks/routes";
+import { deviceRoutes } from "./web/deviceRoutes";
 import { serveWebApp } from "./web/webApp";
 
 export interface Server {
@@ -39,6 +40,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     ...authRoutes,
     ...acceptRoutes,
     ...profileRoutes,
+    ...deviceRoutes,
     avatarRoute,
     ...companyRoutes,
     ...invitationRoutes,

@@ -1,4 +1,5 @@
 import { LIMITS } from "@nhip/shared/api/limits";
+import type { PhoneApps } from "@nhip/shared/api/phoneApps";
 import { type Logger, pino } from "pino";
 import type { SignIn } from "./accounts/authenticate";
 import type { ModelSettings } from "./ai/model/settings";
@@ -16,6 +17,8 @@ export interface ServerOptions {
   setupCode?: string;
   /** The address that links carry. The default is the one that each request came to. */
   publicUrl?: string;
+  /** Where an invitation sends a phone that lacks the app. */
+  appUrls?: PhoneApps;
   /** Requests a minute per user. */
   rateLimit?: number;
   /** The folder of the web build. */

@@ -1,18 +1,21 @@
 import { existsSync, statSync } from "node:fs";
 import { homedir } from "node:os";
 import { join, resolve } from "node:path";
+import type { PhoneApps } from "@nhip/shared/api/phoneApps";
 import { z } from "zod";
 import { modelEnvironment, type ModelSettings, modelSettings } from "./ai/model/settings";
 import { isPostgresUrl } from "./db/database";
 import { wholeSetting } from "./wholeSetting";
 
+const webAddress = z.url({ protocol: /^https?$/, error: "must start with https:// or http://" });
+
 const environment = z.object({
   PORT: wholeSetting(0, 65_535).default(4680),
   HOST: z.string().default("127.0.0.1"),
   NHIP_DATA_DIR: z.string().optional(),
-  NHIP_PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: "must start with https:// or http://" })
-    .optional(),
+  NHIP_PUBLIC_URL: webAddress.optional(),
+  NHIP_ANDROID_APP_URL: webAddress.optional(),
+  NHIP_IOS_APP_URL: webAddress.optional(),
   DATABASE_URL: z.string().refine(isPostgresUrl, "must start with postgres://").optional(),
   NHIP_SETUP_CODE: z.string().trim().optional(),
   NHIP_RATE_LIMIT: wholeSetting(0).optional(),
@@ -25,6 +28,7 @@ export interface Settings {
   dataDir: string;
   database: string;
   publicUrl?: string;
+  appUrls: PhoneApps;
   setupCode?: string;
   rateLimit?: number;
   model?: ModelSettings;
@@ -53,6 +57,7 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     dataDir,
     database: data.DATABASE_URL ?? join(dataDir, "nhip.sqlite"),
     publicUrl: data.NHIP_PUBLIC_URL?.replace(/\/+$/, ""),
+    appUrls: { android: data.NHIP_ANDROID_APP_URL, ios: data.NHIP_IOS_APP_URL },
     setupCode: data.NHIP_SETUP_CODE,
     rateLimit: data.NHIP_RATE_LIMIT === 0 ? Infinity : data.NHIP_RATE_LIMIT,
     model: modelSettings(data),

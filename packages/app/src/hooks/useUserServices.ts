@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { preloadScreens } from "../services/preloadScreens";
 import { notifier } from "../services/reminders/notifier";
 import { showError } from "../services/toast";
+import { watchPersonalData } from "../state/backup/safety";
 import { MODULES } from "../state/modules";
 import { startReminders } from "../state/reminders/scheduler";
 import { REMINDER_SOURCES } from "../state/reminders/sources";
@@ -15,7 +16,9 @@ const remind = (): (() => void) => startReminders(REMINDER_SOURCES);
 export function useUserServices(userId: string | undefined): void {
   useEffect(() => {
     if (!userId) return;
+    // The demo's records are nobody's to lose.
     if (currentMe().demo) fillDemo().catch(showError);
+    else whileSignedIn(watchPersonalData);
     preloadScreens(MODULES.map(({ href }) => href)).catch(console.warn);
     whileSignedIn(remind);
     return notifier.onOpen((href) => router.push(href as Href));

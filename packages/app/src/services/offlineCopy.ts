@@ -1,2 +1,2 @@
-/** A phone app carries its own code, so there is nothing to keep. */
-export function keepOfflineCopy(): void {}
+/** A phone app carries its own code, and its store updates it. */
+export function keepOfflineCopy(_onUpdate: (apply: () => void) => void): void {}

@@ -3,6 +3,7 @@ import { Session } from "@nhip/sync/session/session";
 import { newId } from "../services/ids";
 import { hashPassword } from "../services/passwordHash";
 import { secureStore } from "../services/secureStore";
+import { ownServer } from "../services/serverAddress";
 import { storage } from "../services/storage";
 import { tabs } from "../services/tabs";
 import { showToast } from "../services/toast";
@@ -19,5 +20,7 @@ export const session = new Session({
   secrets: secureStore,
   hashPassword,
   watch: calls.watch,
+  // Android blocks plain HTTP without saying why, and iOS allows it on a local network.
+  httpsOnly: !__DEV__ && !ownServer,
   prepare: (account) => account.values.find(CHOSEN_COMPANY),
 });

@@ -5,6 +5,7 @@ import type {
   setupBody,
   signInBody,
 } from "@nhip/shared/api/accounts";
+import type { PhoneApps } from "@nhip/shared/api/phoneApps";
 import type { CodeLink } from "@nhip/sync/api/address";
 import type { z } from "zod";
 import { session } from "./deviceSession";
@@ -23,6 +24,10 @@ export function accept(server: string, body: z.output<typeof acceptBody>): Promi
 
 export function describeCode({ server, code }: CodeLink): Promise<CodeInfo> {
   return session.client(server).post("/auth/code", { code });
+}
+
+export function phoneAppsOf(server: string): Promise<PhoneApps> {
+  return session.client(server).get("/phone-apps", { quiet: true });
 }
 
 export function serverHealth(server: string): Promise<Health> {

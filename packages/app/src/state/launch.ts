@@ -1,6 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { observable } from "@legendapp/state";
-import { keepOfflineCopy } from "../services/offlineCopy";
+import { browserStorage } from "../services/browserStorage";
 import { notifier } from "../services/reminders/notifier";
 import { showError } from "../services/toast";
 import { followAppearance } from "../ui/appearance";
@@ -9,12 +9,15 @@ import { startInbox } from "./inbox/inbox";
 import { loadPreferences } from "./preferences";
 import { guardLastReport } from "./report/lastReport";
 import { session$, startSession } from "./session";
+import { watchForUpdates } from "./update";
 
 export const themed$ = observable(false);
 
 /** Everything that happens once, before the first screen. */
 export async function launch(): Promise<void> {
   startClock();
+  watchForUpdates();
+  browserStorage?.watchForInstallOffer();
   void Ionicons.loadFont().catch(console.warn);
   await loadPreferences().catch(showError);
   followAppearance();
@@ -23,7 +26,6 @@ export async function launch(): Promise<void> {
   startInbox();
   guardLastReport();
   await startSession();
-  keepOfflineCopy();
   // The app may have been closed before a sign-out had removed that user's reminders.
   // Storage that failed to open is no sign-out.
   if (session$.status.peek() === "signedOut" && !session$.failure.peek()) await notifier.clear();

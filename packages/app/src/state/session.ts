@@ -4,6 +4,7 @@ import { type Viewer, viewerOf, workCompanies } from "@nhip/shared/records/viewe
 import type { ApiClient } from "@nhip/sync/api/client";
 import type { Profile } from "@nhip/sync/company/profileStore";
 import type { Pulled } from "@nhip/sync/company/pull";
+import { browserStorage } from "../services/browserStorage";
 import { ownServer } from "../services/serverAddress";
 import { showError } from "../services/toast";
 import { calls, CHOSEN_COMPANY, session } from "./deviceSession";
@@ -102,8 +103,10 @@ export function changePassword(current: string, password: string): Promise<void>
 }
 
 /** Also erases the user's personal data from this device, so offer a backup first. */
-export function deleteAccount(): Promise<void> {
-  return session.deleteAccount();
+export async function deleteAccount(): Promise<void> {
+  const { userId } = session.signedIn();
+  await session.deleteAccount();
+  browserStorage?.forgetMark(userId);
 }
 
 export function useOnline(): boolean {

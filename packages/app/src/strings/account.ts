@@ -12,6 +12,8 @@ export const t = defineStrings("account", {
     haveLink: "I have an invitation link",
     rescue: "Back up my personal data",
     expired: "You were signed out. Sign in again: your data and unsent changes are kept.",
+    erased:
+      "This browser erased Nhịp’s data. Sign in, then restore your personal data from a backup.",
     needsSetup: "This server is new. Set up your company first.",
     setupTitle: "Set up your company",
     setupHint: "You will be its first admin, and can then invite everyone else.",
@@ -39,6 +41,10 @@ export const t = defineStrings("account", {
     savePassword: "Save password",
     onServer: "Server: {{address}}",
     openInApp: "Open in the phone app",
+    getApp: "Get the app",
+    getAppHint: "After installing it, open this link again.",
+    askForApp: "No app yet? Ask your admin where to get it.",
+    stayInBrowser: "Or continue in the browser",
   },
   vi: {
     tagline: "Việc công ty và việc nhà, gọn trong một nơi.",
@@ -52,6 +58,8 @@ export const t = defineStrings("account", {
     rescue: "Sao lưu dữ liệu cá nhân",
     expired:
       "Phiên đăng nhập đã hết. Hãy đăng nhập lại, dữ liệu và thay đổi chưa gửi vẫn còn nguyên.",
+    erased:
+      "Trình duyệt đã xóa dữ liệu của Nhịp. Hãy đăng nhập, rồi khôi phục dữ liệu cá nhân từ bản sao lưu.",
     needsSetup: "Máy chủ này mới cài. Hãy thiết lập công ty trước.",
     setupTitle: "Thiết lập công ty",
     setupHint: "Bạn sẽ là quản trị viên đầu tiên và có thể mời mọi người tham gia.",
@@ -79,5 +87,9 @@ export const t = defineStrings("account", {
     savePassword: "Lưu mật khẩu",
     onServer: "Máy chủ: {{address}}",
     openInApp: "Mở bằng ứng dụng điện thoại",
+    getApp: "Tải ứng dụng",
+    getAppHint: "Cài xong, bạn hãy mở lại link này.",
+    askForApp: "Chưa có ứng dụng? Hãy hỏi quản trị viên nơi tải.",
+    stayInBrowser: "Hoặc tiếp tục trên trình duyệt",
   },
 });

@@ -1,7 +1,7 @@
 import type { ErrorBody } from "@nhip/shared/api/errors";
 import type { Bilingual, Locale } from "@nhip/shared/locale";
 import axios, { type AxiosAdapter, type AxiosInstance, type AxiosResponse } from "axios";
-import { ApiError, UnreachableError } from "./errors";
+import { ApiError, PlainHttpError, UnreachableError } from "./errors";
 
 const TIMEOUT_MS = 30_000;
 
@@ -17,6 +17,8 @@ export interface ClientOptions {
   /** The server's origin. The token goes there and nowhere else. */
   address: string;
   token?: string;
+  /** Sends nothing to an `http://` address. */
+  httpsOnly?: boolean;
   locale(): Locale;
   onUnauthorized?(): void;
   watch?: CallWatcher;
@@ -113,6 +115,8 @@ export class ApiClient {
   ): Promise<T> {
     const locale = this.options.locale();
     if (this.isClosed) throw new UnreachableError(locale);
+    if (this.options.httpsOnly && !this.options.address.startsWith("https:"))
+      throw new PlainHttpError(locale);
     const finish = isWatched ? this.options.watch?.() : undefined;
     try {
       const reply = await send(locale).catch((cause: Error) => {

@@ -26,9 +26,22 @@ const UNREACHABLE: Bilingual = {
   vi: "Không kết nối được máy chủ. Thao tác này cần có mạng.",
 };
 
+const PLAIN_HTTP: Bilingual = {
+  en: "An http:// address is not encrypted, so the app will not use it. Ask your admin for an https:// one.",
+  vi: "Địa chỉ http:// không được mã hóa nên ứng dụng không kết nối. Hãy xin quản trị viên địa chỉ https://.",
+};
+
 /** No answer from the server. The request may or may not have arrived. */
 export class UnreachableError extends Error {
   constructor(locale: Locale, cause?: unknown) {
     super(UNREACHABLE[locale], { cause });
+  }
+}
+
+/** Nothing was sent. Like any unreachable server, it refuses no edit. */
+export class PlainHttpError extends UnreachableError {
+  constructor(locale: Locale) {
+    super(locale);
+    this.message = PLAIN_HTTP[locale];
   }
 }

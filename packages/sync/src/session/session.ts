@@ -15,7 +15,7 @@ import { type Credential, Credentials } from "./credentials";
 import { type HashPassword, KnownUsers } from "./knownUsers";
 import type { SecretStore } from "./secretStore";
 
-export interface SessionOptions extends Pick<ClientOptions, "adapter" | "watch"> {
+export interface SessionOptions extends Pick<ClientOptions, "adapter" | "watch" | "httpsOnly"> {
   device: Device;
   secrets: SecretStore;
   hashPassword: HashPassword;
@@ -89,8 +89,9 @@ export class Session {
 
   /** For calls that need no token, or with the one that this address issued. */
   client(address: string, token?: string, onUnauthorized?: () => void): ApiClient {
-    const { device, adapter, watch } = this.options;
-    return new ApiClient({ address, token, onUnauthorized, locale: device.locale, adapter, watch });
+    const { device, adapter, watch, httpsOnly } = this.options;
+    const transport = { adapter, watch, httpsOnly };
+    return new ApiClient({ address, token, onUnauthorized, locale: device.locale, ...transport });
   }
 
   /** Signs in through any of the routes that answer with a token. */

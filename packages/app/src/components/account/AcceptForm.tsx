@@ -4,6 +4,7 @@ import { loginText } from "@nhip/shared/spellings";
 import { appLink, type CodeLink } from "@nhip/sync/api/address";
 import type { ReactNode } from "react";
 import { Linking } from "react-native";
+import { phoneBrowser } from "../../services/phoneBrowser";
 import { ownServer } from "../../services/serverAddress";
 import { accept } from "../../state/entrance";
 import { t } from "../../strings/account";
@@ -13,6 +14,7 @@ import { Banner } from "../kit/Banner";
 import { Button } from "../kit/Button";
 import { EntranceScreen } from "./EntranceScreen";
 import { leaveEntrance } from "./leaveEntrance";
+import { OpenInApp } from "./OpenInApp";
 import { SubmitButton } from "./SubmitButton";
 import { useSubmit } from "./useSubmit";
 
@@ -34,6 +36,7 @@ export function AcceptForm({ link, info }: { link: CodeLink; info: CodeInfo }): 
       {!ownServer && (
         <Banner tone="muted" icon="server-outline" text={t("onServer", { address: link.server })} />
       )}
+      {phoneBrowser && <OpenInApp link={link} system={phoneBrowser} />}
       <TextField
         form={form}
         name="password"
@@ -44,7 +47,7 @@ export function AcceptForm({ link, info }: { link: CodeLink; info: CodeInfo }): 
         onSubmitEditing={submission.submit}
       />
       <SubmitButton label={t(isReset ? "savePassword" : "join")} {...submission} />
-      {ownServer ? (
+      {ownServer && !phoneBrowser ? (
         <Button
           look="quiet"
           icon="phone-portrait-outline"

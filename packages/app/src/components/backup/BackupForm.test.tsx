@@ -44,7 +44,8 @@ test("a backup too large for its photos is made without them, and only if the us
   expect(files.share).not.toHaveBeenCalled();
 
   await createAndAnswer("Leave photos out");
-  await screen.findByText(/nhip-backup-/, {}, PATIENT);
+  fireEvent.press(await screen.findByLabelText("It is saved", {}, PATIENT));
+  await screen.findByText(/nhip-backup-.* was made/);
   const file = readBackupFile(files.share.mock.calls[0][0].content, "en");
   const contents = await decryptBackup(file, PASSWORD, { crypto: backupCrypto, locale: "en" });
   expect(contents.records).toEqual({

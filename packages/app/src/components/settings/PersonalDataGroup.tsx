@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { showToast } from "../../services/toast";
-import { lastBackup } from "../../state/backup/lastBackup";
+import { lastBackup } from "../../state/backup/safety";
 import { undoRestore, useCanUndoRestore } from "../../state/backup/undo";
 import { confirm } from "../../state/confirm";
 import { useLocalValue } from "../../state/records";

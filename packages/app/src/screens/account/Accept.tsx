@@ -1,4 +1,5 @@
 import { type CodeLink, readServerAddress } from "@nhip/sync/api/address";
+import { PlainHttpError } from "@nhip/sync/api/errors";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { AcceptForm } from "../../components/account/AcceptForm";
@@ -36,7 +37,7 @@ function OpenedLink(link: CodeLink): ReactNode {
       </Screen>
     );
 
-  const isFinal = error instanceof ApiError && error.isRefusal;
+  const isFinal = error instanceof PlainHttpError || (error instanceof ApiError && error.isRefusal);
   return (
     <EntranceScreen leading="none" title={t("linkFailed")} hint={error.message}>
       {!isFinal && <Button label={common("retry")} onPress={retry} />}

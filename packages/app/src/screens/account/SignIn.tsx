@@ -13,6 +13,7 @@ import { AppText } from "../../components/kit/AppText";
 import { Banner } from "../../components/kit/Banner";
 import { ListRow } from "../../components/kit/ListRow";
 import { RowGroup } from "../../components/kit/RowGroup";
+import { browserStorage } from "../../services/browserStorage";
 import { ownServer } from "../../services/serverAddress";
 import { hasKnownUsers, serverHealth, signIn } from "../../state/entrance";
 import { session$, startSession } from "../../state/session";
@@ -38,6 +39,9 @@ export function SignIn(): ReactNode {
       {failure ? (
         <Banner tone="danger" icon="alert-circle-outline" text={failure} onPress={startSession} />
       ) : null}
+      {canRescue === false && browserStorage?.hasMark() && (
+        <Banner tone="danger" icon="archive-outline" text={t("erased")} />
+      )}
       {hasExpired && <Banner text={t("expired")} />}
       {health?.needsSetup && (
         <Banner tone="accent" text={t("needsSetup")} onPress={() => router.push("/setup")} />

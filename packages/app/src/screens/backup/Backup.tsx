@@ -2,17 +2,15 @@ import type { ReactNode } from "react";
 import { BackupForm } from "../../components/backup/BackupForm";
 import { Page } from "../../components/kit/Page";
 import { Screen } from "../../components/shell/Screen";
-import { lastBackup } from "../../state/backup/lastBackup";
-import { useToday } from "../../state/clock";
+import { noteBackup } from "../../state/backup/safety";
 import { personalStore } from "../../state/records";
 import { t } from "../../strings/backup";
 
 export function Backup(): ReactNode {
-  const today = useToday();
   return (
     <Screen title={t("backUp")} guide="backup" compact>
       <Page>
-        <BackupForm store={personalStore} onMade={() => lastBackup.set(today)} />
+        <BackupForm store={personalStore} onMade={noteBackup} />
       </Page>
     </Screen>
   );

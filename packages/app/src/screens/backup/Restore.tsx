@@ -8,8 +8,10 @@ import { ListRow } from "../../components/kit/ListRow";
 import { Page } from "../../components/kit/Page";
 import { RowGroup } from "../../components/kit/RowGroup";
 import { Screen } from "../../components/shell/Screen";
+import { goBack } from "../../services/navigation";
 import { messageOf } from "../../services/toast";
 import { chooseBackup, type ChosenBackup, type OpenedBackup } from "../../state/backup/restore";
+import { acceptErasure, useRisk } from "../../state/backup/safety";
 import { useToday } from "../../state/clock";
 import { t } from "../../strings/backup";
 import { formatInstant } from "../../ui/format";
@@ -22,6 +24,7 @@ interface Steps {
 
 export function Restore(): ReactNode {
   const today = useToday();
+  const wasErased = useRisk() === "erased";
   const [{ chosen, opened, failure }, setSteps] = useState<Steps>({});
   const choose = (): Promise<void> =>
     chooseBackup().then(
@@ -63,6 +66,9 @@ export function Restore(): ReactNode {
             label={t(chosen ? "chooseOther" : "chooseFile")}
             onPress={choose}
           />
+        )}
+        {wasErased && !chosen && (
+          <Button look="quiet" label={t("noBackup")} onPress={() => acceptErasure().then(goBack)} />
         )}
       </Page>
     </Screen>

@@ -4,6 +4,8 @@ import { Countdowns } from "../../components/home/Countdowns";
 import { Greeting } from "../../components/home/Greeting";
 import { ModuleGrid } from "../../components/home/ModuleGrid";
 import { NoCompanyBanner } from "../../components/home/NoCompanyBanner";
+import { PersonalDataBanner } from "../../components/home/PersonalDataBanner";
+import { UpdateBanner } from "../../components/home/UpdateBanner";
 import { InboxButton } from "../../components/inbox/InboxButton";
 import { Page } from "../../components/kit/Page";
 import { FindSomeoneButton } from "../../components/people/FindSomeoneButton";
@@ -28,6 +30,8 @@ export function Home(): ReactNode {
         <Greeting />
         <SyncBanner />
         <NoCompanyBanner />
+        <PersonalDataBanner />
+        <UpdateBanner />
         <InviteCard />
         <Countdowns />
         <TodayTasks />

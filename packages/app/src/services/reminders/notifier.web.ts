@@ -14,10 +14,10 @@ function permission(): NotificationPermission {
 
 async function show({ id, title, body, href }: Omit<Reminder, "at">): Promise<void> {
   if (permission() !== "granted") return;
-  const options = { body, tag: id, icon: "/icon.svg" };
-  // Chrome on Android refuses the constructor, and shows notifications only from a service worker.
-  if (/Android/.test(navigator.userAgent))
-    return (await navigator.serviceWorker.ready).showNotification(title, options);
+  const options = { body, tag: id, icon: "/icon-192.png", data: { href } };
+  // Phones refuse the constructor. A tap on the worker's goes to public/worker.js.
+  const registration = await navigator.serviceWorker?.getRegistration();
+  if (registration?.active) return registration.showNotification(title, options);
   new Notification(title, options).addEventListener("click", () => {
     window.focus();
     openRoute?.(href);
@@ -29,10 +29,14 @@ function showDue(): void {
   const now = Date.now();
   const due = waiting.filter(({ at }) => at <= now);
   waiting = waiting.filter(({ at }) => at > now);
-  due.forEach((reminder) => void show(reminder));
+  due.forEach((reminder) => void show(reminder).catch(console.warn));
   setTimeout(showDue, MINUTE_MS - (now % MINUTE_MS));
 }
 showDue();
+
+navigator.serviceWorker?.addEventListener("message", ({ data }) => {
+  if (typeof data?.open === "string") openRoute?.(data.open);
+});
 
 export const notifier: Notifier = {
   asksUnprompted: false,
@@ -47,6 +51,9 @@ export const notifier: Notifier = {
   },
   async clear() {
     waiting = [];
+    const registration = await navigator.serviceWorker?.getRegistration();
+    // Safari has none outside an installed app.
+    for (const shown of (await registration?.getNotifications?.()) ?? []) shown.close();
   },
   onOpen(listener) {
     openRoute = listener;

@@ -12,7 +12,7 @@ import { currentLocale } from "../preferences";
 import type { Report } from "./progress";
 import { currentSettings } from "./undo";
 
-/** Encrypts the store and hands the file to the user. Resolves to its name. */
+/** Encrypts the store and hands the file to the user. Resolves to its name once they saved it. */
 export async function makeBackup(
   store: PersonalStore,
   password: string,
@@ -32,7 +32,18 @@ export async function makeBackup(
   });
   const name = `nhip-backup-${deviceDay(now)}.json`;
   await files.share({ name, mimeType: "application/json", content });
+  if (!(await wasSaved(name))) throw new Error(t("notSaved"));
   return name;
+}
+
+/** Neither the share sheet nor a download tells a cancel from a save. */
+function wasSaved(name: string): Promise<boolean> {
+  return confirm({
+    title: t("savedTitle"),
+    message: t("savedMessage", { name }),
+    confirmLabel: t("saved"),
+    cancelLabel: t("notYet"),
+  });
 }
 
 function mayLeavePhotosOut(): Promise<boolean> {

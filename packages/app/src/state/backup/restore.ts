@@ -13,6 +13,7 @@ import { files } from "../../services/files";
 import { currentLocale } from "../preferences";
 import { personalStore } from "../records";
 import type { Report } from "./progress";
+import { noteRestore } from "./safety";
 import { restoreSettings } from "./undo";
 
 export interface ChosenBackup {
@@ -64,4 +65,5 @@ export async function replaceWith(
 ): Promise<void> {
   await personalStore().replaceAll(BACKUP_KINDS, records, (done) => void report("restoring", done));
   await restoreSettings(settings);
+  await noteRestore();
 }

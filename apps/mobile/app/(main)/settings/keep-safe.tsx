@@ -1,0 +1,1 @@
+export { KeepSafe as default } from "@nhip/app/screens/backup/KeepSafe";
