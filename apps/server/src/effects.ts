@@ -1,7 +1,14 @@
+import { tellOfComment } from "./notices/activity";
 import type { EffectsByType } from "./records/effects";
 import { taskEffects } from "./tasks/effects";
 
 /** `records` serves every type alike. This is where a type adds what is particular to it. */
 export const EFFECTS: EffectsByType = {
   tasks: taskEffects,
+  comments: {
+    async edited(writing, entry, _edit, before) {
+      if (!before) await tellOfComment(writing, entry);
+    },
+  },
+  notices: { columns: ({ createdAt }) => ({ closedAt: Date.parse(createdAt) }) },
 };

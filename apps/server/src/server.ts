@@ -15,6 +15,7 @@ import { type App, type Bindings, mountRoutes } from "./http/mount";
 import { openApiRoute } from "./http/openapi";
 import { Refusal } from "./http/refusal";
 import { errorReply } from "./http/replies";
+import { noticeRoutes } from "./notices/routes";
 import { fillDefaults } from "./records/defaults";
 import { resourceRoutes } from "./records/routes";
 import { reportRoute } from "./reports/routes";
@@ -46,6 +47,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     ...invitationRoutes,
     ...memberRoutes,
     ...taskRoutes,
+    ...noticeRoutes,
     ...resourceRoutes,
     syncRoute,
     reportRoute,

@@ -6,6 +6,8 @@ export function schemaV2(dialect: Dialect): string[] {
 
   return [
     `alter table meta add column schemas text`,
+    `alter table history add column reason text`,
+    `create index records_notices on records (feed, n) where type = 'notices'`,
     `alter table memberships add column scope text not null default 'company'`,
     `alter table codes add column scope text not null default 'company'`,
     `create index memberships_team on memberships ("teamId")`,

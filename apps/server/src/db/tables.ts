@@ -27,7 +27,14 @@ export interface Tables {
   readers: { userId: string; n: number; lostAt: number | null; isPast: 1 | null };
   /** The tasks that wait for the search index. */
   unindexed: { n: number };
-  history: { n: number; seq: number; userId: string; at: string; changes: string };
+  history: {
+    n: number;
+    seq: number;
+    userId: string;
+    at: string;
+    changes: string;
+    reason: string | null;
+  };
   receipts: { userId: string; key: string; fingerprint: string; ids: string; at: number };
   /** An empty locale serves every language. */
   guides: { screenCode: string; locale: string; bodyMarkdown: string; updatedAt: string };
@@ -92,7 +99,7 @@ export interface RecordRow {
   id: string;
   type: SyncType;
   companyId: string | null;
-  /** The pull that carries it: a company's id, or `GROUP_FEED`. */
+  /** The pull that carries it: a company's id, `GROUP_FEED`, or a notice's recipient. */
   feed: string;
   /** The number of its latest change. */
   seq: number;

@@ -17,12 +17,16 @@ import { storeChanged, storeDeleted, storeNew } from "./store";
 export type Input = Record<string, unknown>;
 
 /** Nothing may be dated after `latest`, or a fast clock would beat every other edit. */
-function stamped(writing: Writing, { updatedAt, ...fields }: Input, latest: number): [Input, Edit] {
+function stamped(writing: Writing, input: Input, latest: number): [Input, Edit] {
+  const { updatedAt, reason, bulkId, ...fields } = input as Input & Partial<Edit>;
   const time = updatedAt ? Math.min(Math.max(Date.parse(updatedAt as string), 0), latest) : latest;
   if (fields.completedAt && Date.parse(fields.completedAt as string) > latest) {
     fields.completedAt = new Date(latest).toISOString();
   }
-  return [fields, { userId: writing.caller.user.id, stamp: new Date(time).toISOString() }];
+  return [
+    fields,
+    { userId: writing.caller.user.id, stamp: new Date(time).toISOString(), reason, bulkId },
+  ];
 }
 
 function requireRules({ caller, locale }: Writing, type: ResourceName, record: AnyRecord): void {
@@ -81,6 +85,8 @@ export async function patchRecord(
   const parent = await findParent(tx, type, { ...before, ...changes });
   const after: AnyRecord = applyChanges(type, before as never, changes, edit, parent?.record);
   if (!canChange(viewer, type, before, after, parent?.record)) throw forbidden();
+  const objection = resourceOf(type).rights.objection?.(viewer, after, before);
+  if (objection) throw new Refusal(objection.code, objection.message, objection.field);
   await requireNewReferences(tx, viewer, type, after, before);
   // Dates that were in order may not be after the company changes its time zone.
   if ("due" in changes) requireRules(writing, type, after);

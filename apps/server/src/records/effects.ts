@@ -7,7 +7,7 @@ import type { Entry } from "./rows";
 /** What else happens, in the same transaction, when a record of one type is written. */
 export interface Effects {
   /** What queries read of the record. */
-  columns?(record: AnyRecord, timeZone: string): TaskColumns;
+  columns?(record: AnyRecord, timeZone: string): Partial<TaskColumns>;
   /** After any write but a deletion, the server's own too. A new record has no `before`. */
   stored?(writing: Writing, entry: Entry, before?: AnyRecord): Promise<void>;
   /** After `stored`, if it was a user's create or patch. */

@@ -83,52 +83,56 @@ async function cast() {
   return { world, companyId, people };
 }
 
-test.each(RESOURCE_NAMES)("every role and method on %s", async (type) => {
-  const { world, companyId, people } = await cast();
-  const { owner, admin } = people;
-  const vehicle = { companyId, plate: "V", model: "M", assignedTo: owner.id };
-  const [readers, creators, editors, deleters, draftOf] = RIGHTS[type];
-  const fields = draftOf({
-    taskId: (await owner.post("/tasks", { companyId, title: "T" })).id,
-    ownerId: (await owner.post("/prospect-companies", { companyId, name: "P" })).id,
-    vehicleId: (await admin.post("/vehicles", vehicle)).id,
-  });
-  const draft = { companyId, ...fields };
-  const edit = { [Object.keys(fields)[0]]: "Edited" };
+// Notices are made by the server alone, and have their own test of who sees them.
+test.each(RESOURCE_NAMES.filter((type) => type !== "notices"))(
+  "every role and method on %s",
+  async (type) => {
+    const { world, companyId, people } = await cast();
+    const { owner, admin } = people;
+    const vehicle = { companyId, plate: "V", model: "M", assignedTo: owner.id };
+    const [readers, creators, editors, deleters, draftOf] = RIGHTS[type];
+    const fields = draftOf({
+      taskId: (await owner.post("/tasks", { companyId, title: "T" })).id,
+      ownerId: (await owner.post("/prospect-companies", { companyId, name: "P" })).id,
+      vehicleId: (await admin.post("/vehicles", vehicle)).id,
+    });
+    const draft = { companyId, ...fields };
+    const edit = { [Object.keys(fields)[0]]: "Edited" };
 
-  for (const [role, who] of Object.entries({ ...people, anonymous: world.anonymous })) {
-    const { id } = await (creators.includes("owner") ? owner : admin).post(`/${type}`, draft);
-    const status = async (method, path, body) =>
-      (await who.send(method, `/${type}${path}`, body)).status;
-    const holds = async (path) => {
-      const { status, body } = await who.send("GET", `${path}?companyId=${companyId}`);
-      return status === 200 ? JSON.stringify(body).includes(id) : status;
-    };
-    const seen = {
-      role,
-      list: await holds(`/${type}`),
-      sync: await holds("/sync"),
-      read: await status("GET", `/${id}`),
-      create: await status("POST", "", draft),
-      edit: await status("PATCH", `/${id}`, edit),
-      delete: await status("DELETE", `/${id}`),
-    };
+    for (const [role, who] of Object.entries({ ...people, anonymous: world.anonymous })) {
+      const { id } = await (creators.includes("owner") ? owner : admin).post(`/${type}`, draft);
+      const status = async (method, path, body) =>
+        (await who.send(method, `/${type}${path}`, body)).status;
+      const holds = async (path) => {
+        const { status, body } = await who.send("GET", `${path}?companyId=${companyId}`);
+        return status === 200 ? JSON.stringify(body).includes(id) : status;
+      };
+      const seen = {
+        role,
+        list: await holds(`/${type}`),
+        sync: await holds("/sync"),
+        read: await status("GET", `/${id}`),
+        create: await status("POST", "", draft),
+        edit: await status("PATCH", `/${id}`, edit),
+        delete: await status("DELETE", `/${id}`),
+      };
 
-    const reads = readers.includes(role);
-    const isMember = MEMBERS.includes(role);
-    const refused = reads ? 403 : 404;
-    const expected = {
-      list: reads || (isMember ? false : 403),
-      sync: isMember ? reads : 403,
-      read: reads ? 200 : 404,
-      create: creators.includes(role) ? 201 : isMember && fields.taskId ? 404 : 403,
-      edit: editors.includes(role) ? 200 : refused,
-      delete: deleters.includes(role) ? 204 : refused,
-    };
-    if (role === "anonymous") for (const key in expected) expected[key] = 401;
-    expect(seen).toEqual({ role, ...expected });
-  }
-});
+      const reads = readers.includes(role);
+      const isMember = MEMBERS.includes(role);
+      const refused = reads ? 403 : 404;
+      const expected = {
+        list: reads || (isMember ? false : 403),
+        sync: isMember ? reads : 403,
+        read: reads ? 200 : 404,
+        create: creators.includes(role) ? 201 : isMember && fields.taskId ? 404 : 403,
+        edit: editors.includes(role) ? 200 : refused,
+        delete: deleters.includes(role) ? 204 : refused,
+      };
+      if (role === "anonymous") for (const key in expected) expected[key] = 401;
+      expect(seen).toEqual({ role, ...expected });
+    }
+  },
+);
 
 test("the report, guides and the group's articles have their own few writers and readers", async () => {
   const { companyId, people } = await cast();
@@ -196,6 +200,7 @@ test.each(["member", "head"])("a team's %s sees an outsider's task by no route",
       `/tasks?${mine}&companyId=${child}${filter}`,
     ]),
     `/comments?${mine}`,
+    "/notices",
     `/checklist-items?${mine}`,
     `/sync?${mine}`,
     `/sync?${mine}&cursor=${cursor}`,

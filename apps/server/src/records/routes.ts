@@ -71,6 +71,6 @@ function recordRoutes(type: ResourceName): Route[] {
 }
 
 export const resourceRoutes = [
-  ...RESOURCE_NAMES.filter((type) => type !== "tasks").map(listRoute),
+  ...RESOURCE_NAMES.filter((type) => type !== "tasks" && type !== "notices").map(listRoute),
   ...RESOURCE_NAMES.flatMap(recordRoutes),
 ];

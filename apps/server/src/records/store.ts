@@ -10,6 +10,12 @@ import { childrenOf, type Entry, insertRow, NO_TASK_COLUMNS, updateRow } from ".
 
 /** The three ways to change a record, with all that follows from each. Rights are checked before. */
 
+function feedOf(type: ResourceName, { companyId, toId }: AnyRecord): string {
+  const { read } = resourceOf(type).rights;
+  if (read === "recipient") return toId as string;
+  return companyId === null || read === "group" ? GROUP_FEED : companyId;
+}
+
 export async function storeNew(
   writing: Writing,
   type: ResourceName,
@@ -28,7 +34,7 @@ export async function storeNew(
     id,
     type,
     companyId,
-    feed: companyId === null || read === "group" ? GROUP_FEED : companyId,
+    feed: feedOf(type, record),
     seq: n,
     parentN: parent?.row.n ?? null,
     accessN: read === "parent" ? parent!.row.n : typeof read === "function" ? n : null,

@@ -10,6 +10,7 @@ import { type StoredJson, storedJson } from "../records/storedJson";
 /** The changes numbered after `after`, up to and including `until`. */
 export interface Span extends Reader {
   feed: string;
+  companyId: string;
   after: number;
   until: number;
   /** In a full pull, tasks closed before this are left out, with their comments and checklists. */
@@ -61,6 +62,14 @@ const PUBLIC_FEED: Plan[] = [{ index: "records_public_feed" }];
 const publicChanges = changesBy(PUBLIC_FEED, isAny);
 const publicCurrent = changesBy(PUBLIC_FEED, () => sql`records.json is not null`);
 
+const isInCompany = (p: Placeholders<Span>): Expression<SqlBool> =>
+  sql`records."companyId" = ${p.companyId}`;
+const noticeChanges = changesBy(PUBLIC_FEED, isInCompany);
+const noticesCurrent = changesBy(
+  PUBLIC_FEED,
+  (p) => sql`${isInCompany(p)} and records.json is not null`,
+);
+
 /** A former reader gets removals, but only of what existed while they could read it. */
 const ownChanges = changesBy(
   FEED_PARTS.map((plan) => ({ ...plan, after: "readers" })),
@@ -110,6 +119,7 @@ export async function readChanges(
     : [shared, ...(isFullPull ? ownCurrent : changed)];
   const lists = await Promise.all([
     shared(session, { ...span, feed: GROUP_FEED }),
+    (isFullPull ? noticesCurrent : noticeChanges)(session, { ...span, feed: span.userId }),
     ...sources.map((source) => source(session, span)),
   ]);
   return lists.flat().sort((a, b) => a.seq - b.seq);

@@ -53,6 +53,7 @@ export const syncRoute = route({
       db,
       {
         feed: companyId,
+        companyId,
         ...readerOf(viewer),
         after: holds ? Number(last) : 0,
         until,

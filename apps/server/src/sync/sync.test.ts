@@ -151,7 +151,10 @@ test("tasks marked as past stay out of a first pull, and return whole when reope
 
   clock.now += 60 * 86_400_000;
   await markPastTasks(server.services.db, clock.now);
-  const marked = await execute(server.services.db, `select n from records where "isPast" = 1`);
+  const marked = await execute(
+    server.services.db,
+    `select n from records where "isPast" = 1 and type != 'notices'`,
+  );
   expect(marked).toHaveLength(4);
   expect(await firstPulls()).toEqual(Array(2).fill(["open", "recent"]));
 

@@ -1,4 +1,6 @@
+import { audienceOf } from "@nhip/shared/inbox/audience";
 import type { Task } from "@nhip/shared/records/task";
+import { tell } from "../notices/send";
 import type { Effects } from "../records/effects";
 import { taskColumns } from "./columns";
 import { forgetHistory, recordHistory } from "./history";
@@ -15,6 +17,8 @@ export const taskEffects: Effects = {
 
   async edited(writing, entry, edit, before) {
     if (before) await recordHistory(writing.tx, entry, before, edit);
+    const task = entry.record as Task;
+    await tell(writing, task, audienceOf(task, before as Task | undefined), edit);
     if (before?.status !== "done") await makeSuccessor(writing, entry, edit);
   },
 

@@ -8,14 +8,14 @@ import type { Tables } from "../db/tables";
 import type { Entry } from "../records/rows";
 
 const insertEntry = statement((db, p: Placeholders<Tables["history"]>) =>
-  db.insertInto("history").values(pick(p, ["n", "seq", "userId", "at", "changes"])),
+  db.insertInto("history").values(pick(p, ["n", "seq", "userId", "at", "changes", "reason"])),
 );
 
 const entriesOf = statement((db, p: Placeholders<{ n: number }>) =>
   db
     .selectFrom("history")
     .innerJoin("users", "users.id", "userId")
-    .select(["userId", "name as userName", "at", "changes"])
+    .select(["userId", "name as userName", "at", "changes", "reason"])
     .where("n", "=", p.n)
     .orderBy("seq"),
 );
@@ -32,13 +32,13 @@ export async function recordHistory(
   tx: Session,
   { row, record }: Entry,
   before: AnyRecord,
-  { userId, stamp }: Edit,
+  { userId, stamp, reason = null }: Edit,
 ): Promise<void> {
   const changes = Object.entries(changedFields(before, record))
     .filter(([field]) => field in tasks.fields)
     .map(([field, to]) => ({ field, from: before[field], to }));
   if (changes.length === 0) return;
-  await insertEntry(tx, { ...row, userId, at: stamp, changes: JSON.stringify(changes) });
+  await insertEntry(tx, { ...row, userId, at: stamp, reason, changes: JSON.stringify(changes) });
 }
 
 /** Oldest first. The creation needs no row: the task itself says who and when. */
@@ -46,7 +46,14 @@ export async function historyOf(session: Session, { row, record }: Entry): Promi
   const userId = record.creatorId;
   const creator = await nameOf(session, { id: userId });
   return [
-    { action: "created", userId, userName: creator!.name, at: record.createdAt, changes: [] },
+    {
+      action: "created",
+      userId,
+      userName: creator!.name,
+      at: record.createdAt,
+      reason: null,
+      changes: [],
+    },
     ...(await entriesOf(session, row)).map((entry) => ({
       action: "changed" as const,
       ...entry,

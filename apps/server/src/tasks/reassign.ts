@@ -18,5 +18,6 @@ export async function reassignOpenTasks(
       .where("companyId", "=", companyId)
       .where("status", "in", ["todo", "doing"]),
   );
-  for (const { id } of open) await patchRecord(writing, "tasks", id, { assigneeId });
+  const bulkId = Bun.randomUUIDv7();
+  for (const { id } of open) await patchRecord(writing, "tasks", id, { assigneeId, bulkId });
 }

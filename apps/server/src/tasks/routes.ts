@@ -33,9 +33,10 @@ export const taskRoutes = [
     async handle(call) {
       const items = await writeOnce(call, "tasks", async (writing) => {
         const created: Entry[] = [];
+        const bulkId = Bun.randomUUIDv7();
         try {
           for (const item of call.body.items)
-            created.push(await createRecord(writing, "tasks", item));
+            created.push(await createRecord(writing, "tasks", { ...item, bulkId }));
         } catch (error) {
           if (error instanceof Refusal) {
             error.field = [`items.${created.length}`, error.field].filter(Boolean).join(".");

@@ -6,6 +6,7 @@ export const historyEntry = z.object({
   userId: id,
   userName: z.string(),
   at: instant,
+  reason: z.string().nullable(),
   changes: z.array(z.object({ field: z.string(), from: z.unknown(), to: z.unknown() })),
 });
 

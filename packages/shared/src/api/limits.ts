@@ -13,6 +13,7 @@ export const LIMITS = {
   defaultPageItems: 100,
   syncPageItems: 1000,
   name: 200,
+  reason: 1000,
   description: 10_000,
   markdown: 100_000,
   participants: 200,

@@ -27,14 +27,25 @@ export type AnyRecord = Omit<Stored, "companyId"> & {
 export interface Edit {
   userId: string;
   stamp: string;
+  /** Why, in the user's words. */
+  reason?: string | null;
+  /** Shared by the edits that one action makes, which are then told as one notice. */
+  bulkId?: string;
+}
+
+/** Why an edit is refused. */
+export interface Objection {
+  code: "forbidden" | "invalid";
+  field: string;
+  message: Bilingual;
 }
 
 export interface Rights<T> {
   /**
-   * Everyone in the group, everyone in the company, whoever reads the parent, or managers and the
-   * listed users.
+   * Everyone in the group, everyone in the company, whoever reads the parent, the user in `toId`
+   * alone, or managers and the listed users.
    */
-  read: "group" | "members" | "parent" | ((record: T) => string[]);
+  read: "group" | "members" | "parent" | "recipient" | ((record: T) => string[]);
   /** Of a record with listed readers: the user whose department head manages it. */
   holder?(record: T): string;
   write(viewer: Viewer, record: T, parent?: AnyRecord): boolean;
@@ -43,6 +54,8 @@ export interface Rights<T> {
   delete?(viewer: Viewer, record: T, parent?: AnyRecord): boolean;
   /** A further test of what an edit turns the record into. It defaults to `write`. */
   change?(viewer: Viewer, after: T, before: T): boolean;
+  /** Refuses what `change` allows, where the user should hear why. */
+  objection?(viewer: Viewer, after: T, before: T): Objection | undefined;
 }
 
 export interface Description<F extends Shape, D extends keyof F, X extends Shape, T> {
@@ -53,6 +66,8 @@ export interface Description<F extends Shape, D extends keyof F, X extends Shape
   derived?: X;
   /** What only a patch holds: maps in which each key wins or loses by itself, for `settle` to apply. */
   keyed?: Shape;
+  /** What a draft or patch may say about the edit itself. The record does not keep it. */
+  remarks?: Shape;
   /** Puts a patch in the form in which it is sent and merged. */
   prepare?: (changes: Partial<T>, record: T) => object;
   /** Fills the derived fields and keeps the others consistent, after every edit. */
@@ -103,7 +118,7 @@ export function defineResource<
 >(
   description: Description<F, D, X, NoInfer<RecordFrom<F, X>>>,
 ): Resource<F, D, X, RecordFrom<F, X>> {
-  const { fields, derived, keyed, defaults, fixed = [], groupWide } = description;
+  const { fields, derived, keyed, remarks, defaults, fixed = [], groupWide } = description;
   const optional = Object.keys(defaults?.({ userId: "", stamp: "" }) ?? {});
   const entries = Object.entries(fields);
   const companyId = groupWide ? id.nullable() : id;
@@ -115,12 +130,14 @@ export function defineResource<
       ...Object.fromEntries(
         entries.map(([key, field]) => [key, optional.includes(key) ? defaulted(field) : field]),
       ),
+      ...remarks,
       updatedAt: omissible(instant),
     }),
     patch: z
       .object({
         ...Object.fromEntries(entries.filter(([key]) => !fixed.includes(key))),
         ...keyed,
+        ...remarks,
         updatedAt: omissible(instant),
       })
       .partial(),

@@ -1,4 +1,5 @@
 import type { AnyRecord, Resource, TypesOf } from "./define";
+import { notices } from "./notice";
 import { directoryEntries, handbookArticles, maintenanceItems, teams, vehicles } from "./office";
 import { listings, needs, prospectCompanies, prospectContacts, salesScripts } from "./sales";
 import { tasks } from "./task";
@@ -10,6 +11,7 @@ export const RESOURCES = {
   "task-types": taskTypes,
   comments,
   "checklist-items": checklistItems,
+  notices,
   teams,
   "prospect-companies": prospectCompanies,
   "prospect-contacts": prospectContacts,

@@ -25,6 +25,7 @@ export function can<R extends ResourceName>(
     if (!parent || !can(viewer, "read", "tasks", parent as AnyRecord)) return false;
   }
   if (action === "read") {
+    if (rights.read === "recipient") return subject.toId === viewer.userId;
     if (typeof rights.read !== "function") return true;
     return (
       manages(viewer, rights.holder?.(subject)) || rights.read(subject).includes(viewer.userId)

@@ -1,8 +1,10 @@
 import { z } from "zod";
 import { LIMITS } from "../api/limits";
-import { id, instant, optionalText, text } from "../fields";
+import { day, id, instant, omissible, optionalText, text } from "../fields";
+import { changeNoteOf, withHoldUps } from "../work/holdUps";
+import { mustHandIn, REVIEW_STATES, reviewObjection, withReview } from "../work/review";
 import { boundedInstant, endOf, startOf, when } from "../work/when";
-import { type AnyRecord, defineResource, type TypesOf } from "./define";
+import { type AnyRecord, defineResource, type Edit, type TypesOf } from "./define";
 import {
   type Repeat,
   repeat,
@@ -19,6 +21,7 @@ export const CALENDAR_KINDS = ["task", "work", "meeting", "trip"] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type CalendarKind = (typeof CALENDAR_KINDS)[number];
 
+type Remarks = Pick<Edit, "reason" | "bulkId">;
 type SeriesChanges = { repeat?: Repeat | null; skips?: Skips };
 
 /** A whole list of skipped days would undo the skips of others, so its changes go in its place. */
@@ -68,6 +71,11 @@ export const tasks = defineResource({
     repeat: repeat.nullable(),
     status: z.enum(TASK_STATUSES),
     completedAt: boundedInstant.nullable(),
+    needsReview: z.boolean(),
+    review: z.enum(REVIEW_STATES).nullable(),
+    blockedReason: optionalText(LIMITS.reason),
+    /** The later due date that the assignee asks for. */
+    requestedDue: day.nullable(),
   },
   defaults: ({ userId }) => ({
     description: null,
@@ -83,24 +91,52 @@ export const tasks = defineResource({
     repeat: null,
     status: "todo" as const,
     completedAt: null,
+    needsReview: false,
+    review: null,
+    blockedReason: null,
+    requestedDue: null,
   }),
-  derived: { assignedById: id, assignedAt: instant },
+  derived: {
+    assignedById: id,
+    assignedAt: instant,
+    handedInAt: instant.nullable().default(null),
+    /** The reasons given with `review`, with `requestedDue`, and with the last move or cancellation. */
+    reviewNote: z.string().nullable().default(null),
+    requestNote: z.string().nullable().default(null),
+    changeNote: z.string().nullable().default(null),
+  },
+  remarks: { reason: optionalText(LIMITS.reason).optional(), bulkId: omissible(id) },
   keyed: { skips },
-  prepare: (changes, task) => ({
-    ...withSkipsApart(changes, task.repeat),
-    // A new status without its moment takes the edit's stamp, not that of an earlier completion.
-    ...("status" in changes && { completedAt: changes.completedAt ?? null }),
-  }),
-  settle: (task, before, edit) => ({
-    ...task,
-    repeat: settledRepeat(task, before?.repeat),
-    participantIds: [...new Set(task.participantIds)],
-    completedAt: task.status === "done" ? (task.completedAt ?? edit.stamp) : null,
-    ...(task.assigneeId !== before?.assigneeId && {
-      assignedById: edit.userId,
-      assignedAt: edit.stamp,
-    }),
-  }),
+  prepare: (changes, task) => {
+    // A review is part of the status, so the later of two edits decides both.
+    const status = changes.status ?? (changes.review && "doing");
+    return {
+      ...withSkipsApart(changes, task.repeat),
+      // A new status without its moment takes the edit's stamp, not that of an earlier completion.
+      ...(status && { status, completedAt: changes.completedAt ?? null }),
+      ...(status && (task.needsReview || task.review) && { review: changes.review ?? null }),
+    };
+  },
+  settle(given, before, stamped) {
+    const { reason = stamped.reason, bulkId: _bulkId, ...fields } = given as typeof given & Remarks;
+    const edit = { ...stamped, reason };
+    const task = withHoldUps(withReview(fields, before, edit), before, edit);
+    // Whoever asks to review someone's own task takes the place of its assigner.
+    const asksToReview =
+      task.needsReview && before?.needsReview === false && task.assignedById === task.assigneeId;
+    return {
+      ...task,
+      repeat: settledRepeat(task, before?.repeat),
+      participantIds: [...new Set(task.participantIds)],
+      completedAt: task.status === "done" ? (task.completedAt ?? edit.stamp) : null,
+      changeNote: changeNoteOf(task, before, edit),
+      ...(asksToReview && { assignedById: edit.userId }),
+      ...(task.assigneeId !== before?.assigneeId && {
+        assignedById: edit.userId,
+        assignedAt: edit.stamp,
+      }),
+    };
+  },
   together: [
     ["status", "completedAt"],
     ["start", "due"],
@@ -121,11 +157,14 @@ export const tasks = defineResource({
     holder: (task) => task.assigneeId,
     write: mayEditTask,
     create: (viewer, task) => mayAssignTo(viewer, task.assigneeId),
-    delete: (viewer, task) => managesTask(viewer, task) || task.creatorId === viewer.userId,
+    delete: (viewer, task) =>
+      (managesTask(viewer, task) || task.creatorId === viewer.userId) &&
+      !mustHandIn(task, viewer.userId),
     change: (viewer, after, before) =>
       after.assigneeId === before.assigneeId || mayAssignTo(viewer, after.assigneeId),
+    objection: reviewObjection,
   },
 });
 
 export type Task = TypesOf<typeof tasks>["record"];
-export type TaskChanges = Partial<Task> & SeriesChanges;
+export type TaskChanges = Partial<Task> & SeriesChanges & Remarks;

@@ -2,7 +2,7 @@ import type { Day } from "../days";
 import type { CalendarKind, Task } from "../records/task";
 import { dayIn, endOf } from "./when";
 
-type Deadline = Pick<Task, "calendarKind" | "due">;
+type Deadline = Pick<Task, "calendarKind" | "due"> & Partial<Pick<Task, "review">>;
 
 export function isOpen(task: Pick<Task, "status">): boolean {
   return task.status === "todo" || task.status === "doing";
@@ -13,9 +13,9 @@ export function isEvent(task: { calendarKind: CalendarKind }): boolean {
   return task.calendarKind === "meeting" || task.calendarKind === "trip";
 }
 
-/** The first millisecond at which the task is late, if it can be. */
+/** The first millisecond at which the task is late, if it can be. It cannot while it waits for review. */
 export function lateFrom(task: Deadline, timeZone: string): number | null {
-  return task.due && !isEvent(task) ? endOf(task.due, timeZone) : null;
+  return task.due && !isEvent(task) && task.review !== "waiting" ? endOf(task.due, timeZone) : null;
 }
 
 export function isOverdue(

@@ -33,6 +33,7 @@ const TEXTS: Texts = {
   status: (status) => words(status),
   calendarKind: (kind) => words(kind),
   important: (important) => t(important ? "yes" : "no"),
+  needsReview: (needsReview) => t(needsReview ? "yes" : "no"),
   repeat: repeatText,
   start: (when, { today, timeZone }) => whenText(when, today, timeZone),
   due: (when, { today, timeZone }) => whenText(when, today, timeZone),

@@ -71,6 +71,7 @@ export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
     important: <SwitchField {...at("important")} />,
     calendarKind: <ChoiceField {...at("calendarKind")} options={kinds} />,
     assigneeId: mayAssign && <PickerField {...at("assigneeId")} options={members} />,
+    needsReview: null,
     projectId: (projects.length > 1 || errors.projectId) && (
       <PickerField {...at("projectId")} options={projects} />
     ),

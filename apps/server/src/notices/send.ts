@@ -1,0 +1,69 @@
+import type { Edit } from "@nhip/shared/records/define";
+import type { Notice, NoticeKind } from "@nhip/shared/records/notice";
+import { can } from "@nhip/shared/records/rights";
+import type { Task } from "@nhip/shared/records/task";
+import { viewerOf } from "@nhip/shared/records/viewer";
+import { loadAccount } from "../accounts/caller";
+import type { Session } from "../db/driver";
+import type { Writing } from "../records/access";
+import { readersOf } from "../records/readers";
+import { type Entry, findEntry } from "../records/rows";
+import { storeChanged, storeNew } from "../records/store";
+
+const MAX_TASK_IDS = 100;
+
+async function mayRead(session: Session, userId: string, task: Task): Promise<boolean> {
+  if (readersOf("tasks", task).has(userId)) return true;
+  return can(viewerOf(await loadAccount(session, userId), task.companyId), "read", "tasks", task);
+}
+
+/** Tells each user, unless it was their own act or they cannot read the task. */
+export async function tell(
+  writing: Writing,
+  task: Task,
+  audience: Iterable<[userId: string, kind: NoticeKind]>,
+  { bulkId, comment }: Pick<Edit, "bulkId"> & { comment?: Entry } = {},
+): Promise<void> {
+  const { tx, caller, now } = writing;
+  const { id: taskId, companyId } = task;
+  const byId = caller.user.id;
+  const at = new Date(now).toISOString();
+  for (const [toId, kind] of audience) {
+    if (toId === byId || !(await mayRead(tx, toId, task))) continue;
+    // The edits of a bulk change may come in many requests, and all find the same notice.
+    const id = bulkId
+      ? Bun.randomUUIDv5(`${companyId} ${byId} ${toId} ${bulkId}`, "oid")
+      : Bun.randomUUIDv7();
+    const earlier = bulkId && (await findEntry(tx, "notices", id));
+    if (earlier) {
+      await addTask(writing, earlier, taskId);
+      continue;
+    }
+    const notice: Notice = {
+      id,
+      companyId,
+      kind,
+      taskId,
+      byId,
+      toId,
+      at,
+      read: false,
+      commentId: comment?.row.id ?? null,
+      count: 1,
+      taskIds: [taskId],
+      creatorId: byId,
+      createdAt: at,
+      updatedAt: at,
+      revision: 0,
+    };
+    await storeNew(writing, "notices", notice, comment);
+  }
+}
+
+async function addTask(writing: Writing, entry: Entry, taskId: string): Promise<void> {
+  const notice = entry.record as Notice;
+  if (notice.taskIds.includes(taskId)) return;
+  const taskIds = [...notice.taskIds, taskId].slice(0, MAX_TASK_IDS);
+  const grown = { ...notice, taskIds, count: notice.count + 1, read: false };
+  await storeChanged(writing, entry, grown, undefined);
+}
