@@ -1,7 +1,7 @@
 import { PASSWORD } from "./support/api";
 import { answer, button, field, signIn, text, waitForOfflineCopy } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { withStorage } from "./support/storage";
+import { storedRows } from "./support/storage";
 
 test.use({ serviceWorkers: "allow" });
 
@@ -140,9 +140,7 @@ test("a slow call shows a spinner, then a toast after 15 seconds", async ({ page
 test("data saved by a newer version is refused by name", async ({ page, admin }) => {
   await signIn(page, admin.login);
   await page.goto("/icon.svg");
-  await withStorage(page, (storage) =>
-    storage.write([{ table: "device", id: "format", value: 999 }]),
-  );
+  await storedRows(page, { "device:format": "999" });
   await page.goto("/");
   await expect(page.getByText("saved by a newer version of Nhịp")).toBeVisible();
 });

@@ -106,7 +106,7 @@ const config: ExpoConfig = {
     ["react-native-maps", { androidGoogleMapsApiKey: MAPS_KEY, iosGoogleMapsApiKey: MAPS_KEY }],
     ["react-native-enriched-markdown", { enableMath: false }],
     "react-native-quick-crypto",
-    "./plugins/withLargeStorage",
+    "./plugins/withoutCloudBackup",
   ],
 };
 

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { expect } from "@playwright/test";
 import { addDays, deviceDay, eachDay } from "../../packages/shared/src/days";
 import { fallsOn } from "../../packages/shared/src/family/lessons";
-import { withStorage } from "./storage";
+import { storedRows } from "./storage";
 
 const PAGES = {
   "/work": ["list", "work", "meeting", "trip"],
@@ -36,11 +36,11 @@ function routes() {
 
 /** One of the demo's personal records, once the app has stored them. */
 export async function personalRecord(page, kind) {
-  const find = () =>
-    withStorage(page, async (storage, tables) => {
-      const table = tables.find((name) => name.includes("/personal/") && name.endsWith(`/${kind}`));
-      return table && (await storage.rows(table))[0]?.[2];
-    });
+  const find = async () => {
+    const key = new RegExp(`/personal/\\d+/${kind}:`);
+    const row = Object.entries(await storedRows(page)).find(([name]) => key.test(name));
+    return row && JSON.parse(row[1]);
+  };
   await expect.poll(find).toBeDefined();
   return find();
 }

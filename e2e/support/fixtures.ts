@@ -1,6 +1,7 @@
-import { mkdtemp, rm } from "node:fs/promises";
+import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { gunzipSync } from "node:zlib";
 import { test as base, expect } from "@playwright/test";
 import { setUpCompany } from "./api";
 import { startServer } from "./server";
@@ -9,8 +10,12 @@ import { startServer } from "./server";
 export const test = base.extend({
   demo: [false, { option: true }],
   serverEnv: [{}, { option: true }],
-  server: async ({ demo, serverEnv }, provide) => {
+  /** A gzipped SQLite file to start from. */
+  database: [undefined, { option: true }],
+  server: async ({ demo, serverEnv, database }, provide) => {
     const dataDir = await mkdtemp(join(tmpdir(), "nhip-e2e-"));
+    if (database)
+      await writeFile(join(dataDir, "nhip.sqlite"), gunzipSync(await readFile(database)));
     const server = await startServer(demo ? ["demo"] : [], {
       NHIP_DATA_DIR: dataDir,
       ...serverEnv,

@@ -9,7 +9,7 @@ jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
 jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+  require("@react-native-async-storage/async-storage/jest"),
 );
 jest.mock("react-native-enriched-markdown", () => ({
   EnrichedMarkdownText: "EnrichedMarkdownText",

@@ -33,8 +33,8 @@ export class Ledger {
   readonly promised: Promised[] = [];
   /** Ids of edits that the user was told had failed. */
   readonly disowned = new Set<string>();
-  /** Ids of deletes that found nothing which their user could see. */
-  readonly needless = new Set<string>();
+  /** Ids of deletes that found nothing which their user could see, and of edits whose own key was lost. */
+  readonly excused = new Set<string>();
   /** Accepted requests, by their edit's id. */
   readonly applied = new Map<string, { fields: Fields; userId?: string }>();
   /** Whose each token is, in the server's own words. Every sign-in asks. */
@@ -50,7 +50,7 @@ export class Ledger {
     const editId = headers["Idempotency-Key"] ?? `direct ${this.applied.size}`;
     assert(!this.disowned.has(editId), "An edit that had failed was sent");
     assert(status < 500, `${method} ${url} answered ${status}`);
-    if (method === "DELETE" && status === 404) this.needless.add(editId);
+    if (method === "DELETE" && status === 404) this.excused.add(editId);
     if (status >= 300 || this.applied.has(editId)) return;
 
     const fields: Fields = body ? JSON.parse(body) : {};

@@ -11,6 +11,7 @@ interface Flight {
 }
 
 const PORTAL: Reply = { status: 200, text: "<html>Sign in to the Wi-Fi</html>" };
+const MAINTENANCE: Reply = { status: 200, text: JSON.stringify({ status: "maintenance" }) };
 const UNAVAILABLE: Reply = {
   status: 503,
   text: JSON.stringify({ error: { code: "unavailable", message: "Try again later" } }),
@@ -44,7 +45,7 @@ export class Network {
     if (!flight) return;
     if (this.random.chance(faultPercent)) {
       if (this.random.chance(50)) this.strays.push(flight.call);
-      const standIn = this.random.pick([PORTAL, UNAVAILABLE, undefined, undefined]);
+      const standIn = this.random.pick([PORTAL, MAINTENANCE, UNAVAILABLE, undefined, undefined]);
       if (standIn) flight.resolve(standIn);
       else flight.reject(new Error("The connection was lost"));
     } else if (flight.reply) {

@@ -1,7 +1,7 @@
 import type { CompanyStore } from "@nhip/sync/company/companyStore";
 import { ONLY_TAB } from "@nhip/sync/device";
 import { Session } from "@nhip/sync/session/session";
-import { PagedStorage } from "@nhip/sync/storage/pagedStorage";
+import { PhoneStorage } from "@nhip/sync/storage/phoneStorage";
 import { MemoryKeyValues } from "@nhip/sync/testing/memoryKeyValues";
 import axios from "axios";
 import { ADDRESS, type Office, PASSWORD } from "./office";
@@ -27,6 +27,8 @@ export class Phone {
   session!: Session;
   clockSkew = 0;
   isStorageFull = false;
+  /** The most rows that storage writes as one. */
+  maxEntries = 900;
   /** The app is killed just before this many more keys have been written. */
   writesUntilKill = Infinity;
   /** Every id that the phone has made, in order. */
@@ -72,7 +74,7 @@ export class Phone {
 
     this.session = new Session({
       device: {
-        storage: new PagedStorage(keyValues),
+        storage: new PhoneStorage(keyValues, keyValues, this.maxEntries),
         tabs: ONLY_TAB,
         newId: () => this.ids[this.ids.push(this.random.id()) - 1] as string,
         now: () => this.office.now + this.clockSkew,

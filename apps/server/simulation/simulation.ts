@@ -18,6 +18,7 @@ export interface Tally {
   edits: number;
   refused: number;
   kills: number;
+  lostKeys: number;
 }
 
 /** Three phones and four people, with every kind of fault. Throws if a promise is broken. */
@@ -39,7 +40,8 @@ class Simulation {
   private readonly oldTaskIds: string[] = [];
   /** Not in every seed: the reload that follows would hide what a pull had missed. */
   private readonly rolesChange: boolean;
-  private readonly tally: Tally = { edits: 0, refused: 0, kills: 0 };
+  private readonly losesKeys: boolean;
+  private readonly tally: Tally = { edits: 0, refused: 0, kills: 0, lostKeys: 0 };
 
   constructor(
     private readonly office: Office,
@@ -47,6 +49,7 @@ class Simulation {
   ) {
     this.random = new Random(seed);
     this.rolesChange = this.random.chance(50);
+    this.losesKeys = this.random.chance(50);
     this.network = new Network(office, this.random);
     this.phones = [0, 1, 2].map((index) => new Phone(`phone ${index} of seed ${seed}`, office));
     office.onServed = (call, reply) => this.ledger.note(call, reply, office.now);
@@ -87,7 +90,8 @@ class Simulation {
       [1, signIn],
       [this.rolesChange ? 3 : 0, () => this.changeMembership()],
       [3, () => this.touchOldTask(phone)],
-      [2, () => phone.store.records("tasks").load(random.pick(["mine", "others", "closed"]))],
+      [2, () => phone.store.records("tasks").load()],
+      [this.losesKeys ? 3 : 0, () => this.loseKey(phone)],
     ]);
   }
 
@@ -110,6 +114,7 @@ class Simulation {
     }
     for (const phone of this.phones) {
       phone.clockSkew = random.pick([0, -3 * HOUR, 3 * HOUR]);
+      phone.maxEntries = random.pick([6, 900]);
       await phone.launch();
       await phone.signIn(random.pick(this.people).login);
       phone.carry = this.network.carry;
@@ -182,6 +187,21 @@ class Simulation {
     if (random.chance(50)) void phone.sync();
   }
 
+  /** While the app is closed, any key goes missing or is garbled. An edit under it is lost for good. */
+  private async loseKey(phone: Phone): Promise<void> {
+    const { random, ledger } = this;
+    const keys = [...phone.entries.keys()].filter((key) => !key.startsWith("users:"));
+    const key = random.pick(keys);
+    if (random.chance(50)) phone.entries.delete(key);
+    else phone.entries.set(key, String(phone.entries.get(key)).slice(0, -1));
+    const editId = /\/(?:outbox|refused):(.*)/.exec(key)?.[1];
+    if (editId) ledger.excused.add(editId);
+    this.tally.lostKeys++;
+    phone.isStorageFull = false;
+    await phone.launch();
+    assert.equal(phone.session.state$.failure.peek(), null);
+  }
+
   private async changeMembership(): Promise<void> {
     const { office, random } = this;
     const person = random.pick(this.people.slice(1));
@@ -216,7 +236,11 @@ class Simulation {
     }
     for (await settle(); network.isBusy; await settle()) await network.advance(0);
 
-    await this.visitAll(async () => {});
+    // A garbled row shows only when it is read, and the app then syncs.
+    await this.visitAll(async (phone) => {
+      await phone.store.keysWhere(() => false);
+      assert(await phone.sync());
+    });
     const views = new Map<Person, View>();
     for (const person of this.people) views.set(person, await viewOf(office, person));
     verifyServer(views.get(office.admin) as View, ledger);

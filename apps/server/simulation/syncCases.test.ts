@@ -145,10 +145,10 @@ test("a long-closed task is pruned with its comments, and can be fetched and edi
   expect([await tasksOf(b).load(), await b.store.records("comments").load()]).toEqual([[], []]);
 
   await b.session.current.syncer.adoptTask(id);
-  expect(await b.store.records("comments").load(id)).toMatchObject([{ text: "Sent" }]);
+  expect(await b.store.records("comments").load()).toMatchObject([{ text: "Sent" }]);
   await tasksOf(b).update(id, { status: "todo" });
   await b.sync();
-  expect(await tasksOf(b).load("mine")).toMatchObject([{ id, completedAt: null }]);
+  expect(await tasksOf(b).load()).toMatchObject([{ id, completedAt: null }]);
 });
 
 test("a first pull that is cut off resumes where it stopped", async () => {
@@ -237,4 +237,40 @@ test("deleting what someone else has deleted is no refusal", async () => {
   await tasksOf(b).remove(id);
   expect(await b.sync()).toBe(true);
   expect([await tasksOf(b).load(), await b.store.refused.load()]).toEqual([[], []]);
+});
+
+test.each(["POST", "PATCH", "DELETE"])("a proxy's own 200 confirms no %s", async (method) => {
+  const id = await sharedTask();
+  if (method === "POST") await tasksOf(a).create({ companyId, title: "New" });
+  else await (method === "PATCH" ? tasksOf(a).update(id, { title: "New" }) : tasksOf(a).remove(id));
+  const shown = await tasksOf(a).load();
+  a.carry = async () => ({ status: 200, text: '{"status":"maintenance"}' });
+  expect(await a.sync()).toBe(false);
+  expect([a.store.outbox.size, tasksOf(a).all()]).toEqual([1, shown]);
+  connect(a);
+  await a.sync();
+  const titles = (tasks) => tasks.map(({ title }) => title).sort();
+  expect(titles(await onServer())).toEqual(titles(shown));
+});
+
+test("a task whose key is lost is pulled again, and the unsent edit to it is kept", async () => {
+  const id = await sharedTask();
+  const other = await sharedTask();
+  await tasksOf(b).update(id, { title: "Unsent" });
+  for (const key of b.entries.keys()) if (key.includes("records/tasks:")) b.entries.delete(key);
+  await b.launch();
+  await b.sync();
+  expect([await tasksOf(b).find(id), await tasksOf(b).find(other)]).toMatchObject([
+    { title: "Unsent" },
+    { title: "Báo giá" },
+  ]);
+});
+
+test("a sound cache is not pulled again after a launch", async () => {
+  await tasksOf(a).remove(await sharedTask());
+  await a.sync();
+  await a.launch();
+  const pages = [];
+  a.session.reports.pulls.add((page) => pages.push(page));
+  expect([await a.sync(), pages]).toEqual([true, []]);
 });

@@ -73,7 +73,7 @@ export async function verifyEdits(phone: Phone, ledger: Ledger): Promise<number>
   await refused.load();
   for (const edit of ledger.promised) {
     if (edit.phone !== phone.name || edit.userId !== userId) continue;
-    if (ledger.needless.has(edit.editId)) continue;
+    if (ledger.excused.has(edit.editId)) continue;
     const applied = ledger.applied.get(edit.editId);
     const outcome = applied ?? refused.get(edit.editId);
     assert(outcome, `${phone.name} lost an edit to ${edit.recordId}`);

@@ -1,5 +1,6 @@
 import type { Locale } from "@nhip/shared/locale";
-import type { RowAddress, Storage } from "./storage/storage";
+import type { RowAddress } from "./storage/disk";
+import type { Storage } from "./storage/storage";
 
 /** Other browser tabs that share this storage. */
 export interface Tabs {

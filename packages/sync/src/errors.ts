@@ -14,6 +14,10 @@ const MESSAGES = {
     en: "The data on this device was saved by a newer version of Nhịp. Update the app to open it.",
     vi: "Dữ liệu trên máy được lưu bằng phiên bản Nhịp mới hơn. Hãy cập nhật ứng dụng để mở.",
   },
+  olderTab: {
+    en: "An older version of Nhịp is open in another tab. Close that tab, then try again.",
+    vi: "Phiên bản Nhịp cũ đang mở ở một thẻ khác. Hãy đóng thẻ đó rồi thử lại.",
+  },
   gone: { en: "This item no longer exists.", vi: "Mục này không còn nữa." },
   fileGone: {
     en: "The file is no longer on this device. Attach it again.",

@@ -1,63 +1,64 @@
-import type { KeyValues } from "@nhip/sync/storage/keyValues";
-import { PagedStorage } from "@nhip/sync/storage/pagedStorage";
+import { LocalError } from "@nhip/sync/errors";
 import type { Storage } from "@nhip/sync/storage/storage";
-import { type IDBPDatabase, type IDBPObjectStore, openDB, unwrap } from "idb";
+import { type IDBPDatabase, openDB, unwrap } from "idb";
 
-const STORE = "keys";
+const ROWS = "rows";
+const FORMAT_1 = "keys";
 
 let opening: Promise<IDBPDatabase> | undefined;
 
 function database(): Promise<IDBPDatabase> {
   const forget = (): void => (opening = undefined);
   if (opening) return opening;
-  opening = openDB("nhip", 1, {
-    upgrade: (db) => {
-      db.createObjectStore(STORE);
-      // Otherwise the browser may evict the only copy of someone's personal records.
-      void navigator.storage?.persist();
-    },
-    terminated: forget,
+  opening = new Promise((resolve, reject) => {
+    // The new version waits for the tabs of the old, which could otherwise write what is never read.
+    openDB("nhip", 2, {
+      upgrade(db, oldVersion) {
+        if (oldVersion === 0) db.createObjectStore(FORMAT_1);
+        db.createObjectStore(ROWS);
+      },
+      blocked: () => reject(new LocalError("olderTab", pageLocale())),
+      blocking: (_current, _next, event) => {
+        (event.target as IDBDatabase).close();
+        forget();
+      },
+      terminated: forget,
+    }).then(resolve, reject);
   });
   opening.catch(forget);
   return opening;
 }
 
-type Store = IDBPObjectStore<unknown, [typeof STORE], typeof STORE, "readwrite">;
-
-function keyValuesOf(store: Store): KeyValues {
-  return {
-    multiGet: (keys) =>
-      Promise.all(keys.map(async (key) => [key, (await store.get(key)) ?? null] as const)),
-    multiSet: async (entries) =>
-      void (await Promise.all(entries.map(([key, value]) => store.put(value, key)))),
-    multiRemove: async (keys) => void (await Promise.all(keys.map((key) => store.delete(key)))),
-  };
+function pageLocale(): "en" | "vi" {
+  return document.documentElement.lang === "en" ? "en" : "vi";
 }
 
-/** Only a request tells whether a transaction still takes them. */
-function isActive(store: Store): boolean {
-  try {
-    unwrap(store).getKey("");
-    return true;
-  } catch {
-    return false;
-  }
+function startingWith(prefix: string): IDBKeyRange {
+  return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
 }
 
-/** Reads that follow each other at once share a transaction, which saves each a wait. */
-let reading: { store: Store; keyValues: KeyValues } | undefined;
+async function get(name: string, keys: string[]): Promise<(string | undefined)[]> {
+  const { store } = (await database()).transaction(name);
+  return Promise.all(keys.map((key) => store.get(key)));
+}
 
-export const storage: Storage = new PagedStorage({
-  async transact(mode, job) {
-    if (mode === "readonly" && reading && isActive(reading.store)) return job(reading.keyValues);
-    const db = await database();
-    const { store, done } = db.transaction(STORE, mode as "readwrite", { durability: "strict" });
-    const keyValues = keyValuesOf(store);
-    reading = mode === "readonly" ? { store, keyValues } : undefined;
-    // A failed request has already failed the job.
-    done.catch(() => {});
-    const result = await job(keyValues);
-    if (mode === "readwrite") await done;
-    return result;
+export const storage: Storage = {
+  get: (keys) => get(ROWS, keys),
+  keys: async (prefix) => (await (await database()).getAllKeys(ROWS, startingWith(prefix))) as [],
+  values: async (prefix) => (await database()).getAll(ROWS, startingWith(prefix)),
+  async write(entries) {
+    const transaction = (await database()).transaction(ROWS, "readwrite", { durability: "strict" });
+    // Only the transaction's outcome counts, so its requests need no promise each.
+    const store = unwrap(transaction).objectStore(ROWS);
+    for (const [key, text] of entries) {
+      if (text === null) store.delete(key);
+      else store.put(text, key);
+    }
+    await transaction.done;
   },
-});
+  maxEntries: 30_000,
+  format1: {
+    get: (keys) => get(FORMAT_1, keys),
+    clear: async () => (await database()).clear(FORMAT_1),
+  },
+};

@@ -10,6 +10,11 @@ export const refusedEdits = followedReadonly(
   session.switches.add,
 );
 
+export const unreadableRows = followedReadonly(
+  () => session.current?.unreadable,
+  session.switches.add,
+);
+
 const onOutboxChange = followedSubscription(
   (listener) => session.current?.company.outbox.changes.add(() => listener()),
   session.switches.add,
@@ -32,6 +37,11 @@ export function useWaitingEdits(): readonly Edit[] {
 
 export async function dismissRefused(ids: string[]): Promise<void> {
   await session.signedIn().company.dismissRefused(ids);
+}
+
+export async function forgetUnreadable(): Promise<void> {
+  const { unreadable } = session.signedIn();
+  await session.disk.write(unreadable.all().map(({ id }) => unreadable.erase(id)));
 }
 
 /** Brings a task that is too old to be on the phone into the store, so that it can be edited. */

@@ -40,6 +40,7 @@ export function keepInSync(): void {
     void syncNow();
   });
   onReturnToApp(syncNow);
+  session.disk.damage.add(syncNow);
   notificationGateway.onReceive(syncNow);
   notificationGateway.register();
   session.reports.refusals.add(({ label, reason }) =>

@@ -25,6 +25,10 @@ export const t = defineStrings("sync", {
     dismissAll: "Dismiss all",
     dismissTitle: "Dismiss for good?",
     dismissMessage: "The text is kept nowhere else.",
+    unreadable: "Some data on this device is damaged",
+    unreadableHint:
+      "What could not be read has been set aside, and the rest works as usual. If something is missing, restore a backup or enter it again.",
+    saveRemains: "Save what is left",
     create: "New",
     update: "Change",
     remove: "Deletion",
@@ -52,6 +56,10 @@ export const t = defineStrings("sync", {
     dismissAll: "Bỏ tất cả",
     dismissTitle: "Bỏ hẳn nội dung này?",
     dismissMessage: "Nội dung này không còn được lưu ở nơi nào khác.",
+    unreadable: "Một phần dữ liệu trên máy bị hỏng",
+    unreadableHint:
+      "Phần không đọc được đã được tách riêng, phần còn lại vẫn dùng bình thường. Nếu thấy thiếu, hãy khôi phục từ bản sao lưu hoặc nhập lại.",
+    saveRemains: "Lưu phần còn sót lại",
     create: "Thêm mới",
     update: "Sửa",
     remove: "Xóa",

@@ -2,7 +2,6 @@ import { z } from "zod";
 import { day, id, instant, optionalText, text } from "../fields";
 import { definePersonal } from "../personal/define";
 import { MAX_AMOUNT } from "../reading/amounts";
-import { monthOf } from "./totals";
 
 export const TRANSACTION_KINDS = ["expense", "income"] as const;
 
@@ -25,5 +24,4 @@ export type TransactionKind = Transaction["kind"];
 export const transactionDefinition = definePersonal({
   name: "transactions",
   schema: transactionSchema,
-  shelf: ({ date }) => monthOf(date),
 });

@@ -5,8 +5,6 @@ export interface PersonalDefinition<T extends { id: string } = { id: string }, I
   /** Names the records in storage and in backups, so it never changes. */
   name: string;
   schema: z.ZodType<T, Input>;
-  /** The part that a record belongs to (a month, a chat), so that a screen loads only its own. */
-  shelf?(record: T): string;
 }
 
 /** A new record. It gets an id unless it brings one. */

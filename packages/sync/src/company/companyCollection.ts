@@ -5,11 +5,10 @@ import { LocalError } from "../errors";
 import type { Collection } from "../records/collection";
 import { Table } from "../records/table";
 import { givenFields, valid } from "../records/validate";
-import type { Disk } from "../storage/disk";
+import { cacheFolder, type Disk } from "../storage/disk";
 import { type Edit, labelOf, type NewEdit, withEdits } from "./edit";
 import type { Outbox } from "./outbox";
 import type { ProfileStore } from "./profileStore";
-import { shelfOf } from "./shelves";
 
 export interface CollectionParts {
   disk: Disk;
@@ -28,11 +27,11 @@ export class CompanyCollection<R extends ResourceName>
     private readonly around: CollectionParts,
   ) {
     const { disk, userId, outbox } = around;
-    super(disk, `${userId}/records/${type}`, (record) => shelfOf(type, record, userId));
+    super(disk, `${cacheFolder(userId)}records/${type}`);
     outbox.changes.add((edits) => {
       const ids = edits.filter((edit) => edit.type === type).map((edit) => edit.recordId);
       this.refresh(ids);
-      // Another tab's edit may bring a record from a shelf that is not loaded to one that is.
+      // Another tab's edit may be to a record that this one has not read.
       const unknown = ids.filter((id) => !this.isKnown(id));
       if (unknown.length > 0) this.reread(unknown).catch(() => {});
     });

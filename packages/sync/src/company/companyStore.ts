@@ -5,6 +5,7 @@ import { workCompanies } from "@nhip/shared/records/viewer";
 import { obtain } from "../maps";
 import { Table } from "../records/table";
 import type { Change, Disk } from "../storage/disk";
+import { Cache } from "./cache";
 import { CompanyCollection } from "./companyCollection";
 import { Cursors, type RecordKey } from "./cursors";
 import type { RefusedEdit } from "./edit";
@@ -22,6 +23,7 @@ const SYNC_TYPES: SyncType[] = [...RESOURCE_NAMES, "members"];
 export class CompanyStore {
   readonly profileStore: ProfileStore;
   readonly outbox: Outbox;
+  readonly cache: Cache;
   readonly cursors: Cursors;
   readonly members: Table<Member>;
   readonly refused: Table<RefusedEdit>;
@@ -45,8 +47,9 @@ export class CompanyStore {
   ) {
     this.profileStore = new ProfileStore(disk, userId);
     this.outbox = new Outbox(disk, userId);
+    this.cache = new Cache(disk, userId);
     this.cursors = new Cursors(disk, userId);
-    this.members = new Table(disk, `${userId}/records/members`);
+    this.members = new Table(disk, `${this.cache.folder}records/members`);
     this.refused = new Table(disk, `${userId}/refused`);
     for (const type of RESOURCE_NAMES) this.records(type);
   }
@@ -85,19 +88,26 @@ export class CompanyStore {
     const changes = this.profileStore.changesFor(me);
     const kept = workCompanies(me).map(({ id }) => id);
     const left = this.profileStore.companyIds().filter((id) => !kept.includes(id));
-    const lost =
-      left.length === 0 ? [] : await this.keysWhere((type, one) => !isPulledBy(kept, type, one));
+    const lost = left.length === 0 ? [] : await this.removalsOutside(kept);
     const cursors = await Promise.all(left.map((id) => this.cursors.forget(id)));
-    await this.disk.write([
-      ...lost.map((key) => this.confirm(key, null)),
-      ...cursors.flat(),
-      ...changes,
-    ]);
-    if (left.length > 0) await this.disk.purge();
+    await this.cache.write([...cursors.flat(), ...lost, ...changes]);
+  }
+
+  /** A damaged cache is pulled anew. What is left of it shows meanwhile, and the outbox stays. */
+  mendCache(): Promise<void> {
+    return this.cache.check(async () => {
+      await this.cursors.forgetAll();
+      await this.disk.write(await this.removalsOutside(this.profileStore.companyIds()));
+    });
   }
 
   dismissRefused(ids: string[]): Promise<void> {
     return this.disk.write(ids.map((id) => this.refused.erase(id)));
+  }
+
+  private async removalsOutside(companyIds: string[]): Promise<Change[]> {
+    const keys = await this.keysWhere((type, one) => !isPulledBy(companyIds, type, one));
+    return keys.map((key) => this.confirm(key, null));
   }
 }
 

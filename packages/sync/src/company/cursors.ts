@@ -1,5 +1,5 @@
 import type { SyncType } from "@nhip/shared/api/sync";
-import type { Change, Disk } from "../storage/disk";
+import { cacheFolder, type Change, type Disk } from "../storage/disk";
 
 export interface RecordKey {
   type: SyncType;
@@ -23,7 +23,7 @@ export class Cursors {
     private readonly disk: Disk,
     userId: string,
   ) {
-    this.table = `${userId}/cursors`;
+    this.table = `${cacheFolder(userId)}cursors`;
   }
 
   position(companyId: string): Promise<Position | undefined> {
@@ -42,9 +42,14 @@ export class Cursors {
     return { table: `${this.table}/${companyId}`, id: nameOf(key), value: isStale ? key : null };
   }
 
+  /** Makes every company's next pull a full one. */
+  forgetAll(): Promise<void> {
+    return this.disk.purge(this.table);
+  }
+
   async forget(companyId: string): Promise<Change[]> {
     const marks = (await this.stale(companyId)).map((key) => this.markStale(companyId, key, false));
-    return [...marks, this.move(companyId, null)];
+    return [this.move(companyId, null), ...marks];
   }
 }
 

@@ -4,14 +4,16 @@ import type { Task } from "@nhip/shared/records/task";
 import { isInWindow } from "@nhip/shared/work/window";
 import type { ApiClient } from "../api/client";
 import type { Change } from "../storage/disk";
+import { answer, isRecord, listing } from "./answers";
 import { type CompanyStore, type RecordInCompany, isPulledBy } from "./companyStore";
-import { TASK_PARTS } from "./shelves";
+
+const TASK_PARTS = ["comments", "checklist-items"] as const;
 
 /** Fetches a task that the phone does not hold, with its comments and checklist. */
 export async function adoptTask(store: CompanyStore, api: ApiClient, id: string): Promise<void> {
-  const task = await api.get<Task>(`/tasks/${encodeURIComponent(id)}`);
+  const task = await answer(store, api.get<Task>(`/tasks/${encodeURIComponent(id)}`), isRecord(id));
   if (!isPulledBy(store.profileStore.companyIds(), "tasks", task)) return;
-  await store.disk.write([store.records("tasks").put(task), ...(await partsOf(store, api, task))]);
+  await store.cache.write([store.records("tasks").put(task), ...(await partsOf(store, api, task))]);
 }
 
 /** The changes that store a task's comments and checklist as the server has them. */
@@ -21,9 +23,8 @@ async function partsOf(store: CompanyStore, api: ApiClient, task: Task): Promise
     const params = { companyId: task.companyId, taskId: task.id, limit: LIMITS.pageItems };
     let cursor: string | null = null;
     do {
-      const page: Page<RecordInCompany> = await api.get(`/${type}`, {
-        params: { ...params, cursor },
-      });
+      const call = api.get<Page<RecordInCompany>>(`/${type}`, { params: { ...params, cursor } });
+      const page: Page<RecordInCompany> = await answer(store, call, listing("items"));
       for (const record of page.items) changes.push(store.table(type).put(record));
       cursor = page.nextCursor;
     } while (cursor);
@@ -42,11 +43,10 @@ export async function pruneTasks(store: CompanyStore): Promise<void> {
     if (isCurrent || outbox.editsOf(task.id).length > 0) kept.add(task.id);
     else changes.push(tasks.erase(task.id));
   }
-  for (const parts of TASK_PARTS.map((type) => store.table(type))) {
-    for (const taskId of await parts.shelves()) {
-      if (kept.has(taskId)) continue;
-      for (const { id } of await parts.readStored(taskId)) changes.push(parts.erase(id));
+  for (const parts of TASK_PARTS.map((type) => store.records(type))) {
+    for (const { id, taskId } of await parts.readStored()) {
+      if (!kept.has(taskId)) changes.push(parts.erase(id));
     }
   }
-  await store.disk.write(changes);
+  await store.cache.write(changes);
 }

@@ -1,3 +1,8 @@
+/*
+ * Every company edit is stored here before it shows, and leaves only in the write that stores the
+ * server's answer (see `send.ts`). So a kill at any moment loses nothing, and at worst sends an edit
+ * again under the same id, which the server applies once. Memory follows the disk, which tabs share.
+ */
 import { Listeners } from "../listeners";
 import type { Change, Disk } from "../storage/disk";
 import type { Edit, NewEdit } from "./edit";
@@ -23,8 +28,8 @@ export class Outbox {
   }
 
   async load(): Promise<void> {
-    await this.disk.load<Edit>(this.table, undefined, (rows) =>
-      this.follow(rows.map(([, id, value]) => ({ id, value }))),
+    await this.disk.load<Edit>(this.table, (edits) =>
+      this.follow(edits.map((value) => ({ id: value.id, value }))),
     );
   }
 

@@ -3,7 +3,7 @@ import { workCompanies } from "@nhip/shared/records/viewer";
 import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
 import { Listeners } from "../listeners";
 import { isSame } from "../records/table";
-import type { Change, Disk } from "../storage/disk";
+import { cacheFolder, type Change, type Disk } from "../storage/disk";
 
 export type Profile = Omit<Me, "now">;
 
@@ -28,7 +28,7 @@ export class ProfileStore {
     private readonly disk: Disk,
     userId: string,
   ) {
-    this.place = { table: `${userId}/standing`, id: "me" };
+    this.place = { table: `${cacheFolder(userId)}profile`, id: "me" };
     disk.watch<Stored>(this.place.table, ([change]) => {
       this.stored = change?.value ?? undefined;
       this.changes.emit();

@@ -1,6 +1,7 @@
 import type { Change as ServerChange, SyncPage } from "@nhip/shared/api/sync";
 import type { ApiClient } from "../api/client";
 import type { Change } from "../storage/disk";
+import { answer, listing } from "./answers";
 import { type CompanyStore, isPulledBy } from "./companyStore";
 import { nameOf, type RecordKey } from "./cursors";
 
@@ -24,7 +25,8 @@ export async function pullCompany(
   if (isFull) for (const key of await cursors.stale(companyId)) stale.set(nameOf(key), key);
 
   for (let more = true; more;) {
-    const page = await api.get<SyncPage>("/sync", { params: { companyId, cursor } });
+    const params = { companyId, cursor };
+    const page = await answer(store, api.get<SyncPage>("/sync", { params }), listing("changes"));
     const writes: Change[] = [];
 
     if (cursor === undefined || page.reset) {
@@ -43,7 +45,7 @@ export async function pullCompany(
 
     if (writes.length > 0 || isFull || page.cursor !== cursor) {
       writes.push(cursors.move(companyId, { cursor: page.cursor, isFull: isFull && page.more }));
-      await store.disk.write(writes);
+      await store.cache.write(writes);
     }
     if (page.changes.length > 0) onPage({ companyId, changes: page.changes, isFull });
     ({ cursor, more } = page);

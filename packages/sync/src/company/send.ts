@@ -1,5 +1,6 @@
 import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
+import { answer, isEmpty, isRecord } from "./answers";
 import { type CompanyStore, type RecordInCompany, isPulledBy } from "./companyStore";
 import { type Edit, type RefusedEdit, withDependents } from "./edit";
 
@@ -15,7 +16,7 @@ export async function sendOutbox(
   for (const edit of store.outbox.list()) {
     if (!(await store.outbox.isWaiting(edit))) continue;
     try {
-      await confirm(store, edit, await request(api, edit));
+      await confirm(store, edit, await answer(store, request(api, edit), confirms(edit)));
     } catch (error) {
       if (!(error instanceof ApiError && error.isRefusal)) throw error;
       await refuse(store, edit, error.message);
@@ -24,23 +25,28 @@ export async function sendOutbox(
   }
 }
 
-async function request(api: ApiClient, edit: Edit): Promise<RecordInCompany | null> {
+/** An edit is confirmed only by its own record, and a delete only by an empty reply. */
+function confirms({ kind, recordId }: Edit): typeof isEmpty {
+  return kind === "remove" ? isEmpty : isRecord(recordId);
+}
+
+async function request(api: ApiClient, edit: Edit): Promise<RecordInCompany | undefined> {
   const { kind, type, recordId } = edit;
   const options = { idempotencyKey: edit.id };
   const body = { ...edit.fields, updatedAt: edit.stamp };
   if (kind === "create") return api.post(`/${type}`, { ...body, id: recordId }, options);
   if (kind === "update") return api.patch(`/${type}/${recordId}`, body, options);
-  await api.delete(`/${type}/${recordId}`, options).catch((error: unknown) => {
+  return api.delete<undefined>(`/${type}/${recordId}`, options).catch((error: unknown) => {
     // Gone already, which is what the user wanted.
-    if (!(error instanceof ApiError && error.code === "not_found")) throw error;
+    if (error instanceof ApiError && error.code === "not_found") return undefined;
+    throw error;
   });
-  return null;
 }
 
-function confirm(store: CompanyStore, edit: Edit, record: RecordInCompany | null): Promise<void> {
+function confirm(store: CompanyStore, edit: Edit, record?: RecordInCompany): Promise<void> {
   // A record that no pull follows would stay on the phone for ever.
   const isFollowed = record && isPulledBy(store.profileStore.companyIds(), edit.type, record);
-  return store.disk.write([
+  return store.cache.write([
     store.confirm({ type: edit.type, id: edit.recordId }, isFollowed ? record : null),
     store.outbox.erase(edit),
   ]);

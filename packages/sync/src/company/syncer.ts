@@ -4,7 +4,8 @@ import { DAY_MS } from "@nhip/shared/days";
 import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
 import type { Listeners } from "../listeners";
-import type { RowAddress } from "../storage/storage";
+import type { RowAddress } from "../storage/disk";
+import { answer, listing } from "./answers";
 import type { CompanyStore } from "./companyStore";
 import type { RefusedEdit } from "./edit";
 import { adoptTask, pruneTasks } from "./olderTasks";
@@ -96,6 +97,7 @@ export class Syncer {
       else throw error;
     });
     await this.fetchMe();
+    await this.store.mendCache();
     let received = 0;
     for (const companyId of this.store.profileStore.companyIds()) {
       await pullCompany(this.store, this.api, companyId, (page) => {
@@ -108,7 +110,9 @@ export class Syncer {
   }
 
   private async fetchMe(): Promise<void> {
-    await this.store.receiveMe(await this.api.get<Me>("/me"));
+    await this.store.receiveMe(
+      await answer(this.store, this.api.get<Me>("/me"), listing("memberships")),
+    );
   }
 
   private async finish(): Promise<void> {

@@ -19,7 +19,7 @@ export class PersonalCollection<T extends Identified, Input>
     folder: string,
     private readonly definition: PersonalDefinition<T, Input>,
   ) {
-    super(disk, folder + definition.name, definition.shelf);
+    super(disk, folder + definition.name);
   }
 
   async create(draft: PersonalDraft<Input>): Promise<T> {
@@ -52,8 +52,6 @@ export class PersonalCollection<T extends Identified, Input>
 
   async removeMany(ids: readonly string[]): Promise<void> {
     await this.editing(() => this.disk.write(ids.map((id) => this.erase(id))));
-    // What a user deletes should not linger in storage until later writes replace it.
-    this.disk.purge().catch(() => {});
   }
 
   moveTo(folder: string): void {

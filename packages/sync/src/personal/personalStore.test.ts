@@ -9,7 +9,6 @@ import { PersonalStore } from "./personalStore";
 const notes = definePersonal({
   name: "notes",
   schema: z.object({ id: z.string(), month: z.string(), text: text(2000) }),
-  shelf: (note) => note.month,
 });
 
 async function launch(keyValues = new MemoryKeyValues(), userId = "lan") {
@@ -58,28 +57,37 @@ test("one bad record names its field and keeps the whole batch out", async () =>
   expect(await collection.load()).toEqual([]);
 });
 
-test("a shelf is read alone, and a record is found and moved from any shelf", async () => {
-  const { keyValues, collection: first } = await launch();
-  await first.createMany(many(500, "x".repeat(1000)));
-  const { collection } = await launch(keyValues);
-  const read = [];
-  keyValues.beforeRead = (keys) => read.push(...keys);
-
-  expect(await collection.load("m7")).toHaveLength(5);
-  expect(read.length).toBeLessThanOrEqual(2);
-  await collection.update("n8", { month: "m7" });
-  expect(collection.all("m7")).toHaveLength(6);
-  expect(await (await launch(keyValues)).collection.load("m8")).toHaveLength(4);
-  expect(await collection.shelves()).toHaveLength(100);
+test("a field that was added with a default is there on reading, and in a backup", async () => {
+  const { keyValues, collection } = await launch();
+  await collection.createMany(many(1));
+  const grown = {
+    ...notes,
+    schema: notes.schema.extend({ tags: z.array(z.string()).default([]) }),
+  };
+  const { store } = await launch(keyValues);
+  const expected = [{ ...many(1)[0], tags: [] }];
+  expect(await store.readAll([grown])).toEqual({ notes: expected });
+  expect(
+    await (await PersonalStore.open(testDisk(keyValues), "lan")).collection(grown).load(),
+  ).toEqual(expected);
 });
 
-test("an edit changes one record's identity, and only its own shelf's array", async () => {
+test("one unreadable record blocks neither the others, nor saving, nor a backup", async () => {
+  const { keyValues, collection: first } = await launch();
+  await first.createMany(many(3));
+  keyValues.entries.set("lan/personal/0/notes:n1", "{");
+  const { store, collection } = await launch(keyValues);
+  expect((await store.readAll([notes])).notes).toHaveLength(2);
+  await collection.create({ month: "m", text: "new" });
+  expect(await collection.load()).toHaveLength(3);
+});
+
+test("an edit changes one record's identity", async () => {
   const { collection } = await launch();
   await collection.createMany(many(300));
-  const [all, other] = [await collection.load(), collection.all("m2")];
+  const all = await collection.load();
   await collection.update("n1", { text: "new" });
   expect(collection.all().filter((note) => !all.includes(note))).toEqual([collection.get("n1")]);
-  expect(collection.all("m2")).toBe(other);
 });
 
 test("a deleted record leaves no trace in storage", async () => {

@@ -2,7 +2,7 @@ import { filledIn } from "@nhip/shared/defaults";
 import type { PersonalDefinition, PersonalDraft } from "@nhip/shared/personal/define";
 import { obtain } from "../maps";
 import type { Collection, Identified } from "../records/collection";
-import type { Change, Disk } from "../storage/disk";
+import type { Disk } from "../storage/disk";
 import { PERSONAL_LOCK, PersonalCollection } from "./personalCollection";
 
 /** Records by the name of their definition. */
@@ -72,9 +72,10 @@ export class PersonalStore {
       const { current, previous, earlier = [] } = this.generations;
       const kept = previous === null ? [] : [previous, ...earlier];
       const next = Math.max(current, ...kept) + 1;
-      const changes = definitions.flatMap((one) =>
-        changesByShelf(this.folder(next), one, data[one.name] ?? []),
-      );
+      const changes = definitions.flatMap(({ name }) => {
+        const table = this.folder(next) + name;
+        return (data[name] ?? []).map((value) => ({ table, id: value.id, value }));
+      });
       await this.disk.purge(this.folder(next));
       for (let done = 0; done < changes.length; done += RECORDS_PER_WRITE) {
         onProgress?.(done / changes.length);
@@ -109,18 +110,4 @@ export class PersonalStore {
   private folder(generation = this.generations.current): string {
     return `${this.pointerTable}/${generation}/`;
   }
-}
-
-/** A shelf's records come together, so that each page is written once. */
-function changesByShelf(
-  folder: string,
-  { name, shelf: shelfOf }: PersonalDefinition,
-  records: readonly Identified[],
-): Change[] {
-  const byShelf = new Map<string | undefined, Change[]>();
-  for (const value of records) {
-    const shelf = shelfOf?.(value);
-    obtain(byShelf, shelf, () => []).push({ table: folder + name, id: value.id, shelf, value });
-  }
-  return [...byShelf.values()].flat();
 }

@@ -12,13 +12,11 @@ export interface ReadonlyCollection<T extends Identified> {
   find(id: string): Promise<T | undefined>;
   /** Whether `get` has the final word on this id. */
   isKnown(id: string): boolean;
-  /** From memory, in no set order. Complete once that shelf, or everything, is loaded. */
-  all(shelf?: string): readonly T[];
-  /** Reads a shelf, or everything, once; memory then follows every change. Returns `all(shelf)`. */
-  load(shelf?: string): Promise<readonly T[]>;
-  isLoaded(shelf?: string): boolean;
-  /** In ascending order. One whose last record has just left may still be among them. */
-  shelves(): Promise<readonly string[]>;
+  /** From memory, in no set order. Complete once loaded. */
+  all(): readonly T[];
+  /** Reads everything, once; memory then follows every change. Returns `all()`. */
+  load(): Promise<readonly T[]>;
+  isLoaded(): boolean;
   subscribe(listener: Listener): () => void;
 }
 
@@ -28,7 +26,7 @@ export interface Collection<
   Draft = Omit<T, "id">,
 > extends ReadonlyCollection<T> {
   create(draft: Draft): Promise<T>;
-  /** All or none. */
+  /** All or none, up to the storage's `maxEntries`. */
   createMany(drafts: readonly Draft[]): Promise<T[]>;
   update(id: string, changedFields: Partial<T>): Promise<T>;
   remove(id: string): Promise<void>;

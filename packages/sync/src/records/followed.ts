@@ -32,10 +32,9 @@ export function followedReadonly<T extends Identified>(
     get: (id) => current()?.get(id),
     find: async (id) => current()?.find(id),
     isKnown: (id) => current()?.isKnown(id) ?? true,
-    all: (shelf) => current()?.all(shelf) ?? NONE,
-    load: async (shelf) => current()?.load(shelf) ?? NONE,
-    isLoaded: (shelf) => current()?.isLoaded(shelf) ?? true,
-    shelves: async () => current()?.shelves() ?? [],
+    all: () => current()?.all() ?? NONE,
+    load: async () => current()?.load() ?? NONE,
+    isLoaded: () => current()?.isLoaded() ?? true,
     subscribe: followedSubscription((listener) => current()?.subscribe(listener), onSwitch),
   };
 }

@@ -1,7 +1,8 @@
 import { CompanyStore } from "../company/companyStore";
 import { LocalValues } from "../personal/localValues";
 import { PersonalStore } from "../personal/personalStore";
-import type { Disk } from "../storage/disk";
+import { Table } from "../records/table";
+import type { Disk, Unreadable } from "../storage/disk";
 
 /** Everything that this device keeps for one user. Its tables' names start with their id. */
 export interface Account {
@@ -9,6 +10,8 @@ export interface Account {
   company: CompanyStore;
   personal: PersonalStore;
   values: LocalValues;
+  /** What was found damaged and set aside. */
+  unreadable: Table<Unreadable>;
 }
 
 export async function openAccount(disk: Disk, userId: string): Promise<Account> {
@@ -16,5 +19,6 @@ export async function openAccount(disk: Disk, userId: string): Promise<Account> 
     CompanyStore.open(disk, userId),
     PersonalStore.open(disk, userId),
   ]);
-  return { userId, company, personal, values: new LocalValues(disk, userId) };
+  const unreadable = new Table<Unreadable>(disk, `${userId}/unreadable`);
+  return { userId, company, personal, values: new LocalValues(disk, userId), unreadable };
 }

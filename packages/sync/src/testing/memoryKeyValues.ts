@@ -1,6 +1,9 @@
-import type { KeyValues } from "../storage/keyValues";
+import type { KeyValues } from "../storage/phoneStorage";
 
-/** AsyncStorage in memory. As on iOS, a write of several keys can stop between any two. */
+/** SQLite before Android 12 takes no more values in one statement. */
+const MAX_KEYS = 999;
+
+/** AsyncStorage in memory. Each call is all or none. */
 export class MemoryKeyValues implements KeyValues {
   /** Each may throw, to stand for a full disk, a killed app or a failed read. */
   beforeWrite: (key: string, value: string | null) => void = () => {};
@@ -8,22 +11,29 @@ export class MemoryKeyValues implements KeyValues {
 
   constructor(readonly entries = new Map<string, string>()) {}
 
-  async multiGet(keys: string[]): Promise<[string, string | null][]> {
-    this.beforeRead(keys);
-    return keys.map((key) => [key, this.entries.get(key) ?? null]);
+  async getMany(keys: string[]): Promise<Record<string, string | null>> {
+    this.beforeRead(limited(keys));
+    return Object.fromEntries(keys.map((key) => [key, this.entries.get(key) ?? null]));
   }
 
-  async multiSet(entries: [string, string][]): Promise<void> {
-    for (const [key, value] of entries) {
-      this.beforeWrite(key, value);
-      this.entries.set(key, value);
-    }
+  async setMany(texts: Record<string, string>): Promise<void> {
+    const entries = limited(Object.entries(texts));
+    for (const [key, text] of entries) this.beforeWrite(key, text);
+    for (const [key, text] of entries) this.entries.set(key, text);
   }
 
-  async multiRemove(keys: string[]): Promise<void> {
-    for (const key of keys) {
-      this.beforeWrite(key, null);
-      this.entries.delete(key);
-    }
+  async removeMany(keys: string[]): Promise<void> {
+    for (const key of limited(keys)) this.beforeWrite(key, null);
+    for (const key of keys) this.entries.delete(key);
   }
+
+  async getAllKeys(): Promise<string[]> {
+    this.beforeRead([]);
+    return [...this.entries.keys()];
+  }
+}
+
+function limited<T>(items: T[]): T[] {
+  if (items.length > MAX_KEYS) throw new Error("too many SQL variables");
+  return items;
 }

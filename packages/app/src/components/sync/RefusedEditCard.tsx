@@ -13,11 +13,13 @@ import { Card } from "../kit/Card";
 import { Row } from "../kit/Layout";
 import { editHeading, editLines } from "./editText";
 
-export async function askToDismiss(edits: readonly RefusedEdit[]): Promise<void> {
+export function confirmDismissal(): Promise<boolean> {
   const question = { title: t("dismissTitle"), message: t("dismissMessage") };
-  if (await confirm({ ...question, confirmLabel: t("dismiss"), destructive: true })) {
-    await dismissRefused(edits.map(({ id }) => id));
-  }
+  return confirm({ ...question, confirmLabel: t("dismiss"), destructive: true });
+}
+
+export async function askToDismiss(edits: readonly RefusedEdit[]): Promise<void> {
+  if (await confirmDismissal()) await dismissRefused(edits.map(({ id }) => id));
 }
 
 export function RefusedEditCard({ edit }: { edit: RefusedEdit }): ReactNode {

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useRecords } from "../../hooks/useRecords";
 import { useOnline } from "../../state/session";
-import { refusedEdits, syncStatus$, useWaitingCount } from "../../state/sync";
+import { refusedEdits, syncStatus$, unreadableRows, useWaitingCount } from "../../state/sync";
 import { t } from "../../strings/sync";
 import { Banner } from "../kit/Banner";
 import { useLoadingText } from "./useLoadingText";
@@ -11,14 +11,15 @@ import { useLoadingText } from "./useLoadingText";
 /** The one thing about syncing that most needs attention. Nothing, when all is well. */
 export function SyncBanner(): ReactNode {
   const refused = useRecords(refusedEdits).records.length;
+  const unreadable = useRecords(unreadableRows).records.length;
   const waiting = useWaitingCount();
   const loading = useLoadingText();
   const isOnline = useOnline();
   const problem = useValue(syncStatus$.problem);
   const open = (): void => router.push("/sync");
 
-  if (refused > 0) {
-    const text = t("refusedCount", { count: refused });
+  if (refused + unreadable > 0) {
+    const text = refused ? t("refusedCount", { count: refused }) : t("unreadable");
     return <Banner tone="danger" icon="alert-circle-outline" text={text} onPress={open} />;
   }
   if (loading)

@@ -1,5 +1,5 @@
 import { webcrypto } from "node:crypto";
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import axios from "axios";
 import * as SecureStore from "expo-secure-store";
@@ -38,7 +38,8 @@ test("a phone signs in to the server of its link, and keeps the token in the key
     expect.stringContaining("the-token"),
     { keychainAccessible: "this device only" },
   );
-  const stored = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  const database = createAsyncStorage("nhip");
+  const stored = JSON.stringify(await database.getMany(await database.getAllKeys()));
   expect(stored).toContain(user.id);
   expect(stored).not.toMatch(/the-token|the-password/);
 

@@ -12,6 +12,7 @@ import { Screen } from "../../components/shell/Screen";
 import { editHeading } from "../../components/sync/editText";
 import { askToDismiss, RefusedEditCard } from "../../components/sync/RefusedEditCard";
 import { SyncSummary } from "../../components/sync/SyncSummary";
+import { UnreadableCard } from "../../components/sync/UnreadableCard";
 import { useRecords } from "../../hooks/useRecords";
 import { refusedEdits, useWaitingEdits } from "../../state/sync";
 import { t } from "../../strings/sync";
@@ -32,6 +33,7 @@ export function Sync(): ReactNode {
     <Screen title={t("title")} guide="sync">
       <Page>
         <SyncSummary />
+        <UnreadableCard />
         {status === "failed" && <LoadFailure retry={retry} />}
         {refused.length > 0 && (
           <Column>

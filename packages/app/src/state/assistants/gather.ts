@@ -4,7 +4,6 @@ import { type DomainRecords, SENT } from "@nhip/shared/assistants/sentRecords";
 import { addDays, addMonths, type Day, startOfMonth } from "@nhip/shared/days";
 import { lifeEventDefinition } from "@nhip/shared/events/records";
 import { transactionDefinition } from "@nhip/shared/money/records";
-import { monthOf } from "@nhip/shared/money/totals";
 import { placeDefinition } from "@nhip/shared/places/records";
 import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { t } from "../../strings/assistants";
@@ -77,15 +76,14 @@ async function family(): Promise<Gathered<"family">> {
 async function personal(today: Day): Promise<Gathered<"personal">> {
   const ledger = personalRecords(transactionDefinition);
   const since = startOfMonth(addMonths(today, -TRANSACTION_MONTHS));
-  const months = await ledger.shelves();
-  const recent = months.filter((month) => month >= monthOf(since));
-  const entries = (await Promise.all(recent.map((month) => ledger.load(month)))).flat();
+  const all = await ledger.load();
+  const entries = all.filter(({ date }) => date >= since);
   const records = {
     transactions: SENT.transactions.array().parse(entries),
     places: SENT.places.array().parse(await personalRecords(placeDefinition).load()),
     persons: (await people.load()).map(sentPerson),
   };
-  const isCut = recent.length < months.length;
+  const isCut = entries.length < all.length;
   return { records, leftOut: isCut ? t("oldTransactions", { date: formatDay(since) }) : undefined };
 }
 
