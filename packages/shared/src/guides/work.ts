@@ -82,21 +82,23 @@ Người thực hiện, người tạo và quản lý được sửa. Chỉ ngư
   "work-quick": {
     en: `# Quick mode
 
-Paste a list from a chat, type it, or dictate a line at a time. Each line becomes a task; bullets and blank lines are dropped.
+Paste a chat, minutes or rows from a sheet, or dictate. Each instruction becomes a task; titles, attendance and greetings are left out.
 
-- **Who:** managers write \`@Lan\`, or \`@Ngọc Lan\` if two people share the name.
-- **When:** end the line with \`tomorrow\`, \`Friday\`, \`next Monday\` or \`15/1\` (day first), with a time if you like: \`tomorrow at 3pm\`. Vietnamese works too.
-- **Headings:** a line such as \`@Lan:\` or \`For Friday:\` makes no task, and applies to the lines below it.
+- **Who:** write it as you would say it: \`Lan to send the quote\`, \`Fix the door (Hùng)\` or \`@Lan\`.
+- **When:** anywhere in the line: \`tomorrow at 3pm\`, \`by Friday\`, \`15/1\` (day first), \`in 3 days\`, \`every week\`. Vietnamese works too.
+- **Headings:** a line such as \`Lan:\` or \`By Friday:\` applies to the lines below it.
+- **After a meeting:** open it and tap **Turn minutes into tasks**.
 
-The preview shows what was read. If a reading is wrong, tap it and the words go back into the title. Lines that name nobody or no date get the assignee and due date below the preview.`,
+Where Nhịp is unsure, the preview asks: answer with one tap. If a reading is wrong, tap it and the words go back into the title. Lines that name nobody or no date get the assignee and due date below the preview.`,
     vi: `# Nhập nhanh
 
-Dán danh sách từ nhóm chat, gõ, hoặc đọc từng dòng. Mỗi dòng thành một việc; dấu đầu dòng và dòng trống được bỏ đi.
+Dán tin nhắn, biên bản họp, các dòng Excel, hoặc đọc bằng giọng nói. Mỗi câu giao việc thành một việc; tiêu đề, thành phần và lời chào được bỏ qua.
 
-- **Giao cho ai:** quản lý ghi \`@Lan\`, hoặc \`@Ngọc Lan\` nếu có người trùng tên.
-- **Hạn:** ghi ở cuối dòng, như \`ngày mai\`, \`thứ 6\`, \`thứ 2 tuần sau\` hoặc \`15/1\`; có thể kèm giờ, như \`trước 17h thứ 6\`. Gõ không dấu cũng được.
-- **Đề mục:** dòng như \`@Lan:\` hay \`Việc ngày mai:\` không tạo việc mà áp dụng cho các dòng bên dưới.
+- **Giao cho ai:** viết như vẫn nói: \`Lan gửi báo giá\`, \`Sửa cửa kho (anh Hùng)\` hoặc \`@Lan\`.
+- **Hạn:** ghi ở đâu trong câu cũng được: \`trước 17h thứ 6\`, \`15/1\`, \`cuối tháng\`, \`trong 3 ngày\`, \`hàng tuần\`. Gõ không dấu cũng được.
+- **Đề mục:** dòng như \`Chị Lan:\` hay \`Trước thứ 6:\` áp dụng cho các dòng bên dưới.
+- **Họp xong:** mở cuộc họp rồi bấm **Giao việc từ biên bản**.
 
-Phần xem trước cho biết Nhịp đã hiểu thế nào. Nếu sai, chạm vào đó để giữ nguyên chữ trong tiêu đề. Dòng không ghi tên hay hạn sẽ dùng người thực hiện và hạn chung ở bên dưới.`,
+Chỗ nào chưa chắc, Nhịp sẽ hỏi lại ở phần xem trước; chạm một lần để chọn. Nếu hiểu sai, chạm vào đó để giữ nguyên chữ trong tiêu đề. Dòng không ghi tên hay hạn sẽ dùng người thực hiện và hạn chung ở bên dưới.`,
   },
 };

@@ -38,7 +38,8 @@ export interface When {
 
 /**
  * How a date was written. The first four can be other things, which only their place in the
- * sentence tells: "3/4" a size, "thứ 2" an ordinal, "T6" a month, "mai" a name.
+ * sentence tells: "3/4" a size, "thứ 2" an ordinal, "T6" a month, "mai" a name, like
+ * "mốt" (a fashion) and "nay".
  */
 export type DateForm = "figures" | "weekday" | "short" | "mai" | "calendar" | "relative";
 
@@ -142,6 +143,8 @@ const FORMS: [DateForm, string, Read][] = [
   ["relative", "ngày kìa", inDays(3)],
   ["relative", "ngày mai|tomorrow|tmrw?", inDays(1)],
   ["mai", "mai", inDays(1)],
+  ["mai", "(?!mot)mốt", inDays(2)],
+  ["mai", "(?<=^|[,:] ?)nay", inDays(0)],
   ["relative", "(?:ngày )?(?:hôm nay|bữa nay)|hnay|today|tonight", inDays(0)],
   [
     "relative",
@@ -168,7 +171,8 @@ const FORMS: [DateForm, string, Read][] = [
     (parts, { today }) => moved(today, parts, -1),
   ],
   ["weekday", `(${WEEKDAY})(?![/.,-]\\d)`, weekday],
-  ["short", `(${SHORT_WEEKDAY})(?![/.,-]\\d)`, weekday],
+  ["short", `(?!thu)(${SHORT_WEEKDAY})(?![/.,-]\\d)`, weekday],
+  ["short", "(?<=(?:^| )(?:on|by|due) )(thu)", weekday],
   ["calendar", `(?:ngày )?${DAY}(?:/| tháng )(${MONTH_NUMBER}) ${LUNAR}`, lunarDay],
   ["calendar", `(?:ngày )?${DAY} tháng (giêng|chạp)(?: ${LUNAR})?`, lunarDay],
   ["calendar", `(?:ngày )?(?:m[ùồ]ng |mung )(${DAY_NUMBER}) tết`, lunarDay],
@@ -181,6 +185,11 @@ const FORMS: [DateForm, string, Read][] = [
   ["calendar", `${NAMED}${ALONE}(\\d\\d?)[/-](\\d\\d?)[/-](\\d\\d)${NO_MORE}`, dayAndMonth],
   ["figures", `${ALONE}(\\d\\d?)/(\\d\\d?)${NO_MORE}`, dayAndMonth],
   ["calendar", `${NAMED}${ALONE}(\\d\\d?)/(\\d\\d?)${NO_MORE}`, dayAndMonth],
+  [
+    "calendar",
+    `(?:${ANY_WEEKDAY}) ?\\((?:ngày )?(\\d\\d?)/(\\d\\d?)(?:/(\\d{4}))?\\)`,
+    dayAndMonth,
+  ],
   [
     "calendar",
     `(?:ngày |(?<=(?:hạn|hạn chót|deadline|dl|due|trước):? ))(\\d\\d?)[.-](\\d\\d?)${NO_MORE}`,

@@ -86,7 +86,7 @@ export function isAbout(hint: string, { name, about }: Named): boolean {
   );
 }
 
-const DEPARTMENT =
+export const DEPARTMENT =
   "kế toán|kinh doanh|kỹ thuật|kĩ thuật|nhân sự|hành chính|thiết kế|sản xuất|vật tư|thủ kho|thủ quỹ|lái xe|tài xế|bảo vệ|quản đốc|marketing|sales?|kho|xưởng|mkt|hcns|kt|kd|ns|hc|hr|it|tk|sx|qc|gđ|pgđ|tp|ktt";
 const HINTED = pattern(
   `^(.+?)(?: ?\\((.*)\\)|(?: [-–] |, ?|_)(.*)| ((?:phòng|bên|tổ|p\\.) ?.*|${DEPARTMENT}))$`,

@@ -121,7 +121,7 @@ const findWhole = finder<When, Period>([
   [`(?:the )?(?:next|coming) ${LENGTH}`, ahead],
   [`(?:trong vòng|trong|nội trong|within|in) ${LENGTH}(?: (?:nữa|tới|sắp tới|làm việc))?`, ahead],
   [
-    `(?:trong vòng |trong )?${LENGTH} (?:vừa qua|vừa rồi|qua|gần đây|gần nhất|nay|trở lại đây)`,
+    `(?:trong vòng |trong )?${LENGTH} (?:vừa qua|vừa rồi|qua|gần đây|gần nhất|(?<!bữa |hôm )nay|trở lại đây)`,
     behind,
   ],
   [`(?:the )?(?:last|past) ${LENGTH}`, behind],

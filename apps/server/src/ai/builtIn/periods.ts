@@ -7,7 +7,7 @@ import {
   startOfWeek,
 } from "@nhip/shared/days";
 import type { Bilingual } from "@nhip/shared/locale";
-import { readClosingDate } from "@nhip/shared/work/quick/dates";
+import { readDate } from "@nhip/shared/reading/dates";
 import type { Question } from "./question";
 import { dayText } from "./wording";
 
@@ -62,8 +62,7 @@ export function takeComingPeriod(question: Question, today: Day): Period | undef
   const day = question.takeRead((words) => {
     // Thu is far more often a name than a short Thursday.
     if (/^thu tu[aầ]n/i.test(words)) return undefined;
-    const read = readClosingDate(words, today);
-    return read?.rest.trim() === "" ? read.due : undefined;
+    return /^(?:mai|thu|t\d|cn)$/i.test(words) ? undefined : readDate(words, today);
   });
   if (!day) return takePeriod(question, today);
   const near = [period("today", today), period("tomorrow", today)].find(({ from }) => from === day);

@@ -1,10 +1,16 @@
-import { isManager } from "@nhip/shared/records/viewer";
-import { whenAt } from "@nhip/shared/work/clock";
-import { MAX_QUICK_LINES, quickFormSchema, type QuickValues } from "@nhip/shared/work/quick/form";
+import { mayAssignTo, type Task } from "@nhip/shared/records/task";
+import {
+  MAX_QUICK_LINES,
+  QUICK_KINDS,
+  quickFormSchema,
+  type QuickValues,
+} from "@nhip/shared/work/quick/form";
 import { listLines } from "@nhip/shared/work/quick/lines";
+import { newTaskFrom, problemWith } from "@nhip/shared/work/quick/newTask";
 import { previewLines } from "@nhip/shared/work/quick/preview";
-import type { Reading } from "@nhip/shared/work/quick/readQuickLines";
-import { type ReactNode, useState } from "react";
+import type { Choices } from "@nhip/shared/work/quick/types";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { PickerField } from "../../components/forms/PickerField";
@@ -15,67 +21,99 @@ import { Column } from "../../components/kit/Layout";
 import { SectionLabel } from "../../components/kit/SectionLabel";
 import { NewTaskFrame, type NewTaskProps } from "../../components/work/form/NewTaskFrame";
 import { WhenField } from "../../components/work/form/WhenField";
-import { PreviewCard, titleProblem } from "../../components/work/quick/PreviewCard";
+import { MissingTask } from "../../components/work/MissingTask";
+import { PreviewCard } from "../../components/work/quick/PreviewCard";
+import { useTask } from "../../hooks/useTask";
 import { newId } from "../../services/ids";
 import { openGuide } from "../../services/navigation";
 import { showToast } from "../../services/toast";
+import { currentLocale } from "../../state/preferences";
 import { companyRecords } from "../../state/records";
 import { useCompany, useViewer } from "../../state/session";
 import { useMemberOptions, useMembers, useProjectOptions } from "../../state/work/choices";
 import { useCompanyDay } from "../../state/work/time";
 import { common } from "../../strings/common";
+import { t } from "../../strings/quick";
 import { t as pages } from "../../strings/workPages";
-import { t } from "../../strings/workTask";
+import { t as taskWords } from "../../strings/workTask";
+
+const LABELS = {
+  task: ["lines", "example"],
+  meeting: ["meetingLines", "meetingExample"],
+  trip: ["tripLines", "tripExample"],
+} as const;
 
 export function QuickTasks(): ReactNode {
+  const { meeting } = useLocalSearchParams<{ meeting?: string }>();
+  if (meeting) return <Minutes meetingId={meeting} />;
   return <NewTaskFrame>{(props) => <QuickForm {...props} />}</NewTaskFrame>;
 }
 
-function QuickForm({ companyId, defaults }: NewTaskProps): ReactNode {
+/** The tasks go to the meeting's own company and project, whichever Work is showing. */
+function Minutes({ meetingId }: { meetingId: string }): ReactNode {
+  const found = useTask(meetingId);
+  const { userId } = useViewer(found.task?.companyId ?? "");
+  if (!found.task) return <MissingTask {...found} />;
+  const { companyId, projectId } = found.task;
+  return (
+    <QuickForm
+      companyId={companyId}
+      defaults={{ projectId, assigneeId: userId }}
+      meeting={found.task}
+    />
+  );
+}
+
+function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: Task }): ReactNode {
+  const preset = useLocalSearchParams<{ kind?: string }>();
+  const kind = QUICK_KINDS.find((each) => each === preset.kind) ?? "task";
   const company = useCompany();
   const viewer = useViewer(companyId);
   const { today, timeZone } = useCompanyDay(companyId);
   const members = useMembers(companyId);
-  const assignees = useMemberOptions(companyId);
-  const projects = useProjectOptions(companyId);
+  const assignees = useMemberOptions(companyId).filter(({ value }) => mayAssignTo(viewer, value));
+  const projects = useProjectOptions(companyId, meeting?.projectId);
   const schema = quickFormSchema(projects.map(({ value }) => value));
   const form = useRecordForm(schema, { ...defaults, text: "", due: null });
-  const [text, projectId] = useWatch({ control: form.control, name: ["text", "projectId"] });
-  const [undoneByLine, setUndoneByLine] = useState(new Map<string, Reading[]>());
+  const [text, projectId, due] = useWatch({
+    control: form.control,
+    name: ["text", "projectId", "due"],
+  });
+  const [choicesByLine, setChoicesByLine] = useState(new Map<string, Choices>());
 
-  const mayAssign = isManager(viewer);
-  const context = { today, members, onlyAssignee: mayAssign ? undefined : viewer.userId };
-  const lines = listLines(text);
-  const previews = previewLines(
-    lines.slice(0, MAX_QUICK_LINES),
-    context,
-    (line) => undoneByLine.get(line) ?? [],
-  );
-  const tasks = previews.filter(({ isHeading }) => !isHeading).map(({ task }) => task);
+  const choicesFor = (line: string): Choices => choicesByLine.get(line) ?? {};
+  const context = { today, members, assignable: assignees.map(({ value }) => value) };
+  const lines = listLines(useDeferredValue(text)).slice(0, MAX_QUICK_LINES);
+  const previews = previewLines(lines, context, choicesFor);
+  const count = previews.filter(({ role }) => role === "task").length;
+  const doubtful = previews.filter(({ doubts }) => doubts.length > 0).length;
 
-  async function save({ text: _text, ...shared }: QuickValues): Promise<void> {
+  async function save({ text: typed, ...shared }: QuickValues): Promise<void> {
+    const tasks = previewLines(listLines(typed), context, choicesFor).flatMap(({ role, task }) =>
+      role === "task" ? [task] : [],
+    );
+    if (tasks.length === 0) throw new Error(t("nothing"));
     tasks.forEach((task, index) => {
-      const problem = titleProblem(task);
+      const problem = problemWith(task, kind, shared.due, currentLocale());
       if (problem) throw new Error(t("lineProblem", { line: index + 1, problem }));
     });
     // Tasks made in the same moment are listed by id.
     const ids = tasks.map(() => newId()).sort();
     await companyRecords("tasks").createMany(
-      tasks.map(({ due, time = null, ...task }, index) => ({
+      tasks.map((task, index) => ({
         ...shared,
-        ...task,
-        due: due ? whenAt(due, time, timeZone) : shared.due,
+        ...newTaskFrom(task, kind, shared.due, timeZone),
         companyId,
         id: ids[index],
       })),
     );
-    showToast(t("addedMany", { count: tasks.length }));
+    showToast(t(kind === "task" ? "added" : "addedEvents", { count: tasks.length }));
   }
 
   return (
     <FormScreen
-      title={pages("quickMode")}
-      subtitle={company?.name}
+      title={meeting ? t("addMinutes") : pages("quickMode")}
+      subtitle={meeting?.title ?? company?.name}
       form={form}
       onSave={save}
       actions={
@@ -87,37 +125,56 @@ function QuickForm({ companyId, defaults }: NewTaskProps): ReactNode {
       }
     >
       {(projects.length > 1 || projectId !== null) && (
-        <PickerField form={form} name="projectId" label={t("projectId")} options={projects} />
+        <PickerField
+          form={form}
+          name="projectId"
+          label={taskWords("projectId")}
+          options={projects}
+        />
       )}
       <TextField
         form={form}
         name="text"
         kind="lines"
         autoFocus
-        label={t("lines")}
-        placeholder={t("linesExample")}
-        hint={t(mayAssign ? "linesManagerHint" : "linesHint")}
+        label={t(meeting ? "minutes" : LABELS[kind][0])}
+        placeholder={t(LABELS[kind][1])}
+        hint={t("hint")}
       />
       {previews.length > 0 && (
         <Column>
           <SectionLabel>
-            {t("preview", { count: lines.length - (previews.length - tasks.length) })}
+            {t(kind, { count }) + (doubtful > 0 ? ` · ${t("toCheck", { count: doubtful })}` : "")}
           </SectionLabel>
-          {previews.map(({ line, ...preview }, index) => (
+          {previews.map((preview, index) => (
             <PreviewCard
               key={index}
-              {...preview}
+              preview={preview}
+              problem={problemWith(preview.task, kind, due ?? null, currentLocale())}
               today={today}
-              onUndone={(undone) => setUndoneByLine(new Map(undoneByLine).set(line, undone))}
+              choices={choicesFor(preview.line)}
+              onChoices={(choices) =>
+                setChoicesByLine(new Map(choicesByLine).set(preview.line, choices))
+              }
             />
           ))}
         </Column>
       )}
       <SectionLabel>{t("forEveryLine")}</SectionLabel>
-      {mayAssign && (
-        <PickerField form={form} name="assigneeId" label={t("assigneeId")} options={assignees} />
+      {assignees.length > 1 && (
+        <PickerField
+          form={form}
+          name="assigneeId"
+          label={taskWords("assigneeId")}
+          options={assignees}
+        />
       )}
-      <WhenField form={form} name="due" label={t("due")} companyId={companyId} />
+      <WhenField
+        form={form}
+        name="due"
+        label={taskWords(kind === "task" ? "due" : "start")}
+        companyId={companyId}
+      />
     </FormScreen>
   );
 }

@@ -5,6 +5,8 @@ import { knownProject } from "../form";
 import { listLines } from "./lines";
 
 export const MAX_QUICK_LINES = 200;
+/** What a line becomes, by the page from which quick mode was opened. */
+export const QUICK_KINDS = ["task", "meeting", "trip"] as const;
 
 const fields = z.object({
   text: z

@@ -9,8 +9,8 @@ const members = [
 /** A Wednesday. */
 const context = { today: "2027-01-06", members };
 const tasksOf = (text, undone = {}) =>
-  previewLines(listLines(text), context, (line) => undone[line] ?? [])
-    .filter(({ isHeading }) => !isHeading)
+  previewLines(listLines(text), context, (line) => undone[line] ?? {})
+    .filter(({ role }) => role === "task")
     .map(({ task }) => task);
 
 it.each([
@@ -49,14 +49,14 @@ it.each([
   expect(tasksOf(line)).toEqual([{ title, due: "2027-01-08" }]);
 });
 
-it.each(["Chốt công nợ cuối tháng", "Gọi lại giúp chị nhé", "Họp lúc 15h", "Ghi chú:"])(
+it.each(["Tổng kết cuối năm", "Gọi lại giúp chị nhé", "Họp lúc 15h", "Ghi chú:"])(
   "leaves %s as it is",
   (title) => expect(tasksOf(title)).toEqual([{ title }]),
 );
 
 it("puts an undone time back, with its part of the day", () => {
   for (const line of ["Họp 3h chiều mai", "Họp chiều mai 3h"]) {
-    expect(tasksOf(line, { [line]: ["time"] })).toEqual([
+    expect(tasksOf(line, { [line]: { time: null } })).toEqual([
       { title: "Họp 3h chiều", due: "2027-01-07" },
     ]);
   }
@@ -84,16 +84,66 @@ it("gives a heading's person and date to the lines below it", () => {
     { title: "Gọi khách", assigneeId: "hung", due: "2027-01-08" },
     { title: "Kiểm kê" },
     { title: "Đặt vé", assigneeId: "hung" },
-    { title: "gọi ngân hàng", assigneeId: "lan" },
-    { title: "Thu nợ", assigneeId: "hung" },
+    { title: "Gọi ngân hàng", assigneeId: "lan" },
+    { title: "Thu nợ" },
     { title: "Chốt lương", assigneeId: "lan" },
   ]);
 });
 
 it("makes a task of a heading, and drops what it gave, when told to", () => {
-  expect(tasksOf("Mua:\nGiấy", { "Mua:": ["heading"] })).toEqual([
+  expect(tasksOf("Mua:\nGiấy", { "Mua:": { isTask: true } })).toEqual([
     { title: "Mua:" },
     { title: "Giấy" },
   ]);
-  expect(tasksOf("@Lan:\nGiấy", { Giấy: ["assigneeId"] })).toEqual([{ title: "Giấy" }]);
+  expect(tasksOf("@Lan:\nGiấy", { Giấy: { assigneeId: null } })).toEqual([{ title: "Giấy" }]);
+});
+
+it("keeps a heading's instruction in each of its items", () => {
+  expect(tasksOf("@Lan gửi báo giá cho các khách sau trước thứ 6:\n- Hòa Phát")).toEqual([
+    { title: "Gửi báo giá cho các khách: Hòa Phát", assigneeId: "lan", due: "2027-01-08" },
+  ]);
+});
+
+it("reads a pasted row by its cells, and leaves out a header and finished work", () => {
+  const rows =
+    'STT\tCông việc\tHạn\n1\t"Đặt bàn\ntiệc"\tTất niên\tChị Lan\t9/1\n2\tThuê loa\t4/1\tXong';
+  expect(tasksOf(rows)).toEqual([
+    { title: "Đặt bàn tiệc", assigneeId: "lan", due: "2027-01-09", description: "Tất niên" },
+  ]);
+});
+
+it("reads a repeat, but not the goods in “giao hàng tuần sau”", () => {
+  expect(tasksOf("Báo cáo quỹ thứ 6 hàng tuần\nHọp mỗi thứ 2\nGiao hàng tuần sau")).toEqual([
+    {
+      title: "Báo cáo quỹ thứ 6 hàng tuần",
+      due: "2027-01-08",
+      repeat: { every: "week", weekdays: [5] },
+    },
+    { title: "Họp mỗi thứ 2", due: "2027-01-11", repeat: { every: "week", weekdays: [1] } },
+    { title: "Giao hàng tuần sau" },
+  ]);
+});
+
+it("offers what is doubtful, and takes its words out of the title once chosen", () => {
+  const more = [
+    { userId: "mai", name: "Lê Thị Mai" },
+    { userId: "hung2", name: "Bùi Mạnh Hùng" },
+  ];
+  const read = (line, choices = {}) =>
+    previewLines(listLines(line), { ...context, members: [...members, ...more] }, () => choices)[0];
+  expect(read("Mai gửi báo giá")).toMatchObject({
+    task: { title: "Mai gửi báo giá" },
+    doubts: [{ userIds: ["mai"] }, { day: "2027-01-07" }],
+  });
+  for (const choice of [{ assigneeId: "mai" }, { due: "2027-01-07" }]) {
+    const { task, doubts } = read("Mai gửi báo giá", choice);
+    expect([task, doubts]).toEqual([{ title: "Gửi báo giá", ...choice }, []]);
+  }
+  expect(read("Anh Hùng dọn kho").doubts).toEqual([
+    { words: "Anh Hùng", reason: "several", userIds: ["hung", "hung2"] },
+  ]);
+  expect(read("Anh Hùng dọn kho", { assigneeId: "hung2" }).task).toEqual({
+    title: "Dọn kho",
+    assigneeId: "hung2",
+  });
 });

@@ -1,59 +1,111 @@
-import {
-  type NameFlag,
-  type QuickContext,
-  type QuickTask,
-  type Reading,
-  readQuickLine,
-} from "./readQuickLines";
+import { pattern } from "../../reading/phrases";
+import { DEADLINE_WORD, isAside, isFormality, listsPeople, SALUTATION } from "./asides";
+import { isBare, Outline, readHeading } from "./headings";
+import type { Line } from "./lines";
+import { readLine } from "./readLine";
+import { rowAsLine } from "./rows";
+import { tasksIn } from "./sentences";
+import type { Choices, QuickContext, Reading } from "./types";
 
-export interface PreviewLine {
+export interface PreviewLine extends Reading {
+  /** The words that it was read from, by which the user's choices are kept. */
   line: string;
-  task: QuickTask;
-  flags: NameFlag[];
-  undone: Reading[];
-  /** Makes no task, and gives its person and date to the lines below it. */
-  isHeading: boolean;
+  /** A heading gives its person, date and instruction to the lines below. An aside is left out. */
+  role: "task" | "heading" | "aside";
 }
 
-/** Stands in for the title that a heading such as "@Lan:" lacks. */
-const ANY_TITLE = "Task";
-
-function readHeading(words: string, context: QuickContext): ReturnType<typeof readQuickLine> {
-  // "Chị Lan:" names someone as clearly as "@Lan:".
-  const asName = readQuickLine(`${ANY_TITLE} @${words}`, context);
-  const isName = asName.task.assigneeId && asName.task.title === ANY_TITLE;
-  return isName ? asName : readQuickLine(`${ANY_TITLE} ${words}`, context);
+interface Entry extends Line {
+  description?: string;
+  isAside?: boolean;
+  /** Part of a list of those present, or of those who get a copy. */
+  isPeople?: boolean;
 }
 
-/** Reads `listLines` together. A heading ends in a colon, or is only a name, and has lines below. */
+/** A line such as "Hạn: 15/1" belongs to the task above it. */
+const DETAIL = pattern(
+  "^(?:(?:người )?(?:phụ trách|thực hiện)|người làm|pic|owner|(?:thời )?hạn(?: chót| hoàn thành)?|thời gian hoàn thành|deadline|due)(?: ?:| (?=\\d|thứ|ngày))(?!$)",
+);
+
+/** One entry for each task, whether it was written on part of a line or on several. */
+function entriesOf(lines: Line[], context: QuickContext): Entry[] {
+  const entries: Entry[] = [];
+  for (const line of lines) {
+    const last = entries.at(-1);
+    const greeted = line.text.replace(SALUTATION, "");
+    const text =
+      greeted !== line.text && readLine(greeted, context).task.assigneeId ? greeted : line.text;
+    const continuesPeople =
+      last?.isPeople && line.level && (listsPeople(last.text) || line.level === last.level);
+    if (listsPeople(text) || continuesPeople) {
+      entries.push({ ...line, isAside: true, isPeople: true });
+    } else if (line.cells) {
+      const row = rowAsLine(line.cells, context);
+      entries.push({ ...line, ...row, isAside: !row });
+    } else if (last && DETAIL.test(text) && !text.endsWith(":") && !isFormality(last.text)) {
+      last.text = `${last.text.replace(/[.:]$/, "")}. ${text}${last.text.endsWith(":") && isBareHeading(last, context) ? ":" : ""}`;
+    } else {
+      const parts = tasksIn(text, context);
+      entries.push(
+        ...parts.map((part, index) => ({
+          ...line,
+          text: part,
+          followsGap: line.followsGap && index === 0,
+        })),
+      );
+    }
+  }
+  return entries;
+}
+
+const isBareHeading = ({ text }: Line, context: QuickContext): boolean =>
+  !readHeading(text, context, {}).task.title;
+
+/** Reads a pasted or dictated text whole. */
 export function previewLines(
-  lines: readonly string[],
+  lines: Line[],
   context: QuickContext,
-  undoneOf: (line: string) => Reading[] = () => [],
+  choicesFor: (line: string) => Choices = () => ({}),
 ): PreviewLine[] {
-  let above: Partial<QuickTask> = {};
-  return lines.map((line, index) => {
-    const undone = undoneOf(line);
-    const hasColon = line.endsWith(":");
-    if (
-      (hasColon || line.startsWith("@")) &&
-      index < lines.length - 1 &&
-      !undone.includes("heading")
-    ) {
-      const { task, flags } = readHeading(line.replace(/ ?:$/, ""), context);
-      if (hasColon || task.title === [ANY_TITLE, ...flags.map(({ name }) => name)].join(" ")) {
-        above = task;
-        return { line, task: { title: line }, flags, undone, isHeading: true };
+  const entries = entriesOf(lines, context);
+  const outline = new Outline();
+  return entries.map((entry, index): PreviewLine => {
+    const { text: line, description } = entry;
+    const choices = choicesFor(line);
+    const reading = readLine(line, context, choices);
+    const aside: PreviewLine = { line, role: "aside", task: { title: line }, doubts: [] };
+    if (choices.isTask === false) return aside;
+    const next = entries[index + 1];
+    if (!choices.isTask && (entries.length > 1 || entry.isAside)) {
+      const isDated = reading.task.due && DEADLINE_WORD.test(line);
+      if (entry.isAside || (isFormality(line) && !isDated)) return aside;
+      const opensList = !!next?.level && next.level !== entry.level;
+      const heading =
+        next && (line.endsWith(":") || opensList || isBare(reading))
+          ? readHeading(line, context, choices)
+          : undefined;
+      const isOnlyOwner =
+        heading?.task.assigneeId &&
+        !heading.task.title &&
+        line.split(" ").length <= 8 &&
+        !reading.task.due;
+      if (heading && (line.endsWith(":") || isBare(reading) || isOnlyOwner)) {
+        outline.addHeading(entry, heading);
+        return { line, role: "heading", ...heading };
+      }
+      if (isBare(reading) && !reading.task.due) return aside;
+      if (!outline.takes(entry) && isAside(entry, reading, entries)) {
+        outline.addHeading(entry, { task: { title: "" }, doubts: [] });
+        return aside;
       }
     }
-    const { task, flags } = readQuickLine(line, context, undone);
-    const inherits = (reading: "assigneeId" | "due"): boolean =>
-      !task[reading] && !!above[reading] && !undone.includes(reading);
-    if (inherits("assigneeId") && flags.length === 0) task.assigneeId = above.assigneeId;
-    if (inherits("due")) {
-      task.due = above.due;
-      if (above.time && !undone.includes("time")) task.time = above.time;
-    }
-    return { line, task, flags, undone, isHeading: false };
+    // Nothing is read that would leave a task without a title.
+    const own = reading.task.title ? reading : { task: { title: line }, doubts: [] };
+    const task = outline.complete(entry, own, choices);
+    return {
+      line,
+      role: "task",
+      task: { ...task, ...(description && { description }) },
+      doubts: own.doubts,
+    };
   });
 }

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { readQuickLine, readQuickLines } from "./readQuickLines";
+import { readLine } from "./readLine";
+import { readQuickLines } from "./readQuickLines";
 
 const lan = { userId: "lan", name: "Nguyễn Thị Lan" };
 const hung = { userId: "hung", name: "Trần Văn Hùng" };
@@ -16,13 +17,19 @@ describe("lines", () => {
     ["Ký hợp đồng hạn 15/1", "Ký hợp đồng", undefined, "2027-01-15"],
     ["Call the bank tomorrow", "Call the bank", undefined, "2027-01-07"],
     ["Gửi báo giá thứ 6 @Lan", "Gửi báo giá", "lan", "2027-01-08"],
-    ["@Lan: gửi báo giá, trước thứ Sáu.", "gửi báo giá", "lan", "2027-01-08"],
+    ["@Lan: gửi báo giá, trước thứ Sáu.", "Gửi báo giá", "lan", "2027-01-08"],
     ["Gửi báo giá (@Lan) - hạn: 15/1", "Gửi báo giá", "lan", "2027-01-15"],
     ["Gửi báo giá (@Lan, thứ 6)", "Gửi báo giá", "lan", "2027-01-08"],
     ["Gửi báo giá thứ 6, @Lan.", "Gửi báo giá", "lan", "2027-01-08"],
     ["gui bao gia @lan thu 6", "gui bao gia", "lan", "2027-01-08"],
     ["GỬI BÁO GIÁ @LAN THỨ 6", "GỬI BÁO GIÁ", "lan", "2027-01-08"],
-    ["Nhắc @Hùng về hồ sơ.", "Nhắc về hồ sơ.", "hung", undefined],
+    ["Nhắc @Hùng về hồ sơ.", "Nhắc về hồ sơ", "hung", undefined],
+    ["Lan gửi báo giá thứ 6", "Gửi báo giá", "lan", "2027-01-08"],
+    ["Trước 15/1 anh Hùng nộp bản vẽ", "Nộp bản vẽ", "hung", "2027-01-15"],
+    ["Nộp thuế cuối tháng", "Nộp thuế", undefined, "2027-01-31"],
+    ["Nộp báo cáo thứ 4 tới", "Nộp báo cáo", undefined, "2027-01-13"],
+    ["Nộp báo cáo hạn 5/1", "Nộp báo cáo", undefined, "2027-01-05"],
+    ["15/1 nộp thuế", "Nộp thuế", undefined, "2027-01-15"],
   ])("reads %s", (line, title, assigneeId, due) => {
     expect(read(line)).toEqual({ title, assigneeId, due });
     expect(read(line.normalize("NFD"))).toEqual({ title, assigneeId, due });
@@ -84,8 +91,10 @@ describe("lines", () => {
     "*Gấp* gửi hồ sơ",
     "Gửi thư cho lan@congty.vn",
     "Mua thép @15k",
-    "Thứ 6 gửi báo giá",
-    "15/1 nộp thuế",
+    "Gửi hợp đồng cho chị Lan",
+    "Kiểm tra hoá đơn ngày 4/1",
+    "Mua ống thép 3/4",
+    "Giao hàng đến đường 3/2",
     "ngày mai",
     "@Lan",
     "Trực 24/7",
@@ -100,7 +109,6 @@ describe("lines", () => {
     "Nghiệm thu 3",
     "Làm việc với CN",
     "Giao hàng hẻm 12/3",
-    "Họp mỗi thứ 2",
     "Plan Black Friday",
     "Review last Monday",
     "Nâng cấp lên 2.1",
@@ -153,7 +161,6 @@ describe("dates", () => {
     ["2027-01-17", ["chủ nhật tuần sau"]],
     ["2027-03-02", ["2/3"]],
     ["2027-07-24", ["hạn 24/7"]],
-    ["2028-01-05", ["5/1"]],
     ["2028-02-29", ["29/2"]],
     ["2026-12-30", ["30/12/2026"]],
   ])("reads %s from %j", (due, endings) => {
@@ -197,7 +204,7 @@ describe("names", () => {
     { userId: "lanAnh", name: "Vũ Lan Anh" },
     { userId: "john", name: "John Smith" },
   ];
-  const flagsOf = (line, more = {}) => readQuickLine(line, { ...context, members, ...more }).flags;
+  const flagsOf = (line, more = {}) => readLine(line, { ...context, members, ...more }).doubts;
 
   it.each([
     ["@Nguyễn Thị Lan", "lan"],
@@ -225,18 +232,20 @@ describe("names", () => {
     expect(read(`Gửi báo giá ${name} thứ 6`, { members })).toEqual(expected);
     expect(read(`Gửi báo giá ${name} Thứ 6`, { members })).toEqual(expected);
     expect(read(`Gửi báo giá thứ 6 ${name}`, { members })).toEqual(expected);
-    expect(flagsOf(`Gửi báo giá ${name}`)).toEqual([{ name, reason }]);
+    expect(flagsOf(`Gửi báo giá ${name}`)).toMatchObject([{ words: name, reason }]);
   });
 
   it("flags someone whom the user may not assign, and a second person", () => {
-    expect(read("Gửi @Hùng", { onlyAssignee: "lan" })).toEqual({ title: "Gửi @Hùng" });
-    expect(flagsOf("Gửi @Hùng", { onlyAssignee: "lan" })[0].reason).toBe("forbidden");
+    expect(read("Gửi @Hùng", { assignable: ["lan"] })).toEqual({ title: "Gửi @Hùng" });
+    expect(flagsOf("Gửi @Hùng", { assignable: ["lan"] })[0].reason).toBe("forbidden");
     expect(read("Họp @Lan @Hùng")).toEqual({ title: "Họp @Hùng", assigneeId: "lan" });
-    expect(flagsOf("Họp @John @Hùng")).toEqual([{ name: "@Hùng", reason: "extra" }]);
+    expect(flagsOf("Họp @John @Hùng")).toMatchObject([{ words: "@Hùng", reason: "extra" }]);
   });
 
   it("puts the words of an undone reading back", () => {
-    const undo = (...readings) => readQuickLine("Gửi thứ 6 @Lan", context, readings).task;
+    const undo = (...readings) =>
+      readLine("Gửi thứ 6 @Lan", context, Object.fromEntries(readings.map((each) => [each, null])))
+        .task;
     expect(undo("due")).toEqual({ title: "Gửi thứ 6", assigneeId: "lan" });
     expect(undo("assigneeId")).toEqual({ title: "Gửi @Lan", due: "2027-01-08" });
     expect(undo("assigneeId", "due")).toEqual({ title: "Gửi thứ 6 @Lan" });

@@ -1,79 +1,114 @@
 import type { Day } from "@nhip/shared/days";
-import { check } from "@nhip/shared/problems";
-import { tasks } from "@nhip/shared/records/task";
 import type { PreviewLine } from "@nhip/shared/work/quick/preview";
-import type { QuickTask, Reading } from "@nhip/shared/work/quick/readQuickLines";
+import type { Choices } from "@nhip/shared/work/quick/types";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { currentLocale } from "../../../state/preferences";
 import { useNames } from "../../../state/work/names";
-import { t } from "../../../strings/workTask";
+import { t } from "../../../strings/quick";
 import { formatNearDay } from "../../../ui/format";
 import { AppText } from "../../kit/AppText";
 import { Card } from "../../kit/Card";
 import { Chip } from "../../kit/Chip";
 import type { IconName } from "../../kit/Icon";
+import { IconButton } from "../../kit/IconButton";
 import { Row } from "../../kit/Layout";
 import { RemovableChip } from "../RemovableChip";
+import { DoubtRow } from "./DoubtRow";
 
-interface Props extends Omit<PreviewLine, "line"> {
+interface Props {
+  preview: PreviewLine;
+  problem?: string;
   today: Day;
-  onUndone: (undone: Reading[]) => void;
+  choices: Choices;
+  onChoices: (choices: Choices) => void;
 }
 
-export function titleProblem({ title }: QuickTask): string | undefined {
-  const checked = check(tasks.fields.title, title, currentLocale());
-  return checked.ok ? undefined : `${t("title")}: ${checked.problems[0].message}`;
-}
-
-export function PreviewCard({ task, flags, isHeading, today, undone, onUndone }: Props): ReactNode {
+export function PreviewCard({ preview, problem, today, choices, onChoices }: Props): ReactNode {
+  const { line, role, task, doubts } = preview;
   const { memberName } = useNames();
-  const problem = isHeading ? undefined : titleProblem(task);
-  const chip = (reading: Reading, icon: IconName, text: string): ReactNode => (
+  const choose = (choice: Choices): void => onChoices({ ...choices, ...choice });
+  const chip = (reading: keyof Choices, icon: IconName, text: string): ReactNode => (
     <RemovableChip
       icon={icon}
       text={text}
-      label={t("undoReading", { reading: text })}
-      onRemove={() => onUndone([...undone, reading])}
+      label={t("undo", { reading: text })}
+      onRemove={() => choose({ [reading]: null })}
     />
   );
-  return (
-    <Card style={styles.card}>
-      <AppText
-        variant={isHeading ? "body" : "strong"}
-        tone={isHeading ? "muted" : "text"}
-        numberOfLines={4}
-      >
-        {task.title}
-      </AppText>
+  const readings = (
+    <>
       <Row wrap style={styles.chips}>
         {task.assigneeId && chip("assigneeId", "person-outline", memberName(task.assigneeId))}
         {task.due && chip("due", "calendar-outline", formatNearDay(task.due, today))}
         {task.time && chip("time", "time-outline", task.time)}
-        {isHeading && (
-          <RemovableChip
-            icon="list-outline"
-            text={t("heading")}
-            label={t("undoHeading", { line: task.title })}
-            onRemove={() => onUndone([...undone, "heading"])}
-          />
-        )}
-        {undone.length > 0 && (
-          <Chip icon="refresh" label={t("redoReading")} onPress={() => onUndone([])} />
+        {task.repeat && chip("repeat", "repeat", t(task.repeat.every))}
+        {Object.keys(choices).some((choice) => choice !== "isTask") && (
+          <Chip icon="refresh" label={t("redo")} onPress={() => onChoices({})} />
         )}
       </Row>
-      {flags.map(({ name, reason }, index) => (
-        <AppText key={index} variant="small" tone="warning">
-          {t(reason, { name })}
-        </AppText>
+      {doubts.map((doubt, index) => (
+        <DoubtRow key={index} doubt={doubt} today={today} onChoose={choose} />
       ))}
-      {problem ? (
+    </>
+  );
+
+  if (role !== "task") {
+    return (
+      <View style={styles.other}>
+        <Row>
+          <View style={styles.words}>
+            <AppText variant="small" tone="muted" numberOfLines={2}>
+              {line}
+            </AppText>
+            <AppText variant="label" tone="muted">
+              {t(role)}
+            </AppText>
+          </View>
+          <IconButton
+            icon="add-circle-outline"
+            tone="muted"
+            label={t("makeTask", { line })}
+            onPress={() => choose({ isTask: true })}
+          />
+        </Row>
+        {readings}
+      </View>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <View style={styles.words}>
+          <AppText variant="strong" numberOfLines={4}>
+            {task.title}
+          </AppText>
+          {task.description && (
+            <AppText variant="small" tone="muted" numberOfLines={2}>
+              {task.description}
+            </AppText>
+          )}
+        </View>
+        <IconButton
+          icon="remove-circle-outline"
+          tone="muted"
+          label={t("leaveOut", { line: task.title })}
+          onPress={() => choose({ isTask: false })}
+        />
+      </Row>
+      {readings}
+      {problem && (
         <AppText variant="small" tone="danger">
           {problem}
         </AppText>
-      ) : null}
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: 10 }, chips: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 6, paddingRight: 4 },
+  other: { paddingLeft: 14, paddingRight: 4 },
+  words: { flex: 1 },
+  chips: { rowGap: 0 },
+});

@@ -1,0 +1,100 @@
+import { namesAt, wordStarts } from "../../reading/namesInText";
+import { pattern } from "../../reading/phrases";
+import { DATE_MARK, findCandidates } from "./assignee";
+import { findDeadlines } from "./deadline";
+import { LONGEST_LINE, readLine } from "./readLine";
+import type { QuickContext } from "./types";
+import { beginsWithVerb, canFollowPerson } from "./verbs";
+
+const PAUSE = pattern(
+  "(?<!(?:^|[ (])(?:\\p{L}|mr|ms|mrs|tp|ts|bs))[.;!] |, |(?= (?:còn|tiếp theo|ngoài ra|cuối cùng) )|(?<= (?:nhé|nha|nhá)) ",
+  "g",
+);
+const LINK = pattern("^ ?(?:(?:còn|và|rồi|riêng) )?");
+const SECOND_ROLE = pattern(
+  "^(?:phối hợp|hỗ trợ|giám sát|phụ|duyệt|kiểm tra lại|ký)(?: \\S+)?$|^(?:phối hợp|hỗ trợ)",
+);
+const OBJECT_NEXT = pattern(
+  "(?:^| )(?:cho|với|của|để|và|gặp|gọi|hỏi|báo|mời|nhờ|cùng|khi|nếu|vì)[ ,]*$",
+);
+/** A paragraph is read in this many characters. */
+const LONGEST_PARAGRAPH = 4000;
+
+/** Whether these words give someone work of their own. */
+function beginsTask(words: string, context: QuickContext): boolean {
+  const text = words.slice(0, LONGEST_LINE);
+  const dated = findDeadlines(text, context.today).reduce(
+    (marked, { start, end }) =>
+      marked.slice(0, start) + DATE_MARK.repeat(end - start) + marked.slice(end),
+    text,
+  );
+  const [first] = findCandidates(dated, context.members);
+  if (!first || first.start > 0 || first.strength === "doubtful") return false;
+  const work =
+    dated
+      .slice(Math.max(first.end, first.name.end))
+      .replace(/^[ ,:·]+/, "")
+      .split(/[,.;·]/)[0]
+      ?.trim() ?? "";
+  const isBare =
+    /^(?:ph. tr.ch|th.c hi.n|ch. tr.|l.m|lo|x. l.|theo d.i)(?: nh.+| ch.nh| vi.c n.y)?$/i.test(
+      work,
+    );
+  return canFollowPerson(work) && work.includes(" ") && !isBare && !SECOND_ROLE.test(work);
+}
+
+/** Dictation has no full stops, so a new task may begin right after a deadline. */
+function breaksIn(
+  line: string,
+  context: QuickContext,
+): { end: number; start: number; isFullStop: boolean }[] {
+  const pauses = Array.from(line.matchAll(PAUSE), ({ 0: pause, index }) => ({
+    end: index,
+    start: index + pause.length,
+    isFullStop: /[.;!]/.test(pause),
+  }));
+  const starts = new Set(wordStarts(line));
+  const afterDates = findDeadlines(line, context.today)
+    .filter(({ end }) => starts.has(end + 1))
+    .map(({ end }) => ({ end, start: end + 1, isFullStop: false }));
+  const beforeNames = /[.,;]/.test(line)
+    ? []
+    : [...starts]
+        .filter(
+          (start) =>
+            /^(?:anh|chị|em|cô|chú|bác) /i.test(line.slice(start)) &&
+            namesAt(line, start, context.members).length > 0 &&
+            /(?:^| )(?:xong|rồi|và) $/.test(line.slice(0, start)),
+        )
+        .map((start) => ({ end: start - 1, start, isFullStop: false }));
+  return [...pauses, ...afterDates, ...beforeNames].sort((a, b) => a.end - b.end);
+}
+
+/** Splits a line that gives work to several people, or several dated sentences. */
+export function tasksIn(line: string, context: QuickContext): string[] {
+  if (line.length > LONGEST_PARAGRAPH || line.split(" ").length < 7) return [line];
+  const parts: string[] = [];
+  let from = 0;
+  for (const { end, start, isFullStop } of breaksIn(line, context)) {
+    const done = line.slice(from, end);
+    const next = line.slice(start).replace(LINK, "");
+    if (end <= from || OBJECT_NEXT.test(done) || done.lastIndexOf("(") > done.lastIndexOf(")"))
+      continue;
+    const isOwnSentence = isFullStop && beginsWithVerb(next) && next.split(/[.;]/)[0]!.length > 12;
+    if (!isOwnSentence && !beginsTask(next, context)) continue;
+    const { task, doubts } = readLine(done, context);
+    const hasPerson =
+      task.assigneeId !== undefined || doubts.some(({ reason }) => !reason.startsWith("maybe"));
+    const following = isOwnSentence
+      ? readLine(next.split(/[.;] /)[0] ?? "", context).task
+      : undefined;
+    const isWhole = following
+      ? following.title.includes(" ") &&
+        ((task.due && following.due) || (hasPerson && following.assigneeId))
+      : hasPerson || isFullStop;
+    if (!isWhole || !task.title.includes(" ")) continue;
+    parts.push(done);
+    from = line.length - next.length;
+  }
+  return [...parts, line.slice(from)];
+}
