@@ -96,3 +96,15 @@ export function wordStarts(text: string): number[] {
     ({ index }) => index,
   );
 }
+
+/** Each `@name` that fits anyone. "@Minh thu hồi nợ" is Minh, not Minh Thu. */
+export function findMentions<Person extends Named>(
+  text: string,
+  people: readonly Person[],
+): FoundName<Person>[] {
+  const endsInCompound = ({ words, end }: FoundName<Person>): boolean =>
+    / \p{Ll}+$/u.test(words) && beginsCompound(text, text.lastIndexOf(" ", end - 1) + 1);
+  return wordStarts(text)
+    .filter((start) => text[start] === "@")
+    .flatMap((start) => namesAt(text, start, people).find((name) => !endsInCompound(name)) ?? []);
+}

@@ -71,6 +71,8 @@ export const tasks = defineResource({
     repeat: repeat.nullable(),
     status: z.enum(TASK_STATUSES),
     completedAt: boundedInstant.nullable(),
+    /** The meeting whose minutes gave this task. Its readers may not be the meeting's. */
+    meetingId: id.nullable(),
     needsReview: z.boolean(),
     review: z.enum(REVIEW_STATES).nullable(),
     blockedReason: optionalText(LIMITS.reason),
@@ -91,6 +93,7 @@ export const tasks = defineResource({
     repeat: null,
     status: "todo" as const,
     completedAt: null,
+    meetingId: null,
     needsReview: false,
     review: null,
     blockedReason: null,

@@ -9,7 +9,14 @@ import { isEvent } from "./rules";
 
 const fields = z
   .object(tasks.fields)
-  .omit({ status: true, completedAt: true, review: true, blockedReason: true, requestedDue: true });
+  .omit({
+    status: true,
+    meetingId: true,
+    completedAt: true,
+    review: true,
+    blockedReason: true,
+    requestedDue: true,
+  });
 export type TaskFormValues = z.output<typeof fields>;
 export type TypedTask = z.input<typeof fields>;
 

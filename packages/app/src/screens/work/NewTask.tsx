@@ -50,13 +50,13 @@ function NewTaskForm({ companyId, defaults }: NewTaskProps): ReactNode {
       initial={initial}
       onSave={save}
       actions={
-        !isEvent(initial) && (
-          <Chip
-            icon="flash-outline"
-            label={pages("quickMode")}
-            onPress={() => router.replace("/work/quick")}
-          />
-        )
+        <Chip
+          icon="flash-outline"
+          label={pages("quickMode")}
+          onPress={() =>
+            router.replace({ pathname: "/work/quick", params: { kind: calendarKind } })
+          }
+        />
       }
     />
   );

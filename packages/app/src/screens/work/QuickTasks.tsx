@@ -103,6 +103,7 @@ function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: 
       tasks.map((task, index) => ({
         ...shared,
         ...newTaskFrom(task, kind, shared.due, timeZone),
+        meetingId: meeting?.id ?? null,
         companyId,
         id: ids[index],
       })),

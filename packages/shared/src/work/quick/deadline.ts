@@ -129,7 +129,9 @@ function isLookalike({ form }: FoundPeriod, { words, before, rest, isMarked }: P
   if (form === "figures") return !isMarked && (NO_FIGURES.test(before) || UNIT.test(rest));
   if (form === "mai") {
     const isName =
-      /^M/.test(words) && !AT_START.test(before) && !/(?:s.ng|chi.u|t[ốo]i|tr.a) $/i.test(before);
+      words.startsWith("M") &&
+      !AT_START.test(before) &&
+      !/(?:s.ng|chi.u|t[ốo]i|tr.a) $/i.test(before);
     return (
       isName ||
       NOT_TOMORROW.test(before) ||
