@@ -1,11 +1,11 @@
 import type { Member } from "@nhip/shared/api/accounts";
 import { LIMITS } from "@nhip/shared/api/limits";
 import { peopleOn } from "@nhip/shared/inbox/audience";
+import { findMentions } from "@nhip/shared/reading/namesInText";
 import type { Edit } from "@nhip/shared/records/define";
 import type { RecordOf } from "@nhip/shared/records/resources";
 import { mayEditTask, type Task } from "@nhip/shared/records/task";
 import { viewerOf } from "@nhip/shared/records/viewer";
-import { findMentions } from "@nhip/shared/work/quick/mentions";
 import { sql } from "kysely";
 import type { Session } from "../db/driver";
 import { recordsBy } from "../db/plans";
@@ -42,11 +42,11 @@ const membersOf = statement((db, p: Placeholders<{ companyId: string }>) =>
 async function namedIn(session: Session, comment: Comment): Promise<string[]> {
   if (!comment.text.includes("@")) return [];
   const members = await membersOf(session, comment);
-  const typed = findMentions(comment.text, members).filter(({ userIds }) => userIds.length === 1);
+  const typed = findMentions(comment.text, members).filter(({ people }) => people.length === 1);
   const picked = members
     .map(({ userId }) => userId)
     .filter((id) => comment.mentionIds?.includes(id));
-  return [...picked, ...typed.flatMap(({ userIds }) => userIds)];
+  return [...picked, ...typed.flatMap(({ people }) => people.map(({ userId }) => userId))];
 }
 
 /** Whoever is on the task, or has commented on it. */

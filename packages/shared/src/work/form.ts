@@ -7,16 +7,14 @@ import { tasks, type Task, type TaskChanges } from "../records/task";
 import { firstOccurrence, occurrences } from "./repeats";
 import { isEvent } from "./rules";
 
-const fields = z
-  .object(tasks.fields)
-  .omit({
-    status: true,
-    meetingId: true,
-    completedAt: true,
-    review: true,
-    blockedReason: true,
-    requestedDue: true,
-  });
+const fields = z.object(tasks.fields).omit({
+  status: true,
+  meetingId: true,
+  completedAt: true,
+  review: true,
+  blockedReason: true,
+  requestedDue: true,
+});
 export type TaskFormValues = z.output<typeof fields>;
 export type TypedTask = z.input<typeof fields>;
 
