@@ -1,7 +1,7 @@
 import { program } from "commander";
 import { version } from "../package.json";
 import { printResetLink, restoreBackup, saveBackup, serve, serveDemo } from "./commands";
-import { UnavailableError } from "./db/driver";
+import { DamagedError, UnavailableError } from "./db/driver";
 
 program
   .name("nhip")
@@ -20,7 +20,8 @@ program
   .action(saveBackup);
 program
   .command("restore <file>")
-  .description("replace the database with a backup")
+  .description("replace the database with a backup, keeping later removals and passwords")
+  .option("--old-accounts", "also put members, roles and passwords back as they were")
   .action(restoreBackup);
 program
   .command("reset-password <login>")
@@ -28,7 +29,7 @@ program
   .action(printResetLink);
 
 function explain(error: NodeJS.ErrnoException): string {
-  if (error instanceof UnavailableError)
+  if (error instanceof UnavailableError && !(error instanceof DamagedError))
     return `${error.message}: ${(error.cause as Error).message}. Check DATABASE_URL or NHIP_DATA_DIR.`;
   return error.code === "EADDRINUSE" ? `${error.message} Set PORT to another.` : error.message;
 }

@@ -1,30 +1,19 @@
-import { existsSync, mkdirSync, statSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { dirname, join, resolve } from "node:path";
 import { issueCode } from "./accounts/codes";
 import { pendingSetupCode } from "./accounts/setupRoutes";
 import { findByLogin, normalizeLogin } from "./accounts/users";
 import { backUp } from "./backup/backup";
-import { checkBackup, restore } from "./backup/restore";
-import { type Database, isPostgresUrl, openDatabase } from "./db/database";
+import { recover } from "./backup/recover";
+import { checkBackup } from "./backup/restore";
+import { isPostgresUrl, withDatabase } from "./db/database";
 import { IN_MEMORY } from "./db/sqlite";
+import { lockFolder } from "./db/sqliteFile";
 import { listen } from "./listen";
+import { describeDatabase, existingDatabase, noteLive, requireServable } from "./liveDatabase";
 import { createServer } from "./server";
-import { localUrl, readSettings, type Settings } from "./settings";
+import { localUrl, readSettings } from "./settings";
 import { findWebRoot } from "./web/webApp";
-
-async function withDatabase(
-  location: string,
-  work: (db: Database) => Promise<void>,
-): Promise<void> {
-  const db = await openDatabase(location);
-  await work(db).finally(db.close);
-}
-
-/** A wrong `NHIP_DATA_DIR` must not give an empty backup that looks like a good one. */
-function existingDatabase({ database }: Settings): string {
-  if (isPostgresUrl(database) || existsSync(database)) return database;
-  throw new Error(`There is no database at ${database}. Check NHIP_DATA_DIR or DATABASE_URL.`);
-}
 
 function refuseFolder(file: string): void {
   if (existsSync(file) && statSync(file).isDirectory())
@@ -33,17 +22,23 @@ function refuseFolder(file: string): void {
 
 export async function serve(): Promise<void> {
   const settings = readSettings();
-  await listen(await createServer({ ...settings, webRoot: findWebRoot() }), settings);
+  const isSqlite = !isPostgresUrl(settings.database);
+  using lock = isSqlite ? lockFolder(settings.database, "shared") : undefined;
+  if (isSqlite && !lock)
+    throw new Error("A restore is under way. Start the server once it has ended.");
+  requireServable(settings);
+  const server = await createServer({ ...settings, webRoot: findWebRoot() });
+  noteLive(settings);
+  await listen(server, settings);
 }
 
 export async function serveDemo(): Promise<void> {
   const { addDemoGroup, demoSignIns } = await import("./demo/demo");
   const settings = readSettings();
   const options = { database: IN_MEMORY, demo: true, fastPasswords: true, webRoot: findWebRoot() };
-  const server = await createServer({ ...settings, ...options });
+  const server = await createServer({ ...settings, ...options, backups: undefined });
   await addDemoGroup(server);
-  await listen(server, settings);
-  console.log(demoSignIns());
+  await listen(server, settings, demoSignIns());
 }
 
 export async function saveBackup(file: string): Promise<void> {
@@ -58,25 +53,26 @@ export async function saveBackup(file: string): Promise<void> {
       throw new Error("The database has no company yet. Check NHIP_DATA_DIR or DATABASE_URL.");
     await backUp(db, file);
   });
-  console.log(`Saved a backup to ${file}`);
+  console.log(`Saved a backup of ${describeDatabase(location)} to ${file}`);
 }
 
-export async function restoreBackup(file: string): Promise<void> {
-  const { database, dataDir } = readSettings();
+export async function restoreBackup(
+  file: string,
+  options: { oldAccounts?: boolean },
+): Promise<void> {
+  const settings = readSettings();
   refuseFolder(file);
   if (!existsSync(file)) throw new Error(`There is no file ${file}. Nothing was changed.`);
   const { createdAt } = await checkBackup(file);
-  await withDatabase(database, async (db) => {
-    const isEmpty = await pendingSetupCode(db, {});
-    if (!isEmpty) {
-      mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-      const kept = join(dataDir, `before-restore-${Date.now()}.nhip`);
-      await backUp(db, kept);
-      console.log(`The data being replaced is kept in ${kept}`);
-    }
-    await restore(db, file);
-  });
-  console.log(`Restored the backup of ${createdAt}`);
+  const { keptIn, hasLaterAccounts } = await recover(file, { ...settings, ...options });
+  noteLive(settings);
+  if (keptIn) console.log(`The data being replaced is kept in ${keptIn}`);
+  console.log(`Restored the backup of ${createdAt} to ${describeDatabase(settings.database)}`);
+  console.log(
+    hasLaterAccounts
+      ? "Later removals, roles, passwords and sign-outs have been kept."
+      : "Members and passwords are as in the backup. Remove anyone who has left since, and reset any password that has leaked.",
+  );
 }
 
 export async function printResetLink(login: string): Promise<void> {

@@ -1,15 +1,16 @@
 import { pendingSetupCode } from "./accounts/setupRoutes";
-import { forgetExpired } from "./housekeeping";
-import { markPastTasks } from "./records/past";
-import { preloadFacts } from "./reports/facts";
 import type { Server } from "./server";
 import { localUrl, type Settings } from "./settings";
-
-const HOUR_MS = 3_600_000;
+import { startUpkeep } from "./upkeep";
 
 /** Opens the socket, says where, and serves until the process is told to stop. */
-export async function listen(server: Server, { host, port, publicUrl }: Settings): Promise<void> {
-  const { db, facts, log, now, options } = server.services;
+export async function listen(
+  server: Server,
+  { host, port, publicUrl }: Settings,
+  greeting?: string,
+): Promise<void> {
+  const stopped = stopSignal();
+  const { db, options } = server.services;
   const setupCode = await pendingSetupCode(db, options);
   const bindings = { peerAddress: (request: Request) => socket.requestIP(request)?.address };
   const socket: Bun.Server<undefined> = Bun.serve({
@@ -29,18 +30,18 @@ export async function listen(server: Server, { host, port, publicUrl }: Settings
     console.log(`Set up your company with this one-time link: ${link}`);
   }
 
-  const warn = (error: Error): void => log.warn(error.message);
-  const tidy = (): Promise<unknown> =>
-    Promise.all([forgetExpired(db, now()), markPastTasks(db, now())]).catch(warn);
-  preloadFacts(db, facts).catch(warn);
-  // Soon after starting too, for a server that never runs six hours on end.
-  setTimeout(tidy, HOUR_MS / 6).unref();
-  setInterval(tidy, 6 * HOUR_MS).unref();
+  if (greeting) console.log(greeting);
 
-  const stop = async (): Promise<void> => {
-    await Promise.race([socket.stop(), Bun.sleep(3000)]);
-    await server.close();
-    process.exit(0);
-  };
-  process.once("SIGINT", stop).once("SIGTERM", stop);
+  const stopUpkeep = startUpkeep(server.services);
+  await stopped;
+  await Promise.all([stopUpkeep(), Promise.race([socket.stop(), Bun.sleep(3000)])]);
+  await server.close();
+  process.exit(0);
+}
+
+/** The handlers stay, since a signal to the process group comes again through each launcher. */
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => {
+    for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"]) process.on(signal, resolve);
+  });
 }

@@ -7,7 +7,9 @@ import { invitationRoutes } from "./accounts/invitationRoutes";
 import { memberRoutes } from "./accounts/memberRoutes";
 import { profileRoutes } from "./accounts/profileRoutes";
 import { setupRoutes } from "./accounts/setupRoutes";
+import { signInRoutes } from "./accounts/signInRoutes";
 import { aiRoutes } from "./ai/routes";
+import { backupStatusRoute } from "./backup/routes";
 import { openDatabase } from "./db/database";
 import { IN_MEMORY } from "./db/sqlite";
 import { guideRoutes } from "./guides/routes";
@@ -39,6 +41,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
   const routes = [
     ...setupRoutes,
     ...authRoutes,
+    ...signInRoutes,
     ...acceptRoutes,
     ...profileRoutes,
     ...deviceRoutes,
@@ -53,6 +56,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     reportRoute,
     ...guideRoutes,
     ...aiRoutes,
+    backupStatusRoute,
   ];
 
   const app: App = new Hono();

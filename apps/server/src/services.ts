@@ -3,6 +3,7 @@ import type { PhoneApps } from "@nhip/shared/api/phoneApps";
 import { type Logger, pino } from "pino";
 import type { SignIn } from "./accounts/authenticate";
 import type { ModelSettings } from "./ai/model/settings";
+import type { BackupSettings } from "./backup/nightly";
 import type { Database } from "./db/database";
 import { EFFECTS } from "./effects";
 import { createLimiter, type Limiter } from "./http/limiter";
@@ -12,6 +13,8 @@ import type { FactsCache } from "./reports/facts";
 export interface ServerOptions {
   /** A PostgreSQL URL or a SQLite file. The default is in memory. */
   database?: string;
+  /** Where a listening server saves itself each night. */
+  backups?: BackupSettings;
   /** The clock, in epoch milliseconds. */
   now?: () => number;
   setupCode?: string;

@@ -4,6 +4,7 @@ import { join, resolve } from "node:path";
 import type { PhoneApps } from "@nhip/shared/api/phoneApps";
 import { z } from "zod";
 import { modelEnvironment, type ModelSettings, modelSettings } from "./ai/model/settings";
+import type { BackupSettings } from "./backup/nightly";
 import { isPostgresUrl } from "./db/database";
 import { wholeSetting } from "./wholeSetting";
 
@@ -17,6 +18,8 @@ const environment = z.object({
   NHIP_ANDROID_APP_URL: webAddress.optional(),
   NHIP_IOS_APP_URL: webAddress.optional(),
   DATABASE_URL: z.string().refine(isPostgresUrl, "must start with postgres://").optional(),
+  NHIP_BACKUP_DIR: z.string().optional(),
+  NHIP_BACKUPS: wholeSetting(0).default(7),
   NHIP_SETUP_CODE: z.string().trim().optional(),
   NHIP_RATE_LIMIT: wholeSetting(0).optional(),
   ...modelEnvironment.shape,
@@ -27,6 +30,7 @@ export interface Settings {
   host: string;
   dataDir: string;
   database: string;
+  backups: BackupSettings;
   publicUrl?: string;
   appUrls: PhoneApps;
   setupCode?: string;
@@ -56,6 +60,10 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     host: data.HOST,
     dataDir,
     database: data.DATABASE_URL ?? join(dataDir, "nhip.sqlite"),
+    backups: {
+      folder: resolve(data.NHIP_BACKUP_DIR ?? join(dataDir, "backups")),
+      keep: data.NHIP_BACKUPS,
+    },
     publicUrl: data.NHIP_PUBLIC_URL?.replace(/\/+$/, ""),
     appUrls: { android: data.NHIP_ANDROID_APP_URL, ios: data.NHIP_IOS_APP_URL },
     setupCode: data.NHIP_SETUP_CODE,

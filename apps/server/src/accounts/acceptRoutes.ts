@@ -92,7 +92,7 @@ export const acceptRoutes = [
         for (const login of user ? [user.email, user.phone] : [email, phone]) {
           if (login) await trustAddress(tx, call, login);
         }
-        return startSession(tx, userId, now);
+        return startSession(tx, userId, call);
       });
     },
   }),

@@ -1,12 +1,11 @@
 import { passwordBody, signInBody, tokenReply } from "@nhip/shared/api/accounts";
 import { z } from "zod";
-import { runOnce } from "../db/statement";
 import { Refusal } from "../http/refusal";
 import { publicRoute, route } from "../http/route";
-import { accountsChanged, loadAccount } from "./caller";
+import { loadAccount } from "./caller";
 import { limitGuess, requirePassword, tryPassword } from "./guesses";
 import { hashPassword } from "./secrets";
-import { setPassword, startSession } from "./sessions";
+import { endSessions, setPassword, startSession } from "./sessions";
 import { findByLogin, normalizeLogin } from "./users";
 
 const emptyReply = z.object({});
@@ -35,7 +34,7 @@ export const authRoutes = [
           // A reset may have landed while the old password was being checked.
           const current = await loadAccount(tx, user.id);
           if (current.user.passwordHash !== user.passwordHash) throw wrongCredentials();
-          return startSession(tx, user.id, call.now);
+          return startSession(tx, user.id, call);
         });
       }),
   }),
@@ -46,9 +45,8 @@ export const authRoutes = [
     summary: "End this sign-in",
     reply: emptyReply,
     handle: ({ write }) =>
-      write(async (tx, { tokenHash }) => {
-        await runOnce(tx, (db) => db.deleteFrom("sessions").where("tokenHash", "=", tokenHash));
-        accountsChanged(tx);
+      write(async (tx, { user, tokenHash }) => {
+        await endSessions(tx, user.id, (each) => each === tokenHash);
         return {};
       }),
   }),

@@ -8,6 +8,7 @@ import { Refusal } from "../http/refusal";
 import type { PublicCall } from "../http/route";
 import { type Account, administers, loadAccount } from "./caller";
 import { digest, randomSecret } from "./secrets";
+import { voidResetLinks } from "./sessions";
 
 export function invalidCode(): Refusal {
   const words = {
@@ -33,7 +34,7 @@ export async function issueCode(
   now: number,
 ): Promise<LinkReply> {
   const { userId } = purpose;
-  if (userId) await runOnce(tx, (db) => db.deleteFrom("codes").where("userId", "=", userId));
+  if (userId) await voidResetLinks(tx, userId);
   const code = randomSecret();
   const expiresAt = now + (userId ? LIMITS.resetLinkDays : LIMITS.invitationDays) * DAY_MS;
   await runOnce(tx, (db) =>

@@ -15,9 +15,14 @@ import { reassignOpenTasks } from "../tasks/reassign";
 import { type Account, loadAccount, requireRole } from "./caller";
 import { issueCode, mayReset, publicUrlOf } from "./codes";
 import { setMembership } from "./memberships";
+import { voidResetLinks } from "./sessions";
 
 /** The membership with this id, for an admin of its company. */
-async function administered(tx: Session, caller: Account, id: string): Promise<MembershipRow> {
+export async function administered(
+  tx: Session,
+  caller: Account,
+  id: string,
+): Promise<MembershipRow> {
   const row = await findOnce(tx, (db) =>
     db.selectFrom("memberships").selectAll().where("id", "=", id),
   );
@@ -93,7 +98,8 @@ export const memberRoutes = [
         }
         await setMembership(tx, row, { role: null, teamId: null });
 
-        // A spare invitation would let them back in.
+        // A spare invitation would let them back in, and a reset link would wake if they rejoined.
+        await voidResetLinks(tx, userId);
         const { email, phone } = (await loadAccount(tx, userId)).user;
         await runOnce(tx, (db) =>
           db

@@ -1,4 +1,11 @@
-import { avatarBody, me, type Me, profileBody } from "@nhip/shared/api/accounts";
+import {
+  avatarBody,
+  LOGIN_FIELDS,
+  me,
+  type Me,
+  profileBody,
+  replacesLogin,
+} from "@nhip/shared/api/accounts";
 import { workCompanies } from "@nhip/shared/records/viewer";
 import { runOnce } from "../db/statement";
 import type { UserRow } from "../db/tables";
@@ -12,8 +19,6 @@ import { requirePassword } from "./guesses";
 import { publishMember, setMembership } from "./memberships";
 import { setPassword } from "./sessions";
 import { avatarUrl, findByLogin } from "./users";
-
-const LOGIN_FIELDS = ["email", "phone"] as const;
 
 async function describe({ db, now, services }: Call, account: Account): Promise<Me> {
   const { id, name, email, phone, locale } = account.user;
@@ -87,16 +92,13 @@ export const profileRoutes = [
     async handle(call) {
       const { password, ...changes } = call.body;
       const { user } = call.caller;
-      const after = { ...user, ...changes };
-      if (LOGIN_FIELDS.some((field) => user[field] && user[field] !== after[field])) {
-        if (!password) {
-          throw invalid("password", {
-            en: "Enter your password to change how you sign in",
-            vi: "Hãy nhập mật khẩu để đổi thông tin đăng nhập",
-          });
-        }
-        await requirePassword(call, user, password, "password");
+      if (!password && replacesLogin(user, { ...user, ...changes })) {
+        throw invalid("password", {
+          en: "Enter your password to change how you sign in",
+          vi: "Hãy nhập mật khẩu để đổi thông tin đăng nhập",
+        });
       }
+      if (password) await requirePassword(call, user, password, "password");
       const account = await changeProfile(call, async (tx, current) => {
         await requireOwnLogins(tx, { ...current.user, ...changes });
         return changes;

@@ -28,14 +28,17 @@ export const setupRoutes = [
   publicRoute({
     method: "GET",
     path: "/health",
-    summary: "Whether the server and its database are up",
+    summary: "Whether the server is up, and its database can be read and written",
     reply: health,
-    handle: async ({ db, services, now }): Promise<Health> => ({
-      status: "ok",
-      needsSetup: !(await anyCompany(db)),
-      now: new Date(now).toISOString(),
-      demo: services.options.demo || undefined,
-    }),
+    async handle({ db, services, now }): Promise<Health> {
+      await db.requireHealthy();
+      return {
+        status: "ok",
+        needsSetup: !(await anyCompany(db)),
+        now: new Date(now).toISOString(),
+        demo: services.options.demo || undefined,
+      };
+    },
   }),
 
   publicRoute({
@@ -46,7 +49,7 @@ export const setupRoutes = [
     reply: tokenReply,
     status: 201,
     async handle(call) {
-      const { db, body, locale, now } = call;
+      const { db, body, locale } = call;
       const { options } = call.services;
       const requireCode = async (session: Session): Promise<void> => {
         const code = await pendingSetupCode(session, options);
@@ -65,7 +68,7 @@ export const setupRoutes = [
         const { name, email } = body;
         const userId = await createUser(tx, { name, email, phone: null, locale, passwordHash });
         await setMembership(tx, { userId, companyId }, { role: "admin", teamId: null });
-        return startSession(tx, userId, now);
+        return startSession(tx, userId, call);
       });
     },
   }),

@@ -33,7 +33,9 @@ export async function createUser(
   profile: Pick<UserRow, "name" | "email" | "phone" | "locale" | "passwordHash">,
 ): Promise<string> {
   const id = crypto.randomUUID();
-  await runOnce(tx, (db) => db.insertInto("users").values({ ...profile, id, rightsVersion: 0 }));
+  await runOnce(tx, (db) =>
+    db.insertInto("users").values({ ...profile, id, rightsVersion: 0, passwordVersion: 0 }),
+  );
   return id;
 }
 

@@ -21,16 +21,24 @@ const BATCH = 250;
 /** Rows that hold bytes are large. A table starts with this many, until its rows have been seen. */
 const BINARY_BATCH = 2;
 
-/** Saves one moment of the database while servers go on writing. The file appears when whole. */
-export async function backUp(db: Driver, path: string): Promise<void> {
-  const partial = `${path}.${process.pid}.partial`;
+/** Saves one moment of the database while servers go on writing. */
+export function backUp(db: Driver, path: string, signal?: AbortSignal): Promise<void> {
+  return db.transaction("read", (snapshot) => saveSnapshot(snapshot, path, signal));
+}
+
+/** Saves what a transaction sees. The file appears when it is whole. */
+export async function saveSnapshot(
+  snapshot: Session,
+  path: string,
+  signal?: AbortSignal,
+): Promise<void> {
+  const partial = `${path}.${crypto.randomUUID()}.partial`;
   try {
-    await db.transaction("read", (snapshot) =>
-      pipeline(
-        lines(snapshot),
-        createGzip(),
-        createWriteStream(partial, { mode: 0o600, flags: "wx", flush: true }),
-      ),
+    await pipeline(
+      lines(snapshot),
+      createGzip(),
+      createWriteStream(partial, { mode: 0o600, flags: "wx", flush: true }),
+      { signal },
     );
     await rename(partial, path);
   } finally {
@@ -46,6 +54,8 @@ async function* lines(snapshot: Session): AsyncGenerator<string> {
     const batch = Object.values(rows[0] ?? {}).some(isBinary) ? BINARY_BATCH : BATCH;
     while (rows.length > 0) {
       yield line({ table, rows: rows.map(encodeRow) });
+      // In a server, this lets requests through.
+      await new Promise(setImmediate);
       rows = await rowsAfter(snapshot, table, rows.at(-1), batch);
     }
   }

@@ -4,8 +4,10 @@ import { createGunzip } from "node:zlib";
 import type { Driver, Session } from "../db/driver";
 import { execute, migrate, refuseNewer } from "../db/migrations";
 import { findOnce, runOnce } from "../db/statement";
+import { writeIn } from "../db/writer";
 import { fillDefaults } from "../records/defaults";
 import { indexQueued } from "../tasks/searchIndex";
+import { type Accounts, applyLaterAccounts } from "./laterAccounts";
 import { ALL_TABLES, BACKUP_KIND, decodeRow, type Header, type Line } from "./tables";
 
 function damaged(path: string): Error {
@@ -44,11 +46,22 @@ export async function checkBackup(path: string): Promise<Header> {
 
 /**
  * Replaces the whole database in one transaction. The tables are made anew, so they have a new
- * epoch, which is how phones learn to reload.
+ * epoch, which is how phones learn to reload. `beforeReplacing` runs once all other writes are
+ * shut out, and may give the accounts whose later changes are to stay.
  */
-export async function restore(db: Driver, path: string): Promise<void> {
+export async function restore(
+  db: Driver,
+  path: string,
+  beforeReplacing?: (tx: Session) => Promise<Accounts | undefined>,
+): Promise<void> {
   const { version } = await checkBackup(path);
   await db.transaction("write", async (tx) => {
+    if (tx.dialect === "postgres") {
+      // Flushing a large file can take longer than a write may idle.
+      await execute(tx, "set local idle_in_transaction_session_timeout = '5min'");
+      await execute(tx, "lock table meta in exclusive mode");
+    }
+    const accounts = await beforeReplacing?.(tx);
     for (const table of ALL_TABLES) await execute(tx, `drop table ${table}`);
     await migrate(tx, version);
     for await (const line of readLines(path) as AsyncGenerator<Header | Line>) {
@@ -58,6 +71,7 @@ export async function restore(db: Driver, path: string): Promise<void> {
     await migrate(tx);
     await fillDefaults(tx);
     await rebuildDerived(tx);
+    if (accounts) await writeIn(tx, (writing) => applyLaterAccounts(writing, accounts));
     // Without statistics PostgreSQL walks whole tables.
     if (tx.dialect === "postgres") await execute(tx, `analyze ${ALL_TABLES.join()}`);
   });

@@ -14,7 +14,7 @@ export type Row = Record<string, unknown>;
 export type Line = { table: SavedTable; rows: Row[] } | { end: true };
 
 /** What a restore makes anew. */
-const UNSAVED_TABLES = ["meta", "format", "attempts", "search", "unindexed"] as const;
+const UNSAVED_TABLES = ["meta", "format", "attempts", "search", "unindexed", "facts"] as const;
 
 export type SavedTable = Exclude<keyof Tables, (typeof UNSAVED_TABLES)[number]>;
 

@@ -1,12 +1,12 @@
 import type { Driver } from "./driver";
+import { type Watched, watchHealth } from "./health";
 import { migrate } from "./migrations";
 import { createRevisionReader, type Revision } from "./revision";
 import { openSqlite } from "./sqlite";
 import { lookup } from "./statement";
-import { createWriter, type Write } from "./writer";
+import { createWriter } from "./writer";
 
-export interface Database extends Driver {
-  write: Write;
+export interface Database extends Driver, Watched {
   revision(): Promise<Revision>;
 }
 
@@ -14,11 +14,16 @@ export function isPostgresUrl(location: string): boolean {
   return /^postgres(ql)?:\/\//.test(location);
 }
 
-/** Opens a PostgreSQL URL, a SQLite file or `:memory:`, and brings its tables up to date. */
-export async function openDatabase(location: string): Promise<Database> {
-  const driver = isPostgresUrl(location)
+/** Opens a PostgreSQL URL, a SQLite file or `:memory:` as it is. */
+export async function openDriver(location: string): Promise<Driver> {
+  return isPostgresUrl(location)
     ? (await import("./postgres")).openPostgres(location)
     : openSqlite(location);
+}
+
+/** Opens a database and brings its tables up to date. */
+export async function openDatabase(location: string): Promise<Database> {
+  const driver = await openDriver(location);
   try {
     await driver.transaction("write", migrate);
   } catch (error) {
@@ -28,10 +33,18 @@ export async function openDatabase(location: string): Promise<Database> {
   const { write, idle } = createWriter(driver);
   return {
     ...driver,
-    write,
+    ...watchHealth(driver, write),
     revision: createRevisionReader(driver),
     close: () => idle().then(driver.close),
   };
 }
 
 export const readMeta = lookup((db) => db.selectFrom("meta").selectAll());
+
+export async function withDatabase<T>(
+  location: string,
+  work: (db: Database) => Promise<T>,
+): Promise<T> {
+  const db = await openDatabase(location);
+  return work(db).finally(db.close);
+}

@@ -19,6 +19,10 @@ export interface Session {
 export interface Driver extends Session {
   /** Commits if `work` resolves. A `read` transaction sees one moment of the database. */
   transaction<T>(mode: "read" | "write", work: (session: Session) => Promise<T>): Promise<T>;
+  /** Looks for damage that no query has met yet. PostgreSQL's files are its own server's concern. */
+  inspect?(signal: AbortSignal): Promise<void>;
+  /** Damage that has been met, or a full disk. */
+  fault?(): UnavailableError | undefined;
   close(): Promise<void>;
 }
 
@@ -27,4 +31,9 @@ export class UnavailableError extends Error {
   constructor(cause: Error & { code?: string }) {
     super(`The database is unavailable (${cause.code ?? cause.message})`, { cause });
   }
+}
+
+/** Phones retry as for any outage, but only a restore ends this one. */
+export class DamagedError extends UnavailableError {
+  override message = "The database is damaged. Stop the server, and run nhip restore with a backup";
 }

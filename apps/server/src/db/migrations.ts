@@ -23,7 +23,10 @@ export function execute(session: Session, text: string): Promise<unknown[]> {
 /** Brings the tables forward to `target`, inside the caller's transaction. */
 export async function migrate(tx: Session, target = FORMAT_VERSION): Promise<void> {
   // Two servers that start together must not both create the tables.
-  if (tx.dialect === "postgres") await execute(tx, "select pg_advisory_xact_lock(4680)");
+  if (tx.dialect === "postgres") {
+    await execute(tx, "set local lock_timeout = 0");
+    await execute(tx, "select pg_advisory_xact_lock(4680)");
+  }
   await execute(tx, "create table if not exists format (version integer not null)");
   const { version = 0 } = (await findOnce(tx, (db) => db.selectFrom("format").selectAll())) ?? {};
   refuseNewer("database", version);

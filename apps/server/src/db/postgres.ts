@@ -4,9 +4,15 @@ import { type Driver, type Session, UnavailableError } from "./driver";
 /** Bad data, a broken constraint or bad SQL: trying again would not help. */
 const LASTING_FAULT = /^(22|23|42)/;
 
+/**
+ * PostgreSQL ends a transaction whose process has frozen, which frees the lock that all writes
+ * need. Those that wait for it outlast that, and then give up.
+ */
 const BEGIN = {
-  read: "begin isolation level repeatable read read only",
-  write: "begin isolation level read committed",
+  read: `begin isolation level repeatable read read only;
+    set local idle_in_transaction_session_timeout = '5min'`,
+  write: `begin isolation level read committed;
+    set local idle_in_transaction_session_timeout = '5s'; set local lock_timeout = '10s'`,
 };
 
 const MAX_UNANSWERED = 32;

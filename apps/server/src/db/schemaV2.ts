@@ -19,6 +19,9 @@ export function schemaV2(dialect: Dialect): string[] {
          from readers join records on records.n = readers.n
          where type != 'tasks' and "lostAt" is null`,
     `alter table sessions add column device text`,
-    `create table revocations ("tokenHash" text primary key, at ${int} not null)`,
+    `create table revocations ("tokenHash" text primary key)`,
+    `alter table users add column "passwordVersion" ${int} not null default 0`,
+    `create table facts (copy text not null, part ${int} not null, "companyId" text not null,
+       bytes ${dialect === "sqlite" ? "blob" : "bytea"} not null, primary key (copy, part))`,
   ];
 }

@@ -10,8 +10,10 @@ export interface Tables {
   users: UserRow;
   avatars: { id: string; jpeg: string };
   sessions: { tokenHash: string; userId: string; usedAt: number; device: string | null };
-  /** Sign-ins that were ended from elsewhere. Their devices are told to drop the company's records. */
-  revocations: { tokenHash: string; at: number };
+  /** Sign-ins that were ended. They are kept for good, since a lost phone may connect at any time. */
+  revocations: { tokenHash: string };
+  /** See `reports/savedFacts.ts`. */
+  facts: { copy: string; part: number; companyId: string; bytes: Uint8Array };
   attempts: { key: string; count: number; expiresAt: number };
   companies: {
     id: string;
@@ -62,6 +64,8 @@ export interface UserRow {
   avatarId: string | null;
   /** Null once the account is deleted. */
   passwordHash: string | null;
+  /** Counts the changes of password, by which a restore tells the later one. */
+  passwordVersion: number;
   rightsVersion: number;
 }
 

@@ -74,14 +74,10 @@ export function createWriter(driver: Driver): { write: Write; idle(): Promise<vo
  */
 async function commit(driver: Driver, jobs: Job[]): Promise<void> {
   try {
-    const answers = await driver.transaction("write", async (session) => {
-      const before = (await lockMeta(session))!;
-      let seq = before.seq;
+    const answers = await driver.transaction("write", (session) => {
       let isSpoiled = false;
-      const tx: Transaction = {
+      const watched: Session = {
         dialect: session.dialect,
-        accountsVersion: before.accountsVersion,
-        nextSeq: () => ++seq,
         run(sql, values) {
           isSpoiled ||= sql.writes;
           return session.run(sql, values).catch((error: unknown) => {
@@ -90,21 +86,20 @@ async function commit(driver: Driver, jobs: Job[]): Promise<void> {
           });
         },
       };
-      const answers: (() => void)[] = [];
-      for (const job of jobs) {
-        isSpoiled = false;
-        try {
-          const result = await job.work(tx);
-          answers.push(() => job.resolve(result));
-        } catch (error) {
-          if (isSpoiled) throw error;
-          answers.push(() => job.reject(error));
+      return writeIn(watched, async (tx) => {
+        const answers: (() => void)[] = [];
+        for (const job of jobs) {
+          isSpoiled = false;
+          try {
+            const result = await job.work(tx);
+            answers.push(() => job.resolve(result));
+          } catch (error) {
+            if (isSpoiled) throw error;
+            answers.push(() => job.reject(error));
+          }
         }
-      }
-      if (seq !== before.seq || tx.accountsVersion !== before.accountsVersion) {
-        await saveMeta(session, { seq, accountsVersion: tx.accountsVersion });
-      }
-      return answers;
+        return answers;
+      });
     });
     for (const answer of answers) answer();
   } catch (error) {
@@ -114,4 +109,23 @@ async function commit(driver: Driver, jobs: Job[]): Promise<void> {
       else await commit(driver, [job]);
     }
   }
+}
+
+/** Lets `work` number its changes, inside a transaction that is already open. */
+export async function writeIn<T>(
+  session: Session,
+  work: (tx: Transaction) => Promise<T>,
+): Promise<T> {
+  const before = (await lockMeta(session))!;
+  let seq = before.seq;
+  const tx: Transaction = {
+    ...session,
+    accountsVersion: before.accountsVersion,
+    nextSeq: () => ++seq,
+  };
+  const result = await work(tx);
+  if (seq !== before.seq || tx.accountsVersion !== before.accountsVersion) {
+    await saveMeta(session, { seq, accountsVersion: tx.accountsVersion });
+  }
+  return result;
 }

@@ -6,6 +6,7 @@ import type { Checked } from "@nhip/shared/problems";
 export class Refusal extends Error {
   field?: string;
   retryAfterSeconds?: number;
+  revoked?: true;
 
   constructor(
     readonly code: ErrorCode,

@@ -78,8 +78,8 @@ export function errorReply(error: Error, c: Context, log: Logger): Response {
 }
 
 function refusalReply(refusal: Refusal, locale: Locale): Response {
-  const { code, field, words, retryAfterSeconds } = refusal;
-  const body: ErrorBody = { error: { code, message: words[locale], field } };
+  const { code, field, words, retryAfterSeconds, revoked } = refusal;
+  const body: ErrorBody = { error: { code, message: words[locale], field, revoked } };
   const response = reply(body, ERROR_STATUS[code]);
   if (retryAfterSeconds) response.headers.set("Retry-After", String(retryAfterSeconds));
   if (response.status === 401) response.headers.set("WWW-Authenticate", "Bearer");

@@ -47,15 +47,48 @@ function factColumns(length: number) {
   };
 }
 
-type Columns = ReturnType<typeof factColumns>;
+export type FactPart = ReturnType<typeof factColumns>;
+
+export const COLUMN_NAMES = Object.keys(factColumns(0)) as (keyof FactPart)[];
+
+function withSpare(size: number): number {
+  return Math.ceil(size * 1.25) + 16;
+}
 
 /** What reports need of a company's tasks, 38 bytes each, in order of `n`. A report reads them all. */
 export class FactTable {
   readonly projects = new Dictionary();
   readonly people = new Dictionary();
   readonly types = new Dictionary();
-  columns = factColumns(0);
+  columns: FactPart;
   size = 0;
+
+  constructor(names: FactTable["names"] = [], room = 0) {
+    this.columns = factColumns(withSpare(room));
+    this.dictionaries.forEach((dictionary, at) =>
+      names[at]?.forEach((name) => dictionary.add(name)),
+    );
+  }
+
+  private get dictionaries(): Dictionary[] {
+    return [this.projects, this.people, this.types];
+  }
+
+  get names(): (string | null)[][] {
+    return this.dictionaries.map(({ values }) => values);
+  }
+
+  part(start: number, end: number): FactPart {
+    const part = factColumns(end - start);
+    for (const name of COLUMN_NAMES) part[name].set(this.columns[name].subarray(start, end));
+    return part;
+  }
+
+  /** There must be room for it. */
+  append(part: FactPart): void {
+    for (const name of COLUMN_NAMES) this.columns[name].set(part[name], this.size);
+    this.size += part.n.length;
+  }
 
   /** Replaces a task's facts, or adds those of one that is newer than all the others. */
   put(row: FactRow): void {
@@ -76,9 +109,8 @@ export class FactTable {
 
   private grow(): void {
     if (this.size++ < this.columns.n.length) return;
-    const longer = factColumns(Math.ceil(this.size * 1.25) + 16);
-    for (const name of Object.keys(longer) as (keyof Columns)[])
-      longer[name].set(this.columns[name]);
+    const longer = factColumns(withSpare(this.size));
+    for (const name of COLUMN_NAMES) longer[name].set(this.columns[name]);
     this.columns = longer;
   }
 

@@ -1,19 +1,13 @@
 import type { Company } from "@nhip/shared/api/accounts";
 import { allCompanies } from "../accounts/caller";
-import { readMeta } from "../db/database";
+import { type Database, readMeta } from "../db/database";
 import type { Session } from "../db/driver";
+import { FORMAT_VERSION } from "../db/migrations";
 import { FEED_PARTS, inFeed, recordsBy, union } from "../db/plans";
 import { type Placeholders, statement } from "../db/statement";
 import type { Meta } from "../db/tables";
-import { FactTable } from "./factTable";
-
-interface Facts {
-  table: FactTable;
-  /** The table holds every change up to this one. */
-  seq: number;
-  /** The epoch and time zone that it was built in. */
-  basis: string;
-}
+import { COLUMN_NAMES, FactTable } from "./factTable";
+import { type Facts, loadFacts, PART_TASKS, saveFacts } from "./savedFacts";
 
 /** By company. Each promise waits for the one before, so that two updates never overlap. */
 export type FactsCache = Map<string, Promise<Facts | undefined>>;
@@ -31,9 +25,7 @@ const COLUMNS = [
   "overdueFrom",
 ] as const;
 
-const LOAD_STEP = 500;
-/** Past this many changes, loading afresh in steps is kinder than one large read. */
-const MAX_CATCH_UP = 50_000;
+const STEP = 500;
 
 interface Range {
   companyId: string;
@@ -50,7 +42,7 @@ const createdTasks = statement((db, p: Placeholders<Range>) =>
     .where("n", ">", p.after)
     .where("n", "<=", p.until)
     .orderBy("n")
-    .limit(LOAD_STEP),
+    .limit(STEP),
 );
 
 const changedTasks = statement((db, p: Placeholders<Range>, dialect) => {
@@ -59,10 +51,67 @@ const changedTasks = statement((db, p: Placeholders<Range>, dialect) => {
       .selectFrom(recordsBy(plan, dialect))
       .select(COLUMNS)
       .where(inFeed(plan, p.companyId, p.after, dialect))
+      .where("seq", "<=", p.until)
       .where("type", "=", "tasks"),
   );
   return union(parts);
 });
+
+/** A table is true only for one epoch, time zone and release's columns. */
+function basisOf(epoch: string, timeZone: string): string {
+  return [epoch, timeZone, FORMAT_VERSION, COLUMN_NAMES].join();
+}
+
+/** Works in steps, and lets other requests through between them. */
+async function catchUp(
+  session: Session,
+  facts: Facts,
+  companyId: string,
+  until: number,
+  signal?: AbortSignal,
+): Promise<void> {
+  const { table, seq } = facts;
+  const pause = (): Promise<void> => new Promise(setImmediate).then(() => signal?.throwIfAborted());
+  for (let after = seq; ; await pause()) {
+    const rows = await createdTasks(session, { companyId, after, until });
+    for (const row of rows) table.put(row);
+    if (rows.length < STEP) break;
+    after = rows.at(-1)!.n;
+  }
+  for (let after = seq; seq > 0; after += STEP, await pause()) {
+    // A task that changes again meanwhile moves ahead, so the last step has no end.
+    const isLast = after + STEP >= until;
+    const range = { companyId, after, until: isLast ? Number.MAX_SAFE_INTEGER : after + STEP };
+    for (const row of await changedTasks(session, range)) if (row.n <= until) table.put(row);
+    if (isLast) break;
+  }
+  facts.seq = until;
+}
+
+function currentFacts(
+  session: Session,
+  cache: FactsCache,
+  { epoch, seq: until }: Pick<Meta, "epoch" | "seq">,
+  { id: companyId, timeZone }: Pick<Company, "id" | "timeZone">,
+  signal?: AbortSignal,
+): Promise<Facts> {
+  const basis = basisOf(epoch, timeZone);
+  const updated = Promise.resolve(cache.get(companyId)).then(async (known) => {
+    const facts = (known?.basis === basis ? known : await loadFacts(session, companyId, basis)) ?? {
+      table: new FactTable(),
+      seq: 0,
+      savedSeq: 0,
+      basis,
+    };
+    if (until > facts.seq) await catchUp(session, facts, companyId, until, signal);
+    return facts;
+  });
+  cache.set(
+    companyId,
+    updated.catch(() => undefined),
+  );
+  return updated;
+}
 
 /**
  * A company's facts as of a change number. Once loaded they follow the change numbers, so writes
@@ -71,41 +120,24 @@ const changedTasks = statement((db, p: Placeholders<Range>, dialect) => {
 export async function factsOf(
   session: Session,
   cache: FactsCache,
-  { epoch, seq: until }: Pick<Meta, "epoch" | "seq">,
-  { id: companyId, timeZone }: Pick<Company, "id" | "timeZone">,
+  revision: Pick<Meta, "epoch" | "seq">,
+  company: Pick<Company, "id" | "timeZone">,
 ): Promise<FactTable> {
-  const basis = `${epoch} ${timeZone}`;
-  const update = async (facts: Facts | undefined): Promise<Facts> => {
-    if (facts?.basis !== basis || until - facts.seq > MAX_CATCH_UP) {
-      return { table: await load(session, companyId, until), seq: until, basis };
-    }
-    if (until <= facts.seq) return facts;
-    const rows = await changedTasks(session, { companyId, after: facts.seq, until });
-    for (const row of rows.sort((a, b) => a.n - b.n)) if (row.n <= until) facts.table.put(row);
-    return { ...facts, seq: until };
-  };
-  const updated = Promise.resolve(cache.get(companyId)).then(update);
-  cache.set(
-    companyId,
-    updated.catch(() => undefined),
-  );
-  return (await updated).table;
+  return (await currentFacts(session, cache, revision, company)).table;
 }
 
-/** Spares the first manager the wait. */
-export async function preloadFacts(session: Session, cache: FactsCache): Promise<void> {
-  const meta = (await readMeta(session))!;
-  for (const company of await allCompanies(session)) await factsOf(session, cache, meta, company);
-}
-
-async function load(session: Session, companyId: string, until: number): Promise<FactTable> {
-  const table = new FactTable();
-  for (let after = 0; ;) {
-    const rows = await createdTasks(session, { companyId, after, until });
-    for (const row of rows) table.put(row);
-    if (rows.length < LOAD_STEP) return table;
-    after = rows.at(-1)!.n;
-    // Let other requests through.
-    await new Promise(setImmediate);
+/** Spares managers the wait, now and after the next start. */
+export async function refreshFacts(
+  db: Database,
+  cache: FactsCache,
+  signal?: AbortSignal,
+): Promise<void> {
+  const meta = (await readMeta(db))!;
+  for (const company of await allCompanies(db)) {
+    const facts = await currentFacts(db, cache, meta, company, signal);
+    const { table, seq, savedSeq } = facts;
+    if (table.size < PART_TASKS || seq - savedSeq < PART_TASKS) continue;
+    facts.savedSeq = seq;
+    await saveFacts(db, company.id, facts);
   }
 }

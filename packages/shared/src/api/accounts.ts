@@ -57,6 +57,13 @@ export const profileBody = z
   })
   .partial();
 
+export const LOGIN_FIELDS = ["email", "phone"] as const;
+type Logins = Record<(typeof LOGIN_FIELDS)[number], string | null>;
+
+export function replacesLogin(before: Logins, after: Logins): boolean {
+  return LOGIN_FIELDS.some((field) => before[field] && before[field] !== after[field]);
+}
+
 /** `image` is a PNG, JPEG or WebP as a base64 data URI. */
 export const avatarBody = z.object({ image: z.string() });
 

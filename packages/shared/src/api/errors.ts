@@ -19,5 +19,11 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 export interface ErrorBody {
-  error: { code: ErrorCode; message: string; field?: string };
+  error: {
+    code: ErrorCode;
+    message: string;
+    field?: string;
+    /** With `unauthorized`: someone ended this sign-in, so its device drops the company's records. */
+    revoked?: true;
+  };
 }

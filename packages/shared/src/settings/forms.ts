@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { newPassword, passwordBody, profileBody, type User } from "../api/accounts";
+import { newPassword, passwordBody, profileBody, replacesLogin, type User } from "../api/accounts";
 import { problem } from "../problems";
 
 const DIFFERS = problem({ en: "The two do not match", vi: "Hai lần nhập không khớp" }, "again");
@@ -23,12 +23,10 @@ const profileFields = profileBody
   .required()
   .extend({ password: z.string() });
 
-/** Gives the body for `PATCH /me`. Only a new email or phone needs the password. */
+/** Gives the body for `PATCH /me`. Only replacing an email or phone needs the password. */
 export function profileForm(
   user: User,
 ): z.ZodType<z.output<typeof profileBody>, z.input<typeof profileFields>> {
-  const keepsLogins = ({ email, phone }: Pick<User, "email" | "phone">): boolean =>
-    email === user.email && phone === user.phone;
   return profileFields
     .refine(
       ({ email, phone }) => email || phone,
@@ -41,8 +39,13 @@ export function profileForm(
       ),
     )
     .refine(
-      (values) => keepsLogins(values) || values.password,
+      (values) => !replacesLogin(user, values) || values.password,
       problem({ en: "Enter your password", vi: "Hãy nhập mật khẩu" }, "password"),
     )
-    .transform((values) => (keepsLogins(values) ? { name: values.name } : values));
+    .transform(({ name, email, phone, password }) => ({
+      name,
+      ...(email !== user.email && { email }),
+      ...(phone !== user.phone && { phone }),
+      ...(replacesLogin(user, { email, phone }) && { password }),
+    }));
 }

@@ -1,0 +1,48 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { dueBackup, saveNightly } from "./backup/nightly";
+import { forgetExpired } from "./housekeeping";
+import { markPastTasks } from "./records/past";
+import { refreshFacts } from "./reports/facts";
+import type { Services } from "./services";
+
+const SECOND = 1000;
+const HOUR = 3600 * SECOND;
+
+/** What a running server does unasked. The function that it gives ends that, for a clean close. */
+export function startUpkeep({ db, facts, log, now, options }: Services): () => Promise<unknown> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const pause = (ms: number): Promise<void> => sleep(ms, undefined, { signal }).catch(() => {});
+
+  /** After a failure it waits at least ten minutes. */
+  async function repeat(
+    name: string,
+    first: number,
+    every: number,
+    work: () => Promise<unknown>,
+  ): Promise<void> {
+    for (await pause(first); !signal.aborted; await pause(every)) {
+      await work().catch((error: Error) => {
+        if (!signal.aborted) log.warn(`${name} failed: ${error.message}`);
+        return pause(HOUR / 6);
+      });
+    }
+  }
+
+  async function backUpIfDue(): Promise<void> {
+    const { database, backups } = options;
+    const path = backups && (await dueBackup(db, backups, now()));
+    if (path) await saveNightly(database!, path, backups, signal);
+  }
+
+  const running = Promise.all([
+    repeat("Loading the reports", 0, 10 * SECOND, () => refreshFacts(db, facts, signal)),
+    repeat("Checking the database", 0, 24 * HOUR, async () => db.inspect?.(signal)),
+    repeat("The nightly backup", 5 * SECOND, 60 * SECOND, backUpIfDue),
+  ]);
+  // Each of its steps is a write, which closing waits for.
+  void repeat("Tidying", HOUR / 6, 6 * HOUR, () =>
+    Promise.all([forgetExpired(db, now()), markPastTasks(db, now())]),
+  );
+  return () => (stopping.abort(), running);
+}
