@@ -2,6 +2,13 @@ import { defineStrings } from "./define";
 
 export const t = defineStrings("admin", {
   en: {
+    server: "Server",
+    nightlyBackup: "Nightly backup",
+    lastBackup: "Last made: {{time}}",
+    noBackup: "None has been made yet",
+    backupsOff: "Turned off on this server",
+    backupHint: "Backups stay on the server. Ask whoever runs it to copy them to another machine.",
+    backupLate: "Last night's backup was not made. Ask whoever runs the server to read its log.",
     adminsOnly: "Only for admins",
     managersOnly: "Only for managers",
     askAdmin: "Ask your company’s admin if you need this.",
@@ -100,6 +107,13 @@ export const t = defineStrings("admin", {
     "task-typesDelete": "Existing tasks keep the type that they have.",
   },
   vi: {
+    server: "Máy chủ",
+    nightlyBackup: "Sao lưu hằng đêm",
+    lastBackup: "Lần gần nhất: {{time}}",
+    noBackup: "Chưa có bản sao lưu nào",
+    backupsOff: "Máy chủ này đang tắt sao lưu",
+    backupHint: "Bản sao lưu nằm trên máy chủ. Hãy nhờ người vận hành chép thêm sang máy khác.",
+    backupLate: "Đêm qua máy chủ không sao lưu được. Hãy nhờ người vận hành xem nhật ký.",
     adminsOnly: "Chỉ dành cho quản trị viên",
     managersOnly: "Chỉ dành cho quản lý",
     askAdmin: "Nếu cần dùng mục này, hãy liên hệ quản trị viên công ty.",

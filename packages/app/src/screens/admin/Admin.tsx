@@ -2,6 +2,7 @@ import { type Href, router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { type AdminProps, forAdmins } from "../../components/admin/forAdmins";
 import { InviteButton, InviteCard } from "../../components/admin/InviteCard";
+import { ServerBackups } from "../../components/admin/ServerBackups";
 import { ListRow } from "../../components/kit/ListRow";
 import { Page } from "../../components/kit/Page";
 import { PickerSheet } from "../../components/kit/PickerSheet";
@@ -80,6 +81,7 @@ function Menu({ company }: AdminProps): ReactNode {
             />
           )}
         </RowGroup>
+        {isGroupAdmin && <ServerBackups />}
       </Page>
       <PickerSheet
         open={switching}

@@ -7,6 +7,7 @@ import { LinkCard } from "../../components/admin/LinkCard";
 import { RemoveMember } from "../../components/admin/RemoveMember";
 import { Restricted } from "../../components/admin/Restricted";
 import { RoleChoice } from "../../components/admin/RoleChoice";
+import { SignOutEverywhere } from "../../components/admin/SignOutEverywhere";
 import { ListRow } from "../../components/kit/ListRow";
 import { PickerSheet } from "../../components/kit/PickerSheet";
 import { RowGroup } from "../../components/kit/RowGroup";
@@ -76,6 +77,7 @@ function MemberSettings({ member, company }: AdminProps & { member: Member }): R
             api().post<LinkReply>(`/members/${member.id}/reset-link`).then(setResetLink)
           }
         />
+        {!isMe && <SignOutEverywhere member={member} />}
       </RowGroup>
       <RemoveMember member={member} company={company} />
       <PickerSheet

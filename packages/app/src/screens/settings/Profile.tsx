@@ -33,7 +33,7 @@ export function Profile(): ReactNode {
       />
       <TextField form={form} name="email" kind="email" label={t("email")} />
       <TextField form={form} name="phone" kind="phone" label={t("phone")} />
-      {(dirtyFields.email || dirtyFields.phone) && (
+      {((dirtyFields.email && user.email) || (dirtyFields.phone && user.phone)) && (
         <TextField
           form={form}
           name="password"

@@ -13,6 +13,7 @@ import { signOut, useUser } from "../../state/session";
 import { useWaitingCount } from "../../state/sync";
 import { moduleName } from "../../strings/modules";
 import { t } from "../../strings/settings";
+import { t as signIns } from "../../strings/signIns";
 import { t as sync } from "../../strings/sync";
 
 async function askAndSignOut(): Promise<void> {
@@ -60,6 +61,11 @@ export function Settings(): ReactNode {
             icon="key-outline"
             title={t("changePassword")}
             onPress={() => router.push("/settings/password")}
+          />
+          <ListRow
+            icon="phone-portrait-outline"
+            title={signIns("title")}
+            onPress={() => router.push("/settings/sign-ins")}
           />
           <ListRow icon="log-out-outline" title={t("signOut")} onPress={askAndSignOut} />
           <ListRow

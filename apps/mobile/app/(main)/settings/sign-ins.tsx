@@ -1,0 +1,1 @@
+export { SignIns as default } from "@nhip/app/screens/settings/SignIns";
