@@ -1,4 +1,8 @@
+// The people finder. `reading/` turns a record or a question into the cues of `knowledge/`,
+// `question/` works out who is asked for and on what conditions, and `fit/` scores each person.
+// It uses no model and no I/O, so the server and the phone give the same answer. See docs/finder.md.
 import { evidenceOf } from "./evidence";
+import { labelFits } from "./fit/byLabel";
 import { bestOf, type Fit, joined } from "./fit/fit";
 import { fitsOf } from "./fit/fitsOf";
 import { TRADES } from "./knowledge/trades";
@@ -10,8 +14,8 @@ import { lineageOf } from "./reading/hierarchy";
 import { baseFormOf } from "./reading/inflection";
 import { meaningOf } from "./reading/meaning";
 import { type Profile, profileOf } from "./reading/profile";
-import { createSpeller, type Word } from "./reading/words";
-import type { FinderInput, FinderPerson, FinderResult, Understood } from "./types";
+import { createSpeller, isSameWord, type Word } from "./reading/words";
+import type { FinderInput, FinderPerson, FinderResult, Match, Understood } from "./types";
 
 export type * from "./types";
 
@@ -22,16 +26,26 @@ const MOST_QUESTIONS = 8;
 export function findPeople({ people, questions, today }: FinderInput): FinderResult {
   const speller = createSpeller(baseFormOf);
   const profiles = people.map((person) => profileOf(person, speller));
-  const isUsed = ({ spelling }: Word, counts: (word: Word) => boolean): boolean =>
-    profiles.some(({ words }) =>
-      words.some((word) => word.spelling.plain === spelling.plain && counts(word)),
+  const isUsed = (asked: Word, counts: (profile: Profile, at: number) => boolean): boolean =>
+    profiles.some((profile) =>
+      profile.words.some((word, at) => isSameWord(word, asked) && counts(profile, at)),
     );
   const request = readRequest(questions.slice(-MOST_QUESTIONS), {
     today,
     speller,
-    isKnownName: (asked) => isUsed(asked, (word) => word.text === 0),
+    isKnownName: (asked) => isUsed(asked, (profile, at) => meaningOf(profile).isName[at] === true),
     isInRecords: (asked) => isUsed(asked, () => true),
   });
+
+  const labelled = request.label ? labelFits(request.label, profiles) : [];
+  if (
+    request.label?.relative &&
+    (labelled.length > 0 || request.label.words.length === request.label.relative.length)
+  ) {
+    const words = writtenOf(request.label.words);
+    const understood = { trades: [], words, conditions: [], isFollowUp: false };
+    return { matches: matchesOf(labelled), understood, ruledOut: 0 };
+  }
 
   const candidates = candidatesOf(request, profiles);
   let fits = candidates;
@@ -42,13 +56,12 @@ export function findPeople({ people, questions, today }: FinderInput): FinderRes
     fits = meeting(applied, fits);
     return applied;
   });
+  const others = fits.filter((fit) => !labelled.some(({ profile }) => profile === fit.profile));
+  fits = [...labelled, ...others].sort(byRank);
   return {
-    matches: fits.sort(byRank).map(({ profile, ranges }) => ({
-      id: profile.person.id,
-      evidence: evidenceOf(profile, ranges),
-    })),
+    matches: matchesOf(fits),
     understood: understoodOf({ ...request, conditions }, fits[0]),
-    ruledOut: request.subjects.length > 0 ? candidates.length - fits.length : 0,
+    ruledOut: request.subjects.length > 0 ? Math.max(0, candidates.length - fits.length) : 0,
   };
 }
 
@@ -70,6 +83,13 @@ function candidatesOf({ subjects, conditions }: Request, profiles: readonly Prof
     );
   }
   return fits;
+}
+
+function matchesOf(fits: Fit[]): Match[] {
+  return fits.sort(byRank).map(({ profile, ranges }) => ({
+    id: profile.person.id,
+    evidence: evidenceOf(profile, ranges),
+  }));
 }
 
 function meeting({ check }: Condition, fits: readonly Fit[]): Fit[] {

@@ -5,7 +5,7 @@ import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
 import type { Range } from "../reading/spans";
 import { usageOf } from "../reading/usage";
-import { isCapitalised, type Spelling } from "../reading/words";
+import type { Spelling } from "../reading/words";
 import type { Fit } from "./fit";
 
 /** A fragment that more trades use says nothing of any one. */
@@ -26,12 +26,16 @@ export function fragmentFits(trade: string, profiles: readonly Profile[]): Fit[]
     const { words } = profile;
     const ranges = words.flatMap((word, from): Range[] => {
       const next = words[from + 1]?.clause === word.clause ? words[from + 1] : undefined;
-      if (word.text === 0 && isCapitalised(word)) return [];
       if (next && telling.has(textOf([word.spelling, next.spelling])))
         return [{ from, to: from + 2 }];
       return telling.has(word.spelling.exact) ? [{ from, to: from + 1 }] : [];
     });
-    const own = ranges.filter(({ from }) => !meaningOf(profile).isAside[from]);
+    if (ranges.length === 0) return [];
+    const { isAside, isName } = meaningOf(profile);
+    const own = ranges.filter(
+      // Without its accents, a part of a phrase could be anything.
+      ({ from }) => !isAside[from] && !isName[from] && !words[from]!.isBare,
+    );
     return own.length > 0 && isUnread(profile, trade) ? { profile, score: SCORE, ranges: own } : [];
   });
 }

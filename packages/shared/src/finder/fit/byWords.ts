@@ -2,7 +2,7 @@ import { TRADES } from "../knowledge/trades";
 import { type Chunk, type Echo, echoOf } from "../question/leftovers";
 import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
-import { isWithin, lengthOf, type Range } from "../reading/spans";
+import { isWithin, lengthOf, overlaps, type Range } from "../reading/spans";
 import type { Spelling } from "../reading/words";
 import type { Fit } from "./fit";
 
@@ -48,7 +48,7 @@ export function storyFits(chunks: readonly Chunk[], profiles: readonly Profile[]
     const fit: Fit = { profile: profiles[index]!, score: 0, ranges: [] };
     for (const range of found.flatMap(({ ranges }) => ranges)) {
       const { exact, isSyllable } = wordAt(index, range);
-      if (isTie(range, fit.profile)) continue;
+      if (isTie(range, fit.profile) || isMereLabel(range, fit.profile)) continue;
       if (lengthOf(range) === 1 && counts.get(exact)! > few) continue;
       fit.score += lengthOf(range) > 1 ? lengthOf(range) * 0.13 : isSyllable ? 0.1 : 0.2;
       fit.ranges.push(range);
@@ -62,6 +62,14 @@ function isTie(range: Range, profile: Profile): boolean {
   return meaningOf(profile).skills.some(
     ({ hit }) => TRADES[hit.cue.trade]?.kind === "tie" && isWithin(range, hit.spans),
   );
+}
+
+/** A label has few words. Those that were understood, or that lack accents, echo a story by chance. */
+function isMereLabel(range: Range, profile: Profile): boolean {
+  const { text, isBare } = profile.words[range.from]!;
+  const { skills, places } = meaningOf(profile);
+  const understood = [...places, ...skills.flatMap(({ hit }) => hit.spans)];
+  return text === 0 && (isBare || understood.some((span) => overlaps(span, range)));
 }
 
 function isTelling(

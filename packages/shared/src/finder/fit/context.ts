@@ -3,6 +3,7 @@ import type { Subject } from "../question/readQuestion";
 import { liesIn } from "../reading/lexicon";
 import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
+import { lengthOf } from "../reading/spans";
 import { isCapitalised } from "../reading/words";
 import { nameFit } from "./byName";
 import { tradeFit } from "./byTrade";
@@ -38,11 +39,12 @@ export function withContext(fit: Fit, subject: Subject): Fit {
   // Of two brands within a trade, the one that was said comes first.
   const isEchoed = subject.wants.main.some(
     ({ subject: said, cue }) =>
-      cue.kind !== "names" &&
-      !subject.wants.isStory &&
+      (subject.wants.isStory
+        ? cue.parts.length > 1 && lengthOf(said) > 1
+        : cue.kind !== "names" || cue.parts.length > 1) &&
       meaningOf(profile).skills.some(({ hit }) => hit.subject.phrase === said.phrase),
   );
-  const bonus = result.score - fit.score + (isEchoed ? 0.4 : 0);
+  const bonus = result.score - fit.score + (isEchoed ? 0.5 : 0);
   return { ...result, score: fit.score + bonus * Math.min(1, fit.score + 0.15) };
 }
 

@@ -34,7 +34,7 @@ export function fitsOf(subject: Subject, profiles: Profiles): Fit[] {
 
 function search(subject: Subject, profiles: Profiles): Fit[] {
   const { name, wants, speciality, chunks } = subject;
-  if (name) {
+  if (name && !isPatient(name, subject)) {
     const fits = named(name, subject, profiles);
     if (fits.some(({ score }) => score > SOUND_ALIKE) || !mayBeInStory(name, subject)) return fits;
   }
@@ -46,7 +46,11 @@ function search(subject: Subject, profiles: Profiles): Fit[] {
         profiles,
         (profile) =>
           fullNameFit(chunks, profile) ??
-          (wants.trades.length > 0 && chunks.length > 1 ? undefined : wordFit(chunks, profile)),
+          (wants.trades.length === 0
+            ? wordFit(chunks, profile)
+            : chunks.length === 1
+              ? halved(wordFit(chunks, profile, true))
+              : undefined),
       ),
     ];
   }
@@ -69,10 +73,20 @@ function search(subject: Subject, profiles: Profiles): Fit[] {
   ]);
 }
 
+/** "Bé Bơ nóng hầm hập" asks for a doctor, though Bơ is in the label of her teacher. */
+function isPatient({ honorific }: Name, { wants }: Subject): boolean {
+  const isChild = ["be", "thang"].includes(honorific?.spelling.plain ?? "");
+  return isChild && wants.isStory && wants.trades.length > 0;
+}
+
 /** "Sinh nhật bé Na mà chưa có bánh" does not ask for Na, and "bé ăn ít quá" names nobody. */
 function mayBeInStory({ words: [first] }: Name, { wants, chunks }: Subject): boolean {
   const opensStory = (chunks[0]?.words[0]!.offset ?? Infinity) > first!.offset;
   return wants.isStory && (!opensStory || (!first!.isBare && !isCapitalised(first!)));
+}
+
+function halved<Found extends Fit | undefined>(fit: Found): Found {
+  return fit && { ...fit, score: fit.score / 2 };
 }
 
 function each(profiles: Profiles, fitOf: (profile: Profile) => Fit | undefined): Fit[] {
@@ -97,12 +111,7 @@ function ofTradeOrWords(subject: Subject, profiles: Profiles): Fit[] {
   const asked =
     fits.length > 0 ? subject.leftovers.filter(({ words }) => words.length > 1) : literal;
   const echoes = each(profiles, (profile) => wordFit(asked, profile, true));
-  return [
-    ...fits,
-    ...echoes
-      .filter((fit) => fits.length > 0 || !isOtherTrade(fit))
-      .map((fit) => ({ ...fit, score: fit.score / 2 })),
-  ];
+  return [...fits, ...echoes.filter((fit) => fits.length > 0 || !isOtherTrade(fit)).map(halved)];
 }
 
 /** The words were understood in the record too, as something else: "cho thuê xe máy" sells none. */
@@ -114,11 +123,14 @@ function isOtherTrade({ profile, ranges }: Fit): boolean {
 
 function named(name: Name, subject: Subject, profiles: Profiles): Fit[] {
   const { wants, chunks } = subject;
-  const fits = bestOf(each(profiles, (profile) => nameFit(name, profile)));
+  const namesakes = each(profiles, (profile) => nameFit(name, profile));
+  const fits = bestOf(namesakes);
   const cue = wants.main[0]?.cue;
   if (!cue) return fits;
-  const withTrade = fits.flatMap((fit) => joined(fit, tradeFit(wants.weights, fit.profile)) ?? []);
-  if (withTrade.length > 0) return withTrade;
+  const withTrade = namesakes.flatMap(
+    (fit) => joined(fit, tradeFit(wants.weights, fit.profile)) ?? [],
+  );
+  if (withTrade.length > 0) return bestOf(withTrade, 0.8);
   // In "bé Na bị sốt" the name is the patient's.
   if (cue.kind === "needs") return ofTrade(subject, profiles);
   // A namesake known to do something else is not who was meant, nor is a name that only sounds alike.

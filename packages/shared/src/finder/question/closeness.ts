@@ -1,10 +1,11 @@
 import { lengthOf, overlaps } from "../reading/spans";
+import type { IsAsked } from "./asking";
 import { type Condition, holdsIf } from "./condition";
 import { type Draft, isOpen, spansOf, take } from "./draft";
 
 const CLOSE_FROM = 4;
 
-export function takeCloseness(draft: Draft): Condition[] {
+export function takeCloseness(draft: Draft, isAsked: IsAsked): Condition[] {
   const level = spansOf(draft, "@closenessLevel").find((span) =>
     /^[1-5]$/.test(draft.words[span.to]?.written ?? ""),
   );
@@ -19,7 +20,10 @@ export function takeCloseness(draft: Draft): Condition[] {
   const unrelated = spansOf(draft, "@notCloseness");
   const [distant, close] = ["@distant", "@close"].map((group) =>
     spansOf(draft, group)
-      .filter((span) => isOpen(draft, span) && !unrelated.some((other) => overlaps(span, other)))
+      .filter(
+        (span) =>
+          isOpen(draft, span) && isAsked(span) && !unrelated.some((other) => overlaps(span, other)),
+      )
       .sort((a, b) => lengthOf(b) - lengthOf(a)),
   );
   for (const span of [...distant!, ...close!]) take(draft, span);

@@ -4,7 +4,7 @@ import type { Range } from "../reading/spans";
 
 export interface Condition {
   /** A follow-up replaces an earlier condition of the same kind. Exclusions add up. */
-  kind: "place" | "closeness" | "contact" | "exclusion";
+  kind: "place" | "employer" | "closeness" | "contact" | "exclusion";
   label: Bilingual;
   /** The words that show it holds (often none), or `undefined` if it does not. */
   check: (profile: Profile) => Range[] | undefined;

@@ -1,6 +1,7 @@
 import { addDays, addMonths, type Day, endOfMonth, startOfMonth, startOfWeek } from "../../days";
 import type { Bilingual } from "../../locale";
 import type { Range } from "../reading/spans";
+import type { IsAsked } from "./asking";
 import { type Condition, holdsIf } from "./condition";
 import { type Draft, spansOf, take } from "./draft";
 
@@ -90,7 +91,7 @@ interface Period {
 }
 
 /** Reads "6 tháng chưa liên lạc", "lâu rồi không gặp" or "met this month". */
-export function takeContact(draft: Draft, today: Day): Condition[] {
+export function takeContact(draft: Draft, today: Day, isAsked: IsAsked): Condition[] {
   const text = draft.words.map((word) => word.spelling.plain).join(" ");
   const due = DUE.exec(text);
   if (due) {
@@ -99,7 +100,7 @@ export function takeContact(draft: Draft, today: Day): Condition[] {
   }
   const silence = SILENCE.exec(text);
   const contact = silence ?? CONTACT.exec(text);
-  if (!contact) return [];
+  if (!contact || !(silence ?? isAsked(rangeOf(contact)))) return [];
   const [found, period] = periodIn(text, today) ?? [];
   const vague = (silence ? LONG_AGO.exec(text) : null) ?? LATELY.exec(text);
   const never = silence && NEVER.exec(text);

@@ -146,7 +146,9 @@ function isQualifiedRole({ words }: Draft, hit: Hit, others: readonly Hit[]): bo
 function isCharacter(draft: Draft, hit: Hit, meaningful: readonly number[]): boolean {
   if (hit.cue.kind !== "names" || TRADES[hit.cue.trade]?.kind) return false;
   const others = meaningful.filter((index) => !hitCovers(hit, index));
-  const tellsTrouble = ["@broken", "@trouble"].some((group) => spansOf(draft, group).length > 0);
+  const tellsTrouble = ["@broken", "@trouble", "@legalTalk"].some(
+    (group) => spansOf(draft, group).length > 0,
+  );
   return tellsTrouble && others.length > 1 && !follows(draft, startOf(hit), "@wish");
 }
 

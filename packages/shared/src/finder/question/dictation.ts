@@ -7,6 +7,12 @@ import { splitWord } from "./loanwords";
 /** Letters as Vietnamese speakers say them, in their own alphabet or the English one. */
 const LETTERS: Record<string, string> = {
   a: "a",
+  ây: "a",
+  ai: "i",
+  đi: "d",
+  vi: "v",
+  be: "b",
+  xe: "c",
   bê: "b",
   bi: "b",
   xê: "c",
@@ -109,7 +115,9 @@ function spelledOut(
     if (!letter) break;
     letters += letter;
   }
-  return letters.length > 2 ? [letters.length, letters.toUpperCase()] : undefined;
+  return letters.length > 2 || letters === "it"
+    ? [letters.length, letters.toUpperCase()]
+    : undefined;
 }
 
 /** The known words that an unknown one stands for, if any. */

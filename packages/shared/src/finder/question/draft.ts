@@ -1,3 +1,4 @@
+import { writtenOut } from "../reading/shorthand";
 import {
   findSpans,
   isA,
@@ -8,6 +9,7 @@ import {
   standsAlone,
 } from "../reading/spans";
 import { readWords, type Speller, type Word } from "../reading/words";
+import { withoutRetracted } from "./corrections";
 import { tidied } from "./dictation";
 
 /** A question being read. Each step takes the words that it understood, and leaves the rest. */
@@ -26,11 +28,12 @@ export function draftOf(
   isInRecords: (word: Word) => boolean,
 ): Draft {
   const isShouted = question.length > 12 && question === question.toUpperCase();
-  const words = tidied(
+  const heard = tidied(
     readWords([isShouted ? question.toLowerCase() : question], speller).slice(0, MAX_WORDS),
     speller,
     isInRecords,
   );
+  const words = withoutRetracted(writtenOut(heard, speller, "question"));
   const spans = findSpans(words, true);
   return {
     words,

@@ -8,6 +8,7 @@ import { isCapitalised, type Word } from "../reading/words";
 import { type Condition, holdsIf } from "./condition";
 import { hitsOf } from "./cues";
 import { type Draft, follows, isOpen, spansOf, take, writtenOf } from "./draft";
+import { atEmployers, employerSpansOf } from "./employers";
 import { chunksOf, echoOf } from "./leftovers";
 import { matchName, takeName } from "./names";
 import { inPlaces, placeSpansOf } from "./places";
@@ -22,6 +23,7 @@ export function takeExclusions(draft: Draft, isKnownName: (word: Word) => boolea
       isTaken: draft.isTaken.map((isTaken, index) => isTaken || !covers(scope, index)),
     };
     const condition =
+      employerExclusion(inner) ??
       placeExclusion(inner, scope) ??
       otherExclusion(inner, scope, isKnownName, followsARequest(draft, marker));
     if (condition) take(draft, { from: marker.from, to: scope.to });
@@ -73,6 +75,19 @@ function scopeAfter(draft: Draft, marker: Range): Range {
   return { from: marker.to, to };
 }
 
+function employerExclusion(draft: Draft): Condition | undefined {
+  const spans = employerSpansOf(draft);
+  if (spans.length === 0) return undefined;
+  return opposite(atEmployers(spans));
+}
+
+function opposite({ label, check }: Condition): Condition {
+  return exclusion(
+    { vi: `không ${label.vi}`, en: `not ${label.en}` },
+    (profile) => check(profile) !== undefined,
+  );
+}
+
 function placeExclusion(draft: Draft, scope: Range): Condition | undefined {
   const places = placeSpansOf(draft);
   const [first] = places;
@@ -82,12 +97,8 @@ function placeExclusion(draft: Draft, scope: Range): Condition | undefined {
     hitsOf(draft).some((hit) => startOf(hit) < first.from)
   )
     return undefined;
-  const { label, check } = inPlaces(places.map((span) => span.phrase.place!));
   scope.to = places.at(-1)!.to;
-  return exclusion(
-    { vi: `không ${label.vi}`, en: `not ${label.en}` },
-    (profile) => check(profile) !== undefined,
-  );
+  return opposite(inPlaces(places.map((span) => span.phrase.place!)));
 }
 
 function otherExclusion(

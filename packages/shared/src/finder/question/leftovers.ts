@@ -1,7 +1,7 @@
 import { FIELD_WEIGHT, meaningOf } from "../reading/meaning";
 import { fieldAt, type Profile } from "../reading/profile";
 import { covers, isA, lengthOf, type Range, type Span, standsAlone } from "../reading/spans";
-import { isCapitalised, isSameWord, type Word } from "../reading/words";
+import { isSameWord, type Word } from "../reading/words";
 import { type Draft, follows } from "./draft";
 
 /** A run of the question's words that carry meaning. */
@@ -97,7 +97,7 @@ function longestRun(words: readonly Word[], at: number, profile: Profile): Range
   for (let from = 0; from < profile.words.length; from++) {
     const first = profile.words[from]!;
     if (first.spelling.sound !== sound && (isSyllable || !sharesStem(first, words[at]!))) continue;
-    if (first.text === 0 && isCapitalised(first)) continue;
+    if (first.text === 0 && meaningOf(profile).isName[from]) continue;
     let to = from;
     let slips = 0;
     for (; profile.words[to]?.clause === first.clause && at + to - from < words.length; to++) {

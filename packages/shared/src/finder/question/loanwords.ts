@@ -40,7 +40,7 @@ export function splitWord(
     if (inside.some((span) => lengthOf(span) > 1)) continue;
     const pieces = words.slice(from, to);
     const spelt = loanwords.get(evened(pieces.map(({ spelling }) => spelling.plain).join("")));
-    if (spelt) return [pieces.length, spelt.word];
+    if (spelt && pieces[0]!.written !== "a") return [pieces.length, spelt.word];
     if (words.length > MOST_WORDS_TO_SOUND_OUT) continue;
     const isGrammar = (span: Span): boolean =>
       span.likeness === "exact" &&

@@ -1,5 +1,5 @@
 import { ABROAD, ENGLISH_PLACE_NAMES } from "../knowledge/places";
-import { lexicon, liesIn } from "../reading/lexicon";
+import { lexicon, liesIn, wasMergedInto } from "../reading/lexicon";
 import { meaningOf } from "../reading/meaning";
 import { fieldAt, type Profile } from "../reading/profile";
 import { lengthOf, type Span, standsAlone } from "../reading/spans";
@@ -9,6 +9,7 @@ import { type Draft, follows, isOpen, spansOf, take } from "./draft";
 
 export interface PlaceReading {
   conditions: Condition[];
+  required: string[];
   /** Places that are mentioned but not required: "chở hàng đi Huế". They only raise a rank. */
   mentioned: string[];
 }
@@ -39,14 +40,14 @@ export function placeSpansOf(draft: Draft): Span[] {
 export function takePlaces(
   draft: Draft,
   isAboutTravel: boolean,
-  isPartOfCue: (span: Span) => boolean,
+  isOnlyMentioned: (span: Span) => boolean,
 ): PlaceReading {
   const required: string[] = [];
   const mentioned: string[] = [];
   let isHometown = false;
   for (const span of placeSpansOf(draft)) {
     const place = span.phrase.place!;
-    if (isPartOfCue(span)) {
+    if (isOnlyMentioned(span)) {
       mentioned.push(place);
       continue;
     }
@@ -62,6 +63,7 @@ export function takePlaces(
   );
   return {
     conditions: narrowest.length > 0 ? [inPlaces([...new Set(narrowest)], isHometown)] : [],
+    required: narrowest,
     mentioned,
   };
 }
@@ -97,7 +99,9 @@ export function inPlaces(places: readonly string[], anywhereInRecord = false): C
         anywhereInRecord || liesIn(first, ABROAD)
           ? meaningOf(profile).places
           : whereabouts(profile);
-      const found = spans.find((span) => places.some((place) => liesIn(span.phrase.place!, place)));
+      const found = spans.find(({ phrase }) =>
+        places.some((place) => liesIn(phrase.place!, place) || wasMergedInto(phrase.place!, place)),
+      );
       return found && [found];
     },
     orElse: isPartOfProvince ? somewhereIn(area) : undefined,

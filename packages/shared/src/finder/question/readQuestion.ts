@@ -3,17 +3,20 @@ import { TRADES } from "../knowledge/trades";
 import { lineageOf } from "../reading/hierarchy";
 import { endOf, hitCovers, startOf } from "../reading/hits";
 import type { Speller, Word } from "../reading/words";
+import { askingPartOf } from "./asking";
 import { takeCloseness } from "./closeness";
 import type { Condition } from "./condition";
 import { takeContact } from "./contact";
 import { hitsOf } from "./cues";
 import { type Draft, draftOf, spansOf } from "./draft";
+import { takeEmployers } from "./employers";
 import { takeExclusions } from "./exclusions";
 import { type Chunk, chunksOf } from "./leftovers";
 import { type Name, takeName } from "./names";
 import { takePlaces } from "./places";
 import { takeUnlistedPlace } from "./unlistedPlace";
 import { type Wants, wantsOf } from "./wants";
+import { type WholeLabel, wholeLabelOf } from "./wholeLabel";
 
 /** Who is asked for, apart from conditions. */
 export interface Subject {
@@ -33,6 +36,7 @@ export interface Request {
   subjects: Subject[];
   conditions: Condition[];
   isFollowUp: boolean;
+  label?: WholeLabel;
 }
 
 export interface ReadingContext {
@@ -60,20 +64,26 @@ export function readRequest(questions: readonly string[], context: ReadingContex
 }
 
 function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Request {
+  const label = wholeLabelOf(draft);
+  const isAsked = askingPartOf(draft);
   const conditions = [
-    ...takeContact(draft, today),
-    ...takeCloseness(draft),
+    ...takeContact(draft, today, isAsked),
+    ...takeCloseness(draft, isAsked),
     ...takeExclusions(draft, isKnownName),
+    ...takeEmployers(draft, isAsked),
   ];
   const name = takeName(draft, isKnownName);
   const hits = hitsOf(draft);
   const isProblem = hits.some(({ cue }) => cue.kind === "needs");
   const isAboutTravel = hits.some(({ cue }) => lineageOf(cue.trade).has("crossBorder"));
-  const places = takePlaces(draft, isAboutTravel, (span) =>
-    hits.some((hit) => hit.spans.length > 1 && hit.spans.includes(span)),
+  const places = takePlaces(
+    draft,
+    isAboutTravel,
+    (span) =>
+      !isAsked(span) || hits.some((hit) => hit.spans.length > 1 && hit.spans.includes(span)),
   );
   // In a told problem, "kẹt ở Cát Lái" is where it happened.
-  const others = isProblem ? [] : takeUnlistedPlace(draft);
+  const others = isProblem ? [] : takeUnlistedPlace(draft, isAsked);
   const wants = wantsOf(draft);
   const chunks = chunksOf(draft);
   const leftovers = chunksOf(draft, (index) => wants.main.some((hit) => hitCovers(hit, index)));
@@ -83,7 +93,8 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
     chunks,
     leftovers,
     speciality: specialityOf(wants, leftovers),
-    mentionedPlaces: places.mentioned,
+    // Those in a province as it was come before those whose own was merged into it.
+    mentionedPlaces: [...places.mentioned, ...places.required],
   };
   const hasSubject =
     name !== undefined || wants.trades.length + chunks.length + places.mentioned.length > 0;
@@ -91,6 +102,7 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
     subjects: hasSubject ? [subject] : [],
     conditions: [...places.conditions, ...others, ...conditions],
     isFollowUp: false,
+    label,
   };
 }
 
@@ -117,6 +129,7 @@ function linkOf({ subjects, conditions }: Request, draft: Draft): "narrows" | "s
   }
   if (has("@amongThem") || has("@narrowing")) return "narrows";
   const isWholeQuestion =
-    has("@everyone") || (has("@request") && conditions.some(({ kind }) => kind === "contact"));
+    has("@everyone") ||
+    (has("@request") && conditions.some(({ kind }) => kind === "contact" || kind === "employer"));
   return conditions.length > 0 && !isWholeQuestion ? "narrows" : undefined;
 }

@@ -13,6 +13,7 @@ import {
 import type { ScoredHit } from "./cues";
 import { type Draft, follows, isOpen, spansOf } from "./draft";
 import { hintsOf } from "./hints";
+import { withRegister } from "./register";
 
 /** One clue that few trades share, or two weak ones. */
 const LEAST_SCORE = 0.85;
@@ -38,7 +39,10 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
     tallies.set(trade, tally);
   }
 
-  for (const { cue, spans, size, score, isRequested } of hits) {
+  for (const { cue, spans, size, score, isRequested, isIncidental } of hits) {
+    // Whoever tells of the trouble, or has it, is not its answer.
+    if (isIncidental && cue.kind === "names" && hits.some((other) => other.cue.kind === "needs"))
+      continue;
     if (size === 1 && isInLongerClue(draft, spans[0]!)) continue;
     const isPassedOver =
       !isRequested && hits.some((other) => other.isRequested && !TRADES[other.cue.trade]?.kind);
@@ -68,13 +72,13 @@ export function weighStory(draft: Draft, hits: readonly ScoredHit[]): Map<string
     tally.score += strength * (isCounted ? SAID_BEFORE : 1);
     tallies.set(trade, tally);
   }
-  const scores = [...tallies].map(([trade, { score }]): [string, number] => {
+  const totals = [...tallies].map(([trade, { score }]): [string, number] => {
     const isNamedBroadly = hits.some(
       ({ cue }) => cue.trade !== trade && lineageOf(trade).has(cue.trade),
     );
     return [trade, score + (isNamedBroadly ? 0.8 : 0)];
   });
-  scores.sort((a, b) => b[1] - a[1]);
+  const scores = [...withRegister(draft, new Map(totals))].sort((a, b) => b[1] - a[1]);
   const [bestTrade = "", best = 0] = scores[0] ?? [];
   const least = Math.max(LEAST_SCORE, best * LEAST_SHARE_OF_BEST);
   return new Map(

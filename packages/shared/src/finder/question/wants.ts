@@ -23,6 +23,8 @@ export interface Wants {
 }
 
 const STAND_IN_WEIGHT = 0.6;
+/** With this many other telling words, a trade that nobody asked for is only a part of the story. */
+const LONG_STORY = 8;
 
 export function wantsOf(draft: Draft): Wants {
   const hits = scoredHitsOf(draft);
@@ -63,7 +65,7 @@ function tellsAStory(draft: Draft, hits: readonly ScoredHit[]): boolean {
   const said = hits.filter((hit) => hit === top || TRADES[hit.cue.trade]?.kind === "tie");
   const rest = chunksOf(draft, (index) => said.some((hit) => hitCovers(hit, index)));
   const size = rest.reduce((sum, { words }) => sum + words.length, 0);
-  if (top?.isIncidental) return true;
+  if (top?.isIncidental || (top && !top.isRequested && size >= LONG_STORY)) return true;
   if (top && !TRADES[top.cue.trade]?.kind) {
     const isTold = size > 1 || spansOf(draft, "@broken").length > 0;
     return top.cue.kind === "needs" || (top.cue.kind === "topics" && !top.isRequested && isTold);

@@ -14,8 +14,8 @@ export function asidesOf(
   return spans.flatMap((span) => {
     const { text, clause } = words[span.from]!;
     const field = fields[text];
-    if (field === "organization" || field === "city" || field === "title") return [];
-    if (!opensAside(span, spans, words, field === "name")) return [];
+    if (field !== "note" && field !== "log" && field !== "tags") return [];
+    if (!opensAside(span, spans, words)) return [];
     if (
       !standsAlone(
         span,
@@ -30,12 +30,7 @@ export function asidesOf(
   });
 }
 
-function opensAside(
-  span: Span,
-  spans: readonly Span[],
-  words: readonly Word[],
-  isName: boolean,
-): boolean {
+function opensAside(span: Span, spans: readonly Span[], words: readonly Word[]): boolean {
   const { clause } = words[span.from]!;
   if (span.phrase.terms.length === 1 || words[span.to]?.clause !== clause) return false;
   const opensClause = words[span.from - 1]?.clause !== clause;
@@ -43,7 +38,7 @@ function opensAside(
     const isFollowedByVerb = spans.some(
       (other) => other.from === span.to && isA(other, "@relativeDoes"),
     );
-    if (isFollowedByVerb || ((opensClause || isName) && isA(span, "@plainRelative"))) return true;
+    if (isFollowedByVerb || (opensClause && isA(span, "@plainRelative"))) return true;
   }
-  return !isName && (isA(span, "@aside") || (opensClause && isA(span, "@openingAside")));
+  return isA(span, "@aside") || (opensClause && isA(span, "@openingAside"));
 }

@@ -50,6 +50,22 @@ export function findHits(
   return hits.filter((hit) => !hits.some((other) => explains(other, hit, slack)));
 }
 
+const IMPLIED_ACTS = ["@fix", "@sell"];
+
+/** A label leaves out the verb: "Khoá Tý" mends locks. These are the cues that lack only that. */
+export function impliedHits(things: readonly Span[]): Hit[] {
+  return things.flatMap((subject) =>
+    subject.phrase.cues
+      .filter(
+        ({ kind, parts }) =>
+          kind !== "needs" &&
+          parts.length === 2 &&
+          parts[0]!.some((term) => IMPLIED_ACTS.includes(term)),
+      )
+      .map((cue) => ({ cue, spans: [subject], subject, size: lengthOf(subject), gap: 0 })),
+  );
+}
+
 export function hitCovers(hit: Hit, index: number): boolean {
   return hit.spans.some((span) => covers(span, index));
 }

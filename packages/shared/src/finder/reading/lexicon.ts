@@ -1,6 +1,8 @@
+import { EMPLOYERS } from "../knowledge/employers";
 import { GRAMMAR, SHORT_WORDS } from "../knowledge/grammar";
 import { GROUPS, VAGUE_GROUPS } from "../knowledge/groups";
-import { ABROAD, PLACES } from "../knowledge/places";
+import { LABEL_WORDS } from "../knowledge/labels";
+import { ABROAD, MERGED_INTO, PLACES } from "../knowledge/places";
 import { TRADES } from "../knowledge/trades";
 import { createSpeller, hasAccent, type Spelling } from "./words";
 
@@ -24,6 +26,7 @@ export interface Phrase {
   /** Trades that it hints at, each with its strength. */
   clues?: Map<string, number>;
   place?: string;
+  employer?: string;
   /** It means something, unlike a phrase that is only grammar. */
   isContent: boolean;
   /** It is a unit of meaning, which shorter phrases inside it give way to. */
@@ -64,6 +67,14 @@ export function listOf(text: string | undefined): string[] {
 
 export function liesIn(place: string, area: string, { areaOf } = lexicon()): boolean {
   for (let at: string | undefined = place; at; at = areaOf.get(at)) if (at === area) return true;
+  return false;
+}
+
+/** The place lies in a province that became part of `area` in 2025. */
+export function wasMergedInto(place: string, area: string): boolean {
+  const { areaOf } = lexicon();
+  for (let at: string | undefined = place; at; at = areaOf.get(at))
+    if (MERGED_INTO[at] === area) return true;
   return false;
 }
 
@@ -167,13 +178,25 @@ function build(): Lexicon {
     for (const label of new Set([trade.vi, trade.en])) addCue(id, "names", label);
     for (const kind of CUE_KINDS) for (const text of listOf(trade[kind])) addCue(id, kind, text);
   }
+  for (const [trade, list] of Object.entries(EMPLOYERS)) {
+    for (const names of listOf(list).map((entry) => entry.split("/"))) {
+      for (const text of names) {
+        // A name stands as dictation writes it, too.
+        const phrase = phraseOf(/^\p{Lu}+$/u.test(text) ? text : text.toLowerCase());
+        phrase.employer = names[0];
+        if (trade && phrase.cues.length === 0) addCue(trade, "topics", phrase.text);
+      }
+    }
+  }
   addInitials();
   // A phrase that only ever leads up to a cue's last part, such as "làm ở", is no unit by itself.
   for (const phrase of phrases.values()) {
     phrase.isCompound =
-      phrase.cues.length > 0 || phrase.terms.length > 1 || phrase.place !== undefined;
+      phrase.cues.length > 0 ||
+      phrase.terms.length > 1 ||
+      (phrase.place ?? phrase.employer) !== undefined;
   }
-  addGroups(GRAMMAR, false);
+  addGroups({ ...GRAMMAR, ...LABEL_WORDS }, false);
   for (const [id, { clues }] of Object.entries(TRADES)) {
     for (const text of listOf(clues))
       for (const phrase of groups.get(text) ?? [phraseOf(text, false)]) {

@@ -1,4 +1,5 @@
 import type { EvidenceField, FinderPerson } from "../types";
+import { writtenOut } from "./shorthand";
 import { readWords, type Speller, type Word } from "./words";
 
 /** A record's words. Reading them for meaning costs more, so that waits until a question needs it. */
@@ -15,7 +16,11 @@ export function profileOf(person: FinderPerson, speller: Speller): Profile {
   let profile = profiles.get(person);
   if (!profile) {
     const { texts, fields } = textsOf(person);
-    profiles.set(person, (profile = { person, texts, fields, words: readWords(texts, speller) }));
+    const words = readWords(texts, speller, (own, text) =>
+      // A note is quoted by the clause, so its words stay as they were written.
+      fields[text] === "note" || fields[text] === "log" ? own : writtenOut(own, speller),
+    );
+    profiles.set(person, (profile = { person, texts, fields, words }));
   }
   return profile;
 }
@@ -25,6 +30,10 @@ export function fieldAt(
   index: number,
 ): EvidenceField {
   return fields[words[index]!.text]!;
+}
+
+export function labelWordsOf({ words, fields }: Profile): Word[] {
+  return fields[0] === "name" ? words.filter(({ text }) => text === 0) : [];
 }
 
 function textsOf(person: FinderPerson): Pick<Profile, "texts" | "fields"> {

@@ -130,7 +130,10 @@ function speaksForItself(inner: Span, outer: Span): boolean {
 }
 
 function decidesAlone({ phrase }: Span): boolean {
-  return phrase.place !== undefined || phrase.cues.some(({ parts }) => parts.length === 1);
+  return (
+    (phrase.place ?? phrase.employer) !== undefined ||
+    phrase.cues.some(({ parts }) => parts.length === 1)
+  );
 }
 
 /** "Bán xe nâng" reads better as "bán" and "xe nâng" than as "bán xe" and a stray "nâng". */

@@ -25,7 +25,7 @@ export interface Word {
 export type Speller = (written: string) => Spelling;
 
 const TOKEN =
-  /[\u0300-\u036fa-z0-9\u00c0-\u024f\u1e00-\u1eff]+|[,;!?\n|()–—]|\s-\s|(?<!\b(?:tp|bs|dr|mr|ms|mrs|ts|ths|ls|kts|q|p))\.\s/gi;
+  /\b(?:[a-z]\.){2,}[a-z](?![a-z\u00c0-\u1eff])|[\u0300-\u036fa-z0-9\u00c0-\u024f\u1e00-\u1eff]+|[,;!?\n|()–—]|\s-\s|(?<!\b(?:tp|bs|dr|mr|ms|mrs|ts|ths|ls|kts|q|p))\.\s/gi;
 const BREAK = /^[\s,;!?|()–—.]/;
 const ACCENT = /[\u0300-\u036f\u00c0-\u024f\u1e00-\u1eff]/;
 const ENGLISH =
@@ -43,10 +43,14 @@ export function createSpeller(baseFormOf?: (word: string) => string): Speller {
   };
 }
 
-export function readWords(texts: readonly string[], speller: Speller): Word[] {
-  const words: Word[] = [];
+export function readWords(
+  texts: readonly string[],
+  speller: Speller,
+  tidy: (words: Word[], text: number) => Word[] = (words) => words,
+): Word[] {
   let clause = 0;
-  texts.forEach((source, text) => {
+  return texts.flatMap((source, text) => {
+    const words: Word[] = [];
     const tokens = source.match(TOKEN) ?? [];
     const isBare = !ACCENT.test(source) && !isEnglish(source, tokens, speller);
     let offset = 0;
@@ -57,8 +61,8 @@ export function readWords(texts: readonly string[], speller: Speller): Word[] {
       else words.push({ spelling: speller(written), written, offset, text, clause, isBare });
       offset += written.length;
     }
+    return tidy(words, text);
   });
-  return words;
 }
 
 function isEnglish(source: string, tokens: readonly string[], speller: Speller): boolean {
@@ -80,6 +84,13 @@ export function isSameWord(a: Word, b: Word): boolean {
   return a.spelling.exact === b.spelling.exact || a.isBare || b.isBare;
 }
 
+export function opensWith(words: readonly Word[], name: readonly Spelling[]): boolean {
+  return name.every(({ exact, plain }, at) => {
+    const word = words[at];
+    return word?.spelling.exact === exact || (word?.isBare && word.spelling.plain === plain);
+  });
+}
+
 /** The accents, with the two tones that half the country says alike made one. */
 export function marksOf({ exact }: Spelling): string {
   return exact
@@ -89,7 +100,9 @@ export function marksOf({ exact }: Spelling): string {
 }
 
 function spell(written: string, baseFormOf = (word: string): string => word): Spelling {
-  const accented = ACCENT.test(written) ? accentedWords(written).join("") : written.toLowerCase();
+  const accented = ACCENT.test(written)
+    ? accentedWords(written).join("")
+    : written.toLowerCase().replaceAll(".", "");
   const exact = baseFormOf(singular(accented)).replace(FINAL_Y, "$1i");
   const plain = fold(exact);
   return { exact, plain, sound: soundOf(plain), isSyllable: SYLLABLE.test(fold(accented)) };

@@ -40,7 +40,8 @@ export const ALLIED_HEALTH: Trades = {
     is: "healthcare",
     topics: `tiêm chủng, tiêm phòng, chích ngừa, vắc xin, vacxin, vnvc, y tế dự phòng, vaccine,
       vaccination`,
-    needs: "chó cắn, @child + tiêm/chích/mũi tiêm/jab/shot, lịch tiêm, tới mũi, tiêm nhắc, booster",
+    needs: `chó cắn, @child + tiêm/chích/mũi tiêm/jab/shot, lịch tiêm, tới mũi, tiêm nhắc, booster,
+      bị + chó/mèo + cắn, vết cắn`,
     clues: "mũi tiêm, uốn ván, dại, hpv, rabies",
   },
   nutrition: {
@@ -56,6 +57,7 @@ export const ALLIED_HEALTH: Trades = {
       không tăng cân, không tăng ký`,
     clues: `cân, ký, kg, ăn uống, mập, béo, gầy, ốm nhom, kén ăn, tăng cân, kiêng, ăn gì, kilo,
       weight, eating`,
+    or: "pediatrics",
   },
   easternMedicine: {
     vi: "thầy thuốc đông y",
@@ -113,6 +115,7 @@ export const ALLIED_HEALTH: Trades = {
       cắt kính, đo kính, làm kính, mua kính,
       gãy/vỡ/mất/trầy/broke/lost + cặp kính/cái kính/kính cận/glasses`,
     clues: "kính, đeo kính, nheo mắt, nhìn bảng, tăng độ, lão thị, cận, lens, spectacles",
+    or: "eyeDoctor",
   },
   supplements: {
     vi: "người bán thực phẩm chức năng",

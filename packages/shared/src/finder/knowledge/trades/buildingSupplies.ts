@@ -21,6 +21,7 @@ export const BUILDING_SUPPLIES: Trades = {
       thép hình, thép ống, tôn lợp, pomina, hoa sen + tôn, iron, thép cuộn, thép tấm, thép hộp,
       roofing sheet, corrugated iron`,
     clues: "cây thép, tấm, cuộn, ống thép, beams",
+    is: "buildingMaterials",
   },
   wireMesh: {
     vi: "nhà cung cấp lưới thép",
@@ -77,7 +78,8 @@ export const BUILDING_SUPPLIES: Trades = {
     is: "heavyEquipment",
     topics: `xe nâng, forklift, lift truck, reach truck, pallet jack, material handling,
       xe nâng tay`,
-    needs: "dỡ/nâng/bốc/unload/lift + pallet, hạ/xuống/nhấc/xếp/chất/load/stack + pallet",
+    needs: `dỡ/nâng/bốc/unload/lift + pallet, hạ/xuống/nhấc/xếp/chất/load/stack + pallet,
+      @goods + nặng + hạ xuống/bốc/dỡ/nâng`,
     clues: "pallet, nâng hàng, dỡ hàng, bốc hàng, lên kệ, unload",
   },
   aerialLifts: {

@@ -27,6 +27,7 @@ export const CONSTRUCTION: Trades = {
     clues: `xây, khởi công, đổ móng, đổ mái, xuống cấp, thêm tầng, thêm phòng, đập đi, build,
       extension, storey, sửa sang, đổ trần, xây thêm, đập thông, cất, vật tư, nhân công, loft,
       garage conversion, rebuild`,
+    or: "mason",
   },
   mason: {
     vi: "thợ hồ",
@@ -53,6 +54,7 @@ export const CONSTRUCTION: Trades = {
       sàn/floor/dầm/mái + chịu nổi/chịu được/tải trọng/hold/bear/take the weight,
       vết nứt + cột/dầm/tường`,
     clues: "nứt, móng, dầm, cột, nghiêng, chịu lực, crack, foundation, beam",
+    or: "builder, mason",
   },
   estimator: {
     vi: "kỹ sư dự toán",

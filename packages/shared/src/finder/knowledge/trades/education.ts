@@ -11,9 +11,19 @@ export const EDUCATION: Trades = {
     en: "teacher",
     is: "education",
     kind: "broad",
-    names: `gv, cô giáo, thầy giáo, nhà giáo, gõ đầu trẻ, người gõ đầu trẻ, thầy cô, giáo viên chủ nhiệm,
-      gvcn, ông giáo, bà giáo, thầy đồ`,
-    topics: "dạy học, teaching",
+    names: `gv, cô giáo, thầy giáo, nhà giáo, gõ đầu trẻ, người gõ đầu trẻ, thầy cô, ông giáo,
+      bà giáo, thầy đồ`,
+    topics: "dạy học, teaching, cô/thầy + dạy",
+  },
+  homeroom: {
+    vi: "giáo viên chủ nhiệm",
+    en: "homeroom teacher",
+    is: "teacher",
+    names:
+      "gvcn, chủ nhiệm, cô chủ nhiệm, thầy chủ nhiệm, cô giáo chủ nhiệm, class teacher, form teacher",
+    needs: `xin nghỉ học, xin phép nghỉ học, nghỉ học + xin, họp phụ huynh,
+      @child + bị bắt nạt/bị bạn đánh/đánh nhau ở lớp, bắt nạt + lớp/trường, tình hình học,
+      trên lớp + @child`,
   },
   tutor: {
     vi: "gia sư",
@@ -21,7 +31,7 @@ export const EDUCATION: Trades = {
     is: "teacher",
     or: "teacher",
     kind: "broad",
-    topics: "dạy kèm, dạy thêm, luyện thi, tutoring",
+    topics: "dạy kèm, dạy thêm, luyện thi, tutoring, kèm + @child",
     needs: "học thêm, học kém, ôn thi",
     clues: `bài tập, học hành, điểm kém, điểm thấp, học lực, thi chuyển cấp, thi đại học, homework,
       grades`,
@@ -109,6 +119,7 @@ export const EDUCATION: Trades = {
     topics: "piano, pi a nô, dương cầm",
     needs: "@learn + piano/đàn piano/organ",
     clues: "phím",
+    or: "musicTeacher",
   },
   guitar: {
     vi: "giáo viên guitar",
@@ -191,7 +202,7 @@ export const EDUCATION: Trades = {
     is: "teacher",
     names: `giáo sư, phó giáo sư, pgs, GS, professor, dean, thầy đại học, trưởng bộ môn, chủ nhiệm khoa,
       academic`,
-    topics: "trường đại học, university",
+    topics: "trường đại học, university, thầy/cô + ĐH/đại học/đhbk/bách khoa/ktqd/đhqg",
     needs: "luận văn, luận án, học thạc sĩ, học mba, thesis",
   },
   researcher: {

@@ -154,5 +154,6 @@ export const LANGUAGES: Trades = {
     is: "interpreter",
     or: "interpreter",
     topics: "dịch thuật, dịch công chứng, translation company",
+    needs: "dịch + có dấu/công chứng/hồ sơ/giấy tờ",
   },
 };

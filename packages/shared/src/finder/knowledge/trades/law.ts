@@ -60,7 +60,8 @@ export const LAW: Trades = {
     names: "@legal + @property",
     needs: `lấn đất, lấn chiếm, lấn ranh, ranh giới, thu hồi đất, đền bù, boundary, xây lấn,
       xây sang, built on my land,
-      hàng xóm/nhà bên/neighbour/neighbor + lấn/xây qua/rào qua/bít lối/our side/our land/my land`,
+      hàng xóm/nhà bên/neighbour/neighbor + lấn/xây qua/rào qua/bít lối/our side/our land/my land,
+      lấn sang + đất`,
     clues: "lấn, ranh, hàng xóm, lối đi, giải tỏa, encroach",
   },
   businessLawyer: {

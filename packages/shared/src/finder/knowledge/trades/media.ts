@@ -113,7 +113,7 @@ export const MEDIA: Trades = {
       brand identity, photoshop,
       @design + logo/poster/banner/bao bì/brochure/catalogue/ấn phẩm/menu/packaging, đì zai,
       đi sai nơ, đi dai nơ, đì zai nơ, illustrator + adobe, corel, canva, dàn trang, thiết kế 2d,
-      typography`,
+      typography, design`,
     needs: `slides/brochure/nhãn/bao bì/hình ảnh + amateur/ugly/xấu/quê/lỗi thời, hồ sơ năng lực,
       company profile, bộ slide, mẫu nhãn`,
     clues: `biểu tượng, mẫu mã, nhãn, ấn phẩm, màu sắc, poster, slide, phông chữ, hình vẽ, bố cục,

@@ -171,6 +171,7 @@ export const MEDICINE: Trades = {
     needs: "ngộ độc, food poisoning",
     clues: "ngất, bất tỉnh, nguy kịch, unconscious",
     names: "paramedic, intensivist",
+    or: "ambulance",
   },
   radiology: {
     vi: "bác sĩ chẩn đoán hình ảnh",

@@ -65,7 +65,8 @@ export const PROPERTY: Trades = {
     vi: "ban quản lý tòa nhà",
     en: "building manager",
     names: "ban quản trị, property manager, facility manager",
-    topics: "ban quản lý, bql, quản lý tòa nhà, quản lý chung cư, vận hành tòa nhà",
+    topics: `ban quản lý, bql, quản lý tòa nhà, quản lý chung cư, vận hành tòa nhà,
+      lễ tân/kỹ thuật + tòa nhà/chung cư`,
   },
   homeInspector: {
     vi: "người kiểm tra căn hộ",

@@ -199,6 +199,7 @@ export const SUPPLIES: Trades = {
     vi: "người bán pin",
     en: "battery supplier",
     topics: "pin lithium, pin lưu trữ, battery",
+    or: "towing, carRepair",
   },
   vending: {
     vi: "người làm máy bán hàng tự động",

@@ -101,7 +101,7 @@ export const TECHNOLOGY: Trades = {
     topics: `quản trị mạng, hạ tầng mạng, hệ thống mạng, wifi, server, máy chủ, networking,
       @install/@fix + @network, cisco, mikrotik, tường lửa, firewall, kéo mạng, đi dây mạng,
       điện nhẹ, cabling, local network, access point, structured cabling, mạng máy tính,
-      mạng nội bộ, wireless`,
+      mạng nội bộ, wireless, kéo internet`,
     needs: `@broken/lag + @network, email/mail + bouncing/bị trả về/vào spam/không gửi được,
       get online, no internet, mất mạng, rớt mạng, @broken + @call`,
     clues: `mạng, rớt mạng, mất mạng, sóng, kết nối, email, connection, offline, signal, chập chờn,
@@ -141,9 +141,9 @@ export const TECHNOLOGY: Trades = {
   telecom: {
     vi: "người làm viễn thông",
     en: "telecom contact",
-    topics: `viễn thông, nhà mạng, viettel, vnpt, mobifone, vinaphone, fpt telecom, cáp quang,
-      tổng đài, sim, sim số đẹp, lắp mạng, lắp internet, telecom, telecommunication, broadband,
-      isp, internet provider, fibre, fiber optic, leased line, pbx`,
+    topics: `viễn thông, nhà mạng, fpt telecom, cáp quang, tổng đài, sim, sim số đẹp, lắp mạng,
+      lắp internet, telecom, telecommunication, broadband, isp, internet provider, fibre,
+      fiber optic, leased line, pbx`,
     clues: "đường truyền, gói cước, hotline, đầu số, roaming",
   },
   radios: {

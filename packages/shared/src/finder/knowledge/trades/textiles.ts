@@ -16,7 +16,8 @@ export const TEXTILES: Trades = {
     or: "garments",
     topics: `đồng phục, áo thun, in áo, áo nhóm, uniform, t shirt, áo lớp, áo công ty, áo polo,
       staff shirt`,
-    needs: "áo/shirt + @staff/cả công ty/in logo/giống nhau/team",
+    needs: `áo/shirt + @staff/cả công ty/in logo/giống nhau/team,
+      may + cả công ty/nhân viên/cả lớp/công nhân`,
     clues: "áo, mặc, giống nhau, in logo, polo, shirt, wear",
   },
   fabric: {

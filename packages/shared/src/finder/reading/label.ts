@@ -1,0 +1,182 @@
+// A phone's label holds a name and whatever told its bearer apart, in any order: "A Hùng điện nước",
+// "Sửa tủ lạnh Hưng", "Vợ bs Tuấn". Many given names are also things (Sơn, Hoa, Ngân), so the name is
+// found first, and only the rest is read for a trade.
+import { covers, isA, lengthOf, overlaps, type Range, type Span } from "./spans";
+import { isCapitalised, type Word } from "./words";
+
+export interface Label {
+  /** For each word, whether it is the person's name or a way to address them. */
+  isName: boolean[];
+  /** The words about someone or something else. */
+  asides: Range[];
+  isNuisance: boolean;
+}
+
+interface Text {
+  words: readonly Word[];
+  spans: readonly Span[];
+  /** Capitals tell names apart only where some words lack them. */
+  hasCapitals: boolean;
+}
+
+const LONGEST_NAME = 4;
+
+/** `words` and `spans` are those of the label alone. */
+export function readLabel(words: readonly Word[], spans: readonly Span[]): Label {
+  const text = { words, spans, hasCapitals: words.some(isCapitalised) };
+  const isName = words.map(() => false).fill(true, 0, fullNameLength(text));
+  for (let at = 0; at < words.length; at++) {
+    if (isName[at] || isInPhrase(text, at, isName)) continue;
+    isName[at] = isAddress(text, at) || isNameWord(text, at, isName);
+  }
+  return {
+    isName,
+    asides: spans.flatMap((span) => asideAfter(span, text, isName) ?? []),
+    isNuisance: spans.some((span) => isA(span, "@nuisance") && isWhole(span, spans)),
+  };
+}
+
+function startsAt({ spans }: Text, at: number, group: string): boolean {
+  return spans.some((span) => span.from === at && isA(span, group));
+}
+
+function endsAt({ spans }: Text, at: number, group: string): boolean {
+  return spans.some((span) => span.to === at && isA(span, group));
+}
+
+/** "Nguyễn Công An" and "Phan Văn Luật", but not "Lâm Long Biên". */
+function fullNameLength(text: Text): number {
+  const { words, spans, hasCapitals } = text;
+  if (!startsAt(text, 0, "@surname")) return 0;
+  const isOnlySurname = !spans.some(
+    (span) => span.to === 1 && span.likeness === "exact" && isA(span, "@givenName"),
+  );
+  let length = 1;
+  for (; length < LONGEST_NAME && words[length]?.clause === words[0]!.clause; length++) {
+    const word = words[length]!;
+    const opensPhrase = spans.some(
+      (span) => span.from === length && lengthOf(span) > 1 && isTelling(span),
+    );
+    const isGiven = startsAt(text, length, "@givenName");
+    const looksLikeName = hasCapitals ? isCapitalised(word) && word.spelling.isSyllable : isGiven;
+    if (!looksLikeName || (opensPhrase && !(isOnlySurname && isGiven && length < 3))) break;
+  }
+  const isOpeningPhrase = spans.some(
+    (span) => span.from === 0 && lengthOf(span) > 1 && span.to >= length && isTelling(span),
+  );
+  return length > 1 && !isOpeningPhrase ? length : 0;
+}
+
+function isTelling({ phrase }: Span): boolean {
+  return phrase.isContent && phrase.isCompound;
+}
+
+/** A phrase claims a word unless the next phrase has the better claim: "Bác Ngân hàng xóm". */
+function isInPhrase(text: Text, at: number, isName: readonly boolean[]): boolean {
+  return text.spans.some((span) => {
+    if (!covers(span, at) || lengthOf(span) < 2 || !isTelling(span) || isName[span.from])
+      return false;
+    const isNamesPlace = span.from === 0 || isName[span.from - 1] || followsTitle(text, span.from);
+    if (!isNamesPlace || !startsAt(text, span.from, "@givenName")) return true;
+    const isContested = text.spans.some(
+      (next) => next.from === span.from + 1 && next.to > span.to && isTelling(next),
+    );
+    return !isContested && !isDoubleName(text, span, isName);
+  });
+}
+
+/** "Thu Ngân" is no cashier, and "Cô Thanh Xuân" may live anywhere. */
+function isDoubleName(text: Text, span: Span, isName: readonly boolean[]): boolean {
+  const hasName = text.words.some(
+    (_, at) => at < span.from && isName[at] && !startsAt(text, at, "@address"),
+  );
+  const last = text.words[span.to - 1]!;
+  return (
+    !hasName &&
+    !span.phrase.employer &&
+    lengthOf(span) === 2 &&
+    startsAt(text, span.from + 1, "@givenName") &&
+    (isCapitalised(last) || (!text.hasCapitals && span.from > 0 && span.to === text.words.length))
+  );
+}
+
+function followsTitle(text: Text, at: number): boolean {
+  return endsAt(text, at, "@titleOfName") || (at === 1 && endsAt(text, at, "@parent"));
+}
+
+function isAddress(text: Text, at: number): boolean {
+  const next = text.words[at + 1];
+  if (!next || !startsAt(text, at, "@address")) return false;
+  return at === 0 || isCapitalised(next) || startsAt(text, at + 1, "@givenName");
+}
+
+function isNameWord(text: Text, at: number, isName: readonly boolean[]): boolean {
+  const word = text.words[at]!;
+  const isGiven = startsAt(text, at, "@givenName");
+  const hasMeaning = text.spans.some((span) => span.from === at && span.phrase.cues.length > 0);
+  const isIntroduced =
+    followsTitle(text, at) ||
+    (isName[at - 1] === true && isAddress(text, at - 1) && !isName[at - 2]) ||
+    (isName[at - 1] === true && endsAt(text, at, "@address") && !endsAt(text, at, "@givenName"));
+  if (isAbbreviation(word, text)) return false;
+  if (text.hasCapitals && !isCapitalised(word))
+    return (isIntroduced || at === 0) && isGiven && !hasMeaning;
+  // "Thầy Toán Hùng" teaches maths, but "A Toán tennis" is called Toán.
+  if (hasMeaning && !isGiven && startsAt(text, at + 1, "@givenName") && followsTitle(text, at))
+    return false;
+  if (isIntroduced) return isGiven || (text.hasCapitals && word.spelling.isSyllable) || !hasMeaning;
+  if (isGiven) return text.hasCapitals || at === 0 || !hasMeaning;
+  // A rare or foreign name: nothing else is known of the word.
+  return at === 0 && !text.spans.some((span) => span.from === 0);
+}
+
+function isAbbreviation({ written, spelling }: Word, { words }: Text): boolean {
+  const isShouted = words.every((word) => word.written === word.written.toUpperCase());
+  if (!/[aeiouy]/.test(spelling.plain)) return true;
+  return !isShouted && written.length > 1 && written === written.toUpperCase();
+}
+
+/** No longer phrase holds it, as "khách sạn" and "xe khách" hold "khách". */
+function isWhole(span: Span, spans: readonly Span[]): boolean {
+  return !spans.some(
+    (other) => overlaps(other, span) && lengthOf(other) > lengthOf(span) && isTelling(other),
+  );
+}
+
+function asideAfter(span: Span, text: Text, isName: readonly boolean[]): Range | undefined {
+  const { words, spans } = text;
+  if (span.to === words.length || !isWhole(span, spans)) return undefined;
+  // Without accents these are too many other words: "cong" is "công" more often than "cổng".
+  const isSure =
+    span.likeness === "exact" ||
+    lengthOf(span) > 1 ||
+    span.phrase.text.length > 4 ||
+    span.from === 0;
+  const opensAside = isA(span, "@relativeOf")
+    ? !endsAt(text, span.from, "@linkTo") && !endsAt(text, span.from, "@address")
+    : isA(span, "@linkTo")
+      ? isOtherPerson(span, text, isName)
+      : isA(span, "@labelAside") || isA(span, "@aside");
+  if (!opensAside || !isSure || (isName[span.from] && !isA(span, "@linkTo"))) return undefined;
+  if (span.from === 0 && isA(span, "@customerMark")) return { from: 1, to: words.length };
+  let to = span.to + 1;
+  while (words[to]?.clause === words[span.to]!.clause) to++;
+  return words[span.to]!.clause === words[span.from]!.clause
+    ? { from: span.from + 1, to }
+    : undefined;
+}
+
+/** "Bố cô Nga" and "Hoa bạn bs Thảo", but not "Anh bs Tuấn" or "Mẹ bé Na". */
+function isOtherPerson(link: Span, text: Text, isName: readonly boolean[]): boolean {
+  if (text.words[link.to]!.written.normalize() === "của") return true;
+  if (isName[link.from] && isA(link, "@givenName")) return false;
+  if (text.words[link.from - 1] && isA(link, "@parent") && isName[link.from]) return false;
+  return text.spans.some(
+    (lead) =>
+      lead.from === link.to &&
+      lead.phrase.text !== "bé" &&
+      (isA(lead, "@address") ||
+        (isA(lead, "@titleOfName") && !(link.from === 0 && isA(link, "@address")))) &&
+      isName[lead.to] === true,
+  );
+}
