@@ -2,6 +2,8 @@ import { defineStrings } from "./define";
 
 export const t = defineStrings("events", {
   en: {
+    notConverted:
+      "{{date}} cannot be converted: the lunar table runs from {{first}} to {{last}}. Enter the lunar day and month yourself.",
     upcoming: "Upcoming",
     birthday: "Birthday",
     anniversary: "Anniversary",
@@ -40,6 +42,8 @@ export const t = defineStrings("events", {
     note: "Note",
   },
   vi: {
+    notConverted:
+      "Không đổi được ngày {{date}} vì bảng âm lịch chỉ có từ năm {{first}} đến {{last}}. Bạn hãy tự nhập ngày và tháng âm lịch.",
     upcoming: "Sắp tới",
     birthday: "Sinh nhật",
     anniversary: "Kỷ niệm",

@@ -83,13 +83,19 @@ export function typedEvent(event: LifeEvent | undefined): TypedEvent {
   };
 }
 
-/** Fills the chosen calendar's empty date from the other's, as for a death known by its solar day. */
-export function carriedOver(typed: TypedEvent): Pick<TypedEvent, "date" | "lunarDate"> {
+export type BothDates = Pick<TypedEvent, "date" | "lunarDate">;
+
+/**
+ * On a change of calendar, the date that was typed last is converted, as for a death known by its
+ * solar day. `before` is both dates as the form opened, or as the last change left them.
+ */
+export function carriedOver(typed: TypedEvent, before: BothDates): BothDates {
   const { lunar, date = null, lunarDate } = typed;
   if (!lunar) {
+    const isCurrent = date && JSON.stringify(lunarDate) === JSON.stringify(before.lunarDate);
     const converted = firstDate(readEventDate({ ...typed, lunar: true }));
-    return { date: date ?? converted ?? null, lunarDate };
+    return { date: isCurrent ? date : (converted ?? null), lunarDate };
   }
-  if (lunarDate.day || !date || !hasLunarDate(date)) return { date, lunarDate };
-  return { date, lunarDate: typedLunar(toLunar(date)) };
+  if (!date || (lunarDate.day && date === before.date)) return { date, lunarDate };
+  return { date, lunarDate: typedLunar(hasLunarDate(date) ? toLunar(date) : null) };
 }

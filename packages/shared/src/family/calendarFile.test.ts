@@ -8,6 +8,7 @@ import { withLiveChanges } from "./classEdits";
 import { lessonsOn } from "./lessons";
 import { exam, member, MONDAY, session } from "./samples.fixture";
 
+const ZONE = "Asia/Ho_Chi_Minh";
 const LAST = addDays(MONDAY, 70);
 const words = {
   name: "Nhà",
@@ -81,7 +82,7 @@ test("an independent parser reads the same lessons from the file as the timetabl
             `${each.date}T${each.startTime}:00 ${each.date}T${each.endTime}:00 An: ${each.session.subject}`,
         );
       compared += shown.length;
-      expect(readBack(calendarFile(family, MONDAY, words)).sort()).toEqual(shown.sort());
+      expect(readBack(calendarFile(family, MONDAY, ZONE, words)).sort()).toEqual(shown.sort());
     },
   );
   fc.assert(property, { seed: 1, numRuns: 200 });
@@ -93,7 +94,23 @@ test("typed text stays text, and an exam is an all-day event", () => {
   const subject = "Toán; Lý, Hóa\nEND:VEVENT";
   const classes = [session(an, subject, "07:00 07:45", { place: "Số 5, Lê Lợi" })];
   const family = { members: [an], classes, exams: [exam(an, "Văn", "2027-01-16")] };
-  const [lesson, paper] = eventsOf(calendarFile(family, MONDAY, words));
+  const [lesson, paper] = eventsOf(calendarFile(family, MONDAY, ZONE, words));
   expect([lesson.summary, lesson.location]).toEqual([`An: ${subject}`, "Số 5, Lê Lợi"]);
   expect([paper.summary, paper.startDate.toString()]).toEqual(["Văn", "2027-01-16"]);
+});
+
+test.each([
+  [ZONE, "2027-01-04T10:30", "2027-07-05T10:30"],
+  ["Europe/Berlin", "2027-01-04T16:30", "2027-07-05T15:30"],
+  ["America/St_Johns", "2027-01-04T21:00", "2027-07-05T20:00"],
+])("a lesson at 17:30 carries its zone, %s, through to its last day", (zone, first, last) => {
+  const an = member("An");
+  const classes = [session(an, "Bơi", "17:30 18:30", { termEnd: "2027-07-05" })];
+  const file = calendarFile({ members: [an], classes, exams: [] }, MONDAY, zone, words);
+  expect(file).toContain(`DTSTART;TZID=${zone}:20270104T173000`);
+  expect(file).toMatch(/UNTIL=\d{8}T\d{6}Z/);
+  const starts = eventsOf(file)[0].iterator();
+  const instants = [];
+  for (let next; (next = starts.next());) instants.push(next.toJSDate().toISOString().slice(0, 16));
+  expect([instants[0], instants.at(-1)]).toEqual([first, last]);
 });

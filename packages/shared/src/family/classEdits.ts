@@ -28,6 +28,8 @@ export const classFormSchema = classFields
     weekdays: z.array(classFields.shape.weekday),
     /** The one-off's date, or a day in a week when an alternate class is held. */
     date: day.nullable(),
+    /** The day on which other days or times begin. With none, they hold from the start. */
+    changesFrom: day.nullish(),
   })
   .check(timesInOrder, termInOrder)
   .refine(
@@ -95,6 +97,24 @@ export function afterEdit(
 ): ClassSession[] {
   const replaced = new Set([...removed, ...saved.map(({ id }) => id)]);
   return [...classes.filter(({ id }) => !replaced.has(id)), ...saved];
+}
+
+/** The edit that turns one list of classes into another. */
+export function editBetween(
+  before: readonly ClassSession[],
+  after: readonly ClassSession[],
+): ClassEdit {
+  const olds = new Map(before.map((session) => [session.id, session]));
+  const kept = new Set(after.map(({ id }) => id));
+  const differs = (session: ClassSession, old?: ClassSession): boolean =>
+    session !== old &&
+    classFields
+      .keyof()
+      .options.some((field) => JSON.stringify(session[field]) !== JSON.stringify(old?.[field]));
+  return {
+    saved: after.filter((session) => differs(session, olds.get(session.id))),
+    removed: [...olds.keys()].filter((id) => !kept.has(id)),
+  };
 }
 
 /** The class's changes with one lesson moved, cancelled, or as usual again. */

@@ -58,16 +58,21 @@ export function involves({ runs }: Conflict, sessions: readonly { id: string }[]
   );
 }
 
+/** The first four weeks from today in which these classes are held. */
+export function firstWeeks(sessions: readonly ClassSession[], today: Day): [from: Day, to: Day] {
+  const starts = sessions.map(({ onlyOn, termStart }) => onlyOn ?? termStart ?? today);
+  const from = starts.filter((start) => start >= today).sort()[0] ?? today;
+  return [from, addDays(from, 27)];
+}
+
 /** What these classes of the timetable run into in their first weeks, each conflict once. */
 export function comingConflicts(
   timetable: Timetable,
   sessions: readonly ClassSession[],
   today: Day,
 ): Conflict[] {
-  const start = sessions[0]?.onlyOn ?? sessions[0]?.termStart ?? today;
-  const from = start > today ? start : today;
   const found = new Map<string, Conflict>();
-  for (const date of eachDay(from, addDays(from, 27))) {
+  for (const date of eachDay(...firstWeeks(sessions, today))) {
     for (const conflict of conflictsIn(plannedOn(timetable, date))) {
       const key = conflict.runs.map(({ lessons }) => lessons[0].session.id).join();
       if (!found.has(key) && involves(conflict, sessions)) found.set(key, conflict);

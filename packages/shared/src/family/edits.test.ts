@@ -125,12 +125,12 @@ test("a copy starts the new term and ends the old one, so no lesson is doubled",
   const term = { termStart: "2027-01-18", termEnd: "2027-05-31" };
   const classes = afterEdit(own, copyToTerm(own, OPEN, { ...term, withExtra: true }, v4));
   const on = (date) => subjectsOn({ members: [an], classes }, date);
-  expect(classes.map((each) => classSchema.parse(each))).toHaveLength(4);
+  expect(classes.map((each) => classSchema.parse(each))).toHaveLength(3);
   expect([on("2027-01-11"), on("2027-01-18")]).toEqual([
     ["Toán", "Bơi"],
     ["Toán", "Bơi"],
   ]);
-  expect([on("2027-01-25"), on("2027-06-07")]).toEqual([["Bơi"], []]);
+  expect([on("2027-01-25"), on("2027-06-07")]).toEqual([["Bơi"], ["Bơi"]]);
   expect(termToFill(classes, "2027-02-01")).toEqual(term);
   expect(check(termAfter(term), { ...term, withExtra: true }, "en").ok).toBe(false);
 });

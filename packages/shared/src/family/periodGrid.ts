@@ -16,7 +16,7 @@ import {
   termInOrder,
   WEEKDAYS,
 } from "./records";
-import { continueFrom, isSameTerm, isSchoolClass, termsOf } from "./terms";
+import { classesOfTerm, continueFrom, isSameTerm, isSchoolClass, termsOf } from "./terms";
 
 export const CELLS_PER_PART = WEEKDAYS.length * PERIODS_PER_PART;
 export const CELL_COUNT = PARTS.length * CELLS_PER_PART;
@@ -30,8 +30,15 @@ export function cellAt(index: number): { part: Part; weekday: number; period: nu
   };
 }
 
+/** Whether some day has lessons both before and after lunch. */
+export function hasFullDay(subjects: readonly (string | null)[]): boolean {
+  const daysOf = (part: Part): number[] =>
+    CELLS.flatMap((cell, index) => (subjects[index] && cell.part === part ? cell.weekday : []));
+  return daysOf("morning").some((weekday) => daysOf("afternoon").includes(weekday));
+}
+
 export const periodGridSchema = classFields
-  .pick({ place: true, collector: true, termStart: true, termEnd: true })
+  .pick({ place: true, collector: true, homeForLunch: true, termStart: true, termEnd: true })
   .extend({
     subjects: z.array(text(60).nullable()).length(CELL_COUNT),
     periods: periodsSchema,
@@ -81,10 +88,11 @@ function classesByCell(
   return cells;
 }
 
+/** Nobody, or nowhere, counts as a value: one day's collector is not the whole term's. */
 function commonest(values: (string | null | undefined)[]): string | null {
-  const given = values.filter(Boolean);
+  const given = values.filter((value) => value !== undefined);
   const uses = (value: unknown): number => given.filter((each) => each === value).length;
-  return given.reduce((best, value) => (uses(value) > uses(best) ? value : best), null) ?? null;
+  return given.reduce((best, value) => (uses(value) > uses(best) ? value : best), null);
 }
 
 /** `own` holds the member's classes alone. */
@@ -95,7 +103,9 @@ export function readGrid(
 ): PeriodGrid {
   const periods = periodsOf(member, term);
   const cells = classesByCell(own, periods, term);
+  const lessons = cells.filter((session) => session !== undefined);
   return {
+    homeForLunch: lessons.length > 0 && lessons.every(({ homeForLunch }) => homeForLunch),
     ...term,
     periods,
     subjects: cells.map((session) => session?.subject ?? null),
@@ -111,7 +121,7 @@ function dividingDay(
   term: Term,
   { periods, periodsFrom, termStart }: PeriodGrid,
 ): Day | undefined {
-  const hasLessons = own.some((session) => isSchoolClass(session) && isSameTerm(session, term));
+  const hasLessons = classesOfTerm(own, term).length > 0;
   const areNew = JSON.stringify(periods) !== JSON.stringify(periodsOf(member, term));
   return hasLessons && areNew && periodsFrom && periodsFrom > (termStart ?? "")
     ? periodsFrom
@@ -152,11 +162,17 @@ function wholeTermEdit(
 ): ClassEdit {
   const before = readGrid(member, own, term);
   const cells = classesByCell(own, before.periods, term);
-  const { place, collector, termStart, termEnd } = grid;
+  const { place, collector, homeForLunch, termStart, termEnd } = grid;
 
   const filled = grid.subjects.flatMap((subject, index) => {
     if (!subject) return [];
     const old = cells[index];
+    // A new lesson joins its day's arrangements.
+    const first = index - cellAt(index).period;
+    const near =
+      old ??
+      cells.slice(first, first + PERIODS_PER_PART).find(Boolean) ??
+      cells[first % CELLS_PER_PART];
     const session = classFields.parse({
       ...old,
       ...timesOf(grid.periods, index),
@@ -169,7 +185,8 @@ function wholeTermEdit(
       termEnd,
       ...(old?.subject !== subject && { teacher: null, groupId: null, alternateFrom: null }),
       place: !old || old.place === before.place ? place : old.place,
-      collector: !old || old.collector === before.collector ? collector : old.collector,
+      collector: !near || near.collector === before.collector ? collector : near.collector,
+      homeForLunch: near && homeForLunch === before.homeForLunch ? near.homeForLunch : homeForLunch,
     });
     return [withLiveChanges(session)];
   });

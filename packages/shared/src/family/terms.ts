@@ -2,7 +2,7 @@ import { z } from "zod";
 import { addDays, type Day } from "../days";
 import { day } from "../fields";
 import { problem } from "../problems";
-import { type ClassEdit, withLiveChanges } from "./classEdits";
+import { type ClassEdit, groupOf, withLiveChanges } from "./classEdits";
 import { isInTerm } from "./lessons";
 import { type ClassSession, type Term, termInOrder } from "./records";
 
@@ -28,6 +28,31 @@ export function isSchoolClass({ kind, onlyOn }: ClassSession): boolean {
   return kind === "regular" && !onlyOn;
 }
 
+export function classesOfTerm(own: readonly ClassSession[], term: Term): ClassSession[] {
+  return own.filter((session) => isSchoolClass(session) && isSameTerm(session, term));
+}
+
+/** Extra and one-off classes that are not over. One that goes on into a new term is listed once. */
+export function otherClasses(own: readonly ClassSession[], today: Day): ClassSession[] {
+  const schedule = ({ subject, weekday, startTime, onlyOn }: ClassSession): string =>
+    [subject, weekday, startTime, onlyOn].join();
+  return own
+    .filter((session) => !isSchoolClass(session) && groupOf(own, session)[0] === session)
+    .filter(({ onlyOn, termEnd }) => (onlyOn ?? termEnd ?? today) >= today)
+    .sort((a, b) => a.weekday - b.weekday || (a.termStart ?? "").localeCompare(b.termStart ?? ""))
+    .filter(
+      (session, index, all) =>
+        !all
+          .slice(0, index)
+          .some(
+            (each) =>
+              schedule(each) === schedule(session) &&
+              each.termEnd &&
+              each.termEnd < (session.termStart ?? ""),
+          ),
+    );
+}
+
 /** The terms of one member's school timetables, latest first. */
 export function termsOf(own: readonly ClassSession[]): Term[] {
   const terms: Term[] = [];
@@ -46,20 +71,25 @@ export function termToFill(own: readonly ClassSession[], today: Day): Term {
   return open.find((term) => isInTerm(term, today)) ?? open.at(-1) ?? fresh;
 }
 
-/** Copies one member's timetable. An original that would run into the new term ends before it. */
+/** The extra classes that stop on a term's last day, before the next term starts. */
+export function extrasEndingWith(
+  own: readonly ClassSession[],
+  { termEnd }: Term,
+  nextStart: Day,
+): ClassSession[] {
+  if (!termEnd || termEnd >= nextStart) return [];
+  return own.filter((each) => each.kind === "extra" && !each.onlyOn && each.termEnd === termEnd);
+}
+
+/** Copies one member's timetable, which ends before its copy. Extra classes keep their own ends. */
 export function copyToTerm(
   own: readonly ClassSession[],
   from: Term,
   { withExtra, termStart, termEnd }: z.output<typeof newTerm>,
   newId: () => string,
 ): ClassEdit {
-  const eve = addDays(termStart, -1);
-  const oldEnd = from.termEnd && from.termEnd < eve ? from.termEnd : eve;
-  const originals = own.filter((session) =>
-    isSchoolClass(session)
-      ? isSameTerm(session, from)
-      : withExtra && !session.onlyOn && isInTerm(session, oldEnd),
-  );
+  const extras = withExtra ? extrasEndingWith(own, from, termStart) : [];
+  const originals = [...classesOfTerm(own, from), ...extras];
   return { saved: continueFrom(termStart, originals, () => ({ termEnd }), newId), removed: [] };
 }
 

@@ -9,7 +9,7 @@ const subjects = (runs) =>
 
 function monday(classes, now) {
   const [{ columns }] = weekBands({ members, classes, exams: [] }, [an, huy], MONDAY);
-  return gridRows(columns, now).map((row) =>
+  return gridRows(columns, now && { date: MONDAY, time: now }).map((row) =>
     row.kind === "lessons" ? row.cells.map(subjects) : [row.kind, ...subjects(row.runs ?? [])],
   );
 }
@@ -53,7 +53,7 @@ test("a morning cut by now keeps its finishing time, and its collector at the en
     session(an, "Toán", times, { collector: "Bố" }),
   );
   const [{ columns }] = weekBands({ members, classes, exams: [] }, [an], MONDAY);
-  expect(gridRows(columns, "07:10").flatMap(({ cells }) => cells?.[0] ?? [])).toMatchObject([
+  expect(gridRows(columns, { date: MONDAY, time: "07:10" }).flatMap(({ cells }) => cells?.[0] ?? [])).toMatchObject([
     { startTime: "07:00", endTime: "08:35", collector: null },
     { startTime: "07:50", endTime: "08:35", collector: "Bố" },
   ]);

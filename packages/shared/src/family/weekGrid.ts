@@ -61,6 +61,11 @@ export type GridRow = { key: string } & (
   | { kind: "now" }
 );
 
+export interface DayAndTime {
+  date: Day;
+  time: ClockTime;
+}
+
 const AFTERNOON = 12 * 60;
 const EVENING = 17 * 60;
 
@@ -86,11 +91,11 @@ function pieceOf(run: Run, keep: (lesson: Lesson) => boolean): Run[] {
 }
 
 /**
- * Lines the columns up by morning, afternoon and evening, and cuts them at `now`. A member's
+ * Lines the columns up by morning, afternoon and evening, and cuts today's at `now`. A member's
  * overlapping lessons leave the column for a row of their own, where they fit side by side.
  */
-export function gridRows(columns: readonly MemberDay[], now?: ClockTime): GridRow[] {
-  const cut = now === undefined ? undefined : minutesOf(now) + 1;
+export function gridRows(columns: readonly MemberDay[], now?: DayAndTime): GridRow[] {
+  const cut = now && minutesOf(now.time) + 1;
   const starts = [...new Set([0, AFTERNOON, EVENING, cut ?? 0])].sort((a, b) => a - b);
   const days = columns.map((column) => ({
     column,
@@ -100,7 +105,8 @@ export function gridRows(columns: readonly MemberDay[], now?: ClockTime): GridRo
 
   /** A run stays in the row where it starts, but for what of it lies past the cut. */
   function slotOf(run: Run, lesson: Lesson): number {
-    const isPastCut = cut !== undefined && minutesOf(lesson.startTime) >= cut;
+    const isPastCut =
+      cut !== undefined && lesson.date === now?.date && minutesOf(lesson.startTime) >= cut;
     const minutes = Math.max(minutesOf(run.lessons[0].startTime), isPastCut ? cut : 0);
     return starts.filter((start) => start <= minutes).length - 1;
   }

@@ -19,7 +19,11 @@ function describe({ kind, runs: [a, b] }: Conflict, members: Props["members"]): 
   const pickup = (run: Run): string => `${nameOf(run)} (${run.endTime})`;
   return kind === "overlap"
     ? t("overlap", { name: nameOf(a), first: lesson(a), second: lesson(b) })
-    : t("pickupClash", { adult: a.collector ?? "", first: pickup(a), second: pickup(b) });
+    : t(a.place && b.place ? "pickupClash" : "pickupClashUnplaced", {
+        adult: a.collector ?? "",
+        first: pickup(a),
+        second: pickup(b),
+      });
 }
 
 export function ConflictBanners({ conflicts, members, dated }: Props): ReactNode {

@@ -1,5 +1,6 @@
 import { nextEventDate } from "@nhip/shared/events/dates";
 import {
+  type BothDates,
   carriedOver,
   defaultsOf,
   eventFormSchema,
@@ -8,8 +9,10 @@ import {
   typedEvent,
 } from "@nhip/shared/events/form";
 import { EVENT_KINDS, type LifeEvent } from "@nhip/shared/events/records";
+import { hasLunarDate } from "@nhip/shared/lunar/convert";
+import { FIRST_YEAR, LAST_YEAR } from "@nhip/shared/lunar/table";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { LunarDateField } from "../../components/events/LunarDateField";
 import { formatReminder } from "../../components/events/wording";
@@ -54,10 +57,12 @@ function Fields({ event }: { event?: LifeEvent }): ReactNode {
     form.setValue("repeatYearly", repeatYearly);
   }, [form, isNew, kind]);
 
+  const carried = useRef<BothDates>(typedEvent(event));
   useEffect(() => {
-    const { date, lunarDate } = carriedOver({ ...form.getValues(), lunar: typed.lunar });
-    form.setValue("date", date);
-    form.setValue("lunarDate", lunarDate);
+    const both = carriedOver({ ...form.getValues(), lunar: typed.lunar }, carried.current);
+    carried.current = both;
+    form.setValue("date", both.date);
+    form.setValue("lunarDate", both.lunarDate);
   }, [form, typed.lunar]);
 
   return (
@@ -86,6 +91,15 @@ function Fields({ event }: { event?: LifeEvent }): ReactNode {
         <LunarDateField form={form} />
       ) : (
         <DateField form={form} name="date" label={t("date")} />
+      )}
+      {typed.lunar && typed.date && !hasLunarDate(typed.date) && !typed.lunarDate.day && (
+        <Banner
+          text={t("notConverted", {
+            date: formatDay(typed.date),
+            first: FIRST_YEAR,
+            last: LAST_YEAR,
+          })}
+        />
       )}
       <SwitchField form={form} name="repeatYearly" label={t("repeatYearly")} />
       {next && (

@@ -1,15 +1,16 @@
 import {
-  classEdit,
   type ClassForm as ClassValues,
   classFormSchema,
   formOf,
   groupOf,
   REPEATS,
 } from "@nhip/shared/family/classEdits";
+import { classFormEdit, reschedules } from "@nhip/shared/family/classFormEdit";
 import type { Family } from "@nhip/shared/family/memberDay";
+import { weeklyStay } from "@nhip/shared/family/pickups";
 import { CLASS_KINDS, type ClassSession, WEEKDAYS } from "@nhip/shared/family/records";
 import { router, useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { EditConflicts, trialIds } from "../../components/family/forms/EditConflicts";
 import { MemberField } from "../../components/family/forms/MemberField";
@@ -26,6 +27,7 @@ import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { newId } from "../../services/ids";
 import { goBack } from "../../services/navigation";
+import { useToday } from "../../state/clock";
 import { saveClasses } from "../../state/family/edits";
 import { classes } from "../../state/family/records";
 import { likelyMemberId } from "../../state/family/view";
@@ -59,7 +61,11 @@ export function ClassForm(): ReactNode {
           return !id && <Fields family={family} group={[]} initial={initial} />;
         }
         const group = id ? groupOf(family.classes, session) : [];
-        const initial = formOf(id ? session : { ...session, alternateFrom: null }, group);
+        const { collector } = weeklyStay(family.classes, session);
+        const initial = {
+          ...formOf(id ? session : { ...session, alternateFrom: null }, group),
+          collector,
+        };
         return (
           <Fields
             family={family}
@@ -80,7 +86,10 @@ interface Props {
 }
 
 function Fields({ family, group, initial }: Props): ReactNode {
-  const form = useRecordForm(classFormSchema, initial);
+  const today = useToday();
+  const [opened] = useState(initial);
+  const open = { classes: family.classes, group, opened };
+  const form = useRecordForm(classFormSchema, { ...initial, changesFrom: today });
   const typed = useWatch({ control: form.control });
   const valid = classFormSchema.safeParse(typed).data;
   const { repeat, memberId = "" } = typed;
@@ -97,7 +106,7 @@ function Fields({ family, group, initial }: Props): ReactNode {
       title={group.length > 0 ? formText("editClass") : t("addClass")}
       form={form}
       afterSave={leave}
-      onSave={(values) => saveClasses(classEdit(values, group, newId))}
+      onSave={(values) => saveClasses(classFormEdit(open, values, newId))}
     >
       <MemberField form={form} name="memberId" members={family.members} />
       <SuggestField
@@ -135,8 +144,17 @@ function Fields({ family, group, initial }: Props): ReactNode {
         />
       )}
       <TimeFields form={form} />
-      {valid && <EditConflicts family={family} edit={classEdit(valid, group, trialIds())} />}
+      {valid && reschedules(open, valid) && (opened.termStart ?? "") < today && (
+        <DateField
+          optional
+          form={form}
+          name="changesFrom"
+          label={formText("changesFrom")}
+          hint={formText("changesFromHint")}
+        />
+      )}
       <PickupFields form={form} family={family} />
+      {valid && <EditConflicts family={family} edit={classFormEdit(open, valid, trialIds())} />}
       <TextField form={form} name="teacher" label={t("teacher")} />
       {repeat !== "once" && <TermFields form={form} />}
     </FormScreen>

@@ -1,8 +1,9 @@
 import { addDays } from "@nhip/shared/days";
 import type { ClassSession, FamilyMember, Term } from "@nhip/shared/family/records";
-import { copyToTerm, termAfter } from "@nhip/shared/family/terms";
+import { copyToTerm, extrasEndingWith, termAfter } from "@nhip/shared/family/terms";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { TermFields } from "../../components/family/forms/TermFields";
 import { WithFamily } from "../../components/family/WithFamily";
 import { formatTerm } from "../../components/family/wording";
@@ -44,8 +45,10 @@ function Fields({
   const form = useRecordForm(termAfter(old), {
     termStart: addDays(old.termEnd ?? today, 1),
     termEnd: null,
-    withExtra: true,
+    withExtra: false,
   });
+  const start = useWatch({ control: form.control, name: "termStart" });
+  const ending = new Set(extrasEndingWith(own, old, start).map(({ subject }) => subject));
   return (
     <FormScreen
       title={t("copyToTerm")}
@@ -56,7 +59,14 @@ function Fields({
       afterSave={() => router.replace(termLink("periods", member.id, form.getValues()))}
     >
       <TermFields form={form} needsStart />
-      <SwitchField form={form} name="withExtra" label={formText("withExtra")} />
+      {ending.size > 0 && (
+        <SwitchField
+          form={form}
+          name="withExtra"
+          label={formText("withExtra")}
+          hint={[...ending].join(", ")}
+        />
+      )}
       <Banner tone="accent" text={formText("copyHint")} />
     </FormScreen>
   );

@@ -2,7 +2,7 @@ import { groupOf } from "@nhip/shared/family/classEdits";
 import { upcomingExams } from "@nhip/shared/family/exams";
 import type { Family } from "@nhip/shared/family/memberDay";
 import type { FamilyMember } from "@nhip/shared/family/records";
-import { isSameTerm, isSchoolClass, termsOf } from "@nhip/shared/family/terms";
+import { classesOfTerm, otherClasses, termsOf } from "@nhip/shared/family/terms";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { MemberAvatar } from "../../components/family/MemberAvatar";
@@ -35,10 +35,7 @@ function Member({ member, family }: { member: FamilyMember; family: Family }): R
   const own = family.classes.filter(({ memberId }) => memberId === id);
   const exams = family.exams.filter(({ memberId }) => memberId === id);
   const terms = termsOf(own);
-  const others = own
-    .filter((session) => !isSchoolClass(session) && groupOf(own, session)[0] === session)
-    .filter(({ onlyOn, termEnd }) => (onlyOn ?? termEnd ?? today) >= today)
-    .sort((a, b) => a.weekday - b.weekday);
+  const others = otherClasses(own, today);
 
   return (
     <DetailScreen
@@ -59,7 +56,7 @@ function Member({ member, family }: { member: FamilyMember; family: Family }): R
             key={formatTerm(term)}
             icon="grid-outline"
             title={t("lessonCount", {
-              count: own.filter((each) => isSchoolClass(each) && isSameTerm(each, term)).length,
+              count: classesOfTerm(own, term).length,
             })}
             subtitle={formatTerm(term)}
             onPress={() => router.push(termLink("periods", id, term))}

@@ -1,16 +1,11 @@
 import { isInTerm } from "@nhip/shared/family/lessons";
 import type { Family } from "@nhip/shared/family/memberDay";
-import {
-  bellsAfter,
-  gridEdit,
-  type PeriodGrid,
-  periodGridSchema,
-  readGrid,
-} from "@nhip/shared/family/periodGrid";
+import { hasFullDay, type PeriodGrid, readGrid } from "@nhip/shared/family/periodGrid";
 import type { FamilyMember, Term } from "@nhip/shared/family/records";
+import { gridSchemaOf, startsNewTerm, termEdit, termRemoval } from "@nhip/shared/family/termEdits";
 import { termToFill } from "@nhip/shared/family/terms";
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useController, useFormState, useWatch } from "react-hook-form";
 import { NoMembers } from "../../components/family/FamilyEmptyStates";
 import { EditConflicts, trialIds } from "../../components/family/forms/EditConflicts";
@@ -21,23 +16,29 @@ import { subjectsFor, usual } from "../../components/family/forms/suggestions";
 import { TermFields } from "../../components/family/forms/TermFields";
 import { MemberRow } from "../../components/family/MemberRow";
 import { WithFamily } from "../../components/family/WithFamily";
+import { formatTerm } from "../../components/family/wording";
 import { DateField } from "../../components/forms/DateField";
 import { firstMessage } from "../../components/forms/firstMessage";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { Banner } from "../../components/kit/Banner";
+import { Button } from "../../components/kit/Button";
 import { IconButton } from "../../components/kit/IconButton";
 import { Page } from "../../components/kit/Page";
 import { RowGroup } from "../../components/kit/RowGroup";
+import { SwitchRow } from "../../components/kit/SwitchRow";
 import { Screen } from "../../components/shell/Screen";
 import { linkedTerm } from "../../services/family/links";
 import { newId } from "../../services/ids";
+import { goBack } from "../../services/navigation";
 import { useToday } from "../../state/clock";
+import { confirmDelete } from "../../state/confirm";
 import { saveClasses } from "../../state/family/edits";
 import { familyMembers } from "../../state/family/records";
 import { likelyMemberId } from "../../state/family/view";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
+import { formatDay } from "../../ui/format";
 import { joinFacts } from "../../ui/joinFacts";
 
 export function PeriodsForm(): ReactNode {
@@ -90,19 +91,39 @@ function Fields({
   const own = family.classes.filter(({ memberId }) => memberId === member.id);
   const [term] = useState(linked ?? termToFill(own, today));
   const [showsTimes, setShowsTimes] = useState(false);
+  const [isDeleted, setIsDeleted] = useState(false);
+  // Only once the emptied form has let go of its guard against leaving.
+  useEffect(() => {
+    if (isDeleted) goBack();
+  }, [isDeleted]);
   const saved = readGrid(member, own, term);
   const periodsFrom = isInTerm(term, today) ? today : null;
-  const form = useRecordForm(periodGridSchema, { ...saved, periodsFrom });
+  const open = { member, own, term, today, isPicked: !!linked };
+  const schema = gridSchemaOf(open);
+  const form = useRecordForm(schema, { ...saved, periodsFrom });
   const { control } = form;
   const subjects = useController({ control, name: "subjects" }).field;
   const periods = useController({ control, name: "periods" }).field;
+  const lunch = useController({ control, name: "homeForLunch" }).field;
   const { errors } = useFormState({ control, name: "periods" });
   const timesError = firstMessage(errors.periods);
-  const valid = periodGridSchema.safeParse(useWatch({ control })).data;
+  const valid = schema.safeParse(useWatch({ control })).data;
 
   async function save(grid: PeriodGrid): Promise<void> {
-    await saveClasses(gridEdit(member, own, term, grid, newId));
-    await familyMembers.update(member.id, { bells: bellsAfter(member, own, term, grid) });
+    const edit = termEdit(open, grid, newId);
+    await saveClasses(edit);
+    await familyMembers.update(member.id, { bells: edit.bells });
+  }
+
+  async function remove(): Promise<void> {
+    const edit = termRemoval(open);
+    const message = formText(
+      edit.saved.length > 0 ? "deleteLaterTermMessage" : "deleteTermMessage",
+    );
+    if (!(await confirmDelete(formatTerm(term), message))) return;
+    await saveClasses(edit);
+    form.reset();
+    setIsDeleted(true);
   }
 
   return (
@@ -129,6 +150,13 @@ function Fields({
           onPress={() => setShowsTimes(true)}
         />
       )}
+      {valid?.termStart && startsNewTerm(open, valid) && (
+        <Banner
+          tone="accent"
+          icon="calendar-outline"
+          text={formText("newTermFrom", { date: formatDay(valid.termStart, "withWeekday") })}
+        />
+      )}
       <PeriodEntry
         member={member}
         subjects={subjects.value}
@@ -137,9 +165,7 @@ function Fields({
         onChange={subjects.onChange}
         onBells={() => setShowsTimes(true)}
       />
-      {valid && (
-        <EditConflicts family={family} edit={gridEdit(member, own, term, valid, trialIds())} />
-      )}
+      {valid && <EditConflicts family={family} edit={termEdit(open, valid, trialIds())} />}
       {showsTimes && (
         <PeriodTimesSheet
           periods={periods.value}
@@ -158,7 +184,25 @@ function Fields({
         </PeriodTimesSheet>
       )}
       <PickupFields form={form} family={family} />
+      {hasFullDay(subjects.value) && (
+        <RowGroup>
+          <SwitchRow
+            title={t("lunchAtSchool")}
+            subtitle={t("lunchAtSchoolHint")}
+            value={!lunch.value}
+            onChange={(atSchool) => lunch.onChange(!atSchool)}
+          />
+        </RowGroup>
+      )}
       <TermFields form={form} />
+      {linked && saved.subjects.some(Boolean) && (
+        <Button
+          look="danger"
+          icon="trash-outline"
+          label={formText("deleteTerm")}
+          onPress={remove}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { moduleName } from "../../strings/modules";
 import { joinFacts } from "../../ui/joinFacts";
 import { files } from "../files";
 import { newId } from "../ids";
+import { deviceTimeZone } from "../timeZone";
 
 /** ical-generator calls `crypto.randomUUID`, which Hermes and pages served over plain HTTP lack. */
 function provideRandomUuid(): void {
@@ -16,7 +17,7 @@ function provideRandomUuid(): void {
 
 export function shareCalendar(family: Family, from: Day): Promise<void> {
   provideRandomUuid();
-  const content = calendarFile(family, from, {
+  const content = calendarFile(family, from, deviceTimeZone(), {
     name: moduleName("family"),
     classTitle: ({ subject, kind }, { name }) =>
       `${name}: ${joinFacts(subject, kind === "extra" && t("extra"))}`,

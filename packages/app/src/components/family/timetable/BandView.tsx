@@ -1,6 +1,6 @@
 import type { MemberDay } from "@nhip/shared/family/memberDay";
 import type { FamilyMember } from "@nhip/shared/family/records";
-import { type Band, gridRows, isFree } from "@nhip/shared/family/weekGrid";
+import { type Band, type DayAndTime, gridRows, isFree } from "@nhip/shared/family/weekGrid";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useNow, useToday } from "../../../state/clock";
@@ -15,7 +15,7 @@ import { whyFree } from "../wording";
 import { GRID_GAP } from "./blockStyles";
 import { Cells } from "./Cells";
 import { ExamBlock } from "./ExamBlock";
-import { GridRowView, type DayAndTime } from "./GridRowView";
+import { GridRowView } from "./GridRowView";
 
 interface Props {
   band: Band;
@@ -54,7 +54,7 @@ function BandGrid({ band, members, timeless, now }: Props & { now?: DayAndTime }
           <AllDay key={column.member.id + column.date} column={column} />
         ))}
       </Cells>
-      {gridRows(columns, now?.time).map((row) => (
+      {gridRows(columns, now).map((row) => (
         <GridRowView key={row.key} band={band} row={row} now={now} />
       ))}
       <ConflictBanners

@@ -1,7 +1,12 @@
-import { type Day } from "@nhip/shared/days";
 import type { ClockTime } from "@nhip/shared/family/clock";
 import type { MemberDay } from "@nhip/shared/family/memberDay";
-import { type Band, chunk, type GridRow, MAX_COLUMNS } from "@nhip/shared/family/weekGrid";
+import {
+  type Band,
+  chunk,
+  type DayAndTime,
+  type GridRow,
+  MAX_COLUMNS,
+} from "@nhip/shared/family/weekGrid";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,11 +19,6 @@ import { GRID_GAP } from "./blockStyles";
 import { Cells } from "./Cells";
 import { RunBlock } from "./RunBlock";
 
-export interface DayAndTime {
-  date: Day;
-  time: ClockTime;
-}
-
 interface Props {
   band: Band;
   row: GridRow;
@@ -30,14 +30,16 @@ export function GridRowView({ band, row, now }: Props): ReactNode {
     date === now?.date ? now.time : undefined;
 
   if (row.kind === "now") {
-    return (
+    const line = (
       <Row gap={6}>
         <AppText variant="label" tone="danger">
-          {t("now", { time: now?.time ?? "" })}
+          {band.across === "members" ? t("now", { time: now?.time ?? "" }) : now?.time}
         </AppText>
         <View style={styles.nowLine} />
       </Row>
     );
+    if (band.across === "members") return line;
+    return <Cells width={band.width}>{band.columns.map((column) => timeIn(column) && line)}</Cells>;
   }
 
   if (row.kind === "overlap") {

@@ -1,0 +1,35 @@
+import type { Family } from "./memberDay";
+import { distinctNames, isSameName } from "./names";
+import type { Appointment } from "./records";
+
+/** Everyone who is named to collect or to go along. */
+export function adultsOf({ classes, members, appointments = [] }: Family): string[] {
+  return distinctNames([
+    ...classes.map(({ collector }) => collector),
+    ...members.flatMap(({ handovers = [] }) => handovers.map(({ collector }) => collector)),
+    ...appointments.map(({ adult }) => adult),
+  ]).sort((a, b) => a.localeCompare(b, "vi"));
+}
+
+/** Whoever is named to go, else the member themselves if they are one of the adults. */
+export function whoGoes(
+  family: Family,
+  appointment: Appointment,
+  me: string | null,
+): string | null {
+  if (appointment.adult) return appointment.adult;
+  const member = family.members.find(({ id }) => id === appointment.memberId);
+  const isMember = (adult: string): boolean =>
+    [member?.name, member?.relation].some((name) => !!name && isSameName(name, adult));
+  return distinctNames([me, ...adultsOf(family)]).find(isMember) ?? null;
+}
+
+/** An appointment to which nobody is named to go is on everyone's day. */
+export function isMyAppointment(
+  family: Family,
+  appointment: Appointment,
+  me: string | null,
+): boolean {
+  const adult = whoGoes(family, appointment, me);
+  return !adult || !me || isSameName(adult, me);
+}
