@@ -1,5 +1,6 @@
 export { daysBetween } from "./days";
 export { nextOccurrence } from "./events/nextOccurrence";
+export { readTimetable } from "./family/pasting/readTimetable";
 export { toLunar } from "./lunar/convert";
 export { readVnd } from "./reading/amounts";
 export { readVCards } from "./people/vcards";

@@ -53,7 +53,9 @@ test("a morning cut by now keeps its finishing time, and its collector at the en
     session(an, "Toán", times, { collector: "Bố" }),
   );
   const [{ columns }] = weekBands({ members, classes, exams: [] }, [an], MONDAY);
-  expect(gridRows(columns, { date: MONDAY, time: "07:10" }).flatMap(({ cells }) => cells?.[0] ?? [])).toMatchObject([
+  expect(
+    gridRows(columns, { date: MONDAY, time: "07:10" }).flatMap(({ cells }) => cells?.[0] ?? []),
+  ).toMatchObject([
     { startTime: "07:00", endTime: "08:35", collector: null },
     { startTime: "07:50", endTime: "08:35", collector: "Bố" },
   ]);

@@ -1,0 +1,50 @@
+/** The rarer ways of writing a message, put into the one that its reader knows: labels, then subjects. */
+import { WEEKDAY } from "../../reading/calendarWords";
+import { pattern, phrase } from "../../reading/phrases";
+import { DAY, PART, PERIOD_WORD, PERIODS } from "./labels";
+import { isKnown } from "./vocabulary";
+
+const HAS_DAY = phrase(WEEKDAY);
+const HAS_PART = phrase(PART);
+const NUMBERED_DAY = pattern(`^(?:\\d|[ivx]+)[.)/] ?(?=${WEEKDAY})`);
+const PERIODS_AFTER = pattern(`(?<=\\p{L}) ((?:${PERIOD_WORD}) ?${PERIODS})(?= ?(?:[,;.]|$))`, "g");
+const PART_IN_BRACKETS = pattern(`\\((${PART})\\)`, "g");
+const PART_AFTER = pattern(`(?<=[:)])([^:()]+) \\((${PART})\\)`, "g");
+const ENDS_WITH_PART = pattern(`:.*\\((?:${PART})\\)\\.?$`);
+
+export function respelled(line: string): string {
+  const numbers = line.match(/(?<=^|[ ,;])\d(?=[ -]+\p{Lu})/gu)?.join("") ?? "";
+  const withGaps = HAS_PART.test(line) ? line : line.replace(/\t(?=\t+\p{L})/gu, "\toff");
+  return (ENDS_WITH_PART.test(line) ? withGaps.replace(PART_AFTER, " $2: $1") : withGaps)
+    .replace(PART_IN_BRACKETS, "$1:")
+    .replace(NUMBERED_DAY, "")
+    .replace(/^(10|\d)[ –-]+(?!ti[ếe]t )(?=[\p{L}@(])/u, "$1. ")
+    .replace(/(?<=[ ,;])(?<!th[ứu] |ti[ếe]t )(\d)[ -]+(?=\p{L})/giu, (found, period) =>
+      numbers.includes("123") ? `${period}. ` : found,
+    )
+    .replace(PERIODS_AFTER, (found, periods: string, at: number, whole: string) =>
+      isKnown(/\p{L}[\p{L} ]*$/u.exec(whole.slice(Math.max(0, at - 60), at))?.[0] ?? "")
+        ? ` (${periods})`
+        : found,
+    );
+}
+
+const DAYS_HEADING = pattern("^ *thứ(?: buổi)? tiết");
+const BARE_DAY = pattern("^ *(?=(?:[2-7]|hai|ba|tư|năm|sáu|bảy) )");
+const WHEN = phrase(
+  `(?:(?:${PART}) )?(?:${DAY})[ ,(]*(?:(?:${PART}) )?(?:${PERIOD_WORD}) ${PERIODS}`,
+  "g",
+);
+
+/** Names the days that a heading "Thứ" left as numbers, and turns "Toán: thứ 2 tiết 1" round. */
+export function withDaysFirst(lines: readonly string[]): string[] {
+  const hasBareDays =
+    lines.some((line) => DAYS_HEADING.test(line) && /1.*2/.test(line)) &&
+    !lines.some((line) => HAS_DAY.test(line));
+  return lines.flatMap((line) => {
+    const [, subject = "", rest = ""] = /^\P{L}*([^:]+?) ?:(.+)/u.exec(line) ?? [];
+    const whens = isKnown(subject) ? rest.match(WHEN) : null;
+    if (whens) return whens.map((when) => `${when}: ${subject}`);
+    return hasBareDays ? line.replace(BARE_DAY, "Thứ ") : line;
+  });
+}
