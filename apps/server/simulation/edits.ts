@@ -70,6 +70,8 @@ export function changesOf(
       { ...naming, description: text },
       { status: random.pick(["todo", "doing", "done", "cancelled"]) },
       { start: `2027-02-0${1 + random.below(9)}`, due: `2027-02-1${random.below(10)}` },
+      { start: `2027-02-1${random.below(5)}` },
+      { due: `2027-02-1${random.below(5)}` },
       { assigneeId: random.pick(userIds) },
       { participantIds: random.chance(70) ? [random.pick(userIds)] : [] },
       { projectId: some("projects") ?? null },

@@ -22,7 +22,8 @@ interface Expected {
 
 const WRITE = /\/api\/([a-z-]+)(?:\/([\w-]+))?$/;
 /** The server works these out or changes them by itself. */
-const UNCHECKED = ["id", "updatedAt", "completedAt", "prospectCompanyId"];
+const UNCHECKED = ["id", "updatedAt", "completedAt", "prospectCompanyId", "alongside"];
+const DATES = ["start", "due"];
 
 /**
  * What the server ought to hold, worked out from the requests that it accepted. It shares no code
@@ -64,7 +65,7 @@ export class Ledger {
     assert(record, `${method} of ${id} was accepted before it was created`);
     assert(!record.isDeleted, `${method} of ${id} was accepted after it was deleted`);
     record.isDeleted = method === "DELETE";
-    for (const [field, value] of Object.entries(fields)) {
+    for (const [field, value] of Object.entries(withDatesInOrder(record, fields, stamp))) {
       if (UNCHECKED.includes(field) || stamp < (record.stamps[field] ?? record.createdAt)) continue;
       record.fields[field] = value;
       record.stamps[field] = stamp;
@@ -78,4 +79,15 @@ export class Ledger {
     if (record.type === "needs") return this.exists(record.fields.ownerId);
     return record.fields.taskId === undefined || this.exists(record.fields.taskId);
   }
+}
+
+/** Where merging start and due apart would put them out of order, the later edit's pair stands. */
+function withDatesInOrder(record: Expected, fields: Fields, stamp: number): Fields {
+  const isLater = (field: string): boolean => (record.stamps[field] ?? record.createdAt) > stamp;
+  const [start, due] = DATES.map((field) =>
+    field in fields && !isLater(field) ? fields[field] : record.fields[field],
+  );
+  if (!start || !due || start <= due) return fields;
+  const { start: _start, due: _due, ...others } = fields;
+  return DATES.some(isLater) ? others : { ...(fields.alongside as Fields), ...fields };
 }

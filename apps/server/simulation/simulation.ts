@@ -166,6 +166,9 @@ class Simulation {
       return;
     }
 
+    // What the record had already is not sent, and an edit of nothing else is not made.
+    if (phone.ids.length === idsBefore) return assert.deepEqual({ ...record, ...fields }, record);
+    const changed = Object.entries(fields).filter(([name, value]) => !Bun.deepEquals(record?.[name], value));
     const [recordId = record?.id, editId] = record
       ? [undefined, phone.ids.at(-1)]
       : phone.ids.slice(-2);
@@ -179,7 +182,7 @@ class Simulation {
     this.ledger.promised.push({
       editId,
       recordId,
-      fields,
+      fields: Object.fromEntries(changed),
       phone: phone.name,
       userId: store.userId,
     });

@@ -2,6 +2,7 @@ import { afterEach, beforeEach, expect, test } from "bun:test";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { postponedTo } from "@nhip/shared/work/postpone";
 import { backUp } from "../src/backup/backup";
 import { restore } from "../src/backup/restore";
 import { Office } from "./office";
@@ -273,4 +274,60 @@ test("a sound cache is not pulled again after a launch", async () => {
   const pages = [];
   a.session.reports.pulls.add((page) => pages.push(page));
   expect([await a.sync(), pages]).toEqual([true, []]);
+});
+
+/** `a` edits, and an hour later `b` does, both offline. Either may reach the server first. */
+async function mergedEachWay(fields, first, second) {
+  const outcomes = [];
+  for (const order of [
+    [a, b],
+    [b, a],
+  ]) {
+    const task = await tasksOf(a).create({ companyId, title: "T", assigneeId: lan.userId, ...fields });
+    await a.sync();
+    await b.sync();
+    office.now += HOUR;
+    await tasksOf(a).update(task.id, first(task));
+    office.now += HOUR;
+    await tasksOf(b).update(task.id, second(task));
+    for (const phone of [...order, ...order]) await phone.sync();
+    expect([await a.store.refused.load(), await b.store.refused.load()]).toEqual([[], []]);
+    expect(await tasksOf(a).find(task.id)).toEqual(await tasksOf(b).find(task.id));
+    outcomes.push(tasksOf(a).get(task.id));
+  }
+  return outcomes;
+}
+
+const DATED = { start: "2027-02-05", due: "2027-02-12" };
+
+test("one changes Start and another Due: both count, and History credits each with their own", async () => {
+  const [start, due] = [{ start: "2027-02-06" }, { due: "2027-02-15" }];
+  for (const task of await mergedEachWay(DATED, () => start, () => due)) {
+    expect(task).toMatchObject({ ...start, ...due });
+    const { items } = await office.ask(office.admin, "GET", `/tasks/${task.id}/history`);
+    const credits = items.flatMap(({ userId, changes }) => changes.map((one) => [one.field, userId]));
+    expect(credits.sort()).toEqual([
+      ["due", lan.userId],
+      ["start", office.admin.userId],
+    ]);
+  }
+});
+
+test("dates that would be out of order together: the later edit's pair stands", async () => {
+  const [start, due] = [() => ({ start: "2027-02-10" }), () => ({ due: "2027-02-08" })];
+  const [dueLater, startLater] = [{ ...DATED, ...due() }, { ...DATED, ...start() }];
+  expect(await mergedEachWay(DATED, start, due)).toMatchObject([dueLater, dueLater]);
+  expect(await mergedEachWay(DATED, due, start)).toMatchObject([startLater, startLater]);
+});
+
+test("postponing and a colleague's change to Repeat both count", async () => {
+  const weekly = { due: "2027-02-12", repeat: { every: "week" } };
+  const postpone = (task) => postponedTo(task, "2027-02-13", "Asia/Ho_Chi_Minh");
+  const monthly = () => ({ repeat: { every: "month" } });
+  const both = {
+    due: "2027-02-13",
+    repeat: { every: "month", postponed: { from: "2027-02-12", to: "2027-02-13" } },
+  };
+  expect(await mergedEachWay(weekly, monthly, postpone)).toMatchObject([both, both]);
+  expect(await mergedEachWay(weekly, postpone, monthly)).toMatchObject([both, both]);
 });

@@ -79,7 +79,8 @@ export async function patchRecord(
   const { viewer, record: before } = access;
   const [fields, edit] = stamped(writing, input, Math.max(now, Date.parse(before.updatedAt)));
   const oldStamps = JSON.parse(access.row.stamps ?? "{}");
-  const { changes, stamps } = winningChanges(type, before as never, oldStamps, fields, edit.stamp);
+  const zone = timeZoneOf(caller, before.companyId);
+  const { changes, stamps } = winningChanges(type, before as never, oldStamps, fields, edit.stamp, zone);
   if (Object.keys(changes).length === 0) return access;
 
   const parent = await findParent(tx, type, { ...before, ...changes });
@@ -89,7 +90,7 @@ export async function patchRecord(
   if (objection) throw new Refusal(objection.code, objection.message, objection.field);
   await requireNewReferences(tx, viewer, type, after, before);
   // Dates that were in order may not be after the company changes its time zone.
-  if ("due" in changes) requireRules(writing, type, after);
+  if (resourceOf(type).tied?.some((field) => field in changes)) requireRules(writing, type, after);
 
   const entry = await storeChanged(writing, access, after, parent, stamps);
   await writing.effects[type]?.edited?.(writing, entry, edit, before);

@@ -76,6 +76,11 @@ export interface Description<F extends Shape, D extends keyof F, X extends Shape
   fixed?: (keyof F & string)[];
   /** Fields that an edit replaces as one. */
   together?: (keyof F & string)[][];
+  /**
+   * Fields that `rule` ties, and that merge apart for as long as it holds. A patch to some of them
+   * names the rest as its author saw them, in `alongside`, so that the later edit can stand whole.
+   */
+  tied?: (keyof F & string)[];
   /** Fields that hold ids, with the resource that they name. `members` are named by user id. */
   references?: { [K in keyof F]?: string | ((record: T) => string) };
   /** The reference that rights, `settle` and deletion follow. */
@@ -118,7 +123,7 @@ export function defineResource<
 >(
   description: Description<F, D, X, NoInfer<RecordFrom<F, X>>>,
 ): Resource<F, D, X, RecordFrom<F, X>> {
-  const { fields, derived, keyed, remarks, defaults, fixed = [], groupWide } = description;
+  const { fields, derived, keyed, tied, remarks, defaults, fixed = [], groupWide } = description;
   const optional = Object.keys(defaults?.({ userId: "", stamp: "" }) ?? {});
   const entries = Object.entries(fields);
   const companyId = groupWide ? id.nullable() : id;
@@ -137,6 +142,11 @@ export function defineResource<
       .object({
         ...Object.fromEntries(entries.filter(([key]) => !fixed.includes(key))),
         ...keyed,
+        ...(tied && {
+          alongside: z
+            .object(Object.fromEntries(entries.filter(([key]) => tied.includes(key))))
+            .partial(),
+        }),
         ...remarks,
         updatedAt: omissible(instant),
       })

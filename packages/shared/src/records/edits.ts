@@ -63,8 +63,26 @@ export function newRecord<R extends ResourceName>(
   return settle(type, record, undefined, edit, parent) as RecordOf<R>;
 }
 
-/** Adds the fields that move with the changed ones, which is how an edit should be sent. */
-export function withPartners<R extends ResourceName>(
+/** An edit as it should be sent: what it changes, and what the server needs to merge that. */
+export function outgoingChanges<R extends ResourceName>(
+  type: R,
+  record: RecordOf<R>,
+  changes: ChangesOf<R>,
+): ChangesOf<R> {
+  const { together = [], tied = [] } = resourceOf(type);
+  const [before, given] = [record as AnyRecord, defined(changes)];
+  const changed = changedFields(before, given);
+  // The same status can mean something, such as taking back work that was handed in.
+  for (const field of together.flat()) if (field in given) changed[field] = given[field];
+  const rest = tied.filter((field) => !(field in changed));
+  if (rest.length > 0 && rest.length < tied.length) {
+    changed.alongside = Object.fromEntries(rest.map((field) => [field, before[field]]));
+  }
+  return withPartners(type, record, changed as ChangesOf<R>);
+}
+
+/** Adds the fields that move with the changed ones. */
+function withPartners<R extends ResourceName>(
   type: R,
   record: RecordOf<R> | AnyRecord,
   changes: ChangesOf<R>,
@@ -96,27 +114,41 @@ export function applyChanges<R extends ResourceName>(
   };
   const settled = settle(type, after, before, edit, parent);
   for (const field in resourceOf(type).keyed) delete settled[field];
+  delete settled.alongside;
   return settled as RecordOf<R>;
 }
 
-/** Last write wins, field by field: keeps the changes that no later edit has overtaken. */
+/**
+ * Last write wins, field by field: keeps the changes that no later edit has overtaken. Where that
+ * would break the rule between tied fields, those of the later edit stand whole.
+ */
 export function winningChanges<R extends ResourceName>(
   type: R,
   record: RecordOf<R>,
   stamps: Stamps,
   changes: ChangesOf<R>,
   stamp: string,
+  timeZone: string,
 ): { changes: ChangesOf<R>; stamps: Stamps } {
   const time = Date.parse(stamp);
   const created = Date.parse(record.createdAt);
   const newStamps = { ...stamps };
+  const isOvertaken = (name: string): boolean => time < (stamps[name] ?? created);
   const wins = (name: string): boolean => {
-    const isLatest = time >= (stamps[name] ?? created);
-    if (isLatest) newStamps[name] = time;
-    return isLatest;
+    if (!isOvertaken(name)) newStamps[name] = time;
+    return !isOvertaken(name);
   };
-  const winners = Object.entries(withPartners(type, record, changes)).flatMap(([field, value]) => {
-    if (!resourceOf(type).keyed?.[field]) return wins(field) ? [[field, value]] : [];
+  const { keyed, rule, tied = [] } = resourceOf(type);
+  const { alongside, ...given } = withPartners(type, record, changes) as Record<string, unknown>;
+  const moved = tied.filter((field) => field in given && !isOvertaken(field));
+  const merged = { ...record, ...Object.fromEntries(moved.map((field) => [field, given[field]])) };
+  if (moved.length > 0 && rule?.(merged as AnyRecord, timeZone)) {
+    if (tied.some(isOvertaken)) for (const field of tied) delete given[field];
+    else Object.assign(given, { ...defined(alongside ?? {}), ...given });
+  }
+
+  const winners = Object.entries(given).flatMap(([field, value]) => {
+    if (!keyed?.[field]) return wins(field) ? [[field, value]] : [];
     const keys = Object.entries(value as object).filter(([key]) => wins(`${field}.${key}`));
     return keys.length > 0 ? [[field, Object.fromEntries(keys)]] : [];
   });

@@ -4,6 +4,9 @@ import { boundedDay } from "../work/when";
 
 const MAX_SKIPPED_DAYS = 366;
 
+/** While a task is due on `to`, the tasks after it still count from `from`. */
+export const postponed = z.object({ from: boundedDay, to: boundedDay });
+
 export const repeat = z.object({
   every: z.enum(["day", "week", "month"]),
   /** For weekly repeats, 1 (Monday) to 7. With none, the task's own weekday. */
@@ -14,8 +17,7 @@ export const repeat = z.object({
   monthDay: z.int().min(1).max(31).optional(),
   /** The first days of a meeting's or trip's occurrences that do not take place. */
   skipped: z.array(boundedDay).max(MAX_SKIPPED_DAYS).optional(),
-  /** While a task is due on `to`, the tasks after it still count from `from`. */
-  postponed: z.object({ from: boundedDay, to: boundedDay }).optional(),
+  postponed: postponed.optional(),
 });
 export type Repeat = z.output<typeof repeat>;
 

@@ -1,5 +1,5 @@
 import { addDays, type Day, daysBetween, startOfWeek } from "../days";
-import type { Task } from "../records/task";
+import type { Task, TaskChanges } from "../records/task";
 import { firstOccurrence, scheduledDay } from "./repeats";
 import { dayIn, shiftDays, type When } from "./when";
 
@@ -30,10 +30,9 @@ export function postponedTo(
   task: Pick<Task, "start" | "due" | "repeat">,
   day: Day,
   timeZone: string,
-): Partial<Task> {
+): TaskChanges {
   const due = movedDue(task.due, day, timeZone);
   const own = firstOccurrence(task, timeZone)?.lastDay;
   if (!task.repeat || !own) return { due };
-  const postponed = { from: scheduledDay(task.repeat, own), to: day };
-  return { due, repeat: { ...task.repeat, postponed } };
+  return { due, postponed: { from: scheduledDay(task.repeat, own), to: day } };
 }

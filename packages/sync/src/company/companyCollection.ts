@@ -1,9 +1,9 @@
-import { checkChanges, checkDraft, checkRules, withPartners } from "@nhip/shared/records/edits";
+import { checkChanges, checkDraft, checkRules, outgoingChanges } from "@nhip/shared/records/edits";
 import type { ChangesOf, DraftOf, RecordOf, ResourceName } from "@nhip/shared/records/resources";
 import { withDefaults } from "@nhip/shared/records/withDefaults";
 import { LocalError } from "../errors";
 import type { Collection } from "../records/collection";
-import { Table } from "../records/table";
+import { isSame, Table } from "../records/table";
 import { givenFields, valid } from "../records/validate";
 import { cacheFolder, type Disk } from "../storage/disk";
 import { type Edit, labelOf, type NewEdit, withEdits } from "./edit";
@@ -61,9 +61,9 @@ export class CompanyCollection<R extends ResourceName>
       if (!before) throw new LocalError("gone", locale);
       const given = givenFields({ ...changedFields, updatedAt: undefined });
       const changes: ChangesOf<R> = valid(checkChanges(this.type, given, locale));
-      if (Object.keys(changes).length === 0) return before;
-      const fields = withPartners(this.type, before, changes);
+      const fields = outgoingChanges(this.type, before, changes);
       const { edit, record } = this.plan("update", id, fields, before);
+      if (isSame(before, { ...record, updatedAt: before.updatedAt })) return before;
       await this.around.outbox.add([edit]);
       return record;
     });

@@ -35,12 +35,12 @@ test("unsent edits are laid over the stored tasks, also after a restart", async 
   expect(shown.map(({ id, status }) => `${id} ${status}`).sort()).toEqual(["t0 done", "t2 todo"]);
 });
 
-test("an edit carries its changed fields with their partners, stamped after all it saw", async () => {
+test("an edit carries only the fields that it changes, stamped after all it saw", async () => {
   const { store, tasks } = await launch(await phoneWith(1));
-  await tasks.update("t0", { due: "2027-01-08" });
-  await tasks.update("t0", { title: undefined });
+  await tasks.update("t0", { due: "2027-01-08", title: "Task" });
+  await tasks.update("t0", { title: undefined, important: false, status: "todo" });
   expect(store.outbox.list()).toHaveLength(1);
-  expect(store.outbox.list()[0].fields).toEqual({ start: null, due: "2027-01-08" });
+  expect(store.outbox.list()[0].fields).toEqual({ due: "2027-01-08", alongside: { start: null } });
   expect(store.outbox.list()[0].stamp).toBe("2027-01-06T03:00:00.001Z");
 });
 
