@@ -168,7 +168,9 @@ class Simulation {
 
     // What the record had already is not sent, and an edit of nothing else is not made.
     if (phone.ids.length === idsBefore) return assert.deepEqual({ ...record, ...fields }, record);
-    const changed = Object.entries(fields).filter(([name, value]) => !Bun.deepEquals(record?.[name], value));
+    const changed = Object.entries(fields).filter(
+      ([name, value]) => !Bun.deepEquals(record?.[name], value),
+    );
     const [recordId = record?.id, editId] = record
       ? [undefined, phone.ids.at(-1)]
       : phone.ids.slice(-2);

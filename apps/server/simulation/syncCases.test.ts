@@ -283,7 +283,12 @@ async function mergedEachWay(fields, first, second) {
     [a, b],
     [b, a],
   ]) {
-    const task = await tasksOf(a).create({ companyId, title: "T", assigneeId: lan.userId, ...fields });
+    const task = await tasksOf(a).create({
+      companyId,
+      title: "T",
+      assigneeId: lan.userId,
+      ...fields,
+    });
     await a.sync();
     await b.sync();
     office.now += HOUR;
@@ -302,10 +307,16 @@ const DATED = { start: "2027-02-05", due: "2027-02-12" };
 
 test("one changes Start and another Due: both count, and History credits each with their own", async () => {
   const [start, due] = [{ start: "2027-02-06" }, { due: "2027-02-15" }];
-  for (const task of await mergedEachWay(DATED, () => start, () => due)) {
+  for (const task of await mergedEachWay(
+    DATED,
+    () => start,
+    () => due,
+  )) {
     expect(task).toMatchObject({ ...start, ...due });
     const { items } = await office.ask(office.admin, "GET", `/tasks/${task.id}/history`);
-    const credits = items.flatMap(({ userId, changes }) => changes.map((one) => [one.field, userId]));
+    const credits = items.flatMap(({ userId, changes }) =>
+      changes.map((one) => [one.field, userId]),
+    );
     expect(credits.sort()).toEqual([
       ["due", lan.userId],
       ["start", office.admin.userId],
@@ -315,7 +326,10 @@ test("one changes Start and another Due: both count, and History credits each wi
 
 test("dates that would be out of order together: the later edit's pair stands", async () => {
   const [start, due] = [() => ({ start: "2027-02-10" }), () => ({ due: "2027-02-08" })];
-  const [dueLater, startLater] = [{ ...DATED, ...due() }, { ...DATED, ...start() }];
+  const [dueLater, startLater] = [
+    { ...DATED, ...due() },
+    { ...DATED, ...start() },
+  ];
   expect(await mergedEachWay(DATED, start, due)).toMatchObject([dueLater, dueLater]);
   expect(await mergedEachWay(DATED, due, start)).toMatchObject([startLater, startLater]);
 });

@@ -80,7 +80,14 @@ export async function patchRecord(
   const [fields, edit] = stamped(writing, input, Math.max(now, Date.parse(before.updatedAt)));
   const oldStamps = JSON.parse(access.row.stamps ?? "{}");
   const zone = timeZoneOf(caller, before.companyId);
-  const { changes, stamps } = winningChanges(type, before as never, oldStamps, fields, edit.stamp, zone);
+  const { changes, stamps } = winningChanges(
+    type,
+    before as never,
+    oldStamps,
+    fields,
+    edit.stamp,
+    zone,
+  );
   if (Object.keys(changes).length === 0) return access;
 
   const parent = await findParent(tx, type, { ...before, ...changes });

@@ -70,6 +70,20 @@ export function useFoundRecord<T extends Identified>(
   };
 }
 
+/**
+ * The record as a form opened it. Saving only what differs from it undoes nobody's later change,
+ * and the form stays with its text if the record is deleted meanwhile.
+ */
+export function useOpenedRecord<T extends Identified>(
+  collection: ReadonlyCollection<T>,
+  id: string | null | undefined,
+): Loading & { record: T | undefined } {
+  const { record, status, retry } = useFoundRecord(collection, id);
+  const [opened, setOpened] = useState<T>();
+  if (record && opened?.id !== record.id) setOpened(record);
+  return { record: opened?.id === id ? opened : record, status, retry };
+}
+
 /** Re-renders for that record alone. */
 export function useRecord<T extends Identified>(
   collection: ReadonlyCollection<T>,

@@ -12,6 +12,7 @@ export {
   combinedLoading,
   type LoadStatus,
   useFoundRecord,
+  useOpenedRecord,
   useRecord,
   useRecords,
   useRecordsWhere,

@@ -1,6 +1,6 @@
 import { expect, it } from "vitest";
-import { currentOccurrence } from "./placement";
 import { applyChanges } from "../records/edits";
+import { currentOccurrence } from "./placement";
 import { postponeDays, postponedTo } from "./postpone";
 import { finalDay, nextDates, occurrences } from "./repeats";
 import { testTask, ZONE } from "./testTask";
@@ -23,7 +23,8 @@ it("offers only days that keep the start", () => {
 
 const repeating = (every, fields, until = null) =>
   testTask({ repeat: { every, weekdays: [], until }, ...fields });
-const postpone = (task, day) => applyChanges("tasks", task, postponedTo(task, day, ZONE), { stamp: task.updatedAt });
+const postpone = (task, day) =>
+  applyChanges("tasks", task, postponedTo(task, day, ZONE), { stamp: task.updatedAt });
 const next = (task) => nextDates({ ...task, completedAt: "2027-01-06T00:00:00Z" }, ZONE);
 
 it("leaves the later repeats of a postponed task on their usual days", () => {

@@ -43,6 +43,10 @@ export class ProfileStore {
     return this.stored?.profile;
   }
 
+  get clockOffset(): number {
+    return this.stored?.clockOffset ?? 0;
+  }
+
   /** The companies whose records the phone holds. */
   companyIds(): string[] {
     return this.profile ? workCompanies(this.profile).map(({ id }) => id) : [];
@@ -55,14 +59,14 @@ export class ProfileStore {
 
   /** The time by the server's clock. A device clock set back takes it no earlier than the last contact. */
   now(): number {
-    return Math.max(this.disk.device.now() + (this.stored?.clockOffset ?? 0), this.heardAt);
+    return Math.max(this.disk.device.now() + this.clockOffset, this.heardAt);
   }
 
   /** What to write for a reply that has just come; nothing, if it says nothing new. */
   changesFor({ now, ...profile }: Me): Change[] {
     this.heardAt = Date.parse(now);
     const clockOffset = this.heardAt - this.disk.device.now();
-    const drift = Math.abs(clockOffset - (this.stored?.clockOffset ?? 0));
+    const drift = Math.abs(clockOffset - this.clockOffset);
     const isKnown = isSame(profile, this.profile) && drift < CLOCK_TOLERANCE_MS;
     return isKnown ? [] : [{ ...this.place, value: { profile, clockOffset } }];
   }

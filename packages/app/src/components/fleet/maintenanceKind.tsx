@@ -3,9 +3,9 @@ import { createLinkedSearch } from "@nhip/shared/linkedSearch";
 import type { RecordOf } from "@nhip/shared/records/resources";
 import { plateSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
-import { today$, useToday } from "../../state/clock";
 import { confirm } from "../../state/confirm";
 import { companyRecords, useRecord } from "../../state/records";
+import { serverToday, useServerToday } from "../../state/serverClock";
 import { useViewer } from "../../state/session";
 import { t } from "../../strings/company";
 import { formatDay, formatNearDay } from "../../ui/format";
@@ -32,7 +32,7 @@ export function standingOf({ status, dueDate }: Item, today: Day): keyof typeof 
 }
 
 function Card({ record }: RecordProps<typeof type>): ReactNode {
-  const today = useToday();
+  const today = useServerToday();
   const vehicle = useRecord(vehicles, record.vehicleId);
   const standing = standingOf(record, today);
   return (
@@ -47,7 +47,7 @@ function Card({ record }: RecordProps<typeof type>): ReactNode {
 }
 
 function Details({ record }: RecordProps<typeof type>): ReactNode {
-  const today = useToday();
+  const today = useServerToday();
   const vehicle = useRecord(vehicles, record.vehicleId);
   return (
     <Facts
@@ -85,7 +85,7 @@ async function askAndFinish({ id, title }: Item): Promise<void> {
 }
 
 function postpone({ id, dueDate }: Item): Promise<Item> {
-  const today = today$.peek();
+  const today = serverToday();
   return items.update(id, { dueDate: addDays(dueDate > today ? dueDate : today, 7) });
 }
 

@@ -10,6 +10,7 @@ import { Footer } from "../shell/Footer";
 import { Screen } from "../shell/Screen";
 import { firstMessage } from "./firstMessage";
 import { useDiscardGuard } from "./useDiscardGuard";
+import { useKeptForm } from "./useKeptForm";
 import type { Form } from "./useRecordForm";
 
 interface Props<Typed extends FieldValues, Valid> {
@@ -37,6 +38,7 @@ export function FormScreen<Typed extends FieldValues, Valid>({
 }: Props<Typed, Valid>): ReactNode {
   const { isDirty, errors } = useFormState({ control: form.control });
   const liftGuard = useDiscardGuard(isDirty);
+  useKeptForm(form);
   const [failure, setFailure] = useState<string>();
 
   async function save(values: Valid): Promise<void> {

@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { Input, type InputProps } from "../kit/Input";
 import { Field } from "./Field";
+import { formsWithPasswords } from "./useKeptForm";
 import type { FieldProps } from "./useRecordForm";
 
 type Props<Typed extends FieldValues> = FieldProps<Typed> & Omit<InputProps, "value" | "onChange">;
@@ -17,6 +18,10 @@ export function TextField<Typed extends FieldValues>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
+  const isPassword = rest.kind === "password";
+  useEffect(() => {
+    if (isPassword) formsWithPasswords.add(form.control);
+  }, [form, isPassword]);
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
       <Input

@@ -21,6 +21,7 @@ import { messages, oldestFirst, sendMessage } from "../../state/assistants/chats
 import { nameOf, useAssistant } from "../../state/assistants/settings";
 import { useAsking } from "../../state/assistants/useAsking";
 import { useDraft } from "../../state/assistants/useDraft";
+import { useKeptDraft } from "../../state/keptDrafts";
 import { useLocale } from "../../state/preferences";
 import { useRecordsWhere } from "../../state/records";
 import { UnreachableError, useCompany } from "../../state/session";
@@ -46,6 +47,7 @@ function DomainChat({ domain, draft: initial, lookup }: AssistantLink): ReactNod
   const locale = useLocale();
   const suggestions = SUGGESTIONS[domain].map((suggestion) => suggestion[locale]);
   const draft = useDraft({ initial });
+  useKeptDraft("question", () => draft.text || undefined, draft.setText);
   useDiscardGuard(draft.text !== "" && draft.text !== initial);
   const asking = useAsking();
   const [failure, setFailure] = useState<string>();

@@ -4,13 +4,13 @@ import { KindModule } from "../../components/company/KindModule";
 import { useChipFilter } from "../../components/company/useChipFilter";
 import { maintenanceKind, standingOf } from "../../components/fleet/maintenanceKind";
 import { mayMaintain } from "../../components/fleet/mayMaintain";
-import { useToday } from "../../state/clock";
 import { companyRecords, useRecords } from "../../state/records";
+import { useServerToday } from "../../state/serverClock";
 import { useCompany, useViewer } from "../../state/session";
 import { t } from "../../strings/company";
 
 export function Maintenance(): ReactNode {
-  const today = useToday();
+  const today = useServerToday();
   const viewer = useViewer();
   const companyId = useCompany()?.id;
   const { records: vehicles } = useRecords(companyRecords("vehicles"));

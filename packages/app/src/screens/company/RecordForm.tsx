@@ -2,15 +2,15 @@ import { id as recordId } from "@nhip/shared/fields";
 import { changedFields } from "@nhip/shared/records/edits";
 import { type DraftOf, type FieldsOf, resourceOf } from "@nhip/shared/records/resources";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { z } from "zod";
 import type { Kind, PlainType } from "../../components/company/kind";
 import { kindNamed } from "../../components/company/kinds";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { MissingRecord } from "../../components/records/MissingRecord";
-import { useToday } from "../../state/clock";
-import { companyRecords, useFoundRecord } from "../../state/records";
+import { companyRecords, useOpenedRecord } from "../../state/records";
+import { useServerToday } from "../../state/serverClock";
 import { useCompany, useUser } from "../../state/session";
 import { t } from "../../strings/company";
 import { NotFound } from "../NotFound";
@@ -32,10 +32,10 @@ function Loader({
   id?: string;
   preset: object;
 }): ReactNode {
-  const { record, ...source } = useFoundRecord(companyRecords(kind.type), id);
+  const { record, ...source } = useOpenedRecord(companyRecords(kind.type), id);
   const chosenId = useCompany()?.id;
   const userId = useUser().id;
-  const today = useToday();
+  const today = useServerToday();
   if (!chosenId || (id && !record)) return <MissingRecord {...source} />;
   const initial = record ?? { ...kind.blank({ userId, today }), companyId: chosenId, ...preset };
   return <Editor kind={kind} id={id} initial={initial} companyId={initial.companyId ?? chosenId} />;
@@ -49,14 +49,12 @@ interface EditorProps {
 }
 
 function Editor({ kind, id, initial, companyId }: EditorProps): ReactNode {
-  // A colleague's edit that arrives meanwhile must not count as this user's change.
-  const [before] = useState(initial);
   const schema = z.object({ ...resourceOf(kind.type).fields, companyId: recordId.nullable() });
-  const form = useRecordForm(schema as unknown as z.ZodType<Values, Values>, before);
+  const form = useRecordForm(schema as unknown as z.ZodType<Values, Values>, initial);
   const records = companyRecords(kind.type);
   const save = (values: Values): Promise<unknown> =>
     id
-      ? records.update(id, changedFields(before, values) as object)
+      ? records.update(id, changedFields(initial, values) as object)
       : records.create(values as DraftOf<PlainType>);
   return (
     <FormScreen title={t(`${id ? "edit" : "add"}.${kind.type}`)} form={form} onSave={save}>

@@ -1,5 +1,6 @@
 import type { Family } from "@nhip/shared/family/memberDay";
 import { type Exam, examSchema } from "@nhip/shared/family/records";
+import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -13,9 +14,11 @@ import { DateField } from "../../components/forms/DateField";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
+import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { exams } from "../../state/family/records";
 import { likelyMemberId } from "../../state/family/view";
+import { useOpenedRecord } from "../../state/records";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
 
@@ -24,16 +27,13 @@ const BLANK = { subject: "", examKind: "test", time: null, room: null, note: nul
 
 export function ExamForm(): ReactNode {
   const { id, memberId } = useLocalSearchParams<{ id?: string; memberId?: string }>();
+  const { record: exam, ...loading } = useOpenedRecord(exams, id);
+  if (id && !exam) return <MissingRecord {...loading} />;
   return (
     <WithFamily>
-      {(family) => {
-        const exam = family.exams.find((each) => each.id === id);
-        return (
-          (!id || exam) && (
-            <Fields family={family} exam={exam} memberId={memberId ?? likelyMemberId(family)} />
-          )
-        );
-      }}
+      {(family) => (
+        <Fields family={family} exam={exam} memberId={memberId ?? likelyMemberId(family)} />
+      )}
     </WithFamily>
   );
 }
@@ -54,7 +54,9 @@ function Fields({
     <FormScreen
       title={exam ? formText("editExam") : t("addExam")}
       form={form}
-      onSave={(values) => (exam ? exams.update(exam.id, values) : exams.create(values))}
+      onSave={(values) =>
+        exam ? exams.update(exam.id, changedFields(exam, values)) : exams.create(values)
+      }
     >
       <MemberField form={form} name="memberId" members={family.members} />
       <SuggestField

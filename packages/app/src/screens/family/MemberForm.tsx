@@ -2,6 +2,7 @@ import { commonBreaks } from "@nhip/shared/family/breaks";
 import { freeColor } from "@nhip/shared/family/colors";
 import type { Family } from "@nhip/shared/family/memberDay";
 import { type FamilyMember, familyMemberSchema } from "@nhip/shared/family/records";
+import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -14,8 +15,10 @@ import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { RowGroup } from "../../components/kit/RowGroup";
 import { SwitchRow } from "../../components/kit/SwitchRow";
+import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { familyMembers } from "../../state/family/records";
+import { useOpenedRecord } from "../../state/records";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
 
@@ -23,18 +26,13 @@ const schema = familyMemberSchema.pick({ name: true, relation: true, color: true
 
 export function MemberForm(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  return (
-    <WithFamily>
-      {(family) => {
-        const member = family.members.find((each) => each.id === id);
-        return (!id || member) && <Fields member={member} family={family} />;
-      }}
-    </WithFamily>
-  );
+  const { record: member, ...loading } = useOpenedRecord(familyMembers, id);
+  if (id && !member) return <MissingRecord {...loading} />;
+  return <WithFamily>{(family) => <Fields member={member} family={family} />}</WithFamily>;
 }
 
 function Fields({ member, family }: { member?: FamilyMember; family: Family }): ReactNode {
-  const others = family.members.filter((each) => each !== member);
+  const others = family.members.filter((each) => each.id !== member?.id);
   const breaks = commonBreaks(family, useToday());
   const [joinsBreaks, setJoinsBreaks] = useState(true);
   const form = useRecordForm(
@@ -48,7 +46,7 @@ function Fields({ member, family }: { member?: FamilyMember; family: Family }): 
       form={form}
       onSave={(values) =>
         member
-          ? familyMembers.update(member.id, values)
+          ? familyMembers.update(member.id, changedFields(member, values))
           : familyMembers.create({ ...values, breaks: joinsBreaks ? breaks : [] })
       }
     >

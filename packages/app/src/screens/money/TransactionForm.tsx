@@ -2,6 +2,7 @@ import { transactionForm } from "@nhip/shared/money/form";
 import { formatVnd, groupDigits } from "@nhip/shared/money/format";
 import { type Transaction, TRANSACTION_KINDS } from "@nhip/shared/money/records";
 import { readVnd } from "@nhip/shared/reading/amounts";
+import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -18,12 +19,12 @@ import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { transactions } from "../../state/money/transactions";
 import { currentLocale } from "../../state/preferences";
-import { useFoundRecord } from "../../state/records";
+import { useOpenedRecord } from "../../state/records";
 import { t } from "../../strings/money";
 
 export function TransactionForm(): ReactNode {
   const { id, kind } = useLocalSearchParams<{ id?: string; kind?: string }>();
-  const { record, ...loading } = useFoundRecord(transactions, id);
+  const { record, ...loading } = useOpenedRecord(transactions, id);
   if (id && !record) return <MissingRecord {...loading} />;
   return <Fields entry={record} isIncome={kind === "income"} />;
 }
@@ -49,7 +50,7 @@ function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean })
       form={form}
       onSave={(values) =>
         entry
-          ? transactions.update(entry.id, values)
+          ? transactions.update(entry.id, changedFields(entry, values))
           : transactions.create({ ...values, createdAt: new Date().toISOString() })
       }
     >

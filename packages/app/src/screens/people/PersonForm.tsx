@@ -1,6 +1,7 @@
 import { personForm } from "@nhip/shared/people/form";
 import type { Person } from "@nhip/shared/people/records";
 import { problem } from "@nhip/shared/problems";
+import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { ChoiceField } from "../../components/forms/ChoiceField";
@@ -15,7 +16,7 @@ import { CLOSENESS_OPTIONS } from "../../components/people/personText";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { people } from "../../state/people/records";
-import { useFoundRecord } from "../../state/records";
+import { useOpenedRecord } from "../../state/records";
 import { common } from "../../strings/common";
 import { t } from "../../strings/people";
 
@@ -23,7 +24,7 @@ const USUAL_INTERVALS = [7, 30, 90, 180, 365];
 
 export function PersonForm(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { record, ...loading } = useFoundRecord(people, id);
+  const { record, ...loading } = useOpenedRecord(people, id);
   return id && !record ? <MissingRecord {...loading} /> : <Fields person={record} />;
 }
 
@@ -53,7 +54,9 @@ function Fields({ person }: { person: Person | undefined }): ReactNode {
       title={t(person ? "editPerson" : "addPerson")}
       form={form}
       onSave={(values) =>
-        person ? people.update(person.id, values) : people.create({ ...values, createdAt: today })
+        person
+          ? people.update(person.id, changedFields(person, values))
+          : people.create({ ...values, createdAt: today })
       }
     >
       <TextField form={form} name="name" label={t("name")} autoCapitalize="words" />

@@ -11,12 +11,12 @@ import { PhotosField } from "../../components/places/PhotosField";
 import { PointField } from "../../components/places/PointField";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { places, savePlace } from "../../state/places/places";
-import { useFoundRecord } from "../../state/records";
+import { useOpenedRecord } from "../../state/records";
 import { t } from "../../strings/places";
 
 export function PlaceForm(): ReactNode {
   const { id, category } = useLocalSearchParams<{ id?: string; category?: string }>();
-  const { record, ...loading } = useFoundRecord(places, id);
+  const { record, ...loading } = useOpenedRecord(places, id);
   if (id && !record) return <MissingRecord {...loading} />;
   return <Fields place={record} category={record?.category ?? category} />;
 }

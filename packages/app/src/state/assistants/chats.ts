@@ -8,6 +8,7 @@ import {
 import { dayIn } from "@nhip/shared/work/when";
 import { today$ } from "../clock";
 import { personalRecords } from "../records";
+import { serverNow$ } from "../serverClock";
 import { GATHER } from "./gather";
 import type { Asking } from "./useAsking";
 
@@ -31,7 +32,7 @@ interface Question {
 export async function sendMessage(asking: Asking, question: Question): Promise<boolean> {
   const { domain, text } = question;
   const timeZone = domain === "work" ? question.timeZone : undefined;
-  const today = timeZone ? dayIn(Date.now(), timeZone) : today$.peek();
+  const today = timeZone ? dayIn(serverNow$.peek(), timeZone) : today$.peek();
   let leftOut: string | undefined;
   const reply = await asking.send(async () => {
     const gathered = await GATHER[domain](today);

@@ -1,5 +1,6 @@
 import type { PlaceValues } from "@nhip/shared/places/form";
 import { photoDefinition, type Place, placeDefinition } from "@nhip/shared/places/records";
+import { changedFields } from "@nhip/shared/records/edits";
 import { personalRecords } from "../records";
 
 export const places = personalRecords(placeDefinition);
@@ -14,7 +15,7 @@ export async function savePlace(
   const fields = { ...rest, ...point, photoUris };
   await placePhotos.createMany(photos.flatMap(({ id, uri }) => (uri ? [{ id, uri }] : [])));
   if (!old) return void (await places.create(fields));
-  await places.update(old.id, fields);
+  await places.update(old.id, changedFields(old, fields));
   await placePhotos.removeMany(old.photoUris.filter((id) => !photoUris.includes(id)));
 }
 

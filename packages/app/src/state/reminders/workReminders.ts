@@ -11,10 +11,12 @@ import {
 import { t } from "../../strings/inbox";
 import { formatTime } from "../../ui/format";
 import { companyRecords } from "../records";
+import { clockOffset } from "../serverClock";
 import { currentMe } from "../session";
 import { timeZoneOf } from "../work/time";
 
 const MAX_TITLES = 5;
+const MINUTE_MS = 60_000;
 const tasks = companyRecords("tasks");
 
 function single({ task, when, at }: DueTime): Reminder {
@@ -38,16 +40,19 @@ export const workReminders: ReminderSource = {
   async collect(now) {
     const held = await tasks.load();
     const { companies, user } = currentMe();
+    // The device shows a reminder by its own clock.
+    const offset = Math.round(clockOffset() / MINUTE_MS) * MINUTE_MS;
     const times = held
       .filter((task) => isMine(task, user.id) || task.participantIds.includes(user.id))
-      .flatMap((task) => dueTimes(task, now, timeZoneOf(companies, task.companyId)))
+      .flatMap((task) => dueTimes(task, now + offset, timeZoneOf(companies, task.companyId)))
       .sort((a, b) => a.at - b.at || (a.task.id < b.task.id ? -1 : 1));
     const groups = new Map<number | DueTime, DueTime[]>();
     for (const time of times)
       obtain(groups, isPlainDay(time.when) ? time.at : time, () => []).push(time);
     return [...groups.values()]
       .slice(0, MAX_SCHEDULED)
-      .map((group) => reminderOf(group as [DueTime]));
+      .map((group) => reminderOf(group as [DueTime]))
+      .map((reminder) => ({ ...reminder, at: reminder.at - offset }));
   },
   watch: (onChange) => tasks.subscribe(onChange),
 };

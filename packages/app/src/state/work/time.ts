@@ -3,7 +3,7 @@ import type { Company } from "@nhip/shared/api/accounts";
 import type { Day } from "@nhip/shared/days";
 import { type Moment, momentIn } from "@nhip/shared/work/placement";
 import { dayIn, DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
-import { now$, useNow } from "../clock";
+import { serverNow$, useServerNow } from "../serverClock";
 import { useMe } from "../session";
 
 export function timeZoneOf(companies: readonly Company[], companyId: string): string {
@@ -13,13 +13,13 @@ export function timeZoneOf(companies: readonly Company[], companyId: string): st
 /** Work is dated by the company's clocks, wherever the phone is. */
 export function useCompanyDay(companyId: string): { today: Day; timeZone: string } {
   const timeZone = timeZoneOf(useMe().companies, companyId);
-  return { today: useValue(() => dayIn(now$.get(), timeZone)), timeZone };
+  return { today: useValue(() => dayIn(serverNow$.get(), timeZone)), timeZone };
 }
 
 /** Changes every minute. */
 export function useMoment(companyId: string): Moment {
   // Hooks first: the compiler cannot keep the result of a call that has one among its arguments.
-  const now = useNow();
+  const now = useServerNow();
   const { companies } = useMe();
   return momentIn(now, timeZoneOf(companies, companyId));
 }

@@ -1,7 +1,7 @@
 import type { Task } from "@nhip/shared/records/task";
 import { todaysTasks } from "@nhip/shared/work/groups";
-import { useNow } from "../clock";
 import { companyRecords, type LoadStatus, useRecords } from "../records";
+import { useServerNow } from "../serverClock";
 import { useCompanies, useUser } from "../session";
 
 interface TodaysTasks {
@@ -18,7 +18,7 @@ export function useTodaysTasks(): TodaysTasks {
   const companies = useCompanies();
   const { records, status, retry } = useRecords(companyRecords("tasks"));
   const userId = useUser().id;
-  const now = useNow();
+  const now = useServerNow();
   const { overdue, today } = todaysTasks(records, userId, now, companies);
   const areSeveral = new Set([...overdue, ...today].map((task) => task.companyId)).size > 1;
   return {
