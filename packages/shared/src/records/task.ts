@@ -6,6 +6,7 @@ import { mustHandIn, REVIEW_STATES, reviewObjection, withReview } from "../work/
 import { boundedInstant, endOf, startOf, when } from "../work/when";
 import { type AnyRecord, defineResource, type Edit, type TypesOf } from "./define";
 import {
+  postponed,
   type Repeat,
   repeat,
   type Skips,
@@ -22,7 +23,7 @@ export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type CalendarKind = (typeof CALENDAR_KINDS)[number];
 
 type Remarks = Pick<Edit, "reason" | "bulkId">;
-type SeriesChanges = { repeat?: Repeat | null; skips?: Skips };
+type SeriesChanges = { repeat?: Repeat | null; skips?: Skips; postponed?: Repeat["postponed"] };
 
 /** A whole list of skipped days would undo the skips of others, so its changes go in its place. */
 function withSkipsApart(changes: SeriesChanges, stored: Repeat | null): SeriesChanges {
@@ -35,9 +36,17 @@ function withSkipsApart(changes: SeriesChanges, stored: Repeat | null): SeriesCh
   };
 }
 
-function settledRepeat({ repeat, skips }: SeriesChanges, stored?: Repeat | null): Repeat | null {
+/** Skipped days and a postponement outlive a change to the rule, whose author may not have seen them. */
+function settledRepeat(changes: SeriesChanges, stored?: Repeat | null): Repeat | null {
+  const { repeat, skips } = changes;
   if (!repeat) return null;
-  const series = stored?.skipped ? { ...repeat, skipped: stored.skipped } : repeat;
+  const [given, kept] = [repeat.postponed, stored?.postponed];
+  const postponed = changes.postponed ?? (given && given.to >= (kept?.to ?? "") ? given : kept);
+  const series = {
+    ...repeat,
+    ...(stored?.skipped && { skipped: stored.skipped }),
+    ...(postponed && { postponed }),
+  };
   return skips ? withSkips(series, skips) : series;
 }
 
@@ -109,7 +118,7 @@ export const tasks = defineResource({
     changeNote: z.string().nullable().default(null),
   },
   remarks: { reason: optionalText(LIMITS.reason).optional(), bulkId: omissible(id) },
-  keyed: { skips },
+  keyed: { skips, postponed },
   prepare: (changes, task) => {
     // A review is part of the status, so the later of two edits decides both.
     const status = changes.status ?? (changes.review && "doing");
@@ -140,10 +149,8 @@ export const tasks = defineResource({
       }),
     };
   },
-  together: [
-    ["status", "completedAt"],
-    ["start", "due"],
-  ],
+  together: [["status", "completedAt"]],
+  tied: ["start", "due"],
   references: { projectId: "projects", assigneeId: "members", participantIds: "members" },
   rule: ({ start, due }, timeZone) =>
     start && due && endOf(due, timeZone) <= startOf(start, timeZone)
