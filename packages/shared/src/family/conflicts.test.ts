@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { comingConflicts, conflictsIn } from "./conflicts";
+import { comingConflicts, conflictsIn, firstWeeks } from "./conflicts";
 import { plannedOn } from "./lessons";
 import { familyDay, finishingTime } from "./memberDay";
 import { member, MONDAY, session } from "./samples.fixture";
@@ -51,7 +51,11 @@ test("a weekly conflict is reported once, and classes in opposite weeks have non
   const swim = session(an, "Bơi", "17:00 18:00", { alternateFrom: MONDAY });
   const against = (alternateFrom) => {
     const piano = session(an, "Piano", "17:00 18:00", { alternateFrom });
-    return comingConflicts({ members, classes: [swim, piano] }, [piano], MONDAY);
+    return comingConflicts(
+      { members, classes: [swim, piano] },
+      [piano],
+      firstWeeks([piano], MONDAY),
+    );
   };
   expect(against(null)).toHaveLength(1);
   expect(against("2027-01-11")).toEqual([]);

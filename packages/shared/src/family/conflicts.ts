@@ -52,7 +52,7 @@ export function conflictsIn(lessons: readonly Lesson[]): Conflict[] {
   ];
 }
 
-export function involves({ runs }: Conflict, sessions: readonly { id: string }[]): boolean {
+export function involves(runs: readonly Run[], sessions: readonly { id: string }[]): boolean {
   return runs.some(({ lessons }) =>
     lessons.some(({ session }) => sessions.some(({ id }) => id === session.id)),
   );
@@ -65,17 +65,17 @@ export function firstWeeks(sessions: readonly ClassSession[], today: Day): [from
   return [from, addDays(from, 27)];
 }
 
-/** What these classes of the timetable run into in their first weeks, each conflict once. */
+/** What these classes of the timetable run into in those days, each conflict once. */
 export function comingConflicts(
   timetable: Timetable,
   sessions: readonly ClassSession[],
-  today: Day,
+  days: [from: Day, to: Day],
 ): Conflict[] {
   const found = new Map<string, Conflict>();
-  for (const date of eachDay(...firstWeeks(sessions, today))) {
+  for (const date of eachDay(...days)) {
     for (const conflict of conflictsIn(plannedOn(timetable, date))) {
       const key = conflict.runs.map(({ lessons }) => lessons[0].session.id).join();
-      if (!found.has(key) && involves(conflict, sessions)) found.set(key, conflict);
+      if (!found.has(key) && involves(conflict.runs, sessions)) found.set(key, conflict);
     }
   }
   return [...found.values()];

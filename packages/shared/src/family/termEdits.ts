@@ -53,11 +53,15 @@ export function hasBegun({ own, term, today }: OpenTerm): boolean {
   return classesOfTerm(own, term).length > 0 && (term.termStart ?? "") <= today;
 }
 
+export function isFresh({ term, today, isPicked }: OpenTerm): boolean {
+  return isPicked && !!term.termStart && daysBetween(term.termStart, today) <= FRESH_DAYS;
+}
+
 /** Whether a later start leaves the term's earlier weeks as they are, and begins a second term. */
 export function startsNewTerm(open: OpenTerm, { termStart, subjects }: PeriodGrid): boolean {
-  const { member, own, term, today, isPicked } = open;
-  if (!hasBegun(open) || !termStart || termStart <= (term.termStart ?? "")) return false;
-  if (isPicked && term.termStart && daysBetween(term.termStart, today) <= FRESH_DAYS) return false;
+  const { member, own, term, today } = open;
+  if (!hasBegun(open) || isFresh(open) || !termStart || termStart <= (term.termStart ?? ""))
+    return false;
   const before = readGrid(member, own, term).subjects;
   return termStart > today || subjects.some((subject, index) => subject !== before[index]);
 }

@@ -8,12 +8,24 @@ import { Sheet } from "../kit/Sheet";
 
 const CHOICES = [
   {
+    title: "pasteTimetable",
+    hint: "pasteTimetableHint",
+    icon: "clipboard-outline",
+    href: "/family/periods?paste=1",
+  },
+  {
     title: "fillTimetable",
     hint: "fillTimetableHint",
     icon: "grid-outline",
     href: "/family/periods",
   },
   { title: "addClass", hint: "addClassHint", icon: "book-outline", href: "/family/class/edit" },
+  {
+    title: "addAppointment",
+    hint: "addAppointmentHint",
+    icon: "calendar-outline",
+    href: "/family/appointment/edit",
+  },
   { title: "addExam", icon: "timer-outline", href: "/family/exam/edit" },
   {
     title: "addExamWeek",

@@ -8,9 +8,11 @@ import { ListRow } from "../kit/ListRow";
 import { Page } from "../kit/Page";
 import { RowGroup } from "../kit/RowGroup";
 import { MemberRow } from "./MemberRow";
+import { MyRoleRow } from "./myDay/MyRoleRow";
 import { formatTerm } from "./wording";
 
-export function MembersPage({ family: { members } }: { family: Family }): ReactNode {
+export function MembersPage({ family }: { family: Family }): ReactNode {
+  const { members } = family;
   const namesOf = (ids: string[]): string =>
     members.flatMap(({ id, name }) => (ids.includes(id) ? [name] : [])).join(", ");
   return (
@@ -30,6 +32,7 @@ export function MembersPage({ family: { members } }: { family: Family }): ReactN
           onPress={() => router.push("/family/member/edit")}
         />
       </RowGroup>
+      <MyRoleRow family={family} />
       <RowGroup title={t("breaks")}>
         {sharedBreaks(members).map(({ id, name, from, to, memberIds }) => (
           <ListRow

@@ -13,6 +13,7 @@ import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { Sheet } from "../kit/Sheet";
 import { Tap } from "../kit/Tap";
+import { PickupChoice } from "./PickupChoice";
 import { formatSpan, lessonTag } from "./wording";
 
 interface Props {
@@ -55,6 +56,7 @@ export function RunTap({ run, member, style, children }: Props): ReactNode {
       </Tap>
       {open && (
         <Sheet open onClose={() => setOpen(false)} title={title}>
+          {held[0] && <PickupChoice lesson={held[0]} />}
           <RowGroup footer={run.place ?? undefined}>
             {run.lessons.map((lesson) => (
               <ListRow

@@ -2,7 +2,7 @@ import { addDays, type Day } from "@nhip/shared/days";
 import type { TimeSpan } from "@nhip/shared/family/clock";
 import type { Lesson } from "@nhip/shared/family/lessons";
 import type { MemberDay } from "@nhip/shared/family/memberDay";
-import type { ClassSession, Exam, Term } from "@nhip/shared/family/records";
+import type { Appointment, ClassSession, Exam, Term } from "@nhip/shared/family/records";
 import type { Run } from "@nhip/shared/family/runs";
 import { t } from "../../strings/family";
 import { formatDay, formatWeekday } from "../../ui/format";
@@ -45,6 +45,10 @@ export function tagInRun(lesson: Lesson, { lessons }: Run): string | undefined {
 
 export function examFacts({ examKind, date, time }: Exam): string {
   return joinFacts(t(examKind), formatDay(date, "withWeekday"), time);
+}
+
+export function appointmentFacts(appointment: Appointment): string {
+  return joinFacts(formatDay(appointment.date, "withWeekday"), formatSpan(appointment));
 }
 
 export function whyFree({ breaks }: MemberDay): string {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { UpcomingEventCards, useComingEvents } from "../events/UpcomingEventCards";
-import { ExamCountdownCards, useNextExams } from "../family/ExamCountdownCards";
+import { EventCountdown, useComingEvents } from "../events/EventCountdown";
+import { ExamCountdown, useNextExams } from "../family/ExamCountdown";
 import { Strip } from "../kit/Strip";
 
 export function Countdowns(): ReactNode {
@@ -9,8 +9,15 @@ export function Countdowns(): ReactNode {
   if (exams.length + events.length === 0) return null;
   return (
     <Strip>
-      <ExamCountdownCards />
-      <UpcomingEventCards />
+      {[...events, ...exams]
+        .sort((a, b) => a.date.localeCompare(b.date))
+        .map((each) =>
+          "event" in each ? (
+            <EventCountdown key={each.event.id} {...each} />
+          ) : (
+            <ExamCountdown key={each.id} exam={each} />
+          ),
+        )}
     </Strip>
   );
 }

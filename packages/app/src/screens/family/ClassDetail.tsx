@@ -1,12 +1,14 @@
 import { groupOf } from "@nhip/shared/family/classEdits";
-import { fallsOn } from "@nhip/shared/family/lessons";
+import { fallsOn, lessonsOn } from "@nhip/shared/family/lessons";
 import type { Family } from "@nhip/shared/family/memberDay";
+import { weeklyStay } from "@nhip/shared/family/pickups";
 import type { ClassSession } from "@nhip/shared/family/records";
 import { day } from "@nhip/shared/fields";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { LessonActions } from "../../components/family/LessonActions";
 import { MemberName } from "../../components/family/MemberName";
+import { PickupChoice } from "../../components/family/PickupChoice";
 import { WithFamily } from "../../components/family/WithFamily";
 import { formatChange, formatSchedule, formatTerm } from "../../components/family/wording";
 import { ListRow } from "../../components/kit/ListRow";
@@ -47,6 +49,12 @@ function Class({ session, family, date }: Props): ReactNode {
     .flatMap(({ id, changes: own }) => own.map((change) => ({ id, ...change })))
     .filter((change) => change.date !== date && (change.movedTo ?? change).date >= today)
     .sort((a, b) => a.date.localeCompare(b.date));
+  const heldOn = session.changes.find((change) => change.date === date)?.movedTo?.date ?? date;
+  const lesson = heldOn
+    ? lessonsOn(family, heldOn).find(
+        (each) => each.session.id === session.id && each.usualDate === date,
+      )
+    : undefined;
   return (
     <DetailScreen
       title={session.subject}
@@ -62,10 +70,11 @@ function Class({ session, family, date }: Props): ReactNode {
           [t("when"), formatSchedule(session, group)],
           [t("place"), session.place],
           [t("teacher"), session.teacher],
-          [t("collector"), session.collector],
+          [t("collector"), lesson ? null : weeklyStay(family.classes, session).collector],
           [t("schoolTerm"), (session.termStart ?? session.termEnd) && formatTerm(session)],
         ]}
       />
+      {lesson && <PickupChoice lesson={lesson} />}
       {date && fallsOn(session, date) && <LessonActions session={session} date={date} />}
       <RowGroup title={t("changedLessons")}>
         {changes.map((change) => (

@@ -1,11 +1,14 @@
 import type { Day } from "@nhip/shared/days";
 import { examWeekSchema, nextSchoolDay } from "@nhip/shared/family/examWeek";
 import type { Family } from "@nhip/shared/family/memberDay";
+import { isSameName } from "@nhip/shared/family/names";
+import type { Exam } from "@nhip/shared/family/records";
 import { type ReactNode, useState } from "react";
 import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 import { ExamKindField } from "../../components/family/forms/ExamKindField";
 import { FieldPair } from "../../components/family/forms/FieldPair";
 import { MemberField } from "../../components/family/forms/MemberField";
+import { PasteBox } from "../../components/family/forms/PasteBox";
 import { SubjectChips } from "../../components/family/forms/SubjectChips";
 import { subjectsFor } from "../../components/family/forms/suggestions";
 import { WithFamily } from "../../components/family/WithFamily";
@@ -37,10 +40,12 @@ function Fields({ family }: { family: Family }): ReactNode {
     papers: [],
   });
   const { control } = form;
-  const { fields, append, remove } = useFieldArray({ control, name: "papers" });
+  const { fields, append, remove, replace } = useFieldArray({ control, name: "papers" });
   const { errors } = useFormState({ control, name: "papers" });
   const [memberId, papers] = useWatch({ control, name: ["memberId", "papers"] });
   const [dated, setDated] = useState<string[]>([]);
+
+  const [isPasted, setIsPasted] = useState(false);
 
   const chosen = fields.map(({ subject }) => subject);
 
@@ -55,7 +60,18 @@ function Fields({ family }: { family: Family }): ReactNode {
   function setDate(index: number, date: Day): void {
     form.setValue(`papers.${index}.date`, date, { shouldDirty: true });
     const next = fields[index + 1];
-    if (next && !dated.includes(next.id)) setDate(index + 1, nextSchoolDay(date));
+    if (next && !isPasted && !dated.includes(next.id)) setDate(index + 1, nextSchoolDay(date));
+  }
+
+  /** A list that is entered twice corrects its exams, and adds none again. */
+  function asSaved<Paper extends Pick<Exam, "memberId" | "subject" | "date">>(paper: Paper): Paper {
+    const same = family.exams.find(
+      (each) =>
+        each.memberId === paper.memberId &&
+        each.date === paper.date &&
+        isSameName(each.subject, paper.subject),
+    );
+    return { ...same, ...paper };
   }
 
   return (
@@ -63,11 +79,22 @@ function Fields({ family }: { family: Family }): ReactNode {
       title={t("addExamWeek")}
       form={form}
       onSave={({ papers: entered, ...shared }) =>
-        exams.createMany(entered.map((paper) => ({ ...shared, ...paper })))
+        exams.createMany(entered.map((paper) => asSaved({ ...shared, ...paper })))
       }
     >
       <MemberField form={form} name="memberId" members={family.members} />
       <ExamKindField form={form} name="examKind" />
+      <PasteBox
+        label={formText("pasteExams")}
+        example={formText("examsExample")}
+        onText={(text, { readExamList }) => {
+          const read = readExamList(text, today);
+          if (read.length === 0) return undefined;
+          replace(read);
+          setIsPasted(true);
+          return formText("examsRead", { count: read.length });
+        }}
+      />
       <Field
         label={formText("papers")}
         hint={formText("papersHint")}

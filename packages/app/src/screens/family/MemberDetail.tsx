@@ -1,17 +1,22 @@
 import { groupOf } from "@nhip/shared/family/classEdits";
 import { upcomingExams } from "@nhip/shared/family/exams";
-import type { Family } from "@nhip/shared/family/memberDay";
+import { appointmentsIn, type Family } from "@nhip/shared/family/memberDay";
 import type { FamilyMember } from "@nhip/shared/family/records";
 import { classesOfTerm, otherClasses, termsOf } from "@nhip/shared/family/terms";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { MemberAvatar } from "../../components/family/MemberAvatar";
 import { WithFamily } from "../../components/family/WithFamily";
-import { examFacts, formatSchedule, formatTerm } from "../../components/family/wording";
+import {
+  appointmentFacts,
+  examFacts,
+  formatSchedule,
+  formatTerm,
+} from "../../components/family/wording";
 import { ListRow } from "../../components/kit/ListRow";
 import { RowGroup } from "../../components/kit/RowGroup";
 import { DetailScreen } from "../../components/records/DetailScreen";
-import { openExam, termLink } from "../../services/family/links";
+import { openAppointment, openExam, termLink } from "../../services/family/links";
 import { useToday } from "../../state/clock";
 import { removeMember } from "../../state/family/edits";
 import { t } from "../../strings/family";
@@ -34,6 +39,7 @@ function Member({ member, family }: { member: FamilyMember; family: Family }): R
   const { id } = member;
   const own = family.classes.filter(({ memberId }) => memberId === id);
   const exams = family.exams.filter(({ memberId }) => memberId === id);
+  const appointments = (family.appointments ?? []).filter(({ memberId }) => memberId === id);
   const terms = termsOf(own);
   const others = otherClasses(own, today);
 
@@ -45,10 +51,14 @@ function Member({ member, family }: { member: FamilyMember; family: Family }): R
       actions={<MemberAvatar member={member} size={32} />}
       onEdit={() => router.push(`/family/member/edit?id=${id}`)}
       onDelete={() => removeMember(id)}
-      deleteMessage={t("deleteMemberMessage", {
-        classes: t("classCount", { count: own.length }),
-        exams: t("examCount", { count: exams.length }),
-      })}
+      deleteMessage={t(
+        appointments.length > 0 ? "deleteBookedMemberMessage" : "deleteMemberMessage",
+        {
+          appointments: t("appointmentCount", { count: appointments.length }),
+          classes: t("classCount", { count: own.length }),
+          exams: t("examCount", { count: exams.length }),
+        },
+      )}
     >
       <RowGroup title={t("schoolTimetable")}>
         {terms.map((term) => (
@@ -86,6 +96,22 @@ function Member({ member, family }: { member: FamilyMember; family: Family }): R
           tone="accent"
           title={t("addClass")}
           onPress={() => router.push(`/family/class/edit?memberId=${id}`)}
+        />
+      </RowGroup>
+      <RowGroup title={t("appointments")}>
+        {appointmentsIn({ ...family, appointments }, today, "9999-12-31").map((appointment) => (
+          <ListRow
+            key={appointment.id}
+            title={appointment.title}
+            subtitle={appointmentFacts(appointment)}
+            onPress={() => openAppointment(appointment)}
+          />
+        ))}
+        <ListRow
+          icon="add"
+          tone="accent"
+          title={t("addAppointment")}
+          onPress={() => router.push(`/family/appointment/edit?memberId=${id}`)}
         />
       </RowGroup>
       <RowGroup title={t("exams")}>

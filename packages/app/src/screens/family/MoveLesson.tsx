@@ -1,14 +1,13 @@
 import type { Day } from "@nhip/shared/days";
 import { changeLesson } from "@nhip/shared/family/classEdits";
-import { conflictsIn, involves } from "@nhip/shared/family/conflicts";
-import { fallsOn, plannedOn } from "@nhip/shared/family/lessons";
+import { fallsOn } from "@nhip/shared/family/lessons";
 import type { Family } from "@nhip/shared/family/memberDay";
 import { type ClassSession, type MovedTo, movedToSchema } from "@nhip/shared/family/records";
 import { day } from "@nhip/shared/fields";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { ConflictBanners } from "../../components/family/ConflictBanners";
+import { EditConflicts } from "../../components/family/forms/EditConflicts";
 import { TimeFields } from "../../components/family/forms/TimeFields";
 import { WithFamily } from "../../components/family/WithFamily";
 import { DateField } from "../../components/forms/DateField";
@@ -67,12 +66,7 @@ function MoveConflicts({
   movedTo,
 }: Props & { movedTo: MovedTo }): ReactNode {
   const moved = { ...session, changes: changeLesson(session, date, movedTo) };
-  const classes = family.classes.map((each) => (each === session ? moved : each));
-  const conflicts = conflictsIn(plannedOn({ members: family.members, classes }, movedTo.date));
   return (
-    <ConflictBanners
-      conflicts={conflicts.filter((each) => involves(each, [session]))}
-      members={family.members}
-    />
+    <EditConflicts family={family} edit={{ saved: [moved], removed: [] }} date={movedTo.date} />
   );
 }

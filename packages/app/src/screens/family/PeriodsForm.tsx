@@ -1,14 +1,21 @@
 import { isInTerm } from "@nhip/shared/family/lessons";
 import type { Family } from "@nhip/shared/family/memberDay";
-import { hasFullDay, type PeriodGrid, readGrid } from "@nhip/shared/family/periodGrid";
+import {
+  CELLS_PER_PART,
+  hasFullDay,
+  type PeriodGrid,
+  readGrid,
+} from "@nhip/shared/family/periodGrid";
 import type { FamilyMember, Term } from "@nhip/shared/family/records";
 import { gridSchemaOf, startsNewTerm, termEdit, termRemoval } from "@nhip/shared/family/termEdits";
 import { termToFill } from "@nhip/shared/family/terms";
+import { chunk } from "@nhip/shared/family/weekGrid";
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ComponentProps, type ReactNode, useEffect, useState } from "react";
 import { useController, useFormState, useWatch } from "react-hook-form";
 import { NoMembers } from "../../components/family/FamilyEmptyStates";
 import { EditConflicts, trialIds } from "../../components/family/forms/EditConflicts";
+import { PasteBox } from "../../components/family/forms/PasteBox";
 import { PeriodEntry } from "../../components/family/forms/PeriodEntry";
 import { PeriodTimesSheet } from "../../components/family/forms/PeriodTimesSheet";
 import { PickupFields } from "../../components/family/forms/PickupFields";
@@ -90,6 +97,7 @@ function Fields({
   const today = useToday();
   const own = family.classes.filter(({ memberId }) => memberId === member.id);
   const [term] = useState(linked ?? termToFill(own, today));
+  const { paste } = useLocalSearchParams<{ paste?: string }>();
   const [showsTimes, setShowsTimes] = useState(false);
   const [isDeleted, setIsDeleted] = useState(false);
   // Only once the emptied form has let go of its guard against leaving.
@@ -108,6 +116,22 @@ function Fields({
   const { errors } = useFormState({ control, name: "periods" });
   const timesError = firstMessage(errors.periods);
   const valid = schema.safeParse(useWatch({ control })).data;
+
+  const fillFrom: ComponentProps<typeof PasteBox>["onText"] = (text, { pastedGrid }) => {
+    const { termStart = null, termEnd = null } = form.getValues();
+    const filled = pastedGrid(open, { subjects: subjects.value, termStart, termEnd }, text);
+    if (!filled) return undefined;
+    for (const name of ["subjects", "termStart", "termEnd"] as const)
+      form.setValue(name, filled[name], { shouldDirty: true });
+    const [morning = 0, afternoon = 0] = chunk(filled.subjects, CELLS_PER_PART).map(
+      (part) => part.filter(Boolean).length,
+    );
+    return formText("timetableRead", {
+      morning,
+      afternoon,
+      date: formatDay(filled.termStart ?? today),
+    });
+  };
 
   async function save(grid: PeriodGrid): Promise<void> {
     const edit = termEdit(open, grid, newId);
@@ -150,6 +174,12 @@ function Fields({
           onPress={() => setShowsTimes(true)}
         />
       )}
+      <PasteBox
+        label={t("pasteTimetable")}
+        example={formText("timetableExample")}
+        startsOpen={!!paste}
+        onText={fillFrom}
+      />
       {valid?.termStart && startsNewTerm(open, valid) && (
         <Banner
           tone="accent"

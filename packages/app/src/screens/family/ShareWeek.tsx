@@ -1,4 +1,4 @@
-import { type Day, startOfWeek } from "@nhip/shared/days";
+import { addDays, type Day, startOfWeek } from "@nhip/shared/days";
 import type { Family } from "@nhip/shared/family/memberDay";
 import { weekBands } from "@nhip/shared/family/weekGrid";
 import { day } from "@nhip/shared/fields";
@@ -31,7 +31,9 @@ export function ShareWeek(): ReactNode {
 
 function Preview({ family, monday }: { family: Family; monday: Day }): ReactNode {
   const [picture, setPicture] = useState<View | null>(null);
-  const shown = useShownMembers(family);
+  const shown = useShownMembers(family, monday, addDays(monday, 6));
+  // The file runs on past this week.
+  const inFile = useShownMembers(family, monday, "9999-12-31");
   return (
     <Screen title={t("shareWeek")} leading="close" compact>
       <ScrollView tabIndex={0}>
@@ -57,7 +59,7 @@ function Preview({ family, monday }: { family: Family; monday: Day }): ReactNode
             grow
             look="soft"
             label={t("shareFile")}
-            onPress={() => shareCalendar({ ...family, members: shown }, monday)}
+            onPress={() => shareCalendar({ ...family, members: inFile }, monday)}
           />
         </Row>
       </Footer>

@@ -11,6 +11,10 @@ export function openExam({ id }: { id: string }): void {
   router.push(`/family/exam/${id}`);
 }
 
+export function openAppointment({ id }: { id: string }): void {
+  router.push(`/family/appointment/${id}`);
+}
+
 /** A screen about one term of one member's timetable; with no term, the current one. */
 export function termLink(screen: "periods" | "term", memberId: string, term?: Term): Href {
   const params = term && { term: `${term.termStart ?? ""}_${term.termEnd ?? ""}` };

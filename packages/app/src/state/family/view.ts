@@ -1,6 +1,7 @@
 import { observable } from "@legendapp/state";
 import { useValue } from "@legendapp/state/react";
-import { type Family, pupilsOf } from "@nhip/shared/family/memberDay";
+import type { Day } from "@nhip/shared/days";
+import { busyMembers, type Family } from "@nhip/shared/family/memberDay";
 import type { FamilyMember } from "@nhip/shared/family/records";
 
 /** One filter serves Today, Timetable and Exams. */
@@ -11,9 +12,9 @@ export function useChosenMember({ members }: Family): FamilyMember | undefined {
   return members.find((member) => member.id === id);
 }
 
-export function useShownMembers(family: Family): FamilyMember[] {
+export function useShownMembers(family: Family, from: Day, to: Day): FamilyMember[] {
   const chosen = useChosenMember(family);
-  return chosen ? [chosen] : pupilsOf(family);
+  return chosen ? [chosen] : busyMembers(family, from, to);
 }
 
 /** Whom a new record is for, where that is plain. */

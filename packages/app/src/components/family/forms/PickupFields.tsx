@@ -4,8 +4,9 @@ import type { ReactNode } from "react";
 import type { Path } from "react-hook-form";
 import { t } from "../../../strings/family";
 import type { FieldProps } from "../../forms/useRecordForm";
+import { adultChoices } from "../adultChoices";
 import { SuggestField } from "./SuggestField";
-import { collectorsOf, placesOf } from "./suggestions";
+import { placesOf } from "./suggestions";
 
 type Pickup = Partial<Pick<ClassSession, "place" | "collector">>;
 
@@ -13,7 +14,7 @@ export function PickupFields<Typed extends Pickup>({
   form,
   family,
 }: Pick<FieldProps<Typed>, "form"> & { family: Family }): ReactNode {
-  const suggestions = { place: placesOf(family), collector: collectorsOf(family) };
+  const suggestions = { place: placesOf(family), collector: adultChoices(family) };
   return (["place", "collector"] as const).map((name) => (
     <SuggestField
       key={name}

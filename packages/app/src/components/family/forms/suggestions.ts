@@ -6,7 +6,7 @@ function distinct(values: (string | null)[]): string[] {
 }
 
 export function usual(
-  list: "subjects" | "gatherings" | "relations" | "collectors" | "breakNames",
+  list: "subjects" | "gatherings" | "relations" | "appointments" | "breakNames",
 ): string[] {
   return formText(list).split(", ");
 }
@@ -25,8 +25,4 @@ export function subjectsFor({ classes }: Family, memberId: string): string[] {
 
 export function placesOf({ classes }: Family): string[] {
   return distinct(classes.map(({ place }) => place));
-}
-
-export function collectorsOf({ classes }: Family): string[] {
-  return distinct([...classes.map(({ collector }) => collector), ...usual("collectors")]);
 }

@@ -12,6 +12,7 @@ import { ConflictBanners } from "../ConflictBanners";
 import { DayHeading } from "../DayHeading";
 import { MemberName } from "../MemberName";
 import { whyFree } from "../wording";
+import { AppointmentBlock } from "./AppointmentBlock";
 import { GRID_GAP } from "./blockStyles";
 import { Cells } from "./Cells";
 import { ExamBlock } from "./ExamBlock";
@@ -98,6 +99,9 @@ function AllDay({ column }: { column: MemberDay }): ReactNode {
       )}
       {column.exams.map((exam) => (
         <ExamBlock key={exam.id} exam={exam} member={column.member} />
+      ))}
+      {column.appointments.map((appointment) => (
+        <AppointmentBlock key={appointment.id} appointment={appointment} member={column.member} />
       ))}
     </>
   );

@@ -6,6 +6,7 @@ import { isRunHeld, lessonKey, type Run } from "@nhip/shared/family/runs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { t } from "../../../strings/family";
 import { Icon } from "../../kit/Icon";
 import { Row } from "../../kit/Layout";
 import { RunTap } from "../RunTap";
@@ -53,11 +54,11 @@ export function RunBlock({ run, member, now }: Props): ReactNode {
           </View>
         );
       })}
-      {isOn && run.collector ? (
+      {isOn && (run.collector || run.staysOn) ? (
         <Row gap={0} style={blockStyles.withIcon}>
-          <Icon name="car-outline" size={15} color={ink} />
+          <Icon name={run.staysOn ? "restaurant-outline" : "car-outline"} size={15} color={ink} />
           <BlockText face="fact" color={ink}>
-            {run.collector}
+            {run.collector ?? t("lunchAtSchool")}
           </BlockText>
         </Row>
       ) : null}

@@ -25,7 +25,7 @@ export function TimetablePage({ family, monday, onWeek }: Props): ReactNode {
   const list = useRef<LegendListRef>(null);
   const today = useToday();
   const paddingBottom = useBottomClearance();
-  const shown = useShownMembers(family);
+  const shown = useShownMembers(family, monday, addDays(monday, 6));
   if (shown.length === 0) return <NoClasses />;
 
   const bands = weekBands(family, shown, monday);

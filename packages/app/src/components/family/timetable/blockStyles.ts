@@ -14,5 +14,6 @@ export const blockStyles = StyleSheet.create({
     borderColor: outline ?? ground,
     backgroundColor: ground,
   }),
+  framed: (borderColor: string) => ({ borderColor }),
   withIcon: { paddingLeft: 4, paddingTop: 1 },
 });

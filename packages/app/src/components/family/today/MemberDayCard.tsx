@@ -4,7 +4,7 @@ import type { FamilyMember } from "@nhip/shared/family/records";
 import { isRunHeld, lessonKey, type Run, runsOf } from "@nhip/shared/family/runs";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { openExam } from "../../../services/family/links";
+import { openAppointment, openExam } from "../../../services/family/links";
 import { t } from "../../../strings/family";
 import { joinFacts } from "../../../ui/joinFacts";
 import { TOUCH_TARGET } from "../../../ui/theme";
@@ -16,18 +16,18 @@ import { Tap } from "../../kit/Tap";
 import { MemberName } from "../MemberName";
 import { RunTap } from "../RunTap";
 import { useMemberInks } from "../useMemberInks";
-import { tagInRun, whyFree } from "../wording";
+import { formatSpan, tagInRun, whyFree } from "../wording";
 
 export function MemberDayCard({ day }: { day: MemberDay }): ReactNode {
-  const { member, exams, lessons } = day;
-  const { ink } = useMemberInks(member);
+  const { member, exams, appointments, lessons } = day;
+  const { ink, soft } = useMemberInks(member);
   const time = finishingTime(day);
   return (
     <Card style={styles.card}>
       <Row wrap style={styles.head}>
         <MemberName member={member} variant="strong" />
         <AppText variant="small" tone={time ? "text" : "muted"} style={!!time && styles.bold}>
-          {time ? t("finishesAt", { time }) : whyFree(day)}
+          {time ? t("finishesAt", { time }) : appointments.length === 0 && whyFree(day)}
         </AppText>
       </Row>
       {exams.map((exam) => (
@@ -35,6 +35,23 @@ export function MemberDayCard({ day }: { day: MemberDay }): ReactNode {
           <Icon name="timer-outline" size={20} tone="onAccent" />
           <AppText variant="small" tone="onAccent" grow style={styles.bold}>
             {joinFacts(exam.subject, t(exam.examKind), exam.time, exam.room)}
+          </AppText>
+        </Tap>
+      ))}
+      {appointments.map((appointment) => (
+        <Tap
+          key={appointment.id}
+          onPress={() => openAppointment(appointment)}
+          style={[styles.exam(soft), styles.framed(ink)]}
+        >
+          <Icon name="calendar-outline" size={20} color={ink} />
+          <AppText variant="small" grow>
+            {joinFacts(
+              appointment.title,
+              formatSpan(appointment),
+              appointment.place,
+              appointment.adult,
+            )}
           </AppText>
         </Tap>
       ))}
@@ -50,6 +67,7 @@ function RunRow({ run, member }: { run: Run; member: FamilyMember }): ReactNode 
   const isOn = isRunHeld(run);
   const facts = joinFacts(
     run.place,
+    run.staysOn && t("lunchAtSchool"),
     isOn && run.collector && t("collects", { name: run.collector, time: run.endTime }),
   );
   return (
@@ -108,6 +126,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.control,
     backgroundColor: ink,
   }),
+  framed: (borderColor: string) => ({ borderWidth: 1, borderColor }),
   run: { minHeight: TOUCH_TARGET, gap: 10, flexDirection: "row" },
   subjects: (ink: string, isExtra: boolean) => ({
     paddingLeft: 10,

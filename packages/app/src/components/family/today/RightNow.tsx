@@ -5,6 +5,7 @@ import {
   finishingTime,
   isUnderWay,
   type MemberDay,
+  nextPickup,
 } from "@nhip/shared/family/memberDay";
 import type { Run } from "@nhip/shared/family/runs";
 import type { ReactNode } from "react";
@@ -33,6 +34,8 @@ export function RightNow({ columns }: { columns: readonly MemberDay[] }): ReactN
 }
 
 function activity(day: MemberDay, run: Run | undefined, time: ClockTime): string {
+  const booked = day.appointments.find(({ endTime }) => time < endTime);
+  if (booked && (!run || booked.startTime <= time)) return `${booked.title} ${booked.startTime}`;
   if (!run) {
     if (finishingTime(day)) return t("doneForToday");
     const subjects = day.exams.map(({ subject }) => subject).join(", ");
@@ -50,6 +53,7 @@ function activity(day: MemberDay, run: Run | undefined, time: ClockTime): string
 function Whereabouts({ day, time }: { day: MemberDay; time: ClockTime }): ReactNode {
   const { ink } = useMemberInks(day.member);
   const run = currentRun(day, time);
+  const pickup = nextPickup(day, time);
   return (
     <Row gap={12} style={styles.row}>
       <MemberAvatar member={day.member} />
@@ -62,11 +66,11 @@ function Whereabouts({ day, time }: { day: MemberDay; time: ClockTime }): ReactN
             {run.place}
           </AppText>
         ) : null}
-        {run && (
+        {pickup && (
           <AppText variant="small" style={styles.pickup(ink)}>
-            {t(run.collector ? "collects" : "finishesAt", {
-              name: run.collector ?? "",
-              time: run.endTime,
+            {t(pickup.collector ? "collects" : "finishesAt", {
+              name: pickup.collector ?? "",
+              time: pickup.endTime,
             })}
           </AppText>
         )}

@@ -16,11 +16,7 @@ export function useNextExams(): Exam[] {
   return nextExams(useRecords(exams).records, useToday());
 }
 
-export function ExamCountdownCards(): ReactNode {
-  return useNextExams().map((exam) => <ExamCountdown key={exam.id} exam={exam} />);
-}
-
-function ExamCountdown({ exam }: { exam: Exam }): ReactNode {
+export function ExamCountdown({ exam }: { exam: Exam }): ReactNode {
   const today = useToday();
   const member = useRecord(familyMembers, exam.memberId);
   const { ink } = useMemberInks(member);

@@ -25,11 +25,10 @@ export function useComingEvents(): DatedEvent<LifeEvent>[] {
     .filter(({ date }) => date <= last);
 }
 
-export function UpcomingEventCards(): ReactNode {
+export function EventCountdown({ event, date }: DatedEvent<LifeEvent>): ReactNode {
   const today = useToday();
-  return useComingEvents().map(({ event, date }) => (
+  return (
     <CountdownCard
-      key={event.id}
       heading={
         <Row gap={4}>
           <Icon name={EVENT_ICONS[event.kind]} size={20} tone="accent" />
@@ -42,5 +41,5 @@ export function UpcomingEventCards(): ReactNode {
       caption={event.personName}
       onPress={() => router.push(`/events/${event.id}`)}
     />
-  ));
+  );
 }

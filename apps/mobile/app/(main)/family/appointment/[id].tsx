@@ -1,0 +1,1 @@
+export { AppointmentDetail as default } from "@nhip/app/screens/family/AppointmentDetail";

@@ -1,0 +1,1 @@
+export { MyDay as default } from "@nhip/app/screens/family/MyDay";
