@@ -161,9 +161,9 @@ test("lessons are cancelled, moved, made up, paused and shared", async ({ page }
   await button(page, "Previous week").click();
   await button(page, "Share this week").click();
   const calendar = String(await download(page, "Calendar file"));
-  expect(calendar.match(/^DTSTART:.*/gm).sort()).toEqual(
+  expect(calendar.match(/^DTSTART;.*/gm).sort()).toEqual(
     ["20270105T150000", "20270109T173000", "20270113T173000", "20270118T173000"].map(
-      (start) => `DTSTART:${start}`,
+      (start) => `DTSTART;TZID=Asia/Ho_Chi_Minh:${start}`,
     ),
   );
   const picture = await download(page, "Picture");

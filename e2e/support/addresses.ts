@@ -65,6 +65,7 @@ export async function everyAddress(page, account) {
     "/admin/teams/[id]": company("teams"),
     "/assistant/[domain]": () => ["/assistant/work", "/assistant/private"],
     "/events/[id]": personal("events"),
+    "/family/appointment/[id]": personal("appointments"),
     "/family/class/[id]": personal("classes"),
     "/family/class/move": withQuery(async () => {
       const session = await personalRecord(page, "classes");

@@ -1,5 +1,5 @@
 import { lifeEvents } from "@nhip/app/state/events/records";
-import { classes, exams, familyMembers } from "@nhip/app/state/family/records";
+import { appointments, classes, exams, familyMembers } from "@nhip/app/state/family/records";
 import { transactions } from "@nhip/app/state/money/transactions";
 import { people } from "@nhip/app/state/people/records";
 import { places } from "@nhip/app/state/places/places";
@@ -52,6 +52,8 @@ const VISITS = {
     ["work", "family", "personal", "private"].map((domain) => ({ params: { domain } })),
   "/events/[id]": first(lifeEvents, "personName"),
   "/events/edit": andBlank(first(lifeEvents, "personName")),
+  "/family/appointment/[id]": first(appointments, "title"),
+  "/family/appointment/edit": andBlank(first(appointments, "title")),
   "/family/class/[id]": lesson,
   "/family/class/edit": andBlank(first(classes, "subject")),
   "/family/class/move": lesson,

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { InviteCard } from "../../components/admin/InviteCard";
+import { MyDayOnHome } from "../../components/family/myDay/MyDayOnHome";
 import { Countdowns } from "../../components/home/Countdowns";
 import { Greeting } from "../../components/home/Greeting";
 import { ModuleGrid } from "../../components/home/ModuleGrid";
@@ -34,6 +35,7 @@ export function Home(): ReactNode {
         <UpdateBanner />
         <InviteCard />
         <Countdowns />
+        <MyDayOnHome />
         <TodayTasks />
         <FindSomeoneButton />
         <ModuleGrid />
