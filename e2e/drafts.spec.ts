@@ -25,11 +25,16 @@ test("a form keeps its text through an ended sign-in, and through a colleague's 
   await button(page, "Save").click();
   await saved(admin, task).toMatchObject({ title: "Báo giá đang gõ dở", important: true });
 
-  const vehicle = await admin.post("/vehicles", { companyId: admin.companyId, plate: "30A-123.45" });
+  const vehicle = await admin.post("/vehicles", {
+    companyId: admin.companyId,
+    plate: "30A-123.45",
+  });
   await page.goto(`/records/vehicles/form?id=${vehicle.id}`);
   await field(page, "Model").fill("Ford Ranger");
   await admin.delete(`/vehicles/${vehicle.id}`);
-  const pulled = page.waitForResponse(async (reply) => reply.url().includes("/api/sync") && (await reply.text()).includes(vehicle.id));
+  const pulled = page.waitForResponse(
+    async (reply) => reply.url().includes("/api/sync") && (await reply.text()).includes(vehicle.id),
+  );
   await reconnect(page);
   await pulled;
   await button(page, "Save").click();
