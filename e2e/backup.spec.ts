@@ -8,10 +8,14 @@ import { addEntry, shownImage } from "./support/personal";
 const FIXTURE = join(__dirname, "../packages/shared/src/backup/fixtures/version-1.json");
 const PERSON = "/people/00000000-0000-4000-8000-000000000002";
 
-test("a restore replaces records and settings, and can be undone", async ({ page, admin }) => {
+test("a restore replaces records and settings, and two in a row can be undone", async ({
+  page,
+  admin,
+}) => {
   await signIn(page, admin.login);
   await button(page, "Income/expense").click();
   await addEntry(page, "50k", "Cà phê");
+  await restore(page, FIXTURE);
   await restore(page, FIXTURE);
   await expect(button(page, "Dark mode On")).toBeVisible();
   await page.goto("/money");
@@ -22,6 +26,9 @@ test("a restore replaces records and settings, and can be undone", async ({ page
   expect((await shownImage(button(page, "Photo 1"))).size).toEqual([16, 12]);
 
   await page.goto("/settings");
+  await button(page, "Undo last restore").click();
+  await answer(page, "Undo");
+  await expect(page.getByRole("alert")).toBeVisible();
   await button(page, "Undo last restore").click();
   await answer(page, "Undo");
   await expect(button(page, "Dark mode Same as device")).toBeVisible();

@@ -1,15 +1,17 @@
 import "@testing-library/react-native/dont-cleanup-after-each";
 import { notifier } from "@nhip/app/services/reminders/notifier";
 import { people } from "@nhip/app/state/people/records";
+import { changePreferences } from "@nhip/app/state/preferences";
 import { signOut, syncNow } from "@nhip/app/state/session";
 import { common } from "@nhip/app/strings/common";
 import { appLink } from "@nhip/sync/api/address";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
-import { system } from "expo-notifications";
 import { router } from "expo-router";
 import Toast from "react-native-toast-message";
 import { startServer } from "../../e2e/support/server";
+import { system } from "./testing/notifications";
 import { launchApp, openLink, routes, textOf, topScreen, until } from "./testing/phone";
+import { recognizer, stop } from "./testing/recognizer";
 import { visitsOf } from "./testing/visits";
 
 // One launch, against the demo server. The tests follow it in order.
@@ -110,10 +112,39 @@ test.each(ROUTES)("%s draws its content, and each of its tabs", async (pathname)
   }
 });
 
+test("an English phone switches a form's dictation to Vietnamese, and starts it over", async () => {
+  await changePreferences({ dictationNoticeSeen: true });
+  act(() => router.push("/places/form"));
+  await expectContent();
+  const hear = (transcript) => act(() => recognizer.emit("result", { results: [{ transcript }] }));
+  const listensIn = (lang) =>
+    until(() => expect(recognizer.start.mock.lastCall[0].lang).toBe(lang));
+  fireEvent.press(within(topScreen()).getAllByRole("button", { name: "Dictate" })[0]);
+  await listensIn("en-US");
+  hear("for thin");
+  press(/Switch language/);
+  await until(() => expect(stop).toHaveBeenCalled());
+  act(() => recognizer.emit("end"));
+  await listensIn("vi-VN");
+  hear("Phở Thìn");
+  act(() => recognizer.emit("end"));
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Phở Thìn");
+  type("Name", "");
+  act(() => router.back());
+});
+
 test("an unknown address says so", async () => {
   openLink("nhip://nowhere");
   await until(() => isFilled(common("pageMissing")));
   act(() => router.back());
+});
+
+test("closing the app keeps its reminders", async () => {
+  screen.unmount();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  expect(system.scheduled.size).toBeGreaterThan(0);
+  launchApp();
+  await until(() => isFilled("Family"));
 });
 
 test("signing out returns to Sign-in, and leaves no reminder", async () => {

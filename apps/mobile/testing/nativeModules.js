@@ -24,21 +24,14 @@ jest.mock("expo-crypto", () => {
 });
 
 jest.mock("expo-secure-store", () => require("./keychain"));
-jest.mock("expo-speech-recognition", () => require("./recognizer"));
-jest.mock("expo-notifications", () => require("./notifications"));
-jest.mock("expo-contacts", () => ({
-  ContactField: jest.requireActual("../../../node_modules/expo-contacts/src/types/Contact.props")
-    .ContactField,
-  Contact: { getAllDetails: jest.fn() },
-  requestPermissionsAsync: jest.fn(),
-}));
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker" }));
 jest.mock("expo-network", () => ({
   useNetworkState: jest.fn(() => ({ isConnected: true })),
   addNetworkStateListener: jest.fn(),
 }));
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
+
+// These libraries run whole, over a stand-in for their native module alone.
+require("./expoModules");
+const { NativeModules } = require("react-native");
+for (const picker of ["Date", "Time", "MaterialDate", "MaterialTime"])
+  NativeModules[`RNC${picker}Picker`] = { open: jest.fn(), dismiss: jest.fn() };

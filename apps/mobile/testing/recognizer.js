@@ -1,24 +1,16 @@
-// Stands in for expo-speech-recognition. A test plays the recogniser's part with `emit`.
-const listeners = new Set();
+// The native half of expo-speech-recognition. A test plays the recogniser's part with `emit`.
 
-function emit(name, event) {
-  for (const entry of Array.from(listeners)) if (entry.name === name) entry.listener(event);
-}
+/** The library wraps `recognizer.stop`, so its calls are read here. */
+export const stop = jest.fn();
 
-export const ExpoSpeechRecognitionModule = {
-  emit,
+export const recognizer = Object.assign(new globalThis.expo.NativeModule(), {
   isRecognitionAvailable: () => true,
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   start: jest.fn(),
-  stop: jest.fn(),
+  stop,
   // Both systems report the error first, and the end a moment later.
   abort() {
-    emit("error", { error: "aborted" });
-    void Promise.resolve().then(() => emit("end"));
+    recognizer.emit("error", { error: "aborted" });
+    void Promise.resolve().then(() => recognizer.emit("end"));
   },
-  addListener(name, listener) {
-    const entry = { name, listener };
-    listeners.add(entry);
-    return { remove: () => listeners.delete(entry) };
-  },
-};
+});

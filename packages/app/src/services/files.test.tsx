@@ -1,14 +1,13 @@
-import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
 import { captureRef } from "react-native-view-shot";
+import { native } from "../../../../apps/mobile/testing/expoModules";
 import { files } from "./files";
 import { sharePicture } from "./sharePicture";
 
-jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
 
+const { getDocumentAsync } = native.ExpoDocumentPicker;
+const { shareAsync } = native.ExpoSharing;
 const lastShared = () => new File(shareAsync.mock.calls.at(-1)[0]);
 
 test("a file is shared from the cache, replacing one of the same name", async () => {

@@ -1,7 +1,9 @@
 import { readVCards } from "@nhip/shared/people/vcards";
-import { Contact, requestPermissionsAsync } from "expo-contacts";
+import { native } from "../../../../apps/mobile/testing/expoModules";
 import { t } from "../strings/peopleImport";
 import { readPhoneContacts } from "./phoneContacts";
+
+const { Contact, requestPermissionsAsync } = native.ExpoContactsNext;
 
 test("the address book is read only with permission, and gaps in it become nothing", async () => {
   requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
@@ -17,6 +19,15 @@ test("the address book is read only with permission, and gaps in it become nothi
     { name: "Hà", phones: ["0912 345 678"], city: "Huế" },
     { name: null, phones: [], emails: [], city: null },
   ]);
+});
+
+test("with access to only some contacts, the user is told and can share more first", async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: true, accessPrivileges: "limited" });
+  const shared = [{ fullName: "Hà" }];
+  Contact.getAllDetails.mockImplementation(async () => shared);
+  Contact.presentAccessPicker.mockImplementation(async () => shared.push({ fullName: "Nam" }));
+  expect(await readPhoneContacts(async () => false)).toHaveLength(1);
+  expect(await readPhoneContacts(async () => true)).toHaveLength(2);
 });
 
 test("an Android export is decoded by the phone's own TextDecoder", () => {

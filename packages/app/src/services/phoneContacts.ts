@@ -12,9 +12,14 @@ const FIELDS = [
   ContactField.ADDRESSES,
 ] as const;
 
+/** `wantsMore` is asked when iOS lets the app see only the contacts that the user chose. */
+type Reader = (wantsMore: () => Promise<boolean>) => Promise<ContactCard[]>;
+
 /** Undefined where the platform has no address book. */
-export const readPhoneContacts: (() => Promise<ContactCard[]>) | undefined = async () => {
-  if (!(await requestPermissionsAsync()).granted) throw new Error(t("denied"));
+export const readPhoneContacts: Reader | undefined = async (wantsMore) => {
+  const { granted, accessPrivileges } = await requestPermissionsAsync();
+  if (!granted) throw new Error(t("denied"));
+  if (accessPrivileges === "limited" && (await wantsMore())) await Contact.presentAccessPicker();
   return (await Contact.getAllDetails(FIELDS)).map((contact) => ({
     name: contact.fullName ?? null,
     phones: contact.phones?.flatMap(({ number }) => number ?? []) ?? [],

@@ -1,10 +1,9 @@
 import { ImageManipulator } from "expo-image-manipulator";
-import { launchImageLibraryAsync } from "expo-image-picker";
 import { Image } from "react-native";
+import { native } from "../../../../apps/mobile/testing/expoModules";
 import { pickPhotos, pickSquarePhoto } from "./photos";
 import { showError } from "./toast";
 
-jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
   ImageManipulator: { manipulate: jest.fn() },
@@ -16,6 +15,8 @@ jest.mock("expo-file-system", () => ({
   },
 }));
 jest.mock("./toast", () => ({ ...jest.requireActual("./toast"), showError: jest.fn() }));
+
+const { launchImageLibraryAsync } = native.ExponentImagePicker;
 
 function choose(width, height, assets = [{ uri: "file:///picked.heic" }]) {
   jest.spyOn(Image, "getSize").mockImplementation(async (uri) => {

@@ -86,7 +86,7 @@ export const t = defineStrings("account", {
     newPassword: "Mật khẩu mới",
     savePassword: "Lưu mật khẩu",
     onServer: "Máy chủ: {{address}}",
-    openInApp: "Mở bằng ứng dụng điện thoại",
+    openInApp: "Mở bằng ứng dụng",
     getApp: "Tải ứng dụng",
     getAppHint: "Cài xong, bạn hãy mở lại link này.",
     askForApp: "Chưa có ứng dụng? Hãy hỏi quản trị viên nơi tải.",

@@ -36,6 +36,7 @@ Sau đó, hãy mời đồng nghiệp tham gia. Nếu là tập đoàn, hãy thi
 
 A link works once. An invitation lasts 7 days, and a reset link 1 day. If yours has expired, ask your admin for another.
 
+- **On a phone:** open the link in the app, if you will use the app.
 - **New account:** choose a password of at least 8 characters.
 - **You already have an account:** enter its password. It does not change.
 - **Reset:** choose a new password. Your other devices are signed out.`,
@@ -43,6 +44,7 @@ A link works once. An invitation lasts 7 days, and a reset link 1 day. If yours 
 
 Mỗi link chỉ dùng được một lần. Link mời có hạn 7 ngày, link đặt lại mật khẩu có hạn 1 ngày. Nếu link đã hết hạn, hãy nhờ quản trị viên gửi link khác.
 
+- **Trên điện thoại:** nếu định dùng ứng dụng, hãy mở link bằng ứng dụng.
 - **Tài khoản mới:** đặt mật khẩu từ 8 ký tự trở lên.
 - **Đã có tài khoản:** nhập mật khẩu hiện tại. Mật khẩu không bị thay đổi.
 - **Đặt lại:** chọn mật khẩu mới. Các thiết bị khác sẽ bị đăng xuất.`,

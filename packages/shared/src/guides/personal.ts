@@ -64,7 +64,9 @@ Personal data is only on this device. A backup is one encrypted file that opens 
 
 - **Back up:** choose a password of at least 8 characters, then keep the file away from this device. Nobody can recover a forgotten password.
 - **Restore:** choose the file and enter its password. You see what it holds before it replaces your personal data. It does not merge.
-- **Undo last restore**, in Settings, brings back what was there before.
+- **Undo last restore**, in Settings, brings back what was there before. Repeat it to undo earlier restores.
+- **Home reminds you** when your data has changed and has had no backup for 30 days.
+- **A browser may erase its data.** If it might, Home leads you to back up and install Nhịp.
 - **Cannot sign in?** Choose **Back up my personal data** on the sign-in screen.
 
 A backup holds no company records, AI permissions or your own photos for assistants.`,
@@ -74,7 +76,9 @@ Dữ liệu cá nhân chỉ nằm trên máy này. Bản sao lưu là một tệ
 
 - **Sao lưu:** đặt mật khẩu từ 8 ký tự, rồi cất tệp ở ngoài máy. Quên mật khẩu thì không ai lấy lại được.
 - **Khôi phục:** chọn tệp và nhập mật khẩu. Bạn được xem trước nội dung. Bản sao lưu sẽ thay toàn bộ dữ liệu cá nhân, không gộp thêm.
-- **Hoàn tác lần khôi phục** trong Cài đặt đưa dữ liệu về như trước đó.
+- **Hoàn tác lần khôi phục** trong Cài đặt đưa dữ liệu về như trước đó. Bấm tiếp để hoàn tác các lần khôi phục trước.
+- **Trang chủ sẽ nhắc** khi dữ liệu có thay đổi mà đã 30 ngày chưa sao lưu.
+- **Trình duyệt có thể tự xóa dữ liệu.** Khi có nguy cơ đó, Trang chủ hướng dẫn bạn sao lưu và cài Nhịp vào máy.
 - **Không đăng nhập được?** Chọn **Sao lưu dữ liệu cá nhân** ở màn hình đăng nhập.
 
 Bản sao lưu không chứa dữ liệu công ty, quyền đã cấp cho AI và ảnh riêng của trợ lý.`,

@@ -20,7 +20,8 @@ export function OpenInApp({
   link: CodeLink;
   system: keyof PhoneApps;
 }): ReactNode {
-  const appUrl = useAnswer(() => phoneAppsOf(link.server)).value?.[system];
+  const apps = useAnswer(() => phoneAppsOf(link.server)).value;
+  const appUrl = apps?.[system];
   return (
     <>
       <Card>
@@ -39,7 +40,7 @@ export function OpenInApp({
             />
           ) : null}
           <AppText variant="small" tone="muted" center>
-            {t(appUrl ? "getAppHint" : "askForApp")}
+            {apps && t(appUrl ? "getAppHint" : "askForApp")}
           </AppText>
         </Column>
       </Card>

@@ -10,9 +10,19 @@ import { ImportPreview } from "../../components/people/ImportPreview";
 import { Screen } from "../../components/shell/Screen";
 import { readPhoneContacts } from "../../services/phoneContacts";
 import { messageOf } from "../../services/toast";
+import { confirm } from "../../state/confirm";
 import { pickContactFile, planImport } from "../../state/people/importing";
 import { t as tPeople } from "../../strings/people";
 import { t } from "../../strings/peopleImport";
+
+function wantsMoreContacts(): Promise<boolean> {
+  return confirm({
+    title: t("limitedTitle"),
+    message: t("limited"),
+    confirmLabel: t("shareMore"),
+    cancelLabel: t("useShared"),
+  });
+}
 
 export function ImportPeople(): ReactNode {
   const [preview, setPreview] = useState<{ plan: ImportPlan; startsChosen: boolean }>();
@@ -41,7 +51,7 @@ export function ImportPeople(): ReactNode {
               <ListRow
                 icon="phone-portrait-outline"
                 title={t("fromPhone")}
-                onPress={() => start(fromPhone, false)}
+                onPress={() => start(() => fromPhone(wantsMoreContacts), false)}
               />
             )}
             <ListRow
