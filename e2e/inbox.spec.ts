@@ -36,7 +36,9 @@ test("new assignments and comments are told once, and leave with the task", asyn
   await page.addInitScript(recordNotifications);
   await signIn(page, lan.login);
   await expect(text(page, "Old task")).toBeVisible();
-  await expect(button(page, "Inbox")).toBeVisible();
+  await button(page, "Inbox: 2").click();
+  await button(page, "Mark all as read").click();
+  await button(page, "Back").click();
 
   await admin.patch(`/tasks/${old.id}`, { important: true });
   const fresh = await assign("Gửi báo giá");
@@ -53,14 +55,27 @@ test("new assignments and comments are told once, and leave with the task", asyn
 
   await text(page, "Xong chưa em?").click();
   await expect(page).toHaveURL(new RegExp(old.id));
+  await comment(admin, old, "Gấp nhé");
+  await returnToApp(page);
+  await expect(text(page, "Gấp nhé")).toBeVisible();
   await button(page, "Back").click();
   await expect(text(page, "Unread")).toHaveCount(1);
+  await expect
+    .poll(async () => (await lan.get("/notices")).items.filter(({ read }) => !read))
+    .toMatchObject([{ taskId: fresh.id }]);
 
   await admin.patch(`/tasks/${fresh.id}`, { assigneeId: admin.userId });
   await returnToApp(page);
   await expect(text(page, "Gửi báo giá")).toHaveCount(0);
   await expect(text(page, "Unread")).toHaveCount(0);
   await expect(text(page, "Xong chưa em?")).toBeVisible();
+
+  const draft = (title) => ({ companyId: admin.companyId, title, assigneeId: lan.userId });
+  await admin.post("/tasks/batch", { items: ["Một", "Hai", "Ba"].map(draft) });
+  await returnToApp(page);
+  await text(page, "Lê Quang Minh assigned you 3 tasks").click();
+  await button(page.getByRole("dialog"), "Hai").click();
+  await expect(page.getByRole("heading", { name: "Hai" })).toBeVisible();
 });
 
 test("a meeting is announced a quarter of an hour before it starts", async ({ page, admin }) => {

@@ -6,8 +6,14 @@ export function onConnectionChange(listener: (isConnected: boolean) => void): vo
   addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
 }
 
-export function onReturnToApp(listener: () => void): void {
-  AppState.addEventListener("change", (state) => {
+/** Returns the way to stop listening. */
+export function onReturnToApp(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", (state) => {
     if (state === "active") listener();
   });
+  return () => subscription.remove();
+}
+
+export function isInFront(): boolean {
+  return AppState.currentState !== "background";
 }

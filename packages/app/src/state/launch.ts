@@ -5,7 +5,7 @@ import { notifier } from "../services/reminders/notifier";
 import { showError } from "../services/toast";
 import { followAppearance } from "../ui/appearance";
 import { startClock } from "./clock";
-import { startInbox } from "./inbox/inbox";
+import { announceNotices } from "./inbox/announce";
 import { loadPreferences } from "./preferences";
 import { guardLastReport } from "./report/lastReport";
 import { session$, startSession } from "./session";
@@ -23,7 +23,7 @@ export async function launch(): Promise<void> {
   followAppearance();
   themed$.set(true);
   // These must see the first pull.
-  startInbox();
+  announceNotices();
   guardLastReport();
   await startSession();
   // The app may have been closed before a sign-out had removed that user's reminders.

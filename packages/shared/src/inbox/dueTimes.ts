@@ -27,7 +27,7 @@ function momentsOf(task: Task, now: number, timeZone: string): (When | null)[] {
 }
 
 export function dueTimes(task: Task, now: number, timeZone: string): DueTime[] {
-  if (!isOpen(task)) return [];
+  if (!isOpen(task) || task.review === "waiting") return [];
   return momentsOf(task, now, timeZone).flatMap((when) => {
     if (when === null) return [];
     const lead = isPlainDay(when) ? -MORNING_MS : MINUTES_BEFORE[task.calendarKind] * MINUTE_MS;

@@ -1,39 +1,45 @@
-import type { Notice } from "./notices";
+import { DAY_MS } from "../days";
+import { type Notice, NOTICE_DAYS } from "../records/notice";
 
-export const MAX_NOTICES = 100;
-export const MAX_HEARD = 500;
+export type InboxItem = Pick<
+  Notice,
+  "id" | "kind" | "taskId" | "taskIds" | "count" | "commentId" | "byId" | "at" | "read"
+>;
 
-export type InboxItem = Notice & { read: boolean };
-
-export interface Inbox {
-  /** The last to arrive is first. */
-  items: InboxItem[];
-  /** The latest notices, told or not, by id. A record arrives again with each change to it. */
-  heard: [id: string, at: number][];
-  /** Whatever is no later than this has been heard and forgotten. */
-  heardUntil: number;
+/** An entry that the first release made on the device. A comment's has the comment's id. */
+export interface DeviceEntry {
+  id: string;
+  kind: "assigned" | "invited" | "comment";
+  taskId: string;
+  actorId: string;
+  at: number;
+  read: boolean;
 }
 
-export const EMPTY_INBOX: Inbox = { items: [], heard: [], heardUntil: 0 };
+const KINDS = { assigned: "assigned", invited: "added", comment: "commented" } as const;
 
-export function unheard(inbox: Inbox, notices: readonly Notice[]): Notice[] {
-  const ids = new Set(inbox.heard.map(([id]) => id));
-  return notices.filter(({ id, at }) => at > inbox.heardUntil && !ids.has(id));
+function itemOf({ id, kind, taskId, actorId, at, read }: DeviceEntry): InboxItem {
+  const about = { taskId, taskIds: [taskId], count: 1, commentId: kind === "comment" ? id : null };
+  return { ...about, id, kind: KINDS[kind], byId: actorId, at: new Date(at).toISOString(), read };
 }
 
-/** Remembers all of `fresh`, and lists those of them in `told`. */
-export function withNotices(
-  inbox: Inbox,
-  fresh: readonly Notice[],
-  told: readonly Notice[],
-): Inbox {
-  const heard = [...inbox.heard, ...fresh.map(({ id, at }): [string, number] => [id, at])].sort(
-    (a, b) => b[1] - a[1],
-  );
-  const added = told.map((notice) => ({ ...notice, read: false })).sort((a, b) => b.at - a.at);
-  return {
-    items: [...added, ...inbox.items].slice(0, MAX_NOTICES),
-    heard: heard.slice(0, MAX_HEARD),
-    heardUntil: heard[MAX_HEARD]?.[1] ?? inbox.heardUntil,
-  };
+export function isExpired({ at }: Pick<Notice, "at">, now: number): boolean {
+  return Date.parse(at) < now - NOTICE_DAYS * DAY_MS;
+}
+
+/** Newest first, and only about tasks that the user still holds. */
+export function inboxOf(
+  notices: readonly Notice[],
+  entries: readonly DeviceEntry[],
+  isHeld: (taskId: string) => boolean,
+): InboxItem[] {
+  // An old app on a new server made its own entry beside the server's notice.
+  const isToldAgain = (item: InboxItem): boolean =>
+    notices.some(
+      ({ kind, taskIds, commentId }) =>
+        kind === item.kind && commentId === item.commentId && taskIds.includes(item.taskId),
+    );
+  return [...notices, ...entries.map(itemOf).filter((item) => !isToldAgain(item))]
+    .filter(({ taskIds }) => taskIds.some(isHeld))
+    .sort((a, b) => (a.at === b.at ? (a.id < b.id ? 1 : -1) : a.at < b.at ? 1 : -1));
 }

@@ -38,7 +38,7 @@ export function NameForm(props: Props): ReactNode {
   const companyId = record?.companyId ?? chosen?.id;
   const viewer = useViewer(companyId);
   if (id !== "new" && !record) return <MissingRecord {...loading} />;
-  if (!companyId || !can(viewer, "create", props.kind))
+  if (!companyId || !can(viewer, "edit", props.kind, record))
     return <Restricted to={props.kind === "teams" ? "admins" : "managers"} />;
   return <Fields {...props} record={record} companyId={companyId} />;
 }

@@ -1,13 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { storedInbox } from "../../state/inbox/inboxStore";
-import { useLocalValue } from "../../state/records";
+import { useInbox } from "../../state/inbox/inboxStore";
 import { useCompany } from "../../state/session";
 import { t } from "../../strings/inbox";
 import { IconButton } from "../kit/IconButton";
 
 export function InboxButton(): ReactNode {
-  const { items } = useLocalValue(storedInbox).value;
+  const { items } = useInbox();
   if (!useCompany()) return null;
   return (
     <IconButton

@@ -1,8 +1,11 @@
 import type { InboxItem } from "@nhip/shared/inbox/inbox";
-import type { ReactNode } from "react";
+import type { Task } from "@nhip/shared/records/task";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useToday } from "../../state/clock";
-import { companyRecords, useRecord } from "../../state/records";
+import { markRead } from "../../state/inbox/inboxStore";
+import { headlineOf, noteOf } from "../../state/inbox/wording";
+import { companyRecords, useRecord, useRecords } from "../../state/records";
 import { openTask } from "../../state/work/actions";
 import { useNames } from "../../state/work/names";
 import { t } from "../../strings/inbox";
@@ -12,38 +15,83 @@ import { Avatar } from "../kit/Avatar";
 import { Badge } from "../kit/Badge";
 import { Card } from "../kit/Card";
 import { Column, Row } from "../kit/Layout";
+import { ListRow } from "../kit/ListRow";
+import { RowGroup } from "../kit/RowGroup";
+import { Sheet } from "../kit/Sheet";
 
-export function NoticeCard({
-  item: { id, kind, taskId, actorId, at, read },
-}: {
-  item: InboxItem;
-}): ReactNode {
-  const task = useRecord(companyRecords("tasks"), taskId);
-  const comment = useRecord(companyRecords("comments"), kind === "comment" ? id : null);
-  const name = useNames().memberName(actorId);
-  const today = useToday();
+export function NoticeCard({ item }: { item: InboxItem }): ReactNode {
+  return item.count > 1 ? <BulkNotice item={item} /> : <SingleNotice item={item} />;
+}
+
+function SingleNotice({ item }: { item: InboxItem }): ReactNode {
+  const task = useRecord(companyRecords("tasks"), item.taskId);
+  const comment = useRecord(companyRecords("comments"), item.commentId);
+  const note = comment?.text ?? noteOf(item, task);
+  return (
+    <Summary item={item} title={task?.title} note={note} onPress={() => openTask(item.taskId)} />
+  );
+}
+
+function BulkNotice({ item }: { item: InboxItem }): ReactNode {
+  const { records } = useRecords(companyRecords("tasks"));
+  const tasks: Task[] = records.filter(({ id }) => item.taskIds.includes(id));
+  const { memberName } = useNames();
+  const [isOpen, setOpen] = useState(false);
+
+  function open(): Promise<void> {
+    setOpen(true);
+    return markRead(({ id }) => id === item.id);
+  }
 
   return (
-    <Card onPress={() => openTask(taskId)}>
+    <>
+      <Summary item={item} title={tasks.map(({ title }) => title).join(" · ")} onPress={open} />
+      <Sheet
+        open={isOpen}
+        title={headlineOf(item, memberName(item.byId))}
+        onClose={() => setOpen(false)}
+      >
+        <RowGroup>
+          {tasks.map(({ id, title }) => (
+            <ListRow key={id} title={title} onPress={() => openTask(id)} />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}
+
+interface SummaryProps {
+  item: InboxItem;
+  title?: string;
+  note?: string;
+  onPress: () => unknown;
+}
+
+function Summary({ item, title, note, onPress }: SummaryProps): ReactNode {
+  const name = useNames().memberName(item.byId);
+  const today = useToday();
+  return (
+    <Card onPress={onPress}>
       <Row gap={12} style={styles.top}>
         <Avatar name={name} />
         <Column gap={2} grow>
           <AppText variant="small" tone="muted">
-            {t(kind, { name })}
+            {headlineOf(item, name)}
           </AppText>
-          <AppText variant={read ? "body" : "strong"} numberOfLines={2}>
-            {task?.title}
+          <AppText variant={item.read ? "body" : "strong"} numberOfLines={2}>
+            {title}
           </AppText>
-          {comment && (
+          {note ? (
             <AppText variant="small" numberOfLines={3}>
-              {comment.text}
+              {note}
             </AppText>
-          )}
+          ) : null}
           <Row>
             <AppText variant="caption" tone="muted" grow>
-              {formatInstant(at, today)}
+              {formatInstant(item.at, today)}
             </AppText>
-            {!read && <Badge tone="accent" label={t("unread")} />}
+            {!item.read && <Badge tone="accent" label={t("unread")} />}
           </Row>
         </Column>
       </Row>

@@ -1,4 +1,4 @@
-import { isManager } from "@nhip/shared/records/viewer";
+import { isLeader, manages } from "@nhip/shared/records/viewer";
 import { createSearch } from "@nhip/shared/search";
 import { phoneSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
@@ -64,14 +64,16 @@ function Details({ record }: RecordProps<typeof type>): ReactNode {
 }
 
 function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
-  const members = useMemberOptions(companyId);
   const viewer = useViewer(companyId);
+  const members = useMemberOptions(companyId).filter(
+    ({ value }) => value === viewer.userId || manages(viewer, value),
+  );
   return (
     <>
       <TextField form={form} name="name" label={t("name")} />
       <TextField form={form} name="industry" label={t("industry")} />
       <ContactFields form={form} />
-      {isManager(viewer) && (
+      {isLeader(viewer) && (
         <PickerField form={form} name="ownerId" label={t("owner")} options={members} />
       )}
     </>

@@ -1,11 +1,14 @@
 import { useValue } from "@legendapp/state/react";
 import type { Company } from "@nhip/shared/api/accounts";
+import { manages } from "@nhip/shared/records/viewer";
 import { mostBehindFirst, type Workload, workloads } from "@nhip/shared/report/workload";
 import { type ReactNode, useState } from "react";
 import { useNow } from "../../state/clock";
 import { companyRecords, memberRecords, useRecords } from "../../state/records";
+import { useViewer } from "../../state/session";
 import { workFilter$ } from "../../state/work/filter";
 import { useNames } from "../../state/work/names";
+import { useScope } from "../../state/work/scope";
 import { t } from "../../strings/reportPanel";
 import { formatCount } from "../../ui/format";
 import { ListRow } from "../kit/ListRow";
@@ -34,6 +37,8 @@ export function AssigneeFilter({
   const chosenId = useValue(workFilter$.assigneeId);
   const tasks = useRecords(companyRecords("tasks")).records;
   const members = useRecords(memberRecords).records;
+  const viewer = useViewer(company.id);
+  const { teamUserIds } = useScope(company.id);
   const { memberName } = useNames();
   const [picking, setPicking] = useState(false);
 
@@ -42,6 +47,7 @@ export function AssigneeFilter({
   const own = members.filter(({ companyId, inherited }) => companyId === company.id && !inherited);
   // People who have left stay listed for as long as they hold open work.
   const people = [...new Set([...loads.keys(), ...own.map(({ userId }) => userId)])]
+    .filter((userId) => manages(viewer, userId) && (teamUserIds?.includes(userId) ?? true))
     .map((userId) => ({ userId, name: memberName(userId), ...(loads.get(userId) ?? IDLE) }))
     .sort(mostBehindFirst);
   const rows = people.filter(({ userId }, index) => index < MAX_ROWS || userId === chosenId);

@@ -1,4 +1,4 @@
-import { isManager } from "@nhip/shared/records/viewer";
+import { isLeader, isManager } from "@nhip/shared/records/viewer";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { useCompany, useViewer } from "../../state/session";
@@ -11,6 +11,7 @@ import { RowGroup } from "../kit/RowGroup";
 import { Sheet } from "../kit/Sheet";
 import { AssigneeFilter } from "./AssigneeFilter";
 import { ProjectSwitch } from "./ProjectSwitch";
+import { TeamFilter } from "./TeamFilter";
 
 export function ManagementPanel({
   open,
@@ -21,7 +22,7 @@ export function ManagementPanel({
 }): ReactNode {
   const company = useCompany();
   const viewer = useViewer();
-  if (!company || !isManager(viewer)) return null;
+  if (!company || !isLeader(viewer)) return null;
 
   function leaveFor(href: Href): void {
     onClose();
@@ -50,6 +51,7 @@ export function ManagementPanel({
         />
       </Column>
       <ProjectSwitch companyId={company.id} onEdit={(id) => leaveFor(`/admin/projects/${id}`)} />
+      {isManager(viewer) && <TeamFilter companyId={company.id} />}
       <AssigneeFilter company={company} onPicked={onClose} />
       <RowGroup>
         <ListRow

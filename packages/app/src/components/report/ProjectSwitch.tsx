@@ -1,7 +1,9 @@
 import { useValue } from "@legendapp/state/react";
+import { can } from "@nhip/shared/records/rights";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useNamedRecords } from "../../state/admin/namedRecords";
+import { useViewer } from "../../state/session";
 import { workFilter$ } from "../../state/work/filter";
 import { t } from "../../strings/reportPanel";
 import { Chip } from "../kit/Chip";
@@ -21,6 +23,7 @@ interface Props {
 export function ProjectSwitch({ companyId, onEdit }: Props): ReactNode {
   const chosenId = useValue(workFilter$.projectId);
   const projects = useNamedRecords("projects", companyId).records;
+  const viewer = useViewer(companyId);
   const [picking, setPicking] = useState(false);
   const options = projectOptions(projects);
   const chips = options.filter(
@@ -46,7 +49,7 @@ export function ProjectSwitch({ companyId, onEdit }: Props): ReactNode {
           <Chip label={t("moreProjects")} onPress={() => setPicking(true)} />
         )}
         <Chip icon="add" label={t("newProject")} onPress={() => onEdit("new")} />
-        {chosen && (
+        {chosen && can(viewer, "edit", "projects", chosen) && (
           <Chip icon="create-outline" label={t("editProject")} onPress={() => onEdit(chosen.id)} />
         )}
       </Row>

@@ -5,13 +5,12 @@ import { RowGroup } from "../../components/kit/RowGroup";
 import { RecordList } from "../../components/records/RecordList";
 import { NotificationsRow } from "../../components/settings/NotificationsRow";
 import { Screen } from "../../components/shell/Screen";
-import { markRead, storedInbox } from "../../state/inbox/inboxStore";
-import { useLocalValue } from "../../state/records";
+import { markRead, useInbox } from "../../state/inbox/inboxStore";
 import { t } from "../../strings/inbox";
 
 export function Inbox(): ReactNode {
-  const { value, status } = useLocalValue(storedInbox);
-  const hasUnread = value.items.some(({ read }) => !read);
+  const { items, ...source } = useInbox();
+  const hasUnread = items.some(({ read }) => !read);
   return (
     <Screen
       guide="inbox"
@@ -23,8 +22,8 @@ export function Inbox(): ReactNode {
       }
     >
       <RecordList
-        source={{ status, retry: storedInbox.read }}
-        items={value.items}
+        source={source}
+        items={items}
         footer={
           <RowGroup>
             <NotificationsRow />

@@ -2,7 +2,7 @@ import type { LegendListRef } from "@legendapp/list/react-native";
 import type { Company } from "@nhip/shared/api/accounts";
 import { countOf } from "@nhip/shared/api/report";
 import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
-import { isManager, viewerOf } from "@nhip/shared/records/viewer";
+import { isLeader, viewerOf } from "@nhip/shared/records/viewer";
 import type { ReportScope } from "@nhip/shared/report/scope";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
@@ -31,7 +31,7 @@ const VIEWS = ["byProject", "byPerson"] as const;
 
 export function ProgressReport(): ReactNode {
   const me = useMe();
-  const companies = me.companies.filter(({ id }) => isManager(viewerOf(me, id)));
+  const companies = me.companies.filter(({ id }) => isLeader(viewerOf(me, id)));
   if (companies.length === 0) return <Restricted to="managers" />;
   return <ReportScreen key={companies.map(({ id }) => id).join()} companies={companies} />;
 }

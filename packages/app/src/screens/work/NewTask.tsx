@@ -10,6 +10,7 @@ import { TaskForm } from "../../components/work/form/TaskForm";
 import { showToast } from "../../services/toast";
 import { companyRecords } from "../../state/records";
 import { useCompany } from "../../state/session";
+import { withReviewChoice } from "../../state/work/reviewChoice";
 import { t as pages } from "../../strings/workPages";
 import { t } from "../../strings/workTask";
 
@@ -37,7 +38,9 @@ function NewTaskForm({ companyId, defaults }: NewTaskProps): ReactNode {
   };
 
   async function save(values: TaskFormValues): Promise<void> {
-    await companyRecords("tasks").create({ ...values, companyId });
+    await companyRecords("tasks").createMany(
+      withReviewChoice([{ ...values, companyId }], values.needsReview),
+    );
     // Its place in the list may be out of sight.
     showToast(t("added"));
   }

@@ -1,6 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import type { Day } from "@nhip/shared/days";
-import { isManager } from "@nhip/shared/records/viewer";
+import { isLeader } from "@nhip/shared/records/viewer";
 import { CALENDARS } from "@nhip/shared/work/agenda";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -39,7 +39,7 @@ export function Work(): ReactNode {
 function WorkPages({ companyId }: { companyId: string }): ReactNode {
   const [page, setPage] = usePage(["list", "work", "meeting", "trip"]);
   const { titleProps, sheet } = useCompanySwitch();
-  const manages = isManager(useViewer(companyId));
+  const manages = isLeader(useViewer(companyId));
   const selecting = useValue(workFilter$.selecting);
   const { today } = useCompanyDay(companyId);
   const [chosenDay, setDay] = useState<Day>();

@@ -1,40 +1,67 @@
-import { EMPTY_INBOX, type Inbox, type InboxItem } from "@nhip/shared/inbox/inbox";
+import { type DeviceEntry, inboxOf, type InboxItem } from "@nhip/shared/inbox/inbox";
 import { createQueue } from "@nhip/sync/queue";
+import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
+import type { Loading } from "../../hooks/useRecords";
+import { isInFront, onReturnToApp } from "../../services/network";
 import { showError } from "../../services/toast";
-import { localValue } from "../records";
-import { currentMe } from "../session";
+import { combinedLoading, companyRecords, localValue, useLocalValue, useRecords } from "../records";
 
-export const storedInbox = localValue<Inbox>("inbox.v1", EMPTY_INBOX);
+const notices = companyRecords("notices");
+const deviceInbox = localValue<{ items: DeviceEntry[] }>("inbox.v1", { items: [] });
+
+export function useInbox(): Loading & { items: InboxItem[] } {
+  const told = useRecords(notices);
+  const tasks = useRecords(companyRecords("tasks"));
+  const entries = useLocalValue(deviceInbox).value.items;
+  const held = new Set(tasks.records.map(({ id }) => id));
+  return {
+    ...combinedLoading([told, tasks]),
+    items: inboxOf(told.records, entries, (id) => held.has(id)),
+  };
+}
+
+type Test = (item: Pick<InboxItem, "id" | "taskId"> & { count?: number }) => boolean;
 
 const inTurn = createQueue();
 
-/** Changes run one at a time, and one that outlasts its user's sign-in is dropped. */
-export function changeInbox(change: (inbox: Inbox) => Inbox | Promise<Inbox>): Promise<void> {
-  const userId = currentMe().user.id;
-  return inTurn(async () => {
-    const before = await storedInbox.read();
-    const after = await change(before);
-    if (after !== before && userId && userId === currentMe().user.id) await storedInbox.set(after);
+/** Without a test, marks everything. */
+export function markRead(isSeen: Test = () => true): Promise<void> {
+  return inTurn(() => saveAsRead(isSeen));
+}
+
+async function saveAsRead(isSeen: Test): Promise<void> {
+  for (const notice of await notices.load()) {
+    if (!notice.read && isSeen(notice)) await notices.update(notice.id, { read: true });
+  }
+  const { items } = await deviceInbox.read();
+  if (items.every((entry) => entry.read || !isSeen(entry))) return;
+  await deviceInbox.set({
+    items: items.map((entry) => ({ ...entry, read: entry.read || isSeen(entry) })),
   });
 }
 
-/** Without a task, marks everything. */
-export function markRead(taskId?: string): Promise<void> {
-  const isDue = (item: InboxItem): boolean => !item.read && (!taskId || item.taskId === taskId);
-  return changeInbox((inbox) =>
-    inbox.items.some(isDue)
-      ? {
-          ...inbox,
-          items: inbox.items.map((item) => (isDue(item) ? { ...item, read: true } : item)),
-        }
-      : inbox,
-  );
+let openTaskId: string | undefined;
+
+/** Whether the user is looking at all that the notice is about. */
+export function isOnScreen({ taskId, count = 1 }: { taskId: string; count?: number }): boolean {
+  return taskId === openTaskId && count === 1 && isInFront();
 }
 
-/** Opening a task reads its notices, by whichever way the user came. */
+/** An open task reads its notices, those that arrive meanwhile too. */
 export function useMarkRead(taskId: string): void {
+  const isFocused = useIsFocused();
+  const { records } = useRecords(notices);
+  const unread = records.filter((notice) => !notice.read && notice.taskId === taskId).length;
   useEffect(() => {
-    markRead(taskId).catch(showError);
-  }, [taskId]);
+    if (!isFocused) return;
+    openTaskId = taskId;
+    const mark = (): void => void markRead(isOnScreen).catch(showError);
+    mark();
+    const stop = onReturnToApp(mark);
+    return () => {
+      stop();
+      if (openTaskId === taskId) openTaskId = undefined;
+    };
+  }, [taskId, isFocused, unread]);
 }

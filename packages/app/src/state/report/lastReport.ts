@@ -1,5 +1,5 @@
 import type { Report } from "@nhip/shared/api/report";
-import { isManager, type Affiliations, viewerOf } from "@nhip/shared/records/viewer";
+import { type Affiliations, isLeader, manages, viewerOf } from "@nhip/shared/records/viewer";
 import type { ReportScope } from "@nhip/shared/report/scope";
 import { showError } from "../../services/toast";
 import { localValue } from "../records";
@@ -13,8 +13,11 @@ export interface ScopedReport {
 
 export const lastReport = localValue<ScopedReport | null>("lastReport.v1", null);
 
-export function mayRead({ scope }: ScopedReport, me: Affiliations): boolean {
-  return scope.companyIds.every((id) => isManager(viewerOf(me, id)));
+/** A department head keeps only a report of their own team. */
+export function mayRead({ scope, report }: ScopedReport, me: Affiliations): boolean {
+  const viewers = scope.companyIds.map((id) => viewerOf(me, id));
+  const isManaged = (userId: string): boolean => viewers.some((viewer) => manages(viewer, userId));
+  return viewers.every(isLeader) && report.byPerson.every((row) => isManaged(row.assigneeId));
 }
 
 /** Erases the saved report once the user no longer manages its companies. Returns the way to stop. */

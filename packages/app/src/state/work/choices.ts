@@ -1,14 +1,15 @@
 import { useValue } from "@legendapp/state/react";
 import type { Member } from "@nhip/shared/api/accounts";
-import { isManager } from "@nhip/shared/records/viewer";
+import { mayAssignTo } from "@nhip/shared/records/task";
 import { fold } from "@nhip/shared/text";
 import { givenName } from "../../components/kit/Avatar";
 import type { Option } from "../../components/kit/Segmented";
 import { t } from "../../strings/workPages";
-import { companyRecords, memberRecords, useRecords } from "../records";
+import { companyRecords, memberRecords, useLocalValue, useRecords } from "../records";
 import { useViewer } from "../session";
 import { workFilter$ } from "./filter";
 import { useNames } from "./names";
+import { lastReviewChoice } from "./reviewChoice";
 
 function sortedBy<T>(items: readonly T[], keyOf: (item: T) => string): T[] {
   return items
@@ -37,6 +38,13 @@ export function useMemberOptions(
   }));
 }
 
+/** Those whom the user may give work to, and the one who has it now. */
+export function useAssigneeOptions(companyId: string, current?: string): Option<string>[] {
+  const viewer = useViewer(companyId);
+  const members = useMemberOptions(companyId, current ? [current] : []);
+  return members.filter(({ value }) => value === current || mayAssignTo(viewer, value));
+}
+
 /** "No project", then the active ones, and the `kept` one even if it is archived. */
 export function useProjectOptions(
   companyId: string,
@@ -61,6 +69,7 @@ export function useTypeNames(companyId: string): string[] {
 export interface NewTaskDefaults {
   projectId: string | null;
   assigneeId: string;
+  needsReview: boolean;
 }
 
 /** A new task starts inside the filter, so that it shows in the list. Undefined while loading. */
@@ -70,10 +79,12 @@ export function useNewTaskDefaults(companyId: string): NewTaskDefaults | undefin
   const projectId = useValue(workFilter$.projectId);
   const assigneeId = useValue(workFilter$.assigneeId);
   const assignee = useMembers(companyId).find(({ userId }) => userId === assigneeId);
-  if (status === "loading") return undefined;
+  const review = useLocalValue(lastReviewChoice);
+  if (status === "loading" || review.status === "loading") return undefined;
   const project = projects.find(({ id }) => id === projectId);
   return {
     projectId: project?.companyId === companyId && !project.archived ? project.id : null,
-    assigneeId: assignee && isManager(viewer) ? assignee.userId : viewer.userId,
+    assigneeId: assignee && mayAssignTo(viewer, assignee.userId) ? assignee.userId : viewer.userId,
+    needsReview: review.value,
   };
 }

@@ -5,12 +5,18 @@ import { useCompany, useUser } from "../session";
 export interface WorkFilter {
   /** Null for every project, and `NO_PROJECT` for tasks that have none. */
   projectId: string | null;
+  teamId: string | null;
   assigneeId: string | null;
   /** Pressing a task in the list selects it rather than opening it. */
   selecting: boolean;
 }
 
-const UNFILTERED: WorkFilter = { projectId: null, assigneeId: null, selecting: false };
+const UNFILTERED: WorkFilter = {
+  projectId: null,
+  teamId: null,
+  assigneeId: null,
+  selecting: false,
+};
 
 export const workFilter$ = observable<WorkFilter>({ ...UNFILTERED });
 

@@ -1,10 +1,16 @@
 import { useValue } from "@legendapp/state/react";
 import type { CalendarKind } from "@nhip/shared/records/task";
 import type { TaskFilter } from "@nhip/shared/work/taskFilter";
+import { memberRecords, useRecords } from "../records";
 import { workFilter$ } from "./filter";
 
 export function useScope(companyId: string, kinds?: readonly CalendarKind[]): TaskFilter {
   const projectId = useValue(workFilter$.projectId) ?? undefined;
   const assigneeId = useValue(workFilter$.assigneeId) ?? undefined;
-  return { companyId: [companyId], projectId, assigneeId, kinds };
+  const teamId = useValue(workFilter$.teamId) ?? undefined;
+  const members = useRecords(memberRecords).records;
+  const teamUserIds = teamId
+    ? members.filter((member) => member.teamId === teamId).map(({ userId }) => userId)
+    : undefined;
+  return { companyId: [companyId], projectId, teamId, teamUserIds, assigneeId, kinds };
 }

@@ -22,7 +22,8 @@ export function useOlderTasks(
   query: TaskQuery | undefined,
   { wanted, held, moment }: OlderTasksRequest,
 ): TaskPages {
-  const pages = useTaskPages(query && { ...query, limit: PAGE_SIZE });
+  const forServer = query && { ...query, teamUserIds: undefined, limit: PAGE_SIZE };
+  const pages = useTaskPages(forServer);
   const deleted = useValue(deletedTaskIds$);
   const old = pages.tasks.filter((task) => !isInWindow(task, moment.now, moment.timeZone));
   const known = new Set(old.length > 0 ? [...deleted, ...held.map(({ id }) => id)] : []);

@@ -1,13 +1,19 @@
 import { type Day, daysBetween } from "@nhip/shared/days";
 import { CALENDAR_KINDS } from "@nhip/shared/records/task";
-import { isManager } from "@nhip/shared/records/viewer";
+import { isLeader } from "@nhip/shared/records/viewer";
 import { taskFormSchema, type TaskFormValues } from "@nhip/shared/work/form";
 import { isEvent } from "@nhip/shared/work/rules";
 import { dayIn, shiftDays, when } from "@nhip/shared/work/when";
 import { Fragment, type ReactNode, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useViewer } from "../../../state/session";
-import { useMemberOptions, useProjectOptions, useTypeNames } from "../../../state/work/choices";
+import {
+  useAssigneeOptions,
+  useMemberOptions,
+  useProjectOptions,
+  useTypeNames,
+} from "../../../state/work/choices";
+import { isReviewable } from "../../../state/work/reviewChoice";
 import { useCompanyDay } from "../../../state/work/time";
 import { common } from "../../../strings/common";
 import { t as words } from "../../../strings/work";
@@ -26,7 +32,7 @@ import { WhenField } from "./WhenField";
 type FieldName = keyof TaskFormValues;
 
 /** What shows at first. The other fields are under More. */
-const TASK_FIRST: FieldName[] = ["title", "assigneeId", "due", "projectId"];
+const TASK_FIRST: FieldName[] = ["title", "assigneeId", "due", "needsReview", "projectId"];
 const EVENT_FIRST: FieldName[] = ["title", "start", "due", "location", "participantIds"];
 
 interface Props {
@@ -40,14 +46,19 @@ interface Props {
 
 export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
   const { timeZone } = useCompanyDay(companyId);
-  const mayAssign = isManager(useViewer(companyId));
+  const viewer = useViewer(companyId);
+  const mayAssign = isLeader(viewer);
+  const assignees = useAssigneeOptions(companyId, initial.assigneeId);
   const members = useMemberOptions(companyId, [initial.assigneeId, ...initial.participantIds]);
   const projects = useProjectOptions(companyId, initial.projectId);
   const types = [...new Set([null, ...useTypeNames(companyId), initial.type])];
   const projectIds = projects.map(({ value }) => value);
   const form = useRecordForm(taskFormSchema(timeZone, projectIds), initial);
   const { control } = form;
-  const [calendarKind, start] = useWatch({ control, name: ["calendarKind", "start"] });
+  const [calendarKind, start, assigneeId] = useWatch({
+    control,
+    name: ["calendarKind", "start", "assigneeId"],
+  });
   const { errors } = useFormState({ control });
   const [wantsMore, setWantsMore] = useState(false);
 
@@ -70,8 +81,10 @@ export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
     description: <TextField {...at("description")} kind="multiline" />,
     important: <SwitchField {...at("important")} />,
     calendarKind: <ChoiceField {...at("calendarKind")} options={kinds} />,
-    assigneeId: mayAssign && <PickerField {...at("assigneeId")} options={members} />,
-    needsReview: null,
+    assigneeId: mayAssign && <PickerField {...at("assigneeId")} options={assignees} />,
+    needsReview: mayAssign && isReviewable({ assigneeId, calendarKind }, viewer.userId) && (
+      <SwitchField {...at("needsReview")} hint={t("needsReviewHint")} />
+    ),
     projectId: (projects.length > 1 || errors.projectId) && (
       <PickerField {...at("projectId")} options={projects} />
     ),
@@ -81,7 +94,7 @@ export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
       <WhenField {...at("due")} {...dated} usualDay={start ? dayIn(start, timeZone) : undefined} />
     ),
     location: <TextField {...at("location")} />,
-    participantIds: (takesPlace || initial.participantIds.length > 0) && (
+    participantIds: members.length > 1 && (
       <PickerField {...at("participantIds")} options={members} multiple />
     ),
     repeat: <RepeatField form={form} isEvent={takesPlace} />,

@@ -1,5 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactNode } from "react";
+import { companyRecords, useRecord } from "../../../state/records";
 import { workFilter$ } from "../../../state/work/filter";
 import { useNames } from "../../../state/work/names";
 import { t } from "../../../strings/workPages";
@@ -11,10 +12,16 @@ import { RemovableChip } from "../RemovableChip";
 export function FilterChips(): ReactNode {
   const projectId = useValue(workFilter$.projectId);
   const assigneeId = useValue(workFilter$.assigneeId);
+  const teamId = useValue(workFilter$.teamId);
+  const team = useRecord(companyRecords("teams"), teamId);
   const { memberName, projectName } = useNames();
-  if (!projectId && !assigneeId) return null;
+  if (!projectId && !teamId && !assigneeId) return null;
 
-  const chip = (field: "projectId" | "assigneeId", icon: IconName, name: string): ReactNode => (
+  const chip = (
+    field: "projectId" | "teamId" | "assigneeId",
+    icon: IconName,
+    name: string,
+  ): ReactNode => (
     <RemovableChip
       icon={icon}
       text={name}
@@ -25,6 +32,7 @@ export function FilterChips(): ReactNode {
   return (
     <Strip>
       {projectId && chip("projectId", "folder-outline", projectName(projectId) ?? t("noProject"))}
+      {teamId && chip("teamId", "git-network-outline", team?.name ?? "")}
       {assigneeId && chip("assigneeId", "person-outline", memberName(assigneeId))}
     </Strip>
   );

@@ -3,10 +3,11 @@ import { changedFields } from "@nhip/shared/records/edits";
 import type { Task } from "@nhip/shared/records/task";
 import { type ReactNode, useEffect, useState } from "react";
 import { useDismissKey } from "../../../hooks/useDismissKey";
+import { newId } from "../../../services/ids";
 import { showToast } from "../../../services/toast";
 import { companyRecords } from "../../../state/records";
 import { changeTask } from "../../../state/work/actions";
-import { useMemberOptions, useProjectOptions } from "../../../state/work/choices";
+import { useAssigneeOptions, useProjectOptions } from "../../../state/work/choices";
 import { workFilter$ } from "../../../state/work/filter";
 import { selectedIds$ } from "../../../state/work/selection";
 import { t } from "../../../strings/workPages";
@@ -22,17 +23,19 @@ function stopSelecting(): void {
 
 async function changeSelected(changes: Partial<Task>): Promise<void> {
   const ids = selectedIds$.peek();
+  const bulkId = newId();
   stopSelecting();
   for (const id of ids) {
     const task = companyRecords("tasks").get(id);
-    await changeTask(id, task ? changedFields(task, changes) : changes);
+    const changed = task ? changedFields(task, changes) : changes;
+    if (Object.keys(changed).length > 0) await changeTask(id, { ...changed, bulkId });
   }
   showToast(t("changed", { count: ids.length }));
 }
 
 export function SelectionBar({ companyId }: { companyId: string }): ReactNode {
   const count = useValue(() => selectedIds$.get().length);
-  const members = useMemberOptions(companyId);
+  const members = useAssigneeOptions(companyId);
   const projects = useProjectOptions(companyId);
   const [asking, setAsking] = useState<"assignee" | "project">();
   const picker = { chosen: [], onClose: () => setAsking(undefined) };

@@ -1,7 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
-import { isManager } from "@nhip/shared/records/viewer";
+import { isLeader } from "@nhip/shared/records/viewer";
 import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { type ReactNode, useState } from "react";
 import { useViewer } from "../../../state/session";
@@ -38,7 +38,7 @@ export function TaskRow(props: TaskSummaryProps): ReactNode {
       <SwipeRow actions={actions}>
         <TaskCard
           {...props}
-          onLongPress={isManager(viewer) ? () => startSelecting(task.id) : undefined}
+          onLongPress={isLeader(viewer) ? () => startSelecting(task.id) : undefined}
         />
       </SwipeRow>
       {postponing && <PostponeSheet task={task} onClose={() => setPostponing(false)} />}
