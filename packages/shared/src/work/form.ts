@@ -1,5 +1,7 @@
 import { z } from "zod";
+import { LIMITS } from "../api/limits";
 import { addDays } from "../days";
+import { optionalText } from "../fields";
 import { problem } from "../problems";
 import { changedFields } from "../records/edits";
 import { skipsBetween, withoutSkipped } from "../records/repeat";
@@ -15,8 +17,9 @@ const fields = z.object(tasks.fields).omit({
   blockedReason: true,
   requestedDue: true,
 });
-export type TaskFormValues = z.output<typeof fields>;
-export type TypedTask = z.input<typeof fields>;
+const withReason = fields.extend({ reason: optionalText(LIMITS.reason).optional() });
+export type TaskFormValues = z.output<typeof withReason>;
+export type TypedTask = z.input<typeof withReason>;
 
 export function formValuesOf(task: Task): TaskFormValues {
   return fields.parse(task);
@@ -49,9 +52,14 @@ export function knownProject(projectIds: readonly unknown[]): typeof tasks.field
 export function taskFormSchema(
   timeZone: string,
   projectIds: readonly unknown[],
+  needsReason: (due: Task["due"]) => boolean = () => false,
 ): z.ZodType<TaskFormValues, TypedTask> {
-  return fields
+  return withReason
     .extend({ projectId: knownProject(projectIds) })
+    .refine(
+      (task) => task.reason || !needsReason(task.due),
+      problem({ en: "Give a reason", vi: "Hãy ghi lý do" }, "reason"),
+    )
     .refine(
       (task) => !(isEvent(task) && task.repeat) || (task.start ?? task.due) !== null,
       problem({ en: "Choose the day that it repeats from", vi: "Hãy chọn ngày đầu tiên" }, "start"),

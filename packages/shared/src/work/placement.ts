@@ -11,7 +11,15 @@ import {
 import { isEvent, isOpen, lateFrom } from "./rules";
 import { dayIn, endOf, startOf } from "./when";
 
-export const TASK_GROUPS = ["overdue", "today", "week", "later", "undated", "done"] as const;
+export const TASK_GROUPS = [
+  "review",
+  "overdue",
+  "today",
+  "week",
+  "later",
+  "undated",
+  "done",
+] as const;
 export type TaskGroup = (typeof TASK_GROUPS)[number];
 
 /** The present, as a company's clocks show it. */
@@ -66,6 +74,7 @@ function placementOf(task: Task, { today, timeZone }: Moment): Placement {
 function place(task: Task, today: Day, timeZone: string): Pick<Placement, "group" | "order"> {
   if (!isOpen(task))
     return { group: "done", order: -Date.parse(task.completedAt ?? task.updatedAt) };
+  if (task.handedInAt) return { group: "review", order: Date.parse(task.handedInAt) };
   const dates = currentOccurrence(task, today, timeZone);
   if (!dates) return undated(task);
   const { firstDay, lastDay, start, due } = dates;

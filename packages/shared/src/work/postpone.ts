@@ -1,7 +1,12 @@
 import { addDays, type Day, daysBetween, startOfWeek } from "../days";
 import type { Task, TaskChanges } from "../records/task";
 import { firstOccurrence, scheduledDay } from "./repeats";
-import { dayIn, shiftDays, type When } from "./when";
+import { dayIn, endOf, shiftDays, type When } from "./when";
+
+/** Taking the due date away postpones it too. */
+export function isPostponed(from: When | null, to: When | null, timeZone: string): boolean {
+  return from !== null && (to === null || endOf(to, timeZone) > endOf(from, timeZone));
+}
 
 /** Days to offer, all after both today and the task's own dates. */
 export function postponeDays(

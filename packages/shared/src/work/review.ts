@@ -25,7 +25,7 @@ interface Reviewed extends Assignment {
 const NO_REVIEW = { review: null, handedInAt: null, reviewNote: null };
 
 /** What would let an assignee get round the review. */
-const SET_BY_REVIEWER = ["due", "needsReview", "assigneeId", "calendarKind", "repeat"];
+export const SET_BY_REVIEWER = ["due", "needsReview", "assigneeId", "calendarKind", "repeat"];
 
 /** Someone else gave this work to the user. */
 export function isGivenTo(task: Omit<Assignment, "needsReview">, userId: string): boolean {
@@ -39,6 +39,16 @@ export function mustHandIn(task: Assignment, userId: string): boolean {
 export function mayReview(viewer: Viewer, task: Assignment): boolean {
   if (isGivenTo(task, viewer.userId)) return false;
   return task.assignedById === viewer.userId || manages(viewer, task.assigneeId);
+}
+
+/** Whether "done" from someone who may edit the task would complete it or hand it in. */
+export function mayComplete(viewer: Viewer, task: Assignment): boolean {
+  return !task.needsReview || task.assigneeId === viewer.userId || mayReview(viewer, task);
+}
+
+/** The app asks why before the user postpones or cancels what someone else assigned. */
+export function owesReason(task: Assignment, userId: string): boolean {
+  return task.assignedById !== userId;
 }
 
 /** What an edit makes of the review. `reviewObjection` says whether it was allowed. */

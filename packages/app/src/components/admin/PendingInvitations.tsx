@@ -12,6 +12,7 @@ import { Banner } from "../kit/Banner";
 import { IconButton } from "../kit/IconButton";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
+import { rankText } from "./RoleChoice";
 
 export function PendingInvitations({ companyId }: { companyId: string }): ReactNode {
   const today = useToday();
@@ -37,7 +38,7 @@ export function PendingInvitations({ companyId }: { companyId: string }): ReactN
           key={invitation.id}
           title={invitation.name}
           subtitle={[
-            `${t(invitation.role)} · ${invitation.email ?? loginText(invitation.phone ?? "")}`,
+            `${rankText(invitation)} · ${invitation.email ?? loginText(invitation.phone ?? "")}`,
             t("expires", { time: formatInstant(invitation.expiresAt, today) }),
           ].join("\n")}
           trailing={

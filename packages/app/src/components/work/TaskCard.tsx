@@ -1,6 +1,7 @@
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
 import { recurrenceOf } from "@nhip/shared/work/repeats";
+import { mayComplete } from "@nhip/shared/work/review";
 import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -33,8 +34,10 @@ export function TaskCard({ onLongPress, ...summary }: Props): ReactNode {
 }
 
 function Leading({ task }: { task: Task }): ReactNode {
-  const mayEdit = can(useViewer(task.companyId), "edit", "tasks", task);
-  if (isOpen(task) && !isEvent(task) && mayEdit)
+  const viewer = useViewer(task.companyId);
+  const isWaiting = task.review === "waiting";
+  const mayFinish = can(viewer, "edit", "tasks", task) && mayComplete(viewer, task);
+  if (isOpen(task) && !isEvent(task) && !isWaiting && mayFinish)
     return (
       <Tap
         role="checkbox"
@@ -50,7 +53,12 @@ function Leading({ task }: { task: Task }): ReactNode {
     <View style={[styles.leading, styles.inert]}>
       {task.status === "done" && <Icon name="checkmark-circle" size={24} tone="success" />}
       {task.status === "cancelled" && <Icon name="close-circle-outline" size={24} tone="muted" />}
-      {isOpen(task) && <Icon name={KIND_ICONS[task.calendarKind]} tone="accent" />}
+      {isOpen(task) && (
+        <Icon
+          name={isWaiting ? "hourglass-outline" : KIND_ICONS[task.calendarKind]}
+          tone="accent"
+        />
+      )}
     </View>
   );
 }

@@ -16,7 +16,7 @@ import { Badge } from "../kit/Badge";
 import { Icon, type IconName } from "../kit/Icon";
 import { Column, Row } from "../kit/Layout";
 import { UnsentMark } from "../sync/UnsentMark";
-import { STATUS_TONES } from "./taskLook";
+import { StatusBadges } from "./StatusBadges";
 import { datesText } from "./whenText";
 
 export interface TaskSummaryProps {
@@ -56,12 +56,10 @@ export function TaskSummary({ task, occurrence, note }: TaskSummaryProps): React
           {facts.join(" · ")}
         </AppText>
       )}
-      {(dates || task.status !== "todo") && (
+      {(dates || task.status !== "todo" || task.blockedReason || task.requestedDue) && (
         <Row wrap gap={6} style={styles.footer}>
           {overdue && <Badge tone="danger" label={t("overdue")} />}
-          {task.status !== "todo" && (
-            <Badge tone={STATUS_TONES[task.status]} label={t(task.status)} />
-          )}
+          <StatusBadges task={task} />
           {dates && (
             <AppText variant="small" tone={overdue ? "danger" : "muted"}>
               {datesText(task, dates, today, timeZone)}

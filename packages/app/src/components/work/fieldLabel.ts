@@ -3,7 +3,7 @@ import type { TaskFormValues } from "@nhip/shared/work/form";
 import { isEvent } from "@nhip/shared/work/rules";
 import { t } from "../../strings/workTask";
 
-export type TaskField = keyof TaskFormValues | "status";
+export type TaskField = Exclude<keyof TaskFormValues, "reason"> | "status";
 
 /** A meeting or trip has an end and someone who leads it, not a deadline and an assignee. */
 export function fieldLabel(field: TaskField, task: Pick<Task, "calendarKind">): string {

@@ -1,5 +1,6 @@
 import type { LinkReply } from "@nhip/shared/api/accounts";
 import { invitationForm } from "@nhip/shared/api/invitationForm";
+import type { ManagerScope } from "@nhip/shared/records/viewer";
 import { type ReactNode, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { type AdminProps, forAdmins } from "../../components/admin/forAdmins";
@@ -32,9 +33,12 @@ function InviteForm({
     name: "",
     login: "",
     role: "staff",
+    scope: "company",
     teamId: null,
   });
   const { field: role } = useController({ control: form.control, name: "role" });
+  const { field: scope } = useController({ control: form.control, name: "scope" });
+  const chosenTeamId = useWatch({ control: form.control, name: "teamId" });
   const companies = useAdminCompanies().map(({ id, name }) => ({ value: id, label: name }));
   const teams = useTeamOptions(useWatch({ control: form.control, name: "companyId" }));
   return (
@@ -61,7 +65,13 @@ function InviteForm({
       {companies.length > 1 && (
         <PickerField form={form} name="companyId" label={t("company")} options={companies} />
       )}
-      <RoleChoice value={role.value} onChange={role.onChange} />
+      <RoleChoice
+        value={{ role: role.value, scope: scope.value as ManagerScope, teamId: chosenTeamId }}
+        onChange={(rank) => {
+          role.onChange(rank.role);
+          scope.onChange(rank.scope);
+        }}
+      />
       {teams.length > 0 && (
         <PickerField
           form={form}

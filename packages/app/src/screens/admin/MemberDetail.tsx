@@ -1,12 +1,11 @@
 import type { LinkReply, Member } from "@nhip/shared/api/accounts";
-import type { Role } from "@nhip/shared/records/viewer";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import type { AdminProps } from "../../components/admin/forAdmins";
 import { LinkCard } from "../../components/admin/LinkCard";
 import { RemoveMember } from "../../components/admin/RemoveMember";
 import { Restricted } from "../../components/admin/Restricted";
-import { RoleChoice } from "../../components/admin/RoleChoice";
+import { type Rank, rankText, RoleChoice } from "../../components/admin/RoleChoice";
 import { SignOutEverywhere } from "../../components/admin/SignOutEverywhere";
 import { ListRow } from "../../components/kit/ListRow";
 import { PickerSheet } from "../../components/kit/PickerSheet";
@@ -48,20 +47,20 @@ function MemberSettings({ member, company }: AdminProps & { member: Member }): R
     await syncNow();
   }
 
-  async function changeRole(role: Role): Promise<void> {
+  async function changeRole(rank: Rank): Promise<void> {
     const question = {
       title: t("demoteSelfTitle"),
       message: t("demoteSelfMessage"),
       confirmLabel: t("demoteSelf"),
     };
     if (isMe && member.role === "admin" && !(await confirm(question))) return;
-    await change({ role });
-    showToast(t("roleSaved", { name, role: t(role) }));
+    await change(rank);
+    showToast(t("roleSaved", { name, role: rankText(rank) }));
   }
 
   return (
     <DetailScreen title={name} subtitle={company.name} guide="admin">
-      <RoleChoice value={member.role} onChange={changeRole} />
+      <RoleChoice value={member} onChange={changeRole} />
       <RowGroup>
         <ListRow
           icon="git-network-outline"

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from "react";
 import { type AdminProps, forAdmins } from "../../components/admin/forAdmins";
 import { InviteButton } from "../../components/admin/InviteCard";
 import { PendingInvitations } from "../../components/admin/PendingInvitations";
+import { rankText } from "../../components/admin/RoleChoice";
 import { Avatar } from "../../components/kit/Avatar";
 import { Badge } from "../../components/kit/Badge";
 import { Column } from "../../components/kit/Layout";
@@ -25,7 +26,7 @@ function MemberCard({ member }: { member: Member }): ReactNode {
   return (
     <RecordCard
       title={member.name}
-      facts={[t(member.role), team?.name]}
+      facts={[rankText(member), team?.name]}
       leading={<Avatar name={member.name} uri={member.avatarUrl && serverUrl(member.avatarUrl)} />}
       trailing={isMe && <Badge label={t("you")} tone="accent" />}
       onPress={() => router.push(`/admin/members/${member.id}`)}

@@ -34,6 +34,7 @@ function EditForm({ task }: { task: Task }): ReactNode {
       title={common("edit")}
       companyId={task.companyId}
       initial={initial}
+      edited={task}
       onSave={(values) => companyRecords("tasks").update(task.id, formChanges(initial, values))}
     />
   );

@@ -1,4 +1,4 @@
-import { mayAssignTo, type Task } from "@nhip/shared/records/task";
+import type { Task } from "@nhip/shared/records/task";
 import {
   MAX_QUICK_LINES,
   QUICK_KINDS,
@@ -14,6 +14,7 @@ import { type ReactNode, useDeferredValue, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { PickerField } from "../../components/forms/PickerField";
+import { SwitchField } from "../../components/forms/SwitchField";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { IconButton } from "../../components/kit/IconButton";
@@ -28,9 +29,10 @@ import { newId } from "../../services/ids";
 import { openGuide } from "../../services/navigation";
 import { showToast } from "../../services/toast";
 import { currentLocale } from "../../state/preferences";
-import { companyRecords } from "../../state/records";
+import { companyRecords, useLocalValue } from "../../state/records";
 import { useCompany, useViewer } from "../../state/session";
-import { useMemberOptions, useMembers, useProjectOptions } from "../../state/work/choices";
+import { useAssigneeOptions, useMembers, useProjectOptions } from "../../state/work/choices";
+import { lastReviewChoice, withReviewChoice } from "../../state/work/reviewChoice";
 import { useCompanyDay } from "../../state/work/time";
 import { common } from "../../strings/common";
 import { t } from "../../strings/quick";
@@ -53,12 +55,14 @@ export function QuickTasks(): ReactNode {
 function Minutes({ meetingId }: { meetingId: string }): ReactNode {
   const found = useTask(meetingId);
   const { userId } = useViewer(found.task?.companyId ?? "");
+  const review = useLocalValue(lastReviewChoice);
   if (!found.task) return <MissingTask {...found} />;
+  if (review.status === "loading") return null;
   const { companyId, projectId } = found.task;
   return (
     <QuickForm
       companyId={companyId}
-      defaults={{ projectId, assigneeId: userId }}
+      defaults={{ projectId, assigneeId: userId, needsReview: review.value }}
       meeting={found.task}
     />
   );
@@ -68,10 +72,9 @@ function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: 
   const preset = useLocalSearchParams<{ kind?: string }>();
   const kind = QUICK_KINDS.find((each) => each === preset.kind) ?? "task";
   const company = useCompany();
-  const viewer = useViewer(companyId);
   const { today, timeZone } = useCompanyDay(companyId);
   const members = useMembers(companyId);
-  const assignees = useMemberOptions(companyId).filter(({ value }) => mayAssignTo(viewer, value));
+  const assignees = useAssigneeOptions(companyId);
   const projects = useProjectOptions(companyId, meeting?.projectId);
   const schema = quickFormSchema(projects.map(({ value }) => value));
   const form = useRecordForm(schema, { ...defaults, text: "", due: null });
@@ -99,15 +102,16 @@ function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: 
     });
     // Tasks made in the same moment are listed by id.
     const ids = tasks.map(() => newId()).sort();
-    await companyRecords("tasks").createMany(
-      tasks.map((task, index) => ({
-        ...shared,
-        ...newTaskFrom(task, kind, shared.due, timeZone),
-        meetingId: meeting?.id ?? null,
-        companyId,
-        id: ids[index],
-      })),
-    );
+    const bulkId = newId();
+    const drafts = tasks.map((task, index) => ({
+      ...shared,
+      ...newTaskFrom(task, kind, shared.due, timeZone),
+      meetingId: meeting?.id ?? null,
+      companyId,
+      id: ids[index],
+      bulkId,
+    }));
+    await companyRecords("tasks").createMany(withReviewChoice(drafts, shared.needsReview));
     showToast(t(kind === "task" ? "added" : "addedEvents", { count: tasks.length }));
   }
 
@@ -176,6 +180,14 @@ function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: 
         label={taskWords(kind === "task" ? "due" : "start")}
         companyId={companyId}
       />
+      {kind === "task" && assignees.length > 1 && (
+        <SwitchField
+          form={form}
+          name="needsReview"
+          label={taskWords("needsReview")}
+          hint={taskWords("needsReviewHint")}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -57,7 +57,7 @@ function WorkPages({ companyId }: { companyId: string }): ReactNode {
       <IconButton
         icon="flash-outline"
         label={t("quickMode")}
-        onPress={() => router.push("/work/quick")}
+        onPress={() => router.push({ pathname: "/work/quick", params: { kind: page } })}
       />
       {!listOffersAdd && (
         <IconButton

@@ -1,11 +1,13 @@
 import { observable } from "@legendapp/state";
 import type { Day } from "@nhip/shared/days";
 import type { CalendarKind, Task, TaskChanges } from "@nhip/shared/records/task";
+import { mustHandIn } from "@nhip/shared/work/review";
 import { router } from "expo-router";
 import { showToast } from "../../services/toast";
 import { t } from "../../strings/work";
 import { confirm } from "../confirm";
 import { companyRecords } from "../records";
+import { api, currentMe, syncNow } from "../session";
 import { adoptTask } from "../sync";
 
 /** `day` chooses the occurrence of a repeating meeting or trip. The default is the next. */
@@ -25,6 +27,9 @@ export async function changeTask(id: string, changes: TaskChanges): Promise<void
 
 /** The one way to complete a task, so that every way asks first. */
 export async function askAndComplete(task: Task): Promise<void> {
+  if (mustHandIn(task, currentMe().user.id)) {
+    return router.push({ pathname: "/work/[id]", params: { id: task.id, handIn: "1" } });
+  }
   const confirmed = await confirm({
     title: t("completeTitle"),
     message: task.repeat ? `${task.title}\n\n${t("completeRepeats")}` : task.title,
@@ -33,6 +38,13 @@ export async function askAndComplete(task: Task): Promise<void> {
   if (!confirmed) return;
   await changeTask(task.id, { status: "done" });
   showToast(t("completed"));
+}
+
+/** Works only online, since a reminder that arrives hours later misleads. */
+export async function nudge(id: string): Promise<void> {
+  // The task, or its hand-in, may not have reached the server yet.
+  await syncNow();
+  await api().post(`/tasks/${id}/nudge`);
 }
 
 /** Lists that were fetched from the server before a deletion leave these out. */

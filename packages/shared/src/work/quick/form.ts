@@ -25,6 +25,7 @@ const fields = z.object({
   projectId: tasks.fields.projectId,
   assigneeId: tasks.fields.assigneeId,
   due: tasks.fields.due,
+  needsReview: tasks.fields.needsReview,
 });
 
 export type QuickValues = z.output<typeof fields>;

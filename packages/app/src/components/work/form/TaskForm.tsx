@@ -1,7 +1,9 @@
 import { type Day, daysBetween } from "@nhip/shared/days";
-import { CALENDAR_KINDS } from "@nhip/shared/records/task";
+import { CALENDAR_KINDS, type Task } from "@nhip/shared/records/task";
 import { isLeader } from "@nhip/shared/records/viewer";
 import { taskFormSchema, type TaskFormValues } from "@nhip/shared/work/form";
+import { isPostponed } from "@nhip/shared/work/postpone";
+import { mustHandIn, owesReason, SET_BY_REVIEWER } from "@nhip/shared/work/review";
 import { isEvent } from "@nhip/shared/work/rules";
 import { dayIn, shiftDays, when } from "@nhip/shared/work/when";
 import { Fragment, type ReactNode, useState } from "react";
@@ -17,6 +19,7 @@ import { isReviewable } from "../../../state/work/reviewChoice";
 import { useCompanyDay } from "../../../state/work/time";
 import { common } from "../../../strings/common";
 import { t as words } from "../../../strings/work";
+import { t as review } from "../../../strings/workReview";
 import { t } from "../../../strings/workTask";
 import { ChoiceField } from "../../forms/ChoiceField";
 import { FormScreen } from "../../forms/FormScreen";
@@ -24,12 +27,13 @@ import { PickerField } from "../../forms/PickerField";
 import { SwitchField } from "../../forms/SwitchField";
 import { TextField } from "../../forms/TextField";
 import { useRecordForm } from "../../forms/useRecordForm";
+import { AppText } from "../../kit/AppText";
 import { GroupHeader } from "../../kit/GroupHeader";
 import { fieldLabel } from "../fieldLabel";
 import { RepeatField } from "./RepeatField";
 import { WhenField } from "./WhenField";
 
-type FieldName = keyof TaskFormValues;
+type FieldName = Exclude<keyof TaskFormValues, "reason">;
 
 /** What shows at first. The other fields are under More. */
 const TASK_FIRST: FieldName[] = ["title", "assigneeId", "due", "needsReview", "projectId"];
@@ -40,11 +44,13 @@ interface Props {
   subtitle?: string;
   companyId: string;
   initial: TaskFormValues;
+  /** The task, unless it is a new one. */
+  edited?: Task;
   onSave: (values: TaskFormValues) => Promise<unknown>;
   actions?: ReactNode;
 }
 
-export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
+export function TaskForm({ companyId, initial, edited, ...screen }: Props): ReactNode {
   const { timeZone } = useCompanyDay(companyId);
   const viewer = useViewer(companyId);
   const mayAssign = isLeader(viewer);
@@ -53,18 +59,21 @@ export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
   const projects = useProjectOptions(companyId, initial.projectId);
   const types = [...new Set([null, ...useTypeNames(companyId), initial.type])];
   const projectIds = projects.map(({ value }) => value);
-  const form = useRecordForm(taskFormSchema(timeZone, projectIds), initial);
+  const isLocked = edited !== undefined && mustHandIn(edited, viewer.userId);
+  const asksWhy = edited !== undefined && !isEvent(edited) && owesReason(edited, viewer.userId);
+  const needsReason = (due: Task["due"]): boolean =>
+    asksWhy && when.nullable().safeParse(due).success && isPostponed(initial.due, due, timeZone);
+  const form = useRecordForm(taskFormSchema(timeZone, projectIds, needsReason), initial);
   const { control } = form;
-  const [calendarKind, start, assigneeId] = useWatch({
+  const [calendarKind, start, due, assigneeId] = useWatch({
     control,
-    name: ["calendarKind", "start", "assigneeId"],
+    name: ["calendarKind", "start", "due", "assigneeId"],
   });
   const { errors } = useFormState({ control });
   const [wantsMore, setWantsMore] = useState(false);
 
   /** A meeting or trip that is moved keeps its length. */
   function moveEndAlong(day: Day): void {
-    const due = form.getValues("due");
     if (start && due && [start, due].every((one) => when.safeParse(one).success)) {
       const moved = shiftDays(due, daysBetween(dayIn(start, timeZone), day), timeZone);
       form.setValue("due", moved, { shouldDirty: true });
@@ -91,7 +100,15 @@ export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
     type: types.length > 1 && <PickerField {...at("type")} options={typeOptions} />,
     start: <WhenField {...at("start")} {...dated} onDay={takesPlace ? moveEndAlong : undefined} />,
     due: (
-      <WhenField {...at("due")} {...dated} usualDay={start ? dayIn(start, timeZone) : undefined} />
+      <>
+        {" "}
+        <WhenField
+          {...at("due")}
+          {...dated}
+          usualDay={start ? dayIn(start, timeZone) : undefined}
+        />
+        {needsReason(due) && <TextField form={form} name="reason" label={review("reason")} />}
+      </>
     ),
     location: <TextField {...at("location")} />,
     participantIds: members.length > 1 && (
@@ -103,10 +120,17 @@ export function TaskForm({ companyId, initial, ...screen }: Props): ReactNode {
   const first = isEvent(initial) ? EVENT_FIRST : TASK_FIRST;
   const rest = (Object.keys(fields) as FieldName[]).filter((name) => !first.includes(name));
   if (!wantsMore && rest.some((name) => errors[name])) setWantsMore(true);
-  const show = (name: FieldName): ReactNode => <Fragment key={name}>{fields[name]}</Fragment>;
+  const show = (name: FieldName): ReactNode => (
+    <Fragment key={name}>{!(isLocked && SET_BY_REVIEWER.includes(name)) && fields[name]}</Fragment>
+  );
   return (
     <FormScreen {...screen} form={form}>
       {first.map(show)}
+      {isLocked && (
+        <AppText variant="caption" tone="muted">
+          {review("lockedFields")}
+        </AppText>
+      )}
       <GroupHeader title={t("more")} open={wantsMore} onToggle={() => setWantsMore(!wantsMore)} />
       {wantsMore && rest.map(show)}
     </FormScreen>

@@ -35,7 +35,7 @@ export function TaskGroupHeader({ id, tasks, open, today, onToggle }: GroupHead)
       onPress={() => toggleSelected(tasks.map((task) => task.id))}
     />
   );
-  const add = id !== "overdue" && id !== "done" && (
+  const add = !["review", "overdue", "done"].includes(id) && (
     <IconButton
       icon="add"
       tone="muted"

@@ -2,6 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
 import { isLeader } from "@nhip/shared/records/viewer";
+import { mayComplete } from "@nhip/shared/work/review";
 import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { type ReactNode, useState } from "react";
 import { useViewer } from "../../../state/session";
@@ -30,9 +31,10 @@ export function TaskRow(props: TaskSummaryProps): ReactNode {
   const [postponing, setPostponing] = useState(false);
   if (selecting) return <SelectableCard {...props} />;
 
-  const actions = can(viewer, "edit", "tasks", task)
-    ? swipeActions(task, () => setPostponing(true))
-    : [];
+  const actions =
+    can(viewer, "edit", "tasks", task) && mayComplete(viewer, task)
+      ? swipeActions(task, () => setPostponing(true))
+      : [];
   return (
     <>
       <SwipeRow actions={actions}>
@@ -47,7 +49,7 @@ export function TaskRow(props: TaskSummaryProps): ReactNode {
 }
 
 function swipeActions(task: Task, onPostpone: () => void): SwipeAction[] {
-  if (!isOpen(task) || isEvent(task)) return [];
+  if (!isOpen(task) || isEvent(task) || task.review === "waiting") return [];
   return [
     { label: t("postpone"), icon: "time-outline", tone: "warning", onPress: onPostpone },
     {

@@ -1,0 +1,154 @@
+import { type Task, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
+import { isLeader } from "@nhip/shared/records/viewer";
+import { recurrenceOf } from "@nhip/shared/work/repeats";
+import { mayComplete, mustHandIn, owesReason } from "@nhip/shared/work/review";
+import { isEvent, isOpen } from "@nhip/shared/work/rules";
+import { router, useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { confirm } from "../../../state/confirm";
+import { useViewer } from "../../../state/session";
+import { askAndComplete, changeTask } from "../../../state/work/actions";
+import { useAssigneeOptions } from "../../../state/work/choices";
+import { useNames } from "../../../state/work/names";
+import { t as words } from "../../../strings/work";
+import { t as pages } from "../../../strings/workPages";
+import { t as review } from "../../../strings/workReview";
+import { t } from "../../../strings/workTask";
+import { Button } from "../../kit/Button";
+import { Chip } from "../../kit/Chip";
+import { Column, Row } from "../../kit/Layout";
+import { PickerSheet } from "../../kit/PickerSheet";
+import { PostponeSheet } from "../PostponeSheet";
+import { HandInSheet } from "./HandInSheet";
+import { SkipChip } from "./SkipChip";
+import { WordsSheet } from "./WordsSheet";
+
+type SheetName = "status" | "postpone" | "assignee" | "handIn" | "cancel" | "block";
+
+export function StatusActions({ task }: { task: Task }): ReactNode {
+  const viewer = useViewer(task.companyId);
+  const handsIn = mustHandIn(task, viewer.userId);
+  const { handIn } = useLocalSearchParams<{ handIn?: string }>();
+  const [sheet, setSheet] = useState<SheetName | undefined>(
+    handIn && handsIn && isOpen(task) ? "handIn" : undefined,
+  );
+  const assignees = useAssigneeOptions(task.companyId, task.assigneeId);
+  const assigner = useNames().memberName(task.assignedById);
+  const isSeries = recurrenceOf(task) !== null;
+  const isOpenWork = isOpen(task) && !isEvent(task);
+  const mayFinish = mayComplete(viewer, task);
+  const statuses = TASK_STATUSES.filter((status) => status !== "done" || mayFinish);
+  const toldWhy = owesReason(task, viewer.userId)
+    ? review("toldWhy", { name: assigner })
+    : undefined;
+
+  function close(): void {
+    setSheet(undefined);
+    if (handIn) router.setParams({ handIn: undefined });
+  }
+
+  async function setStatus(status: TaskStatus): Promise<void> {
+    if (status === task.status) return;
+    if (status === "done") await (handsIn ? setSheet("handIn") : askAndComplete(task));
+    else if (status === "cancelled" && toldWhy) setSheet("cancel");
+    else await changeTask(task.id, { status });
+  }
+
+  async function cancelSeries(): Promise<void> {
+    const question = { title: t("cancelSeriesTitle"), message: t("cancelSeriesMessage") };
+    if (await confirm({ ...question, confirmLabel: t("cancelSeries") }))
+      await setStatus("cancelled");
+  }
+
+  return (
+    <Column gap={4} style={styles.actions}>
+      {isOpen(task) && !isSeries && mayFinish && (
+        <Button
+          look={isEvent(task) ? "soft" : "primary"}
+          icon={handsIn ? "paper-plane-outline" : "checkmark"}
+          label={handsIn ? review("handIn") : words("complete")}
+          onPress={() => setStatus("done")}
+        />
+      )}
+      {!isOpen(task) && (
+        <Button look="soft" icon="refresh" label={t("reopen")} onPress={() => setStatus("todo")} />
+      )}
+      <Row wrap style={styles.chips}>
+        {task.status === "todo" && !isEvent(task) && (
+          <Chip icon="play-outline" label={t("begin")} onPress={() => setStatus("doing")} />
+        )}
+        {isOpenWork && (
+          <Chip
+            icon="time-outline"
+            label={handsIn ? review("askTime") : pages("postpone")}
+            onPress={() => setSheet("postpone")}
+          />
+        )}
+        {isOpenWork && task.assigneeId === viewer.userId && !task.blockedReason && (
+          <Chip
+            icon="hand-left-outline"
+            label={review("block")}
+            onPress={() => setSheet("block")}
+          />
+        )}
+        <SkipChip task={task} />
+        {isOpenWork && isLeader(viewer) && !handsIn && (
+          <Chip
+            icon="person-outline"
+            label={pages("reassign")}
+            onPress={() => setSheet("assignee")}
+          />
+        )}
+        {isSeries && (
+          <Chip icon="close-circle-outline" label={t("cancelSeries")} onPress={cancelSeries} />
+        )}
+        {!isSeries && !handsIn && (
+          <Chip icon="swap-vertical" label={t("status")} onPress={() => setSheet("status")} />
+        )}
+      </Row>
+      <PickerSheet
+        open={sheet === "status"}
+        onClose={close}
+        title={t("status")}
+        options={statuses.map((value) => ({ value, label: words(value) }))}
+        chosen={[task.status]}
+        onPick={setStatus}
+      />
+      <PickerSheet
+        open={sheet === "assignee"}
+        onClose={close}
+        title={pages("reassignTo")}
+        options={assignees}
+        chosen={[task.assigneeId]}
+        onPick={(assigneeId: string) => changeTask(task.id, { assigneeId })}
+      />
+      <HandInSheet task={task} open={sheet === "handIn"} onClose={close} />
+      {sheet === "postpone" && <PostponeSheet task={task} onClose={close} />}
+      {sheet === "cancel" && (
+        <WordsSheet
+          task={task}
+          title={review("cancel")}
+          label={review("reason")}
+          hint={toldWhy}
+          look="danger"
+          onSubmit={(reason) => changeTask(task.id, { status: "cancelled", reason })}
+          onClose={close}
+        />
+      )}
+      {sheet === "block" && (
+        <WordsSheet
+          task={task}
+          title={review("block")}
+          label={review("blockLabel")}
+          hint={toldWhy}
+          confirmLabel={review("blockConfirm")}
+          onSubmit={(blockedReason) => changeTask(task.id, { blockedReason })}
+          onClose={close}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { marginTop: 8 }, chips: { rowGap: 0 } });
