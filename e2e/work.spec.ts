@@ -147,7 +147,7 @@ test("two people tick different items offline, and both ticks stay", async ({
   await expect
     .poll(async () => (await admin.get(`/checklist-items?companyId=${admin.companyId}`)).items)
     .toMatchObject([{ done: true }, { done: true }]);
-  await button(page, "History").click();
+  await expect(text(page, "Ticked “Bảo lãnh”")).toBeVisible();
   await expect(text(page, "Status: To do → In progress")).toBeVisible();
   await phone.close();
 });

@@ -1,3 +1,4 @@
+import { attachmentEffects, deleteFilesOfComment } from "./files/effects";
 import { tellOfComment } from "./notices/activity";
 import type { EffectsByType } from "./records/effects";
 import { taskEffects } from "./tasks/effects";
@@ -5,7 +6,9 @@ import { taskEffects } from "./tasks/effects";
 /** `records` serves every type alike. This is where a type adds what is particular to it. */
 export const EFFECTS: EffectsByType = {
   tasks: taskEffects,
+  attachments: attachmentEffects,
   comments: {
+    deleted: deleteFilesOfComment,
     async edited(writing, entry, _edit, before) {
       if (!before) await tellOfComment(writing, entry);
     },

@@ -12,6 +12,7 @@ import { aiRoutes } from "./ai/routes";
 import { backupStatusRoute } from "./backup/routes";
 import { openDatabase } from "./db/database";
 import { IN_MEMORY } from "./db/sqlite";
+import { fileRoutes } from "./files/routes";
 import { guideRoutes } from "./guides/routes";
 import { type App, type Bindings, mountRoutes } from "./http/mount";
 import { openApiRoute } from "./http/openapi";
@@ -53,6 +54,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     ...noticeRoutes,
     ...resourceRoutes,
     syncRoute,
+    ...fileRoutes,
     reportRoute,
     ...guideRoutes,
     ...aiRoutes,

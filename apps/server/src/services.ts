@@ -24,6 +24,8 @@ export interface ServerOptions {
   appUrls?: PhoneApps;
   /** Requests a minute per user. */
   rateLimit?: number;
+  /** The most that all tasks' files may take together. */
+  fileQuotaMb?: number;
   /** The folder of the web build. */
   webRoot?: string;
   demo?: boolean;

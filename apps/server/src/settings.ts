@@ -21,6 +21,7 @@ const environment = z.object({
   NHIP_BACKUP_DIR: z.string().optional(),
   NHIP_BACKUPS: wholeSetting(0).default(7),
   NHIP_SETUP_CODE: z.string().trim().optional(),
+  NHIP_FILE_QUOTA_MB: wholeSetting(0).optional(),
   NHIP_RATE_LIMIT: wholeSetting(0).optional(),
   ...modelEnvironment.shape,
 });
@@ -34,6 +35,7 @@ export interface Settings {
   publicUrl?: string;
   appUrls: PhoneApps;
   setupCode?: string;
+  fileQuotaMb?: number;
   rateLimit?: number;
   model?: ModelSettings;
 }
@@ -67,6 +69,7 @@ export function readSettings(env: NodeJS.ProcessEnv = process.env): Settings {
     publicUrl: data.NHIP_PUBLIC_URL?.replace(/\/+$/, ""),
     appUrls: { android: data.NHIP_ANDROID_APP_URL, ios: data.NHIP_IOS_APP_URL },
     setupCode: data.NHIP_SETUP_CODE,
+    fileQuotaMb: data.NHIP_FILE_QUOTA_MB,
     rateLimit: data.NHIP_RATE_LIMIT === 0 ? Infinity : data.NHIP_RATE_LIMIT,
     model: modelSettings(data),
   };

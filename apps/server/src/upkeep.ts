@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { dueBackup, saveNightly } from "./backup/nightly";
+import { sweepFiles } from "./files/sweep";
 import { forgetExpired } from "./housekeeping";
 import { markPastTasks } from "./records/past";
 import { refreshFacts } from "./reports/facts";
@@ -40,9 +41,10 @@ export function startUpkeep({ db, facts, log, now, options }: Services): () => P
     repeat("Checking the database", 0, 24 * HOUR, async () => db.inspect?.(signal)),
     repeat("The nightly backup", 5 * SECOND, 60 * SECOND, backUpIfDue),
   ]);
-  // Each of its steps is a write, which closing waits for.
+  // Each step of these is a write, which closing waits for.
   void repeat("Tidying", HOUR / 6, 6 * HOUR, () =>
     Promise.all([forgetExpired(db, now()), markPastTasks(db, now())]),
   );
+  void repeat("Deleting unwanted files", 0, 10 * SECOND, () => sweepFiles(db, now()));
   return () => (stopping.abort(), running);
 }

@@ -104,7 +104,7 @@ test.each(["database", "backup"])("a %s of format 1 opens whole", async (kind) =
     (await clientOf(server.fetch).post("/auth/sign-in", signIn)).token,
   );
   const companyId = (await director.get("/me")).companies[0].id;
-  for (const type of RESOURCE_NAMES.filter((type) => type !== "notices"))
+  for (const type of RESOURCE_NAMES.filter((type) => !["notices", "attachments"].includes(type)))
     expect(await director.all(`/${type}?companyId=${companyId}`)).not.toBeEmpty();
   const { total } = await director.get(`/reports/progress?companyId=${companyId}`);
   expect(total).toMatchObject({ todo: 13, doing: 7, done: 65, cancelled: 6 });

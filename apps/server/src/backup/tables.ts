@@ -31,6 +31,8 @@ export const SAVED_TABLES: { [T in SavedTable]: (keyof Tables[T] & string)[] } =
   readers: ["userId", "n"],
   history: ["n", "seq"],
   receipts: ["userId", "key"],
+  files: ["id"],
+  chunks: ["fileId", "position"],
   guides: ["screenCode", "locale"],
 };
 

@@ -23,5 +23,10 @@ export function schemaV2(dialect: Dialect): string[] {
     `alter table users add column "passwordVersion" ${int} not null default 0`,
     `create table facts (copy text not null, part ${int} not null, "companyId" text not null,
        bytes ${dialect === "sqlite" ? "blob" : "bytea"} not null, primary key (copy, part))`,
+    `create table files (id text primary key, "attachmentId" text unique, "commentId" text,
+       size ${int} not null, "expiresAt" ${int} not null)`,
+    `create index files_comment on files ("commentId")`,
+    `create table chunks ("fileId" text not null, position ${int} not null,
+       bytes ${dialect === "sqlite" ? "blob" : "bytea"} not null, primary key ("fileId", position))`,
   ];
 }

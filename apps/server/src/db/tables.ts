@@ -38,6 +38,15 @@ export interface Tables {
     reason: string | null;
   };
   receipts: { userId: string; key: string; fingerprint: string; ids: string; at: number };
+  /** Without an attachment a file is still arriving, or unwanted, and is deleted once it expires. */
+  files: {
+    id: string;
+    attachmentId: string | null;
+    commentId: string | null;
+    size: number;
+    expiresAt: number;
+  };
+  chunks: { fileId: string; position: number; bytes: Uint8Array };
   /** An empty locale serves every language. */
   guides: { screenCode: string; locale: string; bodyMarkdown: string; updatedAt: string };
 }

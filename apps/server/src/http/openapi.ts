@@ -41,8 +41,9 @@ function parametersOf({ path, query, method, isPublic }: Route): object[] {
 }
 
 function operationOf(route: Route): object {
-  const { summary, path, body, reply, mediaType, isPublic } = route;
+  const { summary, path, body, bodyMediaType, reply, mediaType, isPublic } = route;
   const content = reply ? asJson(schemaOf(reply)) : mediaType && { [mediaType]: {} };
+  const sent = body ? asJson(schemaOf(body)) : bodyMediaType && { [bodyMediaType]: {} };
   const errors = Object.values(ERROR_STATUS).map((status) => [
     status,
     { $ref: "#/components/responses/Error" },
@@ -52,7 +53,7 @@ function operationOf(route: Route): object {
     tags: [path.split("/")[1]],
     security: isPublic ? [] : [{ token: [] }],
     parameters: parametersOf(route),
-    requestBody: body && { required: true, content: asJson(schemaOf(body)) },
+    requestBody: sent && { required: true, content: sent },
     responses: {
       [content ? (route.status ?? 200) : 204]: { description: "Success", content },
       ...Object.fromEntries(errors),

@@ -33,6 +33,8 @@ interface Description<B, Q> {
   path: string;
   summary: string;
   body?: z.ZodType<B>;
+  /** For a body that is not JSON, which the handler reads itself. */
+  bodyMediaType?: string;
   query?: z.ZodType<Q>;
   /** Describes a JSON reply in OpenAPI. Without it the reply is a 204, or of `mediaType`. */
   reply?: z.ZodType;

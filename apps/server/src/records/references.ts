@@ -5,6 +5,7 @@ import type { Viewer } from "@nhip/shared/records/viewer";
 import { holdsRole } from "../accounts/memberships";
 import type { Session } from "../db/driver";
 import { invalid, notFound } from "../http/refusal";
+import { findParent } from "./access";
 import { type Entry, findEntry } from "./rows";
 
 /** Refuses an id that names nothing in the company. Gives the record, unless it is a member. */
@@ -47,6 +48,8 @@ export async function requireNewReferences(
     if (known.has(key(reference))) continue;
     if (reference.type === "members" && reference.id === viewer.userId) continue;
     const named = await requireReference(session, record.companyId!, reference);
-    if (named && !can(viewer, "read", named.type, named.record)) throw notFound(reference.field);
+    const parent = named && (await findParent(session, named.type, named.record));
+    if (named && !can(viewer, "read", named.type, named.record, parent?.record))
+      throw notFound(reference.field);
   }
 }

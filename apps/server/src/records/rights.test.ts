@@ -1,6 +1,8 @@
 import { expect, test } from "bun:test";
 import { RESOURCE_NAMES } from "@nhip/shared/records/resources";
+import { drawSitePhoto } from "../demo/sitePhoto";
 import { outcome } from "../testing/client";
+import { upload } from "../testing/files";
 import { startWorld } from "../testing/world";
 
 const MANAGERS = ["manager", "admin", "parentManager", "parentAdmin"];
@@ -84,7 +86,7 @@ async function cast() {
 }
 
 // Notices are made by the server alone, and have their own test of who sees them.
-test.each(RESOURCE_NAMES.filter((type) => type !== "notices"))(
+test.each(RESOURCE_NAMES.filter((type) => type !== "notices" && type !== "attachments"))(
   "every role and method on %s",
   async (type) => {
     const { world, companyId, people } = await cast();
@@ -133,6 +135,62 @@ test.each(RESOURCE_NAMES.filter((type) => type !== "notices"))(
     }
   },
 );
+
+test("every role and route on files", async () => {
+  const { world, companyId, people } = await cast();
+  const { owner } = people;
+  const { id: taskId } = await owner.post("/tasks", { companyId, title: "T" });
+  const photo = await (await drawSitePhoto(1)).bytes();
+  const [readers, , , deleters] = RIGHTS.comments;
+
+  for (const [role, who] of Object.entries({ ...people, anonymous: world.anonymous })) {
+    const { id } = (await upload(owner, { taskId, name: "a.jpg" }, photo)).body;
+    const status = async (method, path = "", body) =>
+      (await who.send(method, `/attachments/${id}${path}`, body)).status;
+    const holds = async (path) =>
+      JSON.stringify((await who.send("GET", `${path}companyId=${companyId}`)).body).includes(id);
+    const reads = readers.includes(role);
+    const refused = role === "anonymous" ? 401 : 404;
+    expect({
+      role,
+      lists: [
+        await holds("/attachments?"),
+        await holds(`/attachments?taskId=${taskId}&`),
+        await holds("/sync?"),
+      ],
+      reads: [
+        await status("GET"),
+        await status("GET", "/content"),
+        await status("GET", "/thumbnail"),
+      ],
+      add: (await upload(who, { taskId })).status,
+      edit: await status("PATCH", "", { name: "b.html" }),
+      delete: await status("DELETE"),
+    }).toEqual({
+      role,
+      lists: Array(3).fill(reads),
+      reads: Array(3).fill(reads ? 200 : refused),
+      add: reads ? 201 : refused,
+      edit: 404,
+      delete: deleters.includes(role) ? 204 : refused,
+    });
+  }
+});
+
+test("a participant adds files and deletes only their own, and loses them all with the task", async () => {
+  const { admin, companyId, join, addTask } = await startWorld();
+  const staff = await join("staff");
+  const { id: taskId } = await addTask(admin, { participantIds: [staff.id] });
+  const { id: commentId } = await staff.post("/comments", { companyId, taskId, text: "C" });
+  const add = async (who, query) =>
+    `/attachments/${(await upload(who, { taskId, ...query })).body.id}`;
+  const [theirs, own, kept] = [await add(admin), await add(staff), await add(staff, { commentId })];
+  expect(await outcome(staff.send("DELETE", theirs))).toBe("403 forbidden");
+  expect(await outcome(staff.send("DELETE", own))).toBe("204");
+  expect(await outcome(staff.send("GET", `${kept}/content`))).toBe("200");
+  await admin.patch(`/tasks/${taskId}`, { participantIds: [] });
+  expect(await outcome(staff.send("GET", `${kept}/content`))).toBe("404 not_found");
+});
 
 test("the report, guides and the group's articles have their own few writers and readers", async () => {
   const { companyId, people } = await cast();

@@ -72,5 +72,8 @@ function recordRoutes(type: ResourceName): Route[] {
 
 export const resourceRoutes = [
   ...RESOURCE_NAMES.filter((type) => type !== "tasks" && type !== "notices").map(listRoute),
-  ...RESOURCE_NAMES.flatMap(recordRoutes),
+  // An attachment is made by sending its file, and never changes.
+  ...RESOURCE_NAMES.flatMap((type) =>
+    recordRoutes(type).filter(({ body }) => !body || type !== "attachments"),
+  ),
 ];

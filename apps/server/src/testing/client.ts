@@ -26,13 +26,19 @@ export interface Client {
   all(path: string): Promise<Json[]>;
 }
 
+function asBody(body: unknown): BodyInit {
+  const isRaw =
+    typeof body === "string" || body instanceof Uint8Array || body instanceof ReadableStream;
+  return isRaw ? (body as BodyInit) : JSON.stringify(body);
+}
+
 export function clientOf(fetch: Fetch, token?: string, origin = "http://nhip.test"): Client {
   const send: Client["send"] = async (method, path, body, headers) => {
     const response = await fetch(
       new Request(`${origin}/api${path}`, {
         method,
         headers: { ...(token && { Authorization: `Bearer ${token}` }), ...headers },
-        body: typeof body === "string" ? body : JSON.stringify(body),
+        body: asBody(body),
       }),
     );
     const isJson = response.headers.get("content-type") === "application/json";

@@ -8,6 +8,7 @@ import { browserStorage } from "../services/browserStorage";
 import { ownServer } from "../services/serverAddress";
 import { showError } from "../services/toast";
 import { calls, CHOSEN_COMPANY, session } from "./deviceSession";
+import { forgetFiles } from "./files/taskFiles";
 import { localValue, useLocalValue } from "./localValues";
 import { keepInSync, syncNow } from "./syncTriggers";
 
@@ -107,6 +108,7 @@ export async function deleteAccount(): Promise<void> {
   const { userId } = session.signedIn();
   await session.deleteAccount();
   browserStorage?.forgetMark(userId);
+  await forgetFiles(userId);
 }
 
 export function useOnline(): boolean {

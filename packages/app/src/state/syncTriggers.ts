@@ -3,6 +3,7 @@ import { notificationGateway } from "../services/notificationGateway";
 import { showError } from "../services/toast";
 import { t } from "../strings/sync";
 import { calls, session } from "./deviceSession";
+import { taskFiles } from "./files/taskFiles";
 
 /** After these, the gateway's timer keeps trying for as long as it takes. */
 const RETRY_DELAYS_MS = [1000, 2000, 5000, 10_000];
@@ -17,6 +18,7 @@ export async function syncNow(): Promise<boolean> {
   if (!syncer) return false;
   const hasSucceeded = await syncer.sync();
   clearTimeout(retry);
+  if (session.current && calls.isOnline$.peek()) void taskFiles().catchUp();
   failures = hasSucceeded ? 0 : failures + 1;
   const delay = RETRY_DELAYS_MS[failures - 1];
   if (delay) retry = setTimeout(syncNow, delay);
@@ -43,7 +45,9 @@ export function keepInSync(): void {
   session.disk.damage.add(syncNow);
   notificationGateway.onReceive(syncNow);
   notificationGateway.register();
-  session.reports.refusals.add(({ label, reason }) =>
-    showError(t("refusedToast", { label, reason })),
+  session.reports.refusals.add(({ label, reason, taskTitle }) =>
+    showError(
+      t(taskTitle ? "refusedInTask" : "refusedToast", { label, reason, task: taskTitle ?? "" }),
+    ),
   );
 }

@@ -4,6 +4,9 @@ export const t = defineStrings("sync", {
   en: {
     slow: "The server is taking a long time. Your changes are safe on this device.",
     refusedToast: "“{{label}}” was not saved. {{reason}}",
+    refusedInTask: "“{{label}}” was not saved in “{{task}}”. {{reason}}",
+    inTask: "In the task “{{task}}”",
+    saveFile: "Save the file",
     title: "Sync",
     unsent: "Not sent yet",
     waiting: "{{count}} waiting to send",
@@ -36,6 +39,9 @@ export const t = defineStrings("sync", {
   vi: {
     slow: "Máy chủ phản hồi chậm. Thay đổi của bạn vẫn được giữ trên máy.",
     refusedToast: "Không lưu được “{{label}}”. {{reason}}",
+    refusedInTask: "Không lưu được “{{label}}” vào việc “{{task}}”. {{reason}}",
+    inTask: "Trong việc “{{task}}”",
+    saveFile: "Lưu tệp",
     title: "Đồng bộ",
     unsent: "Chưa gửi",
     waiting: "{{count}} thay đổi chờ gửi",

@@ -33,7 +33,7 @@ const photoSchema = z.object({
   uri: z
     .string()
     .max(MAX_PHOTO_LENGTH)
-    .regex(/^data:image\/jpeg;base64,[A-Za-z0-9+/]+={0,2}$/),
+    .regex(/^data:image\/(jpeg|webp);base64,[A-Za-z0-9+/]+={0,2}$/),
 });
 
 export type Photo = z.output<typeof photoSchema>;

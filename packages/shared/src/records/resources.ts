@@ -1,3 +1,4 @@
+import { attachments } from "./attachment";
 import type { AnyRecord, Resource, TypesOf } from "./define";
 import { notices } from "./notice";
 import { directoryEntries, handbookArticles, maintenanceItems, teams, vehicles } from "./office";
@@ -10,6 +11,7 @@ export const RESOURCES = {
   tasks,
   "task-types": taskTypes,
   comments,
+  attachments,
   "checklist-items": checklistItems,
   notices,
   teams,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../api/limits";
-import { id, text } from "../fields";
+import { id, instant, text } from "../fields";
 import { defineResource } from "./define";
 import { managesTask, mayEditTask } from "./task";
 import { isLeader, isManager, type Viewer } from "./viewer";
@@ -22,8 +22,14 @@ export const taskTypes = defineResource({
 });
 
 export const comments = defineResource({
-  fields: { taskId: id, text: text(LIMITS.description) },
-  fixed: ["taskId"],
+  fields: {
+    taskId: id,
+    text: text(LIMITS.description),
+    /** Those whom the text names with an @. */
+    mentionIds: z.array(id).max(LIMITS.participants),
+  },
+  defaults: () => ({ mentionIds: [] }),
+  fixed: ["taskId", "mentionIds"],
   references: { taskId: "tasks" },
   parent: "taskId",
   orphan: "delete",
@@ -38,6 +44,11 @@ export const comments = defineResource({
 export const checklistItems = defineResource({
   fields: { taskId: id, text: text(500), done: z.boolean(), position: z.number() },
   defaults: ({ stamp }) => ({ done: false, position: Date.parse(stamp) }),
+  derived: { doneById: id.nullable().default(null), doneAt: instant.nullable().default(null) },
+  settle: (item, before, { userId, stamp }) =>
+    item.done === before?.done
+      ? item
+      : { ...item, doneById: item.done ? userId : null, doneAt: item.done ? stamp : null },
   fixed: ["taskId"],
   references: { taskId: "tasks" },
   parent: "taskId",

@@ -83,13 +83,13 @@ export class ApiClient {
   }
 
   /** A call that `send` makes by other means than axios, as a file needs. */
-  async raw(
+  raw<T>(
     path: string,
     params: object | undefined,
     send: (request: RawRequest) => Promise<RawReply>,
-  ): Promise<void> {
+  ): Promise<T> {
     const url = this.http.getUri({ url: path, params });
-    await this.exchange(false, undefined, async (locale) => {
+    return this.exchange(false, undefined, async (locale) => {
       const headers = { Authorization: `Bearer ${this.options.token}`, "Accept-Language": locale };
       const { status, body } = await send({ url, headers });
       return { status, data: jsonIn(body) };

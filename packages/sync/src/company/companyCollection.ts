@@ -15,6 +15,7 @@ export interface CollectionParts {
   userId: string;
   outbox: Outbox;
   profileStore: ProfileStore;
+  records(type: "tasks"): { get(id: string): { title: string } | undefined };
 }
 
 /** One resource in all the user's companies: confirmed records, with unsent edits laid over them. */
@@ -113,6 +114,7 @@ export class CompanyCollection<R extends ResourceName>
     fields: object,
     before?: RecordOf<R>,
   ): NewEdit {
+    const { taskId } = (before ?? fields) as { taskId?: string };
     // Later than all that the user saw, so that a slow clock cannot make their edit lose to it.
     const time = Math.max(
       this.around.profileStore.now(),
@@ -125,6 +127,7 @@ export class CompanyCollection<R extends ResourceName>
       fields: { ...fields },
       stamp: new Date(time).toISOString(),
       label: labelOf(before ?? fields),
+      taskTitle: taskId && this.around.records("tasks").get(taskId)?.title,
     };
   }
 

@@ -15,6 +15,8 @@ export interface Edit {
   stamp: string;
   /** What the user knows the record by, for when the edit is refused and the record is gone. */
   label: string;
+  /** The same for the task of a comment, checklist item or file. */
+  taskTitle?: string;
 }
 
 export type NewEdit = Omit<Edit, "id" | "order">;

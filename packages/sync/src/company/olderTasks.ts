@@ -7,7 +7,7 @@ import type { Change } from "../storage/disk";
 import { answer, isRecord, listing } from "./answers";
 import { type CompanyStore, type RecordInCompany, isPulledBy } from "./companyStore";
 
-const TASK_PARTS = ["comments", "checklist-items"] as const;
+const TASK_PARTS = ["comments", "checklist-items", "attachments"] as const;
 
 /** Fetches a task that the phone does not hold, with its comments and checklist. */
 export async function adoptTask(store: CompanyStore, api: ApiClient, id: string): Promise<void> {

@@ -6,7 +6,8 @@ import { type Edit, type RefusedEdit, withDependents } from "./edit";
 
 /**
  * Sends the waiting edits in order, and stops at the first that must be tried again. An edit leaves
- * the outbox in the same write that stores its confirmed record, or lists it as refused.
+ * the outbox in the same write that stores its confirmed record, or lists it as refused. Files go
+ * their own way, in `files/sendFiles.ts`.
  */
 export async function sendOutbox(
   store: CompanyStore,
@@ -14,15 +15,19 @@ export async function sendOutbox(
   onRefused: (edit: RefusedEdit) => void,
 ): Promise<void> {
   for (const edit of store.outbox.list()) {
-    if (!(await store.outbox.isWaiting(edit))) continue;
+    if (edit.type === "attachments" || !(await store.outbox.isWaiting(edit))) continue;
     try {
-      await confirm(store, edit, await answer(store, request(api, edit), confirms(edit)));
+      await sendEdit(store, api, edit);
     } catch (error) {
       if (!(error instanceof ApiError && error.isRefusal)) throw error;
       await refuse(store, edit, error.message);
       onRefused({ ...edit, reason: error.message });
     }
   }
+}
+
+export async function sendEdit(store: CompanyStore, api: ApiClient, edit: Edit): Promise<void> {
+  await confirm(store, edit, await answer(store, request(api, edit), confirms(edit)));
 }
 
 /** An edit is confirmed only by its own record, and a delete only by an empty reply. */
@@ -43,16 +48,27 @@ async function request(api: ApiClient, edit: Edit): Promise<RecordInCompany | un
   });
 }
 
-function confirm(store: CompanyStore, edit: Edit, record?: RecordInCompany): Promise<void> {
+export function confirm(store: CompanyStore, edit: Edit, record?: RecordInCompany): Promise<void> {
   // A record that no pull follows would stay on the phone for ever.
   const isFollowed = record && isPulledBy(store.profileStore.companyIds(), edit.type, record);
   return store.cache.write([
     store.confirm({ type: edit.type, id: edit.recordId }, isFollowed ? record : null),
-    store.outbox.erase(edit),
+    ...[edit, ...filesLeftBy(store, edit)].map((done) => store.outbox.erase(done)),
   ]);
 }
 
-function refuse(store: CompanyStore, refused: Edit, reason: string): Promise<void> {
+/** Files that were still waiting when the user deleted their task or comment. */
+function filesLeftBy({ outbox }: CompanyStore, { kind, recordId }: Edit): Edit[] {
+  if (kind !== "remove") return [];
+  return outbox
+    .list()
+    .filter(
+      ({ type, fields }) =>
+        type === "attachments" && [fields.taskId, fields.commentId].includes(recordId),
+    );
+}
+
+export function refuse(store: CompanyStore, refused: Edit, reason: string): Promise<void> {
   const others = store.outbox.list().filter(({ id }) => id !== refused.id);
   return store.disk.write(
     withDependents(refused, others).flatMap((edit) => [

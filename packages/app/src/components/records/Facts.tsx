@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { AppText } from "../kit/AppText";
 import { Column } from "../kit/Layout";
+import { LinkedText } from "../kit/LinkedText";
 import { RowGroup } from "../kit/RowGroup";
 
 export type Fact = [label: string, value: string | null | undefined | false];
@@ -17,7 +18,7 @@ export function Facts({ title, facts }: { title?: string; facts: Fact[] }): Reac
             <AppText variant="caption" tone="muted">
               {label}
             </AppText>
-            <AppText selectable>{value}</AppText>
+            <LinkedText text={value as string} />
           </Column>
         ))}
     </RowGroup>

@@ -1,12 +1,16 @@
+import type { Attachment } from "@nhip/shared/records/attachment";
 import type { RefusedEdit } from "@nhip/sync/company/edit";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 import { showToast } from "../../services/toast";
 import { useToday } from "../../state/clock";
 import { confirm } from "../../state/confirm";
+import { taskFiles } from "../../state/files/taskFiles";
 import { dismissRefused } from "../../state/sync";
+import { common } from "../../strings/common";
 import { t } from "../../strings/sync";
 import { formatInstant } from "../../ui/format";
+import { saveFile } from "../files/fileActions";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Card } from "../kit/Card";
@@ -48,7 +52,24 @@ export function RefusedEditCard({ edit }: { edit: RefusedEdit }): ReactNode {
         {edit.reason}
       </AppText>
       <Row wrap>
-        <Button grow look="soft" label={t("copy")} onPress={copy} />
+        {edit.type === "attachments" && edit.kind === "create" ? (
+          <>
+            <Button
+              grow
+              look="soft"
+              label={common("retry")}
+              onPress={() => taskFiles().retry(edit)}
+            />
+            <Button
+              grow
+              look="soft"
+              label={t("saveFile")}
+              onPress={() => saveFile({ ...(edit.fields as Attachment), id: edit.recordId })}
+            />
+          </>
+        ) : (
+          <Button grow look="soft" label={t("copy")} onPress={copy} />
+        )}
         <Button grow look="quiet" label={t("dismiss")} onPress={() => askToDismiss([edit])} />
       </Row>
     </Card>

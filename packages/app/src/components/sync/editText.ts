@@ -11,8 +11,13 @@ export function editHeading({ type, kind }: Edit): string {
   return `${editWord(type)} · ${t(kind)}`;
 }
 
-/** What the user entered, beyond the record's name: one line for each field. */
+/** What the user entered, beyond the record's name: its task, and one line for each field. */
 export function editLines(edit: Edit, today: string): string[] {
+  const task = edit.taskTitle ? [t("inTask", { task: edit.taskTitle })] : [];
+  return edit.type === "attachments" ? task : [...task, ...fieldLines(edit, today)];
+}
+
+function fieldLines(edit: Edit, today: string): string[] {
   return Object.entries(edit.fields).flatMap(([field, value]) => {
     if (!isEditWord(field)) {
       const isTyped = typeof value === "string" && !NOT_TYPED.test(field);

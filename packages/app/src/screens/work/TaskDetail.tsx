@@ -2,25 +2,31 @@ import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
 import { recurrenceOf } from "@nhip/shared/work/repeats";
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
+import { Conversation } from "../../components/assistants/Conversation";
 import { useDiscardGuard } from "../../components/forms/useDiscardGuard";
 import { IconButton } from "../../components/kit/IconButton";
-import { DetailScreen } from "../../components/records/DetailScreen";
+import { DeleteButton } from "../../components/records/DeleteButton";
+import { LargeTitle } from "../../components/shell/LargeTitle";
+import { Screen } from "../../components/shell/Screen";
 import { Checklist } from "../../components/work/detail/Checklist";
-import { Comments } from "../../components/work/detail/Comments";
-import { History } from "../../components/work/detail/History";
+import { Minutes } from "../../components/work/detail/Minutes";
 import { TaskFacts } from "../../components/work/detail/TaskFacts";
 import { TaskStatusBar } from "../../components/work/detail/TaskStatusBar";
 import { MissingTask } from "../../components/work/MissingTask";
+import { MessageComposer } from "../../components/work/timeline/MessageComposer";
+import { Timeline } from "../../components/work/timeline/Timeline";
 import { useTask } from "../../hooks/useTask";
 import { useMarkRead } from "../../state/inbox/inboxStore";
 import { useCompanies, useViewer } from "../../state/session";
 import { changeTask, deleteTask } from "../../state/work/actions";
+import { common } from "../../strings/common";
 import { t } from "../../strings/workTask";
 
 export function TaskDetail(): ReactNode {
   const found = useTask(useLocalSearchParams<{ id: string }>().id);
-  return found.task ? <Detail task={found.task} /> : <MissingTask {...found} />;
+  return found.task ? <Detail key={found.task.id} task={found.task} /> : <MissingTask {...found} />;
 }
 
 function Detail({ task }: { task: Task }): ReactNode {
@@ -34,31 +40,50 @@ function Detail({ task }: { task: Task }): ReactNode {
   const liftGuard = useDiscardGuard(hasItemDraft || hasCommentDraft);
   const edit = (): void => router.push({ pathname: "/work/[id]/edit", params: { id } });
   const remove = (): Promise<void> => deleteTask(id).then(() => liftGuard(true));
+  const page = useRef<ScrollView>(null);
+  // The new message is drawn a moment after it is stored.
+  const showLatest = (): void => void setTimeout(() => page.current?.scrollToEnd(), 100);
 
   return (
-    <DetailScreen
-      title={task.title}
-      subtitle={companies.length > 1 ? companies.find((one) => one.id === companyId)?.name : ""}
+    <Screen
       guide="work-task"
-      onEdit={mayEdit ? edit : undefined}
-      onDelete={can(viewer, "delete", "tasks", task) ? remove : undefined}
-      deleteMessage={t(recurrenceOf(task) ? "deleteSeries" : "deleteMessage")}
       actions={
         mayEdit && (
-          <IconButton
-            icon={important ? "star" : "star-outline"}
-            tone={important ? "warning" : "text"}
-            label={t(important ? "unmarkImportant" : "markImportant")}
-            onPress={() => changeTask(id, { important: !important })}
-          />
+          <>
+            <IconButton
+              icon={important ? "star" : "star-outline"}
+              tone={important ? "warning" : "text"}
+              label={t(important ? "unmarkImportant" : "markImportant")}
+              onPress={() => changeTask(id, { important: !important })}
+            />
+            <IconButton icon="create-outline" label={common("edit")} onPress={edit} />
+          </>
         )
       }
     >
-      <TaskStatusBar task={task} mayEdit={mayEdit} />
-      <TaskFacts task={task} />
-      <Checklist task={task} mayEdit={mayEdit} onHasDraft={setHasItemDraft} />
-      <Comments task={task} onHasDraft={setHasCommentDraft} />
-      <History task={task} />
-    </DetailScreen>
+      <Conversation
+        ref={page}
+        composer={
+          <MessageComposer task={task} onHasDraft={setHasCommentDraft} onSent={showLatest} />
+        }
+      >
+        <LargeTitle
+          title={task.title}
+          subtitle={companies.length > 1 ? companies.find((one) => one.id === companyId)?.name : ""}
+        />
+        <TaskStatusBar task={task} mayEdit={mayEdit} />
+        <TaskFacts task={task} />
+        <Minutes task={task} />
+        <Checklist task={task} mayEdit={mayEdit} onHasDraft={setHasItemDraft} />
+        {can(viewer, "delete", "tasks", task) && (
+          <DeleteButton
+            name={task.title}
+            message={t(recurrenceOf(task) ? "deleteSeries" : "deleteMessage")}
+            onDelete={remove}
+          />
+        )}
+        <Timeline task={task} />
+      </Conversation>
+    </Screen>
   );
 }

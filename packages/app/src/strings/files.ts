@@ -1,0 +1,35 @@
+import { defineStrings } from "./define";
+
+export const t = defineStrings("files", {
+  en: {
+    camera: "Take a photo",
+    gallery: "Choose photos",
+    document: "Attach a file",
+    preparing: "Preparing…",
+    leaveOut: "Leave out {{name}}",
+    more: "{{count}} more photos",
+    more_one: "1 more photo",
+    remove: "Remove {{name}}",
+    save: "Save or share",
+    previous: "Previous photo",
+    next: "Next photo",
+    position: "{{number}} of {{total}}",
+    moving: "Transferring {{name}}",
+    undrawable: "This photo cannot be shown here. Save it to open it in another app.",
+  },
+  vi: {
+    camera: "Chụp ảnh",
+    gallery: "Chọn ảnh",
+    document: "Đính kèm tệp",
+    preparing: "Đang chuẩn bị…",
+    leaveOut: "Bỏ {{name}}",
+    more: "Còn {{count}} ảnh nữa",
+    remove: "Xóa {{name}}",
+    save: "Lưu hoặc chia sẻ",
+    previous: "Ảnh trước",
+    next: "Ảnh sau",
+    position: "{{number}}/{{total}}",
+    moving: "Đang tải {{name}}",
+    undrawable: "Không hiển thị được ảnh này. Hãy lưu về để mở bằng ứng dụng khác.",
+  },
+});
