@@ -31,6 +31,8 @@ program
 function explain(error: NodeJS.ErrnoException): string {
   if (error instanceof UnavailableError && !(error instanceof DamagedError))
     return `${error.message}: ${(error.cause as Error).message}. Check DATABASE_URL or NHIP_DATA_DIR.`;
+  if (error.code === "ENOSPC")
+    return "The disk is full. Free some space, and try again. Nothing was changed.";
   return error.code === "EADDRINUSE" ? `${error.message} Set PORT to another.` : error.message;
 }
 

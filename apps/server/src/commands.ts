@@ -23,12 +23,12 @@ function refuseFolder(file: string): void {
 export async function serve(): Promise<void> {
   const settings = readSettings();
   const isSqlite = !isPostgresUrl(settings.database);
-  using lock = isSqlite ? lockFolder(settings.database, "shared") : undefined;
+  using lock = isSqlite ? lockFolder(settings.dataDir, "shared") : undefined;
   if (isSqlite && !lock)
     throw new Error("A restore is under way. Start the server once it has ended.");
   requireServable(settings);
   const server = await createServer({ ...settings, webRoot: findWebRoot() });
-  noteLive(settings);
+  noteLive(settings, "served");
   await listen(server, settings);
 }
 
@@ -65,7 +65,7 @@ export async function restoreBackup(
   if (!existsSync(file)) throw new Error(`There is no file ${file}. Nothing was changed.`);
   const { createdAt } = await checkBackup(file);
   const { keptIn, hasLaterAccounts } = await recover(file, { ...settings, ...options });
-  noteLive(settings);
+  noteLive(settings, "restored");
   if (keptIn) console.log(`The data being replaced is kept in ${keptIn}`);
   console.log(`Restored the backup of ${createdAt} to ${describeDatabase(settings.database)}`);
   console.log(

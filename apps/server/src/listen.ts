@@ -34,6 +34,8 @@ export async function listen(
 
   const stopUpkeep = startUpkeep(server.services);
   await stopped;
+  // A database that does not answer must not keep the process from ending.
+  setTimeout(() => process.exit(1), 30_000);
   await Promise.all([stopUpkeep(), Promise.race([socket.stop(), Bun.sleep(3000)])]);
   await server.close();
   process.exit(0);

@@ -6,7 +6,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { nightlyBackups } from "./backup/nightly";
 import { isPostgresUrl } from "./db/database";
-import { isMissing } from "./db/sqliteFile";
+import { isMissing, lockFolder } from "./db/sqliteFile";
 import type { Settings } from "./settings";
 
 /** Without the password. */
@@ -20,10 +20,19 @@ function noteIn(dataDir: string): string {
   return join(dataDir, "live-database");
 }
 
-export function noteLive({ dataDir, database }: Settings): void {
+function readNote(dataDir: string): string {
+  return existsSync(noteIn(dataDir)) ? readFileSync(noteIn(dataDir), "utf8").trim() : "";
+}
+
+/** A restore elsewhere, while a server runs on the folder's own database, is only a rehearsal. */
+export function noteLive({ dataDir, database }: Settings, event: "served" | "restored"): void {
+  const live = describeDatabase(database);
   try {
+    if (readNote(dataDir) === live) return;
+    using idle = event === "restored" ? lockFolder(dataDir, "alone") : undefined;
+    if (event === "restored" && !idle) return;
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    writeFileSync(noteIn(dataDir), `${describeDatabase(database)}\n`, { mode: 0o600 });
+    writeFileSync(noteIn(dataDir), `${live}\n`, { mode: 0o600 });
   } catch (error) {
     // A server must start on a full disk, and with PostgreSQL it needs no folder.
     console.error(`Could not note which database is in use: ${(error as Error).message}`);
@@ -31,12 +40,11 @@ export function noteLive({ dataDir, database }: Settings): void {
 }
 
 function refuseLeftBehind({ dataDir, database }: Settings): void {
-  const note = noteIn(dataDir);
-  const live = existsSync(note) ? readFileSync(note, "utf8").trim() : "";
+  const live = readNote(dataDir);
   if (!live || live.startsWith("PostgreSQL") === isPostgresUrl(database)) return;
   const cure = isPostgresUrl(database) ? "Unset DATABASE_URL" : "Set DATABASE_URL";
   throw new Error(
-    `The database in use is ${live}, not ${describeDatabase(database)}. ${cure}, or delete ${note} if that is wrong.`,
+    `The database in use is ${live}, not ${describeDatabase(database)}. ${cure}, or delete ${noteIn(dataDir)} if that is wrong.`,
   );
 }
 

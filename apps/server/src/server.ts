@@ -11,6 +11,7 @@ import { signInRoutes } from "./accounts/signInRoutes";
 import { aiRoutes } from "./ai/routes";
 import { backupStatusRoute } from "./backup/routes";
 import { openDatabase } from "./db/database";
+import { execute } from "./db/migrations";
 import { IN_MEMORY } from "./db/sqlite";
 import { fileRoutes } from "./files/routes";
 import { guideRoutes } from "./guides/routes";
@@ -38,6 +39,8 @@ export interface Server {
 export async function createServer(options: ServerOptions = {}): Promise<Server> {
   const db = await openDatabase(options.database ?? IN_MEMORY);
   await db.write(fillDefaults);
+  // An upgrade leaves a huge log, and the first write would wait for it to be cut.
+  if (db.dialect === "sqlite") await execute(db, "pragma wal_checkpoint(truncate)").catch(() => {});
   const services = createServices(db, options);
   const routes = [
     ...setupRoutes,

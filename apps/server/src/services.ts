@@ -48,6 +48,8 @@ export interface Services {
   /** By the hash of their token. */
   signIns: Map<string, SignIn>;
   facts: FactsCache;
+  /** The latest attempt at a nightly backup failed. */
+  hasBackupFailed?: boolean;
 }
 
 export function createServices(db: Database, options: ServerOptions): Services {

@@ -10,7 +10,8 @@ const SECOND = 1000;
 const HOUR = 3600 * SECOND;
 
 /** What a running server does unasked. The function that it gives ends that, for a clean close. */
-export function startUpkeep({ db, facts, log, now, options }: Services): () => Promise<unknown> {
+export function startUpkeep(services: Services): () => Promise<unknown> {
+  const { db, facts, log, now, options } = services;
   const stopping = new AbortController();
   const { signal } = stopping;
   const pause = (ms: number): Promise<void> => sleep(ms, undefined, { signal }).catch(() => {});
@@ -33,7 +34,13 @@ export function startUpkeep({ db, facts, log, now, options }: Services): () => P
   async function backUpIfDue(): Promise<void> {
     const { database, backups } = options;
     const path = backups && (await dueBackup(db, backups, now()));
-    if (path) await saveNightly(database!, path, backups, signal);
+    if (path) {
+      await saveNightly(database!, path, backups, signal).catch((error: unknown) => {
+        services.hasBackupFailed = true;
+        throw error;
+      });
+    }
+    services.hasBackupFailed = false;
   }
 
   const running = Promise.all([

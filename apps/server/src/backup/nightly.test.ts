@@ -56,3 +56,13 @@ test("one is due at 02:00 in the company's zone, a few are kept, and a failure c
     "nightly-2027-01-08.nhip",
   ]);
 });
+
+test("admins are told when a backup cannot be made", async () => {
+  const file = join(scratchFolder(), "a-file");
+  writeFileSync(file, "");
+  const env = { NHIP_BACKUP_DIR: join(file, "backups") };
+  const { url } = await serveCli({ database: await scratchDatabase(), env });
+  const { admin } = await setUpGroup(fetch, url);
+  await until(async () => (await admin.get("/backups")).failed);
+  expect(await admin.get("/backups")).toMatchObject({ lastAt: null, count: 0 });
+}, 120_000);

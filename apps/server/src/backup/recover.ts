@@ -57,14 +57,14 @@ async function replaceRows(
 
 /** The new database is made beside the old one, which is not touched until that is whole. */
 async function replaceFiles(file: string, { database, oldAccounts }: Recovery): Promise<Recovered> {
-  using lock = lockFolder(database, "alone");
+  const folder = dirname(database);
+  using lock = lockFolder(folder, "alone");
   if (!lock) {
     throw new Error(
       `${database} is ${isMissing(database) ? "missing" : "damaged"}, and a server is still using it. Stop the server, then restore again. Nothing was changed.`,
     );
   }
   const accounts = oldAccounts || isMissing(database) ? undefined : await salvageAccounts(database);
-  const folder = dirname(database);
   const workshop = join(folder, "restoring");
   const fresh = join(workshop, basename(database));
   const clear = (): void => rmSync(workshop, { recursive: true, force: true });

@@ -245,8 +245,10 @@ test.if(POSTGRES_URL !== undefined)(
   async () => {
     const sqlite = scratchSqlite();
     const { served, admin, file, tasksAt } = await backedUp(sqlite);
-    await served.stop();
     const postgres = { database: await scratchPostgres(), env: { NHIP_DATA_DIR: dirname(sqlite) } };
+    await runCli(postgres, "restore", file);
+    expect((await runCli(sqlite, "backup", file)).code, "That was a rehearsal").toBe(0);
+    await served.stop();
     expect((await runCli(postgres, "restore", file)).code).toBe(0);
     const refusal = (cure) => ({ code: 1, output: expect.stringContaining(cure) });
     for (const command of [["backup", file], ["reset-password", admin.email], []])

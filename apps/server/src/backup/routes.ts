@@ -16,6 +16,7 @@ export const backupStatusRoute = route({
     return {
       nightly: Boolean(backups?.keep),
       lastAt: saved[0] ? new Date(saved[0].at).toISOString() : null,
+      failed: services.hasBackupFailed ?? false,
       count: saved.length,
     };
   },

@@ -31,6 +31,8 @@ export async function migrate(tx: Session, target = FORMAT_VERSION): Promise<voi
   const { version = 0 } = (await findOnce(tx, (db) => db.selectFrom("format").selectAll())) ?? {};
   refuseNewer("database", version);
   if (version >= target) return;
+  if (version > 0)
+    console.error(`Upgrading from format ${version}. With years of data this takes minutes.`);
 
   for (const migration of MIGRATIONS.slice(version, target)) {
     for (const text of migration(tx.dialect)) await execute(tx, text);

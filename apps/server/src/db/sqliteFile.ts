@@ -35,8 +35,8 @@ export function moveFiles(path: string, folder: string): void {
  * It is SQLite's lock on an empty file, so it ends with its process and outlasts a moved database.
  * Gives nothing if the lock is taken.
  */
-export function lockFolder(path: string, mode: "shared" | "alone"): Disposable | undefined {
-  const file = join(dirname(path), "nhip.lock");
+export function lockFolder(folder: string, mode: "shared" | "alone"): Disposable | undefined {
+  const file = join(folder, "nhip.lock");
   makePrivateFile(file);
   const lock = new Database(file);
   try {

@@ -5,6 +5,8 @@ export const backupStatus = z.object({
   /** Whether the server makes its own backups. */
   nightly: z.boolean(),
   lastAt: instant.nullable(),
+  /** The latest attempt failed. */
+  failed: z.boolean(),
   count: z.number(),
 });
 

@@ -15,8 +15,8 @@ export function ServerBackups(): ReactNode {
   const [today, now] = [useToday(), useNow()];
   const { data } = useServerData<BackupStatus>("/backups");
   if (!data) return null;
-  const { nightly, lastAt } = data;
-  const isLate = nightly && lastAt !== null && now - Date.parse(lastAt) > LATE_MS;
+  const { nightly, lastAt, failed } = data;
+  const isLate = failed || (nightly && lastAt !== null && now - Date.parse(lastAt) > LATE_MS);
   const last = lastAt ? t("lastBackup", { time: formatInstant(lastAt, today) }) : t("noBackup");
   return (
     <RowGroup
