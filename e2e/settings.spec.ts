@@ -26,7 +26,7 @@ test("profile, photo, password, display and sign-out", async ({ page, admin }) =
   await expect(button(page, "Remove photo")).toBeVisible();
   await field(page, "Name").fill("Lê Minh");
   await field(page, "Phone").fill("0912 345 678");
-  await field(page, "Current password").fill(PASSWORD);
+  await expect(field(page, "Current password")).toBeHidden();
   await button(page, "Save").click();
   await expect(text(page, "Lê Minh")).toBeVisible();
   const { user } = await admin.get("/me");

@@ -10,6 +10,7 @@ const diary = definePersonal({
   name: "diary",
   schema: z.object({ id: z.string(), text: z.string() }),
 });
+const UNAVAILABLE = { status: 503, text: '{"error":{"code":"unavailable"}}' };
 let office, companyId, lan, hung, phone;
 
 const tasks = () => phone.store.records("tasks");
@@ -60,6 +61,61 @@ test("a 401 signs out, and the unsent edit goes after the next sign-in", async (
   await phone.signIn(lan.login);
   await phone.sync();
   expect(await onServer()).toHaveLength(2);
+});
+
+const isStored = (text) => [...phone.entries.values()].some((value) => value.includes(text));
+
+test("a sign-in ended from elsewhere drops the company's records, and keeps what is the user's", async () => {
+  const [synced] = (await tasks().load()).filter(({ title }) => title === "Synced");
+  await tasks().update(synced.id, { status: "doing" });
+  await office.ask(office.admin, "POST", "/tasks", {
+    companyId,
+    title: "Secret",
+    assigneeId: lan.userId,
+  });
+  phone.carry = (call) =>
+    call.method === "GET" ? office.serve(call) : Promise.resolve(UNAVAILABLE);
+  await phone.sync();
+  expect(isStored("Secret")).toBe(true);
+
+  phone.carry = (call) => office.serve(call);
+  const { items } = await office.ask(lan, "GET", "/sign-ins");
+  await office.ask(lan, "DELETE", `/sign-ins/${items.find(({ current }) => !current).id}`);
+  await phone.sync();
+  await settle();
+  expect(state()).toMatchObject({ status: "signedOut", hasExpired: true });
+  expect(isStored("Secret")).toBe(false);
+  expect(
+    await (await unlockPersonal(phone.session, lan.login, PASSWORD)).collection(diary).load(),
+  ).toHaveLength(1);
+
+  await phone.signIn(lan.login);
+  await phone.sync();
+  const states = (list) => list.map(({ title, status }) => `${title} ${status}`).sort();
+  expect(states(await onServer())).toEqual(["Secret todo", "Synced doing", "Unsent todo"]);
+  expect(states(await tasks().load())).toEqual(states(await onServer()));
+});
+
+test("a sign-out made offline ends the token once the server answers", async () => {
+  const { token } = phone.session.current.credential;
+  const statusOf = async () => (await office.attempt(token, "GET", "/me")).status;
+  phone.carry = () => Promise.reject(new Error("offline"));
+  await phone.session.signOut();
+  await phone.launch();
+  phone.carry = async () => ({ status: 200, text: '{"status":"maintenance"}' });
+  await phone.session.signOuts.endAll();
+  expect(await statusOf()).toBe(200);
+  phone.carry = (call) => office.serve(call);
+  await phone.session.signOuts.endAll();
+  expect([await statusOf(), phone.keychain.size]).toEqual([401, 0]);
+});
+
+test("signing out and erasing leaves nothing of the user's, who can sign in again", async () => {
+  await phone.session.signOutAndErase();
+  expect([...phone.entries].filter((entry) => entry.join().includes(lan.userId))).toEqual([]);
+  await phone.signIn(lan.login);
+  await phone.sync();
+  expect([(await tasks().load()).length, await entries().load()]).toEqual([1, []]);
 });
 
 test("signing out works with no server and a full disk", async () => {

@@ -8,6 +8,8 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Another way to go on. Choosing it answers no. */
+  alternative?: { label: string; onPress(): void };
 }
 
 export const question$ = observable<Question | undefined>();

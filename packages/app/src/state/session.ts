@@ -104,9 +104,18 @@ export function changePassword(current: string, password: string): Promise<void>
 }
 
 /** Also erases the user's personal data from this device, so offer a backup first. */
-export async function deleteAccount(): Promise<void> {
+export function deleteAccount(): Promise<void> {
+  return erasing(() => session.deleteAccount());
+}
+
+export function signOutAndErase(): Promise<void> {
+  return erasing(() => session.signOutAndErase());
+}
+
+/** Adds what the device keeps of the user outside their records. */
+async function erasing(eraseRecords: () => Promise<void>): Promise<void> {
   const { userId } = session.signedIn();
-  await session.deleteAccount();
+  await eraseRecords();
   browserStorage?.forgetMark(userId);
   await forgetFiles(userId);
 }

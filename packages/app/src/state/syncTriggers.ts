@@ -31,7 +31,14 @@ export function keepInSync(): void {
   isWatching = true;
 
   let stopWatchingEdits: (() => void) | undefined;
+  let former = session.current;
+  const endSignOuts = (): void => void session.signOuts.endAll();
+  endSignOuts();
   session.switches.add(() => {
+    // A sign-in that was ended from elsewhere has dropped its records, and their files go too.
+    if (former && session.state$.hasExpired.peek()) taskFiles(former).sweep().catch(console.warn);
+    former = session.current;
+    if (former) endSignOuts();
     stopWatchingEdits?.();
     stopWatchingEdits = session.current?.company.outbox.additions.add(syncNow);
     void syncNow();
@@ -39,9 +46,11 @@ export function keepInSync(): void {
   onConnectionChange((isConnected) => {
     failures = 0;
     calls.isOnline$.set(isConnected);
+    if (isConnected) endSignOuts();
     void syncNow();
   });
   onReturnToApp(syncNow);
+  onReturnToApp(endSignOuts);
   session.disk.damage.add(syncNow);
   notificationGateway.onReceive(syncNow);
   notificationGateway.register();

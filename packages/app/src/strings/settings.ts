@@ -57,6 +57,13 @@ export const t = defineStrings("settings", {
     signOutTitle: "Sign out?",
     signOutMessage:
       "Your personal data and unsent changes stay on this device for your next sign-in.",
+    sharedDevice: "Shared computer? Erase my data",
+    eraseDevice: "Sign out and erase",
+    eraseIntro:
+      "This erases your personal data and the company's records from this device. Your account, and your work on the server, stay as they are.",
+    eraseTitle: "Erase your data here?",
+    eraseMessage: "Personal data can be brought back only from a backup.",
+    erase: "Erase",
     deleteAccount: "Delete account",
     deleteIntro:
       "This removes you from your companies and erases your personal data from this device. The tasks and other records that you made stay with the company.",
@@ -125,6 +132,13 @@ export const t = defineStrings("settings", {
     signOutTitle: "Đăng xuất?",
     signOutMessage:
       "Dữ liệu cá nhân và các thay đổi chưa gửi vẫn được giữ trên máy cho lần đăng nhập sau.",
+    sharedDevice: "Máy dùng chung? Xóa dữ liệu",
+    eraseDevice: "Đăng xuất và xóa dữ liệu",
+    eraseIntro:
+      "Dữ liệu cá nhân của bạn và dữ liệu công ty trên máy này sẽ bị xóa. Tài khoản và công việc của bạn trên máy chủ vẫn còn nguyên.",
+    eraseTitle: "Xóa dữ liệu của bạn trên máy này?",
+    eraseMessage: "Dữ liệu cá nhân chỉ lấy lại được từ bản sao lưu.",
+    erase: "Xóa",
     deleteAccount: "Xóa tài khoản",
     deleteIntro:
       "Bạn sẽ rời khỏi các công ty và dữ liệu cá nhân trên máy này sẽ bị xóa. Công việc và những dữ liệu bạn đã tạo cho công ty vẫn được giữ lại.",

@@ -47,14 +47,16 @@ Lưu nhà hàng, nơi lưu trú và cửa hàng quà tặng bạn hay dùng khi 
 - **Profile:** your name, photo, email and phone. Colleagues see your name and photo.
 - **Display:** language, dark mode and text size, for this device.
 - **Menu:** drag to reorder Home's modules, or choose **Move with arrows**. A switch hides one without touching its data. **Restore defaults** brings back the original menu.
-- **Sign out** keeps your personal data on this device, hidden from the next person who signs in.
+- **Signed-in devices** lists where you are signed in. Sign a lost phone out there.
+- **Sign out** keeps your personal data on this device, hidden from the next person who signs in. On a shared computer, choose to erase it instead.
 - **Delete account** erases it, so back up first. A company's last admin must appoint another before leaving.`,
     vi: `# Cài đặt
 
 - **Hồ sơ:** họ tên, ảnh, email và số điện thoại. Đồng nghiệp thấy tên và ảnh của bạn.
 - **Hiển thị:** ngôn ngữ, chế độ tối và cỡ chữ trên máy này.
 - **Menu:** kéo để sắp xếp các mục ở Trang chủ, hoặc chọn **Dùng nút mũi tên**. Tắt công tắc để ẩn một mục, dữ liệu vẫn còn nguyên. **Khôi phục mặc định** đưa menu về như ban đầu.
-- **Đăng xuất** vẫn giữ dữ liệu cá nhân trên máy; người đăng nhập sau không xem được.
+- **Thiết bị đã đăng nhập** cho biết bạn đang đăng nhập ở đâu. Nếu mất điện thoại, hãy đăng xuất máy đó tại đây.
+- **Đăng xuất** vẫn giữ dữ liệu cá nhân trên máy; người đăng nhập sau không xem được. Trên máy dùng chung, bạn có thể chọn xóa luôn dữ liệu.
 - **Xóa tài khoản** xóa luôn dữ liệu đó, nên hãy sao lưu trước. Quản trị viên duy nhất của công ty cần chỉ định người thay trước khi xóa.`,
   },
   backup: {

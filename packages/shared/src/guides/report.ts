@@ -70,7 +70,7 @@ Việc đã về điện thoại thì vẫn được nhắc dù ứng dụng đa
 Press **Invite a colleague**, enter their name and their email or phone, and choose a role. Send them the link, or let them scan the QR code. The link works once, for 7 days. If it gets lost, invite them again.
 
 ## Members
-Open a member to change their role or team, to make a **password reset link**, or to remove them. Before removing someone you can hand their open tasks to a colleague. A company always keeps one admin.
+Open a member to change their role or team, to make a **password reset link**, or to remove them. Before removing someone you can hand their open tasks to a colleague. A company always keeps one admin. If someone loses a phone, press **Sign out everywhere**.
 
 ## Companies
 The parent company's admins add member companies. Its managers see the work of all of them; a member company sees only its own.
@@ -83,7 +83,7 @@ Managers can also edit task types, from Work's management panel. Write articles 
 Bấm **Mời đồng nghiệp**, nhập họ tên, email hoặc số điện thoại rồi chọn vai trò. Gửi link cho người đó hoặc cho họ quét mã QR. Link dùng được một lần, trong 7 ngày. Nếu thất lạc link, bạn chỉ cần mời lại.
 
 ## Thành viên
-Mở trang của thành viên để đổi vai trò, phòng ban, tạo **link đặt lại mật khẩu** hoặc xóa khỏi công ty. Trước khi xóa, bạn có thể bàn giao các việc chưa xong cho người khác. Công ty luôn phải còn ít nhất một quản trị viên.
+Mở trang của thành viên để đổi vai trò, phòng ban, tạo **link đặt lại mật khẩu** hoặc xóa khỏi công ty. Trước khi xóa, bạn có thể bàn giao các việc chưa xong cho người khác. Công ty luôn phải còn ít nhất một quản trị viên. Nếu ai bị mất điện thoại, hãy bấm **Đăng xuất mọi thiết bị**.
 
 ## Các công ty
 Quản trị viên công ty mẹ thêm được công ty thành viên. Quản lý công ty mẹ xem được công việc của cả tập đoàn; công ty thành viên chỉ xem được việc của mình.

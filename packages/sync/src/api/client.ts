@@ -20,7 +20,7 @@ export interface ClientOptions {
   /** Sends nothing to an `http://` address. */
   httpsOnly?: boolean;
   locale(): Locale;
-  onUnauthorized?(): void;
+  onUnauthorized?(error: ApiError): void;
   watch?: CallWatcher;
   adapter?: AxiosAdapter;
 }
@@ -129,7 +129,7 @@ export class ApiClient {
     } catch (error) {
       finish?.(error instanceof ApiError || signal?.aborted === true);
       if (error instanceof ApiError && error.code === "unauthorized")
-        this.options.onUnauthorized?.();
+        this.options.onUnauthorized?.(error);
       throw error;
     }
   }

@@ -5,14 +5,16 @@ import type { Bilingual, Locale } from "@nhip/shared/locale";
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly field?: string;
+  readonly revoked?: true;
 
   constructor(
     readonly status: number,
-    { code, message, field }: ErrorBody["error"],
+    { code, message, field, revoked }: ErrorBody["error"],
   ) {
     super(message);
     this.code = code;
     this.field = field;
+    this.revoked = revoked;
   }
 
   /** The request itself is turned down, so sending it again would not help. */

@@ -93,6 +93,20 @@ export class CompanyStore {
     await this.cache.write([...cursors.flat(), ...lost, ...changes]);
   }
 
+  /** Does what a removal from every company does. The outbox stays, for the next sign-in. */
+  async dropCompanies(): Promise<void> {
+    const { profile } = this.profileStore;
+    const now = new Date(this.profileStore.now()).toISOString();
+    if (profile)
+      await this.receiveMe({
+        user: profile.user,
+        memberships: [],
+        companies: [],
+        formerMembers: [],
+        now,
+      });
+  }
+
   /** A damaged cache is pulled anew. What is left of it shows meanwhile, and the outbox stays. */
   mendCache(): Promise<void> {
     return this.cache.check(async () => {

@@ -91,7 +91,7 @@ export class TaskFiles {
   }
 
   /** Deletes the files that were removed or dismissed, or that the user may no longer see. */
-  private async sweep(): Promise<void> {
+  async sweep(): Promise<void> {
     if (!this.mustSweep) return;
     this.mustSweep = false;
     const { store, files } = this.lane;

@@ -55,6 +55,13 @@ export class KnownUsers {
     return this.disk.write([{ table: TABLE, id, value: null }]);
   }
 
+  /** Told in every tab. */
+  onForget(listener: (id: string) => void): void {
+    this.disk.watch(TABLE, (changes) => {
+      for (const { id, value } of changes) if (value === null) listener(id);
+    });
+  }
+
   private async hash(password: string, salt: string): Promise<string> {
     return this.hashPassword(password.normalize("NFC"), salt);
   }

@@ -14,6 +14,7 @@ import { type Account, openAccount } from "./account";
 import { type Credential, Credentials } from "./credentials";
 import { type HashPassword, KnownUsers } from "./knownUsers";
 import type { SecretStore } from "./secretStore";
+import { SignOuts } from "./signOuts";
 
 export interface SessionOptions extends Pick<ClientOptions, "adapter" | "watch" | "httpsOnly"> {
   device: Device;
@@ -59,6 +60,7 @@ export class Session {
   readonly switches = new Listeners();
   readonly disk: Disk;
   readonly knownUsers: KnownUsers;
+  readonly signOuts: SignOuts;
   current?: SignedIn;
   private readonly credentials: Credentials;
   private readonly accounts = new Map<string, Promise<Account>>();
@@ -68,7 +70,9 @@ export class Session {
     this.disk = new Disk(options.device);
     this.knownUsers = new KnownUsers(this.disk, options.hashPassword);
     this.credentials = new Credentials(this.disk, options.secrets);
+    this.signOuts = new SignOuts(this.disk, options.secrets, this.client.bind(this));
     this.credentials.onChange(() => void this.start());
+    this.knownUsers.onForget((userId) => this.accounts.delete(userId));
   }
 
   /** Takes up the stored sign-in, with no network. It never rejects: see `failure`. */
@@ -88,7 +92,11 @@ export class Session {
   }
 
   /** For calls that need no token, or with the one that this address issued. */
-  client(address: string, token?: string, onUnauthorized?: () => void): ApiClient {
+  client(
+    address: string,
+    token?: string,
+    onUnauthorized?: ClientOptions["onUnauthorized"],
+  ): ApiClient {
     const { device, adapter, watch, httpsOnly } = this.options;
     const transport = { adapter, watch, httpsOnly };
     return new ApiClient({ address, token, onUnauthorized, locale: device.locale, ...transport });
@@ -117,11 +125,16 @@ export class Session {
 
   /** Works offline too. The user's personal data and unsent edits stay for their next sign-in. */
   async signOut(): Promise<void> {
-    const { address, token } = this.signedIn().credential;
-    this.client(address, token)
-      .post("/auth/sign-out", {}, { quiet: true })
-      .catch(() => {});
-    await this.leave(address);
+    const { credential } = this.signedIn();
+    const signOut = await this.signOuts.note(credential);
+    await this.leave(credential.address).finally(() => void this.signOuts.end(signOut));
+  }
+
+  /** For a shared computer: nothing of the user's stays on it. */
+  async signOutAndErase(): Promise<void> {
+    const account = this.signedIn();
+    await this.signOut();
+    await this.erase(account);
   }
 
   async changePassword(current: string, password: string): Promise<void> {
@@ -132,13 +145,11 @@ export class Session {
 
   /** Deletes the account on the server, and then all that this device keeps for it. */
   async deleteAccount(): Promise<void> {
-    const { syncer, userId, credential, company } = this.signedIn();
-    await syncer.api.delete("/me");
-    await this.leave(credential.address);
+    const account = this.signedIn();
+    await account.syncer.api.delete("/me");
+    await this.leave(account.credential.address);
     this.state$.hasExpired.set(false);
-    await this.knownUsers.forget(userId);
-    await exchangeLock(company, () => this.disk.purge(`${userId}/`));
-    this.accounts.delete(userId);
+    await this.erase(account);
   }
 
   signedIn(): SignedIn {
@@ -166,16 +177,32 @@ export class Session {
     const { userId, address, token } = credential;
     if (this.current) this.switchTo(undefined);
     const account = await this.open(userId);
-    const api = this.client(address, token, () => {
+    const api = this.client(address, token, ({ revoked }) => {
       if (api.isClosed) return;
       api.isClosed = true;
-      this.state$.hasExpired.set(true);
-      this.leave(address).catch(() => this.switchTo(undefined));
+      this.expire(account, credential, revoked).catch(() => this.switchTo(undefined));
     });
     const syncer = new Syncer(account.company, api, this.reports);
     await Promise.all([syncer.loadStatus(), this.options.prepare?.(account)]);
     this.state$.hasExpired.set(false);
     this.switchTo({ ...account, credential, syncer });
+  }
+
+  /** The records go first: if the app is killed in between, its next call is refused again. */
+  private async expire(
+    { company }: Account,
+    { address, token }: Credential,
+    isRevoked = false,
+  ): Promise<void> {
+    this.state$.hasExpired.set(true);
+    if (isRevoked) await exchangeLock(company, () => company.dropCompanies()).catch(() => {});
+    if (this.current && this.current.credential.token !== token) return;
+    await this.leave(address);
+  }
+
+  private async erase({ userId, company }: Account): Promise<void> {
+    await exchangeLock(company, () => this.disk.purge(`${userId}/`));
+    await this.knownUsers.forget(userId);
   }
 
   private async leave(address: string): Promise<void> {

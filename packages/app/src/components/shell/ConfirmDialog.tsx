@@ -11,6 +11,7 @@ import { Column, Row } from "../kit/Layout";
 export function ConfirmDialog(): ReactNode {
   const question = useValue(question$);
   if (!question) return null;
+  const { alternative } = question;
   const cancel = (): void => answerQuestion(false);
   return (
     <Modal
@@ -28,6 +29,16 @@ export function ConfirmDialog(): ReactNode {
                 {question.title}
               </AppText>
               {question.message ? <AppText tone="muted">{question.message}</AppText> : null}
+              {alternative && (
+                <Button
+                  look="soft"
+                  label={alternative.label}
+                  onPress={() => {
+                    cancel();
+                    alternative.onPress();
+                  }}
+                />
+              )}
             </Column>
           </ScrollView>
           <Row wrap>

@@ -18,7 +18,8 @@ import { t as sync } from "../../strings/sync";
 
 async function askAndSignOut(): Promise<void> {
   const question = { title: t("signOutTitle"), message: t("signOutMessage") };
-  if (await confirm({ ...question, confirmLabel: t("signOut") })) await signOut();
+  const alternative = { label: t("sharedDevice"), onPress: () => router.push("/settings/erase") };
+  if (await confirm({ ...question, alternative, confirmLabel: t("signOut") })) await signOut();
 }
 
 export function Settings(): ReactNode {

@@ -10,8 +10,7 @@ export const fileProgress$ = observable<Record<string, number>>({});
 const ofSignIn = new WeakMap<SignedIn, TaskFiles>();
 
 /** The signed-in user's. */
-export function taskFiles(): TaskFiles {
-  const signedIn = session.signedIn();
+export function taskFiles(signedIn = session.signedIn()): TaskFiles {
   const files =
     ofSignIn.get(signedIn) ??
     new TaskFiles({
@@ -25,7 +24,7 @@ export function taskFiles(): TaskFiles {
   return files;
 }
 
-/** For a deleted account. */
+/** For a user whose data is erased from this device. */
 export async function forgetFiles(userId: string): Promise<void> {
   const files = fileStoreOf(userId);
   for (const key of await files.keys()) await files.remove(key);

@@ -1,0 +1,1 @@
+export { EraseDevice as default } from "@nhip/app/screens/settings/EraseDevice";
