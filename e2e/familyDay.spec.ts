@@ -120,10 +120,10 @@ test("a meeting that runs into my pick-up is flagged, and one tap hands it over"
   await field(page, "Date").fill("2027-01-05");
   await field(page, "Starts").fill("14:30");
   await expect(
-    shown(page, "Tomorrow: Huy: Dentist 14:30 clashes with collecting An at 15:05"),
+    shown(page, "Tomorrow: Dentist (Huy) 14:30 clashes with collecting An at 15:05"),
   ).toBeVisible();
   await saveForm(page);
-  await expect(block(page, "Huy: Dentist")).toBeVisible();
+  await expect(block(page, "Dentist .Huy")).toBeVisible();
   await page.goto("/family");
   await expect(shown(page, "Mum collects at 11:15").first()).toBeVisible();
   await expect(shown(page, "Grandma collects at 11:15")).toBeVisible();

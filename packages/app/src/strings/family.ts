@@ -19,7 +19,6 @@ export const t = defineStrings("family", {
     deleteBookedMemberMessage:
       "This also deletes their {{classes}}, {{exams}} and {{appointments}}.",
     whoGoes: "Who goes",
-    adults: "Mum, Dad, Grandma, Grandpa",
     collectorAt: "Who collects at {{time}}",
     onlyOn: "Only {{date}}",
     everyWeekday: "Every {{weekday}}",
@@ -127,7 +126,6 @@ export const t = defineStrings("family", {
     deleteBookedMemberMessage:
       "{{classes}}, {{exams}} và {{appointments}} của người này cũng sẽ bị xóa.",
     whoGoes: "Người đi",
-    adults: "Mẹ, Bố, Bà, Ông",
     collectorAt: "Ai đón lúc {{time}}",
     onlyOn: "Chỉ ngày {{date}}",
     everyWeekday: "{{weekday}} hằng tuần",

@@ -14,7 +14,7 @@ export function itemTitle(item: DayItem, family: Family): string {
   const name = itemMember(item, family)?.name ?? "";
   if (item.kind === "work") return item.task.title;
   if (item.kind === "pickup") return dayText("collect", { name });
-  if (item.kind === "appointment") return `${name}: ${item.appointment.title}`;
+  if (item.kind === "appointment") return `${item.appointment.title} (${name})`;
   return `${eventText(item.event.kind)}: ${item.event.personName}`;
 }
 

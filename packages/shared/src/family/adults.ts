@@ -1,3 +1,4 @@
+import type { Locale } from "../locale";
 import type { Family } from "./memberDay";
 import { distinctNames, isSameName } from "./names";
 import type { Appointment } from "./records";
@@ -9,6 +10,26 @@ export function adultsOf({ classes, members, appointments = [] }: Family): strin
     ...members.flatMap(({ handovers = [] }) => handovers.map(({ collector }) => collector)),
     ...appointments.map(({ adult }) => adult),
   ]).sort((a, b) => a.localeCompare(b, "vi"));
+}
+
+const USUAL_ADULTS = { en: ["Mum", "Dad", "Grandma", "Grandpa"], vi: ["Mẹ", "Bố", "Bà", "Ông"] };
+
+/** The usual adults, in the language that the family calls them by, and any others it has named. */
+export function adultChoices(family: Family, locale: Locale): string[] {
+  const named = adultsOf(family);
+  const usual = [USUAL_ADULTS[locale], USUAL_ADULTS.vi, USUAL_ADULTS.en].find((names) =>
+    names.some((name) => named.includes(name)),
+  );
+  const choices = usual ?? USUAL_ADULTS[locale];
+  return distinctNames([...named.filter((name) => !choices.includes(name)), ...choices]);
+}
+
+/** Whom to ask in the place of `busy`: first those who already collect or go along. */
+export function standIns(family: Family, busy: string | null, locale: Locale): string[] {
+  const named = adultsOf(family);
+  return adultChoices(family, locale)
+    .filter((adult) => !isSameName(adult, busy))
+    .sort((a, b) => Number(named.includes(b)) - Number(named.includes(a)));
 }
 
 /** Whoever is named to go, else the member themselves if they are one of the adults. */

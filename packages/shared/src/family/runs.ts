@@ -100,6 +100,10 @@ export function stayName({ kind, lessons: [first] }: Run): string {
   return `${first.startTime < "12:00" ? "am" : "pm"} ${first.session.subject}`;
 }
 
+export function handoverAfter(run: Run): Lesson["handovers"][number] | undefined {
+  return run.lessons[0].handovers.find(({ stay }) => stay === stayName(run));
+}
+
 /** Takes one day's lessons, by time. */
 export function runsOf(lessons: readonly Lesson[]): Run[] {
   const groups: Run["lessons"][] = [];
@@ -112,7 +116,7 @@ export function runsOf(lessons: readonly Lesson[]): Run[] {
   return runs.map((run) => {
     if (runs.some((later) => hasLunchBetween(run, later)))
       return { ...run, staysOn: true, collector: null };
-    const handover = run.lessons[0].handovers.find(({ stay }) => stay === stayName(run));
+    const handover = handoverAfter(run);
     if (handover) return { ...run, collector: handover.collector };
     const morning = runs.find((earlier) => hasLunchBetween(earlier, run));
     return morning ? { ...run, collector: collectorOf([...morning.lessons, ...run.lessons]) } : run;

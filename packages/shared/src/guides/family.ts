@@ -10,6 +10,12 @@ export const familyGuides: Guides = {
 - Tap a lesson to cancel or move it.
 - An amber note means that a child has two classes at once, or that one adult is due at two places less than 15 minutes apart.
 
+## My day
+
+Say which adult you are, and **My day** lists your meetings, trips and timed tasks with your pick-ups, appointments and events. When two clash, one tap hands that day's pick-up to another adult. You are reminded 30 minutes ahead. Your company sees none of it.
+
+Tap a block of lessons to choose who collects, on that date or every week, and whether the child has lunch at school.
+
 The family calendar stays on this device. Back it up in Settings.`,
     vi: `# Lịch gia đình: Hôm nay
 
@@ -18,6 +24,12 @@ Mục **Lúc này** cho biết từng con đang ở đâu, mấy giờ ai đón.
 - Chạm vào tên một con để xem riêng. Bộ lọc này dùng chung cho Lịch học và Lịch thi.
 - Chạm vào buổi học để cho nghỉ hoặc dời buổi.
 - Dòng màu vàng báo con bị trùng giờ, hoặc một người phải đón ở hai nơi cách nhau chưa tới 15 phút.
+
+## Ngày của tôi
+
+Chọn bạn là ai trong nhà, **Ngày của tôi** sẽ xếp lịch họp, công tác và việc có giờ cùng với giờ đón con, lịch hẹn và sự kiện. Khi trùng giờ, chạm một lần để nhờ người khác đón hôm đó. Ứng dụng nhắc trước 30 phút. Công ty không thấy mục này.
+
+Chạm vào một buổi học để chọn người đón, riêng hôm đó hoặc hằng tuần, và bật tắt bán trú.
 
 Lịch gia đình chỉ lưu trên máy này. Hãy sao lưu trong Cài đặt.`,
   },
@@ -29,6 +41,10 @@ Each child has a column. Choose one child to see their days side by side. Swipe 
 School periods are tinted, extra classes have a dashed outline, and exams are solid. The red line is now, and the small date is the lunar one.
 
 ## Enter a timetable
+
+Tap **+**, then **Paste a timetable**, and paste the teacher's message, cells from Excel or text copied from a photo. Check the grid, then save. Earlier weeks keep the old timetable.
+
+From paper:
 
 1. Tap **+**, then **Fill in school timetable**.
 2. Tap the subjects in the order of the paper one. **Next day** skips the rest of a day.
@@ -51,6 +67,10 @@ Giờ chính khóa có nền nhạt, lớp học thêm có viền nét đứt, l
 
 ## Nhập thời khóa biểu
 
+Chạm **+**, chọn **Dán thời khóa biểu** rồi dán tin nhắn của giáo viên, các ô từ Excel hoặc chữ chép từ ảnh. Kiểm tra lại rồi lưu. Các tuần trước vẫn giữ thời khóa biểu cũ.
+
+Nếu chép từ bản giấy:
+
 1. Chạm **+**, chọn **Nhập thời khóa biểu**.
 2. Chạm lần lượt từng môn theo bản giấy. **Hôm sau** bỏ qua các tiết còn lại của ngày đó.
 3. Chạm cột giờ bên trái để chỉnh giờ vào học của trường. Nếu trường đổi giờ giữa kỳ, các tuần trước vẫn giữ giờ cũ.
@@ -71,7 +91,7 @@ Nút chia sẻ gửi lịch tuần dưới dạng ảnh, hoặc tệp lịch đ�
 The nearest exam is the large countdown. The rest follow by date, and past ones are grey.
 
 - Tap **+**, then **Add exam**. Time, room and note are optional.
-- **Add exam week** takes several subjects at once. Each starts a school day after the one before.
+- **Add exam week** takes a pasted list, or several subjects tapped in turn.
 - Exams show on the timetable, and each child's next one is on Home.
 - Reminders come at 19:00, 7, 3 and 1 days before.`,
     vi: `# Lịch thi
@@ -79,7 +99,7 @@ The nearest exam is the large countdown. The rest follow by date, and past ones 
 Môn thi gần nhất được đếm ngược ở thẻ lớn. Các môn khác xếp theo ngày, môn đã thi có màu xám.
 
 - Chạm **+**, chọn **Thêm lịch thi**. Giờ, phòng thi và ghi chú có thể để trống.
-- **Thêm cả đợt thi** giúp nhập nhiều môn một lúc. Môn sau được điền sẵn ngày học kế tiếp.
+- **Thêm cả đợt thi** cho phép dán cả lịch thi, hoặc chạm lần lượt nhiều môn.
 - Lịch thi hiện cả trong Lịch học. Trang chủ hiện môn sắp thi của từng con.
 - Ứng dụng nhắc lúc 19:00, trước 7, 3 và 1 ngày.`,
   },
@@ -88,18 +108,18 @@ Môn thi gần nhất được đếm ngược ở thẻ lớn. Các môn khác 
 
 Each member has a colour and an initial, which follow them everywhere.
 
-- Tap a member for their timetables, extra classes and exams.
+- Tap a member for their timetables, extra classes, appointments and exams.
 - **Copy to a new term** keeps the old timetable, ends it, and opens the copy for changes.
 - A **break** pauses the classes of the members you choose. Exams and one-off classes stay.
-- Deleting a member deletes their classes and exams too.`,
+- Deleting a member deletes their classes, appointments and exams too.`,
     vi: `# Thành viên
 
 Mỗi người có một màu và một chữ cái riêng, dùng ở mọi màn hình.
 
-- Chạm vào một người để xem thời khóa biểu, lớp học thêm và lịch thi.
+- Chạm vào một người để xem thời khóa biểu, lớp học thêm, lịch hẹn và lịch thi.
 - **Chép sang kỳ mới** kết thúc thời khóa biểu cũ và mở bản chép để bạn sửa.
 - **Kỳ nghỉ** tạm dừng lịch học của những người được chọn. Lịch thi và buổi học bù vẫn giữ nguyên.
-- Xóa một thành viên sẽ xóa cả lịch học và lịch thi của người đó.`,
+- Xóa một thành viên sẽ xóa cả lịch học, lịch hẹn và lịch thi của người đó.`,
   },
   events: {
     en: `# Events

@@ -1,11 +1,13 @@
+import { adultChoices } from "@nhip/shared/family/adults";
 import { type Lesson, plannedOn } from "@nhip/shared/family/lessons";
 import { isSameName } from "@nhip/shared/family/names";
 import { pickupAfter, weeklyStay, withCollector, withLunch } from "@nhip/shared/family/pickups";
 import type { ClassSession } from "@nhip/shared/family/records";
-import { isRunHeld } from "@nhip/shared/family/runs";
+import { handoverAfter, isRunHeld } from "@nhip/shared/family/runs";
 import { type ReactNode, useState } from "react";
 import { handOver, saveClasses } from "../../state/family/edits";
 import { useFamily } from "../../state/family/useFamily";
+import { currentLocale } from "../../state/preferences";
 import { t } from "../../strings/family";
 import { formatDay, formatWeekday } from "../../ui/format";
 import { Chip } from "../kit/Chip";
@@ -14,7 +16,6 @@ import { RowGroup } from "../kit/RowGroup";
 import { SectionLabel } from "../kit/SectionLabel";
 import { Segmented } from "../kit/Segmented";
 import { SwitchRow } from "../kit/SwitchRow";
-import { adultChoices } from "./adultChoices";
 import { ChipCloud } from "./forms/ChipCloud";
 
 const save = (saved: ClassSession[]): Promise<void> => saveClasses({ saved, removed: [] });
@@ -34,7 +35,7 @@ export function PickupChoice({ lesson }: { lesson: Lesson }): ReactNode {
   const choose = async (adult: string | null): Promise<void> => {
     if (isWeekly) await save(withCollector(stay, adult));
     // A hand-over of the day in view would hide the weekly choice that was just made.
-    if (!isWeekly || !isSameName(pickup.collector, stay.collector)) await handOver(pickup, adult);
+    if (!isWeekly || handoverAfter(pickup)) await handOver(pickup, adult);
   };
 
   return (
@@ -52,7 +53,7 @@ export function PickupChoice({ lesson }: { lesson: Lesson }): ReactNode {
         />
       )}
       <ChipCloud label={label}>
-        {[...adultChoices(family), null].map((adult) => (
+        {[...adultChoices(family, currentLocale()), null].map((adult) => (
           <Chip
             key={adult}
             label={adult ?? t("nobody")}

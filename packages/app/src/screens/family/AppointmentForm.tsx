@@ -1,3 +1,4 @@
+import { adultChoices } from "@nhip/shared/family/adults";
 import { overlaps } from "@nhip/shared/family/clock";
 import { lessonsOn } from "@nhip/shared/family/lessons";
 import type { Family } from "@nhip/shared/family/memberDay";
@@ -6,7 +7,6 @@ import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { adultChoices } from "../../components/family/adultChoices";
 import { MemberField } from "../../components/family/forms/MemberField";
 import { SuggestField } from "../../components/family/forms/SuggestField";
 import { placesOf, usual } from "../../components/family/forms/suggestions";
@@ -22,6 +22,7 @@ import { useToday } from "../../state/clock";
 import { appointments } from "../../state/family/records";
 import { useMyLife } from "../../state/family/useMyLife";
 import { likelyMemberId } from "../../state/family/view";
+import { currentLocale } from "../../state/preferences";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
 
@@ -88,7 +89,7 @@ function Fields({
         form={form}
         name="adult"
         label={t("whoGoes")}
-        suggestions={adultChoices(family)}
+        suggestions={adultChoices(family, currentLocale())}
       />
       <SuggestField form={form} name="place" label={t("place")} suggestions={placesOf(family)} />
       <TextField form={form} name="note" label={t("note")} kind="multiline" />
@@ -117,6 +118,7 @@ function Warnings({
       <FormClashes
         life={life}
         days={[date, date]}
+        editedId={id}
         isOwn={(clash) => clash.some(({ key }) => key === id)}
       />
     </>

@@ -1,5 +1,4 @@
 /** Turns text into rows of cells, however its columns were kept: by a delimiter, by spaces or not at all. */
-import Papa from "papaparse";
 import { pattern } from "../../reading/phrases";
 import { DAY, dayIn, PART, PERIOD_WORD, slotIn } from "./labels";
 import { splitRow, subjectIn } from "./subjects";
@@ -7,12 +6,15 @@ import { isKnown, LUNCH, RECESS, STARTS_KNOWN } from "./vocabulary";
 
 export type Row = string[];
 
-/** A lone quotation mark is only text. */
+/** Quoted as a spreadsheet does it. Sharing the report's CSV library would put that in every first load. */
 export function delimitedRows(text: string, delimiter: string): Row[] {
-  const quoteChar = text.split('"').length % 2 === 1 ? '"' : "\0";
-  return Papa.parse<Row>(text, { delimiter, newline: "\n", quoteChar }).data.map((row) =>
-    row.map((cell) => cell.replace(/ +/g, " ").trim()),
-  );
+  const cell = new RegExp(`(?:"((?:[^"]|"")*)"|([^${delimiter}\\n]*))([${delimiter}\\n])`, "g");
+  const rows: Row[] = [[]];
+  for (const [, quoted, plain = "", end] of `${text}\n`.matchAll(cell)) {
+    rows.at(-1)?.push((quoted?.replaceAll('""', '"') ?? plain).replace(/ +/g, " ").trim());
+    if (end === "\n") rows.push([]);
+  }
+  return rows;
 }
 
 /** A photo can lose the stroke after a row's number. */

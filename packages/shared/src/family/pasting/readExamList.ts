@@ -21,6 +21,7 @@ const FILLER = phrase(
   "g",
 );
 const PIECE = /[^|,;:()[\]\s](?:(?! [-–+] )[^|,;:()[\]])*/g;
+const PARTS_OF_DAY = phrase(PART_OF_DAY, "g");
 const RANGE_DASH = /^ ?(?:[-–—~]|đến|to) ?$/;
 
 const matchesOf = (text: string, expression: RegExp): Found[] =>
@@ -49,9 +50,7 @@ function partsOf(
         index === 0 || !RANGE_DASH.test(line.slice(clocks[index - 1]?.end, start)),
     )
     .flatMap((found) => {
-      const lastPart = matchesOf(line.slice(0, found.start), phrase(PART_OF_DAY, "g")).at(
-        -1,
-      )?.value;
+      const lastPart = matchesOf(line.slice(0, found.start), PARTS_OF_DAY).at(-1)?.value;
       const value = clockTime(
         found,
         partOfDay(lastPart ?? "") ?? (found.hour < 6 ? "afternoon" : "morning"),

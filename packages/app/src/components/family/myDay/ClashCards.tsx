@@ -1,12 +1,14 @@
+import { standIns } from "@nhip/shared/family/adults";
 import type { Family } from "@nhip/shared/family/memberDay";
 import type { Clash } from "@nhip/shared/family/myDay";
-import { isSameName } from "@nhip/shared/family/names";
-import type { Run } from "@nhip/shared/family/runs";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { showToast } from "../../../services/toast";
 import { useToday } from "../../../state/clock";
 import { handOver } from "../../../state/family/edits";
+import { appointments } from "../../../state/family/records";
+import { useMyRole } from "../../../state/family/useMyLife";
+import { currentLocale } from "../../../state/preferences";
 import { dayText } from "../../../strings/myDay";
 import { itemMember, itemTitle } from "../../../ui/dayItems";
 import { formatNearDay } from "../../../ui/format";
@@ -14,43 +16,45 @@ import { AppText } from "../../kit/AppText";
 import { Chip } from "../../kit/Chip";
 import { Icon } from "../../kit/Icon";
 import { Column, Row } from "../../kit/Layout";
-import { adultChoices } from "../adultChoices";
 import { ChipCloud } from "../forms/ChipCloud";
 
-const MAX_ADULTS = 3;
+const MAX_ADULTS = 2;
+
+interface Props {
+  family: Family;
+  /** The appointment whose own form is open, where who goes is a field. */
+  editedId?: string;
+}
 
 export function ClashCards({
   clashes,
-  family,
-}: {
-  clashes: readonly Clash[];
-  family: Family;
-}): ReactNode {
+  ...props
+}: Props & { clashes: readonly Clash[] }): ReactNode {
   return clashes.map((clash) => (
-    <ClashCard key={clash[0].key + clash[1].key} clash={clash} family={family} />
+    <ClashCard key={clash[0].key + clash[1].key} clash={clash} {...props} />
   ));
 }
 
+/** One tap hands the second of the two to another adult. */
 function ClashCard({
   clash: [first, second],
   family,
-}: {
-  clash: Clash;
-  family: Family;
-}): ReactNode {
+  editedId,
+}: Props & { clash: Clash }): ReactNode {
   const date = formatNearDay(second.date, useToday());
+  const me = useMyRole().role?.adult ?? null;
   const [what = "", other = ""] = [first, second].map((item) =>
     `${itemTitle(item, family)} ${item.time ?? ""}`.trim(),
   );
+  const isPickup = second.kind === "pickup";
   const child = { name: itemMember(second, family)?.name ?? "", time: second.time ?? "" };
-  const text =
-    second.kind === "pickup"
-      ? dayText("clashWithPickup", { what, ...child })
-      : dayText("clash", { what, other });
+  const text = dayText(isPickup ? "clashWithPickup" : "clash", { what, other, ...child });
 
-  async function handTo(pickup: Run, adult: string): Promise<void> {
-    await handOver(pickup, adult);
-    showToast(dayText("handedOver", { adult, date, ...child }));
+  async function handTo(adult: string): Promise<void> {
+    await (second.kind === "pickup"
+      ? handOver(second.pickup, adult)
+      : appointments.update(second.key, { adult }));
+    showToast(dayText("handedOver", { adult, date, what: other }));
   }
 
   return (
@@ -59,16 +63,15 @@ function ClashCard({
         <Icon name="warning-outline" size={20} tone="warning" />
         <AppText variant="small" tone="warning" grow>{`${date}: ${text}`}</AppText>
       </Row>
-      {second.kind === "pickup" && (
-        <ChipCloud label={`${date}: ${itemTitle(second, family)}`}>
-          {adultChoices(family)
-            .filter((adult) => !isSameName(adult, second.pickup.collector))
+      {me && second.key !== editedId && (
+        <ChipCloud label={`${date}: ${other}`}>
+          {standIns(family, me, currentLocale())
             .slice(0, MAX_ADULTS)
             .map((adult) => (
               <Chip
                 key={adult}
-                label={dayText("handTo", { adult })}
-                onPress={() => handTo(second.pickup, adult)}
+                label={dayText(isPickup ? "handTo" : "sendInstead", { adult })}
+                onPress={() => handTo(adult)}
               />
             ))}
         </ChipCloud>

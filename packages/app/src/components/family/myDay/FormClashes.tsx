@@ -15,17 +15,18 @@ interface Props {
   days: [from: Day, to: Day];
   /** Whether the form is the cause of a clash. */
   isOwn: (clash: Clash) => boolean;
+  editedId?: string;
 }
 
 /** Warns of what a form would run into in the user's own days, without standing in its way. */
-export function FormClashes({ life, days, isOwn }: Props): ReactNode {
+export function FormClashes({ life, days, isOwn, editedId }: Props): ReactNode {
   const today = useToday();
   const time = formatTime(useNow());
   const items = myDays(life, ...days);
   const clashes = clashesIn(items.filter((item) => isAhead(item, today, time))).filter(isOwn);
   return (
     <>
-      <ClashCards clashes={clashes.slice(0, MAX_SHOWN)} family={life.family} />
+      <ClashCards clashes={clashes.slice(0, MAX_SHOWN)} family={life.family} editedId={editedId} />
       {clashes.length > MAX_SHOWN && (
         <AppText variant="small" tone="warning">
           {dayText("moreClashes", { count: clashes.length - MAX_SHOWN })}

@@ -17,7 +17,7 @@ import { DayItemRow } from "./DayItemRow";
 import { RoleChoice } from "./RoleChoice";
 import { useComingDays } from "./useComingDays";
 
-const MAX_ITEMS = 3;
+const MAX_ITEMS = 2;
 
 export function MyDayOnHome(): ReactNode {
   return useRecords(familyMembers).records.length > 0 && <NextItems />;

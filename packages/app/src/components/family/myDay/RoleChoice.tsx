@@ -1,18 +1,19 @@
+import { adultChoices } from "@nhip/shared/family/adults";
 import type { Family } from "@nhip/shared/family/memberDay";
 import { distinctNames, isSameName } from "@nhip/shared/family/names";
 import type { ReactNode } from "react";
 import { saveMyRole } from "../../../state/family/edits";
 import { useMyRole } from "../../../state/family/useMyLife";
+import { currentLocale } from "../../../state/preferences";
 import { dayText } from "../../../strings/myDay";
 import { AppText } from "../../kit/AppText";
 import { Chip } from "../../kit/Chip";
 import { Column } from "../../kit/Layout";
-import { adultChoices } from "../adultChoices";
 import { ChipCloud } from "../forms/ChipCloud";
 
 export function RoleChoice({ family }: { family: Family }): ReactNode {
   const { role } = useMyRole();
-  const adults = distinctNames([...adultChoices(family), role?.adult ?? null]);
+  const adults = distinctNames([...adultChoices(family, currentLocale()), role?.adult ?? null]);
   return (
     <Column gap={4}>
       <AppText variant="strong">{dayText("whoAmI")}</AppText>
