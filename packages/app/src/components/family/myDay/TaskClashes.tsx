@@ -3,14 +3,13 @@ import type { DayTask } from "@nhip/shared/family/myDay";
 import type { TypedTask } from "@nhip/shared/work/form";
 import { isEvent } from "@nhip/shared/work/rules";
 import { dayIn, when } from "@nhip/shared/work/when";
-import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useToday } from "../../../state/clock";
 import { familyMembers } from "../../../state/family/records";
 import { useFamily } from "../../../state/family/useFamily";
 import { useMyLife } from "../../../state/family/useMyLife";
-import { companyRecords, useRecord, useRecords } from "../../../state/records";
+import { useRecords } from "../../../state/records";
 import { useUser } from "../../../state/session";
 import { t } from "../../../strings/work";
 import type { FieldProps } from "../../forms/useRecordForm";
@@ -19,6 +18,8 @@ import { FormClashes } from "./FormClashes";
 interface Props extends Pick<FieldProps<TypedTask>, "form"> {
   /** The company's. */
   timeZone: string;
+  /** Unless the task is a new one. */
+  creatorId?: string;
 }
 
 const DAYS_SEARCHED = 28;
@@ -28,19 +29,17 @@ export function TaskClashes(props: Props): ReactNode {
   return useRecords(familyMembers).records.length > 0 && <Clashes {...props} />;
 }
 
-function Clashes({ form: { control }, timeZone }: Props): ReactNode {
+function Clashes({ form: { control }, timeZone, creatorId }: Props): ReactNode {
   const life = useMyLife(useFamily());
   const today = useToday();
   const userId = useUser().id;
-  const saved = useRecord(companyRecords("tasks"), useLocalSearchParams<{ id?: string }>().id);
   const [calendarKind = "task", start = null, due = null, repeat, assigneeId, participantIds] =
     useWatch({
       control,
       name: ["calendarKind", "start", "due", "repeat", "assigneeId", "participantIds"],
     });
   const attends =
-    isEvent({ calendarKind }) &&
-    [saved?.creatorId ?? userId, ...(participantIds ?? [])].includes(userId);
+    isEvent({ calendarKind }) && [creatorId ?? userId, ...(participantIds ?? [])].includes(userId);
   const first = start ?? due;
   const isDated = first && [start, due].every((each) => !each || when.safeParse(each).success);
   if (!isDated || !(attends || assigneeId === userId)) return null;

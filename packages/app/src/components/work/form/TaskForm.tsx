@@ -21,6 +21,7 @@ import { common } from "../../../strings/common";
 import { t as words } from "../../../strings/work";
 import { t as review } from "../../../strings/workReview";
 import { t } from "../../../strings/workTask";
+import { TaskClashes } from "../../family/myDay/TaskClashes";
 import { ChoiceField } from "../../forms/ChoiceField";
 import { FormScreen } from "../../forms/FormScreen";
 import { PickerField } from "../../forms/PickerField";
@@ -126,6 +127,7 @@ export function TaskForm({ companyId, initial, edited, ...screen }: Props): Reac
   return (
     <FormScreen {...screen} form={form}>
       {first.map(show)}
+      <TaskClashes form={form} timeZone={timeZone} creatorId={edited?.creatorId} />
       {isLocked && (
         <AppText variant="caption" tone="muted">
           {review("lockedFields")}
