@@ -31,6 +31,10 @@ const HEADING_WORDS = pattern(
   "buổi|tiết|thứ|thời gian|giờ|ngày|stt|học|period|time|[^\\p{L}]",
   "g",
 );
+const NUMBER_ALONE = pattern(
+  `^((?:(?:${PERIOD_WORD}) )?\\d):? *\\n(?=\\p{L}+ +\\p{L})(?!${PERIOD_WORD}|${PART}|${DAY}|ra chơi|nghỉ)`,
+  "gm",
+);
 const LABELS = pattern(
   `^(?:[ :.()|-]*(?:${PART}|@[ap]m|(?:(?:${PERIOD_WORD}) ?)?(?:10|[1-9]))(?![\\p{L}\\d])[:.)]?)*`,
 );
@@ -83,7 +87,12 @@ function spacedCells(text: string, count: number): Row {
 /** A table of days across whose cells only spaces part, as text copied from a photo has them. */
 export function spacedRows(lines: readonly string[]): Row[] {
   let heading: Heading | undefined;
-  return lines.map((line) => {
+  // A photo reads a row's 1 as a letter, or leaves its number on the line above.
+  const joined = lines
+    .join("\n")
+    .replace(/^[lI|] /gm, "1 ")
+    .replace(NUMBER_ALONE, "$1 ");
+  return joined.split("\n").map((line) => {
     const next = headingIn(line);
     if (next) return (heading = next).names;
     const [labels = ""] = LABELS.exec(line) ?? [];

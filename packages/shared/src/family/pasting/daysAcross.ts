@@ -19,11 +19,15 @@ const DAY_HEADING = pattern("thứ|tiết|buổi");
 function dayColumns(row: Row, above?: Row): Column[] | undefined {
   const allowsBare =
     [...row, ...(above ?? [])].some((cell) => DAY_HEADING.test(cell)) && !row.includes("1");
-  const columns = row.flatMap((cell, index) => {
+  const columns = row.flatMap((cell, index): Column | [] => {
     const weekday = dayIn(cell, allowsBare);
     return weekday ? { index, weekday } : [];
   });
-  const isInOrder = columns.every(({ weekday }, at) => weekday >= (columns[at - 1]?.weekday ?? 0));
+  // Where the week starts again, its afternoons stand beside its mornings.
+  const restarts = columns.filter(({ weekday }, at) => weekday < (columns[at - 1]?.weekday ?? 0));
+  const isInOrder = restarts.length <= 1;
+  for (const column of columns)
+    if (restarts[0] && column.index >= restarts[0].index) column.part = "afternoon";
   const least = row.some((cell) => PERIOD_HEADING.test(cell) && !slotIn(cell)) ? 2 : 3;
   const hasSubjects = row.some((cell) => isKnown(cell) && !dayIn(cell));
   return isInOrder && !hasSubjects && new Set(columns.map(({ weekday }) => weekday)).size >= least
@@ -68,7 +72,11 @@ export function readDaysAcross(rows: readonly Row[]): PastedLesson[] {
     const days = dayColumns(row, rows[at - 1]);
     const headings = days ?? (columns.length > 0 ? partColumns(row, columns) : undefined);
     if (days) {
-      turnTo(row.map(partIn).find(Boolean) ?? (last > 0 ? "afternoon" : undefined));
+      turnTo(
+        days.some((day) => day.part)
+          ? "morning"
+          : (row.map(partIn).find(Boolean) ?? (last > 0 ? "afternoon" : undefined)),
+      );
       [periodAt, shift] = [row.findIndex((cell) => PERIOD_HEADING.test(cell)), 0];
     }
     if (headings) columns = headings;

@@ -22,6 +22,10 @@ export const PERIOD_WORD = "tiết(?: thứ)?|period|lesson";
 
 const DATE =
   /(?:,? ?\(?(?:ngày )?(?<![\d/])\d\d?\/\d\d?(?:\/\d{2,4})?(?![\d/])\)?|\(\d\d?[.-]\d\d?[.-]\d{2,4}\))/gi;
+const DATE_AFTER_DAY = pattern(
+  `(${WEEKDAY})(?:,? ngày \\d\\d? tháng \\d\\d?(?: năm \\d{4})?| (?:- |\\()\\d\\d[.-]\\d\\d(?:[.-]\\d{4})?\\)?(?= ?(?::|$)))`,
+  "gm",
+);
 const CHAT_STAMP = /^\[[\d/:., ]{8,}\] ?[^:\n]{1,40}: /gm;
 const WHICH_WEEK = pattern(" (?:tuần (?:này|sau|tới)|hằng tuần|hàng tuần)", "g");
 const PICTURES =
@@ -53,7 +57,11 @@ export function plainText(pasted: string): string {
     .replace(CHAT_STAMP, "")
     .replace(DATE, "")
     .replace(WHICH_WEEK, "")
-    .replace(MISREAD_DAY, "Thứ ");
+    .replace(MISREAD_DAY, "Thứ ")
+    .replace(/^(\P{L}*)(?:th\.? ?|t\.)(?=[2-7](?!\d))/gimu, (found, bullet) =>
+      /t\.1/i.test(pasted) ? found : `${bullet}T`,
+    )
+    .replace(DATE_AFTER_DAY, "$1");
   // Where there is a T1, T2 is a period too, and not Monday.
   const hasShortPeriods = /(?<![\p{L}\d])t\.?1(?!\d)/iu.test(text) && pattern(WEEKDAY).test(text);
   return (hasShortPeriods ? text.replace(/(?<![\p{L}\d])t\.?(?=\d)/giu, "tiết ") : text)

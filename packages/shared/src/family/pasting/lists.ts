@@ -21,16 +21,19 @@ const COUNTS = [
   " ([1-5]) ?(?:tiết|t|periods?)(?: liền)?$",
   "^([1-5])(?: ?tiết| ?x|t)? (?:môn )?",
 ].map((source) => pattern(source));
-const SPOKEN_COUNT = phrase("(?:một|hai|ba|bốn)(?= tiết)");
+const SPOKEN_COUNT = phrase("(?:một|hai|ba|bốn)(?= tiết)|double");
 const OWN_PERIODS = pattern(` ?\\((?:${PERIOD_WORD}|t)\\.? ?(${PERIODS})\\)`);
 const AND = pattern(" (?:và|and|rồi|với) ");
 const OUTSIDE_BRACKETS = "(?![^()]*\\))";
+/** A name may hold a separator itself, as "Hoạt động trải nghiệm, hướng nghiệp" does. */
+const OUTSIDE_NAMES =
+  "(?!(?<=(?:[Nn]ghi[ệe]m|TN|QP|KT) ?[,-] ?) ?(?:[Hh][ưu][ớo]ng [Nn]ghi|HN|AN|XH|PL))";
 /** The first kind that a list has is the one that parts its items. */
 const SEPARATORS = [
   "[\\t|;,→•·]|(?<!(?:^|[^\\p{L}])(?:\\p{Lu}|[tc]|Th|Mr?s?))\\. ",
   " [-–—+] |[–—] | [–—]| -|- ",
   "[/+]|[-–—]",
-].map((source) => new RegExp(`(?:${source})${OUTSIDE_BRACKETS}`, "u"));
+].map((source) => new RegExp(`(?:${source})${OUTSIDE_BRACKETS}${OUTSIDE_NAMES}`, "u"));
 
 function itemOf(piece: string): Item {
   const [named, numbers] = OWN_PERIODS.exec(piece) ?? [];
@@ -51,18 +54,8 @@ const isWholeName = (piece: string): boolean => isKnown(piece.trim());
 function separated(text: string): string[] {
   const separator = SEPARATORS.find((each) => each.test(text));
   if (!separator || isWholeName(text)) return [text];
-  const pieces = text.split(separator);
-  // A name may hold the separator itself, as "Hoạt động trải nghiệm, hướng nghiệp" does.
-  const joined = pieces.reduce<string[]>((all, piece) => {
-    const isSecondHalf =
-      /^ ?(?:h[ưu][ớo]ng nghi[ệe]p|HN|AN|XH|PL)(?!\p{L})/u.test(piece) && all.length > 0;
-    const [between = ""] = separator.exec(text) ?? [];
-    return isSecondHalf
-      ? [...all.slice(0, -1), `${all.at(-1)}${between}${piece}`]
-      : [...all, piece];
-  }, []);
   // Lists mix their separators, but a dash also brings in a teacher.
-  return joined.flatMap((piece) => {
+  return text.split(separator).flatMap((piece) => {
     const parts = piece.split(/ [-–] /);
     return parts.length > 2 && parts.every(isKnownItem) ? parts : [piece];
   });
@@ -101,7 +94,9 @@ export function itemsIn(list: string): Item[] {
   for (const piece of piecesOf(text).map((each) => withoutLeadIn(each.trim()))) {
     const unwrapped = piece.replace(/^[([]|[)\]]$/g, "");
     if (RECESS.test(unwrapped) || isTeacherOrRoom(unwrapped)) continue;
-    const item = LUNCH.test(unwrapped) ? { subject: "", count: 0, isLunch: true } : itemOf(piece);
+    const item = LUNCH.test(unwrapped)
+      ? { subject: "", count: 0, isLunch: true }
+      : itemOf(NO_LESSON.test(unwrapped) ? "" : piece);
     if (item.subject && !isPlausible(item.subject)) break;
     items.push(item);
   }

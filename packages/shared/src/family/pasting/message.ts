@@ -20,13 +20,14 @@ import { CHATTER, isKnown, NOTES } from "./vocabulary";
 const END = "(?![\\p{L}\\p{N}])";
 const MORE_DAYS = `(?: ?(?:[,&+/]|và) ?(?:${DAY}|[2-7](?! ?[.)]? ?\\p{L}))${END})*`;
 const LEADING = {
-  days: pattern(`^(?:ngày )?(?:${DAY})${END}${MORE_DAYS}`),
+  // Unless something is said of it, "CN" is Công nghệ and not Sunday.
+  days: pattern(`^(?!cn ?(?:[,;(–-]|$))(?:ngày )?(?:${DAY})${END}${MORE_DAYS}`),
   part: pattern(`^(?:(?:${PART})${END}|(?:[sc]|am|pm)(?= ?[:)]))`),
   time: /^@[ap]m/,
   periods: pattern(`^(?:(?:${PERIOD_WORD}) ?${PERIODS}${END}|${PERIODS}(?= ?[.):/\\t|]|$))`),
 };
 const NEXT_LABEL = pattern(
-  `(?<![\\p{L}\\p{N}])(?:(?:${WEEKDAY}|${PART}|(?:${PERIOD_WORD}) ?\\d+)${END}|(?:${DAY}|[sc]) ?:|(?<![x×*] ?)(?<= )\\d[.)] ?(?=\\p{L})|@[ap]m)(?![^()]*\\))`,
+  `(?<![\\p{L}\\p{N}])(?:(?:${WEEKDAY}|${PART}|(?:${PERIOD_WORD}) ?\\d+)${END}|(?:${DAY}|[sc]|[ap]m) ?:|(?<![x×*] ?)(?<= )\\d[.)] ?(?=\\p{L})|@[ap]m)(?![^()]*\\))`,
 );
 const FIRST_DAY = pattern(
   `(?<![\\p{L}\\p{N}])(?:(?:${PART}) )?(?:${WEEKDAY}|t[2-7]) ?:|(?<=: )(?:(?:${PART}) )?(?:${WEEKDAY})`,

@@ -10,6 +10,8 @@ const NUMBERED_DAY = pattern(`^(?:\\d|[ivx]+)[.)/] ?(?=${WEEKDAY})`);
 const PERIODS_AFTER = pattern(`(?<=\\p{L}) ((?:${PERIOD_WORD}) ?${PERIODS})(?= ?(?:[,;.]|$))`, "g");
 const PART_IN_BRACKETS = pattern(`\\((${PART})\\)`, "g");
 const PART_AFTER = pattern(`(?<=[:)])([^:()]+) \\((${PART})\\)`, "g");
+const ASIDE_AFTER_DAY = pattern(`^(${DAY}|${PART}) ?\\(([^()]*)\\)`);
+const LABELS_IN_ASIDE = phrase(`${PART}|(?<=từ )(?:${PERIOD_WORD}) \\d|@[ap]m`, "g");
 const ENDS_WITH_PART = pattern(`:.*\\((?:${PART})\\)\\.?$`);
 
 export function respelled(line: string): string {
@@ -17,6 +19,10 @@ export function respelled(line: string): string {
   const withGaps = HAS_PART.test(line) ? line : line.replace(/\t(?=\t+\p{L})/gu, "\toff");
   return (ENDS_WITH_PART.test(line) ? withGaps.replace(PART_AFTER, " $2: $1") : withGaps)
     .replace(PART_IN_BRACKETS, "$1:")
+    .replace(
+      ASIDE_AFTER_DAY,
+      (_, label, aside) => `${label} ${aside.match(LABELS_IN_ASIDE)?.join(" ") ?? ""}`,
+    )
     .replace(NUMBERED_DAY, "")
     .replace(/^(10|\d)[ –-]+(?!ti[ếe]t )(?=[\p{L}@(])/u, "$1. ")
     .replace(/(?<=[ ,;])(?<!th[ứu] |ti[ếe]t )(\d)[ -]+(?=\p{L})/giu, (found, period) =>
@@ -30,7 +36,8 @@ export function respelled(line: string): string {
 }
 
 const DAYS_HEADING = pattern("^ *thứ(?: buổi)? tiết");
-const BARE_DAY = pattern("^ *(?=(?:[2-7]|hai|ba|tư|năm|sáu|bảy) )");
+const BARE_DAY = pattern("^ *(?=(?:[2-7]|hai|ba|tư|năm|sáu|bảy)[ :])");
+const BARE_MONDAY = pattern("^ *hai[ :]");
 const WHEN = phrase(
   `(?:(?:${PART}) )?(?:${DAY})[ ,(]*(?:(?:${PART}) )?(?:${PERIOD_WORD}) ${PERIODS}`,
   "g",
@@ -39,8 +46,9 @@ const WHEN = phrase(
 /** Names the days that a heading "Thứ" left as numbers, and turns "Toán: thứ 2 tiết 1" round. */
 export function withDaysFirst(lines: readonly string[]): string[] {
   const hasBareDays =
-    lines.some((line) => DAYS_HEADING.test(line) && /1.*2/.test(line)) &&
-    !lines.some((line) => HAS_DAY.test(line));
+    lines.some(
+      (line) => (DAYS_HEADING.test(line) && /1.*2/.test(line)) || BARE_MONDAY.test(line),
+    ) && !lines.some((line) => HAS_DAY.test(line));
   return lines.flatMap((line) => {
     const [, subject = "", rest = ""] = /^\P{L}*([^:]+?) ?:(.+)/u.exec(line) ?? [];
     const whens = isKnown(subject) ? rest.match(WHEN) : null;

@@ -1,4 +1,5 @@
 import { beginning, only, pattern } from "../../reading/phrases";
+import { fold } from "../../text";
 import { CHATTER, isKnown, NO_LESSON, STARTS_KNOWN } from "./vocabulary";
 
 const MAX_SUBJECT_WORDS = 7;
@@ -12,10 +13,13 @@ const TITLED_END = pattern(` (?:${TITLE}|phòng |p\\. ?\\d).*$`);
 const FIRST_HALF = only(
   "(?:lịch )?sử|ls|khtn|khxh|hđtn|tn|nghệ thuật|nt|gdqp|qp|(?:gd)?kt|hoạt động trải nghiệm|lsđl|ls&đl",
 );
+const FULL_NAME = beginning(
+  "nguyễn|trần|lê|phạm|hoàng|huỳnh|phan|vũ|đặng|bùi|đỗ|hồ|ngô|dương|\\p{L}+ thị",
+);
 const ASIDE = beginning("kiểm tra|kt|thi|cả lớp");
 const POLITE_END = pattern("(?: (?:nhé|nha|nhen|ạ|nhá))+(?: (?:các|cả|mọi|phụ|bố|ba|anh) .*)?$");
 const LEAD_IN = pattern(
-  "^(?:(?:các (?:con|em)|con|lớp mình|lớp) )?(?:(?:sẽ )?học(?: bù)?(?! vần| (?:kỳ|kì))|có|gồm|là)(?: các)?(?: môn)?:? |^môn:? ",
+  "^(?:(?:các (?:con|em)|con|lớp mình|lớp) )?(?:(?:sẽ )?học(?: bù)?(?! vần| (?:kỳ|kì))|có|gồm|là|cả ngày)(?: cả ngày)?(?: các)?(?: môn)?:? |^môn:? ",
 );
 
 export function isTeacherOrRoom(text: string): boolean {
@@ -38,6 +42,7 @@ export function subjectIn(cell: string): string {
     .replace(/ ?[([]([^()[\]]*)[)\]]/g, (whole, inner: string) =>
       /^[\s@amp-]*$/.test(inner) ||
       isTeacherOrRoom(inner) ||
+      /^[ct] \p{L}/iu.test(inner) ||
       isName(inner) ||
       CHATTER.test(inner) ||
       ASIDE.test(inner)
@@ -65,7 +70,11 @@ export function isPlausible(subject: string): boolean {
   if (isKnown(subject)) return true;
   const isShort = subject.length <= 60 && subject.split(" ").length <= MAX_SUBJECT_WORDS;
   return (
-    isShort && !CHATTER.test(subject) && !isTeacherOrRoom(subject) && !/\d{4}|[:?]/.test(subject)
+    isShort &&
+    !CHATTER.test(subject) &&
+    !isTeacherOrRoom(subject) &&
+    !FULL_NAME.test(subject) &&
+    !/\d{4}|[:?]/.test(subject)
   );
 }
 
@@ -82,6 +91,8 @@ function costOf(words: string[], hasCapitals: boolean): number {
     const mayBeTwo = TWO_AT_HEART.test(text) && (!hasCapitals || startsUpper(words[1] ?? ""));
     return mayBeTwo ? 2.2 : hasCapitals && !startsUpper(text) ? 4 : 1;
   }
+  // A photo often gets an accent wrong.
+  if (isKnown(fold(text)) && startsUpper(text)) return 1.6;
   if (words.some((word) => NO_LESSON.test(word))) return Infinity;
   const capitals = words.slice(CLUB.test(text) ? 2 : 1).filter(startsUpper).length;
   const hidden = words.slice(1).filter((word) => startsUpper(word) && isKnown(word)).length;

@@ -13,7 +13,7 @@ const SUBJECTS = [
   "gdcd|công dân|đạo đức|đ\\. ?đức|đđ|(?:gd ?)?kt ?[&-]? ?pl|(?:kinh tế|giáo dục kinh tế) (?:và |& )?pháp luật",
   "(?:giáo dục|gd) (?:công dân|thể chất|địa phương|quốc phòng(?: (?:và |& )?an ninh)?)",
   "gdtc|gdđp|ndgdđp|địa phương|gdqp(?: ?[&-] ?an|an)?|qp(?:-?an)?|quốc phòng|thể dục|thể chất|t\\. ?dục|td",
-  "tin(?: học)?|công nghệ|c\\. ?nghệ|cnghệ|cn|(?:kĩ|kỹ) thuật|thủ công|nghề|hướng nghiệp",
+  "tin(?: học(?: (?:và|&) công nghệ)?)?|công nghệ|c\\. ?nghệ|cnghệ|cn|(?:kĩ|kỹ) thuật|thủ công|nghề|hướng nghiệp",
   "(?:âm |â\\. ?|hát )?nhạc|(?:mĩ |mỹ |m\\. ?)thuật|mt|nghệ thuật|vẽ|họa|múa|võ(?: thuật)?|bơi(?: lội)?",
   "chào cờ|cc|shdc|shl|shcn|sh|sinh hoạt(?: lớp| dưới cờ| đội| sao| chủ nhiệm| tập thể| cuối tuần| đầu tuần)?",
   "(?:hoạt động |hđ )?trải nghiệm(?:(?:,| -| và)? hướng nghiệp| sáng tạo)?|(?:hđtn|tn)(?: ?[,&-]? ?hn)?",
@@ -36,7 +36,7 @@ export const STARTS_KNOWN = beginning(KNOWN);
 
 /** Stands in a period that has no lesson. */
 export const NO_LESSON = only(
-  "[-–—_x×/.…*0]*|(?:được |hs |học sinh |các con )?nghỉ(?: học| tiết| cả ngày)?|(?:tiết )?trống|không(?: học| có)?|off|free|none|n/a",
+  "[-–—_x×/.…*0]*|(?:được |hs |học sinh |các con )?nghỉ(?: học| tiết| cả ngày| lễ| tết| bù| hè)?|(?:tiết )?trống|không(?: học| có)?|off|free|none|n/a",
 );
 /** Takes no period. */
 export const RECESS = beginning(
