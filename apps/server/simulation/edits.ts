@@ -39,7 +39,10 @@ export function draftOf(type: Simulated, { random, userIds, some }: Choices): Fi
       return {
         title: name,
         projectId: (random.chance(30) && some("projects")) || null,
-        ...(random.chance(40) && { assigneeId: random.pick(userIds) }),
+        ...(random.chance(50) && {
+          assigneeId: random.pick(userIds),
+          needsReview: random.chance(60),
+        }),
       };
     case "comments":
     case "checklist-items":
@@ -80,5 +83,21 @@ export function changesOf(
     "prospect-companies": [{ ownerId: random.pick(userIds) }],
     "prospect-contacts": [{ prospectCompanyId: some("prospect-companies") ?? null }],
   };
+  if (record.needsReview && random.chance(60)) {
+    const isWaiting = record.review === "waiting";
+    return isWaiting && random.chance(50)
+      ? { review: "returned", reason: text }
+      : { status: "done" };
+  }
   return random.pick([naming, ...(others[type] ?? [])]);
+}
+
+/** What a record shows of an edit. "Done" may only hand a task in, and a reason is no field. */
+export function shownOf(fields: Fields, before: AnyRecord | undefined, userId: string): Fields {
+  const { reason: _reason, ...shown } = fields;
+  const handsIn =
+    before?.needsReview && before.assigneeId === userId && before.assignedById !== userId;
+  if (handsIn && shown.status === "done" && before.status !== "done")
+    return { status: "doing", review: "waiting" };
+  return shown;
 }

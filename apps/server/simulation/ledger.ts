@@ -18,11 +18,20 @@ interface Expected {
   stamps: Record<string, number>;
   createdAt: number;
   isDeleted: boolean;
+  assignedById?: string;
 }
 
 const WRITE = /\/api\/([a-z-]+)(?:\/([\w-]+))?$/;
 /** The server works these out or changes them by itself. */
-const UNCHECKED = ["id", "updatedAt", "completedAt", "prospectCompanyId", "alongside"];
+const UNCHECKED = [
+  "id",
+  "updatedAt",
+  "completedAt",
+  "prospectCompanyId",
+  "alongside",
+  "review",
+  "reason",
+];
 const DATES = ["start", "due"];
 
 /**
@@ -55,7 +64,8 @@ export class Ledger {
     if (status >= 300 || this.applied.has(editId)) return;
 
     const fields: Fields = body ? JSON.parse(body) : {};
-    this.applied.set(editId, { fields, userId: this.owners.get(headers.Authorization) });
+    const userId = this.owners.get(headers.Authorization);
+    this.applied.set(editId, { fields, userId });
     const stamp = Math.min(now, fields.updatedAt ? Date.parse(String(fields.updatedAt)) : now);
     const id = pathId ?? String(fields.id);
     if (method === "POST") {
@@ -65,11 +75,16 @@ export class Ledger {
     assert(record, `${method} of ${id} was accepted before it was created`);
     assert(!record.isDeleted, `${method} of ${id} was accepted after it was deleted`);
     record.isDeleted = method === "DELETE";
+    const before = { ...record.fields };
     for (const [field, value] of Object.entries(withDatesInOrder(record, fields, stamp))) {
       if (UNCHECKED.includes(field) || stamp < (record.stamps[field] ?? record.createdAt)) continue;
       record.fields[field] = value;
       record.stamps[field] = stamp;
     }
+    if (type !== "tasks") return;
+    if (method === "POST") record.fields.assigneeId ??= userId;
+    const hasStatusWon = "status" in fields && record.stamps.status === stamp;
+    followReview(record, before, userId, hasStatusWon ? fields : undefined);
   }
 
   /** A comment or checklist item goes with its task, and a need with its owner. */
@@ -78,6 +93,23 @@ export class Ledger {
     if (!record || record.isDeleted) return false;
     if (record.type === "needs") return this.exists(record.fields.ownerId);
     return record.fields.taskId === undefined || this.exists(record.fields.taskId);
+  }
+}
+
+/** A new assignee starts afresh, and "done" from one who answers to a reviewer only hands in. */
+function followReview(task: Expected, before: Fields, userId?: string, statusEdit?: Fields): void {
+  const { fields } = task;
+  if (fields.assigneeId !== before.assigneeId) {
+    task.assignedById = userId;
+    fields.review = null;
+  } else if (statusEdit) {
+    const answers =
+      fields.needsReview && userId === fields.assigneeId && userId !== task.assignedById;
+    const handsIn = answers && fields.status === "done" && before.status !== "done";
+    Object.assign(
+      fields,
+      handsIn ? { status: "doing", review: "waiting" } : { review: statusEdit.review ?? null },
+    );
   }
 }
 

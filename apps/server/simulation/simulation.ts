@@ -1,15 +1,24 @@
 import assert from "node:assert/strict";
+import type { Member } from "@nhip/shared/api/accounts";
 import type { AnyRecord } from "@nhip/shared/records/define";
-import { ROLES } from "@nhip/shared/records/viewer";
+import { MANAGER_SCOPES, ROLES } from "@nhip/shared/records/viewer";
 import { InvalidRecordError, LocalError } from "@nhip/sync/errors";
 import type { Collection } from "@nhip/sync/records/collection";
-import { changesOf, type Choices, draftOf, pickType, SIMULATED, type Simulated } from "./edits";
+import {
+  changesOf,
+  type Choices,
+  draftOf,
+  pickType,
+  shownOf,
+  SIMULATED,
+  type Simulated,
+} from "./edits";
 import { Ledger } from "./ledger";
 import { Network, settle } from "./network";
 import { Office, type Person } from "./office";
 import { Phone } from "./phone";
 import { Random } from "./random";
-import { verifyEdits, verifyPhone, verifyServer, type View, viewOf } from "./verify";
+import { verifyEdits, verifyNotices, verifyPhone, verifyServer, type View, viewOf } from "./verify";
 
 const STEPS = 120;
 const HOUR = 3_600_000;
@@ -37,6 +46,7 @@ class Simulation {
   private readonly ledger = new Ledger(SIMULATED);
   private readonly phones: Phone[];
   private readonly people: Person[] = [];
+  private readonly teamIds = new Map<string, string[]>();
   private readonly oldTaskIds: string[] = [];
   /** Not in every seed: the reload that follows would hide what a pull had missed. */
   private readonly rolesChange: boolean;
@@ -104,6 +114,7 @@ class Simulation {
       await office.hire("sales@example.com", "sales", parent),
       await office.hire("staff@example.com", "staff", random.pick([parent, member])),
     );
+    await this.formTeams();
     const completedAt = new Date(office.now - 200 * 24 * HOUR).toISOString();
     for (const { userId } of this.people.slice(1, 3)) {
       const task = { id: random.id(), companyId: parent, title: "Old", assigneeId: userId };
@@ -120,6 +131,22 @@ class Simulation {
       phone.carry = this.network.carry;
     }
     await this.tend();
+  }
+
+  /** Two teams in each company. In half of the seeds the manager heads one. */
+  private async formTeams(): Promise<void> {
+    const { office, random } = this;
+    const scope = random.pick(MANAGER_SCOPES);
+    for (const companyId of office.companyIds) {
+      const ids = [random.id(), random.id()];
+      for (const id of ids)
+        await office.ask(office.admin, "POST", "/teams", { id, companyId, name: id });
+      this.teamIds.set(companyId, ids);
+      for (const { id } of await office.list<Member>(office.admin, "members", companyId)) {
+        const teamId = ids[Number(random.chance(25))];
+        await office.ask(office.admin, "PATCH", `/members/${id}`, { teamId, scope });
+      }
+    }
   }
 
   /** Restarts killed apps. */
@@ -166,8 +193,9 @@ class Simulation {
       return;
     }
 
+    const outcome = shownOf(fields, record, store.userId);
     // What the record had already is not sent, and an edit of nothing else is not made.
-    if (phone.ids.length === idsBefore) return assert.deepEqual({ ...record, ...fields }, record);
+    if (phone.ids.length === idsBefore) return assert.deepEqual({ ...record, ...outcome }, record);
     const changed = Object.entries(fields).filter(
       ([name, value]) => !Bun.deepEquals(record?.[name], value),
     );
@@ -177,7 +205,7 @@ class Simulation {
     assert(recordId && editId);
     const shown = collection.get(recordId);
     assert.deepEqual(
-      isRemoval ? undefined : { ...shown, ...fields },
+      isRemoval ? undefined : { ...shown, ...outcome },
       shown,
       "An edit does not show",
     );
@@ -213,10 +241,12 @@ class Simulation {
     const companyId = random.pick(office.companyIds);
     const role = random.pick(ROLES);
     const membership = await office.membershipOf(person, companyId);
+    const teamId = random.pick([null, ...(this.teamIds.get(companyId) ?? [])]);
+    const changes = random.pick([{ role, scope: random.pick(MANAGER_SCOPES) }, { teamId }]);
     if (!membership) await office.hire(person.login, role, companyId);
     else if (random.chance(30))
       await office.ask(office.admin, "DELETE", `/members/${membership.id}`);
-    else await office.ask(office.admin, "PATCH", `/members/${membership.id}`, { role });
+    else await office.ask(office.admin, "PATCH", `/members/${membership.id}`, changes);
   }
 
   /** A task from before the phones' window is opened from a search, or changed on the web. */
@@ -254,6 +284,7 @@ class Simulation {
       await verifyPhone(phone, views.get(person) as View, office);
       await phone.launch();
       await verifyPhone(phone, views.get(person) as View, office);
+      await verifyNotices(phone, person, views.get(person) as View, office);
       this.tally.refused += await verifyEdits(phone, ledger);
     });
   }

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import type { Me, Member } from "@nhip/shared/api/accounts";
+import type { Page } from "@nhip/shared/api/sync";
 import type { AnyRecord } from "@nhip/shared/records/define";
+import type { Notice } from "@nhip/shared/records/notice";
 import type { Task } from "@nhip/shared/records/task";
 import { workCompanies } from "@nhip/shared/records/viewer";
 import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
@@ -62,8 +64,22 @@ export async function verifyPhone(phone: Phone, view: View, office: Office): Pro
     expected.push(...(await office.list<Member>(office.admin, "members", companyId)));
   }
   const roles = (list: readonly Member[]): string[] =>
-    list.map(({ id, role }) => `${id} ${role}`).sort();
+    list.map(({ id, role, scope, teamId }) => `${id} ${role} ${scope} ${teamId}`).sort();
   assert.deepEqual(roles(members), roles(expected), `${phone.name}'s members`);
+}
+
+/** Of the tasks that the user reads, the phone has exactly the server's notices, and none of their own acts. */
+export async function verifyNotices(
+  phone: Phone,
+  person: Person,
+  view: View,
+  office: Office,
+): Promise<void> {
+  const { items } = await office.ask<Page<Notice>>(person, "GET", "/notices?limit=5000");
+  const held = await phone.store.records("notices").load();
+  assert(held.every(({ toId, byId }) => toId === person.userId && byId !== toId));
+  const shown = held.filter(({ taskId }) => view.has(taskId));
+  assert.deepEqual(new Set(shown), new Set(items), `${phone.name}'s notices`);
 }
 
 /** Each edit that the user was told was saved reached the server whole, or is listed as refused. */

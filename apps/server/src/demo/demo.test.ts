@@ -25,7 +25,9 @@ test("the demo has a sign-in for each role, and valid records in every module", 
     "manager",
     "staff",
     "sales",
+    "manager",
   ]);
+  expect(profiles[4].memberships[0].scope).toBe("team");
   expect(profiles[0].demo).toBe(true);
 
   const query = `companyId=${profiles[0].companies[0].id}`;
