@@ -38,7 +38,7 @@ const SEPARATORS = [
 function itemOf(piece: string): Item {
   const [named, numbers] = OWN_PERIODS.exec(piece) ?? [];
   const rest = (named ? piece.replace(named, "") : piece).replace(SPOKEN_COUNT, (word) =>
-    String(readNumber(word)),
+    String(readNumber(word) ?? 2),
   );
   const counted = COUNTS.map((form) => form.exec(rest)).find(Boolean);
   return {
