@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { answer, button, field, signIn, text, waitForOfflineCopy } from "./support/app";
+import { answer, button, field, reconnect, signIn, text, waitForOfflineCopy } from "./support/app";
 import { PHONE } from "./support/browser";
 import { expect, test } from "./support/fixtures";
 import { chooseFile } from "./support/personal";
@@ -145,4 +145,10 @@ test("a long timeline draws its latest entries, and its files are one tap away",
   await choice(page, "Files 1").click();
   await button(page, "Show earlier (17)").click();
   await expect(text(page, "Ngày 1")).toBeVisible();
+
+  await field(page, "Write a comment").fill("Đang viết dở");
+  await admin.delete(`/tasks/${task.id}`);
+  await reconnect(page);
+  await expect(page.getByText("Copy your text before you leave")).toBeVisible();
+  await expect(field(page, "Write a comment")).toHaveValue("Đang viết dở");
 });

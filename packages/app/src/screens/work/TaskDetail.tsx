@@ -26,17 +26,37 @@ import { t } from "../../strings/workTask";
 
 export function TaskDetail(): ReactNode {
   const found = useTask(useLocalSearchParams<{ id: string }>().id);
-  return found.task ? <Detail key={found.task.id} task={found.task} /> : <MissingTask {...found} />;
+  const [hasCommentDraft, setHasCommentDraft] = useState(false);
+  const [last, setLast] = useState(found.task);
+  if (found.task && found.task !== last) setLast(found.task);
+  // A colleague's delete must not take away what the user is typing.
+  const task = found.task ?? (hasCommentDraft ? last : undefined);
+  if (!task) return <MissingTask {...found} />;
+  return (
+    <Detail
+      key={task.id}
+      task={task}
+      isGone={!found.task}
+      hasCommentDraft={hasCommentDraft}
+      onHasCommentDraft={setHasCommentDraft}
+    />
+  );
 }
 
-function Detail({ task }: { task: Task }): ReactNode {
+interface Props {
+  task: Task;
+  isGone: boolean;
+  hasCommentDraft: boolean;
+  onHasCommentDraft: (hasDraft: boolean) => void;
+}
+
+function Detail({ task, isGone, hasCommentDraft, onHasCommentDraft }: Props): ReactNode {
   const { id, companyId, important } = task;
   useMarkRead(id);
   const viewer = useViewer(companyId);
   const companies = useCompanies();
-  const mayEdit = can(viewer, "edit", "tasks", task);
+  const mayEdit = !isGone && can(viewer, "edit", "tasks", task);
   const [hasItemDraft, setHasItemDraft] = useState(false);
-  const [hasCommentDraft, setHasCommentDraft] = useState(false);
   const liftGuard = useDiscardGuard(hasItemDraft || hasCommentDraft);
   const edit = (): void => router.push({ pathname: "/work/[id]/edit", params: { id } });
   const remove = (): Promise<void> => deleteTask(id).then(() => liftGuard(true));
@@ -64,7 +84,12 @@ function Detail({ task }: { task: Task }): ReactNode {
       <Conversation
         ref={page}
         composer={
-          <MessageComposer task={task} onHasDraft={setHasCommentDraft} onSent={showLatest} />
+          <MessageComposer
+            task={task}
+            isGone={isGone}
+            onHasDraft={onHasCommentDraft}
+            onSent={showLatest}
+          />
         }
       >
         <LargeTitle
@@ -75,7 +100,7 @@ function Detail({ task }: { task: Task }): ReactNode {
         <TaskFacts task={task} />
         <Minutes task={task} />
         <Checklist task={task} mayEdit={mayEdit} onHasDraft={setHasItemDraft} />
-        {can(viewer, "delete", "tasks", task) && (
+        {!isGone && can(viewer, "delete", "tasks", task) && (
           <DeleteButton
             name={task.title}
             message={t(recurrenceOf(task) ? "deleteSeries" : "deleteMessage")}

@@ -5,6 +5,7 @@ import type { ChosenFile } from "@nhip/sync/files/taskFiles";
 import { useState } from "react";
 import { messageOf } from "../../services/toast";
 import { attachFiles } from "../files/attach";
+import { useKeptDraft } from "../keptDrafts";
 import { companyRecords } from "../records";
 import { useViewer } from "../session";
 import { useMembers } from "./choices";
@@ -50,6 +51,11 @@ export function useMessageDraft(task: Task): MessageDraft {
   const [files, setFiles] = useState<ChosenFile[]>([]);
   const [chosen, setChosen] = useState<Mentionable[]>([]);
   const [failure, setFailure] = useState<string>();
+  useKeptDraft(
+    "comment",
+    () => text || undefined,
+    (kept) => setTyped({ text: kept, caret: 0 }),
+  );
   const begun = mentionChoices(text, caret, members);
 
   async function send(): Promise<void> {

@@ -15,12 +15,14 @@ import { MentionChoices } from "./MentionChoices";
 
 interface Props {
   task: Task;
+  /** The task was deleted, or taken from the user, while they typed. */
+  isGone: boolean;
   onHasDraft: (hasDraft: boolean) => void;
   onSent: () => void;
 }
 
 /** It keeps the draft to itself, so that a key redraws nothing else. */
-export function MessageComposer({ task, onHasDraft, onSent }: Props): ReactNode {
+export function MessageComposer({ task, isGone, onHasDraft, onSent }: Props): ReactNode {
   const draft = useMessageDraft(task);
   const { text, files, choices, failure } = draft;
   const choice = { files, onChange: draft.setFiles };
@@ -28,12 +30,13 @@ export function MessageComposer({ task, onHasDraft, onSent }: Props): ReactNode 
   const input = useRef<TextInput>(null);
   const focus = (): void => input.current?.focus();
   const hasDraft = text.trim() !== "" || files.length > 0;
-  useEffect(() => onHasDraft(hasDraft), [hasDraft, onHasDraft]);
+  useEffect(() => onHasDraft(hasDraft || isPreparing), [hasDraft, isPreparing, onHasDraft]);
 
   return (
     <ComposerCard
       above={
         <>
+          {isGone && <Banner text={t("gone")} />}
           {failure ? <Banner tone="danger" text={failure} /> : null}
           {choices && (
             <MentionChoices
@@ -69,7 +72,7 @@ export function MessageComposer({ task, onHasDraft, onSent }: Props): ReactNode 
         <DictationButton value={text} onChange={draft.setText} onFallBackToTyping={focus} />
         <SendButton
           label={t("send")}
-          disabled={!hasDraft || isPreparing}
+          disabled={!hasDraft || isPreparing || isGone}
           onPress={() => draft.send().then(onSent)}
         />
       </Row>
