@@ -3,6 +3,7 @@ import { defineStrings } from "./define";
 export const t = defineStrings("timeline", {
   en: {
     activity: "Activity",
+    latest: "Latest activity",
     filesOnly: "Files",
     earlier: "Show earlier ({{total}})",
     lacksChanges: "Changes to the task show here when there is a connection.",
@@ -30,6 +31,7 @@ export const t = defineStrings("timeline", {
   },
   vi: {
     activity: "Hoạt động",
+    latest: "Hoạt động mới nhất",
     filesOnly: "Tệp",
     earlier: "Xem cũ hơn ({{total}})",
     lacksChanges: "Lịch sử thay đổi sẽ hiện ở đây khi có mạng.",

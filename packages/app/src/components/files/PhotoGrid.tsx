@@ -23,6 +23,7 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactNode {
   if (photos.length === 0) return null;
   const shown = photos.length > TILES ? photos.slice(0, TILES - 1) : photos;
   const rest = photos.slice(shown.length);
+  const [firstHidden] = rest;
   const columns = [1, 2, 4].includes(photos.length) ? 2 : 3;
   return (
     <View style={styles.grid}>
@@ -36,10 +37,10 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactNode {
           <Thumbnail photo={photo} />
         </Tap>
       ))}
-      {rest.length > 0 && (
+      {firstHidden && (
         <Tap
           aria-label={t("more", { count: rest.length })}
-          onPress={() => onOpen(rest[0]!.id)}
+          onPress={() => onOpen(firstHidden.id)}
           style={styles.cell(columns)}
         >
           <View style={styles.tile}>

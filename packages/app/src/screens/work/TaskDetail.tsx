@@ -22,6 +22,7 @@ import { useMarkRead } from "../../state/inbox/inboxStore";
 import { useCompanies, useViewer } from "../../state/session";
 import { changeTask, deleteTask } from "../../state/work/actions";
 import { common } from "../../strings/common";
+import { t as timelineWords } from "../../strings/timeline";
 import { t } from "../../strings/workTask";
 
 export function TaskDetail(): ReactNode {
@@ -68,17 +69,24 @@ function Detail({ task, isGone, hasCommentDraft, onHasCommentDraft }: Props): Re
     <Screen
       guide="work-task"
       actions={
-        mayEdit && (
-          <>
-            <IconButton
-              icon={important ? "star" : "star-outline"}
-              tone={important ? "warning" : "text"}
-              label={t(important ? "unmarkImportant" : "markImportant")}
-              onPress={() => changeTask(id, { important: !important })}
-            />
-            <IconButton icon="create-outline" label={common("edit")} onPress={edit} />
-          </>
-        )
+        <>
+          <IconButton
+            icon="chatbubbles-outline"
+            label={timelineWords("latest")}
+            onPress={() => page.current?.scrollToEnd()}
+          />
+          {mayEdit && (
+            <>
+              <IconButton
+                icon={important ? "star" : "star-outline"}
+                tone={important ? "warning" : "text"}
+                label={t(important ? "unmarkImportant" : "markImportant")}
+                onPress={() => changeTask(id, { important: !important })}
+              />
+              <IconButton icon="create-outline" label={common("edit")} onPress={edit} />
+            </>
+          )}
+        </>
       }
     >
       <Conversation

@@ -90,8 +90,9 @@ export function useMessageDraft(task: Task): MessageDraft {
     setText: (next) => setTyped({ text: next, caret: caretAfter(text, next) }),
     setFiles,
     mention(member) {
+      if (!begun) return;
       setTyped({
-        text: `${text.slice(0, begun!.start)}@${member.name} ${text.slice(caret).trimStart()}`,
+        text: `${text.slice(0, begun.start)}@${member.name} ${text.slice(caret).trimStart()}`,
         caret: 0,
       });
       setChosen([...chosen, member]);

@@ -43,13 +43,14 @@ const NONE: HistoryEntry[] = [];
 
 /** Asked for again with each revision. The last answer stays on show meanwhile. */
 function useChanges({ id, revision }: Task): { changes: HistoryEntry[]; hasFailed: boolean } {
-  const [changes, setChanges] = useState(NONE);
+  // A task in its first revision has never been changed.
+  const [known, setKnown] = useState({ revision: 1, changes: NONE });
   const [hasFailed, setHasFailed] = useState(false);
   const isOnline = useOnline();
+  const isKnown = revision <= known.revision;
 
   useEffect(() => {
-    // A task in its first revision has never been changed.
-    if (revision <= 1) return;
+    if (isKnown) return;
     const request = new AbortController();
     api()
       .get<{ items: HistoryEntry[] }>(`/tasks/${id}/history`, {
@@ -58,13 +59,13 @@ function useChanges({ id, revision }: Task): { changes: HistoryEntry[]; hasFaile
       })
       .then(
         ({ items }) => {
-          setChanges(items.filter(({ action }) => action !== "created"));
+          setKnown({ revision, changes: items.filter(({ action }) => action !== "created") });
           setHasFailed(false);
         },
         () => request.signal.aborted || setHasFailed(true),
       );
     return () => request.abort();
-  }, [id, revision, isOnline]);
+  }, [id, revision, isKnown, isOnline]);
 
-  return { changes, hasFailed };
+  return { changes: known.changes, hasFailed };
 }

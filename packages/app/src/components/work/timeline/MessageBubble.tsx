@@ -44,16 +44,17 @@ export function MessageBubble({
   const mentioned = comment?.mentionIds.map((id) => ({ name: memberName(id) })) ?? [];
 
   async function askAndDelete(): Promise<void> {
+    if (!comment) return;
     const title = t(files.length > 0 ? "deleteWithFilesTitle" : "deleteCommentTitle");
     if (
       await confirm({
         title,
-        message: comment!.text,
+        message: comment.text,
         confirmLabel: common("delete"),
         destructive: true,
       })
     )
-      await companyRecords("comments").remove(comment!.id);
+      await companyRecords("comments").remove(comment.id);
   }
 
   return (
