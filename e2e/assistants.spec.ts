@@ -16,7 +16,7 @@ test("a message waits for the user when offline, and a new destination asks agai
 
   await page.route("**/api/ai/chat", (route) => route.abort());
   await sendMessage(page, "Two");
-  await expect(text(page, "Needs connection. Your message was not sent.")).toBeVisible();
+  await expect(text(page, /^Needs connection. No answer came/)).toBeVisible();
   await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("Two");
 
   const error = { code: "conflict", message: "Moved" };

@@ -1,15 +1,8 @@
 import { answer, button, fakeSpeech, field, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
-import { decide, sendMessage, watchQuestions } from "./support/people";
+import { decide, fakeVoice, sendMessage, vcf, watchQuestions } from "./support/people";
 import { chooseFile } from "./support/personal";
 
-const vcf = (...cards) => ({
-  name: "contacts.vcf",
-  mimeType: "text/vcard",
-  buffer: Buffer.from(
-    cards.map((lines) => `BEGIN:VCARD\nVERSION:3.0\n${lines}\nEND:VCARD\n`).join(""),
-  ),
-});
 const CONTACTS = vcf(
   "FN:Phạm Thu Hà\nTEL:0912 345 678\nEMAIL:ha@example.com\nTITLE:Bác sĩ nhi\nADR:;;;Hà Nội\nNOTE:số khác 0988 111 222",
   "FN:Phạm Thu Hà\nTEL:+84912345678",
@@ -28,28 +21,30 @@ async function importContacts(page) {
 }
 
 test("from speech to consent to the right card to Log contact", async ({ page, admin }) => {
-  await fakeSpeech(page, ["con tôi bị sót quen ai không", "ở Hà Nội thôi", "nuôi ong lấy mật"]);
+  await fakeSpeech(page, [
+    "con tôi bị sốt quen ai không",
+    "ở Hà Nội thôi",
+    "thôi",
+    "nuôi ong lấy mật",
+  ]);
+  await fakeVoice(page);
   const sent = watchQuestions(page);
   await signIn(page, admin.login);
   await importContacts(page);
   await button(page, "Find someone by voice").click();
   await answer(page, "Continue");
-  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue(/quen ai không/);
 
-  await sendMessage(page, "con tôi bị sốt, quen ai không");
   await button(page.getByRole("dialog"), /^People/).click();
   await expect(page.getByRole("dialog")).toContainText("Note: số khác …");
   await button(page.getByRole("dialog"), "Back").click();
   expect(sent).toEqual([]);
   await decide(page, "Allow");
-  await expect(button(page, "Call")).toHaveCount(2);
+  await expect(text(page, "ở Hà Nội thôi")).toBeVisible();
+  await expect(button(page, "Stop hands-free")).toBeHidden();
   await expect(text(page, "Ngô Minh Châu")).toBeHidden();
   expect(Object.keys(sent[0].records)).toEqual(["persons"]);
   expect(JSON.stringify(sent)).not.toMatch(/0912 |0988 |0903 |example\.com/);
 
-  await button(page, "Dictate").click();
-  await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("ở Hà Nội thôi");
-  await button(page, "Send").click();
   await expect(button(page, "Call")).toHaveCount(1);
   await expect(text(page, "Job title: “Bác sĩ nhi”")).toBeVisible();
   await button(page.getByRole("group", { name: "Phạm Thu Hà" }), "Log contact").click();
@@ -80,9 +75,6 @@ test("with no microphone and no connection, typing finds people on the device", 
   await expect(text(page, /^Needs connection.*found on this device/)).toBeVisible();
   await expect(page.getByRole("group", { name: "Ngô Minh Châu" })).toBeVisible();
 
-  await page.evaluate(() => {
-    window.open = (url) => void (window.dialled = url);
-  });
   await button(page, "Call").click();
   await expect(page.getByRole("dialog", { name: "Contact with Ngô Minh Châu" })).toBeVisible();
 });
@@ -98,7 +90,7 @@ test("an import merges duplicates, names what it skips, and refuses other files"
   await expect(page.getByRole("alert")).toContainText("not a vCard file");
 
   await chooseFile(page, FROM_FILE, CONTACTS);
-  await expect(text(page, /2 duplicates merged/)).toBeVisible();
+  await expect(page.getByRole("switch", { name: "Merge these 2 contacts" })).toBeChecked();
   await page.getByRole("checkbox", { name: /Võ Thành Tâm/ }).click();
   await page.getByRole("checkbox", { name: "Skipped 1" }).click();
   await expect(text(page, "0903 000 333")).toBeVisible();
@@ -112,6 +104,34 @@ test("an import merges duplicates, names what it skips, and refuses other files"
   await button(page, "Clear").click();
   await expect(text(page, "Phạm Thu Hà")).toBeVisible();
   await expect(text(page, /Ngô Minh Châu|Võ Thành Tâm/)).toHaveCount(0);
+});
+
+test("a merge can be declined, and a second import brings only the birthdays left out", async ({
+  page,
+  admin,
+}) => {
+  const cards = vcf(
+    "FN:Trần Văn Hùng\nTEL:0381234567\nBDAY:--0308",
+    "FN:Hùng thợ điện\nTEL:01681234567",
+  );
+  await signIn(page, admin.login);
+  await button(page, "Network").click();
+  await button(page, "Import contacts").click();
+  await chooseFile(page, FROM_FILE, cards);
+  await page.getByRole("switch", { name: "Merge these 2 contacts" }).click();
+  await button(page, "Import 2 people").click();
+  await expect(text(page, "Hùng thợ điện")).toBeVisible();
+
+  await button(page, "Import contacts").click();
+  await chooseFile(page, FROM_FILE, cards);
+  await expect(text(page, "Nobody new to import")).toBeVisible();
+  await expect(page.getByRole("checkbox", { name: "Already there 2" })).toBeVisible();
+  await page.getByRole("switch", { name: "Add 1 birthday to Events" }).click();
+  await button(page, "Save").click();
+  await expect(text(page, "Birthdays added to Events")).toBeVisible();
+  await page.goto("/events");
+  await expect(text(page, /Trần Văn Hùng/).first()).toBeVisible();
+  await expect(text(page, /turns/i)).toHaveCount(0);
 });
 
 test("a long list scrolls to its end, and a search then starts from the top", async ({

@@ -79,7 +79,7 @@ export async function fakeSpeech(page, turns) {
         this.emit("result", { resultIndex: 0, results: [result] });
       }
       start() {
-        const turn = queue.shift();
+        const turn = queue.shift() ?? { error: "no-speech" };
         window.lastRecognitionLanguage = this.lang;
         setTimeout(
           () => (turn.error ? this.emit("error", turn) : this.hear(turn.split(" ")[0], false)),

@@ -41,7 +41,7 @@ export function useDictation(): Dictation {
     listening,
     problem,
     async start(options) {
-      if (!(await acceptNotice())) return;
+      if (!(await acceptNotice())) return options.onEnd?.(undefined);
       setProblem(undefined);
       setListening(true);
       session.current = await listen({

@@ -3,6 +3,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { HEADERLESS, translatedScreen } from "../components/shell/stackOptions";
 import { useUserServices } from "../hooks/useUserServices";
+import { useFindShortcut } from "../state/people/useFindShortcut";
 import { session$ } from "../state/session";
 
 /** A link straight to a record still has Home behind it. */
@@ -11,6 +12,7 @@ export const mainSettings = { anchor: "index" };
 export function MainLayout(): ReactNode {
   const userId = useValue(() => session$.me.get()?.user.id);
   useUserServices(userId);
+  useFindShortcut(userId !== undefined);
   if (!userId) return null;
   return <Stack key={userId} screenOptions={HEADERLESS} screenLayout={translatedScreen} />;
 }

@@ -1,3 +1,4 @@
+import { dialable } from "@nhip/shared/dialling";
 import { isSafeLink } from "@nhip/shared/markdown";
 import { Linking } from "react-native";
 import { common } from "../strings/common";
@@ -9,11 +10,6 @@ async function open(url: string): Promise<void> {
 
 export async function openLink(url: string): Promise<void> {
   if (isSafeLink(url)) await open(url);
-}
-
-/** Stops at an extension or a second number, whose digits must not join the first. */
-function dialable(phone: string): string {
-  return (phone.match(/\+?[\d(][\d\s().-]*/)?.[0] ?? "").replace(/[^\d+]/g, "");
 }
 
 export function startCall(phone: string): Promise<void> {

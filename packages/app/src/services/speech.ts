@@ -29,7 +29,7 @@ const PROBLEMS: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechProblem>> =
   network: "network",
 };
 
-const LANGUAGE_TAGS = { vi: "vi-VN", en: "en-US" };
+export const LANGUAGE_TAGS = { vi: "vi-VN", en: "en-US" };
 // Apple's limit on contextual strings.
 const MAX_HINTS = 100;
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { covers, widened } from "./consent";
-import { withoutContactDetails } from "./sentPerson";
+import { maskedRecords, withoutContactDetails } from "./contactDetails";
 
 test.each([
   ["Hùng 0912 345 678 thợ điện", "Hùng … thợ điện"],
@@ -12,6 +12,21 @@ test.each([
   ],
 ])("numbers and addresses are taken out of “%s”", (text, sent) => {
   expect(withoutContactDetails(text)).toBe(sent);
+});
+
+test("a number in any kind of record is taken out, and its amounts, codes and dates stay", () => {
+  const id = "00000000-0000-4000-8000-000000000001";
+  const entry = { id, date: "2027-01-06", amount: 91_234_567 };
+  const place = { id, name: "Quán Sen" };
+  expect(
+    maskedRecords({
+      transactions: [{ ...entry, note: "cọc 15.000.000 PO20260915, SĐT0912345678" }],
+      places: [{ ...place, address: "12 Hàng Bè (024 3822 1234)", note: "sen@quan.vn" }],
+    }),
+  ).toEqual({
+    transactions: [{ ...entry, note: "cọc 15.000.000 PO20260915, SĐT…" }],
+    places: [{ ...place, address: "12 Hàng Bè …)", note: "…" }],
+  });
 });
 
 test("consent covers only its own kinds and destination", () => {

@@ -1,14 +1,6 @@
 import type { Person } from "../people/records";
+import { withoutContactDetails } from "./contactDetails";
 import type { Sent } from "./sentRecords";
-
-const EMAIL = /[^\s@]{1,64}@[^\s@]{1,190}\.\p{L}{2,}/gu;
-const DIGITS = /\d{4}-\d\d-\d\d\b|\d\d?[.-]\d\d?[.-]20\d\d\b|(\+?\(?\d(?:[\s.()-]{0,2}\d){7,})/g;
-
-/** People write numbers and addresses in notes and even in names. Dates are kept. */
-export function withoutContactDetails(text: string): string {
-  const masked = text.replace(DIGITS, (found, phone?: string) => (phone ? "…" : found));
-  return masked.includes("@") ? masked.replace(EMAIL, "…") : masked;
-}
 
 const sent = new WeakMap<Person, Sent<"persons">>();
 

@@ -46,11 +46,14 @@ export function upcomingEvents<Event extends EventDate>(
     .sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
 }
 
+/** Stands for a year that an address book left out, as it does on an iPhone. It is a leap year. */
+export const UNKNOWN_YEAR = 1604;
+
 /** How many years have passed on that date, where the first year is known. */
 export function yearsOn(event: EventDate, date: Day): number | undefined {
   const lunar = lunarDateOf(event);
   const firstYear = lunar ? lunar.year : Number(event.date?.slice(0, 4));
-  if (!firstYear) return undefined;
+  if (!firstYear || firstYear === UNKNOWN_YEAR) return undefined;
   const years = (lunar ? toLunar(date).year : Number(date.slice(0, 4))) - firstYear;
   return years > 0 ? years : undefined;
 }

@@ -15,7 +15,7 @@ import { baseFormOf } from "./reading/inflection";
 import { meaningOf } from "./reading/meaning";
 import { type Profile, profileOf } from "./reading/profile";
 import { createSpeller, isSameWord, type Word } from "./reading/words";
-import type { FinderInput, FinderPerson, FinderResult, Match, Understood } from "./types";
+import type { FinderInput, FinderResult, Match, Understood } from "./types";
 
 export type * from "./types";
 
@@ -63,12 +63,6 @@ export function findPeople({ people, questions, today }: FinderInput): FinderRes
     understood: understoodOf({ ...request, conditions }, fits[0]),
     ruledOut: request.subjects.length > 0 ? Math.max(0, candidates.length - fits.length) : 0,
   };
-}
-
-/** Does the reading ahead of `findPeople`, so that a caller can pause between people. */
-export function createReader(): (person: FinderPerson) => void {
-  const speller = createSpeller(baseFormOf);
-  return (person) => void meaningOf(profileOf(person, speller));
 }
 
 function candidatesOf({ subjects, conditions }: Request, profiles: readonly Profile[]): Fit[] {

@@ -4,14 +4,17 @@ type Logged = Pick<Person, "log" | "lastContactAt">;
 
 /** An older contact never moves `lastContactAt` back. */
 export function withContact(person: Logged, entry: LogEntry): Logged {
+  const last = person.lastContactAt;
+  // A last contact that was typed into the form joins the log, so that undoing this entry returns to it.
+  const typed = last !== null && last < entry.date && person.log.every(({ date }) => date !== last);
+  const earlier = typed ? [{ date: last, note: null }, ...person.log] : person.log;
   // A bare date says nothing once its day has another entry.
-  const others = person.log.filter(({ date, note }) => date !== entry.date || note !== null);
+  const others = earlier.filter(({ date, note }) => date !== entry.date || note !== null);
   const isNew = entry.note !== null || others.every(({ date }) => date !== entry.date);
   const log = [...(isNew ? [entry] : []), ...others].sort((a, b) => b.date.localeCompare(a.date));
   // A full log gives up its oldest bare date. Notes are never dropped: the schema refuses instead.
-  const spare = log.findLastIndex(({ note }) => note === null);
-  if (log.length > PERSON_LIMITS.log && spare >= 0) log.splice(spare, 1);
-  const last = person.lastContactAt;
+  for (let at = log.length - 1; at >= 0 && log.length > PERSON_LIMITS.log; at--)
+    if (log[at]!.note === null) log.splice(at, 1);
   return { log, lastContactAt: last !== null && last > entry.date ? last : entry.date };
 }
 

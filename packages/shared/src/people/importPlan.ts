@@ -1,26 +1,28 @@
 import type { Day } from "../days";
-import { email } from "../fields";
-import { normalizePhone } from "../phone";
-import { fold } from "../text";
-import { type Person, PERSON_LIMITS } from "./records";
-import type { ContactCard } from "./vcards";
-
-type Imported = Omit<Person, "id"> & { id?: string };
+import { dialable } from "../dialling";
+import { fold, foldedWords } from "../text";
+import { blankPerson, clean, emailsOf, type Imported, phonesOf, withCard } from "./mergeCard";
+import type { Person } from "./records";
+import { type Identity, isMobile, isSameContact, numberOf } from "./sameContact";
+import { type ContactCard, readContactCards } from "./vcards";
 
 export interface ImportRow {
-  /** The person as they would be saved. With an `id`, someone already in the network. */
+  /** The person as they would be saved. */
   person: Imported;
-  /** The place of its first card in the file, and how many cards it was made from. */
+  /** The place of its first card in the file, from 1. */
   position: number;
-  cards: number;
+  /** The cards that it was made from. */
+  cards: ContactCard[];
+  birthday?: Day | null;
   isShortened: boolean;
 }
 
 export interface SkippedCard {
-  /** Its place in the file, from 1. */
   position: number;
   label: string | null;
   reason: "nameless" | "unreadable" | "known";
+  /** Of someone known, whose birthday may still be new to Events. */
+  birthday?: Day | null;
 }
 
 export interface ImportPlan {
@@ -28,130 +30,119 @@ export interface ImportPlan {
   skipped: SkippedCard[];
 }
 
-const IMPORTED_CLOSENESS = 2;
-const MOBILE = /^\+84[35789]\d{8}$/;
-const DETAILS = ["title", "organization", "city"] as const;
+/** A mailbox or a name that thousands of cards share must not make the import quadratic. */
+const MOST_COMPARED = 50;
 
 /** Works out what an import would do, a card at a time, and changes nothing. */
 export class ImportPlanner {
-  readonly plan: ImportPlan = { rows: [], skipped: [] };
-  private readonly byKey = new Map<string, ImportRow>();
-  private readonly numbers = new Map<string, string>();
+  private readonly plan: ImportPlan = { rows: [], skipped: [] };
+  private readonly byKey = new Map<string, ImportRow[]>();
+  private readonly nameless: [card: ContactCard, position: number][] = [];
   private position = 0;
 
   constructor(private readonly today: Day) {}
 
   know(person: Person): void {
-    this.index({ person, position: 0, cards: 0, isShortened: false });
+    this.index({ person, position: 0, cards: [], birthday: null, isShortened: false });
   }
 
   add(card: ContactCard): void {
-    const name = clean(card.name) || clean(card.organization);
-    const skip = (reason: SkippedCard["reason"], label: string | undefined): void =>
-      void this.plan.skipped.push({ position: this.position, label: label ?? null, reason });
-    this.position++;
-    if (!name) return skip("nameless", card.phones[0] ?? card.emails[0]);
-    if (name.includes("\ufffd")) return skip("unreadable", name);
+    // A card without a name waits, since the one that names its person may come later.
+    if (clean(card.name)) this.place(card, ++this.position);
+    else this.nameless.push([card, ++this.position]);
+  }
 
-    const phones = this.mobilesFirst(card.phones.map(clean).filter(Boolean));
-    const row = this.sameAs(name, phones) ?? this.blankRow();
-    const before = row.person;
-    this.merge(row, { ...card, name, phones });
-    if (row.cards === 0 && JSON.stringify(before) === JSON.stringify(row.person))
-      return skip("known", name);
-    if (row.cards++ === 0) this.plan.rows.push(Object.assign(row, { position: this.position }));
+  finish(): ImportPlan {
+    for (const [card, position] of this.nameless.splice(0)) this.place(card, position);
+    for (const list of [this.plan.rows, this.plan.skipped])
+      list.sort((a, b) => a.position - b.position);
+    return this.plan;
+  }
+
+  private place(card: ContactCard, position: number): void {
+    const skip = (why: Omit<SkippedCard, "position">): void =>
+      void this.plan.skipped.push({ position, ...why });
+    const own = withCard(blankPerson(this.today), card).person;
+    if (own.name.includes("\ufffd")) return skip({ reason: "unreadable", label: own.name });
+
+    const identity = identityOf({ person: own, cards: [card], birthday: card.birthday });
+    const readings = clean(card.name) ? [identity] : [identity, { ...identity, name: "" }];
+    const alike = keysOf(identity).flatMap(
+      (key) => this.byKey.get(key)?.slice(-MOST_COMPARED) ?? [],
+    );
+    const same = alike.filter((row) => readings.some((one) => isSameContact(one, identityOf(row))));
+    const known = same.find(
+      (row) =>
+        row.cards.length === 0 &&
+        JSON.stringify(withCard(row.person, card).person) === JSON.stringify(row.person),
+    );
+    if (known) return skip({ reason: "known", label: known.person.name, birthday: card.birthday });
+    if (!same[0] && !own.name)
+      return skip({ reason: "nameless", label: card.phones[0] ?? card.emails[0] ?? null });
+
+    const row = same[0] ?? {
+      person: blankPerson(this.today),
+      position,
+      cards: [],
+      birthday: null,
+      isShortened: false,
+    };
+    const { person, isShortened } = withCard(row.person, card);
+    if (row.cards.push(card) === 1) this.plan.rows.push(Object.assign(row, { position }));
+    row.person = person;
+    row.birthday ??= card.birthday;
+    row.isShortened ||= isShortened;
     this.index(row);
   }
 
-  /** Colleagues share a switchboard, so a number must be someone's main one unless names agree. */
-  private sameAs(name: string, phones: string[]): ImportRow | undefined {
-    const numbers = phones.map((phone) => this.numberOf(phone));
-    const keys = [
-      ...numbers.flatMap((number) => [`main ${number}`, `named ${number} ${fold(name)}`]),
-      numbers[0] ? `any ${numbers[0]}` : `no number ${name}`,
-    ];
-    return keys.map((key) => this.byKey.get(key)).find(Boolean);
-  }
-
   private index(row: ImportRow): void {
-    const { name, phone, otherPhones } = row.person;
-    this.byKey.set(phone ? `main ${this.numberOf(phone)}` : `no number ${name}`, row);
-    for (const number of [phone ?? [], otherPhones].flat().map((one) => this.numberOf(one))) {
-      this.byKey.set(`any ${number}`, row).set(`named ${number} ${fold(name)}`, row);
+    for (const key of keysOf(identityOf(row))) {
+      const rows = this.byKey.get(key);
+      if (!rows) this.byKey.set(key, [row]);
+      else if (!rows.slice(-MOST_COMPARED).includes(row)) rows.push(row);
     }
-  }
-
-  /** Fills what is empty and adds to lists. Nothing that the person already has is replaced. */
-  private merge(row: ImportRow, card: ContactCard & { name: string }): void {
-    const fit = <T extends string | string[]>(value: T, max: number): T => {
-      row.isShortened ||= value.length > max;
-      const kept = value.slice(0, max);
-      return (typeof kept === "string" ? clean(kept) : kept) as T;
-    };
-    const person = { ...row.person };
-    person.name ||= fit(card.name, PERSON_LIMITS.text);
-    for (const key of DETAILS) person[key] ??= fit(clean(card[key]), PERSON_LIMITS.text) || null;
-    person.email ??= card.emails.find((one) => email.safeParse(one).success) ?? null;
-
-    const had = [person.phone ?? [], person.otherPhones].flat();
-    const phones = card.phones.map((phone) => fit(phone, PERSON_LIMITS.phone));
-    const [main, ...others] = added(had, phones, (phone) => this.numberOf(phone));
-    person.phone = main ?? null;
-    person.otherPhones = fit(others, PERSON_LIMITS.otherPhones);
-    const tags = card.tags.map((tag) => fit(clean(tag), PERSON_LIMITS.tag)).filter(Boolean);
-    person.tags = fit(added(person.tags, tags, fold), PERSON_LIMITS.tags);
-
-    // A second name is often the useful one: "Hùng thợ điện".
-    const otherName = fold(person.name).includes(fold(card.name)) ? "" : card.name;
-    const notes = [otherName, clean(card.note)].filter((note) => !person.note?.includes(note));
-    const note = [person.note, ...notes].filter(Boolean).join("\n");
-    person.note = fit(note, PERSON_LIMITS.note) || null;
-    row.person = person;
-  }
-
-  private blankRow(): ImportRow {
-    const person: Imported = {
-      name: "",
-      phone: null,
-      otherPhones: [],
-      email: null,
-      title: null,
-      organization: null,
-      city: null,
-      note: null,
-      tags: [],
-      closeness: IMPORTED_CLOSENESS,
-      reminderDays: 0,
-      lastContactAt: null,
-      createdAt: this.today,
-      log: [],
-    };
-    return { person, position: 0, cards: 0, isShortened: false };
-  }
-
-  private mobilesFirst(phones: string[]): string[] {
-    const rank = (phone: string): number => (MOBILE.test(this.numberOf(phone)) ? 0 : 1);
-    return phones.sort((a, b) => rank(a) - rank(b));
-  }
-
-  private numberOf(phone: string): string {
-    let number = this.numbers.get(phone);
-    if (number === undefined) {
-      number = normalizePhone(phone) ?? phone.replace(/[\s.()-]/g, "");
-      this.numbers.set(phone, number);
-    }
-    return number;
   }
 }
 
-function clean(text: string | null): string {
-  return (text ?? "")
-    .replace(/[\0\p{Surrogate}]/gu, "")
-    .trim()
-    .normalize("NFC");
+export function isMerge({ person, cards }: ImportRow): boolean {
+  return cards.length > 1 || person.id !== undefined;
 }
 
-function added(list: string[], more: string[], keyOf: (item: string) => string): string[] {
-  const seen = new Set(list.map(keyOf));
-  return [...list, ...more.filter((item) => !seen.has(keyOf(item)) && seen.add(keyOf(item)))];
+/** Who is saved when the user declines a row's merge: each of its named cards, as a new person. */
+export function keptApart({ cards }: ImportRow, today: Day): Imported[] {
+  return cards.map((card) => withCard(blankPerson(today), card).person).filter(({ name }) => name);
+}
+
+/** The people that a vCard file adds to an empty network, with their phones as they would be dialled. */
+export function readContacts(vcardText: string): { name: string; phones: string[] }[] {
+  const planner = new ImportPlanner("2000-01-01");
+  for (const card of readContactCards(vcardText)) planner.add(card);
+  return planner.finish().rows.map(({ person }) => ({
+    name: person.name,
+    phones: phonesOf(person).map(dialable).filter(Boolean),
+  }));
+}
+
+function identityOf({
+  person,
+  cards,
+  birthday,
+}: Pick<ImportRow, "person" | "cards" | "birthday">): Identity {
+  const { name, email, title, organization, city, note } = person;
+  return {
+    name,
+    phones: phonesOf(person),
+    emails: [email ?? [], ...cards.slice(0, MOST_COMPARED).map(emailsOf)].flat(),
+    details: [title, organization, city, note, birthday?.slice(5) ?? null],
+  };
+}
+
+/** Contacts that are one person share at least one of these. */
+function keysOf({ name, phones, emails }: Identity): string[] {
+  const nameKey = `name ${foldedWords(name).join(" ") || name}`;
+  return [
+    ...phones.map((phone) => (isMobile(phone) ? numberOf(phone) : `${nameKey} ${numberOf(phone)}`)),
+    ...emails.map(fold),
+    nameKey,
+  ];
 }

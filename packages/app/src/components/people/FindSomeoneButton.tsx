@@ -1,7 +1,7 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { findByVoice } from "../../state/people/useFindShortcut";
 import { entry } from "../../strings/peopleEntry";
 import { AppText } from "../kit/AppText";
 import { Card } from "../kit/Card";
@@ -10,12 +10,7 @@ import { Column } from "../kit/Layout";
 
 export function FindSomeoneButton(): ReactNode {
   return (
-    <Card
-      tinted
-      label={entry("findByVoice")}
-      onPress={() => router.push("/find?listen=1")}
-      style={styles.card}
-    >
+    <Card tinted label={entry("findByVoice")} onPress={findByVoice} style={styles.card}>
       <Column gap={0} grow>
         <AppText variant="strong" tone="accent">
           {entry("findSomeone")}

@@ -1,32 +1,39 @@
-import { observable, type Observable } from "@legendapp/state";
+import { observable } from "@legendapp/state";
 import { useValue } from "@legendapp/state/react";
-import type { ImportPlan, ImportRow, SkippedCard } from "@nhip/shared/people/importPlan";
+import { newBirthdays } from "@nhip/shared/people/birthdays";
+import {
+  type ImportPlan,
+  type ImportRow,
+  isMerge,
+  keptApart,
+  type SkippedCard,
+} from "@nhip/shared/people/importPlan";
 import { createSearch } from "@nhip/shared/search";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native-unistyles";
 import { goBack } from "../../services/navigation";
 import { showToast } from "../../services/toast";
-import { people } from "../../state/people/records";
+import { useToday } from "../../state/clock";
+import { lifeEvents } from "../../state/events/records";
+import { saveImport } from "../../state/people/importing";
+import { useRecords } from "../../state/records";
 import { common } from "../../strings/common";
 import { t as tPeople } from "../../strings/people";
 import { t } from "../../strings/peopleImport";
-import { joinFacts } from "../../ui/joinFacts";
-import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Chip } from "../kit/Chip";
 import { EmptyState } from "../kit/EmptyState";
-import { Icon } from "../kit/Icon";
 import { Column } from "../kit/Layout";
 import { List } from "../kit/List";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { SearchBox } from "../kit/SearchBox";
 import { Strip } from "../kit/Strip";
-import { Tap } from "../kit/Tap";
+import { SwitchRow } from "../kit/SwitchRow";
 import { Footer } from "../shell/Footer";
 import { Screen } from "../shell/Screen";
+import { ImportChoice } from "./ImportChoice";
 
-type Choice = Observable<Record<number, boolean>>;
+const FILTERS = ["merges", "alreadyThere", "skipped"] as const;
 
 const search = createSearch(({ person }: ImportRow) => [
   person.name,
@@ -34,8 +41,8 @@ const search = createSearch(({ person }: ImportRow) => [
   person.organization,
 ]);
 
-function choiceOf(rows: readonly ImportRow[], isChosen: boolean): Record<number, boolean> {
-  return Object.fromEntries(rows.map(({ position }) => [position, isChosen]));
+function ticksOf(rows: readonly ImportRow[], isTicked: boolean): Record<number, boolean> {
+  return Object.fromEntries(rows.map(({ position }) => [position, isTicked]));
 }
 
 interface Props {
@@ -44,17 +51,48 @@ interface Props {
 }
 
 export function ImportPreview({ plan: { rows, skipped }, startsChosen }: Props): ReactNode {
-  const [chosen$] = useState(() => observable(choiceOf(rows, startsChosen)));
-  const count = useValue(() => Object.values(chosen$.get()).filter(Boolean).length);
+  const today = useToday();
+  const [chosen$] = useState(() => observable(ticksOf(rows, startsChosen)));
+  const [apart$] = useState(() => observable(ticksOf([], false)));
+  const chosen = useValue(() => {
+    const ticks = chosen$.get();
+    return rows.filter(({ position }) => ticks[position]);
+  });
+  const persons = useValue(() => {
+    const [ticks, apart] = [chosen$.get(), apart$.get()];
+    return rows.flatMap((row) =>
+      !ticks[row.position] ? [] : apart[row.position] ? keptApart(row, today) : row.person,
+    );
+  });
   const [query, setQuery] = useState("");
-  const [showsSkipped, setShowsSkipped] = useState(rows.length === 0 && skipped.length > 0);
-  const found = search(rows, query);
-  const choosesAll = count < found.length;
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>();
+  const [addsBirthdays, setAddsBirthdays] = useState(false);
+
+  const lists = {
+    merges: rows.filter(isMerge),
+    alreadyThere: skipped.filter(({ reason }) => reason === "known"),
+    skipped: skipped.filter(({ reason }) => reason !== "known"),
+  };
+  const found = search(filter === "merges" ? lists.merges : rows, query);
+  const isChosen = new Set(chosen);
+  const choosesAll = found.some((row) => !isChosen.has(row));
+  const birthdays = newBirthdays(
+    [
+      ...chosen.flatMap(({ person, birthday }) =>
+        birthday ? { personName: person.name, date: birthday } : [],
+      ),
+      ...skipped.flatMap(({ label, birthday }) =>
+        label && birthday ? { personName: label, date: birthday } : [],
+      ),
+    ],
+    useRecords(lifeEvents).records,
+  );
+  const count = persons.length;
+  const isOnlyBirthdays = count === 0 && addsBirthdays && birthdays.length > 0;
 
   async function importChosen(): Promise<void> {
-    const chosen = chosen$.peek();
-    await people.createMany(rows.flatMap((row) => (chosen[row.position] ? row.person : [])));
-    showToast(t("imported", { count }));
+    await saveImport(persons, addsBirthdays ? birthdays : []);
+    showToast(isOnlyBirthdays ? t("birthdaysAdded") : t("imported", { count }));
     goBack();
   }
 
@@ -63,91 +101,65 @@ export function ImportPreview({ plan: { rows, skipped }, startsChosen }: Props):
       compact
       leading="cancel"
       title={tPeople("importContacts")}
-      subtitle={t("chosen", { chosen: count, count: rows.length })}
+      subtitle={t("chosen", { chosen: chosen.length, count: rows.length })}
       header={
         <>
           <SearchBox onSearch={setQuery} />
           <Strip>
-            <Chip
-              label={t(choosesAll ? "chooseAll" : "chooseNone")}
-              onPress={() => chosen$.assign(choiceOf(found, choosesAll))}
-            />
-            {skipped.length > 0 && (
+            {found.length > 0 && (
               <Chip
-                label={t("skipped")}
-                count={skipped.length}
-                selected={showsSkipped}
-                onPress={() => setShowsSkipped(!showsSkipped)}
+                label={t(choosesAll ? "chooseAll" : "chooseNone")}
+                onPress={() => chosen$.assign(ticksOf(found, choosesAll))}
               />
             )}
+            {FILTERS.filter((key) => lists[key].length > 0).map((key) => (
+              <Chip
+                key={key}
+                label={t(key)}
+                count={lists[key].length}
+                selected={filter === key}
+                onPress={() => setFilter(filter === key ? undefined : key)}
+              />
+            ))}
           </Strip>
         </>
       }
     >
       <List<ImportRow | SkippedCard>
-        items={showsSkipped ? skipped : found}
+        items={filter && filter !== "merges" ? lists[filter] : found}
         keyOf={({ position }) => String(position)}
-        renderRow={(item) => (
-          <RowGroup>
-            {"reason" in item ? (
+        renderRow={(item) =>
+          "reason" in item ? (
+            <RowGroup>
               <ListRow
                 title={item.label ?? t("card", { position: item.position })}
                 subtitle={t(item.reason)}
               />
-            ) : (
-              <ChoiceRow row={item} chosen$={chosen$} />
-            )}
-          </RowGroup>
-        )}
+            </RowGroup>
+          ) : (
+            <ImportChoice row={item} chosen$={chosen$} apart$={apart$} />
+          )
+        }
         empty={
           <EmptyState icon="people-outline" title={query ? common("noMatches") : t("nothingNew")} />
         }
       />
       <Footer>
-        <Button label={t("importCount", { count })} disabled={count === 0} onPress={importChosen} />
+        <Column>
+          {birthdays.length > 0 && (
+            <SwitchRow
+              title={t("addBirthdays", { count: birthdays.length })}
+              value={addsBirthdays}
+              onChange={setAddsBirthdays}
+            />
+          )}
+          <Button
+            label={isOnlyBirthdays ? common("save") : t("importCount", { count })}
+            disabled={count === 0 && !isOnlyBirthdays}
+            onPress={importChosen}
+          />
+        </Column>
       </Footer>
     </Screen>
   );
 }
-
-function ChoiceRow({ row, chosen$ }: { row: ImportRow; chosen$: Choice }): ReactNode {
-  const { person, position, cards, isShortened } = row;
-  const isChosen = useValue(() => chosen$[position]?.get() === true);
-  const facts = [
-    person.phone,
-    person.organization,
-    cards > 1 && t("merged", { count: cards }),
-    person.id && t("addsDetails"),
-    isShortened && t("shortened"),
-  ];
-  return (
-    <Tap
-      role="checkbox"
-      aria-checked={isChosen}
-      onPress={() => chosen$.assign({ [position]: !isChosen })}
-      style={styles.choice}
-    >
-      <Icon
-        name={isChosen ? "checkbox" : "square-outline"}
-        size={26}
-        tone={isChosen ? "accent" : "muted"}
-      />
-      <Column gap={0} grow>
-        <AppText>{person.name}</AppText>
-        <AppText variant="small" tone="muted">
-          {joinFacts(...facts)}
-        </AppText>
-      </Column>
-    </Tap>
-  );
-}
-
-const styles = StyleSheet.create({
-  choice: {
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    gap: 12,
-    flexDirection: "row",
-    alignItems: "center",
-  },
-});

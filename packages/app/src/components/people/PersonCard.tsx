@@ -31,7 +31,7 @@ export function PersonCard({ id, evidence = [] }: Props): ReactNode {
       <Tap onPress={() => openPerson(id)}>
         <PersonSummary person={person} />
       </Tap>
-      {evidence.length > 0 && <MatchReason evidence={evidence} />}
+      {evidence.some(({ field }) => field !== "name") && <MatchReason evidence={evidence} />}
       <Row wrap role="group" aria-label={person.name}>
         {phone ? (
           <Button

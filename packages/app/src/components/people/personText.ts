@@ -21,7 +21,7 @@ export function roleText({ title, organization, city, tags }: Person): string {
 
 /** An address book adds the trade to the name, as in "Chị Lan thuế". */
 export function bareName({ name }: Person): string {
-  return name.match(/^(?:\p{Lu}\S* )+(?=\p{Ll})/u)?.[0] ?? name;
+  return name.match(/^(?:[ACEace]|B[sS]|LS)\.? \S+|^(?:\p{Lu}\S* )+(?=\p{Ll})/u)?.[0] ?? name;
 }
 
 export function lastContactText(person: Person, today: Day): string {

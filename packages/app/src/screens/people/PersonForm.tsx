@@ -3,7 +3,7 @@ import type { Person } from "@nhip/shared/people/records";
 import { problem } from "@nhip/shared/problems";
 import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { ChoiceField } from "../../components/forms/ChoiceField";
 import { DateField } from "../../components/forms/DateField";
 import { FormScreen } from "../../components/forms/FormScreen";
@@ -16,6 +16,7 @@ import { CLOSENESS_OPTIONS } from "../../components/people/personText";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { people } from "../../state/people/records";
+import { spokenPerson$ } from "../../state/people/spokenPerson";
 import { useOpenedRecord } from "../../state/records";
 import { common } from "../../strings/common";
 import { t } from "../../strings/people";
@@ -49,6 +50,12 @@ function Fields({ person }: { person: Person | undefined }): ReactNode {
     otherPhones: person?.otherPhones.join(", ") ?? "",
     reminderDays: String(person?.reminderDays || ""),
   });
+  useEffect(() => {
+    const spoken = spokenPerson$.peek();
+    spokenPerson$.set(undefined);
+    // As an edit and not as the form's start, so that leaving asks before it is lost.
+    if (spoken) form.reset({ ...form.getValues(), ...spoken }, { keepDefaultValues: true });
+  }, [form]);
   return (
     <FormScreen
       title={t(person ? "editPerson" : "addPerson")}

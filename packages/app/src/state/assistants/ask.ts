@@ -5,7 +5,9 @@ import {
   MAX_MODEL_SECONDS,
 } from "@nhip/shared/assistants/chat";
 import { covers, widened } from "@nhip/shared/assistants/consent";
-import { kindsIn } from "@nhip/shared/assistants/sentRecords";
+import { maskedRecords } from "@nhip/shared/assistants/contactDetails";
+import type { Domain } from "@nhip/shared/assistants/records";
+import { kindsIn, type RecordKind } from "@nhip/shared/assistants/sentRecords";
 import { currentLocale } from "../preferences";
 import { api, ApiError } from "../session";
 import { consents, readAssistant } from "./settings";
@@ -16,6 +18,13 @@ export type Asked = Pick<ChatRequest, "domain" | "messages" | "records" | "today
 const STATUS_MS = 8000;
 const ANSWER_MS = (MAX_MODEL_SECONDS + 10) * 1000;
 
+/** Whether these kinds can be sent without asking, to wherever the user last allowed. */
+export async function consentStands(domain: Domain, kinds: RecordKind[]): Promise<boolean> {
+  const given = await consents[domain].read();
+  if (!given || (await readAssistant(domain)).askEveryTime) return false;
+  return covers(given, { destination: given.destination, kinds });
+}
+
 /**
  * The one way that anything reaches an assistant. It resolves to nothing if the user does not
  * allow it, and never queues: a message that fails stays unsent.
@@ -25,12 +34,14 @@ export async function ask(
   isAllowed: (outgoing: Outgoing) => Promise<boolean>,
   signal: AbortSignal,
 ): Promise<ChatReply | undefined> {
-  const { domain, records } = asked;
-  const { replyStyle, askEveryTime } = await readAssistant(domain);
+  const { domain } = asked;
+  const records = maskedRecords(asked.records);
+  const { replyStyle } = await readAssistant(domain);
   const given = await consents[domain].read();
   const kinds = kindsIn(records);
   const to = (destination: string): Outgoing => ({
     ...asked,
+    records,
     style: replyStyle,
     locale: currentLocale(),
     destination,
@@ -38,7 +49,7 @@ export async function ask(
   const post = (outgoing: Outgoing): Promise<ChatReply> =>
     api().post<ChatReply>("/ai/chat", outgoing, { quiet: true, timeoutMs: ANSWER_MS, signal });
 
-  if (given && !askEveryTime && covers(given, { destination: given.destination, kinds })) {
+  if (given && (await consentStands(domain, kinds))) {
     try {
       return await post(to(given.destination));
     } catch (error) {

@@ -14,6 +14,9 @@ export interface Draft {
   problem: string | undefined;
   language: Locale;
   listen(): Promise<void>;
+  /** Listens, and resolves to what was said when the speaker stops; to nothing if they were cut off. */
+  hear(options: { maySayNothing: boolean }): Promise<string | undefined>;
+  stopHearing(): void;
   finishListening(): void;
   switchLanguage(): Promise<void>;
 }
@@ -31,33 +34,55 @@ export function useDraft({ initial = "", speechReplaces, hints }: Options): Draf
   const [showsProblem, setShowsProblem] = useState(false);
   const dictation = useDictation();
   const language = useSpeechLanguage();
-  const takesSpeech = useRef(false);
+  /** The dictation whose words are still wanted. */
+  const wanted = useRef<object>(undefined);
 
-  async function listen(): Promise<void> {
+  async function start(
+    onHeard: (said: string | undefined) => void,
+    maySayNothing = false,
+  ): Promise<void> {
     const before = speechReplaces ? "" : text.trimEnd();
-    takesSpeech.current = true;
+    const turn = { said: undefined as string | undefined };
+    wanted.current = turn;
+    const names = await hints?.();
+    if (wanted.current !== turn) return onHeard(undefined);
     await dictation.start({
-      hints: await hints?.(),
-      onTranscript: (heard) => takesSpeech.current && setText(`${before} ${heard}`.trim()),
-      onEnd: () => setShowsProblem(takesSpeech.current),
+      hints: names,
+      onTranscript(heard) {
+        turn.said = heard;
+        if (wanted.current === turn) setText(`${before} ${heard}`.trim());
+      },
+      onEnd(problem) {
+        const isWanted = wanted.current === turn;
+        setShowsProblem(isWanted && !(maySayNothing && problem === "silence"));
+        onHeard(isWanted && !problem ? turn.said : undefined);
+      },
     });
+    if (wanted.current === undefined) dictation.stop();
+  }
+
+  function stopHearing(): void {
+    wanted.current = undefined;
+    dictation.stop();
   }
 
   return {
     text,
     setText(next) {
-      takesSpeech.current = false;
-      dictation.stop();
+      stopHearing();
       setShowsProblem(false);
       setText(next);
     },
     isListening: dictation.listening,
     problem: showsProblem && dictation.problem ? t(dictation.problem) : undefined,
     language,
-    listen,
+    listen: () => start(() => {}),
+    hear: ({ maySayNothing }) =>
+      new Promise((resolve, reject) => start(resolve, maySayNothing).catch(reject)),
+    stopHearing,
     finishListening: dictation.stop,
     async switchLanguage() {
-      dictation.stop();
+      stopHearing();
       await switchSpeechLanguage();
     },
   };

@@ -1,9 +1,12 @@
+import type { Birthday } from "@nhip/shared/people/birthdays";
 import { type ImportPlan, ImportPlanner } from "@nhip/shared/people/importPlan";
+import type { Imported } from "@nhip/shared/people/mergeCard";
 import { VCardError } from "@nhip/shared/people/vcardLines";
 import { type ContactCard, readContactCards } from "@nhip/shared/people/vcards";
 import { files } from "../../services/files";
 import { t } from "../../strings/peopleImport";
 import { today$ } from "../clock";
+import { lifeEvents } from "../events/records";
 import { currentLocale } from "../preferences";
 import { people } from "./records";
 
@@ -40,5 +43,13 @@ export async function planImport(
     }
     step();
   }
-  return planner.plan;
+  return planner.finish();
+}
+
+export async function saveImport(persons: Imported[], birthdays: Birthday[]): Promise<void> {
+  // Birthdays first: if the people then fail, trying again adds no birthday twice.
+  await lifeEvents.createMany(
+    birthdays.map((birthday) => ({ ...birthday, kind: "birthday", repeatYearly: true })),
+  );
+  await people.createMany(persons);
 }

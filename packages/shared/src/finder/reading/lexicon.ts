@@ -56,9 +56,17 @@ export interface Lexicon {
 const HALF_A_NEED = 0.5;
 
 let built: Lexicon | undefined;
+let building: Generator<void> | undefined;
 
 export function lexicon(): Lexicon {
-  return (built ??= build());
+  if (!built) Array.from(lexiconSteps());
+  return built!;
+}
+
+/** Building takes a while, so it can be done a step at a time. Callers share the one build. */
+export function* lexiconSteps(): Generator<void> {
+  building ??= build();
+  while (!building.next().done) yield;
 }
 
 export function listOf(text: string | undefined): string[] {
@@ -78,7 +86,7 @@ export function wasMergedInto(place: string, area: string): boolean {
   return false;
 }
 
-function build(): Lexicon {
+function* build(): Generator<void> {
   const result: Lexicon = {
     root: {},
     vocabulary: new Map(),
@@ -173,10 +181,12 @@ function build(): Lexicon {
     [...phrases.values()]
       .flatMap(({ place, text }) => (place && liesIn(place, area, result) ? text : []))
       .join(", ");
+  yield;
   addGroups({ ...GROUPS, abroad: namesOf(ABROAD), inland: namesOf("Việt Nam") }, true);
   for (const [id, trade] of Object.entries(TRADES)) {
     for (const label of new Set([trade.vi, trade.en])) addCue(id, "names", label);
     for (const kind of CUE_KINDS) for (const text of listOf(trade[kind])) addCue(id, kind, text);
+    yield;
   }
   for (const [trade, list] of Object.entries(EMPLOYERS)) {
     for (const names of listOf(list).map((entry) => entry.split("/"))) {
@@ -196,6 +206,7 @@ function build(): Lexicon {
       phrase.terms.length > 1 ||
       (phrase.place ?? phrase.employer) !== undefined;
   }
+  yield;
   addGroups({ ...GRAMMAR, ...LABEL_WORDS }, false);
   for (const [id, { clues }] of Object.entries(TRADES)) {
     for (const text of listOf(clues))
@@ -203,8 +214,9 @@ function build(): Lexicon {
         addClue(id, phrase, 1);
         phrase.trades.push(id);
       }
+    yield;
   }
-  return result;
+  built = result;
 }
 
 function plant({ root, vocabulary }: Lexicon, phrase: Phrase): void {
