@@ -46,7 +46,7 @@ export function startUpkeep(services: Services): () => Promise<unknown> {
   const running = Promise.all([
     repeat("Loading the reports", 0, 10 * SECOND, () => refreshFacts(db, facts, signal)),
     repeat("Checking the database", 0, 24 * HOUR, async () => db.inspect?.(signal)),
-    repeat("The nightly backup", 5 * SECOND, 60 * SECOND, backUpIfDue),
+    repeat("The nightly backup", 5 * SECOND, 10 * SECOND, backUpIfDue),
   ]);
   // Each step of these is a write, which closing waits for.
   void repeat("Tidying", HOUR / 6, 6 * HOUR, () =>
