@@ -28,6 +28,7 @@ test("a form keeps its text through an ended sign-in, and through a colleague's 
   const vehicle = await admin.post("/vehicles", {
     companyId: admin.companyId,
     plate: "30A-123.45",
+    model: "Ford",
   });
   await page.goto(`/records/vehicles/form?id=${vehicle.id}`);
   await field(page, "Model").fill("Ford Ranger");
@@ -40,6 +41,14 @@ test("a form keeps its text through an ended sign-in, and through a colleague's 
   await button(page, "Save").click();
   await expect(text(page, "This item no longer exists.")).toBeVisible();
   await expect(field(page, "Model")).toHaveValue("Ford Ranger");
+
+  await page.goto(`/work/${task.id}`);
+  const comment = page.getByRole("textbox").last();
+  await comment.fill("Em gửi anh chiều nay");
+  await admin.delete(`/tasks/${task.id}`);
+  await reconnect(page);
+  await expect(page.getByText("no longer").filter({ visible: true })).toBeVisible();
+  await expect(comment).toHaveValue("Em gửi anh chiều nay");
 });
 
 test("two tabs that edit different fields of one contact keep both", async ({
@@ -74,7 +83,7 @@ test("with the device's clock a year wrong, tomorrow is still the server's", asy
   await expect(text(page, "Hôm nay")).toBeVisible();
   await page.goto("/work/quick");
   await page.getByRole("textbox").first().fill("Gửi báo giá ngày mai");
-  await page.getByRole("button", { name: /^(Add|Create) 1 task/ }).click();
+  await button(page, "Save").click();
   await expect
     .poll(() => tasksOf(admin))
     .toContainEqual(expect.objectContaining({ title: "Gửi báo giá", due: day(1) }));

@@ -31,6 +31,10 @@ const MESSAGES = {
     en: "That is not the email, phone or password last used on this device.",
     vi: "Email, số điện thoại hoặc mật khẩu không khớp với lần đăng nhập gần nhất trên máy này.",
   },
+  earlierPassword: {
+    en: "That is not the password that the earlier account last used on this device.",
+    vi: "Mật khẩu không khớp với lần gần nhất tài khoản cũ đăng nhập trên máy này.",
+  },
   signedOut: { en: "Sign in first.", vi: "Bạn cần đăng nhập trước." },
 } satisfies Record<string, Bilingual>;
 

@@ -7,7 +7,7 @@ import {
   replacesLogin,
 } from "@nhip/shared/api/accounts";
 import { workCompanies } from "@nhip/shared/records/viewer";
-import { runOnce } from "../db/statement";
+import { findOnce, runOnce } from "../db/statement";
 import type { UserRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
 import { invalid, Refusal } from "../http/refusal";
@@ -31,11 +31,18 @@ async function describe({ db, now, services }: Call, account: Account): Promise<
       .where("hasLeft", "=", 1)
       .where("passwordHash", "is not", null),
   );
+  const { epoch, restoredFrom } = (await findOnce(db, (db) =>
+    db.selectFrom("meta").select(["epoch", "restoredFrom"]),
+  ))!;
   return {
     user: { id, name, email, phone, locale, avatarUrl: avatarUrl(account.user) },
     memberships: account.memberships,
     companies: visibleCompanies(account),
     formerMembers: leavers.filter(({ companyId }) => mine.has(companyId)),
+    restore:
+      restoredFrom === null
+        ? undefined
+        : { id: Bun.hash(epoch).toString(36), backupAt: new Date(restoredFrom).toISOString() },
     now: new Date(now).toISOString(),
     demo: services.options.demo || undefined,
   };

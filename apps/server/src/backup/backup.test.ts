@@ -49,9 +49,10 @@ test("a backup moves a company from SQLite to the suite's database and back", as
   const view = async (server) => {
     const client = clientOf(server.fetch, staff.token);
     const mine = `companyId=${world.companyId}`;
-    const paths = ["/me", `/tasks?${mine}&q=hop&doneLate=true`, `/tasks/${task.id}/history`];
+    const paths = [`/tasks?${mine}&q=hop&doneLate=true`, `/tasks/${task.id}/history`];
     return [
       (await client.get(`/sync?${mine}`)).changes,
+      { ...(await client.get("/me")), restore: undefined },
       ...(await Promise.all(paths.map(client.get))),
     ];
   };

@@ -54,7 +54,7 @@ export async function restore(
   path: string,
   beforeReplacing?: (tx: Session) => Promise<Accounts | undefined>,
 ): Promise<void> {
-  const { version } = await checkBackup(path);
+  const { version, createdAt } = await checkBackup(path);
   await db.transaction("write", async (tx) => {
     if (tx.dialect === "postgres") {
       // Flushing a large file can take longer than a write may idle.
@@ -69,6 +69,7 @@ export async function restore(
       await runOnce(tx, (db) => db.insertInto(line.table).values(line.rows.map(decodeRow)));
     }
     await migrate(tx);
+    await runOnce(tx, (db) => db.updateTable("meta").set({ restoredFrom: Date.parse(createdAt) }));
     await fillDefaults(tx);
     await rebuildDerived(tx);
     if (accounts) await writeIn(tx, (writing) => applyLaterAccounts(writing, accounts));

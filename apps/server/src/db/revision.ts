@@ -3,7 +3,7 @@ import { lookup } from "./statement";
 import type { Meta } from "./tables";
 
 /** How far the database had come, whichever process wrote to it. */
-export interface Revision extends Omit<Meta, "setupCode" | "schemas"> {
+export interface Revision extends Omit<Meta, "setupCode" | "schemas" | "restoredFrom"> {
   /** A task that waits for the search index, if any does. */
   unindexed: number | null;
 }

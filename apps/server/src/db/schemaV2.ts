@@ -6,6 +6,7 @@ export function schemaV2(dialect: Dialect): string[] {
 
   return [
     `alter table meta add column schemas text`,
+    `alter table meta add column "restoredFrom" ${int}`,
     `alter table history add column reason text`,
     `create index records_notices on records (feed, n) where type = 'notices'`,
     `alter table memberships add column scope text not null default 'company'`,

@@ -62,6 +62,8 @@ export interface Meta {
   setupCode: string;
   /** Tells which fields the stored records are known to have: see `records/defaults.ts`. */
   schemas: string | null;
+  /** When the backup that was last restored had been made. */
+  restoredFrom: number | null;
 }
 
 export interface UserRow {

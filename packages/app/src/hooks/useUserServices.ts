@@ -4,6 +4,7 @@ import { preloadScreens } from "../services/preloadScreens";
 import { notifier } from "../services/reminders/notifier";
 import { showError } from "../services/toast";
 import { watchPersonalData } from "../state/backup/safety";
+import { watchForEarlierAccount } from "../state/earlierAccount";
 import { resumeDrafts } from "../state/keptDrafts";
 import { MODULES } from "../state/modules";
 import { startReminders } from "../state/reminders/scheduler";
@@ -22,6 +23,7 @@ export function useUserServices(userId: string | undefined): void {
     else whileSignedIn(watchPersonalData);
     preloadScreens(MODULES.map(({ href }) => href)).catch(console.warn);
     whileSignedIn(remind);
+    whileSignedIn(watchForEarlierAccount);
     const stops = [resumeDrafts(), notifier.onOpen((href) => router.push(href as Href))];
     return () => stops.forEach((stop) => stop());
   }, [userId]);

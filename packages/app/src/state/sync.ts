@@ -1,4 +1,5 @@
 import type { Edit } from "@nhip/sync/company/edit";
+import { sendAgain } from "@nhip/sync/company/sentEdits";
 import { followedReadonly, followedSubscription } from "@nhip/sync/records/followed";
 import { useSyncExternalStore } from "react";
 import { session } from "./deviceSession";
@@ -37,6 +38,13 @@ export function useWaitingEdits(): readonly Edit[] {
 
 export async function dismissRefused(ids: string[]): Promise<void> {
   await session.signedIn().company.dismissRefused(ids);
+}
+
+export function resend(edits: readonly Edit[]): Promise<void> {
+  return sendAgain(
+    session.signedIn().company,
+    edits.map(({ id }) => id),
+  );
 }
 
 export async function forgetUnreadable(): Promise<void> {

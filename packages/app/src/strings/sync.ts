@@ -32,6 +32,16 @@ export const t = defineStrings("sync", {
     unreadableHint:
       "What could not be read has been set aside, and the rest works as usual. If something is missing, restore a backup or enter it again.",
     saveRemains: "Save what is left",
+    lostCount: "The server lost {{count}} of your changes",
+    resend: "Send again",
+    resendAll: "Send all {{count}} again",
+    earlier: "Your earlier data is still on this device",
+    earlierHint:
+      "It belongs to an account of yours that the server no longer has. Give that account’s password to bring its personal data and its work into this one.",
+    earlierPassword: "Earlier password",
+    earlierTake: "Bring it over",
+    earlierLater: "Not now",
+    earlierTaken: "Your earlier data is back",
     create: "New",
     update: "Change",
     remove: "Deletion",
@@ -66,6 +76,16 @@ export const t = defineStrings("sync", {
     unreadableHint:
       "Phần không đọc được đã được tách riêng, phần còn lại vẫn dùng bình thường. Nếu thấy thiếu, hãy khôi phục từ bản sao lưu hoặc nhập lại.",
     saveRemains: "Lưu phần còn sót lại",
+    lostCount: "Máy chủ đã mất {{count}} thay đổi của bạn",
+    resend: "Gửi lại",
+    resendAll: "Gửi lại cả {{count}} thay đổi",
+    earlier: "Dữ liệu cũ của bạn vẫn còn trên máy",
+    earlierHint:
+      "Dữ liệu này thuộc tài khoản cũ của bạn, hiện không còn trên máy chủ. Nhập mật khẩu của tài khoản đó để chuyển dữ liệu cá nhân và công việc sang tài khoản này.",
+    earlierPassword: "Mật khẩu cũ",
+    earlierTake: "Lấy lại dữ liệu",
+    earlierLater: "Để sau",
+    earlierTaken: "Đã lấy lại dữ liệu cũ",
     create: "Thêm mới",
     update: "Sửa",
     remove: "Xóa",

@@ -142,6 +142,8 @@ export const me = z.object({
   companies: z.array(company),
   /** Names for old tasks and comments. */
   formerMembers: z.array(z.object({ companyId: id, userId: id, name: z.string() })),
+  /** The latest restore from a backup, and when that backup was made. */
+  restore: z.object({ id: z.string(), backupAt: instant }).optional(),
   now: instant,
   demo: z.literal(true).optional(),
 });

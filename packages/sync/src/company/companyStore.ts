@@ -11,6 +11,7 @@ import { Cursors, type RecordKey } from "./cursors";
 import type { RefusedEdit } from "./edit";
 import { Outbox } from "./outbox";
 import { ProfileStore } from "./profileStore";
+import { type SentEdit, SentEdits } from "./sentEdits";
 
 export interface RecordInCompany {
   id: string;
@@ -27,6 +28,7 @@ export class CompanyStore {
   readonly cursors: Cursors;
   readonly members: Table<Member>;
   readonly refused: Table<RefusedEdit>;
+  readonly sent: SentEdits;
   private readonly collections = new Map<ResourceName, unknown>();
 
   /** Reads the profile, the outbox and the records that it edits. The rest waits to be asked for. */
@@ -51,6 +53,7 @@ export class CompanyStore {
     this.cursors = new Cursors(disk, userId);
     this.members = new Table(disk, `${this.cache.folder}records/members`);
     this.refused = new Table(disk, `${userId}/refused`);
+    this.sent = new SentEdits(disk, userId);
     for (const type of RESOURCE_NAMES) this.records(type);
   }
 
@@ -90,7 +93,9 @@ export class CompanyStore {
     const left = this.profileStore.companyIds().filter((id) => !kept.includes(id));
     const lost = left.length === 0 ? [] : await this.removalsOutside(kept);
     const cursors = await Promise.all(left.map((id) => this.cursors.forget(id)));
-    await this.cache.write([...cursors.flat(), ...lost, ...changes]);
+    const isLeft = ({ companyId }: SentEdit): boolean => !kept.includes(companyId ?? "");
+    const sent = left.length === 0 ? [] : await this.sent.forgetting(isLeft);
+    await this.cache.write([...cursors.flat(), ...lost, ...sent, ...changes]);
   }
 
   /** Does what a removal from every company does. The outbox stays, for the next sign-in. */

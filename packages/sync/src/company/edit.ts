@@ -15,6 +15,8 @@ export interface Edit {
   stamp: string;
   /** What the user knows the record by, for when the edit is refused and the record is gone. */
   label: string;
+  /** A restored server had lost it, so if it is refused, it may yet fit once others have sent theirs. */
+  mayResend?: boolean;
   /** The same for the task of a comment, checklist item or file. */
   taskTitle?: string;
 }
@@ -49,12 +51,16 @@ export function withEdits<R extends ResourceName>(
   }, confirmed);
 }
 
+/** Whether it edits or names one of these records. */
+export function needs({ type, recordId, fields }: Edit, ids: Set<string>): boolean {
+  return ids.has(recordId) || referencesOf(type, fields).some(({ id }) => ids.has(id));
+}
+
 /** A refused edit, and those after it that need a record that it would have created. */
 export function withDependents(refused: Edit, later: readonly Edit[]): Edit[] {
   const missing = new Set(refused.kind === "create" ? [refused.recordId] : []);
   const dependents = later.filter((edit) => {
-    const needed = [edit.recordId, ...referencesOf(edit.type, edit.fields).map(({ id }) => id)];
-    const isDependent = needed.some((id) => missing.has(id));
+    const isDependent = needs(edit, missing);
     if (isDependent && edit.kind === "create") missing.add(edit.recordId);
     return isDependent;
   });

@@ -52,14 +52,16 @@ export class Outbox {
     return this.byId.has(id);
   }
 
-  async add(edits: NewEdit[]): Promise<void> {
+  /** `alongWith` gives a change that is stored together with its edit. */
+  async add<T extends NewEdit>(edits: T[], alongWith?: (edit: T) => Change): Promise<void> {
     const { newId, now } = this.disk.device;
     // The clock orders edits across tabs; the last order keeps them in line if it is set back.
     const first = Math.max(this.lastOrder + 1, now());
     await this.disk.write(
-      edits.map((edit, index) => {
+      edits.flatMap((edit, index) => {
         const id = newId();
-        return { table: this.table, id, value: { ...edit, id, order: first + index } };
+        const change = { table: this.table, id, value: { ...edit, id, order: first + index } };
+        return alongWith ? [change, alongWith(edit)] : change;
       }),
     );
     this.additions.emit();

@@ -1,3 +1,4 @@
+import type { AnyRecord } from "@nhip/shared/records/define";
 import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
 import { answer, isEmpty, isRecord } from "./answers";
@@ -51,7 +52,10 @@ async function request(api: ApiClient, edit: Edit): Promise<RecordInCompany | un
 export function confirm(store: CompanyStore, edit: Edit, record?: RecordInCompany): Promise<void> {
   // A record that no pull follows would stay on the phone for ever.
   const isFollowed = record && isPulledBy(store.profileStore.companyIds(), edit.type, record);
+  const { companyId = null, revision } = (record ?? {}) as Partial<AnyRecord>;
+  const sent = { ...edit, companyId, revision, sentAt: store.profileStore.now() };
   return store.cache.write([
+    store.sent.put(sent),
     store.confirm({ type: edit.type, id: edit.recordId }, isFollowed ? record : null),
     ...[edit, ...filesLeftBy(store, edit)].map((done) => store.outbox.erase(done)),
   ]);

@@ -11,6 +11,7 @@ import type { RefusedEdit } from "./edit";
 import { adoptTask, pruneTasks } from "./olderTasks";
 import { pullCompany, type Pulled } from "./pull";
 import { sendOutbox } from "./send";
+import { listLostEdits } from "./sentEdits";
 
 export interface SyncStatus {
   isSyncing: boolean;
@@ -105,6 +106,7 @@ export class Syncer {
         this.reports.pulls.emit(page);
       });
     }
+    await listLostEdits(this.store);
     if (stuck) throw stuck;
     await this.finish();
   }
@@ -121,7 +123,10 @@ export class Syncer {
     const stored = await disk.get<Times>(this.place.table, this.place.id);
     const { prunedAt = now, syncedAt = 0 } = stored ?? {};
     const mustPrune = Math.abs(now - prunedAt) > PRUNE_EVERY_MS;
-    if (mustPrune) await pruneTasks(this.store);
+    if (mustPrune) {
+      await pruneTasks(this.store);
+      await disk.write(await this.store.sent.forgettingOld(profileStore.now()));
+    }
     if (mustPrune || Math.abs(now - syncedAt) > SAVE_TIME_EVERY_MS) {
       const value: Times = {
         syncedAt: now,

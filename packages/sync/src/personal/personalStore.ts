@@ -86,6 +86,22 @@ export class PersonalStore {
     });
   }
 
+  /** Copies in every kind of another store's records, but for the ids that this one has. */
+  addFrom(other: PersonalStore): Promise<void> {
+    return this.disk.exclusively(PERSONAL_LOCK, async () => {
+      const keys = await this.disk.keys(other.folder());
+      for (const name of new Set(
+        keys.map((key) => key.slice(other.folder().length).split(":")[0]),
+      )) {
+        const table = this.folder() + name;
+        const records = await this.disk.values<Identified>(other.folder() + name);
+        const changes = records.map((value) => ({ table, id: value.id, value }));
+        const isTaken = await this.disk.has(changes);
+        await this.disk.write(changes.filter((_, index) => !isTaken[index]));
+      }
+    });
+  }
+
   canUndoReplace(): boolean {
     return this.generations.previous !== null;
   }

@@ -5,7 +5,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { type NamedKind, useNamedRecords } from "../../state/admin/namedRecords";
-import { companyRecords, useFoundRecord } from "../../state/records";
+import { companyRecords, useOpenedRecord } from "../../state/records";
 import { useCompany, useViewer } from "../../state/session";
 import { t } from "../../strings/admin";
 import { FormScreen } from "../forms/FormScreen";
@@ -30,7 +30,7 @@ interface Props {
 /** Adds or renames the record that the route's `id` names; "new" adds. */
 export function NameForm(props: Props): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { record, ...loading } = useFoundRecord(
+  const { record, ...loading } = useOpenedRecord(
     companyRecords(props.kind),
     id === "new" ? null : id,
   );

@@ -2,10 +2,10 @@ import type { InboxItem } from "@nhip/shared/inbox/inbox";
 import type { Task } from "@nhip/shared/records/task";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { useToday } from "../../state/clock";
 import { markRead } from "../../state/inbox/inboxStore";
 import { headlineOf, noteOf } from "../../state/inbox/wording";
 import { companyRecords, useRecord, useRecords } from "../../state/records";
+import { useServerToday } from "../../state/serverClock";
 import { openTask } from "../../state/work/actions";
 import { useNames } from "../../state/work/names";
 import { t } from "../../strings/inbox";
@@ -70,7 +70,7 @@ interface SummaryProps {
 
 function Summary({ item, title, note, onPress }: SummaryProps): ReactNode {
   const name = useNames().memberName(item.byId);
-  const today = useToday();
+  const today = useServerToday();
   return (
     <Card onPress={onPress}>
       <Row gap={12} style={styles.top}>

@@ -3,8 +3,8 @@ import type { Company } from "@nhip/shared/api/accounts";
 import { manages } from "@nhip/shared/records/viewer";
 import { mostBehindFirst, type Workload, workloads } from "@nhip/shared/report/workload";
 import { type ReactNode, useState } from "react";
-import { useNow } from "../../state/clock";
 import { companyRecords, memberRecords, useRecords } from "../../state/records";
+import { useServerNow } from "../../state/serverClock";
 import { useViewer } from "../../state/session";
 import { workFilter$ } from "../../state/work/filter";
 import { useNames } from "../../state/work/names";
@@ -43,7 +43,7 @@ export function AssigneeFilter({
   const [picking, setPicking] = useState(false);
 
   const scope = { companyId: company.id, projectId, timeZone: company.timeZone };
-  const loads = workloads(tasks, scope, useNow());
+  const loads = workloads(tasks, scope, useServerNow());
   const own = members.filter(({ companyId, inherited }) => companyId === company.id && !inherited);
   // People who have left stay listed for as long as they hold open work.
   const people = [...new Set([...loads.keys(), ...own.map(({ userId }) => userId)])]

@@ -6,7 +6,7 @@ import { showToast } from "../../services/toast";
 import { useToday } from "../../state/clock";
 import { confirm } from "../../state/confirm";
 import { taskFiles } from "../../state/files/taskFiles";
-import { dismissRefused } from "../../state/sync";
+import { dismissRefused, resend } from "../../state/sync";
 import { common } from "../../strings/common";
 import { t } from "../../strings/sync";
 import { formatInstant } from "../../ui/format";
@@ -52,6 +52,9 @@ export function RefusedEditCard({ edit }: { edit: RefusedEdit }): ReactNode {
         {edit.reason}
       </AppText>
       <Row wrap>
+        {edit.mayResend && (
+          <Button grow look="soft" label={t("resend")} onPress={() => resend([edit])} />
+        )}
         {edit.type === "attachments" && edit.kind === "create" ? (
           <>
             <Button
@@ -68,7 +71,7 @@ export function RefusedEditCard({ edit }: { edit: RefusedEdit }): ReactNode {
             />
           </>
         ) : (
-          <Button grow look="soft" label={t("copy")} onPress={copy} />
+          <Button grow look={edit.mayResend ? "quiet" : "soft"} label={t("copy")} onPress={copy} />
         )}
         <Button grow look="quiet" label={t("dismiss")} onPress={() => askToDismiss([edit])} />
       </Row>

@@ -2,6 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useRecords } from "../../hooks/useRecords";
+import { useEarlierAccount } from "../../state/earlierAccount";
 import { useOnline } from "../../state/session";
 import { refusedEdits, syncStatus$, unreadableRows, useWaitingCount } from "../../state/sync";
 import { t } from "../../strings/sync";
@@ -10,7 +11,9 @@ import { useLoadingText } from "./useLoadingText";
 
 /** The one thing about syncing that most needs attention. Nothing, when all is well. */
 export function SyncBanner(): ReactNode {
-  const refused = useRecords(refusedEdits).records.length;
+  const { records } = useRecords(refusedEdits);
+  const [refused, lost] = [records.length, records.filter((edit) => edit.mayResend).length];
+  const earlier = useEarlierAccount();
   const unreadable = useRecords(unreadableRows).records.length;
   const waiting = useWaitingCount();
   const loading = useLoadingText();
@@ -18,8 +21,12 @@ export function SyncBanner(): ReactNode {
   const problem = useValue(syncStatus$.problem);
   const open = (): void => router.push("/sync");
 
+  if (earlier === "offered")
+    return <Banner tone="accent" icon="archive-outline" text={t("earlier")} onPress={open} />;
   if (refused + unreadable > 0) {
-    const text = refused ? t("refusedCount", { count: refused }) : t("unreadable");
+    const text = refused
+      ? t(lost ? "lostCount" : "refusedCount", { count: lost || refused })
+      : t("unreadable");
     return <Banner tone="danger" icon="alert-circle-outline" text={text} onPress={open} />;
   }
   if (loading)

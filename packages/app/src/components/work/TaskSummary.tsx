@@ -6,7 +6,7 @@ import { isEvent, isOpen, isOverdue } from "@nhip/shared/work/rules";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { now$ } from "../../state/clock";
+import { serverNow$ } from "../../state/serverClock";
 import { useUser } from "../../state/session";
 import { useNames } from "../../state/work/names";
 import { useCompanyDay } from "../../state/work/time";
@@ -32,7 +32,7 @@ export function TaskSummary({ task, occurrence, note }: TaskSummaryProps): React
   const { memberName, projectName } = useNames();
   const isMine = useUser().id === task.assigneeId;
   const { today, timeZone } = useCompanyDay(task.companyId);
-  const overdue = useValue(() => isOverdue(task, now$.get(), timeZone));
+  const overdue = useValue(() => isOverdue(task, serverNow$.get(), timeZone));
   const dates = occurrence ?? currentOccurrence(task, today, timeZone);
   const facts = [
     !isMine && memberName(task.assigneeId),

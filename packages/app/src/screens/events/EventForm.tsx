@@ -11,6 +11,7 @@ import {
 import { EVENT_KINDS, type LifeEvent } from "@nhip/shared/events/records";
 import { hasLunarDate } from "@nhip/shared/lunar/convert";
 import { FIRST_YEAR, LAST_YEAR } from "@nhip/shared/lunar/table";
+import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
@@ -26,7 +27,7 @@ import { Banner } from "../../components/kit/Banner";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { lifeEvents } from "../../state/events/records";
-import { useFoundRecord } from "../../state/records";
+import { useOpenedRecord } from "../../state/records";
 import { t } from "../../strings/events";
 import { formatLunarOf } from "../../ui/countdown";
 import { formatDay } from "../../ui/format";
@@ -36,7 +37,7 @@ const REMINDER_DAYS = [null, 0, 1, 3, 7];
 
 export function EventForm(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { record, ...loading } = useFoundRecord(lifeEvents, id);
+  const { record, ...loading } = useOpenedRecord(lifeEvents, id);
   return id && !record ? <MissingRecord {...loading} /> : <Fields event={record} />;
 }
 
@@ -69,7 +70,11 @@ function Fields({ event }: { event?: LifeEvent }): ReactNode {
     <FormScreen
       title={t(event ? "editEvent" : "addEvent")}
       form={form}
-      onSave={(values) => (event ? lifeEvents.update(event.id, values) : lifeEvents.create(values))}
+      onSave={(values) =>
+        event
+          ? lifeEvents.update(event.id, changedFields(event, values))
+          : lifeEvents.create(values)
+      }
     >
       <ChoiceField
         form={form}

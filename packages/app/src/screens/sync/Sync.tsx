@@ -9,12 +9,13 @@ import { RowGroup } from "../../components/kit/RowGroup";
 import { SectionLabel } from "../../components/kit/SectionLabel";
 import { LoadFailure } from "../../components/records/LoadFailure";
 import { Screen } from "../../components/shell/Screen";
+import { EarlierAccountCard } from "../../components/sync/EarlierAccountCard";
 import { editHeading } from "../../components/sync/editText";
 import { askToDismiss, RefusedEditCard } from "../../components/sync/RefusedEditCard";
 import { SyncSummary } from "../../components/sync/SyncSummary";
 import { UnreadableCard } from "../../components/sync/UnreadableCard";
 import { useRecords } from "../../hooks/useRecords";
-import { refusedEdits, useWaitingEdits } from "../../state/sync";
+import { refusedEdits, resend, useWaitingEdits } from "../../state/sync";
 import { t } from "../../strings/sync";
 
 /** Later ones move up as these are sent or dismissed. */
@@ -28,16 +29,21 @@ export function Sync(): ReactNode {
   const waiting = useWaitingEdits();
   const { records, status, retry } = useRecords(refusedEdits);
   const refused = [...records].sort(byOrder).reverse();
+  const lost = refused.filter(({ mayResend }) => mayResend);
 
   return (
     <Screen title={t("title")} guide="sync">
       <Page>
         <SyncSummary />
+        <EarlierAccountCard />
         <UnreadableCard />
         {status === "failed" && <LoadFailure retry={retry} />}
         {refused.length > 0 && (
           <Column>
             <SectionLabel tone="danger">{t("refused")}</SectionLabel>
+            {lost.length > 1 && (
+              <Button label={t("resendAll", { count: lost.length })} onPress={() => resend(lost)} />
+            )}
             {refused.slice(0, SHOWN).map((edit) => (
               <RefusedEditCard key={edit.id} edit={edit} />
             ))}

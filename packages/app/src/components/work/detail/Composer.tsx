@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { messageOf } from "../../../services/toast";
+import { useKeptDraft } from "../../../state/keptDrafts";
 import { AppText } from "../../kit/AppText";
 import type { IconName } from "../../kit/Icon";
 import { IconButton } from "../../kit/IconButton";
@@ -20,6 +21,7 @@ export function Composer({ label, button, multiline, onAdd, onHasDraft }: Props)
   const [text, setText] = useState("");
   const [failure, setFailure] = useState<string>();
   const hasDraft = text.trim() !== "";
+  useKeptDraft(label, () => text || undefined, setText);
   useEffect(() => onHasDraft(hasDraft), [hasDraft, onHasDraft]);
 
   async function add(): Promise<void> {

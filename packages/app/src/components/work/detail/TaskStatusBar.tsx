@@ -2,7 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import type { Task } from "@nhip/shared/records/task";
 import { isDoneLate, isEvent, isOverdue } from "@nhip/shared/work/rules";
 import type { ReactNode } from "react";
-import { now$ } from "../../../state/clock";
+import { serverNow$ } from "../../../state/serverClock";
 import { useUser } from "../../../state/session";
 import { useCompanyDay } from "../../../state/work/time";
 import { t as words } from "../../../strings/work";
@@ -21,7 +21,7 @@ import { StatusActions } from "./StatusActions";
 /** Where the task stands and, for those who may edit it, the ways to change that. */
 export function TaskStatusBar({ task, mayEdit }: { task: Task; mayEdit: boolean }): ReactNode {
   const { timeZone } = useCompanyDay(task.companyId);
-  const overdue = useValue(() => isOverdue(task, now$.get(), timeZone));
+  const overdue = useValue(() => isOverdue(task, serverNow$.get(), timeZone));
   const isMine = useUser().id === task.assigneeId;
   return (
     <Column>
