@@ -46,10 +46,11 @@ class Simulation {
   private readonly ledger = new Ledger(SIMULATED);
   private readonly phones: Phone[];
   private readonly people: Person[] = [];
-  private readonly teamIds = new Map<string, string[]>();
+  private readonly teamIds: string[] = [];
   private readonly oldTaskIds: string[] = [];
   /** Not in every seed: the reload that follows would hide what a pull had missed. */
   private readonly rolesChange: boolean;
+  private readonly teamsChange: boolean;
   private readonly losesKeys: boolean;
   private readonly tally: Tally = { edits: 0, refused: 0, kills: 0, lostKeys: 0 };
 
@@ -59,6 +60,7 @@ class Simulation {
   ) {
     this.random = new Random(seed);
     this.rolesChange = this.random.chance(50);
+    this.teamsChange = this.random.chance(50);
     this.losesKeys = this.random.chance(50);
     this.network = new Network(office, this.random);
     this.phones = [0, 1, 2].map((index) => new Phone(`phone ${index} of seed ${seed}`, office));
@@ -99,6 +101,7 @@ class Simulation {
       [1, () => office.attempt(token, "POST", "/auth/sign-out", {})],
       [1, signIn],
       [this.rolesChange ? 3 : 0, () => this.changeMembership()],
+      [this.teamsChange ? 2 : 0, () => this.changeTeam()],
       [3, () => this.touchOldTask(phone)],
       [2, () => phone.store.records("tasks").load()],
       [this.losesKeys ? 3 : 0, () => this.loseKey(phone)],
@@ -133,19 +136,22 @@ class Simulation {
     await this.tend();
   }
 
-  /** Two teams in each company. In half of the seeds the manager heads one. */
+  /** Two teams, of which the manager mostly heads one, and work to review for each member. */
   private async formTeams(): Promise<void> {
-    const { office, random } = this;
-    const scope = random.pick(MANAGER_SCOPES);
-    for (const companyId of office.companyIds) {
-      const ids = [random.id(), random.id()];
-      for (const id of ids)
-        await office.ask(office.admin, "POST", "/teams", { id, companyId, name: id });
-      this.teamIds.set(companyId, ids);
-      for (const { id } of await office.list<Member>(office.admin, "members", companyId)) {
-        const teamId = ids[Number(random.chance(25))];
-        await office.ask(office.admin, "PATCH", `/members/${id}`, { teamId, scope });
-      }
+    const { office, random, teamIds } = this;
+    const {
+      admin,
+      companyIds: [companyId],
+    } = office;
+    teamIds.push(random.id(), random.id());
+    for (const id of teamIds)
+      await office.ask(admin, "POST", "/teams", { id, companyId, name: id });
+    const scope = random.chance(70) ? "team" : "company";
+    for (const { id, userId } of await office.list<Member>(admin, "members", companyId)) {
+      const teamId = teamIds[Number(random.chance(25))];
+      await office.ask(admin, "PATCH", `/members/${id}`, { teamId, scope });
+      const task = { id: random.id(), companyId, title: "Reviewed", assigneeId: userId };
+      await office.ask(admin, "POST", "/tasks", { ...task, needsReview: true });
     }
   }
 
@@ -241,12 +247,20 @@ class Simulation {
     const companyId = random.pick(office.companyIds);
     const role = random.pick(ROLES);
     const membership = await office.membershipOf(person, companyId);
-    const teamId = random.pick([null, ...(this.teamIds.get(companyId) ?? [])]);
-    const changes = random.pick([{ role, scope: random.pick(MANAGER_SCOPES) }, { teamId }]);
+    const changes = { role, scope: random.pick(MANAGER_SCOPES) };
     if (!membership) await office.hire(person.login, role, companyId);
     else if (random.chance(30))
       await office.ask(office.admin, "DELETE", `/members/${membership.id}`);
     else await office.ask(office.admin, "PATCH", `/members/${membership.id}`, changes);
+  }
+
+  private async changeTeam(): Promise<void> {
+    const { office, random } = this;
+    const [companyId] = office.companyIds;
+    const membership = await office.membershipOf(random.pick(this.people), companyId);
+    const teamId = random.pick([null, ...this.teamIds]);
+    if (membership)
+      await office.ask(office.admin, "PATCH", `/members/${membership.id}`, { teamId });
   }
 
   /** A task from before the phones' window is opened from a search, or changed on the web. */

@@ -7,7 +7,7 @@ Your day at a glance.
 
 - **Today** lists your tasks that are overdue, due or starting today, and today's meetings and trips, from all your companies. Tap one to open it.
 - The small cards count down to each child's next exam and to coming events.
-- The **bell** counts the people whom it is time to contact. The **inbox** holds new assignments and comments.
+- The **bell** counts the people whom it is time to contact. The **inbox** holds news of your work, and of work that you assigned.
 - Reorder or hide modules in **Settings → Menu**.
 
 ## Who sees what
@@ -20,7 +20,7 @@ Nhìn nhanh cả ngày của bạn.
 
 - **Hôm nay** gồm việc quá hạn, đến hạn hoặc bắt đầu hôm nay, cùng lịch họp và công tác trong ngày, ở mọi công ty của bạn. Chạm vào một việc để mở.
 - Các thẻ nhỏ đếm ngược tới kỳ thi gần nhất của từng con và các sự kiện sắp tới.
-- **Chuông** báo số người đã đến lúc liên lạc. **Hộp thư** chứa việc mới được giao và bình luận mới.
+- **Chuông** báo số người đã đến lúc liên lạc. **Hộp thư** chứa tin về việc của bạn và việc bạn giao.
 - Sắp xếp hoặc ẩn bớt tiện ích trong **Cài đặt → Menu**.
 
 ## Ai thấy gì

@@ -42,9 +42,9 @@ Nút ở góc trên bên phải gửi báo cáo dạng ảnh, tin nhắn hoặc 
   inbox: {
     en: `# Inbox
 
-You are told here when someone gives you a task, adds you to a meeting or trip, or comments on work that you have a part in. Press an entry to open its task.
+You are told here when someone gives you a task, adds you to one, or comments on it, and when it is moved, sent back or cancelled. Of work that you assigned, you hear when it is handed in, completed, postponed, cancelled or blocked. Press an entry to open its task. What you read here is read on all your devices.
 
-**Nhịp hears of new work only while it runs.** A closed app catches up when you next open it.
+**A closed app looks for news only when the phone lets it:** at best every 15 minutes, and on an iPhone often just a few times a day. For something urgent, call.
 
 ## Reminders
 Once a task is on your phone, its reminder comes even while the app is closed. In a browser, the page must stay open.
@@ -53,9 +53,9 @@ Once a task is on your phone, its reminder comes even while the app is closed. I
 - With a time: 1 hour before a deadline, 15 minutes before a meeting, 2 hours before a trip.`,
     vi: `# Hộp thư
 
-Hộp thư báo cho bạn khi có người giao việc, mời họp, mời đi công tác hoặc bình luận vào việc liên quan đến bạn. Bấm vào từng mục để mở công việc.
+Hộp thư báo khi có người giao việc, mời bạn tham gia, bình luận, đổi thời gian, yêu cầu làm lại hoặc hủy việc. Với việc bạn giao, bạn được báo khi việc được gửi duyệt, hoàn thành, dời hạn, bị hủy hoặc gặp vướng. Bấm vào từng mục để mở công việc. Đã đọc trên một máy thì máy khác cũng tính là đã đọc.
 
-**Nhịp chỉ nhận việc mới khi đang mở.** Nếu bạn đã tắt ứng dụng, việc mới sẽ về ở lần mở sau.
+**Khi ứng dụng đang tắt, Nhịp chỉ kiểm tra tin mới lúc điện thoại cho phép:** nhanh nhất 15 phút một lần, trên iPhone có khi chỉ vài lần mỗi ngày. Việc gấp thì nên gọi điện.
 
 ## Nhắc việc
 Việc đã về điện thoại thì vẫn được nhắc dù ứng dụng đang tắt. Nếu dùng trình duyệt, bạn cần để trang mở.
@@ -69,6 +69,8 @@ Việc đã về điện thoại thì vẫn được nhắc dù ứng dụng đa
 ## Invite a colleague
 Press **Invite a colleague**, enter their name and their email or phone, and choose a role. Send them the link, or let them scan the QR code. The link works once, for 7 days. If it gets lost, invite them again.
 
+A **Manager** runs the whole company. A **Department head** assigns and sees the work of their own team only, so choose their team too.
+
 ## Members
 Open a member to change their role or team, to make a **password reset link**, or to remove them. Before removing someone you can hand their open tasks to a colleague. A company always keeps one admin. If someone loses a phone, press **Sign out everywhere**.
 
@@ -81,6 +83,8 @@ Managers can also edit task types, from Work's management panel. Write articles 
 
 ## Mời đồng nghiệp
 Bấm **Mời đồng nghiệp**, nhập họ tên, email hoặc số điện thoại rồi chọn vai trò. Gửi link cho người đó hoặc cho họ quét mã QR. Link dùng được một lần, trong 7 ngày. Nếu thất lạc link, bạn chỉ cần mời lại.
+
+**Quản lý** phụ trách toàn công ty. **Trưởng phòng** chỉ giao và xem việc trong phòng mình, nên hãy chọn cả phòng ban cho họ.
 
 ## Thành viên
 Mở trang của thành viên để đổi vai trò, phòng ban, tạo **link đặt lại mật khẩu** hoặc xóa khỏi công ty. Trước khi xóa, bạn có thể bàn giao các việc chưa xong cho người khác. Công ty luôn phải còn ít nhất một quản trị viên. Nếu ai bị mất điện thoại, hãy bấm **Đăng xuất mọi thiết bị**.

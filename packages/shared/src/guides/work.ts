@@ -17,7 +17,7 @@ A task with no time is overdue only once its day has ended.
 
 ## For managers
 
-The sliders at the top open the management panel: choose a project or a person, or open the progress report. Press and hold a task to select several, then reassign them or move them to another project.`,
+The sliders at the top open the management panel: choose a project, a department or a person, or open the progress report. Press and hold a task to select several, then reassign them or move them to another project. Work that was handed in waits at the top, under **Awaiting review**. A department head manages their own team's tasks only.`,
     vi: `# Công việc
 
 Việc được xếp nhóm theo hạn. Chạm vào tên nhóm để thu gọn.
@@ -33,7 +33,7 @@ Việc không ghi giờ chỉ tính là quá hạn khi đã hết ngày.
 
 ## Dành cho quản lý
 
-Nút thanh trượt ở trên cùng mở Bảng quản lý: chọn dự án, chọn người hoặc xem báo cáo tiến độ. Nhấn giữ một việc để chọn nhiều việc, rồi giao lại hoặc đổi dự án.`,
+Nút thanh trượt ở trên cùng mở Bảng quản lý: chọn dự án, phòng ban, người thực hiện hoặc xem báo cáo tiến độ. Nhấn giữ một việc để chọn nhiều việc, rồi giao lại hoặc đổi dự án. Việc đã gửi duyệt nằm ở nhóm **Chờ duyệt** trên cùng. Trưởng phòng chỉ quản lý việc của phòng mình.`,
   },
   "work-calendar": {
     en: `# Work calendar, meetings and trips
@@ -67,7 +67,13 @@ Giờ được tính theo múi giờ của công ty. Cần có mạng để xem 
 - **History** shows who changed what. It needs a connection.
 - Completing a repeating task adds the next one. **Postpone** moves only this one.
 
-The assignee, the creator and managers can edit. Only the creator and managers can delete. A small cloud means that your change is saved on this phone and waiting to be sent.`,
+The assignee, the creator and managers can edit. Only the creator and managers can delete. A small cloud means that your change is saved on this phone and waiting to be sent.
+
+## Review
+Turn on **Needs review** when you assign. The assignee then presses **Hand in**, with a note and photos, and you answer **Accept** or **Redo**. Work is not late while it waits, and counts as done from when it was handed in. The assignee cannot cancel it or move its due date, and uses **Ask for more time** instead.
+
+## Stuck or late
+**I'm stuck** tells whoever assigned the task what is in the way. A colleague's late task offers **Remind**, **Call** (the number in the directory) and a ready **Message** for any chat app.`,
     vi: `# Chi tiết công việc
 
 - **Hoàn thành** luôn hỏi lại trước; bấm nhầm thì chọn **Mở lại**. Các lựa chọn khác nằm trong **Trạng thái**.
@@ -77,7 +83,13 @@ The assignee, the creator and managers can edit. Only the creator and managers c
 - **Lịch sử** cho biết ai đã sửa gì. Mục này cần có mạng.
 - Xong một việc lặp lại, lần kế tiếp sẽ tự được tạo. **Dời hạn** chỉ dời lần này.
 
-Người thực hiện, người tạo và quản lý được sửa. Chỉ người tạo và quản lý được xóa. Hình đám mây nhỏ nghĩa là thay đổi đã lưu trên máy và đang chờ gửi.`,
+Người thực hiện, người tạo và quản lý được sửa. Chỉ người tạo và quản lý được xóa. Hình đám mây nhỏ nghĩa là thay đổi đã lưu trên máy và đang chờ gửi.
+
+## Duyệt việc
+Bật **Cần duyệt** khi giao việc. Người thực hiện bấm **Gửi duyệt** kèm ghi chú và ảnh, bạn trả lời **Đạt** hoặc **Làm lại**. Trong lúc chờ duyệt, việc không bị tính quá hạn; khi đạt, việc được tính là xong từ lúc gửi duyệt. Người thực hiện không tự hủy hay dời hạn được, mà dùng **Xin gia hạn**.
+
+## Việc vướng, việc trễ
+**Báo vướng** cho người giao việc biết bạn đang vướng gì. Với việc trễ của đồng nghiệp, bạn có thể **Nhắc việc**, **Gọi** (theo số trong danh bạ) hoặc **Nhắn tin** bằng lời nhắn soạn sẵn.`,
   },
   "work-quick": {
     en: `# Quick mode

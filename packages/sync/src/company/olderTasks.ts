@@ -1,5 +1,6 @@
 import { LIMITS } from "@nhip/shared/api/limits";
 import type { Page } from "@nhip/shared/api/sync";
+import { isExpired } from "@nhip/shared/inbox/inbox";
 import type { Task } from "@nhip/shared/records/task";
 import { isInWindow } from "@nhip/shared/work/window";
 import type { ApiClient } from "../api/client";
@@ -32,7 +33,7 @@ async function partsOf(store: CompanyStore, api: ApiClient, task: Task): Promise
   return changes;
 }
 
-/** Drops tasks that closed long ago, unless an edit to them waits, and parts that have no task. */
+/** Drops tasks that closed long ago, unless an edit to them waits, parts that have no task, and old notices. */
 export async function pruneTasks(store: CompanyStore): Promise<void> {
   const { profileStore, outbox } = store;
   const tasks = store.records("tasks");
@@ -47,6 +48,10 @@ export async function pruneTasks(store: CompanyStore): Promise<void> {
     for (const { id, taskId } of await parts.readStored()) {
       if (!kept.has(taskId)) changes.push(parts.erase(id));
     }
+  }
+  const notices = store.records("notices");
+  for (const notice of await notices.readStored()) {
+    if (isExpired(notice, profileStore.now())) changes.push(notices.erase(notice.id));
   }
   await store.cache.write(changes);
 }

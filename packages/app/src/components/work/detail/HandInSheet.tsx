@@ -1,11 +1,15 @@
 import type { Task } from "@nhip/shared/records/task";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import type { ChosenFile } from "../../../services/chooseFiles";
 import { showToast } from "../../../services/toast";
+import { attachFiles } from "../../../state/files/attach";
 import { changeTask } from "../../../state/work/actions";
 import { useNames } from "../../../state/work/names";
 import { t } from "../../../strings/workReview";
+import { FilesField } from "../../files/FilesField";
 import { WordsSheet } from "./WordsSheet";
 
+/** It stays mounted while closed, so that the chosen photos outlast a stray swipe. */
 export function HandInSheet({
   task,
   open,
@@ -16,10 +20,12 @@ export function HandInSheet({
   onClose: () => void;
 }): ReactNode {
   const name = useNames().memberName(task.assignedById);
+  const [files, setFiles] = useState<ChosenFile[]>([]);
   if (!open) return null;
 
   async function handIn(reason: string | null): Promise<void> {
     await changeTask(task.id, { status: "done", reason });
+    await attachFiles(task, files);
     showToast(t("handedIn"));
   }
 
@@ -32,6 +38,8 @@ export function HandInSheet({
       optional
       onSubmit={handIn}
       onClose={onClose}
-    ></WordsSheet>
+    >
+      <FilesField files={files} onChange={setFiles} />
+    </WordsSheet>
   );
 }
