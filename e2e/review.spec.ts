@@ -1,5 +1,7 @@
 import { answer, button, field, fieldError, reconnect, signIn, text } from "./support/app";
+import { PHONE } from "./support/browser";
 import { expect, test } from "./support/fixtures";
+import { drawPicture } from "./support/pictures";
 import { add, card, choice, day, openWork, saved, sheet, tasksOf } from "./support/work";
 
 const LAN = "Nguyễn Thị Lan";
@@ -13,7 +15,7 @@ async function write(page, label, words, confirm) {
   await expect(sheet(page)).toHaveCount(0);
 }
 
-test("work is assigned, handed in offline, returned and accepted, and each side is told once", async ({
+test("work is assigned, handed in offline with photos, returned and accepted, and each side is told once", async ({
   page,
   admin,
   browser,
@@ -32,20 +34,31 @@ test("work is assigned, handed in offline, returned and accepted, and each side 
   const [task] = await tasksOf(admin);
   await admin.patch(`/tasks/${task.id}`, { due: day(0) });
 
-  const site = await (await browser.newContext({ baseURL })).newPage();
+  const site = await (await browser.newContext({ ...PHONE, baseURL })).newPage();
   await signIn(site, lan.login);
   await choice(site, "Mark as done: Đổ bê tông móng").click();
   await expect(sheet(site)).toBeVisible();
   await site.context().setOffline(true);
+  const buffer = await drawPicture(site, "image/jpeg", 800, 600);
+  const chooser = site.waitForEvent("filechooser");
+  await button(sheet(site), "Choose photos").click();
+  await (
+    await chooser
+  ).setFiles(["a.jpg", "b.jpg"].map((name) => ({ name, mimeType: "image/jpeg", buffer })));
+  await expect(button(site, "Leave out b.jpg")).toBeVisible();
   await write(site, "Note", "Đã đổ xong trục A", "Hand in");
   await expect(text(site, "Awaiting review")).toBeVisible();
   await site.context().setOffline(false);
+  await expect
+    .poll(async () => (await admin.get(`/attachments?companyId=${admin.companyId}`)).items)
+    .toHaveLength(2);
   await kindsOf(admin).toEqual(["submitted"]);
 
   await reconnect(page);
   await expect(page.getByRole("button", { name: /^Awaiting review/ })).toBeVisible();
   await card(page, "Đổ bê tông móng").click();
   await expect(text(page, `${LAN} handed it in`)).toBeVisible();
+  await expect(button(page, "b.jpg")).toBeVisible();
   await button(page, "Redo").click();
   await button(sheet(page), "Send back").click();
   await expect(fieldError(page, "What needs to be redone: Give a reason")).toBeVisible();
@@ -63,6 +76,7 @@ test("work is assigned, handed in offline, returned and accepted, and each side 
 
   await kindsOf(lan).toEqual(["assigned", "rescheduled", "returned", "accepted"]);
   await kindsOf(admin).toEqual(["submitted", "submitted"]);
+  await expect(text(page, "Thiếu trục B")).toBeVisible();
   const { total } = await admin.get(`/reports/progress?companyId=${admin.companyId}`);
   expect(total).toMatchObject({ done: 1, doneLate: 0, percent: 100 });
 
@@ -118,7 +132,7 @@ test("an assignee says why, asks for time and gets stuck; the assigner answers a
   await kindsOf(admin).toEqual(["rescheduled", "cancelled", "blocked", "time_requested"]);
 
   const permissions = ["clipboard-read", "clipboard-write"];
-  const office = await (await browser.newContext({ baseURL, permissions })).newPage();
+  const office = await (await browser.newContext({ ...PHONE, baseURL, permissions })).newPage();
   await signIn(office, admin.login);
   await button(office, "Inbox: 4").click();
   await text(office, "Chờ sếp về").click();
@@ -164,7 +178,7 @@ test("a department head is made in Admin, and manages their team and no more", a
   await expect(card(page, "Việc của phòng")).toBeVisible();
   await expect(card(page, "Việc của sếp")).toHaveCount(0);
 
-  const hers = await (await browser.newContext({ baseURL })).newPage();
+  const hers = await (await browser.newContext({ ...PHONE, baseURL })).newPage();
   await openWork(hers, ha);
   await expect(card(hers, "Việc của sếp")).toHaveCount(0);
   await card(hers, "Việc của phòng").click();
