@@ -1,17 +1,18 @@
 import type { ChatReply } from "@nhip/shared/assistants/chat";
 import { findSomeone, type Found } from "@nhip/shared/assistants/findSomeone";
+import { answerCommand } from "@nhip/shared/assistants/query/commands";
+import { answerConversation, LONGEST_QUESTION } from "@nhip/shared/assistants/query/conversation";
+import type { Answer, AnsweringDomain } from "@nhip/shared/assistants/query/query";
+import { SKILLS } from "@nhip/shared/assistants/query/skills";
 import { inStyle } from "@nhip/shared/assistants/replyStyles";
+import { SUGGESTIONS } from "@nhip/shared/assistants/suggestions";
 import type { Bilingual } from "@nhip/shared/locale";
-import { everydayFinding } from "./builtIn/everyday";
-import { Question } from "./builtIn/question";
 import { type Inquiry, isFindSomeone } from "./inquiry";
 import { chatPrompt, type SelectivePrompt } from "./model/chatPrompt";
 import { complete } from "./model/client";
 import { peoplePrompt, readPicks } from "./model/peoplePrompt";
+import { queryPrompt, readQuery } from "./model/queryPrompt";
 import type { ModelSettings } from "./model/settings";
-import { readAhead } from "./readAhead";
-
-type Answer = Omit<ChatReply, "source">;
 
 export interface Asking {
   model: ModelSettings | undefined;
@@ -19,84 +20,135 @@ export interface Asking {
   onModelFailure(error: unknown): void;
 }
 
-const NO_MODEL: Bilingual = {
-  en: "No language model is connected to this server, so I cannot answer that.",
-  vi: "Tôi chưa trả lời được câu này vì máy chủ của công ty chưa kết nối mô hình ngôn ngữ.",
+type Model = Asking & { model: ModelSettings };
+
+const NOTEBOOK_ONLY: Bilingual = {
+  en: "Private is a notebook here: the app keeps what you tell it and finds it again, on your device. Conversation, advice and drafting need a language model, and your company has not connected one.",
+  vi: "Trợ lý Riêng tư hiện là một cuốn sổ tay: ứng dụng ghi nhớ điều bạn kể và tìm lại ngay trên máy. Trò chuyện, góp ý hay soạn thảo thì cần mô hình ngôn ngữ, mà công ty bạn chưa kết nối mô hình nào.",
 };
 const MODEL_FAILED: Bilingual = {
   en: "The language model did not answer. Please try again later.",
   vi: "Mô hình ngôn ngữ không trả lời. Bạn hãy thử lại sau.",
 };
-const TRY_SUGGESTIONS: Bilingual = {
-  en: "The suggested questions are answered straight from your records.",
-  vi: "Bạn hãy thử các câu hỏi gợi ý bên dưới.",
-};
 const BUILT_IN_INSTEAD: Bilingual = {
   en: "(The language model did not answer, so this is the built-in answer.)",
   vi: "(Mô hình ngôn ngữ không trả lời nên đây là kết quả của bộ trả lời có sẵn.)",
 };
-const ASKS_WHO = "ai,quen,tìm người,who,anyone,anybody,someone,somebody,find";
+const CUT_SHORT: Bilingual = {
+  en: "… (The reply reached its length limit and is incomplete.)",
+  vi: "… (Câu trả lời dài quá giới hạn nên bị cắt, chưa đầy đủ.)",
+};
 
+const questionsOf = ({ messages }: Inquiry): string[] =>
+  messages.filter(({ role }) => role === "user").map(({ text }) => text);
+
+function styled(found: Answer, { style, locale }: Inquiry, source: ChatReply["source"]): ChatReply {
+  return { ...inStyle(found, style, locale), source, understood: !found.isUnsure };
+}
+
+/** Our own rules are immediate and cannot invent, so a model is asked only where they are unsure. */
 export async function answer(inquiry: Inquiry, asking: Asking): Promise<ChatReply> {
-  const { domain, question, style, locale } = inquiry;
-  const { model, signal } = asking;
-  const finding = isFindSomeone(inquiry) ? undefined : everydayFinding(question, inquiry);
-  const found = finding ? undefined : await findPeopleAskedFor(inquiry);
-  const builtIn = finding ? inStyle(finding, style, locale) : found;
-  const unanswered = (reason: Bilingual): Answer => ({
-    text: domain === "private" ? reason[locale] : `${reason[locale]} ${TRY_SUGGESTIONS[locale]}`,
-    refs: [],
-  });
-
-  // The finder is immediate and cannot invent, so a model is asked only when it finds nobody.
-  const isSettled = found && found.result.matches.length + found.result.ruledOut > 0;
-  if (!model || isSettled) return reply(builtIn ?? unanswered(NO_MODEL), "builtIn");
+  const { domain, locale } = inquiry;
+  const { builtIn, better } =
+    domain === "private"
+      ? aboutAnything(inquiry)
+      : isFindSomeone(inquiry)
+        ? aboutPeople(inquiry)
+        : aboutRecords(domain, inquiry);
+  if (!asking.model || !better) return builtIn;
   try {
-    if (found && isFindSomeone(inquiry))
-      return reply(await askForPeople(inquiry, found, model, signal), "model");
-    const { text, prompt } = await complete(model, chatPrompt(inquiry), signal);
-    return reply({ text: text + trimNote(prompt, inquiry), refs: builtIn?.refs ?? [] }, "model");
+    return await better({ ...asking, model: asking.model });
   } catch (error) {
     asking.onModelFailure(error);
-    if (!builtIn) return reply(unanswered(MODEL_FAILED), "fallback");
-    return reply({ ...builtIn, text: `${builtIn.text}\n${BUILT_IN_INSTEAD[locale]}` }, "fallback");
+    const text =
+      domain === "private" ? MODEL_FAILED[locale] : `${builtIn.text}\n${BUILT_IN_INSTEAD[locale]}`;
+    return { ...builtIn, text, source: "fallback" };
   }
 }
 
-function reply({ text, refs }: Answer, source: ChatReply["source"]): ChatReply {
-  return { text, refs, source };
+interface Attempt {
+  builtIn: ChatReply;
+  /** How a model could do better. */
+  better?: (model: Model) => Promise<ChatReply>;
 }
 
-/** In general Personal chat, a question is for the finder only if it asks for someone. */
-async function findPeopleAskedFor(inquiry: Inquiry): Promise<Found | undefined> {
-  const { records, messages, question, today, style, locale } = inquiry;
-  const isGeneral = !isFindSomeone(inquiry);
-  if (!records.persons || (isGeneral && !new Question(question).take(ASKS_WHO))) return undefined;
-  const questions = isGeneral
-    ? [question]
-    : messages.filter(({ role }) => role === "user").map(({ text }) => text);
-  await readAhead(records.persons);
-  const found = findSomeone({ people: records.persons, questions, today }, style, locale);
-  const { matches, understood } = found.result;
-  return isGeneral && matches.length + understood.trades.length === 0 ? undefined : found;
+function aboutAnything(inquiry: Inquiry): Attempt {
+  return {
+    builtIn: {
+      text: NOTEBOOK_ONLY[inquiry.locale],
+      refs: [],
+      source: "builtIn",
+      understood: false,
+    },
+    better: (model) => inOwnWords(inquiry, [], model),
+  };
 }
 
-/** The model only picks. The words stay ours, so that they can name nobody else. */
-async function askForPeople(
+function aboutRecords(domain: AnsweringDomain, inquiry: Inquiry): Attempt {
+  const { question } = inquiry;
+  const skill = SKILLS[domain](inquiry);
+  const command =
+    question.length <= LONGEST_QUESTION ? answerCommand(domain, question, inquiry) : undefined;
+  const found = command ?? answerConversation(domain, questionsOf(inquiry), skill, inquiry);
+  async function better(asking: Model): Promise<ChatReply> {
+    const { text, isCut } = await complete(
+      asking.model,
+      () => queryPrompt(domain, inquiry),
+      asking.signal,
+    );
+    const query = isCut ? undefined : readQuery(text, domain, skill);
+    const worked = query && skill.answer(query);
+    if (worked) return styled(worked, inquiry, "model");
+    const everyday = SUGGESTIONS[domain].map((each) =>
+      answerConversation(domain, [each[inquiry.locale]], skill, inquiry),
+    );
+    return inOwnWords(
+      inquiry,
+      [found, ...everyday].filter(({ items, isUnsure }) => items.length > 0 || !isUnsure),
+      asking,
+    );
+  }
+  return { builtIn: styled(found, inquiry, "builtIn"), ...(found.isUnsure && { better }) };
+}
+
+async function inOwnWords(
   inquiry: Inquiry,
-  nobody: Answer,
-  model: ModelSettings,
-  signal: AbortSignal,
-): Promise<Answer> {
-  const { text, prompt } = await complete(model, peoplePrompt(inquiry), signal);
-  const refs = readPicks(text, prompt);
-  if (refs.length === 0) return nobody;
-  const headline = {
-    en: "Nobody is a sure match. The language model suggests these people.",
-    vi: "Không có ai khớp hẳn. Mô hình ngôn ngữ gợi ý những người sau.",
-  }[inquiry.locale];
-  const styled = inStyle({ headline, items: [] }, inquiry.style, inquiry.locale);
-  return { text: styled.text + trimNote(prompt, inquiry), refs };
+  figures: Answer[],
+  { model, signal }: Model,
+): Promise<ChatReply> {
+  const { text, prompt, isCut } = await complete(model, chatPrompt(inquiry, figures), signal);
+  // A figure cut in the middle would read as a smaller one.
+  const whole = isCut ? text.replace(/[\d.,\s]*\S*$/, "") + CUT_SHORT[inquiry.locale] : text;
+  return { text: whole + trimNote(prompt, inquiry), refs: [], source: "model", understood: true };
+}
+
+function aboutPeople(inquiry: Inquiry): Attempt {
+  const { records, today, style, locale } = inquiry;
+  const { text, refs, result }: Found = findSomeone(
+    { people: records.persons ?? [], questions: questionsOf(inquiry), today },
+    style,
+    locale,
+  );
+  const { trades, conditions, words } = result.understood;
+  const builtIn: ChatReply = {
+    text,
+    refs,
+    source: "builtIn",
+    understood: refs.length + trades.length + conditions.length > 0 || !!words,
+  };
+  /** The model only picks. The words stay ours, so that they can name nobody else. */
+  async function better({ model, signal }: Model): Promise<ChatReply> {
+    const { text: picked, prompt } = await complete(model, peoplePrompt(inquiry), signal);
+    const picks = readPicks(picked, prompt);
+    if (picks.length === 0) return { ...builtIn, source: "model" };
+    const headline = {
+      en: "Nobody is a sure match. The language model suggests these people.",
+      vi: "Không có ai khớp hẳn. Mô hình ngôn ngữ gợi ý những người sau.",
+    }[locale];
+    const reply = styled({ headline, items: [] }, inquiry, "model");
+    return { ...reply, text: reply.text + trimNote(prompt, inquiry), refs: picks };
+  }
+  return { builtIn, ...(result.matches.length + result.ruledOut === 0 && { better }) };
 }
 
 function trimNote({ read, total }: SelectivePrompt, { locale }: Inquiry): string {

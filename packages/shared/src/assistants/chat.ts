@@ -78,6 +78,8 @@ export const chatReply = z.object({
   /** Best first. */
   refs: z.array(reference),
   source: z.enum(ANSWER_SOURCES),
+  /** False when the question was not answered, or only by the nearest records. */
+  understood: z.boolean(),
 });
 export type ChatReply = z.output<typeof chatReply>;
 

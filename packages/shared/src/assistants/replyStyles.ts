@@ -14,7 +14,11 @@ export interface Item {
 export interface Finding {
   headline: string;
   items: Item[];
+  /** How many there are, where only the first `MOST_ITEMS` were worded. */
+  total?: number;
 }
+
+export const MOST_ITEMS = 25;
 
 interface Manner {
   maxItems: number;
@@ -23,28 +27,28 @@ interface Manner {
 }
 
 const MANNERS: Record<ReplyStyle, Manner> = {
-  brief: { maxItems: 5 },
-  detailed: { maxItems: 20 },
+  brief: { maxItems: 12 },
+  detailed: { maxItems: MOST_ITEMS },
   formal: {
-    maxItems: 10,
+    maxItems: 15,
     opening: { en: "According to your records:", vi: "Kính gửi anh/chị, theo dữ liệu hiện có:" },
     closing: { en: "Kind regards.", vi: "Trân trọng." },
   },
   friendly: {
-    maxItems: 10,
+    maxItems: 15,
     opening: { en: "I had a look for you!", vi: "Mình xem giúp bạn rồi nè!" },
     closing: { en: "Ask me any time.", vi: "Cần gì cứ hỏi mình nhé." },
   },
 };
 
 export function inStyle(
-  { headline, items }: Finding,
+  { headline, items, total = items.length }: Finding,
   style: ReplyStyle,
   locale: Locale,
 ): { text: string; refs: Reference[] } {
   const { maxItems, opening, closing } = MANNERS[style];
   const shown = items.slice(0, maxItems);
-  const rest = items.length - shown.length;
+  const rest = total - shown.length;
   const lines = shown.map(({ text, detail = [] }) =>
     [BULLET + text, ...(style === "brief" ? [] : detail)].filter(Boolean).join(" · "),
   );

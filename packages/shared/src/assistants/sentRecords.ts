@@ -1,12 +1,18 @@
 import { z } from "zod";
 import { lifeEventFields } from "../events/records";
-import { classFields, examSchema, familyMemberSchema, handoverSchema } from "../family/records";
+import {
+  appointmentFields,
+  classFields,
+  examSchema,
+  familyMemberSchema,
+  handoverSchema,
+} from "../family/records";
 import { transactionSchema } from "../money/records";
 import { PERSON_LIMITS } from "../people/records";
 import { placeSchema } from "../places/records";
 import { repeat } from "../records/repeat";
 import { NEED_STATUSES } from "../records/sales";
-import { CALENDAR_KINDS, TASK_STATUSES } from "../records/task";
+import { CALENDAR_KINDS, TASK_STATUSES, tasks } from "../records/task";
 import { when } from "../work/when";
 import type { Domain } from "./records";
 
@@ -35,6 +41,10 @@ export const SENT = {
     project: line.nullish(),
     assignee: line.nullish(),
     mine: z.boolean().default(true),
+    completedAt: when.nullish(),
+    important: z.boolean().optional(),
+    review: tasks.fields.review.optional(),
+    blockedReason: words(10_000).nullish(),
   }),
   prospects: z.object({
     id,
@@ -49,6 +59,7 @@ export const SENT = {
   members: familyMemberSchema.pick({ name: true, relation: true, breaks: true }).extend({
     id,
     handovers: z.array(handoverSchema.pick({ date: true, stay: true, collector: true })).optional(),
+    appointments: z.array(appointmentFields.omit({ memberId: true }).extend({ id })).optional(),
   }),
   classes: classFields.extend({ id, memberId: id }),
   exams: examSchema.extend({ id, memberId: id }),

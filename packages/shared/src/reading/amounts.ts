@@ -70,7 +70,7 @@ const DONG = " ?(?:đồng|vnđ|đ|₫)";
 
 const find = finder<undefined, { amount: number }>([
   [
-    `((?:(?:${FIGURES}) ?(?:${UNIT}) ?){0,2}(?:${FIGURES}) ?(?:${UNIT})(?:${REST})?|\\d{1,3}(?:[.,]\\d{3})+|\\d{5,12}|\\d{1,4}000|\\d+(?=${DONG}))(?:${DONG})?`,
+    `((?:(?:${FIGURES}) ?(?:${UNIT}) ?){0,2}(?:${FIGURES}) ?(?:${UNIT})(?:${REST})?|\\d{1,3}(?:[.,]\\d{3})+|\\d{5,12}|\\d{1,4}000|\\d+(?=${DONG}(?!\\p{L})))(?:${DONG})?`,
     ([words = ""]) => {
       const amount = readVnd(words);
       return amount ? { amount } : undefined;

@@ -127,7 +127,7 @@ const findWhole = finder<When, Period>([
   [`(?:the )?(?:last|past) ${LENGTH}`, behind],
   ["(?:the )?past ()(week|month|year)", ([, unit = ""], when) => behind(["1", unit], when)],
   [
-    "(?:mấy|vài) (?:ngày|hôm|bữa) (?:sắp tới|tới|nữa)|(?:the )?next (?:few|couple of) days",
+    "(?:mấy|vài) (?:ngày|hôm|bữa) (?:sắp tới|tới)|vài (?:ngày|hôm|bữa) nữa|(?:the )?next (?:few|couple of) days",
     (_parts, when) => ahead(["7", "days"], when),
   ],
   [

@@ -1,0 +1,212 @@
+/* Records are named by their own words. Typed accents count; without them any accents will do. */
+import { isAccented } from "../../reading/phrases";
+import { accentedWords, fold, foldedWords } from "../../text";
+import { GLOSSARY } from "./glossary";
+import type { Question, Vocabulary, Word } from "./question";
+
+type Spelt = Pick<Word, "folded" | "accented">[];
+
+/** A word or glossary phrase of the question. */
+export interface Term {
+  text: string;
+  /** As typed, then its other names. */
+  spellings: Spelt[];
+  /** With the word before it, and with the word after. They settle ties. */
+  pairs: Spelt[];
+  /** "Toán và Văn" names two things, each with its own number. */
+  thing: number;
+  isName: boolean;
+}
+
+/** Text to look for words in. It is prepared only when first searched. */
+export class Searched {
+  private folded?: string;
+  private accented?: string;
+  constructor(private readonly parts: readonly (string | null | undefined)[]) {}
+
+  private spaced(split: (text: string) => string[]): string {
+    return this.parts.map((part) => ` ${split(part ?? "").join(" ")} `).join("|");
+  }
+
+  has(words: Spelt): boolean {
+    this.folded ??= this.spaced(foldedWords);
+    if (!this.folded.includes(` ${words.map(({ folded }) => folded).join(" ")} `)) return false;
+    if (words.every(({ accented }) => !accented)) return true;
+    this.accented ??= this.spaced(accentedWords);
+    const { accented: text } = this;
+    return (
+      !isAccented(text) ||
+      words.every(({ accented }) => !accented || text.includes(` ${accented} `))
+    );
+  }
+
+  /** Whether one of its parts is exactly these words. */
+  is(words: Spelt): boolean {
+    return (
+      this.has(words) &&
+      `|${this.folded}|`.includes(`| ${words.map(({ folded }) => folded).join(" ")} |`)
+    );
+  }
+}
+
+export interface Document<Item> {
+  item: Item;
+  name: Searched;
+  rest: Searched;
+}
+
+export function documentOf<Item>(
+  item: Item,
+  name: string | null | undefined,
+  ...rest: (string | null | undefined)[]
+): Document<Item> {
+  return { item, name: new Searched([name]), rest: new Searched(rest) };
+}
+
+/**
+ * The runs of two or more free words that stand together in `names`. A run of everyday words
+ * counts only as a whole name, as "Giao ban" is.
+ */
+export function runsIn(
+  question: Question,
+  names: Searched,
+  everyday: Vocabulary<string>,
+): Word[][] {
+  const common = new Set(question.scan(everyday).flatMap(({ words }) => words));
+  const runs: Word[][] = [];
+  for (let from = 0; from < question.words.length; from++) {
+    const run: Word[] = [];
+    for (const word of question.words.slice(from)) {
+      if (word.role || !names.has([...run, word])) break;
+      run.push(word);
+    }
+    if (run.length < 2) continue;
+    const own = run.filter((word) => !common.has(word));
+    const isWhole =
+      names.is(run) && question.phrasesAt(from, everyday)[0]?.folded.length !== run.length;
+    if (isWhole) runs.push(run);
+    else if (own.length > 0)
+      runs.push(run.slice(run.indexOf(own[0]!), run.indexOf(own.at(-1)!) + 1));
+    if (isWhole || own.length > 0) from += run.length - 1;
+  }
+  return runs;
+}
+
+export function markAll(words: readonly Word[], role: Word["role"]): void {
+  for (const word of words) word.role = role;
+}
+
+const spell = (phrase: string): Spelt =>
+  accentedWords(phrase).map((accented) => ({ folded: fold(accented), accented }));
+
+/** Keeps the cues from taking the words of a glossary phrase such as "đi lại" or "tiền nhà". */
+export function protectGlossary(question: Question, cues: Vocabulary<string>, all: Searched): void {
+  for (const { words, cues: names } of question.scan(GLOSSARY)) {
+    const cueLength =
+      question.phrasesAt(question.words.indexOf(words[0]!), cues)[0]?.folded.length ?? 0;
+    const isKnown = names
+      .join()
+      .split(",")
+      .some((name) => all.has(spell(name)));
+    if (words.length > 1 && isKnown && cueLength < words.length) markAll(words, "title");
+  }
+}
+
+/** The words that no reader and no cue has taken. */
+export function termsOf(question: Question): Term[] {
+  const { words } = question;
+  for (const word of words) if (word.role === "title") word.role = undefined;
+  const terms: Term[] = [];
+  for (let index = 0, thing = 0; index < words.length; index++) {
+    const word = words[index]!;
+    if (word.role) {
+      if (/^(?:va|hoac|and|or)$/.test(word.folded)) thing++;
+      continue;
+    }
+    const others = question.phrasesAt(index, GLOSSARY);
+    const own = words.slice(index, index + (others[0]?.folded.length ?? 1));
+    const [before, after] = [words[index - 1], words[index + own.length]];
+    terms.push({
+      text: own.map(({ text }) => text).join(" "),
+      spellings: [own, ...others.flatMap(({ cue }) => cue.split(",").map(spell))],
+      pairs: [before && [before, word], after && [own.at(-1)!, after]].filter((pair) => !!pair),
+      thing,
+      isName: question.isCapitalised(word),
+    });
+    index += own.length - 1;
+  }
+  return terms;
+}
+
+export const isIn = (text: Searched, { spellings }: Term): boolean =>
+  spellings.some((words) => text.has(words));
+const holds = ({ name, rest }: Document<unknown>, term: Term): boolean =>
+  isIn(name, term) || isIn(rest, term);
+
+function thingsOf(terms: readonly Term[]): Term[][] {
+  return [...new Set(terms.map(({ thing }) => thing))].map((each) =>
+    terms.filter(({ thing }) => thing === each),
+  );
+}
+
+export function highest<Item>(items: readonly Item[], score: (item: Item) => number): Item[] {
+  const scores = items.map(score);
+  const top = scores.reduce((a, b) => Math.max(a, b), -Infinity);
+  return items.filter((_, index) => scores[index] === top);
+}
+
+/** The most terms that one document holds, for each thing named. */
+export function termsHeld(terms: readonly Term[], documents: readonly Document<unknown>[]): Term[] {
+  return thingsOf(terms).flatMap((thing) => {
+    const weight = (document: Document<unknown>): number =>
+      thing.reduce(
+        (sum, term) =>
+          sum +
+          (holds(document, term)
+            ? 1 + Number(term.isName) / 2 + Number(isIn(document.name, term)) / 10
+            : 0),
+        0,
+      );
+    const [best] = highest(documents, weight);
+    return best ? thing.filter((term) => holds(best, term)) : [];
+  });
+}
+
+/** The items that hold every term. With `closest`, only those whose names fit the question best. */
+export function matching<Item>(
+  terms: readonly Term[] | undefined,
+  documents: readonly Document<Item>[],
+  closest = false,
+): Item[] {
+  if (!terms?.length) return documents.map(({ item }) => item);
+  const found = thingsOf(terms).flatMap((thing) => {
+    const all = documents.filter((document) => thing.every((term) => holds(document, term)));
+    const pairs = thing.flatMap((term) => term.pairs);
+    const fit = ({ name, rest }: Document<Item>): number =>
+      closest
+        ? 10 * thing.filter((term) => isIn(name, term)).length +
+          pairs.filter((pair) => name.has(pair)).length
+        : pairs.filter(
+            (pair) =>
+              pair.every((word) => !(word as Word).role) && (name.has(pair) || rest.has(pair)),
+          ).length;
+    return highest(all, fit);
+  });
+  return [...new Set(found)].map(({ item }) => item);
+}
+
+/** Parts the terms into those that name records and those that nothing explains. */
+export function settle(terms: Term[], held: Term[]): { about?: Term[]; unknown: Term[] } {
+  // One word in common with a record, among several strange ones, is chance.
+  const isChance = held.length === 1 && terms.length > 2 && !held[0]?.isName;
+  const about = isChance ? [] : held;
+  return {
+    about: about.length > 0 ? about : undefined,
+    unknown: terms.filter((term) => !about.includes(term)),
+  };
+}
+
+export const wordsOf = (terms: readonly Term[]): string =>
+  thingsOf(terms)
+    .map((thing) => thing.map(({ text }) => text).join(" "))
+    .join(", ");

@@ -1,0 +1,197 @@
+import { periodFrom } from "../../../reading/periods";
+import {
+  markAll,
+  protectGlossary,
+  runsIn,
+  Searched,
+  settle,
+  termsHeld,
+  termsOf,
+} from "../matching";
+import { firstOf, measureOf } from "../measure";
+import type { Query, Reading } from "../query";
+import type { Question, Word } from "../question";
+import { joined, takeWhen } from "../when";
+import { takeWho } from "../who";
+import { WORK_WORDS, type WorkCue } from "./cues";
+import type { WorkIndex } from "./workIndex";
+
+const STATES = [
+  "unassigned",
+  "undated",
+  "waiting",
+  "onTime",
+  "overdue",
+  "cancelled",
+  "todo",
+  "open",
+  "blocked",
+  "doing",
+  "done",
+  "important",
+  "repeating",
+  "due",
+] as const;
+
+/** A project is named by two of its words, its whole name, or one word after "dự án". */
+function takeProjects(
+  question: Question,
+  { projects }: WorkIndex,
+  titleRuns: Word[][],
+): string[] | undefined {
+  const names = new Searched(projects);
+  const common = new Set(question.scan(WORK_WORDS).flatMap(({ words }) => words));
+  const singles = question.words
+    .filter(
+      (word, index) =>
+        !word.role &&
+        !common.has(word) &&
+        (names.is([word]) ||
+          ((/^(?:an|project)$/.test(question.words[index - 1]?.folded ?? "") ||
+            question.words[index + 1]?.folded === "project") &&
+            names.has([word]))),
+    )
+    .map((word) => [word]);
+  const isInLongerTitle = (run: Word[]): boolean =>
+    titleRuns.some(
+      (title) => title.length > run.length && run.every((word) => title.includes(word)),
+    );
+  const [run] = [...runsIn(question, names, WORK_WORDS), ...singles].filter(
+    (each) => !isInLongerTitle(each),
+  );
+  const isWhole = run && names.is(run);
+  const saysProject = /d[ựu] [áa]n|project/i.test(question.text);
+  // Part of a project's name may as well be part of a task's.
+  if (
+    !run ||
+    (!isWhole &&
+      !saysProject &&
+      titleRuns.some((title) => title.includes(run[0]!)) &&
+      !run.some((word) => question.isCapitalised(word)))
+  )
+    return undefined;
+  markAll(run, "name");
+  return projects.filter((project) => new Searched([project])[isWhole ? "is" : "has"](run));
+}
+
+function subjectOf(cues: Set<WorkCue>, namesProject: boolean): Query["subject"] {
+  if (cues.has("meetings") && cues.has("trips")) return "agenda";
+  if (cues.has("projects") && !namesProject) return "projects";
+  return (
+    firstOf(cues, ["trips", "meetings"]) ??
+    (cues.has("tasks") && cues.has("agenda") ? "agenda" : firstOf(cues, ["tasks", "agenda"]))
+  );
+}
+
+export function readWork(question: Question, index: WorkIndex): Reading {
+  const { titles, today } = index;
+  const firstRuns = runsIn(question, titles, WORK_WORDS);
+  const projects = takeProjects(question, index, firstRuns);
+  const isColleague = (run: Word[]): boolean =>
+    new Searched(index.assignees.map(({ name }) => name)).has(run);
+  // "Minh Phát" is a customer before "Minh" is a colleague.
+  const longRuns = firstRuns.filter(
+    (run) => run.length > 1 && !isColleague(run) && run.every(({ role }) => !role),
+  );
+  markAll(longRuns.flat(), "title");
+  const named = takeWho(question, index.assignees, WORK_WORDS, today);
+  markAll(longRuns.flat(), undefined);
+  const when = takeWhen(question, today, "recent", firstRuns);
+  markAll(runsIn(question, titles, WORK_WORDS).flat(), "title");
+  protectGlossary(question, WORK_WORDS, titles);
+  const cues = question.takeCues(WORK_WORDS);
+  const terms = termsOf(question);
+
+  const [inTasks, inProspects] = [termsHeld(terms, index.tasks), termsHeld(terms, index.prospects)];
+  const ofTasks = subjectOf(cues, !!projects);
+  const isSales =
+    cues.has("prospects") ||
+    (!ofTasks && !named && !projects && (cues.has("won") || cues.has("lost")));
+  const leansToSales =
+    (isSales && !named && (!ofTasks || !when.period)) ||
+    (cues.has("wants") && !ofTasks && inProspects.length > 0);
+  const isProspects =
+    inProspects.length === inTasks.length
+      ? leansToSales && !(ofTasks && inTasks.length > 0)
+      : inProspects.length > inTasks.length;
+  const { about, unknown } = settle(terms, isProspects ? inProspects : inTasks);
+  const measured = measureOf(cues);
+  if (isProspects) {
+    const isOpen =
+      cues.has("open") ||
+      cues.has("doing") ||
+      (/[đd]ang|nhu c[ầa]u|c[ơo] h[ộo]i|need|opportun/i.test(question.text) &&
+        !/nh[ấa]t|most/i.test(question.text)) ||
+      undefined;
+    const only = firstOf(cues, ["lost", "won"]) ?? (isOpen && "open");
+    return {
+      query: { subject: "prospects", only, about, measure: measured.measure },
+      unknown,
+      cues,
+    };
+  }
+
+  const state = firstOf(cues, STATES);
+  const isMine =
+    cues.has("me") &&
+    !cues.has("everyone") &&
+    !about &&
+    state !== "unassigned" &&
+    state !== "waiting" &&
+    !(cues.has("who") && ofTasks !== "meetings" && ofTasks !== "agenda");
+  const asksHow =
+    /(?:th[ếe] n[àa]o|ra sao|^how (?:is|are)? ?(?!many|much|about))/i.test(question.text) &&
+    (projects || named) &&
+    !when.period;
+  const period =
+    joined(when) ??
+    (cues.has("now") && ofTasks && ofTasks !== "tasks" && !state
+      ? periodFrom(today, "day")
+      : undefined);
+  const isRestOf =
+    period &&
+    cues.has("remaining") &&
+    question.words[0]?.folded !== "con" &&
+    ofTasks &&
+    ofTasks !== "tasks" &&
+    period.from < today &&
+    today <= period.to;
+  const measure = cues.has("urgent")
+    ? "oldest"
+    : cues.has("progress") && (!state || state === "done" || state === "doing")
+      ? "progress"
+      : (measured.measure ?? (asksHow ? "progress" : undefined));
+  const query: Query = {
+    ...measured,
+    measure,
+    subject: ofTasks,
+    // "Loan đang làm gì" asks for all that she holds.
+    only:
+      measure === "progress" ||
+      (state === "doing" && (named || isMine) && !/d[ởo]\b|dở|progress/i.test(question.text))
+        ? undefined
+        : state,
+    by:
+      ofTasks === "projects"
+        ? "project"
+        : cues.has("when") && measure === "most"
+          ? "day"
+          : cues.has("who") || (named?.length ?? 0) > 1
+            ? "person"
+            : undefined,
+    who: named ?? (isMine ? "me" : undefined),
+    projects,
+    about,
+    period: isRestOf ? { from: today, to: period.to, unit: "days" } : period,
+    part: when.part,
+  };
+  if (
+    !query.subject &&
+    (state || cues.has("remaining") || cues.has("urgent")) &&
+    !about &&
+    !cues.has("follows") &&
+    question.words.length > 4
+  )
+    query.subject = state || !period ? "tasks" : undefined;
+  return { query, unknown, cues };
+}
