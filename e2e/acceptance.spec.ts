@@ -149,7 +149,7 @@ test("check 9", async ({ page, admin }) => {
 
   await sendMessage(page, "What is overdue?");
   await decide(page, "Allow");
-  await expect(text(page, "Nothing is overdue.")).toBeVisible();
+  await expect(text(page, "There are no tasks overdue.")).toBeVisible();
   await sendMessage(page, "Second message");
   await decide(page, "Cancel");
   await expect(page.getByRole("textbox", { name: "Message" })).toHaveValue("Second message");

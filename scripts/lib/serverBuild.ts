@@ -6,6 +6,12 @@ export const SERVER_BUNDLE = join(ROOT, "dist", "server.js");
 
 /** The bundle starts sooner and takes less memory than the source. So does bundling in a child. */
 export async function buildServer(): Promise<void> {
-  const entry = join(ROOT, "apps", "server", "src", "cli.ts");
-  await $`${process.execPath} build ${entry} --target=bun --outfile=${SERVER_BUNDLE}`.quiet();
+  const source = join(ROOT, "apps", "server", "src");
+  const bundles = [
+    [join(source, "cli.ts"), SERVER_BUNDLE],
+    [join(source, "ai", "aiWorker.ts"), join(ROOT, "dist", "aiWorker.js")],
+  ];
+  for (const [entry, bundle] of bundles) {
+    await $`${process.execPath} build ${entry} --target=bun --outfile=${bundle}`.quiet();
+  }
 }

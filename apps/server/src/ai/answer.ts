@@ -1,5 +1,6 @@
 import type { ChatReply } from "@nhip/shared/assistants/chat";
 import { findSomeone, type Found } from "@nhip/shared/assistants/findSomeone";
+import { answerFromNotes } from "@nhip/shared/assistants/notebook";
 import { answerCommand } from "@nhip/shared/assistants/query/commands";
 import { answerConversation, LONGEST_QUESTION } from "@nhip/shared/assistants/query/conversation";
 import type { Answer, AnsweringDomain } from "@nhip/shared/assistants/query/query";
@@ -22,10 +23,6 @@ export interface Asking {
 
 type Model = Asking & { model: ModelSettings };
 
-const NOTEBOOK_ONLY: Bilingual = {
-  en: "Private is a notebook here: the app keeps what you tell it and finds it again, on your device. Conversation, advice and drafting need a language model, and your company has not connected one.",
-  vi: "Trợ lý Riêng tư hiện là một cuốn sổ tay: ứng dụng ghi nhớ điều bạn kể và tìm lại ngay trên máy. Trò chuyện, góp ý hay soạn thảo thì cần mô hình ngôn ngữ, mà công ty bạn chưa kết nối mô hình nào.",
-};
 const MODEL_FAILED: Bilingual = {
   en: "The language model did not answer. Please try again later.",
   vi: "Mô hình ngôn ngữ không trả lời. Bạn hãy thử lại sau.",
@@ -73,13 +70,11 @@ interface Attempt {
 }
 
 function aboutAnything(inquiry: Inquiry): Attempt {
+  const notes = questionsOf(inquiry)
+    .slice(0, -1)
+    .map((text) => ({ text }));
   return {
-    builtIn: {
-      text: NOTEBOOK_ONLY[inquiry.locale],
-      refs: [],
-      source: "builtIn",
-      understood: false,
-    },
+    builtIn: styled(answerFromNotes(inquiry.question, notes, inquiry), inquiry, "builtIn"),
     better: (model) => inOwnWords(inquiry, [], model),
   };
 }

@@ -42,14 +42,14 @@ test("general Personal chat finds people only when it is asked for someone", asy
   const records = { transactions: [], places: [], persons };
   const ask = (text) => admin.post("/ai/chat", chat("personal", records, text));
   expect((await ask("tôi có quen luật sư nào không")).refs).toMatchObject([{ id: "3" }]);
-  expect((await ask("viết thư cảm ơn luật sư")).text).toContain("chưa kết nối mô hình");
+  expect(await ask("viết thư cảm ơn luật sư")).toMatchObject({ refs: [], understood: false });
 });
 
 test("with no model, Private says so in the user's language", async () => {
   const { admin } = await startWorld();
   expect(await admin.get("/ai/status")).toEqual({ destination: "built-in" });
   const { text } = await admin.post("/ai/chat", { ...chat("private", {}, "Chào"), locale: "vi" });
-  expect(text).toContain("chưa kết nối mô hình");
+  expect(text).toContain("sổ tay");
 });
 
 test("another domain's records, a stale destination and a missing question are refused", async () => {
@@ -71,11 +71,11 @@ test("with no locale, a Vietnamese question is answered in Vietnamese", async ()
   const ask = async (text, locale) =>
     (await admin.post("/ai/chat", { ...chat("work", {}, text), today: null, locale })).text;
   expect(await ask("Việc nào quá hạn?", null)).toBe("Không có việc nào quá hạn.");
-  expect(await ask("Việc nào quá hạn?", "en")).toBe("Nothing is overdue.");
+  expect(await ask("Việc nào quá hạn?", "en")).toBe("There are no tasks overdue.");
   const english = { "Accept-Language": "en-US" };
   const { body } = await admin.send("POST", "/ai/chat", chat("work", {}, "Việc quá hạn"), english);
-  expect(body.text).toBe("Nothing is overdue.");
-  expect(await ask("Call Trần Văn Hùng")).toContain("No language model");
+  expect(body.text).toBe("There are no tasks overdue.");
+  expect(await ask("What is Trần Văn Hùng doing?")).toContain("I did not understand");
 });
 
 test("a colleague's task, sent as the API gives it, is not counted as mine", async () => {

@@ -4,7 +4,8 @@ import type { Context, Hono } from "hono";
 import { z } from "zod";
 import { authenticate, callerIn } from "../accounts/authenticate";
 import type { Services } from "../services";
-import { readBody } from "./body";
+import { readBytes } from "./body";
+import { parseBody } from "./parseBody";
 import { accepted, notFound } from "./refusal";
 import { reply, requestedLocale } from "./replies";
 import type { Call, Route } from "./route";
@@ -42,7 +43,9 @@ export function mountRoutes(app: App, routes: Route[], services: Services): void
         locale,
         now,
         caller: caller!,
-        body: checkBody?.(await readBody(c, route), locale),
+        body: route.takesBytes
+          ? await readBytes(c, route)
+          : checkBody?.(parseBody(await readBytes(c, route), route.maxItems), locale),
         query: checkQuery?.(queryOf(c), locale),
         address: () => addressOf(request, c.env?.peerAddress?.(request) ?? ""),
         write: (work) => db.write(async (tx) => work(tx, await callerIn(tx, caller!))),

@@ -33,6 +33,8 @@ interface Description<B, Q> {
   path: string;
   summary: string;
   body?: z.ZodType<B>;
+  /** The handler gets the body's bytes, and checks them against `body` itself. */
+  takesBytes?: true;
   /** For a body that is not JSON, which the handler reads itself. */
   bodyMediaType?: string;
   query?: z.ZodType<Q>;

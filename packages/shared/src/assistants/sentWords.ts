@@ -27,6 +27,12 @@ export const FIELD_WORDS: Record<string, Bilingual> = {
   location: { en: "Location", vi: "Địa điểm" },
   project: { en: "Project", vi: "Dự án" },
   assignee: { en: "Assignee", vi: "Người làm" },
+  completedAt: { en: "Completed", vi: "Xong lúc" },
+  important: { en: "Important", vi: "Quan trọng" },
+  review: { en: "Review", vi: "Duyệt" },
+  blockedReason: { en: "Blocked by", vi: "Đang vướng" },
+  appointments: { en: "Appointments", vi: "Lịch hẹn" },
+  adult: { en: "Who goes", vi: "Người đưa đi" },
   mine: { en: "Mine", vi: "Việc của tôi" },
   industry: { en: "Industry", vi: "Ngành" },
   needs: { en: "Needs", vi: "Nhu cầu" },
@@ -86,6 +92,8 @@ export const FIELD_WORDS: Record<string, Bilingual> = {
 
 /** The values of the fields that hold a choice. */
 export const CHOICE_WORDS: Record<string, Bilingual> = {
+  waiting: { en: "Waiting for review", vi: "Chờ duyệt" },
+  returned: { en: "Returned", vi: "Làm lại" },
   true: { en: "Yes", vi: "Có" },
   false: { en: "No", vi: "Không" },
   user: { en: "You", vi: "Bạn" },

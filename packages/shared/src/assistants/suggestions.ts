@@ -7,11 +7,11 @@ export const SUGGESTIONS: Record<Domain, Bilingual[]> = {
     { en: "What is overdue?", vi: "Việc nào đang quá hạn?" },
     { en: "What do I have today?", vi: "Hôm nay tôi có việc gì?" },
     { en: "What is due this week?", vi: "Tuần này có việc gì đến hạn?" },
-    { en: "When is my next meeting?", vi: "Cuộc họp sắp tới của tôi là khi nào?" },
+    { en: "When is my next meeting?", vi: "Cuộc họp tiếp theo của tôi là khi nào?" },
     { en: "Which prospects have open needs?", vi: "Khách hàng nào đang có nhu cầu?" },
   ],
   family: [
-    { en: "When is the next exam?", vi: "Kỳ thi sắp tới là khi nào?" },
+    { en: "When is the next exam?", vi: "Kỳ thi tiếp theo là khi nào?" },
     { en: "What classes are there today?", vi: "Hôm nay các con học gì?" },
     { en: "Who collects the children today?", vi: "Hôm nay ai đón con, lúc mấy giờ?" },
     { en: "What classes are there tomorrow?", vi: "Ngày mai các con học gì?" },

@@ -4,7 +4,8 @@ import { readSettings } from "../../settings";
 import { afterTest } from "../../testing/scratch";
 import { startWorld } from "../../testing/world";
 
-const says = (content) => Response.json({ choices: [{ message: { content } }] });
+const says = (content, finish_reason = "stop") =>
+  Response.json({ choices: [{ message: { content }, finish_reason }] });
 const ask = (domain, text, records = {}) => ({
   domain,
   style: "formal",
@@ -58,31 +59,68 @@ async function withModel(respond, settings = {}) {
 }
 
 test("the model gets the style, our figures and the relevant records within its context", async () => {
-  const { admin, chat, received, host } = await withModel(() => says("<think>hm</think> Here."));
+  const { admin, chat, received, host } = await withModel(() => says("hm</think> Here."));
   expect(await admin.get("/ai/status")).toEqual({ destination: `tiny @ ${host}` });
-  const reply = await chat(ask("work", "Cầu Vĩnh Tuy tới đâu rồi?", { tasks: manyTasks }));
+  const reply = await chat(ask("work", "Viết thư nhắc vụ cầu Vĩnh Tuy", { tasks: manyTasks }));
   expect(reply).toMatchObject({
     source: "model",
     text: expect.stringMatching(/^Here\.\n.*only the \d+ .* 2000/),
   });
 
-  const [{ path, headers, model, messages }] = received;
+  const { path, headers, model, messages } = received.at(-1);
   expect([path, headers.get("authorization"), model]).toEqual([
     "/v1/chat/completions",
     "Bearer secret",
     "tiny",
   ]);
-  for (const part of ["formal", "7 tasks are overdue", "Bảo lãnh cầu Vĩnh Tuy"]) {
+  for (const part of ["formal", "7 tasks overdue", "Bảo lãnh cầu Vĩnh Tuy"]) {
     expect(messages[0].content).toContain(part);
   }
   expect(Buffer.byteLength(messages.map(({ content }) => content).join())).toBeLessThan(7200);
 });
 
+test("the model fills the query that the reader could not, and the figure is ours", async () => {
+  const query = {
+    subject: "tasks",
+    only: "overdue",
+    measure: "count",
+    by: "none",
+    person: "",
+    named: "",
+    from: "",
+    to: "",
+  };
+  const { chat, received } = await withModel(() => says(JSON.stringify(query)));
+  expect(await chat(ask("work", "What is overdue?", { tasks: manyTasks }))).toMatchObject({
+    source: "builtIn",
+  });
+  const reply = await chat(ask("work", "Where have we dropped the ball?", { tasks: manyTasks }));
+  expect(reply).toMatchObject({
+    source: "model",
+    understood: true,
+    text: expect.stringContaining("7 tasks overdue"),
+  });
+  expect(received).toHaveLength(1);
+  expect(JSON.stringify(received)).not.toContain("Hồ sơ");
+});
+
+test("a reply cut at the limit says so, without its half of a figure", async () => {
+  const { chat } = await withModel(() => says("Tháng này bạn đã chi 12.5", "length"));
+  expect((await chat(ask("private", "Hello"))).text).toMatch(/^Tháng này bạn đã chi… .*incomplete/);
+});
+
+test("a server that refuses the setting against thinking is asked without it", async () => {
+  const { chat } = await withModel((body) =>
+    body.reasoning_effort ? new Response("Unknown field", { status: 400 }) : says("Hi."),
+  );
+  expect((await chat(ask("private", "Hello"))).text).toBe("Hi.");
+});
+
 test("a prompt that the model's server finds too long is sent again at half the size", async () => {
   const tooLong = Response.json({ error: { type: "exceed_context_size_error" } }, { status: 400 });
-  const { chat, received } = await withModel((_, count) => (count === 1 ? tooLong : says("Fits.")));
-  expect((await chat(ask("work", "Summarise", { tasks: manyTasks }))).source).toBe("model");
-  const [first, second] = received.map(({ messages }) => messages[0].content.length);
+  const { chat, received } = await withModel((_, count) => (count === 2 ? tooLong : says("Fits.")));
+  expect((await chat(ask("work", "Write a summary", { tasks: manyTasks }))).source).toBe("model");
+  const [, first, second] = received.map(({ messages }) => messages[0].content.length);
   expect(second).toBeLessThan(first * 0.6);
 });
 
@@ -91,12 +129,15 @@ test.each([
   ["is slow", () => new Promise(() => {})],
   ["sends no JSON", () => new Response("Hồ sơ")],
   ["says nothing", () => says(" ")],
+  ["only thinks", () => says(null, "length")],
   ["redirects", () => new Response(null, { status: 307, headers: { Location: "/elsewhere" } })],
 ])("if the model %s, the built-in answer is given and labelled", async (_, respond) => {
   const { chat, logged, received } = await withModel(respond, { timeoutMs: 300 });
-  const { text, source } = await chat(ask("work", "What is overdue?", { tasks: manyTasks }));
+  const { text, source } = await chat(
+    ask("work", "What is woefully overdue?", { tasks: manyTasks }),
+  );
   expect(source).toBe("fallback");
-  expect(text).toMatch(/7 tasks are overdue[\s\S]*built-in answer/);
+  expect(text).toMatch(/7 tasks overdue[\s\S]*built-in answer/);
   expect(received.map(({ path }) => path)).not.toContain("/elsewhere");
   expect(logged.join()).not.toMatch(/Hồ sơ|overdue/);
 });
@@ -141,7 +182,7 @@ test.skipIf(!process.env.TEST_AI_URL)(
     });
     for (const body of [
       ask("private", "Name one fruit."),
-      ask("work", "What is overdue?", { tasks: manyTasks }),
+      ask("work", "Write a note about what is overdue", { tasks: manyTasks }),
       ask("personal", "who knows geckos", { persons: [person("a", "An", "Nuôi tắc kè cảnh")] }),
     ]) {
       expect(await admin.post("/ai/chat", body)).toMatchObject({ source: "model" });

@@ -1,6 +1,6 @@
+import { FORM } from "@nhip/shared/assistants/formLinks";
 import type { Reference } from "@nhip/shared/assistants/records";
 import { BULLET } from "@nhip/shared/assistants/replyStyles";
-import { type Href, router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { t } from "../../strings/assistants";
@@ -10,6 +10,7 @@ import { Chip } from "../kit/Chip";
 import { Column, Row } from "../kit/Layout";
 import { Strip } from "../kit/Strip";
 import { PersonCard } from "../people/PersonCard";
+import { openReference } from "./openReference";
 
 interface Props {
   text: string;
@@ -18,18 +19,6 @@ interface Props {
 }
 
 const FIRST_PEOPLE = 5;
-const ROUTES: Record<string, string> = {
-  tasks: "/work",
-  classes: "/family/class",
-  exams: "/family/exam",
-  events: "/events",
-  places: "/places",
-};
-
-function hrefOf({ type, id, evidence }: Reference): Href {
-  const prospects = evidence[0]?.field === "contact" ? "prospect-contacts" : "prospect-companies";
-  return `${ROUTES[type] ?? `/records/${prospects}`}/${encodeURIComponent(id)}` as Href;
-}
 
 /** Plain text and never markup, so that nothing in a reply can load or link to anything. */
 export function Reply({ text, refs, notes = [] }: Props): ReactNode {
@@ -67,8 +56,8 @@ export function Reply({ text, refs, notes = [] }: Props): ReactNode {
             <Chip
               key={ref.id}
               icon="open-outline"
-              label={ref.evidence[0]?.text ?? ref.type}
-              onPress={() => router.push(hrefOf(ref))}
+              label={ref.type === FORM ? t("openForm") : (ref.evidence[0]?.text ?? ref.type)}
+              onPress={() => openReference(ref)}
             />
           ))}
         </Strip>

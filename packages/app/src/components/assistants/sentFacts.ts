@@ -2,7 +2,7 @@ import { CHOICE_WORDS, FIELD_WORDS, UNSHOWN_FIELDS } from "@nhip/shared/assistan
 import { currentLocale } from "../../state/preferences";
 import { formatDay, formatWeekday } from "../../ui/format";
 
-const CHOICES = /^(kind|\w+Kind|status|category|every|role|domain|style|stay)$/;
+const CHOICES = /^(kind|\w+Kind|status|category|every|role|domain|style|stay|review)$/;
 
 function valueText(field: string, value: unknown): string {
   if (value === null || value === undefined) return "";

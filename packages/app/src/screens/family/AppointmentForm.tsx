@@ -22,6 +22,7 @@ import { useToday } from "../../state/clock";
 import { appointments } from "../../state/family/records";
 import { useMyLife } from "../../state/family/useMyLife";
 import { likelyMemberId } from "../../state/family/view";
+import { useFormPreset } from "../../state/formPreset";
 import { currentLocale } from "../../state/preferences";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
@@ -62,8 +63,9 @@ function Fields({
   memberId: string;
 }): ReactNode {
   const date = useToday();
+  const preset: object = useFormPreset();
   const [opened] = useState(saved);
-  const form = useRecordForm(schema, opened ?? { ...BLANK, memberId, date });
+  const form = useRecordForm(schema, opened ?? { ...BLANK, memberId, date, ...preset });
   const valid = schema.safeParse(useWatch({ control: form.control })).data;
   return (
     <FormScreen

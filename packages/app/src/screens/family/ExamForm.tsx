@@ -18,6 +18,7 @@ import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { exams } from "../../state/family/records";
 import { likelyMemberId } from "../../state/family/view";
+import { useFormPreset } from "../../state/formPreset";
 import { useOpenedRecord } from "../../state/records";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
@@ -48,7 +49,8 @@ function Fields({
   memberId: string;
 }): ReactNode {
   const date = useToday();
-  const form = useRecordForm(schema, exam ?? { ...BLANK, memberId, date });
+  const preset: object = useFormPreset();
+  const form = useRecordForm(schema, exam ?? { ...BLANK, memberId, date, ...preset });
   const chosenId = useWatch({ control: form.control, name: "memberId" });
   return (
     <FormScreen

@@ -17,6 +17,7 @@ import { Chip } from "../../components/kit/Chip";
 import { Column } from "../../components/kit/Layout";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
+import { useFormPreset } from "../../state/formPreset";
 import { transactions } from "../../state/money/transactions";
 import { currentLocale } from "../../state/preferences";
 import { useOpenedRecord } from "../../state/records";
@@ -31,12 +32,14 @@ export function TransactionForm(): ReactNode {
 
 function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean }): ReactNode {
   const today = useToday();
+  const preset = useFormPreset();
+  const firstAmount = entry?.amountMinor ?? Number(preset.amount);
   const form = useRecordForm(transactionForm, {
-    kind: entry?.kind ?? (isIncome ? "income" : "expense"),
-    amountMinor: entry ? groupDigits(entry.amountMinor, currentLocale()) : "",
-    category: entry?.category ?? "",
-    date: entry?.date ?? today,
-    note: entry?.note ?? "",
+    kind: entry?.kind ?? (isIncome || preset.kind === "income" ? "income" : "expense"),
+    amountMinor: firstAmount ? groupDigits(firstAmount, currentLocale()) : "",
+    category: entry?.category ?? preset.category ?? "",
+    date: entry?.date ?? preset.date ?? today,
+    note: entry?.note ?? preset.note ?? "",
   });
   const [kind, typedAmount, category] = useWatch({
     control: form.control,

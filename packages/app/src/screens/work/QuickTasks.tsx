@@ -28,6 +28,7 @@ import { useTask } from "../../hooks/useTask";
 import { newId } from "../../services/ids";
 import { openGuide } from "../../services/navigation";
 import { showToast } from "../../services/toast";
+import { useFormPreset } from "../../state/formPreset";
 import { currentLocale } from "../../state/preferences";
 import { companyRecords, useLocalValue } from "../../state/records";
 import { useCompany, useViewer } from "../../state/session";
@@ -69,7 +70,9 @@ function Minutes({ meetingId }: { meetingId: string }): ReactNode {
 }
 
 function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: Task }): ReactNode {
-  const preset = useLocalSearchParams<{ kind?: string }>();
+  const preset = { ...useLocalSearchParams<{ kind?: string }>(), ...useFormPreset() } as Partial<
+    Record<string, string>
+  >;
   const kind = QUICK_KINDS.find((each) => each === preset.kind) ?? "task";
   const company = useCompany();
   const { today, timeZone } = useCompanyDay(companyId);
@@ -77,7 +80,7 @@ function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: 
   const assignees = useAssigneeOptions(companyId);
   const projects = useProjectOptions(companyId, meeting?.projectId);
   const schema = quickFormSchema(projects.map(({ value }) => value));
-  const form = useRecordForm(schema, { ...defaults, text: "", due: null });
+  const form = useRecordForm(schema, { ...defaults, text: preset.text ?? "", due: null });
   const [text, projectId, due] = useWatch({
     control: form.control,
     name: ["text", "projectId", "due"],

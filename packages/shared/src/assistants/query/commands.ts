@@ -1,4 +1,6 @@
 /* A command only fills in a form. Its reply links to that form, and the user saves it. */
+import { addMinutes } from "../../family/clock";
+import { toLunar } from "../../lunar/convert";
 import { formatVnd } from "../../money/format";
 import { findAmounts } from "../../reading/amounts";
 import { findDates } from "../../reading/dates";
@@ -154,19 +156,27 @@ function newFamilyEntry(text: string, setting: Setting): Answer {
   const summary = facts(title, time && clock(time), date && words.day(date));
   if (subject === "exams")
     return filled("exam", summary, { memberId: member?.id, subject: own, date, time }, words);
-  if (subject === "events" && only)
-    return filled(
-      "event",
-      summary,
-      {
-        kind: only,
-        personName: own,
-        date,
-        lunar: phrase("âm|âl|chạp|giêng|lunar").test(text) ? "1" : undefined,
-      },
-      words,
-    );
-  return filled("appointment", summary, { memberId: member?.id, title, date, time }, words);
+  if (subject === "events" && only) {
+    const lunar = date && phrase("âm|âl|chạp|giêng|lunar").test(text) ? toLunar(date) : undefined;
+    const when = lunar
+      ? { lunarDay: String(lunar.day), lunarMonth: String(lunar.month) }
+      : { date };
+    return filled("event", summary, { kind: only, personName: own, ...when }, words);
+  }
+  const startTime =
+    time ??
+    (phrase("chiều|afternoon").test(text)
+      ? "14:00"
+      : phrase("tối|evening").test(text)
+        ? "19:00"
+        : undefined);
+  const endTime = startTime && addMinutes(startTime, 60);
+  return filled(
+    "appointment",
+    summary,
+    { memberId: member?.id, title, date, startTime, endTime },
+    words,
+  );
 }
 
 /** Undefined if the message is a question. */

@@ -131,7 +131,9 @@ export function termsOf(question: Question): Term[] {
       spellings: [own, ...others.flatMap(({ cue }) => cue.split(",").map(spell))],
       pairs: [before && [before, word], after && [own.at(-1)!, after]].filter((pair) => !!pair),
       thing,
-      isName: question.isCapitalised(word),
+      isName:
+        question.isCapitalised(word) ||
+        (index === 0 && /^(?:co|dang|con|da|hoc|thi)$/.test(after?.folded ?? "")),
     });
     index += own.length - 1;
   }

@@ -49,7 +49,7 @@ export class Wording {
   readonly locale: Locale;
   private readonly today: Day;
 
-  constructor({ locale, today }: Setting) {
+  constructor({ locale, today }: Pick<Setting, "locale" | "today">) {
     this.locale = locale;
     this.today = today;
   }

@@ -242,6 +242,17 @@ function progress(query: Query, index: WorkIndex): Answer {
   };
 }
 
+const isRanking = ({ measure, about }: Query): boolean =>
+  (measure === "most" || measure === "least") && !about;
+
+/** Whether the answer is a standing, which counts finished work too. */
+export function isOverview(query: Query): boolean {
+  const { about, measure, subject, only } = query;
+  return (
+    !about && !isRanking(query) && (measure === "progress" || (subject === "projects" && !only))
+  );
+}
+
 export function answerWork(query: Query, index: WorkIndex): Answer | undefined {
   const { subject, measure, about, by, only, who, projects, period, part, tense } = query;
   if (subject === "prospects") return answerProspects(query, index);
@@ -257,17 +268,15 @@ export function answerWork(query: Query, index: WorkIndex): Answer | undefined {
     (!measure || measure === "count")
   )
     return undefined;
-  const isRanking = (measure === "most" || measure === "least") && !about;
-  if (!about && !isRanking && (measure === "progress" || (subject === "projects" && !only)))
-    return progress(query, index);
+  if (isOverview(query)) return progress(query, index);
   const words = new Wording(index);
   const all = selectEntries(query, index).filter(
     ({ task }) => subject !== "projects" || task.project,
   );
-  if (isRanking && (by || !only || only === "open")) return ranking(query, all, index);
+  if (isRanking(query) && (by || !only || only === "open")) return ranking(query, all, index);
   if (
     all.length > 1 &&
-    (measure === "next" || measure === "last" || measure === "oldest" || isRanking)
+    (measure === "next" || measure === "last" || measure === "oldest" || isRanking(query))
   ) {
     const chosen =
       measure === "last"

@@ -1,0 +1,270 @@
+import { expect, test } from "bun:test";
+import { chatRequest } from "@nhip/shared/assistants/chat";
+import { SUGGESTIONS } from "@nhip/shared/assistants/suggestions";
+import { fold } from "@nhip/shared/text";
+import { START } from "../testing/world";
+import { answer } from "./answer";
+import { toInquiry } from "./inquiry";
+
+const spend = (id, amountMinor, category, date, kind = "expense") => ({
+  id,
+  kind,
+  amountMinor,
+  category,
+  date,
+});
+const lesson = { kind: "regular", weekday: 3, startTime: "07:00", endTime: "07:45" };
+
+const RECORDS = {
+  work: {
+    tasks: [
+      {
+        id: "late",
+        title: "Báo giá",
+        project: "Cầu Giấy",
+        due: "2027-01-05",
+        assignee: "Lê Quang Minh",
+      },
+      {
+        id: "hers",
+        title: "Tờ khai",
+        due: "2027-01-06T07:00:00Z",
+        assignee: "Nguyễn Thị Lan",
+        mine: false,
+      },
+      { id: "today", title: "Gọi khách", due: "2027-01-06" },
+      {
+        id: "hermeeting",
+        title: "Phỏng vấn",
+        calendarKind: "meeting",
+        start: "2027-01-20",
+        assignee: "Đỗ Thị Mai",
+        mine: false,
+      },
+      { id: "done", title: "Xong", due: "2027-01-01", status: "done" },
+      {
+        id: "weekly",
+        title: "Giao ban",
+        calendarKind: "meeting",
+        start: "2026-12-07T01:00:00Z",
+        repeat: { every: "week" },
+      },
+    ],
+    prospects: [{ id: "p", name: "Thép Việt", needs: [{ description: "Kho", status: "open" }] }],
+  },
+  family: {
+    members: [
+      {
+        id: "an",
+        name: "An",
+        breaks: [
+          { id: crypto.randomUUID(), name: "Nghỉ Tết", from: "2027-02-01", to: "2027-02-14" },
+        ],
+      },
+      {
+        id: "mai",
+        name: "Mai",
+        appointments: [
+          {
+            id: "teeth",
+            title: "Khám răng",
+            date: "2027-01-09",
+            startTime: "09:00",
+            endTime: "10:00",
+            adult: "Mẹ",
+          },
+        ],
+      },
+    ],
+    classes: [
+      { ...lesson, id: "maths", memberId: "an", subject: "Toán", collector: "Bà" },
+      { ...lesson, id: "art", memberId: "mai", subject: "Vẽ", weekday: 4 },
+      {
+        ...lesson,
+        id: "off",
+        memberId: "an",
+        subject: "Sử",
+        changes: [{ date: "2027-01-06", movedTo: null }],
+      },
+    ],
+    exams: [
+      { id: "past", memberId: "an", subject: "Lý", examKind: "test", date: "2027-01-05" },
+      { id: "later", memberId: "mai", subject: "Văn", examKind: "term", date: "2027-02-01" },
+      { id: "soon", memberId: "an", subject: "Toán", examKind: "term", date: "2027-01-16" },
+    ],
+    events: [
+      {
+        id: "gio",
+        kind: "memorial",
+        personName: "Ông nội",
+        date: "1990-06-15",
+        lunar: true,
+        repeatYearly: true,
+      },
+    ],
+  },
+  personal: {
+    transactions: [
+      spend("1", 1_500_000, "Ăn uống", "2027-01-02"),
+      spend("2", 250_000, "Đi lại", "2027-01-06"),
+      spend("3", 9_000_000, "Ăn uống", "2026-12-31"),
+      spend("4", 30_000_000, "Lương", "2026-12-01", "income"),
+    ],
+    places: [{ id: "r", category: "restaurant", name: "Bếp Than" }],
+    persons: [
+      {
+        id: "d",
+        name: "Dũng",
+        closeness: 3,
+        reminderDays: 7,
+        tags: [],
+        lastContactAt: "2026-12-29",
+      },
+    ],
+  },
+};
+
+function ask(domain, texts, locale = "vi", style = "brief") {
+  const messages = [texts].flat().map((text) => ({ role: "user", text }));
+  const request = chatRequest.parse({ domain, style, messages, records: RECORDS[domain] });
+  return answer(toInquiry(request, locale, START), {});
+}
+
+test("every suggestion finds the same records in both languages, with or without accents", async () => {
+  for (const domain of ["work", "family", "personal"]) {
+    for (const { en, vi } of SUGGESTIONS[domain]) {
+      const { refs, text, understood } = await ask(domain, en);
+      expect([en, understood, text.includes("•")]).toEqual([en, true, true]);
+      for (const typed of [vi, fold(vi)])
+        expect(await ask(domain, typed), typed).toMatchObject({ refs, understood });
+    }
+  }
+});
+
+test.each([
+  ["work", "What is overdue?", ["late", "hers"]],
+  ["work", "Việc của mình có gì quá hạn không?", ["late"]],
+  ["work", "Anh Minh có việc gì quá hạn?", ["late"]],
+  ["work", "Tuần này ai đang trễ việc?", ["late", "hers"]],
+  ["work", "Việc nào chưa quá hạn?", ["today"]],
+  ["work", "What do I have today?", ["late", "today"]],
+  ["work", "Mai tôi có họp không?", []],
+  ["work", "Mai có họp hôm nào?", ["hermeeting"]],
+  ["work", "Tuần trước tôi đã làm bao nhiêu việc?", ["done"]],
+  ["work", ["Lan có việc gì trễ hạn?", "Còn Minh?"], ["late"]],
+  ["family", "When is the next exam?", ["soon"]],
+  ["family", "Khi nào Mai thi?", ["later"]],
+  ["family", "Ngày mai Mai học gì?", ["art"]],
+  ["family", "What classes are there today?", ["maths"]],
+  ["family", "Thứ 2 tuần trước An học gì?", []],
+  ["family", "thu 5 co hoc khong", ["art"]],
+  ["family", "Ai đưa Mai đi khám răng?", ["teeth"]],
+  ["personal", "Who should I contact?", ["d"]],
+  ["personal", "Hôm nay tôi đã liên hệ với ai?", []],
+  ["personal", "Năm 2019 tôi chi bao nhiêu?", []],
+])("%s: %s", async (domain, text, ids) => {
+  expect(await ask(domain, text)).toMatchObject({
+    refs: ids.map((id) => ({ id })),
+    understood: true,
+  });
+});
+
+test.each([
+  ["family", "Hôm nay các con học gì?", "Hôm nay An học Toán."],
+  ["family", "Giỗ ông nội là ngày nào?", "18/7"],
+  ["family", "Mấy giờ tan học?", "7:45, Bà đón"],
+  ["family", "Ngày mai ai đón con?", "chưa ghi người đón"],
+  ["family", "Hôm nay An có học Sử không?", "được nghỉ"],
+  ["personal", "Tháng trước chi bao nhiêu cho ăn uống?", "Tháng trước bạn chi 9.000.000"],
+])("%s: %s says %s", async (domain, text, expected) => {
+  expect((await ask(domain, text)).text).toContain(expected);
+});
+
+test.each([
+  ["personal", "How much did I spend on golf?"],
+  ["personal", "Tháng này tôi chi tiền nhà bao nhiêu?"],
+  ["personal", "Tháng này tôi chi cho con bao nhiêu?"],
+  ["work", "Write an email about the overdue tasks"],
+  ["work", "Hùng có việc gì quá hạn?"],
+  ["family", "Khi nào nghỉ hè?"],
+  ["family", "How can An do better in exams?"],
+])("%s does not answer something else for “%s”", async (domain, text) => {
+  const reply = await ask(domain, text);
+  expect(reply).toMatchObject({ refs: [], understood: false });
+  expect(reply.text).not.toMatch(/\d|mô hình|máy chủ/);
+});
+
+test.each([
+  [
+    "work",
+    "Giao cho Lan làm báo cáo thuế trước thứ 6",
+    "task",
+    "Làm báo cáo thuế, Nguyễn Thị Lan, thứ Sáu 8/1",
+    { kind: "task" },
+  ],
+  ["work", "Thêm lịch họp giao ban 8h sáng mai", "task", "Họp giao ban, 8:00", { kind: "meeting" }],
+  [
+    "personal",
+    "Ghi 500 nghìn tiền xăng",
+    "transaction",
+    "500.000",
+    { amount: "500000", note: "Tiền xăng", kind: "expense" },
+  ],
+  [
+    "personal",
+    "hôm qua nhận lương 30tr",
+    "transaction",
+    "Thu 30.000.000",
+    { category: "Lương", date: "2027-01-05" },
+  ],
+  [
+    "family",
+    "Thêm lịch họp phụ huynh sáng thứ 7",
+    "appointment",
+    "9/1",
+    { title: "Họp phụ huynh", date: "2027-01-09" },
+  ],
+  [
+    "family",
+    "Thêm lịch thi Hoá cho An ngày 20/1",
+    "exam",
+    "20/1",
+    { memberId: "an", subject: "Hoá", date: "2027-01-20" },
+  ],
+  [
+    "family",
+    "Thêm giỗ bà nội 10/3 âm lịch",
+    "event",
+    "bà nội",
+    { kind: "memorial", personName: "Bà nội", lunarDay: "10", lunarMonth: "3" },
+  ],
+])("%s: “%s” fills in a form", async (domain, command, form, summary, values) => {
+  const { text, refs } = await ask(domain, command);
+  expect(text).toContain(summary);
+  expect(refs).toMatchObject([{ type: "form", id: form }]);
+  expect(Object.fromEntries(refs[0].evidence.map((one) => [one.field, one.text]))).toMatchObject(
+    values,
+  );
+});
+
+test("Private keeps what it is told and finds it again", async () => {
+  const told = [
+    "Nhớ là hộ chiếu để ở ngăn kéo thứ hai",
+    "Mã cửa nhà bà ngoại là 4821",
+    "Mai đi đâu nhỉ?",
+  ];
+  const reply = async (question) => (await ask("private", [...told, question])).text;
+  expect(await reply("hộ chiếu để đâu nhỉ")).toMatch(/• hộ chiếu để ở ngăn kéo thứ hai$/);
+  expect(await reply("ma cua la gi")).toContain("4821");
+  expect(await reply("Số tài khoản của tôi là gì?")).toContain("chưa có ghi chú");
+  expect(await reply("Tôi dị ứng tôm")).toContain("đã ghi lại");
+});
+
+test("the four styles word the same figure differently", async () => {
+  const styles = ["brief", "detailed", "formal", "friendly"];
+  const replies = await Promise.all(
+    styles.map((style) => ask("work", "Việc nào quá hạn", "vi", style)),
+  );
+  expect(new Set(replies.map(({ text }) => text)).size).toBe(4);
+  for (const { text } of replies) expect(text).toContain("2 việc quá hạn");
+});
