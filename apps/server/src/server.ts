@@ -22,6 +22,7 @@ import { errorReply } from "./http/replies";
 import { noticeRoutes } from "./notices/routes";
 import { fillDefaults } from "./records/defaults";
 import { resourceRoutes } from "./records/routes";
+import { refreshFacts } from "./reports/facts";
 import { reportRoute } from "./reports/routes";
 import { createServices, type ServerOptions, type Services } from "./services";
 import { syncRoute } from "./sync/routes";
@@ -38,10 +39,12 @@ export interface Server {
 /** The whole server, without a socket: `cli.ts` gives it one, and tests call `fetch`. */
 export async function createServer(options: ServerOptions = {}): Promise<Server> {
   const db = await openDatabase(options.database ?? IN_MEMORY);
-  await db.write(fillDefaults);
-  // An upgrade leaves a huge log, and the first write would wait for it to be cut.
-  if (db.dialect === "sqlite") await execute(db, "pragma wal_checkpoint(truncate)").catch(() => {});
   const services = createServices(db, options);
+  if (await db.write(fillDefaults)) {
+    // After an upgrade, the first report would wait for every task, and the first write for a huge log.
+    await refreshFacts(db, services.facts);
+    if (db.dialect === "sqlite") await execute(db, "pragma wal_checkpoint(truncate)");
+  }
   const routes = [
     ...setupRoutes,
     ...authRoutes,

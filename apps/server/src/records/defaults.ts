@@ -34,10 +34,11 @@ function schemasFingerprint(): string {
   return Bun.hash.wyhash(JSON.stringify(described)).toString(36);
 }
 
-export async function fillDefaults(tx: Session): Promise<void> {
+/** Says whether the schemas had changed. */
+export async function fillDefaults(tx: Session): Promise<boolean> {
   const schemas = (fingerprint ??= schemasFingerprint());
   const meta = await findOnce(tx, (db) => db.selectFrom("meta").select("schemas"));
-  if (meta!.schemas === schemas) return;
+  if (meta!.schemas === schemas) return false;
 
   let rows = await nextRecords(tx, { after: 0 });
   while (rows.length > 0) {
@@ -49,4 +50,5 @@ export async function fillDefaults(tx: Session): Promise<void> {
     rows = await nextRecords(tx, { after: rows.at(-1)!.n });
   }
   await runOnce(tx, (db) => db.updateTable("meta").set({ schemas }));
+  return true;
 }
