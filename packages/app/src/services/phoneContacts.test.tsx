@@ -21,6 +21,23 @@ test("the address book is read only with permission, and gaps in it become nothi
   ]);
 });
 
+test("a nickname and a birthday come along, in either system's fields", async () => {
+  requestPermissionsAsync.mockResolvedValue({ granted: true });
+  const born = { month: 3, day: 8 };
+  Contact.getAllDetails.mockResolvedValue([
+    { fullName: "Hùng", nickname: "Hùng điện nước", birthday: { ...born, year: 1980 } },
+    {
+      fullName: "Lê Hà",
+      extraNames: [{ name: "kế toán" }],
+      dates: [{ label: "birthday", date: born }],
+    },
+  ]);
+  expect(await readPhoneContacts()).toMatchObject([
+    { name: "Hùng điện nước", birthday: "1980-03-08" },
+    { name: "Lê Hà", otherNames: ["kế toán"], birthday: "1604-03-08" },
+  ]);
+});
+
 test("with access to only some contacts, the user is told and can share more first", async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: true, accessPrivileges: "limited" });
   const shared = [{ fullName: "Hà" }];

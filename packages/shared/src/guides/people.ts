@@ -22,36 +22,44 @@ Những người bạn quen, ai thân nhất xếp trước. Danh sách chỉ n�
 Bring in people from this phone's contacts or from a vCard (.vcf) file.
 
 - Nothing is saved until you choose people and tap **Import**.
-- Contacts with the same phone number become one person. Someone you already have only gains the details that were empty.
+- Contacts are merged only when their names agree and they share a mobile number or an email, or when nothing in them differs. **Merges** lists them, and each has a switch to keep them apart.
+- Import again at any time: only what is new is offered. Someone you already have only gains the details that were empty.
 - **Skipped** names each contact that was left out, and why.
+- Birthdays can be added to Events with the switch above the button.
 - Imported people start at closeness 2, with no reminder.`,
     vi: `# Nhập danh bạ
 Lấy người quen từ danh bạ điện thoại hoặc từ tệp vCard (.vcf).
 
 - Chưa có gì được lưu cho tới khi bạn chọn người và bấm **Nhập**.
-- Các liên hệ trùng số điện thoại được gộp làm một. Người đã có chỉ được bổ sung những mục còn trống.
-- Mục **Bỏ qua** cho biết liên hệ nào không được nhập và vì sao.
+- Các liên hệ chỉ được gộp khi tên khớp nhau và chung số di động hoặc email, hoặc khi không có gì khác nhau. Mục **Sẽ gộp** liệt kê từng trường hợp; tắt công tắc để giữ riêng.
+- Có thể nhập lại bất cứ lúc nào: máy chỉ đưa ra những gì mới. Người đã có chỉ được bổ sung những mục còn trống.
+- Mục **Không nhập được** cho biết liên hệ nào bị bỏ qua và vì sao.
+- Bật công tắc phía trên nút Nhập để thêm sinh nhật vào Sự kiện.
 - Người mới nhập có độ thân 2 và chưa đặt nhắc.`,
   },
   find: {
     en: `# Find someone
-Tap the microphone and say who you need, correct the words if you must, and send.
+Tap the microphone, or hold the app's icon and choose **Find someone**, and say who you need. The best match is read aloud. Then say "call", "someone else", "stop", or another question.
 
 - Name a trade ("a tax accountant") or a problem ("my child has a fever").
 - Add conditions: a city, "close" (closeness 4 or 5), "not contacted for 3 months".
 - Follow up to narrow the answer: "only in Hà Nội".
-- Each card quotes the words from that person's record that matched.
+- Colleagues and your own sales contacts are listed too. They are found on this device and never sent.
+- If the right person is missing, tap **Point to the right person**. They get a tag, and are found next time.
+- Say "Save Mr Nam, a glazier in Hà Đông, 0912…" to fill in a new person.
 - The language under the text box is the one that the microphone listens for.
 
 ## What is sent
 With your permission, your question and your network go to your company's server, without phone numbers or emails. With no connection, the search runs on this device and says so.`,
     vi: `# Tìm người
-Chạm micro, nói bạn đang cần ai, sửa lại chữ nếu cần rồi gửi.
+Chạm micro, hoặc nhấn giữ biểu tượng ứng dụng và chọn **Tìm người**, rồi nói bạn đang cần ai. Máy sẽ đọc tên người phù hợp nhất. Sau đó hãy nói "gọi", "người khác", "thôi" hoặc hỏi tiếp.
 
 - Nói tên nghề ("kế toán thuế") hoặc việc đang gặp ("con tôi bị sốt").
 - Thêm điều kiện: tỉnh thành, "thân" (độ thân 4 hoặc 5), "3 tháng chưa liên hệ".
 - Hỏi tiếp để lọc lại kết quả: "ở Hà Nội thôi".
-- Mỗi thẻ trích đúng những chữ trong hồ sơ đã khớp với câu hỏi.
+- Đồng nghiệp và khách hàng của bạn cũng được liệt kê. Họ được tìm ngay trên máy, không gửi đi đâu.
+- Nếu chưa ra đúng người, bấm **Chọn đúng người cần tìm**. Người đó được gắn nhãn để lần sau tìm ra ngay.
+- Nói "Lưu anh Nam, làm nhôm kính ở Hà Đông, 0912…" để điền sẵn một người mới.
 - Ngôn ngữ ghi dưới ô nhập là ngôn ngữ micro sẽ nghe.
 
 ## Những gì được gửi đi

@@ -72,6 +72,14 @@ const vcf = (cards) =>
 const LANDLINE = "TEL:028 3822 1234";
 
 test.each([
+  [
+    ["FN:Lan Anh|EMAIL:info@x.vn", "FN:Lan Hương|EMAIL:info@x.vn"],
+    ["Lan Anh", "Lan Hương"],
+  ],
+  [
+    ["FN:Lê Minh Hùng|EMAIL:gd@x.vn", "FN:Thư ký anh Hùng|EMAIL:gd@x.vn"],
+    ["Lê Minh Hùng", "Thư ký anh Hùng"],
+  ],
   [["N:Nguyễn;An;Văn;;"], ["Nguyễn Văn An"]],
   [["FN:Hùng|NICKNAME:Hùng điện nước"], ["Hùng điện nước"]],
   [["FN:Hùng|X-ANDROID-CUSTOM:vnd.android.cursor.item/nickname;Hùng béo;1;;"], ["Hùng béo"]],

@@ -82,9 +82,16 @@ function namesAgree(first: string, second: string): boolean {
     words.some((own) => isSameWord(own, word));
   if (a.every((word) => holds(b, word)) || b.every((word) => holds(a, word))) return true;
   if (isFullName(a) && isFullName(b)) return false;
-  if (isFullName(a) || isFullName(b))
-    return isFullName(a) ? holds(b, a.at(-1)!) : holds(a, b.at(-1)!);
-  return isSameWord(a[0]!, b[0]!) && !RELATIVE.has(a[0]!);
+  return isSameWord(givenNameOf(first), givenNameOf(second)) && !RELATIVE.has(a[0]!);
+}
+
+/** The last word of a name, which ends where its capitals do: Hùng in "Trần Văn Hùng" and "A Hùng thợ điện". */
+function givenNameOf(label: string): string {
+  const words = nameWordsOf(label.match(/^\S+(?: \p{Lu}\p{Ll}+(?!\S))*/u)?.[0] ?? label);
+  const all = nameWordsOf(label);
+  return (
+    (label === label.toLowerCase() ? all[isFullName(all) ? all.length - 1 : 0] : words.at(-1)) ?? ""
+  );
 }
 
 function nameWordsOf(name: string): string[] {

@@ -1,14 +1,16 @@
+import { LABEL_WORDS } from "../knowledge/labels";
 import type { WholeLabel } from "../question/wholeLabel";
 import { listOf } from "../reading/lexicon";
 import { labelWordsOf, type Profile } from "../reading/profile";
 import { findSpans, isA, isWithin } from "../reading/spans";
-import { isSameWord, opensWith, type Word } from "../reading/words";
+import { isCapitalised, isSameWord, opensWith, type Word } from "../reading/words";
 import type { Fit } from "./fit";
 
 /** Above any fit by trade or name. */
 const SCORE = 3;
 /** Grandparents are saved under a child's name, "Bà ngoại Bin", and are still the family's. */
 const ANY_OF_THEM = new Set(["boss", "grandma", "grandpa", "brother", "sister", "daughter"]);
+const ADDRESSES = new Set(listOf(LABEL_WORDS.address));
 const SHORT_TITLES = new Map(
   listOf("a=anh, c=chị, e=em, bs=bác sĩ, dr=bác sĩ, ls=luật sư").map(
     (entry) => entry.split("=") as [string, string],
@@ -22,8 +24,16 @@ export function labelFits(asked: WholeLabel, profiles: readonly Profile[]): Fit[
   return profiles.flatMap((profile): Fit[] => {
     const label = labelWordsOf(profile);
     const openings = relative?.names.filter((name) => opensWith(label, name)) ?? [[]];
-    const rests = openings.flatMap((name) => {
-      const rest = after(wanted, label.slice(name.length));
+    // "Vinh cấp 2" is said for "A Vinh cấp 2".
+    const starts = openings.map((name) => name.length);
+    if (
+      !relative &&
+      (wanted.length > 1 || isCapitalised(wanted[0]!)) &&
+      ADDRESSES.has(label[0]?.written.toLowerCase() ?? "")
+    )
+      starts.push(1);
+    const rests = starts.flatMap((start) => {
+      const rest = after(wanted, label.slice(start));
       return rest ? [rest] : [];
     });
     if (rests.length === 0) return [];
@@ -31,7 +41,13 @@ export function labelFits(asked: WholeLabel, profiles: readonly Profile[]): Fit[
     // "Mẹ Tôm" is not the user's mother, but "Sếp Toàn" is their boss.
     const isAnyOfThem = relative?.names.some(([first]) => ANY_OF_THEM.has(first!.plain));
     if (!isWhole && !(relative && (wanted.length > 0 || isAnyOfThem))) return [];
-    return [{ profile, score: isWhole ? SCORE : SCORE - 1, ranges: [{ from: 0, to: 1 }] }];
+    return [
+      {
+        profile,
+        score: rests[0]!.length === 0 ? SCORE : isWhole ? SCORE - 0.5 : SCORE - 1,
+        ranges: [{ from: 0, to: 1 }],
+      },
+    ];
   });
 }
 

@@ -2,7 +2,8 @@ import { TRADES } from "../knowledge/trades";
 import { echoOf } from "../question/leftovers";
 import type { Name } from "../question/names";
 import type { Subject } from "../question/readQuestion";
-import { areKindred } from "../reading/hierarchy";
+import { areKindred, lineageOf } from "../reading/hierarchy";
+import { listOf } from "../reading/lexicon";
 import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
 import { isWithin } from "../reading/spans";
@@ -34,7 +35,7 @@ export function fitsOf(subject: Subject, profiles: Profiles): Fit[] {
 
 function search(subject: Subject, profiles: Profiles): Fit[] {
   const { name, wants, speciality, chunks } = subject;
-  if (name && !isPatient(name, subject)) {
+  if (name) {
     const fits = named(name, subject, profiles);
     if (fits.some(({ score }) => score > SOUND_ALIKE) || !mayBeInStory(name, subject)) return fits;
   }
@@ -73,12 +74,6 @@ function search(subject: Subject, profiles: Profiles): Fit[] {
   ]);
 }
 
-/** "Bé Bơ nóng hầm hập" asks for a doctor, though Bơ is in the label of her teacher. */
-function isPatient({ honorific }: Name, { wants }: Subject): boolean {
-  const isChild = ["be", "thang"].includes(honorific?.spelling.plain ?? "");
-  return isChild && wants.isStory && wants.trades.length > 0;
-}
-
 /** "Sinh nhật bé Na mà chưa có bánh" does not ask for Na, and "bé ăn ít quá" names nobody. */
 function mayBeInStory({ words: [first] }: Name, { wants, chunks }: Subject): boolean {
   const opensStory = (chunks[0]?.words[0]!.offset ?? Infinity) > first!.offset;
@@ -97,13 +92,31 @@ function ofTrade({ wants: { weights } }: Subject, profiles: Profiles): Fit[] {
   return each(profiles.filter(mayFit(weights)), (profile) => tradeFit(weights, profile));
 }
 
+/** A trade asked for by name has no stand-in from another field: a cleaner is no nanny. */
+function ofNamedTrade(subject: Subject, profiles: Profiles): Fit[] {
+  const fits = ofTrade(subject, profiles);
+  const { trades, weights } = subject.wants;
+  const kindred = new Map(
+    [...weights].filter(([trade]) => trades.some((asked) => isAsGoodAs(trade, asked))),
+  );
+  return fits.some(({ profile }) => tradeFit(kindred, profile)) ? fits : [];
+}
+
+/** The trade itself, a broader one, a lawyer, or one for which it can stand in too. */
+function isAsGoodAs(trade: string, asked: string): boolean {
+  const { isOneProfession, or } = TRADES[trade]!;
+  return lineageOf(asked).has(trade) || isOneProfession === true || listOf(or).includes(asked);
+}
+
 function ofTradeOrWords(subject: Subject, profiles: Profiles): Fit[] {
   const { cue } = subject.wants.main[0]!;
   const literal = subject.chunks.filter(
     ({ words }) => words.length > 1 || isCapitalised(words[0]!),
   );
   const fits = [
-    ...ofTrade(subject, profiles),
+    ...(cue.kind === "names" && cue.parts.length === 1
+      ? ofNamedTrade(subject, profiles)
+      : ofTrade(subject, profiles)),
     ...each(profiles, (profile) => fullNameFit(literal, profile)),
   ];
   if (cue.kind === "names" && !TRADES[cue.trade]?.kind) return fits;

@@ -11,8 +11,8 @@ export const EMPLOYERS: Record<string, string> = {
     ACB/acb/ngân hàng á châu, Sacombank/sacom/stb/sacom bank, TPBank/tpb/tp bank/ngân hàng tiên phong,
     HDBank/hdb/hd bank, VIB/vib, SHB/shb, OCB/ocb, MSB/msb/maritime bank/ngân hàng hàng hải, SCB/scb,
     Eximbank/exim/eximb/eib, SeABank/sea bank, LPBank/lpb/lienviet/liên việt/lienvietpostbank,
-    ABBank/abb/ngân hàng an bình, Nam A Bank/ngân hàng nam á/nam á, Bac A Bank/ngân hàng bắc á,
-    PVcomBank/pvcom, NCB/ncb, Kienlongbank/klb, HSBC/hsbc, Shinhan/shinhan bank, Woori,
+    ABBank/abb/ngân hàng an bình, Nam A Bank/ngân hàng nam á/nam á, Bac A Bank/ngân hàng bắc á/bắc á,
+    PVcomBank/pvcom, NCB/ncb, Kienlongbank/klb/nh kiên long, HSBC/hsbc, Shinhan/shinhan bank, Woori,
     Standard Chartered, Citibank/citi, UOB/uob`,
   securities:
     "SSI/ssi, VNDirect/VND, HSC/hsc, VPS/vps, TCBS/tcbs, Vietcap/vcsc, MBS/mbs, Mirae Asset/mirae",

@@ -183,8 +183,10 @@ export const GRAMMAR: Record<string, string> = {
   worksAt:
     "làm ở, làm tại, làm bên, làm việc ở, làm việc tại, công tác ở, công tác tại, works at, work at, works for, work for",
   /** What a question wraps around a bare label: "gọi điện cho mẹ giùm". */
-  beforeLabel: `gọi, gọi điện, gọi điện thoại, điện, alo, nhắn, nhắn tin, cho, tìm, kiếm, số, số điện thoại, sđt, của, cho tôi,
-    cho xin, giúp tôi, giùm, hộ, lấy, ờ, à, ừm, hãy, liên hệ, call, ring, phone, dial, find, my, please`,
+  beforeLabel: `gọi, gọi điện, gọi điện thoại, điện, alo, nhắn, nhắn tin, cho, tìm, kiếm, số,
+    số điện thoại, sđt, của, cho tôi, cho xin, giúp tôi, giùm, hộ, lấy, ờ, à, ừm, hãy, liên hệ,
+    call, ring, phone, dial, find, my, please, xin, cho mình, cho anh số, cho chị số, cho em số,
+    cho anh xin, cho chị xin, cho em xin`,
   afterLabel:
     "đi, nhé, nha, với, giùm, giúp, hộ, ạ, cái, nào, đâu, tôi, mình, tui, ngay, please, now, s number",
   /** After a trade's name, these make its person part of the story: "ngân hàng đòi định giá". */

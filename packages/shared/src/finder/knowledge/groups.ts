@@ -54,7 +54,7 @@ export const GROUPS: Record<string, string> = {
     đi chơi gắn kết, lấy mẫu này, chưa dẫn, không nổi, looks like, bỏ mũi, xăm kín, xăm trổ,
     răng thỏ, răng khểnh, răng hô, răng vàng, răng sún, tóc dài, tóc ngắn, tóc xoăn, tóc vàng,
     tóc bạc, tóc đỏ, mắt hí, mắt kính, kính cận, bụng bia, thuê trọ, thuê nhà, họp lớp, bạn vợ,
-    bạn chồng`,
+    bạn chồng, sơn ca`,
   fix: `sửa, sửa chữa, sửa giúp, thợ, thợ sửa, bảo trì, bảo dưỡng, bảo hành, thay, khắc phục,
     kỹ thuật viên, ktv, fix, fixing, repair, repairing, repairman, repairer, mechanic, technician,
     maintenance, servicing, replace, mend, sửa sang, tu sửa, đại tu, phục hồi, tân trang, overhaul,

@@ -16,7 +16,7 @@ export const LABEL_WORDS: Record<string, string> = {
   /** What follows is what they want from the user, or only a landmark. */
   labelAside: `khách, kh, hỏi, cần, muốn, mượn, nợ, xin, xin việc, ứng viên, ứng tuyển, uv, nhờ, tìm, mua,
     thuê, học, đang học, cạnh, kế, gần, đối diện, cổng, sau lưng, bên hông, bị, mê, thích, hay, nghiện,
-    quen ở, gặp ở, cùng, chung, bệnh nhân, clb, sắp, học viên, học sinh, sv, sinh viên`,
+    quen ở, gặp ở, cùng, chung, bệnh nhân, clb, nhóm, sắp, học viên, học sinh, sv, sinh viên`,
   /** Opening a label, it makes all of it a customer's order: "KH Lan - máy lạnh". */
   customerMark: "khách, kh",
   /** Saved only so as not to be answered. */
@@ -77,7 +77,7 @@ export const AMBIGUOUS_INITIALS = "nk, nh, ta, ks, ca, bh, ck, gv, mn, hq, qc, p
  * `doctor` and `teacher` only in the label of one.
  */
 export const SHORTHAND = {
-  anyone: `xd=xây dựng, nc=nước, cty=công ty, kt/ktoán/k toán=kế toán, n hàng=ngân hàng, b sĩ/bsi=bác sĩ, l sư=luật sư, c an=công an,
+  anyone: `xd=xây dựng, nc=nước, kiếng=kính, cty=công ty, kt/ktoán/k toán=kế toán, n hàng=ngân hàng, b sĩ/bsi=bác sĩ, l sư=luật sư, c an=công an,
     x dựng=xây dựng, b hiểm=bảo hiểm, đ hòa=điều hòa, g viên=giáo viên, tdp=tổ dân phố, dv=dịch vụ, nv=nhân viên, kd=kinh doanh,
     sx=sản xuất, tk nội thất/tknt=thiết kế nội thất, vp=văn phòng, pd=phiên dịch, tx=tài xế,
     lx=lái xe, sc=sửa chữa, TD=tín dụng, HQ=hải quan, GT=giao thông, cct=chi cục thuế,
@@ -92,19 +92,23 @@ export const SHORTHAND = {
   label: `pd hàn=phiên dịch tiếng hàn, pd nhật=phiên dịch tiếng nhật, pd trung=phiên dịch tiếng trung,
     ship/shiper/síp/spx=shipper, gdv=giao dịch viên, nhcsxh/nhcs/nhnn=ngân hàng, bqp=quân đội,
     c06/c03/113/cs khu vực/cs hình sự/cs kinh tế/an ninh=cảnh sát, UB=ủy ban, một cửa=bộ phận một cửa,
-    tổ trưởng=tổ trưởng dân phố, NB=nhà báo, MG/môi giới=môi giới nhà đất, mobile=bán điện thoại,
-    kt mạng=lắp mạng, lắp cam=lắp camera, vệ sinh đh/đh daikin/đh panasonic/đh casper=sửa điều hòa, garo=gara, cb=cán bộ, acc=kế toán, nấu cơm=giúp việc, đưa đón=tài xế, sở tp=sở tư pháp, đô thị=quản lý đô thị,
+    tổ trưởng=tổ trưởng dân phố, NB=nhà báo, MG=môi giới nhà đất, mobile=bán điện thoại,
+    kt mạng=lắp mạng, lắp cam=lắp camera, vệ sinh đh/đh daikin/đh panasonic/đh casper=sửa điều hòa, garo=gara, CK/broker=chứng khoán, tmv=thẩm mỹ viện, cơ động/c a=công an, trưởng khoa=bác sĩ,
+    cb=cán bộ, acc=kế toán, nấu cơm=giúp việc, đưa đón=tài xế, sở tp=sở tư pháp, đô thị=quản lý đô thị,
     tiêm=y tá,
     book vé/đặt vé/săn vé=vé máy bay, ila/apollo/vus=dạy tiếng anh`,
   opening: `ga=gas, ảnh=chụp ảnh, in=in ấn, kính=nhôm kính, CC=công chứng, KS=khách sạn,
-    phở/lẩu/bún/cơm/ốc/cháo/nướng/nhậu=quán ăn, ĐN=điện nước, ĐL=điện lạnh, móng=làm móng, cá=cá tươi, gà=gà ta, xế=tài xế, nước=nước uống, vé=vé máy bay,
+    phở/lẩu/bún/cơm/ốc/cháo/nướng/nhậu=quán ăn, ĐN=điện nước, DL=du lịch, ĐL=điện lạnh, limo=limousine, combo=du lịch,
+    móng=làm móng, cá=cá tươi, gà=gà ta, xế=tài xế, nước=nước uống, vé=vé máy bay,
     cỗ=nấu cỗ, may=thợ may, hàn=thợ hàn, sắt=cửa sắt, xe=xe dịch vụ, thuốc=nhà thuốc`,
-  doctor: `DL=da liễu, ub=ung bướu, tk=thần kinh, TM=tim mạch, TH=tiêu hóa, HH=hô hấp,
+  doctor: `nhi đồng=nhi khoa, đtđ=tiểu đường, DL=da liễu,
+    ub=ung bướu, tk=thần kinh, TM=tim mạch, TH=tiêu hóa, HH=hô hấp,
     nđ/nđ1/nđ2/nhi=nhi khoa, sản/spk/ps/pshn/pstw=sản khoa, mắt=nhãn khoa, tim=tim mạch,
     cxk/khớp/xương=cơ xương khớp, cc/hscc/hstc=cấp cứu, đy=đông y, cđha/SA=chẩn đoán hình ảnh,
     ty=thú y, bầu/thai/hùng vương=sản khoa, niềng=niềng răng, chấn thương=chấn thương chỉnh hình,
     nt=nội tiết, nha=nha khoa, đk=đa khoa`,
-  teacher: `cn=chủ nhiệm, HT/HP=hiệu trưởng, ta/av/tiếng a/english/tiếng anh/anh văn=dạy tiếng anh, văn=dạy văn, lý=dạy vật lý,
+  teacher: `cn=chủ nhiệm, dạy/trường/thể dục/bán trú=giáo viên,
+    HT/HP=hiệu trưởng, ta/av/tiếng a/english/tiếng anh/anh văn=dạy tiếng anh, văn=dạy văn, lý=dạy vật lý,
     hóa=dạy hóa học, sinh=dạy sinh học, sử=dạy lịch sử, địa=dạy địa lý, vẽ=dạy vẽ, võ=dạy võ,
     đàn=dạy đàn, bơi=dạy bơi, tin=dạy tin học, nhạc=dạy nhạc, múa=dạy múa, cờ=dạy cờ vua`,
 };

@@ -56,13 +56,17 @@ function isGrammarUnaccented(draft: Draft, subject: Span): boolean {
 }
 
 /** "Kiến" in "Kiến An" is no ant. */
-function isInProperName({ words }: Draft, { subject: { from } }: Hit): boolean {
+function isInProperName(draft: Draft, { subject: { from } }: Hit): boolean {
+  const { words } = draft;
   const isProper = (index: number): boolean =>
     index > 0 &&
     index < words.length &&
     words[index]!.spelling.isSyllable &&
     isCapitalised(words[index]!);
-  return isProper(from) && (isProper(from - 1) || isProper(from + 1));
+  return (
+    isProper(from) &&
+    (isProper(from - 1) || isProper(from + 1) || follows(draft, from, "@honorific"))
+  );
 }
 
 /** A Vietnamese compound starts with what it is: whoever sells "pháo đất" sells no land. */

@@ -89,7 +89,7 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
   const leftovers = chunksOf(draft, (index) => wants.main.some((hit) => hitCovers(hit, index)));
   const subject = {
     wants,
-    name,
+    name: name && !isPatient(name, wants) ? name : undefined,
     chunks,
     leftovers,
     speciality: specialityOf(wants, leftovers),
@@ -104,6 +104,12 @@ function readQuestion(draft: Draft, { today, isKnownName }: ReadingContext): Req
     isFollowUp: false,
     label,
   };
+}
+
+/** "Bé Bơ nóng hầm hập" asks for a doctor, though Bơ is in the label of her teacher. */
+function isPatient({ honorific }: Name, wants: Wants): boolean {
+  const isChild = ["be", "thang"].includes(honorific?.spelling.plain ?? "");
+  return isChild && wants.isStory && wants.trades.length > 0;
 }
 
 function specialityOf(

@@ -79,7 +79,11 @@ function isInPhrase(text: Text, at: number, isName: readonly boolean[]): boolean
     const isNamesPlace = span.from === 0 || isName[span.from - 1] || followsTitle(text, span.from);
     if (!isNamesPlace || !startsAt(text, span.from, "@givenName")) return true;
     const isContested = text.spans.some(
-      (next) => next.from === span.from + 1 && next.to > span.to && isTelling(next),
+      (next) =>
+        next.from === span.from + 1 &&
+        (next.to > span.to
+          ? isTelling(next)
+          : span.from > 0 && isA(next, "@labelAside") && next.to < text.words.length),
     );
     return !isContested && !isDoubleName(text, span, isName);
   });
@@ -145,7 +149,8 @@ function isWhole(span: Span, spans: readonly Span[]): boolean {
 
 function asideAfter(span: Span, text: Text, isName: readonly boolean[]): Range | undefined {
   const { words, spans } = text;
-  if (span.to === words.length || !isWhole(span, spans)) return undefined;
+  const phrases = spans.filter(({ from }) => !isName[from]);
+  if (span.to === words.length || !isWhole(span, phrases)) return undefined;
   // Without accents these are too many other words: "cong" is "công" more often than "cổng".
   const isSure =
     span.likeness === "exact" ||

@@ -194,7 +194,8 @@ function* build(): Generator<void> {
         // A name stands as dictation writes it, too.
         const phrase = phraseOf(/^\p{Lu}+$/u.test(text) ? text : text.toLowerCase());
         phrase.employer = names[0];
-        if (trade && phrase.cues.length === 0) addCue(trade, "topics", phrase.text);
+        if (trade && phrase.cues.every((cue) => cue.trade !== trade))
+          addCue(trade, "topics", phrase.text);
       }
     }
   }

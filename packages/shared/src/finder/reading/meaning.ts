@@ -156,6 +156,14 @@ function weightOf(hit: Hit, hits: readonly Hit[], profile: Profile): number {
   // "Quỳnh Viettel" may only say whose SIM that number is on.
   if (field === "name" && hit.subject.phrase.employer)
     weight *= hit.cue.trade === "telecom" ? 0.6 : 0.94;
+  // "Sửa xe" may be cars or motorbikes, so "gara" comes before it.
+  if (
+    field === "name" &&
+    hits.some(
+      ({ subject, cue }) => subject === hit.subject && !areKindred(cue.trade, hit.cue.trade),
+    )
+  )
+    weight *= 0.9;
   if (hit.gap === OTHER_TEXT_GAP) weight *= 0.9;
   if (hit.size === 1 && hit.subject.likeness === "guess") weight *= 0.8;
   if (hit.size === 1 && hit.cue.kind === "topics" && isRemark) weight *= 0.85;

@@ -128,6 +128,7 @@ export const CARE: Trades = {
     clues: `hướng, mệnh, khởi công, khai trương, xui, xui xẻo, lận đận, bàn thờ, cất nóc, giờ đẹp,
       hoàng đạo, bad luck, lucky, vận khí, tài lộc, đặt bếp, cửa chính, năm hạn, ngũ hành,
       cung mệnh, prosperity, energy flow`,
+    or: "fortune",
   },
   fortune: {
     vi: "thầy tử vi",
@@ -179,7 +180,7 @@ export const CARE: Trades = {
     names: "undertaker, nhà đòn, mortician, nhà quàn, đạo tỳ",
     topics: `tang lễ, mai táng, đám tang, đám ma, ma chay, hỏa táng, hỏa thiêu, an táng,
       nghĩa trang, trại hòm, quan tài, hậu sự, bốc mộ, cải táng, funeral, cremation, cemetery,
-      burial, đám hiếu, việc hiếu, mortuary, crematorium, hòm, áo quan`,
+      burial, đám hiếu, việc hiếu, mortuary, crematorium, hòm, áo quan, dịch vụ tang`,
     needs: `qua đời, vừa mất, mới mất, có tang, người mất, từ trần, passed away,
       @elder/ông/bà + mất rồi/mất đêm qua/mất sáng nay/died/has died,
       @elder/ông/bà/bác + vừa đi/mới đi/ra đi/khuất/quy tiên/hấp hối,

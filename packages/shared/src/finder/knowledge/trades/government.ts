@@ -7,7 +7,8 @@ export const GOVERNMENT: Trades = {
     kind: "broad",
     names: "công chức, viên chức, quan chức, civil servant",
     topics: `nhà nước, cơ quan nhà nước, chính quyền, sở ban ngành, government, ministry, vụ trưởng,
-      thứ trưởng, tỉnh ủy, quốc hội`,
+      thứ trưởng, tỉnh ủy, quốc hội, trên sở, trên tỉnh, trên huyện, trên bộ, quận ủy, huyện ủy,
+      thành ủy, chính phủ, bộ tài chính, sở tài chính, phòng kinh tế quận`,
   },
   localOffice: {
     vi: "cán bộ ủy ban",
@@ -189,7 +190,7 @@ export const GOVERNMENT: Trades = {
     vi: "người làm điện lực",
     en: "power company contact",
     topics: `điện lực, trạm điện, nhiệt điện, thủy điện, power plant, power company,
-      electricity company, electric utility, power grid, nhà đèn, lưới điện, hydropower`,
+      electricity company, electric utility, power grid, nhà đèn, lưới điện, hydropower, sở điện`,
     needs: "cúp điện, cắt điện, công tơ, đồng hồ điện, điện ba pha, điện 3 pha, power outage",
     clues: "công suất, cấp điện, đường dây, cột điện",
   },

@@ -15,7 +15,8 @@ export const HOME_FITTINGS: Trades = {
       cửa sổ nhôm, double glazing, mirror, glazing, window frame, curtain wall, cửa nhôm kính,
       mặt dựng kính`,
     needs: `@broken/@fix + kính/cửa sổ,
-      @broken + shower screen/vách tắm/cửa lùa/gương/mirror/sliding door/pane`,
+      @broken + shower screen/vách tắm/cửa lùa/gương/mirror/sliding door/pane,
+      @broken + cửa nhôm/cửa kính`,
     clues: "kính, cửa sổ, vỡ, bể, window, pane",
   },
   doors: {
@@ -42,7 +43,7 @@ export const HOME_FITTINGS: Trades = {
     topics: `hàn xì, cửa sắt, cổng sắt, lan can, hàng rào, mái tôn, inox, sắt mỹ thuật, welding,
       railing, metalwork, stainless steel, cơ khí dân dụng, nhôm sắt, hàn sắt, hàn inox,
       wrought iron, ironwork, hàn tig, hàn mig, hàn điện, hàn gió đá, metal fabrication, fence,
-      thợ cửa sắt, sắt mỹ nghệ`,
+      thợ cửa sắt, sắt mỹ nghệ, làm cổng`,
     needs: `hàn lại, @broken/@fix + cổng/gate/fence, khung bảo vệ, song sắt, chuồng cọp, khung sắt,
       cầu thang sắt, gác lửng, window bars, @broken + bản lề + cổng`,
     clues: "sắt, gỉ, rỉ sét, bung mối, cổng, khung, chuồng cọp, gate, rusty, metal",

@@ -6,7 +6,8 @@ export const HOME_REPAIRS: Trades = {
     en: "electrician",
     names: "@fix + @wiring, sparky, wireman",
     topics: `điện nước, điện dân dụng, đi dây điện, electrical, sửa điện, điện nhà, điện gia đình,
-      rewiring, về điện, rành điện, electrical wiring, câu điện, đi điện, đường điện âm, điện`,
+      rewiring, về điện, rành điện, electrical wiring, câu điện, đi điện, đường điện âm, điện,
+      thợ đi dây`,
     needs: `@broken/@install + @wiring, nhảy + aptomat/át/cầu dao/cb, điện giật, short circuit,
       tripping, bật + nhảy/sập/cúp, đèn + không sáng/cháy/hỏng/hư, sờ/chạm/touch + giật/tê/shock,
       rò điện, hở điện, chập điện, cháy cầu chì, no power, lost power, electric shock,
@@ -37,7 +38,7 @@ export const HOME_REPAIRS: Trades = {
     clues: `nước, vòi, ngập, lênh láng, tràn, rỉ, nhỏ giọt, không thoát, không xả, xả nước,
       tiền nước, bục, water, flooded, flooding, dripping, flush, drain, ống vỡ, khóa nước, van,
       ron, áp lực nước, nước nhỏ, ướt sàn, puddle, leaking, burst, overflow, washer, pressure`,
-    or: "pumps",
+    or: "pumps, drains",
   },
   drains: {
     vi: "thợ thông cống",

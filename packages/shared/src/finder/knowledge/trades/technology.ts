@@ -101,7 +101,7 @@ export const TECHNOLOGY: Trades = {
     topics: `quản trị mạng, hạ tầng mạng, hệ thống mạng, wifi, server, máy chủ, networking,
       @install/@fix + @network, cisco, mikrotik, tường lửa, firewall, kéo mạng, đi dây mạng,
       điện nhẹ, cabling, local network, access point, structured cabling, mạng máy tính,
-      mạng nội bộ, wireless, kéo internet`,
+      mạng nội bộ, wireless, kéo internet, cáp quang, lắp mạng`,
     needs: `@broken/lag + @network, email/mail + bouncing/bị trả về/vào spam/không gửi được,
       get online, no internet, mất mạng, rớt mạng, @broken + @call`,
     clues: `mạng, rớt mạng, mất mạng, sóng, kết nối, email, connection, offline, signal, chập chờn,
