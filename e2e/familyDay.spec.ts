@@ -1,5 +1,5 @@
 import { answer, button, field, signIn, text } from "./support/app";
-import { addMember, chip, saveForm, startAdding } from "./support/family";
+import { addExam, addMember, chip, saveForm, startAdding } from "./support/family";
 import { expect, test } from "./support/fixtures";
 
 const MESSAGE = `Kính gửi quý phụ huynh, cô gửi thời khóa biểu ạ:
@@ -56,6 +56,7 @@ test("a timetable and an exam list are pasted, and a second timetable leaves ear
   await button(page, "Members").click();
   await button(page, "An").click();
   await block(page, "^2 lessons").click();
+  await button(page, "Chemistry").click();
   await button(page, "Delete this timetable").click();
   await answer(page, "Delete");
   await expect(block(page, "^28 lessons From")).toBeVisible();
@@ -128,4 +129,30 @@ test("a meeting that runs into my pick-up is flagged, and one tap hands it over"
   await expect(shown(page, "Mum collects at 11:15").first()).toBeVisible();
   await expect(shown(page, "Grandma collects at 11:15")).toBeVisible();
   expect(sent.join()).not.toMatch(/Dad|Mum|Grandma|Dentist/);
+});
+
+test("the solar date typed last is converted, and Home puts the nearest countdown first", async ({
+  page,
+}) => {
+  await addExam(page, "An", "Maths", "2027-03-01");
+  await page.goto("/events/edit");
+  await field(page, "Person").fill("Ông");
+  for (const [date, lunarDay] of [
+    ["2020-01-26", "2"],
+    ["1950-01-01", ""],
+    ["2020-01-25", "1"],
+  ]) {
+    await chip(page, "Solar").click();
+    await field(page, "Date").fill(date);
+    await chip(page, "Lunar").click();
+    await expect(field(page, "Day")).toHaveValue(lunarDay);
+    await expect(shown(page, "cannot be converted")).toHaveCount(lunarDay ? 0 : 1);
+  }
+  await saveForm(page);
+  await page.goto("/");
+  const [event, exam] = [
+    await shown(page, "33 days left").boundingBox(),
+    await shown(page, "56 days left").boundingBox(),
+  ];
+  expect(event.x).toBeLessThan(exam.x);
 });

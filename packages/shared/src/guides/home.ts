@@ -6,7 +6,8 @@ export const homeGuides: Guides = {
 Your day at a glance.
 
 - **Today** lists your tasks that are overdue, due or starting today, and today's meetings and trips, from all your companies. Tap one to open it.
-- The small cards count down to each child's next exam and to coming events.
+- The small cards count down to each child's next exam and to coming events, nearest first.
+- **My day** shows your next pick-up or appointment, and warns when work clashes with one.
 - The **bell** counts the people whom it is time to contact. The **inbox** holds news of your work, and of work that you assigned.
 - Reorder or hide modules in **Settings → Menu**.
 
@@ -19,7 +20,8 @@ Keep working. Your edits wait on the device and are sent when the connection ret
 Nhìn nhanh cả ngày của bạn.
 
 - **Hôm nay** gồm việc quá hạn, đến hạn hoặc bắt đầu hôm nay, cùng lịch họp và công tác trong ngày, ở mọi công ty của bạn. Chạm vào một việc để mở.
-- Các thẻ nhỏ đếm ngược tới kỳ thi gần nhất của từng con và các sự kiện sắp tới.
+- Các thẻ nhỏ đếm ngược tới kỳ thi gần nhất của từng con và các sự kiện sắp tới, gần nhất xếp trước.
+- **Ngày của tôi** hiện giờ đón con, lịch hẹn sắp tới và báo khi trùng lịch làm việc.
 - **Chuông** báo số người đã đến lúc liên lạc. **Hộp thư** chứa tin về việc của bạn và việc bạn giao.
 - Sắp xếp hoặc ẩn bớt tiện ích trong **Cài đặt → Menu**.
 

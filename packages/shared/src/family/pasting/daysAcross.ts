@@ -28,7 +28,7 @@ function dayColumns(row: Row, above?: Row): Column[] | undefined {
   const isInOrder = restarts.length <= 1;
   for (const column of columns)
     if (restarts[0] && column.index >= restarts[0].index) column.part = "afternoon";
-  const least = row.some((cell) => PERIOD_HEADING.test(cell) && !slotIn(cell)) ? 2 : 3;
+  const least = !row[0] || row.some((cell) => PERIOD_HEADING.test(cell) && !slotIn(cell)) ? 2 : 3;
   const hasSubjects = row.some((cell) => isKnown(cell) && !dayIn(cell));
   return isInOrder && !hasSubjects && new Set(columns.map(({ weekday }) => weekday)).size >= least
     ? columns

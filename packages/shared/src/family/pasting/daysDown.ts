@@ -2,7 +2,7 @@ import { only, pattern } from "../../reading/phrases";
 import type { Part } from "../periods";
 import type { Row } from "./cells";
 import { listIn } from "./daysAcross";
-import { dayIn, partIn, partInTitle, type PastedLesson, slotIn } from "./labels";
+import { dayIn, PART, partIn, partInTitle, type PastedLesson, slotIn } from "./labels";
 import { isPlausible, subjectIn } from "./subjects";
 import { isKnown, LUNCH, NOTES, RECESS } from "./vocabulary";
 
@@ -17,12 +17,17 @@ interface Headings {
   columns: Column[];
   /** The column that numbers each row's period. */
   periodAt: number;
+  /** The column in which a day may be its number alone. */
+  dayAt: number;
 }
 
 const SUBJECT_HEADING = only(
   "(?:tên )?môn(?: học)?|nội dung|subject|(?:môn )?(?:lớp )?\\d\\d?[a-z]\\d{0,2}",
 );
+const DAY_HEADING = pattern("^thứ(?! tự)");
 const PERIOD_HEADING = pattern("^(?:tiết|period)(?: học)?$");
+
+const PART_BESIDE_DAY = pattern(`(${PART})`);
 
 function periodColumns(row: Row, above: Row): Column[] {
   let [part, last]: [Part | undefined, number] = [undefined, 0];
@@ -42,13 +47,17 @@ function periodColumns(row: Row, above: Row): Column[] {
 function headingsIn(row: Row, above: Row): Headings | undefined {
   if (row.some((cell) => isKnown(cell) || dayIn(cell))) return undefined;
   const periodAt = row.findIndex((cell) => PERIOD_HEADING.test(cell));
+  const dayAt = Math.max(
+    0,
+    row.findIndex((cell) => DAY_HEADING.test(cell)),
+  );
   const periods = periodColumns(row, above);
-  if (periods.length >= 3) return { columns: periods, periodAt: -1 };
+  if (periods.length >= 3) return { columns: periods, periodAt: -1, dayAt };
   const parts = row.flatMap((cell, index) => (partIn(cell) ? { index, part: partIn(cell) } : []));
-  if (parts.length === 2) return { columns: parts, periodAt };
+  if (parts.length === 2) return { columns: parts, periodAt, dayAt };
   const index = row.findIndex((cell) => SUBJECT_HEADING.test(cell));
-  return index > 0 && row.filter(Boolean).length > 1
-    ? { columns: [{ index }], periodAt }
+  return index >= 0 && row.filter(Boolean).length > 1
+    ? { columns: [{ index }], periodAt, dayAt }
     : undefined;
 }
 
@@ -66,11 +75,11 @@ export function readDaysDown(rows: readonly Row[]): PastedLesson[] {
     if (others.length === 0) part = usualPart = partIn(title) ?? partInTitle(title) ?? usualPart;
     if (found || !headings) continue;
 
-    const { columns, periodAt } = headings;
-    const labels = row.filter((_, index) => index < (columns[0]?.index ?? 0) && index !== periodAt);
-    const day =
-      labels.map((cell) => dayIn(cell)).find(Boolean) ??
-      labels.map((cell) => dayIn(cell, true)).find(Boolean);
+    const { columns, periodAt, dayAt } = headings;
+    const labels = row
+      .filter((_, index) => index !== periodAt && columns.every((column) => column.index !== index))
+      .flatMap((cell) => cell.split(PART_BESIDE_DAY));
+    const day = labels.map((cell) => dayIn(cell)).find(Boolean) ?? dayIn(row[dayAt] ?? "", true);
     if (day && day !== weekday) [weekday, part, last] = [day, usualPart, 0];
     const periods = slotIn(row[periodAt] ?? "")?.periods;
     const slots = row.map(slotIn);

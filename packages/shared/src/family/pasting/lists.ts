@@ -2,7 +2,7 @@ import { readNumber } from "../../reading/numbers";
 import { pattern, phrase } from "../../reading/phrases";
 import { PERIOD_WORD, PERIODS, periodsIn } from "./labels";
 import { isPlausible, isTeacherOrRoom, splitRow, subjectIn, withoutLeadIn } from "./subjects";
-import { isKnown, LUNCH, NO_LESSON, RECESS } from "./vocabulary";
+import { CHATTER, isKnown, LUNCH, NO_LESSON, RECESS } from "./vocabulary";
 
 export interface Item {
   /** Empty for a free period. */
@@ -23,7 +23,7 @@ const COUNTS = [
 ].map((source) => pattern(source));
 const SPOKEN_COUNT = phrase("(?:một|hai|ba|bốn)(?= tiết)|double");
 const OWN_PERIODS = pattern(` ?\\((?:${PERIOD_WORD}|t)\\.? ?(${PERIODS})\\)`);
-const AND = pattern(" (?:và|and|rồi|với) ");
+const AND = pattern(" (?:và|and|&|rồi|với) ");
 const OUTSIDE_BRACKETS = "(?![^()]*\\))";
 /** A name may hold a separator itself, as "Hoạt động trải nghiệm, hướng nghiệp" does. */
 const OUTSIDE_NAMES =
@@ -31,8 +31,9 @@ const OUTSIDE_NAMES =
 /** The first kind that a list has is the one that parts its items. */
 const SEPARATORS = [
   "[\\t|;,→•·]|(?<!(?:^|[^\\p{L}])(?:\\p{Lu}|[tc]|Th|Mr?s?))\\. ",
-  " [-–—+] |[–—] | [–—]| -|- ",
+  " [-–—+>] |[–—] | [–—]| -|- ",
   "[/+]|[-–—]",
+  "(?<=\\p{L}) {2}",
 ].map((source) => new RegExp(`(?:${source})${OUTSIDE_BRACKETS}${OUTSIDE_NAMES}`, "u"));
 
 function itemOf(piece: string): Item {
@@ -73,7 +74,7 @@ function piecesOf(text: string): string[] {
   const [only = "", other] = pieces;
   if (
     other !== undefined ||
-    isWholeName(only) ||
+    (isWholeName(only) && only.split(" ").length < 3) ||
     NO_LESSON.test(only) ||
     RECESS.test(only) ||
     LUNCH.test(only)
@@ -81,17 +82,23 @@ function piecesOf(text: string): string[] {
     return pieces;
   const cells = splitRow(only);
   const known = cells.filter(isKnownItem).length;
-  return known >= 2 && known * 2 >= cells.length ? cells : pieces;
+  return (known >= 2 || !isPlausible(only)) && known * 2 >= cells.length && !CHATTER.test(only)
+    ? cells
+    : pieces;
 }
 
 /** The lessons of a list, up to where it turns into a sentence. */
 export function itemsIn(list: string): Item[] {
   const text = withoutLeadIn(
-    list.replace(/ +/g, " ").replace(/^[\s:.,;|•*+>=–—)-]+|[\s.,;:|(+/–—-]+$/g, ""),
+    list
+      .replace(/ +/g, (gap) => (gap.length > 2 ? "  " : " "))
+      .replace(/^[\s:.,;|•*+>=–—)-]+|[\s.,;:|(+/–—-]+$/g, ""),
   );
   if (!text) return [];
   const items: Item[] = [];
-  for (const piece of piecesOf(text).map((each) => withoutLeadIn(each.trim()))) {
+  for (const piece of piecesOf(text).map((each) =>
+    withoutLeadIn(each.replace(/ +/g, " ").trim()),
+  )) {
     const unwrapped = piece.replace(/^[([]|[)\]]$/g, "");
     if (RECESS.test(unwrapped) || isTeacherOrRoom(unwrapped)) continue;
     const item = LUNCH.test(unwrapped)

@@ -29,8 +29,10 @@ const LEADING = {
 const NEXT_LABEL = pattern(
   `(?<![\\p{L}\\p{N}])(?:(?:${WEEKDAY}|${PART}|(?:${PERIOD_WORD}) ?\\d+)${END}|(?:${DAY}|[sc]|[ap]m) ?:|(?<![x×*] ?)(?<= )\\d[.)] ?(?=\\p{L})|@[ap]m)(?![^()]*\\))`,
 );
+const PART_AND_DAY = `(?:(?:${PART}) )?(?:${WEEKDAY})`;
+/** Where a timetable begins in the middle of a sentence. */
 const FIRST_DAY = pattern(
-  `(?<![\\p{L}\\p{N}])(?:(?:${PART}) )?(?:${WEEKDAY}|t[2-7]) ?:|(?<=: )(?:(?:${PART}) )?(?:${WEEKDAY})`,
+  `(?<![\\p{L}\\p{N}])(?:(?:${PART_AND_DAY}|t[2-7]) ?:|(?<=: )${PART_AND_DAY}|${PART_AND_DAY} (?:(?:${PART}) )?học (?!sinh))`,
 );
 const BULLET = /^[\s:.,;|•·*+>=#~_–—()[\]→-]+/;
 const HAS_DAY = phrase(WEEKDAY);
@@ -80,9 +82,10 @@ class MessageReader {
     /** Named on this line, and not yet used by any lesson. */
     let part: Part | undefined;
     for (let rest = line; (rest = rest.replace(BULLET, ""));) {
-      const [days, named, time, periods] = Object.values(LEADING).map(
+      const [day, named, time, periods] = Object.values(LEADING).map(
         (label) => label.exec(rest)?.[0],
       );
+      const days = rest !== line && /^cn(?! ?:)/i.test(rest) ? undefined : day;
       let used = days ?? named ?? time ?? periods;
       if (days) this.startDays(days, part);
       else if (named)

@@ -32,7 +32,7 @@ export function pastedGrid(open: OpenTerm, grid: Filled, pasted: string): Filled
     replaces && isUntouched
       ? startOfWeek(addDays(today, 6))
       : (grid.termStart ?? startOfWeek(today));
-  const termStart = stated && !(replaces && stated <= (term.termStart ?? "")) ? stated : usual;
+  const termStart = stated && !(replaces && stated < (term.termStart ?? "")) ? stated : usual;
   return {
     subjects,
     termStart,

@@ -8,6 +8,8 @@ import { readDaysAcross } from "./daysAcross";
 import { readDaysDown } from "./daysDown";
 import { type PastedLesson, plainText } from "./labels";
 import { readMessage } from "./message";
+import { unwrapped } from "./subjects";
+import { isKnown } from "./vocabulary";
 
 export type { PastedLesson };
 
@@ -34,14 +36,21 @@ function inGrid(read: readonly PastedLesson[]): PastedLesson[] {
   return [...cells].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, lesson]) => lesson);
 }
 
+/** A wrong reading finds many words, and few subjects. */
+function weightOf(lessons: readonly PastedLesson[]): number {
+  return lessons.reduce((sum, { subject }) => sum + (isKnown(subject) ? 1 : 0.1), 0);
+}
+
 /** The lessons of a pasted timetable, by weekday, part of the day and period. */
 export function readTimetable(pasted: string): PastedLesson[] {
   if (pasted.length > MAX_PASTE_LENGTH) {
     throw new RangeError(`A timetable has ${MAX_PASTE_LENGTH} characters at most`);
   }
-  const lines = plainText(pasted)
-    .split("\n")
-    .filter(({ length }) => length <= MAX_LINE_LENGTH);
+  const lines = unwrapped(
+    plainText(pasted)
+      .split("\n")
+      .filter(({ length }) => length <= MAX_LINE_LENGTH),
+  );
   const text = lines.join("\n");
   const tables = [..."\t|;,"]
     .filter((mark) => text.includes(mark))
@@ -56,7 +65,7 @@ export function readTimetable(pasted: string): PastedLesson[] {
   for (const read of readers) {
     const lessons = inGrid(read());
     // A line of a message can pass for headings, but then little stands under them.
-    if (lessons.length > 0 && lessons.length * 2 > message.length) return lessons;
+    if (lessons.length > 0 && weightOf(lessons) * 2 > weightOf(message)) return lessons;
   }
   return message;
 }

@@ -1,7 +1,8 @@
 /** The rarer ways of writing a message, put into the one that its reader knows: labels, then subjects. */
-import { WEEKDAY } from "../../reading/calendarWords";
+import { readWeekday, WEEKDAY } from "../../reading/calendarWords";
 import { pattern, phrase } from "../../reading/phrases";
-import { DAY, PART, PERIOD_WORD, PERIODS } from "./labels";
+import { WEEKDAYS } from "../records";
+import { DAY, dayIn, PART, PERIOD_WORD, PERIODS } from "./labels";
 import { isKnown } from "./vocabulary";
 
 const HAS_DAY = phrase(WEEKDAY);
@@ -14,7 +15,21 @@ const ASIDE_AFTER_DAY = pattern(`^(${DAY}|${PART}) ?\\(([^()]*)\\)`);
 const LABELS_IN_ASIDE = phrase(`${PART}|(?<=từ )(?:${PERIOD_WORD}) \\d|@[ap]m`, "g");
 const ENDS_WITH_PART = pattern(`:.*\\((?:${PART})\\)\\.?$`);
 
-export function respelled(line: string): string {
+const DAY_RANGE = pattern(`^(?:từ )?(${DAY}) ?(?:đến|[-–→]|to) ?(${DAY})(?= ?:)`);
+
+function eachDayOf(range: string, from: string, to: string): string {
+  const days = WEEKDAYS.slice((readWeekday(from) ?? 1) - 1, readWeekday(to));
+  return days.map((weekday) => (weekday < 7 ? `T${weekday + 1}` : "CN")).join(",") || range;
+}
+
+/** Brackets that count up from 1 hold periods, and not how many lessons there are. */
+function withBracketedPeriods(line: string): string {
+  if (!/\(1\).+\(2\).+\(3\)/.test(line)) return line;
+  return line.replace(/\((\d)\)/g, /\(\d\)\W*$/.test(line) ? "(tiết $1)" : "$1.");
+}
+
+export function respelled(written: string): string {
+  const line = withBracketedPeriods(written).replace(DAY_RANGE, eachDayOf);
   const numbers = line.match(/(?<=^|[ ,;])\d(?=[ -]+\p{Lu})/gu)?.join("") ?? "";
   const withGaps = HAS_PART.test(line) ? line : line.replace(/\t(?=\t+\p{L})/gu, "\toff");
   return (ENDS_WITH_PART.test(line) ? withGaps.replace(PART_AFTER, " $2: $1") : withGaps)
@@ -38,12 +53,13 @@ export function respelled(line: string): string {
 const DAYS_HEADING = pattern("^ *thứ(?: buổi)? tiết");
 const BARE_DAY = pattern("^ *(?=(?:[2-7]|hai|ba|tư|năm|sáu|bảy)[ :])");
 const BARE_MONDAY = pattern("^ *hai[ :]");
+const SAME_AS = pattern(`^([^:]+:) *(?:học )?(?:giống|như|same as) (?:như )?(${DAY})`);
 const WHEN = phrase(
   `(?:(?:${PART}) )?(?:${DAY})[ ,(]*(?:(?:${PART}) )?(?:${PERIOD_WORD}) ${PERIODS}`,
   "g",
 );
 
-/** Names the days that a heading "Thứ" left as numbers, and turns "Toán: thứ 2 tiết 1" round. */
+/** Names the days that a heading "Thứ" left bare, turns "Toán: thứ 2 tiết 1" round, and fills in "như thứ 2". */
 export function withDaysFirst(lines: readonly string[]): string[] {
   const hasBareDays =
     lines.some(
@@ -53,6 +69,10 @@ export function withDaysFirst(lines: readonly string[]): string[] {
     const [, subject = "", rest = ""] = /^\P{L}*([^:]+?) ?:(.+)/u.exec(line) ?? [];
     const whens = isKnown(subject) ? rest.match(WHEN) : null;
     if (whens) return whens.map((when) => `${when}: ${subject}`);
+    const [, label, model] = SAME_AS.exec(line) ?? [];
+    const copied =
+      model && lines.find((each) => dayIn(each.split(":")[0] ?? "") === readWeekday(model));
+    if (copied) return `${label}${copied.slice(copied.indexOf(":") + 1)}`;
     return hasBareDays ? line.replace(BARE_DAY, "Thứ ") : line;
   });
 }

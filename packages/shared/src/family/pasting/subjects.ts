@@ -1,4 +1,4 @@
-import { beginning, only, pattern } from "../../reading/phrases";
+import { beginning, only, pattern, phrase } from "../../reading/phrases";
 import { fold } from "../../text";
 import { CHATTER, isKnown, NO_LESSON, STARTS_KNOWN } from "./vocabulary";
 
@@ -8,7 +8,7 @@ const MAX_ROW_WORDS = 60;
 const TITLE =
   "(?:(?<!chào )cô|thầy|gv(?:bm|cn|nn)?|giáo viên|mrs?|ms|miss|teacher)(?![\\p{L}])|(?:c|t|th)\\.";
 const TEACHER_OR_ROOM = pattern(`^(?:${TITLE}|phòng|room|sân|p\\.? ?[a-z]?\\d|[a-z]\\d{2,3}$)`);
-const TITLED_END = pattern(` (?:${TITLE}|phòng |p\\. ?\\d).*$`);
+const TITLED_END = pattern(`(?: với)? (?:${TITLE}|phòng |p\\. ?\\d).*$`);
 /** Subjects that are written in two parts with a dash. */
 const FIRST_HALF = only(
   "(?:lịch )?sử|ls|khtn|khxh|hđtn|tn|nghệ thuật|nt|gdqp|qp|(?:gd)?kt|hoạt động trải nghiệm|lsđl|ls&đl",
@@ -53,7 +53,12 @@ export function subjectIn(cell: string): string {
     .replace(/^[\s:.,;•*+>-]+|[\s:.,;!…-]+$/g, "")
     .replace(POLITE_END, "");
   if (!isKnown(text)) {
-    const [, head = "", tail = ""] = /^(.+?) ?[-–_/:,] ?(.+)$/.exec(text) ?? [];
+    const cuts = Array.from(text.matchAll(/ ?[-–_/:,] ?/g), ({ 0: mark, index }) => [
+      text.slice(0, index),
+      text.slice(index + mark.length),
+    ]);
+    const [head = "", tail = ""] =
+      cuts.filter(([start = ""]) => isKnown(start)).at(-1) ?? cuts[0] ?? [];
     const isOneName = FIRST_HALF.test(head) && STARTS_KNOWN.test(tail);
     if (
       !isOneName &&
@@ -80,7 +85,7 @@ export function isPlausible(subject: string): boolean {
 
 const startsUpper = (word: string): boolean => /^\p{Lu}/u.test(word);
 /** With a capital on the second word, these are more often two subjects than one. */
-const TWO_AT_HEART = beginning("anh văn|toán (?:đại|hình|tiếng anh|ta)");
+const TWO_AT_HEART = phrase("anh văn|lịch sử địa|toán (?:đại|hình|tiếng anh|ta)");
 const CLUB = beginning("clb|câu lạc bộ|chuyên đề|ôn|luyện|tiếng");
 
 /** How unlikely it is that these words are exactly one subject. */
@@ -88,7 +93,9 @@ function costOf(words: string[], hasCapitals: boolean): number {
   const text = words.join(" ");
   if (NO_LESSON.test(text)) return 1;
   if (isKnown(text.replace(/ (?:x ?\d|\([^()]*\))$/i, ""))) {
-    const mayBeTwo = TWO_AT_HEART.test(text) && (!hasCapitals || startsUpper(words[1] ?? ""));
+    const mayBeTwo =
+      TWO_AT_HEART.test(text) &&
+      (!hasCapitals || (words.slice(1).some(startsUpper) && !/^\S+ tiếng/.test(text)));
     return mayBeTwo ? 2.2 : hasCapitals && !startsUpper(text) ? 4 : 1;
   }
   // A photo often gets an accent wrong.
@@ -138,4 +145,26 @@ export function splitRow(row: string, count?: number): string[] {
     .filter(Boolean)
     .sort((a, b) => a.cost + handicap(a.cells) - b.cost - handicap(b.cells));
   return cheapest?.cells ?? [];
+}
+
+function isOneSubject(before: string, after: string): boolean {
+  const [ends, starts] = [before.trim().split(" "), after.trim().split(" ")];
+  return [1, 2, 3].some((back) =>
+    [1, 2, 3].some((ahead) => {
+      const halves = [ends.slice(-back).join(" "), starts.slice(0, ahead).join(" ")];
+      return isKnown(halves.join(" ")) && !halves.every(isKnown);
+    }),
+  );
+}
+
+/** Joins the lines between which a narrow cell or page broke a subject's name. */
+export function unwrapped(lines: readonly string[]): string[] {
+  const joined: string[] = [];
+  for (const line of lines) {
+    const last = joined.at(-1) ?? "";
+    const continues =
+      /^\p{Ll}/u.test(line) && !(last + line).includes("\t") && isOneSubject(last, line);
+    joined.push(continues ? `${joined.pop()?.trimEnd()} ${line}` : line);
+  }
+  return joined;
 }

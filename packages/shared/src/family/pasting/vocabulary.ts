@@ -48,7 +48,7 @@ export const LUNCH = beginning(
 
 /** Words of the message around a timetable, which no subject has. */
 export const CHATTER = phrase(
-  "phụ huynh|ph|phhs|bố mẹ|ba mẹ|cha mẹ|anh chị|các (?:con|em|bạn|bé|mẹ|bác)|học sinh|c[ảá]m ơn|trân trọng|thân ái|kính|lưu ý|chú ý|ghi chú|nhớ|mang|mặc|nhắc|đồng phục|áp dụng|thực hiện|bắt đầu|vui lòng|xin|chúc|gửi|giúp|liên hệ|có mặt|vào (?:học|lớp)|đón|họp|nộp|sđt|đt|gvcn|giáo viên|hiệu trưởng|người lập|năm học|học (?:kỳ|kì)|thời khóa biểu|tkb|trường|tổng|thanks?|please|dear|regards|notes?|timetable",
+  "phụ huynh|ph|phhs|bố mẹ|ba mẹ|cha mẹ|anh chị|các (?:con|em|bạn|bé|mẹ|bác)|(?<!(?:hóa|tin|khoa|toán|sinh|tự) )học sinh(?! học| hoạt)|c[ảá]m ơn|trân trọng|thân ái|kính|lưu ý|chú ý|ghi chú|nhớ|mang|mặc|nhắc (?:con|nhở|lại)|đồng phục|áp dụng|thực hiện|bắt đầu|vui lòng|xin|chúc|gửi|giúp|liên hệ|có mặt|vào (?:học|lớp)|đón|họp|nộp|sđt|đt|gvcn|giáo viên|hiệu trưởng|người lập|năm học|học (?:kỳ|kì)|thời khóa biểu|tkb|trường|tổng|thanks?|please|dear|regards|notes?|timetable",
 );
 /** What follows this heading is advice, even where it names a day and a subject. */
 export const NOTES = beginning("lưu ý|chú ý|ghi chú|dặn dò|nhắc nhở|p/?s|notes?");
