@@ -58,7 +58,8 @@ test("work is assigned, handed in offline with photos, returned and accepted, an
   await expect(page.getByRole("button", { name: /^Awaiting review/ })).toBeVisible();
   await card(page, "Đổ bê tông móng").click();
   await expect(text(page, `${LAN} handed it in`)).toBeVisible();
-  await expect(button(page, "b.jpg")).toBeVisible();
+  // Beside the answers, and on the timeline.
+  await expect(button(page, "b.jpg")).toHaveCount(2);
   await button(page, "Redo").click();
   await button(sheet(page), "Send back").click();
   await expect(fieldError(page, "What needs to be redone: Give a reason")).toBeVisible();

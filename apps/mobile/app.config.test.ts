@@ -59,6 +59,12 @@ test("iOS has a reason for each linked API, in Vietnamese too, and no push", () 
   expect(readPlist("Nhp.entitlements")).toEqual({});
 });
 
+test("iOS may wake the closed app", () => {
+  const { UIBackgroundModes, BGTaskSchedulerPermittedIdentifiers } = readPlist("Info.plist");
+  expect(UIBackgroundModes).toContain("processing");
+  expect(BGTaskSchedulerPermittedIdentifiers).toHaveLength(1);
+});
+
 test("iOS starts through a scene, as Xcode 27 requires", () => {
   const { UISceneConfigurations } = readPlist("Info.plist").UIApplicationSceneManifest;
   expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toHaveLength(1);

@@ -77,6 +77,7 @@ const config: ExpoConfig = {
     ],
     ["expo-localization", { supportedLocales: ["vi", "en"] }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
+    "expo-background-task",
     ["expo-notifications", { icon: "./assets/mark.png", color: "#5b4fd6" }],
     [
       "expo-speech-recognition",

@@ -1,4 +1,5 @@
 // The native halves of Expo's libraries, by the names that they ask for. Their JavaScript runs as it is.
+import { backgroundModules } from "./backgroundTasks";
 import { notificationModules } from "./notifications";
 import { recognizer } from "./recognizer";
 
@@ -8,6 +9,7 @@ const allowed = () => jest.fn(async () => ({ granted: true }));
 export const native = {
   // Absent, as in any build of our own.
   ExpoGo: null,
+  ...backgroundModules,
   ...notificationModules,
   ExpoSpeechRecognition: recognizer,
   // Both systems resolve with nothing, whether the user shared or cancelled.

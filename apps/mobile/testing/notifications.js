@@ -12,6 +12,7 @@ export const system = {
   permission: { granted: false, canAskAgain: true },
   channels: new Set(),
   scheduled: new Map(),
+  presented: [],
   tap({ content: { data, ...content } }) {
     const payload = Platform.OS === "android" ? { dataString: JSON.stringify(data) } : { data };
     lastResponse = { notification: { request: { content: { ...content, ...payload } } } };
@@ -33,7 +34,9 @@ export const notificationModules = {
   },
   ExpoNotificationScheduler: {
     scheduleNotificationAsync: async (identifier, content, trigger) =>
-      system.scheduled.set(identifier, { identifier, content, trigger }),
+      trigger?.type === "date"
+        ? system.scheduled.set(identifier, { identifier, content, trigger })
+        : system.presented.push(`${content.title}: ${content.body}`),
     getAllScheduledNotificationsAsync: async () => [...system.scheduled.values()],
     cancelScheduledNotificationAsync: async (id) => system.scheduled.delete(id),
     cancelAllScheduledNotificationsAsync: async () => system.scheduled.clear(),

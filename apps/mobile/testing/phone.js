@@ -1,23 +1,13 @@
-import { request } from "node:http";
-import { text } from "node:stream/consumers";
 import { act, render, screen } from "@testing-library/react-native";
 import axios from "axios";
 import { ExpoRoot } from "expo-router";
 import requireContext from "expo-router/build/testing-library/require-context-ponyfill";
 import { AppState, Linking } from "react-native";
+import { overHttp } from "./http";
 
 const WINDOW = { x: 0, y: 0, width: 390, height: 800 };
 
 export const routes = requireContext(`${__dirname}/../app`);
-
-/** Jest's React Native has no network. */
-async function overHttp(config) {
-  const response = await new Promise((resolve, reject) => {
-    const options = { method: config.method, headers: config.headers.toJSON(), agent: false };
-    request(axios.getUri(config), options, resolve).on("error", reject).end(config.data);
-  });
-  return { status: response.statusCode, data: await text(response) };
-}
 
 /** Starts the whole app, as its entry file does. */
 export function launchApp() {

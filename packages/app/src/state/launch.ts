@@ -13,8 +13,14 @@ import { watchForUpdates } from "./update";
 
 export const themed$ = observable(false);
 
-/** Everything that happens once, before the first screen. */
-export async function launch(): Promise<void> {
+let launched: Promise<void> | undefined;
+
+/** Everything that happens once, before the first screen or a check in the background. */
+export function launch(): Promise<void> {
+  return (launched ??= start());
+}
+
+async function start(): Promise<void> {
   startClock();
   watchForUpdates();
   browserStorage?.watchForInstallOffer();

@@ -24,6 +24,14 @@ async function mayNotify(hasReminders: boolean): Promise<boolean> {
   return (await notifier.askPermission()) === "granted";
 }
 
+/** For an app that is woken for a moment, and cannot wait for changes to settle. */
+export async function scheduleOnce(sources: readonly ReminderSource[]): Promise<void> {
+  if (!(await mayNotify(false))) return;
+  const now = Date.now();
+  const collected = await Promise.all(sources.map((source) => source.collect(now)));
+  await notifier.schedule(soonestReminders(collected.flat(), now));
+}
+
 /** Keeps the device's schedule equal to the soonest reminders of all modules, until it is stopped. */
 export function startReminders(sources: readonly ReminderSource[]): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;

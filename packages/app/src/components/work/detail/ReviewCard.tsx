@@ -11,6 +11,7 @@ import { t } from "../../../strings/workReview";
 import { Button } from "../../kit/Button";
 import { Chip } from "../../kit/Chip";
 import { whenText } from "../whenText";
+import { HandedInPhotos } from "./HandedInPhotos";
 import { StateCard } from "./StateCard";
 import { WordsSheet } from "./WordsSheet";
 
@@ -42,6 +43,7 @@ export function ReviewCard({ task }: { task: Task }): ReactNode {
       title={isMine ? t("handedIn") : t("handedInBy", { name: memberName(task.assigneeId) })}
       caption={task.handedInAt && whenText(task.handedInAt, today, timeZone)}
       text={task.reviewNote}
+      evidence={task.handedInAt && <HandedInPhotos task={task} since={task.handedInAt} />}
     >
       {isMine ? (
         <>

@@ -12,12 +12,21 @@ interface Props {
   title: string;
   caption?: string | null;
   text?: string | null;
+  evidence?: ReactNode;
   /** The ways to answer it. */
   children?: ReactNode;
 }
 
 /** Something about a task that waits for someone's answer. */
-export function StateCard({ icon, tone, title, caption, text, children }: Props): ReactNode {
+export function StateCard({
+  icon,
+  tone,
+  title,
+  caption,
+  text,
+  evidence,
+  children,
+}: Props): ReactNode {
   return (
     <Card>
       <Row>
@@ -32,6 +41,7 @@ export function StateCard({ icon, tone, title, caption, text, children }: Props)
         </AppText>
       ) : null}
       {text ? <AppText selectable>{text}</AppText> : null}
+      {evidence}
       {children ? (
         <Row wrap style={styles.answers}>
           {children}

@@ -1,0 +1,2 @@
+// A closed tab cannot run.
+export {};
