@@ -10,6 +10,7 @@ test("a month shows one kind of entry, newest first, under the totals of both", 
   ];
   const ids = (kind) => underMonths(entries, kind).map(({ id }) => id);
   expect(ids("all")).toEqual(["2027-01", "d", "2026-12", "c", "b", "a"]);
+  expect(underMonths(entries, "all", 2)).toHaveLength(2);
   expect(ids("expense")).toEqual(["2026-12", "c", "a"]);
   expect(underMonths(entries, "expense")[0].totals).toEqual({
     income: 5000,

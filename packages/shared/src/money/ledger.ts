@@ -17,19 +17,27 @@ export function ofKind(entries: readonly Transaction[], kind: Kind): Transaction
   return entries.filter((entry) => kind === "all" || entry.kind === kind);
 }
 
-/** The entries of one kind, newest first, each month under the totals of both kinds. */
-export function underMonths(entries: readonly Transaction[], kind: Kind): LedgerRow[] {
+/**
+ * The entries of one kind, newest first, each month under the totals of both kinds. It stops at the
+ * end of the month that brings it to `rows`.
+ */
+export function underMonths(
+  entries: readonly Transaction[],
+  kind: Kind,
+  rows = Infinity,
+): LedgerRow[] {
   const months = new Map<Month, Transaction[]>();
   for (const entry of entries) {
     const month = monthOf(entry.date);
     if (!months.get(month)?.push(entry)) months.set(month, [entry]);
   }
-  return [...months]
-    .sort(([a], [b]) => descending(a, b))
-    .flatMap(([id, all]): LedgerRow[] => {
-      const shown = ledgerOf(ofKind(all, kind));
-      return shown.length > 0 ? [{ id, totals: totalsOf(all) }, ...shown] : [];
-    });
+  let listed: LedgerRow[] = [];
+  for (const [id, all] of [...months].sort(([a], [b]) => descending(a, b))) {
+    if (listed.length >= rows) break;
+    const shown = ledgerOf(ofKind(all, kind));
+    if (shown.length > 0) listed = listed.concat({ id, totals: totalsOf(all) }, shown);
+  }
+  return listed;
 }
 
 export const searchTransactions = createSearch(({ category, note, amountMinor }: Transaction) => [

@@ -1,6 +1,6 @@
 import { type LedgerRow, underMonths } from "@nhip/shared/money/ledger";
 import type { TransactionKind } from "@nhip/shared/money/records";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { transactions } from "../../state/money/transactions";
 import { useRecords } from "../../state/records";
 import { formatDay } from "../../ui/format";
@@ -14,12 +14,17 @@ export interface LedgerProps {
   empty: EmptyStateProps;
 }
 
+const FIRST_ROWS = 100;
+
 export function MonthList({ kind, empty }: LedgerProps): ReactNode {
   const ledger = useRecords(transactions);
+  const [wanted, setWanted] = useState(FIRST_ROWS);
+  const rows = underMonths(ledger.records, kind, wanted);
   return (
     <RecordList
       source={ledger}
-      items={underMonths(ledger.records, kind)}
+      items={rows}
+      onEndReached={() => setWanted(Math.max(wanted, 2 * rows.length))}
       kindOf={(row) => ("totals" in row ? "month" : "entry")}
       recycles
       renderRow={renderRow}
