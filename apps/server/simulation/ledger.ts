@@ -64,7 +64,11 @@ export class Ledger {
     if (status >= 300 || this.applied.has(editId)) return;
 
     const fields: Fields = body ? JSON.parse(body) : {};
-    const userId = this.owners.get(headers.Authorization);
+    // The office's own admin signed in before the ledger was opened.
+    const isDirectCreate = method === "POST" && !headers["Idempotency-Key"];
+    const userId: string | undefined = isDirectCreate
+      ? JSON.parse(text).creatorId
+      : this.owners.get(headers.Authorization);
     this.applied.set(editId, { fields, userId });
     const stamp = Math.min(now, fields.updatedAt ? Date.parse(String(fields.updatedAt)) : now);
     const id = pathId ?? String(fields.id);
