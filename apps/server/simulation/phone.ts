@@ -1,10 +1,12 @@
 import type { CompanyStore } from "@nhip/sync/company/companyStore";
 import { ONLY_TAB } from "@nhip/sync/device";
+import { TaskFiles } from "@nhip/sync/files/taskFiles";
 import { Session } from "@nhip/sync/session/session";
 import { PhoneStorage } from "@nhip/sync/storage/phoneStorage";
 import { MemoryKeyValues } from "@nhip/sync/testing/memoryKeyValues";
 import axios from "axios";
 import { ADDRESS, type Office, PASSWORD } from "./office";
+import { memoryFiles } from "./phoneFiles";
 import { Random } from "./random";
 
 export interface Call {
@@ -25,6 +27,8 @@ export type Carrier = (call: Call) => Promise<Reply>;
 /** The real sync package, over storage, a clock and a network that can be made to fail. */
 export class Phone {
   session!: Session;
+  /** Those of whoever is signed in. */
+  files!: TaskFiles;
   clockSkew = 0;
   isStorageFull = false;
   /** The most rows that storage writes as one. */
@@ -34,6 +38,7 @@ export class Phone {
   /** Every id that the phone has made, in order. */
   readonly ids: string[] = [];
   readonly entries = new Map<string, string>();
+  readonly fileContents = new Map<string, string>();
   readonly keychain = new Map<string, string>();
   private readonly random: Random;
   private run = { isKilled: false };
@@ -64,11 +69,16 @@ export class Phone {
       return act();
     };
     const keyValues = new MemoryKeyValues(this.entries);
-    keyValues.beforeWrite = (_key, value) => {
+    const beforeWrite = (isAdding: boolean): void => {
       if (!run.isKilled && --this.writesUntilKill <= 0) run.isKilled = true;
       whileAlive(() => {
-        if (this.isStorageFull && value !== null) throw new Error("The disk is full");
+        if (this.isStorageFull && isAdding) throw new Error("The disk is full");
       });
+    };
+    keyValues.beforeWrite = (_key, value) => beforeWrite(value !== null);
+    const carry: Carrier = async (call) => {
+      const reply = await whileAlive(() => this.carry(call));
+      return whileAlive(() => reply);
     };
     this.writesUntilKill = Infinity;
 
@@ -87,18 +97,29 @@ export class Phone {
       },
       hashPassword: async (password, salt) => String(Bun.hash(salt + password)),
       adapter: async (config) => {
-        const { status, text } = await whileAlive(() =>
-          this.carry({
-            method: String(config.method).toUpperCase(),
-            url: axios.getUri(config),
-            headers: config.headers.toJSON(true),
-            body: config.data,
-          }),
-        );
-        return whileAlive(() => ({ status, data: text, statusText: "", headers: {}, config }));
+        const { status, text } = await carry({
+          method: String(config.method).toUpperCase(),
+          url: axios.getUri(config),
+          headers: config.headers.toJSON(true),
+          body: config.data,
+        });
+        return { status, data: text, statusText: "", headers: {}, config };
       },
     });
-    await this.session.start();
+    const { session } = this;
+    session.switches.add(() => {
+      if (!session.current || run.isKilled) return;
+      const { company: store, syncer, userId } = session.current;
+      const files = memoryFiles(this.fileContents, userId, carry, beforeWrite);
+      this.files = new TaskFiles({
+        store,
+        api: syncer.api,
+        files,
+        onProgress: () => {},
+        onRefused: () => {},
+      });
+    });
+    await session.start();
   }
 
   signIn(login: string, password = PASSWORD, address = ADDRESS): Promise<void> {
@@ -106,6 +127,9 @@ export class Phone {
   }
 
   async sync(): Promise<boolean> {
-    return this.session.current?.syncer.sync() ?? false;
+    const { files } = this;
+    const hasSynced = (await this.session.current?.syncer.sync()) ?? false;
+    await files?.catchUp();
+    return hasSynced;
   }
 }

@@ -1,4 +1,3 @@
-import type { Observable } from "@legendapp/state";
 import type { Attachment } from "@nhip/shared/records/attachment";
 import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
@@ -20,8 +19,8 @@ export interface FileLane {
   store: CompanyStore;
   api: ApiClient;
   files: FileStore;
-  /** How far each file that is on its way has come, by its id. */
-  progress$: Observable<Record<string, number>>;
+  /** From 0 to 1 while a file is on its way, and without a fraction once it no longer is. */
+  onProgress(id: string, fraction?: number): void;
   onRefused(edit: RefusedEdit): void;
 }
 
@@ -78,7 +77,7 @@ function isWanted({ outbox }: CompanyStore, edit: Edit): boolean {
   return outbox.editsOf(edit.recordId).at(-1)?.id === edit.id;
 }
 
-async function upload({ store, api, files, progress$ }: FileLane, edit: Edit): Promise<void> {
+async function upload({ store, api, files, onProgress }: FileLane, edit: Edit): Promise<void> {
   const id = edit.recordId;
   const { taskId, commentId, name, type } = edit.fields as Attachment;
   if (!(await files.uriOf(id))) throw new LocalError("fileGone", store.disk.device.locale());
@@ -91,7 +90,7 @@ async function upload({ store, api, files, progress$ }: FileLane, edit: Edit): P
       (call) => files.upload(id, { ...call, headers: { ...call.headers, "Content-Type": type } }),
       {
         params: { id, taskId, commentId, name, updatedAt: edit.stamp },
-        onProgress: (fraction) => progress$[id]!.set(fraction),
+        onProgress: (fraction) => onProgress(id, fraction),
         controller,
       },
     );
@@ -101,7 +100,7 @@ async function upload({ store, api, files, progress$ }: FileLane, edit: Edit): P
     if (isWanted(store, edit)) throw error;
   } finally {
     stopWatching();
-    progress$[id]!.delete();
+    onProgress(id);
   }
 }
 

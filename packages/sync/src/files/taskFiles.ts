@@ -69,11 +69,11 @@ export class TaskFiles {
 
   /** Where the whole file is on this device, fetching it if it is not here yet. */
   content(id: string): Promise<string> {
-    const { progress$ } = this.lane;
+    const { onProgress } = this.lane;
     return this.copyOf(id, () =>
       this.download(id, `/attachments/${id}/content`, (fraction) =>
-        progress$[id]!.set(fraction),
-      ).finally(() => progress$[id]!.delete()),
+        onProgress(id, fraction),
+      ).finally(() => onProgress(id)),
     );
   }
 

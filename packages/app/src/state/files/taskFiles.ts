@@ -5,7 +5,7 @@ import { fileStoreOf } from "../../services/fileStore";
 import { session } from "../deviceSession";
 
 /** How far each file that is being sent or fetched has come, from 0 to 1, by its id. */
-export const fileProgress$ = observable<Record<string, number>>({});
+export const fileProgress$ = observable<Record<string, number | undefined>>({});
 
 const ofSignIn = new WeakMap<SignedIn, TaskFiles>();
 
@@ -17,7 +17,7 @@ export function taskFiles(signedIn = session.signedIn()): TaskFiles {
       store: signedIn.company,
       api: signedIn.syncer.api,
       files: fileStoreOf(signedIn.userId),
-      progress$: fileProgress$,
+      onProgress: (id, fraction) => fileProgress$[id]!.set(fraction),
       onRefused: session.reports.refusals.emit,
     });
   ofSignIn.set(signedIn, files);
