@@ -5,6 +5,7 @@ import { DAMAGE, isDamaged, makePrivateFile } from "./sqliteFile";
 
 export const IN_MEMORY = ":memory:";
 const PASSING_FAULT = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
+const CHECKPOINT: Sql = { text: "pragma wal_checkpoint(passive)", writes: true };
 const LOCK_WAIT_MS = 5000;
 /** Small writes still fit into the log's old pages on a disk that is full. */
 const MIN_FREE_BYTES = 1_000_000;
@@ -97,6 +98,7 @@ export function openSqlite(path: string): Driver {
         if (db.inTransaction) db.run("rollback");
       }
     },
+    checkpoint: () => run(CHECKPOINT, []),
     async inspect(signal) {
       if (isFile && (await isDamaged(path, signal)))
         throw (damage = new DamagedError(new Error("its pages failed a check")));

@@ -2,6 +2,7 @@ import type { Database } from "../db/database";
 import { lookup, type Placeholders } from "../db/statement";
 import type { Tables } from "../db/tables";
 import { findChunk, readFile, saveChunk, THUMBNAIL } from "./chunks";
+import { oneAtATime } from "./oneAtATime";
 
 const SIDE = 400;
 const MAX_PIXELS = 25_000_000;
@@ -13,7 +14,7 @@ export const fileOf = lookup((db, p: Placeholders<{ id: string }>) =>
 );
 
 /** A decoded photo takes many megabytes, so one is reduced at a time. */
-let inTurn: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** A small WebP of a photo, made when first asked for. Empty if the photo cannot be read. */
 export async function thumbnailOf(
@@ -24,15 +25,13 @@ export async function thumbnailOf(
   const place = { fileId: file.id, position: THUMBNAIL };
   const stored = await findChunk(db, place);
   if (stored) return stored.bytes;
-  const making = inTurn.then(async () => {
+  return inTurn(async () => {
     const bytes = (await findChunk(db, place))?.bytes ?? (await reduce(db, file));
     await db.write(async (tx) => {
       if (await fileOf(tx, { id: attachmentId })) await saveChunk(tx, { ...place, bytes });
     });
     return bytes;
   });
-  inTurn = making.catch(() => {});
-  return making;
 }
 
 async function reduce(db: Database, file: StoredFile): Promise<Uint8Array> {

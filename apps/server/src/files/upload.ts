@@ -11,6 +11,7 @@ import { createRecord } from "../records/edit";
 import { writeOnce } from "../records/receipts";
 import { findEntry, findRow } from "../records/rows";
 import { inChunks, saveChunk } from "./chunks";
+import { oneAtATime } from "./oneAtATime";
 import { requireFileSize, requireRoom } from "./quota";
 import { abandonUpload, UPLOAD_MS } from "./sweep";
 
@@ -29,6 +30,9 @@ export const uploadQuery = z.object({
 
 type Upload = Call<unknown, z.output<typeof uploadQuery>>;
 
+const CHUNKS_A_CHECKPOINT = 8;
+/** However many files are arriving, another write shares its commit with one chunk at most. */
+const inTurn = oneAtATime();
 const MEDIA_TYPE = /^[\w.+-]{1,100}\/[\w.+-]{1,150}$/;
 /** What a client says when it does not know. The second is curl's default. */
 const UNKNOWN_TYPES = ["application/octet-stream", "application/x-www-form-urlencoded"];
@@ -87,9 +91,13 @@ async function receiveBytes(call: Upload, fileId: string): Promise<number> {
   for await (const bytes of inChunks(piecesOf(call.request))) {
     requireFileSize((size += bytes.length));
     const chunk = { fileId, position: position++, bytes };
-    await call.db.write(async (tx) => {
-      await requireOpen(tx, call, fileId);
-      await saveChunk(tx, chunk);
+    await inTurn(async () => {
+      await call.db.write(async (tx) => {
+        await requireOpen(tx, call, fileId);
+        await saveChunk(tx, chunk);
+      });
+      // Left to SQLite, the log would grow to 64 MB and then hold everyone up for a third of a second.
+      if (chunk.position % CHUNKS_A_CHECKPOINT === 0) await call.db.checkpoint?.();
     });
   }
   if (size === 0) throw invalid("body", { en: "The file is empty", vi: "Tệp không có nội dung" });
