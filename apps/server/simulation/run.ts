@@ -5,6 +5,7 @@ const [count = 100, first = 1] = process.argv.slice(2).map(Number);
 const total: Tally & { failed: number } = {
   edits: 0,
   refused: 0,
+  files: 0,
   kills: 0,
   lostKeys: 0,
   failed: 0,
@@ -12,9 +13,10 @@ const total: Tally & { failed: number } = {
 
 for (let seed = first; seed < first + count; seed++) {
   try {
-    const { edits, refused, kills, lostKeys } = await simulate(seed);
+    const { edits, refused, files, kills, lostKeys } = await simulate(seed);
     total.edits += edits;
     total.refused += refused;
+    total.files += files;
     total.kills += kills;
     total.lostKeys += lostKeys;
   } catch (error) {

@@ -13,6 +13,7 @@ import {
   SIMULATED,
   type Simulated,
 } from "./edits";
+import { FileLedger } from "./fileLedger";
 import { Ledger } from "./ledger";
 import { Network, settle } from "./network";
 import { Office, type Person } from "./office";
@@ -26,6 +27,7 @@ const HOUR = 3_600_000;
 export interface Tally {
   edits: number;
   refused: number;
+  files: number;
   kills: number;
   lostKeys: number;
 }
@@ -44,6 +46,7 @@ class Simulation {
   private readonly random: Random;
   private readonly network: Network;
   private readonly ledger = new Ledger(SIMULATED);
+  private readonly files: FileLedger;
   private readonly phones: Phone[];
   private readonly people: Person[] = [];
   private readonly teamIds: string[] = [];
@@ -52,7 +55,7 @@ class Simulation {
   private readonly rolesChange: boolean;
   private readonly teamsChange: boolean;
   private readonly losesKeys: boolean;
-  private readonly tally: Tally = { edits: 0, refused: 0, kills: 0, lostKeys: 0 };
+  private readonly tally: Tally = { edits: 0, refused: 0, files: 0, kills: 0, lostKeys: 0 };
 
   constructor(
     private readonly office: Office,
@@ -64,7 +67,11 @@ class Simulation {
     this.losesKeys = this.random.chance(50);
     this.network = new Network(office, this.random);
     this.phones = [0, 1, 2].map((index) => new Phone(`phone ${index} of seed ${seed}`, office));
-    office.onServed = (call, reply) => this.ledger.note(call, reply, office.now);
+    this.files = new FileLedger(office, this.ledger, this.random);
+    office.onServed = (call, reply) => {
+      this.ledger.note(call, reply, office.now);
+      this.files.note(call, reply);
+    };
   }
 
   async run(): Promise<Tally> {
@@ -82,7 +89,7 @@ class Simulation {
       await this.tend();
     }
     await this.verify();
-    return this.tally;
+    return { ...this.tally, files: this.files.count };
   }
 
   private nextEvent(phone: Phone): () => unknown {
@@ -92,6 +99,7 @@ class Simulation {
     if (!token) return signIn;
     return random.weighted<() => unknown>([
       [50, () => this.edit(phone)],
+      [10, () => this.files.act(phone)],
       [14, () => void phone.sync()],
       [6, () => network.deliverStray()],
       [5, () => (phone.writesUntilKill = 1 + random.below(12))],
@@ -293,12 +301,14 @@ class Simulation {
     const views = new Map<Person, View>();
     for (const person of this.people) views.set(person, await viewOf(office, person));
     verifyServer(views.get(office.admin) as View, ledger);
+    await this.files.verifyServer(views.get(office.admin) as View);
     await this.visitAll(async (phone, person) => {
       // Once from memory, as the faults left it, and once more from the disk alone.
       await verifyPhone(phone, views.get(person) as View, office);
       await phone.launch();
       await verifyPhone(phone, views.get(person) as View, office);
       await verifyNotices(phone, person, views.get(person) as View, office);
+      await this.files.verifyPhone(phone, person, views.get(person) as View);
       this.tally.refused += await verifyEdits(phone, ledger);
     });
   }

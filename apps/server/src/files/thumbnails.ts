@@ -1,8 +1,8 @@
+import { createQueue } from "@nhip/shared/queue";
 import type { Database } from "../db/database";
 import { lookup, type Placeholders } from "../db/statement";
 import type { Tables } from "../db/tables";
 import { findChunk, readFile, saveChunk, THUMBNAIL } from "./chunks";
-import { oneAtATime } from "./oneAtATime";
 
 const SIDE = 400;
 const MAX_PIXELS = 25_000_000;
@@ -14,7 +14,7 @@ export const fileOf = lookup((db, p: Placeholders<{ id: string }>) =>
 );
 
 /** A decoded photo takes many megabytes, so one is reduced at a time. */
-const inTurn = oneAtATime();
+const inTurn = createQueue();
 
 /** A small WebP of a photo, made when first asked for. Empty if the photo cannot be read. */
 export async function thumbnailOf(

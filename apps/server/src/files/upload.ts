@@ -1,4 +1,5 @@
 import { id, instant } from "@nhip/shared/fields";
+import { createQueue } from "@nhip/shared/queue";
 import { attachments } from "@nhip/shared/records/attachment";
 import { z } from "zod";
 import type { Session } from "../db/driver";
@@ -11,7 +12,6 @@ import { createRecord } from "../records/edit";
 import { writeOnce } from "../records/receipts";
 import { findEntry, findRow } from "../records/rows";
 import { inChunks, saveChunk } from "./chunks";
-import { oneAtATime } from "./oneAtATime";
 import { requireFileSize, requireRoom } from "./quota";
 import { abandonUpload, UPLOAD_MS } from "./sweep";
 
@@ -32,7 +32,7 @@ type Upload = Call<unknown, z.output<typeof uploadQuery>>;
 
 const CHUNKS_A_CHECKPOINT = 8;
 /** However many files are arriving, another write shares its commit with one chunk at most. */
-const inTurn = oneAtATime();
+const inTurn = createQueue();
 const MEDIA_TYPE = /^[\w.+-]{1,100}\/[\w.+-]{1,150}$/;
 /** What a client says when it does not know. The second is curl's default. */
 const UNKNOWN_TYPES = ["application/octet-stream", "application/x-www-form-urlencoded"];

@@ -63,8 +63,8 @@ Giờ được tính theo múi giờ của công ty. Cần có mạng để xem 
 - **Complete** asks first, and **Reopen** takes it back. **Status** has the other choices.
 - The star marks the task as important.
 - The **checklist** breaks it into steps. Two people can tick different steps at once, even offline.
-- Everyone who sees the task can **comment**.
-- **History** shows who changed what. It needs a connection.
+- Everyone who sees the task can **comment**, and add **photos and files** of up to 25 MB, even offline. Photos are reduced and lose their location. Type @ to name a colleague.
+- **Activity** lists comments, files, ticked steps and who changed what. The changes need a connection.
 - Completing a repeating task adds the next one. **Postpone** moves only this one.
 
 The assignee, the creator and managers can edit. Only the creator and managers can delete. A small cloud means that your change is saved on this phone and waiting to be sent.
@@ -79,8 +79,8 @@ Turn on **Needs review** when you assign. The assignee then presses **Hand in**,
 - **Hoàn thành** luôn hỏi lại trước; bấm nhầm thì chọn **Mở lại**. Các lựa chọn khác nằm trong **Trạng thái**.
 - Ngôi sao đánh dấu việc quan trọng.
 - **Các bước** giúp chia nhỏ việc. Hai người có thể cùng đánh dấu các bước khác nhau, kể cả khi mất mạng.
-- Ai xem được việc đều có thể **bình luận**.
-- **Lịch sử** cho biết ai đã sửa gì. Mục này cần có mạng.
+- Ai xem được việc đều có thể **bình luận**, gửi **ảnh và tệp** (tối đa 25 MB), kể cả khi mất mạng. Ảnh được thu nhỏ và xóa thông tin vị trí. Gõ @ để nhắc tên đồng nghiệp.
+- **Hoạt động** gồm bình luận, tệp, các bước đã xong và ai đã sửa gì. Lịch sử thay đổi cần có mạng.
 - Xong một việc lặp lại, lần kế tiếp sẽ tự được tạo. **Dời hạn** chỉ dời lần này.
 
 Người thực hiện, người tạo và quản lý được sửa. Chỉ người tạo và quản lý được xóa. Hình đám mây nhỏ nghĩa là thay đổi đã lưu trên máy và đang chờ gửi.

@@ -1,8 +1,8 @@
+import { createQueue } from "@nhip/shared/queue";
 import type { Attachment } from "@nhip/shared/records/attachment";
 import type { Task } from "@nhip/shared/records/task";
 import type { RefusedEdit } from "../company/edit";
 import { obtain } from "../maps";
-import { createQueue } from "../queue";
 import { type FileLane, sendFiles } from "./sendFiles";
 import { transfer } from "./transfers";
 

@@ -1,5 +1,6 @@
 import { observable } from "@legendapp/state";
 import type { Me, TokenReply } from "@nhip/shared/api/accounts";
+import { createQueue } from "@nhip/shared/queue";
 import { ApiClient, type ClientOptions } from "../api/client";
 import type { Profile } from "../company/profileStore";
 import { exchangeLock, NEVER_SYNCED, Syncer, type SyncReports } from "../company/syncer";
@@ -7,7 +8,6 @@ import type { Device } from "../device";
 import { LocalError } from "../errors";
 import { Listeners } from "../listeners";
 import { obtain } from "../maps";
-import { createQueue } from "../queue";
 import { Disk } from "../storage/disk";
 import { openFormat } from "../storage/format";
 import { type Account, openAccount } from "./account";

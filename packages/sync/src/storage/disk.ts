@@ -1,8 +1,8 @@
+import { createQueue, type Queue } from "@nhip/shared/queue";
 import type { Device } from "../device";
 import { LocalError } from "../errors";
 import { Listeners } from "../listeners";
 import { obtain } from "../maps";
-import { createQueue, type Queue } from "../queue";
 import type { Entry } from "./storage";
 
 export interface RowAddress {

@@ -1,5 +1,5 @@
 import { type DeviceEntry, inboxOf, type InboxItem } from "@nhip/shared/inbox/inbox";
-import { createQueue } from "@nhip/sync/queue";
+import { createQueue } from "@nhip/shared/queue";
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import type { Loading } from "../../hooks/useRecords";
