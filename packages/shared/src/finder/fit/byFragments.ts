@@ -3,7 +3,7 @@ import { lineageOf } from "../reading/hierarchy";
 import { lexicon, type Phrase } from "../reading/lexicon";
 import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
-import type { Range } from "../reading/spans";
+import { isWithin, type Range } from "../reading/spans";
 import { usageOf } from "../reading/usage";
 import type { Spelling } from "../reading/words";
 import type { Fit } from "./fit";
@@ -31,7 +31,16 @@ export function fragmentFits(trade: string, profiles: readonly Profile[]): Fit[]
       return telling.has(word.spelling.exact) ? [{ from, to: from + 1 }] : [];
     });
     if (ranges.length === 0) return [];
-    const { isAside, isName } = meaningOf(profile);
+    const { isAside, isName, skills } = meaningOf(profile);
+    // "Hùng cầu lông" was read, as a player.
+    if (
+      skills.some(
+        ({ hit }) =>
+          words[hit.subject.from]!.text === 0 &&
+          ranges.every((range) => isWithin(range, hit.spans)),
+      )
+    )
+      return [];
     const own = ranges.filter(
       // Without its accents, a part of a phrase could be anything.
       ({ from }) => !isAside[from] && !isName[from] && !words[from]!.isBare,

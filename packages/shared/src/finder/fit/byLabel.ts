@@ -1,6 +1,6 @@
-import { LABEL_WORDS } from "../knowledge/labels";
-import type { WholeLabel } from "../question/wholeLabel";
+import { isLink, type WholeLabel } from "../question/wholeLabel";
 import { listOf } from "../reading/lexicon";
+import { isAddress } from "../reading/nameWords";
 import { labelWordsOf, type Profile } from "../reading/profile";
 import { findSpans, isA, isWithin } from "../reading/spans";
 import { isCapitalised, isSameWord, opensWith, type Word } from "../reading/words";
@@ -10,7 +10,6 @@ import type { Fit } from "./fit";
 const SCORE = 3;
 /** Grandparents are saved under a child's name, "Bà ngoại Bin", and are still the family's. */
 const ANY_OF_THEM = new Set(["boss", "grandma", "grandpa", "brother", "sister", "daughter"]);
-const ADDRESSES = new Set(listOf(LABEL_WORDS.address));
 const SHORT_TITLES = new Map(
   listOf("a=anh, c=chị, e=em, bs=bác sĩ, dr=bác sĩ, ls=luật sư").map(
     (entry) => entry.split("=") as [string, string],
@@ -26,16 +25,16 @@ export function labelFits(asked: WholeLabel, profiles: readonly Profile[]): Fit[
     const openings = relative?.names.filter((name) => opensWith(label, name)) ?? [[]];
     // "Vinh cấp 2" is said for "A Vinh cấp 2".
     const starts = openings.map((name) => name.length);
-    if (
-      !relative &&
-      (wanted.length > 1 || isCapitalised(wanted[0]!)) &&
-      ADDRESSES.has(label[0]?.written.toLowerCase() ?? "")
-    )
+    if (!relative && (wanted.length > 1 || isCapitalised(wanted[0]!)) && isAddress(label[0]))
       starts.push(1);
     const rests = starts.flatMap((start) => {
       const rest = after(wanted, label.slice(start));
       return rest ? [rest] : [];
     });
+    // And "thằng Tý đen" for "Tý đen".
+    const unaddressed =
+      !relative && wanted.length > 2 && isAddress(wanted[0]) && after(wanted.slice(1), label);
+    if (unaddressed) rests.push(unaddressed);
     if (rests.length === 0) return [];
     const isWhole = rests.some(saysNothing);
     // "Mẹ Tôm" is not the user's mother, but "Sếp Toàn" is their boss.
@@ -61,7 +60,7 @@ function after(asked: readonly Word[], label: readonly Word[]): Word[] | undefin
     if (isSameWord(word, asked[said]!)) said++;
     else if (title?.every((part, at) => asked[said + at]?.written.toLowerCase() === part))
       said += title.length;
-    else if (word.spelling.exact !== "bé" && word.spelling.plain !== "cua") return undefined;
+    else if (!isLink(word)) return undefined;
   }
   return label.slice(read);
 }

@@ -130,7 +130,9 @@ function ofTradeOrWords(subject: Subject, profiles: Profiles): Fit[] {
 /** The words were understood in the record too, as something else: "cho thuê xe máy" sells none. */
 function isOtherTrade({ profile, ranges }: Fit): boolean {
   return meaningOf(profile).skills.some(
-    ({ hit }) => hit.spans.length > 1 && ranges.every((range) => isWithin(range, hit.spans)),
+    ({ hit }) =>
+      (hit.spans.length > 1 || profile.words[hit.subject.from]!.text === 0) &&
+      ranges.every((range) => isWithin(range, hit.spans)),
   );
 }
 

@@ -244,4 +244,4 @@ export const SHORT_WORDS = `tim, can, ai, co, toi, la, o, cho, ma, nao, khong, g
   lam, duoc, cua, con, no, not, cu, ca, a, to, so, on, am, be, he, hen, chua, moi, nha, ong,
   bao, dang, gap, nho, muon, hoi, mo, lo, tay, tai, gia, that, tin, ten, ben, quen, dau tien,
   ha, nam, tra, sao, doi, thay, set, hot, men, mat, cai, nhan, dep, choi, dieu, tao, ta, luon,
-  giam, gam`;
+  giam, gam, lop`;

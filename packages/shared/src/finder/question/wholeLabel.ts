@@ -24,9 +24,14 @@ export function wholeLabelOf({ words, spans }: Draft): WholeLabel | undefined {
   let [from, to] = [0, words.length];
   while (from < to - 1 && isPadding(from, "@beforeLabel")) from++;
   while (to > from + 1 && isPadding(to - 1, "@afterLabel")) to--;
-  const label = words.slice(from, to).filter(({ spelling }) => spelling.plain !== "cua");
+  const label = words.slice(from, to).filter((word) => !isLink(word));
   if (label.length === 0 || label.length > LONGEST_LABEL) return undefined;
   return { words: label, relative: relativeOf(label) };
+}
+
+/** "Mẹ của bé Tít" and "Mẹ Tít" are one label. */
+export function isLink({ written }: Word): boolean {
+  return /^(?:của|cua|bé|be)$/.test(written.normalize());
 }
 
 function relativeOf(words: readonly Word[]): WholeLabel["relative"] {

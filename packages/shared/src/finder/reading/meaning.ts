@@ -83,7 +83,7 @@ function read(profile: Profile): Meaning {
       allowsNeed: (span, { parts }) => parts.length === 1 && isOffered(span, spans, profile),
       slack: 10,
     });
-    const hits = found.filter((hit) => !isOverruledInitials(hit, found, profile));
+    const hits = found.filter((hit) => !isOverruled(hit, found, profile));
     const isOpening = hits[0] && hits[0].subject.from < PASSAGE_WORDS;
     if (isOpening && fieldAt(profile, hits[0]!.subject.from) !== "log") standing = hits;
     meaning.skills.push(...hits.map((hit) => ({ hit, weight: weightOf(hit, standing, profile) })));
@@ -103,18 +103,20 @@ function isInName({ from, to }: Span, { isName }: Label): boolean {
   return isName.slice(from, to).includes(true);
 }
 
-function isOverruledInitials(hit: Hit, hits: readonly Hit[], { words }: Profile): boolean {
+/** Ambiguous initials, and a label's lone thing ("BS Trâm 600 giường"), give way to a trade beside them. */
+function isOverruled(hit: Hit, hits: readonly Hit[], { words }: Profile): boolean {
   const { text, spelling } = words[hit.subject.from]!;
-  return (
-    hit.size === 1 &&
-    AMBIGUOUS.has(spelling.plain) &&
-    hits.some(
-      ({ cue, subject }) =>
-        words[subject.from]!.text === text &&
-        subject.from !== hit.subject.from &&
-        TRADES[cue.trade]?.kind !== "tie" &&
-        !areKindred(cue.trade, hit.cue.trade),
-    )
+  const isInitials = AMBIGUOUS.has(spelling.plain);
+  const isThing = text === 0 && hit.cue.kind === "topics" && spelling.isSyllable;
+  if (hit.size > 1 || !(isInitials || isThing)) return false;
+  const trades = hits.filter(
+    ({ cue, subject }) =>
+      words[subject.from]!.text === text &&
+      subject.from !== hit.subject.from &&
+      TRADES[cue.trade]?.kind !== "tie",
+  );
+  return trades.some(
+    ({ cue }) => !areKindred(cue.trade, hit.cue.trade) && (isInitials || cue.trade === "doctor"),
   );
 }
 

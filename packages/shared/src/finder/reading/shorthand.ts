@@ -1,5 +1,6 @@
 import { SHORTHAND } from "../knowledge/labels";
 import { lexicon, listOf } from "./lexicon";
+import { isGivenName } from "./nameWords";
 import { findSpans, isWithin, lengthOf, type Range } from "./spans";
 import {
   createSpeller,
@@ -55,6 +56,7 @@ function completionOf(before: readonly Word[], word: Word): Spelling[] | undefin
   const previous = before.at(-1);
   if (!previous || !/^\p{Lu}{2,4}$/u.test(word.written) || word.spelling.isSyllable)
     return undefined;
+  if (isGivenName(previous) && isCapitalised(previous)) return undefined;
   const { vocabulary } = lexicon();
   const isKnown = vocabulary
     .get(word.spelling.plain)
@@ -89,8 +91,10 @@ function holds(
     const word = words[from + at];
     if (word?.spelling.plain !== wanted.plain) return false;
     if (needsCapitals && word.written !== word.written.toUpperCase()) return false;
-    // "Anh My" has no accents to leave out, and is no "ảnh".
-    const mayLackAccents = (word.isBare && bearer !== "opening") || !word.spelling.isSyllable;
+    // "Do Thi Lan" and "Co Thu Van" are names, not "đô thị" and "văn".
+    const isSure =
+      bearer === "anyone" || bearer === "doctor" || words[0]!.spelling.plain === "thay";
+    const mayLackAccents = (word.isBare && isSure) || !word.spelling.isSyllable;
     return word.spelling.exact === wanted.exact || (mayLackAccents && !hasAccent(word.spelling));
   });
   return (

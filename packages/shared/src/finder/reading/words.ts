@@ -142,6 +142,7 @@ function soundOf(plain: string): string {
       (onset) => SAME_ONSET[onset] ?? onset,
     )
     .replace(/(?<=u)o(?=[uim]$)|(?<=i)e(?=[ump]$)/, "")
+    .replace(/ay$/, "ai")
     .replace(/n[gh]$/, "n")
     .replace(/ch?$/, "t");
 }

@@ -32,7 +32,8 @@ export const ALLIED_HEALTH: Trades = {
       blood work, lab test`,
     clues: "máu, huyết thống, con ruột, mẫu máu, paternity",
     names: "phlebotomist",
-    needs: "có phải con/con ruột/huyết thống + thử/kiểm tra/biết",
+    needs: `có phải con/con ruột/huyết thống + thử/kiểm tra/biết,
+      kiểm tra/thử/đo + mỡ máu/đường huyết/máu/men gan`,
   },
   vaccination: {
     vi: "nhân viên tiêm chủng",

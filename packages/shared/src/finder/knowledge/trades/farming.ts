@@ -123,7 +123,7 @@ export const FARMING: Trades = {
     topics: `cây cảnh, cây kiểng, vườn ươm, mai vàng, cây mai, cây đào, đào quất, cây quất,
       chậu mai, cây văn phòng, houseplant, ornamental, kiểng, hoa kiểng, sen đá, xương rồng,
       cây nội thất, đào thế, quất cảnh, kumquat, peach blossom, succulent, cành đào, chậu quất,
-      chậu cây`,
+      chậu cây, mai cảnh, mai kiểng`,
     clues: "chưng tết, chơi tết, chậu, cây, quất, pot",
   },
   florist: {
@@ -136,7 +136,8 @@ export const FARMING: Trades = {
       cắm bông, hoa khô, hoa sáp, hoa lụa, dried flower, đặt hoa`,
     needs: `đặt hoa, mua hoa, tặng hoa, gửi hoa, đặt bông, mua bông, tặng bông, 20 tháng 10,
       8 tháng 3, 20 tháng 11, lẵng, forgot + anniversary, valentine, mother's day, women's day,
-      kỷ niệm ngày cưới, wedding anniversary, forgot/quên + sinh nhật vợ/wife's birthday`,
+      kỷ niệm ngày cưới, wedding anniversary, forgot/quên + sinh nhật vợ/wife's birthday,
+      tám tháng ba, hai mươi tháng mười, valentine + tặng`,
     clues: `hoa, bông, khai trương, sinh nhật vợ, kỷ niệm ngày cưới, 8 3, 20 10, chúc mừng, viếng,
       chia buồn, valentine, hoa hồng, rose, anniversary`,
   },

@@ -79,7 +79,7 @@ export const HOME_SERVICES: Trades = {
     vi: "đại lý gas",
     en: "gas supplier",
     topics: `giao gas, bình gas, đổi gas, bếp gas, gas, lpg, đổi ga, giao ga, đại lý ga,
-      cooking gas, gas cylinder, propane, khí đốt, khí hóa lỏng`,
+      cooking gas, gas cylinder, propane, khí đốt, khí hóa lỏng, gọi ga, kêu ga`,
     needs: "hết gas, hết ga, bình ga, mùi ga, mùi gas",
     clues: "bếp, đang nấu, tắt lửa, không lên lửa, stove",
   },

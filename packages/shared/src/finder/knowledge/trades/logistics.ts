@@ -19,7 +19,7 @@ export const LOGISTICS: Trades = {
     en: "freight forwarder",
     is: "logistics",
     or: "logistics",
-    names: "forwarder, fwd logistics",
+    names: "forwarder, fwd logistics, công ty giao nhận",
     topics: `hãng tàu, cước tàu, cước biển, đường biển, vận tải biển, vận tải quốc tế,
       vận chuyển quốc tế, book tàu, container, forwarding, freight, sea freight, air freight,
       shipping line, fcl, lcl, cảng, port, pho quớt đơ, pho wa đơ, công ten nơ, con tai nơ,
