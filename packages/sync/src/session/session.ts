@@ -2,6 +2,7 @@ import { observable } from "@legendapp/state";
 import type { Me, TokenReply } from "@nhip/shared/api/accounts";
 import { createQueue } from "@nhip/shared/queue";
 import { ApiClient, type ClientOptions } from "../api/client";
+import { answer, listing } from "../company/answers";
 import type { Profile } from "../company/profileStore";
 import { exchangeLock, NEVER_SYNCED, Syncer, type SyncReports } from "../company/syncer";
 import type { Device } from "../device";
@@ -110,7 +111,11 @@ export class Session {
   ): Promise<void> {
     await this.checkFormat();
     const { token } = await this.client(address).post<TokenReply>(entrance, body);
-    const me = await this.client(address, token).get<Me>("/me");
+    const me = await answer(
+      this,
+      this.client(address, token).get<Me>("/me"),
+      listing("memberships"),
+    );
     const userId = me.user.id;
     if (!(await this.knownUsers.admits(userId, address, body.password))) {
       throw new LocalError("otherServer", this.disk.device.locale());
