@@ -20,7 +20,7 @@ jest.setTimeout(300_000);
 
 const ROUTES = routes
   .keys()
-  .filter((file) => !/_layout|\+not-found|sign-in/.test(file))
+  .filter((file) => !/_layout|\+not-found|sign-in\b/.test(file))
   .map((file) => file.replace(/^\.|\/\(main\)|(\/index)?\.tsx$/g, "") || "/");
 
 const shown = () => textOf(topScreen());
