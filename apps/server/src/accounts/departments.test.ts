@@ -53,6 +53,19 @@ test("a head's phone follows a task, a member and the head in and out of the tea
   }
 });
 
+test("a head who was away for thousands of changes catches up", async () => {
+  const { admin, companyId, addTask, addDepartment } = await startWorld();
+  const { head, member } = await addDepartment();
+  const pull = phoneOf(head, companyId);
+  await pull();
+  const items = Array.from({ length: 400 }, () => ({ companyId, title: "Other" }));
+  for (const title of ["A", "B", "C"]) {
+    await admin.post("/tasks/batch", { items });
+    await addTask(admin, { title, assigneeId: member.id });
+  }
+  expect(await pull()).toEqual(["A", "B", "C"]);
+});
+
 test("a head assigns within the team, and is staff for the rest", async () => {
   const { admin, companyId, join, addTask, addDepartment } = await startWorld();
   const { head, member } = await addDepartment();

@@ -111,6 +111,27 @@ test.each(["database", "backup"])("a %s of format 1 opens whole", async (kind) =
   expect(total).toMatchObject({ todo: 13, doing: 7, done: 65, cancelled: 6 });
   expect(await director.all(`/tasks?companyId=${companyId}&q=hoa sen`)).toHaveLength(1);
   await director.post("/tasks", { companyId, title: "After the upgrade" });
+
+  // What was stored before departments follows a new head's team.
+  const members = await director.all(`/members?companyId=${companyId}`);
+  expect(members.map(({ scope }) => scope)).toEqual(members.map(() => "company"));
+  const [manager, sales] = ["manager", "sales"].map((role) =>
+    members.find((one) => one.role === role),
+  );
+  await director.patch(`/members/${manager.id}`, { scope: "team", teamId: sales.teamId });
+  const login = { ...signIn, login: "truongphong@demo.test" };
+  const head = clientOf(
+    server.fetch,
+    (await clientOf(server.fetch).post("/auth/sign-in", login)).token,
+  );
+  for (const list of [`/tasks?assigneeId=${sales.userId}&`, "/needs?"]) {
+    const path = `${list}companyId=${companyId}`;
+    expect(await head.all(path)).toEqual(await director.all(path));
+  }
+  expect((await head.all(`/tasks?companyId=${companyId}`))[0]).toMatchObject({
+    needsReview: false,
+    review: null,
+  });
 });
 
 test(

@@ -21,12 +21,16 @@ export function readerOf({ userId, department }: Viewer): Reader {
   return { userId, teamId: department?.teamId ?? null };
 }
 
+/** All that a team's records are listed under. */
+export function teamKeys(teamId: Placeholder<string | null>): RawBuilder<string> {
+  return sql`select '@' || memberships."userId" from memberships where "teamId" = ${teamId}`;
+}
+
 /** All that a user's records are listed under, for `in`. */
 export function readerKeys(
   p: Record<keyof Reader, Placeholder<string | null>>,
 ): RawBuilder<string> {
-  return sql`(select cast(${p.userId} as text) union all
-    select '@' || memberships."userId" from memberships where "teamId" = ${p.teamId})`;
+  return sql`(select cast(${p.userId} as text) union all ${teamKeys(p.teamId)})`;
 }
 
 const saveReader = statement((db, p: Placeholders<Tables["readers"]>) =>

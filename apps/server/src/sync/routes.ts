@@ -15,6 +15,9 @@ import { readChanges } from "./changes";
 /** The seal, the last change given, and during a full pull the change at which it began. */
 const CURSOR = /^(\w+)\.(\d{1,15})(?:\.(\d{1,15}))?$/;
 
+/** A department head's pull tests each change against each member, so it takes this many at a time. */
+const HEAD_STEP = 1000;
+
 /** A cursor holds only for one user, company, set of rights and epoch of the database. */
 function sealOf({ revision: { epoch }, user }: Caller, companyId: string): string {
   return Bun.hash.wyhash(`${epoch} ${user.id} ${user.rightsVersion} ${companyId}`).toString(36);
@@ -47,7 +50,9 @@ export const syncRoute = route({
     const [, givenSeal, last, began] = CURSOR.exec(cursor ?? "") ?? [];
     const holds = givenSeal === seal && Number(began ?? last) <= caller.revision.seq;
     const isFullPull = !holds || began !== undefined;
-    const until = holds && began ? Number(began) : caller.revision.seq;
+    const latest = holds && began ? Number(began) : caller.revision.seq;
+    const until =
+      viewer.department && !isFullPull ? Math.min(latest, Number(last) + HEAD_STEP) : latest;
 
     const rows = await readChanges(
       db,

@@ -9,6 +9,7 @@ import {
   statementFamily,
 } from "../db/statement";
 import { type Conditions, isReadBy } from "../records/list";
+import { readerKeys, teamKeys } from "../records/readers";
 import { type StoredJson, storedJson } from "../records/storedJson";
 import { conditionsOf, type FilterShape, type FilterValues, isHeldInTeam } from "./filters";
 import { matches } from "./search";
@@ -62,6 +63,16 @@ function hasRange({ used }: FilterShape): boolean {
   return used.includes("from") || used.includes("to");
 }
 
+/** Where only one team's tasks can match, this skips the others in the index, without reading them. */
+function withinTeam({ shape, p }: Build): Expression<SqlBool>[] {
+  const isForHead = shape.sights.length === 1 && shape.sights[0] === "team";
+  if (!seesOthers(shape) || !(isForHead || shape.used.includes("teamId"))) return [];
+  const keys = shape.used.includes("teamId")
+    ? sql`(${teamKeys(p.teamId as Placeholder<string>)})`
+    : readerKeys({ userId: p.userId, teamId: p.team0! });
+  return [sql`+records.n in (select n from readers where readers."userId" in ${keys})`];
+}
+
 /** Rights and filters. Every plan applies all of them, so a plan decides only the speed. */
 function isWanted(eb: Conditions, build: Build): Expression<SqlBool> {
   const { shape, p } = build;
@@ -75,6 +86,7 @@ function isWanted(eb: Conditions, build: Build): Expression<SqlBool> {
     isReadBy(eb, sql`(${p.userId})`),
   ]);
   return eb.and([
+    ...withinTeam(build),
     eb("type", "=", sql.lit("tasks")),
     eb("dueOrder", "is not", null),
     eb("companyId", "in", companies),
