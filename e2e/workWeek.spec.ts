@@ -64,14 +64,12 @@ test("one day of a repeating meeting is skipped and brought back, and then all a
   await answer(page, "Skip this one");
   await expect.poll(skipped).toEqual(["2099-01-12"]);
 
-  await button(page, "Edit").click();
-  await page.getByRole("button", { name: /^More/ }).click();
+  await expect(button(page, "Skip this one")).toHaveCount(0);
   await page.getByRole("button", { name: /^Bring back/ }).click();
-  await button(page, "Save").click();
   await expect.poll(skipped).toEqual([]);
 
   await button(page, "Call off the series").click();
-  await answer(page, "Call off the series");
+  await answer(page, "All, earlier ones too");
   await expect(button(page, "Reopen")).toBeVisible();
 });
 

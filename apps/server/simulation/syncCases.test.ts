@@ -345,3 +345,70 @@ test("postponing and a colleague's change to Repeat both count", async () => {
   expect(await mergedEachWay(weekly, monthly, postpone)).toMatchObject([both, both]);
   expect(await mergedEachWay(weekly, postpone, monthly)).toMatchObject([both, both]);
 });
+
+async function sharedSeries(fields) {
+  const task = await tasksOf(a).create({
+    companyId,
+    title: "Giao ban",
+    assigneeId: lan.userId,
+    ...fields,
+  });
+  await a.sync();
+  await b.sync();
+  disconnect(b);
+  return task.id;
+}
+
+const shownOn = async (phone) =>
+  [...(await tasksOf(phone).load())].sort((x, y) => x.due.localeCompare(y.due));
+
+async function settled() {
+  connect(b);
+  for (const phone of [a, b, a]) await phone.sync();
+  for (const phone of [a, b]) expect(await phone.store.refused.load()).toEqual([]);
+  expect(await shownOn(a)).toEqual(await shownOn(b));
+  return shownOn(a);
+}
+
+test("a repeating task completed offline shows its next at once, and two people make one", async () => {
+  const id = await sharedSeries({ due: "2099-01-05", repeat: { every: "week" } });
+  await tasksOf(b).update(id, { status: "done" });
+  const [, next] = await shownOn(b);
+  expect(next).toMatchObject({ due: "2099-01-12", status: "todo", creatorId: office.admin.userId });
+  await tasksOf(b).update(next.id, { title: "Edited offline" });
+  await tasksOf(a).update(id, { status: "done" });
+  expect(await settled()).toMatchObject([
+    { status: "done" },
+    { id: next.id, title: "Edited offline" },
+  ]);
+
+  await tasksOf(a).update(id, { status: "todo" });
+  await tasksOf(a).remove(next.id);
+  await a.sync();
+  await tasksOf(a).update(id, { status: "done" });
+  expect(await settled()).toMatchObject([
+    { status: "done" },
+    { due: "2099-01-12", title: "Giao ban" },
+  ]);
+});
+
+test("two people edit parts of one series at once, and neither edit is lost", async () => {
+  const id = await sharedSeries({
+    calendarKind: "meeting",
+    due: "2099-01-05",
+    repeat: { every: "week" },
+  });
+  const edit = (phone, day, scope, changes) =>
+    tasksOf(phone).update(id, { split: { day, scope, changes } });
+  await edit(b, "2099-01-12", "one", { location: "Tầng 2" });
+  await edit(b, "2099-02-02", "one", { location: "Tầng 3" });
+  expect(await shownOn(b)).toHaveLength(3);
+  await edit(a, "2099-01-12", "one", { due: "2099-01-13" });
+  await edit(a, "2099-01-26", "following", { title: "Họp tuần" });
+  expect(await settled()).toMatchObject([
+    { repeat: { skipped: ["2099-01-12"], until: "2099-01-25" } },
+    { due: "2099-01-13", location: "Tầng 2" },
+    { due: "2099-01-26", title: "Họp tuần", repeat: { skipped: ["2099-02-02"], until: null } },
+    { due: "2099-02-02", title: "Họp tuần", location: "Tầng 3" },
+  ]);
+});

@@ -2,10 +2,16 @@ import { attachmentEffects, deleteFilesOfComment } from "./files/effects";
 import { tellOfComment } from "./notices/activity";
 import type { EffectsByType } from "./records/effects";
 import { taskEffects } from "./tasks/effects";
+import { reindexNamed } from "./tasks/searchIndex";
 
 /** `records` serves every type alike. This is where a type adds what is particular to it. */
 export const EFFECTS: EffectsByType = {
   tasks: taskEffects,
+  projects: {
+    async stored({ tx }, { record }, before) {
+      if (before && before.name !== record.name) await reindexNamed(tx, "projectId", record.id);
+    },
+  },
   attachments: attachmentEffects,
   comments: {
     deleted: deleteFilesOfComment,

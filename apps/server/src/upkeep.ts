@@ -5,6 +5,8 @@ import { forgetExpired } from "./housekeeping";
 import { markPastTasks } from "./records/past";
 import { refreshFacts } from "./reports/facts";
 import type { Services } from "./services";
+import { recomputeStale } from "./tasks/recompute";
+import { indexBacklog } from "./tasks/searchIndex";
 
 const SECOND = 1000;
 const HOUR = 3600 * SECOND;
@@ -45,6 +47,8 @@ export function startUpkeep(services: Services): () => Promise<unknown> {
 
   const running = Promise.all([
     repeat("Loading the reports", 0, 10 * SECOND, () => refreshFacts(db, facts, signal)),
+    repeat("Changing the time zone", 0, 60 * SECOND, () => recomputeStale(db, signal)),
+    repeat("Indexing tasks", 0, 10 * SECOND, () => indexBacklog(db, signal)),
     repeat("Checking the database", 0, 24 * HOUR, async () => db.inspect?.(signal)),
     repeat("The nightly backup", 5 * SECOND, 10 * SECOND, backUpIfDue),
   ]);

@@ -19,6 +19,12 @@ export function addMonths(day: Day, count: number): Day {
   return date.toISOString().slice(0, 10);
 }
 
+/** By the calendar, whatever the days of the month. */
+export function monthsBetween(from: Day, to: Day): number {
+  const months = (day: Day): number => Number(day.slice(0, -6)) * 12 + Number(day.slice(-5, -3));
+  return months(to) - months(from);
+}
+
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(day: Day): number {
   return new Date(day).getUTCDay() || 7;

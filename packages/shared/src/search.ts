@@ -1,4 +1,4 @@
-import { accentedWords, foldedWords } from "./text";
+import { accentedWords, codeWords, foldedWords } from "./text";
 
 /** The records that have the typed accents, and those that match only without them. */
 export type Ranked<T> = [exact: readonly T[], others: readonly T[]];
@@ -15,22 +15,24 @@ const INSIDE_A_WORD = new RegExp(`(?<=(?!${ACCENTS})[\\p{L}\\p{N}\\p{M}]${ACCENT
 interface Typed {
   query: string;
   folded: string;
-  patterns: RegExp[];
+  /** For each thing typed: its words, and for "30A-123.45" also the one word that they make. */
+  patterns: { words: RegExp[]; joined?: RegExp }[];
   /** Undefined if no accent was typed. */
   accented?: RegExp[];
 }
 
 /**
  * Makes a search over immutable records. Each typed word must start a word of the record, whatever
- * its case and accents. Records that have the typed accents come first; otherwise order is kept.
+ * its case and accents, and a code its prefix and punctuation. Records that have the typed accents come first; otherwise order is kept.
  */
 export function createSearch<T extends object>(
   textOf: (record: T) => (string | null | undefined)[],
 ): Search<T> {
   // The patterns step over accents, since folding every record would take ten times as long.
-  const decomposed = memoized((record: T) =>
-    textOf(record).join(" ").toLowerCase().normalize("NFD"),
-  );
+  const decomposed = memoized((record: T) => {
+    const text = textOf(record).join(" ");
+    return [text.toLowerCase().normalize("NFD"), ...codeWords(text)].join(" ");
+  });
   const accented = memoized((record: T) => ` ${accentedWords(decomposed(record)).join(" ")}`);
   /** One more letter can only narrow what the last search of a list found. */
   const latest = new WeakMap<readonly T[], { folded: string; matches: readonly T[] }>();
@@ -42,8 +44,13 @@ export function createSearch<T extends object>(
     if (patterns.length === 0) return [records, []];
     const before = latest.get(records);
     let matches = before && folded.startsWith(before.folded) ? before.matches : records;
-    for (const pattern of patterns) {
-      matches = matches.filter((record) => startsAWord(pattern, decomposed(record)));
+    for (const { words, joined } of patterns) {
+      matches = matches.filter((record) => {
+        const text = decomposed(record);
+        return (
+          words.every((word) => startsAWord(word, text)) || (joined && startsAWord(joined, text))
+        );
+      });
     }
     latest.set(records, { folded, matches });
     if (!exactPatterns) return [matches, []];
@@ -64,12 +71,22 @@ export function createSearch<T extends object>(
 
 function read(query: string): Typed {
   const [words, accented] = [foldedWords(query), accentedWords(query)];
-  const patternOf = (word: string): string =>
-    Array.from(word, (letter) => (letter === "d" ? "[dđ]" : letter)).join(`${ACCENTS}*`);
+  const patternOf = (word: string): RegExp =>
+    new RegExp(
+      Array.from(word, (letter) => (letter === "d" ? "[dđ]" : letter)).join(`${ACCENTS}*`),
+      "g",
+    );
+  const tokens = query
+    .split(/\s/)
+    .map(foldedWords)
+    .filter((parts) => parts.length > 0);
   return {
     query,
-    folded: words.join(),
-    patterns: words.map((word) => new RegExp(patternOf(word), "g")),
+    folded: tokens.join(" "),
+    patterns: tokens.map((parts) => ({
+      words: parts.map(patternOf),
+      joined: parts.length > 1 ? patternOf(parts.join("")) : undefined,
+    })),
     accented: accented.join() === words.join() ? undefined : accented.map(withAccents),
   };
 }

@@ -5,7 +5,7 @@ import type { Transaction } from "../db/writer";
 import { pageOf } from "../http/params";
 import { invalid, notFound } from "../http/refusal";
 import { route } from "../http/route";
-import { recomputeTaskColumns } from "../tasks/recompute";
+import { markStale, recomputeStale } from "../tasks/recompute";
 import { type Account, accountsChanged, requireRole, timeZoneOf } from "./caller";
 import { publishMember } from "./memberships";
 
@@ -72,8 +72,8 @@ export const companyRoutes = [
     summary: "Rename a company or change its time zone",
     body: companyChanges,
     reply: company,
-    handle: ({ write, params, body }) =>
-      write(async (tx, caller) => {
+    async handle({ db, write, params, body }) {
+      const changed = await write(async (tx, caller) => {
         const before = visibleCompanies(caller).find(({ id }) => id === params.id);
         if (!before) throw notFound();
         requireRole(caller, before.id, isAdmin);
@@ -81,9 +81,12 @@ export const companyRoutes = [
         await runOnce(tx, (db) =>
           db.updateTable("companies").set(after).where("id", "=", after.id),
         );
-        if (after.timeZone !== before.timeZone) await recomputeTaskColumns(tx, after);
+        if (after.timeZone !== before.timeZone) await markStale(tx, { id: after.id, after: 0 });
         accountsChanged(tx);
         return after;
-      }),
+      });
+      await recomputeStale(db);
+      return changed;
+    },
   }),
 ];

@@ -8,13 +8,13 @@ import type { MembershipRow } from "../db/tables";
 import { companyQuery, pageOf } from "../http/params";
 import { invalid, notFound, Refusal } from "../http/refusal";
 import { route } from "../http/route";
-import { writeRecords } from "../records/access";
+import { writeRecords, type Writing } from "../records/access";
 import { requireReference } from "../records/references";
 import { findRow } from "../records/rows";
-import { reassignOpenTasks } from "../tasks/reassign";
+import { reassignSome } from "../tasks/reassign";
 import { type Account, loadAccount, requireRole } from "./caller";
 import { issueCode, mayReset, publicUrlOf } from "./codes";
-import { setMembership } from "./memberships";
+import { requireAnotherAdmin, setMembership } from "./memberships";
 import { voidResetLinks } from "./sessions";
 
 /** The membership with this id, for an admin of its company. */
@@ -29,6 +29,46 @@ export async function administered(
   if (!row?.role || viewerOf(caller, row.companyId).role === null) throw notFound();
   requireRole(caller, row.companyId, isAdmin);
   return row;
+}
+
+/**
+ * Hands over some tasks, or with the last of them removes the member. Says whether there is more to
+ * do. If the server dies between steps, the member is still there to be removed again.
+ */
+async function removalStep(
+  writing: Writing,
+  id: string,
+  reassignTo: string | undefined,
+  bulkId: string,
+): Promise<boolean> {
+  const { tx, caller } = writing;
+  const row = await administered(tx, caller, id);
+  const { companyId, userId } = row;
+  if (reassignTo === userId) {
+    throw invalid("reassignTo", { en: "Choose someone else", vi: "Hãy chọn người khác" });
+  }
+  if (reassignTo) {
+    await requireReference(tx, companyId, {
+      field: "reassignTo",
+      type: "members",
+      id: reassignTo,
+    });
+    if (row.role === "admin") await requireAnotherAdmin(tx, row);
+    const handover = { companyId, fromUserId: userId, assigneeId: reassignTo, bulkId };
+    if (await reassignSome(writing, handover)) return true;
+  }
+  await setMembership(tx, row, { role: null, teamId: null });
+
+  // A spare invitation would let them back in, and a reset link would wake if they rejoined.
+  await voidResetLinks(tx, userId);
+  const { email, phone } = (await loadAccount(tx, userId)).user;
+  await runOnce(tx, (db) =>
+    db
+      .deleteFrom("codes")
+      .where("companyId", "=", companyId)
+      .where((eb) => eb("email", "=", email ?? "").or("phone", "=", phone ?? "")),
+  );
+  return false;
 }
 
 export const memberRoutes = [
@@ -79,35 +119,12 @@ export const memberRoutes = [
     path: "/members/:id",
     summary: "Remove a member, and optionally hand over their open tasks",
     query: z.object({ reassignTo: id.optional() }),
-    handle: (call) =>
-      writeRecords(call, async (writing) => {
-        const { tx, caller } = writing;
-        const { reassignTo } = call.query;
-        const row = await administered(tx, caller, call.params.id!);
-        const { companyId, userId } = row;
-        if (reassignTo === userId) {
-          throw invalid("reassignTo", { en: "Choose someone else", vi: "Hãy chọn người khác" });
-        }
-        if (reassignTo) {
-          await requireReference(tx, companyId, {
-            field: "reassignTo",
-            type: "members",
-            id: reassignTo,
-          });
-          await reassignOpenTasks(writing, companyId, userId, reassignTo);
-        }
-        await setMembership(tx, row, { role: null, teamId: null });
-
-        // A spare invitation would let them back in, and a reset link would wake if they rejoined.
-        await voidResetLinks(tx, userId);
-        const { email, phone } = (await loadAccount(tx, userId)).user;
-        await runOnce(tx, (db) =>
-          db
-            .deleteFrom("codes")
-            .where("companyId", "=", companyId)
-            .where((eb) => eb("email", "=", email ?? "").or("phone", "=", phone ?? "")),
-        );
-      }),
+    async handle(call) {
+      const bulkId = Bun.randomUUIDv7();
+      const step = (writing: Writing) =>
+        removalStep(writing, call.params.id!, call.query.reassignTo, bulkId);
+      while (await writeRecords(call, step));
+    },
   }),
 
   route({

@@ -6,6 +6,7 @@ import type { MembershipRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
 import { Refusal } from "../http/refusal";
 import { findRow, insertRow, updateRow } from "../records/rows";
+import { reindexNamed } from "../tasks/searchIndex";
 import { accountsChanged, loadAccount } from "./caller";
 import { avatarUrl } from "./users";
 
@@ -87,6 +88,8 @@ export async function publishMember(tx: Transaction, userId: string): Promise<vo
     const json = member && JSON.stringify(member);
     const row = await findRow(tx, own);
     if (row?.json === json) continue;
+    const isRenamed = row?.json && JSON.parse(row.json).name !== account.user.name;
+    if (isRenamed) await reindexNamed(tx, "assigneeId", userId);
     const seq = tx.nextSeq();
     if (row) await updateRow(tx, { ...row, seq, json });
     else
@@ -133,7 +136,7 @@ async function saveMembership(
 }
 
 /** The top company's admins are admins of its member companies too, so those always have one. */
-async function requireAnotherAdmin(
+export async function requireAnotherAdmin(
   tx: Session,
   { userId, companyId }: MembershipKey,
 ): Promise<void> {

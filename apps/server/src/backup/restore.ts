@@ -6,7 +6,7 @@ import { execute, migrate, refuseNewer } from "../db/migrations";
 import { findOnce, runOnce } from "../db/statement";
 import { writeIn } from "../db/writer";
 import { fillDefaults } from "../records/defaults";
-import { indexQueued } from "../tasks/searchIndex";
+import { indexSome } from "../tasks/searchIndex";
 import { type Accounts, applyLaterAccounts } from "./laterAccounts";
 import { ALL_TABLES, BACKUP_KIND, decodeRow, type Header, type Line } from "./tables";
 
@@ -80,7 +80,7 @@ export async function restore(
 
 async function rebuildDerived(tx: Session): Promise<void> {
   await execute(tx, "insert into unindexed select n from records where type = 'tasks'");
-  await indexQueued(tx);
+  while (await indexSome(tx));
   const companies = await runOnce(tx, (db) => db.selectFrom("companies").select("n"));
   const latest = await findOnce(tx, (db) =>
     db.selectFrom("records").select((eb) => eb.fn.max("seq").as("seq")),

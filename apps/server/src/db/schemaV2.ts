@@ -19,6 +19,10 @@ export function schemaV2(dialect: Dialect): string[] {
        select '@' || "userId", readers.n, readers."isPast"
          from readers join records on records.n = readers.n
          where type != 'tasks' and "lostAt" is null`,
+    `alter table companies add column "staleAfter" ${int}`,
+    // Searches now also read the assignee's and project's names, and codes.
+    `insert into unindexed (n) select n from records where type = 'tasks' and json is not null
+       on conflict do nothing`,
     `alter table sessions add column device text`,
     `create table revocations ("tokenHash" text primary key)`,
     `alter table users add column "passwordVersion" ${int} not null default 0`,

@@ -21,6 +21,8 @@ export interface Tables {
     parentGroupId: string | null;
     timeZone: string;
     n: number;
+    /** After a change of time zone: the tasks with a greater `n` may have the old zone's columns. */
+    staleAfter: number | null;
   };
   memberships: MembershipRow;
   codes: CodeRow;

@@ -10,7 +10,7 @@ import { lookup, type Placeholders } from "../db/statement";
 import { accepted, forbidden, Refusal } from "../http/refusal";
 import { findParent, reach, type Writing } from "./access";
 import { requireNewReferences } from "./references";
-import { type Entry, entryOf, findRow } from "./rows";
+import { type Entry, entryOf, findEntry, findRow } from "./rows";
 import { storeChanged, storeDeleted, storeNew } from "./store";
 
 /** A validated draft or patch. */
@@ -78,6 +78,15 @@ export async function patchRecord(
   const access = await reach(tx, caller, "edit", type, id);
   const { viewer, record: before } = access;
   const [fields, edit] = stamped(writing, input, Math.max(now, Date.parse(before.updatedAt)));
+  const orders = Object.keys(resourceOf(type).orders ?? {}).filter((name) => name in fields);
+  if (orders.length > 0) {
+    await writing.effects[type]?.ordered?.(writing, access, fields, edit);
+    const rest = Object.entries(input).filter(([name]) => !orders.includes(name));
+    if (Object.keys(fields).length > orders.length) {
+      return patchRecord(writing, type, id, Object.fromEntries(rest));
+    }
+    return (await findEntry(tx, type, id))!;
+  }
   const oldStamps = JSON.parse(access.row.stamps ?? "{}");
   const zone = timeZoneOf(caller, before.companyId);
   const { changes, stamps } = winningChanges(

@@ -8,6 +8,13 @@ import type { Entry } from "./rows";
 export interface Effects {
   /** What queries read of the record. */
   columns?(record: AnyRecord, timeZone: string): Partial<TaskColumns>;
+  /** Before a patch, once the right to edit is checked: carries out its `orders`, if it has any. */
+  ordered?(
+    writing: Writing,
+    entry: Entry,
+    input: Record<string, unknown>,
+    edit: Edit,
+  ): Promise<void>;
   /** After any write but a deletion, the server's own too. A new record has no `before`. */
   stored?(writing: Writing, entry: Entry, before?: AnyRecord): Promise<void>;
   /** After `stored`, if it was a user's create or patch. */

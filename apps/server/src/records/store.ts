@@ -21,6 +21,7 @@ export async function storeNew(
   type: ResourceName,
   draft: AnyRecord,
   parent?: Entry,
+  stamps?: Stamps,
 ): Promise<Entry> {
   const { tx, caller, now } = writing;
   const effects = writing.effects[type];
@@ -39,7 +40,7 @@ export async function storeNew(
     parentN: parent?.row.n ?? null,
     accessN: read === "parent" ? parent!.row.n : typeof read === "function" ? n : null,
     isPast: isPast(columns?.closedAt, now) ? 1 : (parent?.row.isPast ?? null),
-    stamps: null,
+    stamps: stamps ? JSON.stringify(stamps) : null,
     json: JSON.stringify(record),
   };
   await insertRow(tx, { ...row, ...columns });

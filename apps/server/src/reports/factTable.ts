@@ -1,10 +1,8 @@
 import { CALENDAR_KINDS, TASK_STATUSES } from "@nhip/shared/records/task";
+import { isOpen } from "@nhip/shared/work/rules";
 import type { TaskColumns } from "../db/tables";
 
-export type FactRow = { n: number } & Omit<
-  TaskColumns,
-  "dueOrder" | "closedAt" | "firstDay" | "finalDay"
->;
+export type FactRow = { n: number } & Omit<TaskColumns, "dueOrder" | "firstDay" | "finalDay">;
 
 /** Each task adds to one slot: its status, plus `FLAGGED` if it is overdue or was done late. */
 export const SLOTS = 7;
@@ -43,7 +41,8 @@ function factColumns(length: number) {
     type: new Int32Array(length),
     reportDay: new Int32Array(length),
     doneDay: new Int32Array(length),
-    overdueFrom: new Float64Array(length),
+    /** When open work turns overdue, or an open meeting or trip is over. */
+    turnsAt: new Float64Array(length),
   };
 }
 
@@ -104,7 +103,8 @@ export class FactTable {
     columns.type[at] = this.types.add(row.taskType);
     columns.reportDay[at] = row.reportDay!;
     columns.doneDay[at] = row.doneDay ?? NOT_DONE;
-    columns.overdueFrom[at] = row.overdueFrom ?? Infinity;
+    const overFrom = isOpen({ status: row.status }) ? row.closedAt : null;
+    columns.turnsAt[at] = row.overdueFrom ?? overFrom ?? Infinity;
   }
 
   private grow(): void {

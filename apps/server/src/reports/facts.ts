@@ -6,6 +6,7 @@ import { FORMAT_VERSION } from "../db/migrations";
 import { FEED_PARTS, inFeed, recordsBy, union } from "../db/plans";
 import { type Placeholders, statement } from "../db/statement";
 import type { Meta } from "../db/tables";
+import { staleCompanies } from "../tasks/recompute";
 import { COLUMN_NAMES, FactTable } from "./factTable";
 import { type Facts, loadFacts, PART_TASKS, saveFacts } from "./savedFacts";
 
@@ -23,6 +24,7 @@ const COLUMNS = [
   "doneDay",
   "doneLate",
   "overdueFrom",
+  "closedAt",
 ] as const;
 
 const STEP = 500;
@@ -95,8 +97,10 @@ function currentFacts(
   { id: companyId, timeZone }: Pick<Company, "id" | "timeZone">,
   signal?: AbortSignal,
 ): Promise<Facts> {
-  const basis = basisOf(epoch, timeZone);
   const updated = Promise.resolve(cache.get(companyId)).then(async (known) => {
+    // What is read while a change of zone is under way is good only until that ends.
+    const isStale = (await staleCompanies(session)).some(({ id }) => id === companyId);
+    const basis = basisOf(epoch, isStale ? "" : timeZone);
     const facts = (known?.basis === basis ? known : await loadFacts(session, companyId, basis)) ?? {
       table: new FactTable(),
       seq: 0,

@@ -1,11 +1,13 @@
 import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
-import type { CalendarKind } from "@nhip/shared/records/task";
+import { type CalendarKind, TASK_STATUSES } from "@nhip/shared/records/task";
 import { type FactTable, FLAGGED, kindBit, SLOTS } from "./factTable";
 
 /** Epoch days beyond any date. */
 export const EARLIEST = -1_000_000;
 export const LATEST = 4_000_000;
 const ANY = -2;
+const EVENTS = kindBit("meeting") | kindBit("trip");
+const DONE = TASK_STATUSES.indexOf("done");
 
 /** Days are epoch days, and both ends of a range are included. */
 export interface TallyFilter {
@@ -45,15 +47,17 @@ export function tally(table: FactTable, filter: TallyFilter, isCounted: Uint8Arr
   const trend = new Int32Array(Math.max(0, trendTo - trendFrom + 1));
   let overdueBefore = 0;
 
-  const { kind, slot, project, person, type, reportDay, doneDay, overdueFrom } = table.columns;
+  const { kind, slot, project, person, type, reportDay, doneDay, turnsAt } = table.columns;
   for (let i = 0, size = table.size; i < size; i++) {
     if (onlyProject !== ANY && project[i] !== onlyProject) continue;
     if (onlyType !== ANY && type[i] !== onlyType) continue;
     if (!(kind[i]! & kinds) || !isCounted[person[i]!]) continue;
     const doneOn = doneDay[i]!;
     if (doneOn >= trendFrom && doneOn <= trendTo) trend[doneOn - trendFrom]!++;
-    const isOverdue = overdueFrom[i]! <= now ? 1 : 0;
-    const counted = slot[i]! + FLAGGED * isOverdue;
+    const hasTurned = turnsAt[i]! <= now;
+    const isHeld = hasTurned && (kind[i]! & EVENTS) !== 0;
+    const isOverdue = hasTurned && !isHeld ? 1 : 0;
+    const counted = isHeld ? DONE : slot[i]! + FLAGGED * isOverdue;
     const day = reportDay[i]!;
     if (day < from) {
       overdueBefore += isOverdue;

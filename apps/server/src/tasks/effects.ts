@@ -1,11 +1,13 @@
 import { audienceOf } from "@nhip/shared/inbox/audience";
-import type { Task } from "@nhip/shared/records/task";
+import type { Split, Task } from "@nhip/shared/records/task";
+import { passesOn } from "@nhip/shared/work/series";
 import { tell } from "../notices/send";
 import type { Effects } from "../records/effects";
 import { taskColumns } from "./columns";
 import { forgetHistory, recordHistory } from "./history";
 import { hasSameTerms } from "./search";
 import { reindexLater } from "./searchIndex";
+import { splitSeries } from "./split";
 import { makeSuccessor } from "./successor";
 
 export const taskEffects: Effects = {
@@ -15,11 +17,13 @@ export const taskEffects: Effects = {
     if (!before || !hasSameTerms(before as Task, record as Task)) await reindexLater(tx, row);
   },
 
+  ordered: (writing, entry, { split }, edit) => splitSeries(writing, entry, split as Split, edit),
+
   async edited(writing, entry, edit, before) {
     if (before) await recordHistory(writing.tx, entry, before, edit);
     const task = entry.record as Task;
     await tell(writing, task, audienceOf(task, before as Task | undefined), edit);
-    if (before?.status !== "done") await makeSuccessor(writing, entry, edit);
+    if (passesOn(task, before as Task | undefined)) await makeSuccessor(writing, entry, edit);
   },
 
   async deleted({ tx }, { row }) {

@@ -2,7 +2,7 @@ import { LIMITS } from "@nhip/shared/api/limits";
 import { NO_PROJECT, NO_TEAM } from "@nhip/shared/api/taskQuery";
 import { day, id, optionalText, text } from "@nhip/shared/fields";
 import { CALENDAR_KINDS, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
-import { isOpen } from "@nhip/shared/work/rules";
+import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { type Expression, sql, type SqlBool } from "kysely";
 import { z } from "zod";
 import type { Placeholder, Placeholders } from "../db/statement";
@@ -46,6 +46,11 @@ export function isHeldInTeam(teamId: Placeholder<string>): Expression<SqlBool> {
   return isHeldBy(sql`"teamId" = ${teamId}`);
 }
 
+/** As in `countedStatus`. Of open tasks, only a meeting or trip that ends has a `closedAt`. */
+export function isOver(now: Placeholder<number> | number): Expression<SqlBool> {
+  return sql`("closedAt" is not null and "closedAt" <= ${now})`;
+}
+
 /** Each filter is a condition with at most one parameter. */
 const FILTERS = {
   projectId: (eb, value) => eb("projectId", "=", value),
@@ -66,18 +71,20 @@ const FILTERS = {
   notOverdue: (eb, now) => eb("overdueFrom", "is", null).or("overdueFrom", ">", now),
 } satisfies Record<string, (eb: Conditions, value: never) => Expression<SqlBool>>;
 
-export type FilterValues = Partial<Record<keyof typeof FILTERS, string | number>>;
+export type FilterValues = Partial<Record<keyof typeof FILTERS, string | number>> & { now: number };
 
 /** What decides the text of the SQL. */
 export interface FilterShape extends Pick<ParsedTaskQuery, "status" | "kinds"> {
-  used: (keyof FilterValues)[];
+  used: (keyof typeof FILTERS)[];
+  /** The statuses asked for, if meetings and trips that are over make them differ from `status`. */
+  counted?: TaskStatus[];
 }
 
 const OPEN_STATUSES = TASK_STATUSES.filter((status) => isOpen({ status }));
 const DONE: TaskStatus[] = ["done"];
 
 export function filtersOf(query: ParsedTaskQuery, now: number): [FilterShape, FilterValues] {
-  const values: FilterValues = {};
+  const values: Omit<FilterValues, "now"> = {};
   if (query.projectId === NO_PROJECT) values.noProject = 1;
   else if (query.projectId) values.projectId = query.projectId;
   if (query.teamId === NO_TEAM) values.noTeam = 1;
@@ -101,16 +108,27 @@ export function filtersOf(query: ParsedTaskQuery, now: number): [FilterShape, Fi
   // Naming the statuses and kinds that can match lets an index skip the rest.
   const implied = query.overdue ? OPEN_STATUSES : query.doneLate ? DONE : undefined;
   const kinds = query.kinds ?? (query.occursFrom ? [...CALENDAR_KINDS] : undefined);
-  return [{ used, status: query.status ?? implied, kinds }, values];
+  const hasEvents = kinds?.some((calendarKind) => isEvent({ calendarKind })) ?? true;
+  const counted = hasEvents ? query.status : undefined;
+  const status = counted?.includes("done")
+    ? [...new Set([...counted, ...OPEN_STATUSES])]
+    : (query.status ?? implied);
+  return [
+    { used, status, counted, kinds },
+    { ...values, now },
+  ];
 }
 
 export function conditionsOf(
   eb: Conditions,
-  { used, status, kinds }: FilterShape,
+  { used, status, counted, kinds }: FilterShape,
   values: Placeholders<FilterValues>,
 ): Expression<SqlBool>[] {
   const literals = <T>(list: T[]): Expression<T>[] => list.map((value) => sql.lit(value));
+  const countedStatus = sql`case when status in ('todo', 'doing') and ${isOver(values.now)}
+    then 'done' else status end`;
   return [
+    ...(counted ? [eb(countedStatus, "in", literals(counted))] : []),
     ...used.map((name) => FILTERS[name](eb, values[name] as never)),
     ...(status ? [eb("status", "in", literals(status))] : []),
     ...(kinds ? [eb("kind", "in", literals(kinds))] : []),

@@ -8,7 +8,7 @@ import { NEVER, UNDATED } from "./columns";
 import { filtersOf, type FilterValues, type ParsedTaskQuery } from "./filters";
 import { seesOthers, selectTasks, type Shape, type Spans, type TaskRow } from "./listSql";
 import { searchPasses } from "./search";
-import { indexQueued, isCommon } from "./searchIndex";
+import { indexBacklog, isCommon } from "./searchIndex";
 
 /** No zone's day starts or ends further than this from UTC's. */
 const ZONE_MS = 14 * 3_600_000;
@@ -54,7 +54,7 @@ export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<B
   const readerId = seesOthers({ sights }) ? undefined : userId;
   const passes = query.q ? searchPasses(query.q, db.dialect, readerId) : [];
   const byDue = query.sort === "due";
-  if (passes.length > 0 && caller.revision.unindexed !== null) await db.write(indexQueued);
+  if (passes.length > 0 && caller.revision.unindexed !== null) await indexBacklog(db);
 
   const start: Position = [0, -NEVER, byDue ? 0 : NEVER];
   const position = positionOf(query.cursor) ?? start;

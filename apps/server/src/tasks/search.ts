@@ -1,6 +1,6 @@
 import type { Task } from "@nhip/shared/records/task";
-import { accentedWords, foldedWords } from "@nhip/shared/text";
-import { searchedTexts } from "@nhip/shared/work/search";
+import { accentedWords, codeWords, foldedWords } from "@nhip/shared/text";
+import { type CardNames, searchedTexts } from "@nhip/shared/work/search";
 import { type RawBuilder, sql, type SqlBool } from "kysely";
 import type { Dialect } from "../db/driver";
 import type { Placeholder } from "../db/statement";
@@ -12,8 +12,8 @@ const MAX_WORD = 40;
 /** An accented word has its tone last, so one that ends in a tone is whole. */
 const ENDS_IN_TONE = /[\u0300\u0301\u0303\u0309\u0323]$/;
 
-function textOf(task: Task): string {
-  return searchedTexts(task).join(" ");
+function textOf(task: Task, names: CardNames = [task.assigneeId, task.projectId]): string {
+  return searchedTexts(task, names).join(" ");
 }
 
 function clip(word: string): string {
@@ -25,9 +25,11 @@ function readerTerm(userId: string): string {
   return `§${userId.replaceAll("-", "")}`;
 }
 
-export function termsOf(task: Task): string {
-  const text = textOf(task);
-  const words = [...new Set(foldedWords(text).concat(accentedWords(text)))].map(clip);
+export function termsOf(task: Task, names: CardNames): string {
+  const text = textOf(task, names);
+  const words = [...new Set(foldedWords(text).concat(accentedWords(text), codeWords(text)))].map(
+    clip,
+  );
   return words.concat([...readersOf("tasks", task)].map(readerTerm)).join(" ");
 }
 
@@ -41,14 +43,24 @@ export function hasSameTerms(a: Task, b: Task): boolean {
  * rest. There are none if no word was typed. `readerId` narrows them for speed, and grants nothing.
  */
 export function searchPasses(typed: string, dialect: Dialect, readerId?: string): string[] {
-  const [quote, prefix, and, butNot] =
-    dialect === "sqlite" ? ['"', "*", " AND ", " NOT "] : ["'", ":*", " & ", " & !"];
+  const [quote, prefix, and, or, butNot] =
+    dialect === "sqlite" ? ['"', "*", " AND ", " OR ", " NOT "] : ["'", ":*", " & ", " | ", " & !"];
   const allOf = (words: string[]): string =>
     words
       .map((word) => quote + clip(word) + quote + (ENDS_IN_TONE.test(clip(word)) ? "" : prefix))
       .join(and);
-  const folded = allOf(foldedWords(typed));
-  const accented = allOf(accentedWords(typed));
+  // "30A-123.45" is three words, or the one that they make.
+  const queryOf = (wordsOf: typeof foldedWords): string =>
+    typed
+      .split(/\s/)
+      .map(wordsOf)
+      .filter((words) => words.length > 0)
+      .map((words) =>
+        words.length > 1 ? `((${allOf(words)})${or}${allOf([words.join("")])})` : allOf(words),
+      )
+      .join(and);
+  const folded = queryOf(foldedWords);
+  const accented = queryOf(accentedWords);
   if (folded === "") return [];
   const own = readerId ? quote + readerTerm(readerId) + quote + and : "";
   if (folded === accented) return [own + folded];

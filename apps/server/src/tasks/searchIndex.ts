@@ -1,7 +1,11 @@
+import type { Task } from "@nhip/shared/records/task";
 import { sql } from "kysely";
+import type { Database } from "../db/database";
 import type { Session } from "../db/driver";
-import { lookup, type Placeholders, statement } from "../db/statement";
+import { hasId } from "../db/plans";
+import { lookup, type Placeholders, statement, statementFamily } from "../db/statement";
 import type { RecordRow } from "../db/tables";
+import { findEntry } from "../records/rows";
 import { matches, termsOf } from "./search";
 
 /**
@@ -11,8 +15,8 @@ import { matches, termsOf } from "./search";
  */
 
 /** A prime, so that no regular pattern of writes steps around it. */
-const CHANGES_BETWEEN_RUNS = 499;
-const STEP = 1000;
+const CHANGES_BETWEEN_RUNS = 211;
+const STEP = 250;
 
 const enqueue = statement((db, p: Placeholders<{ n: number }>) =>
   db
@@ -20,6 +24,8 @@ const enqueue = statement((db, p: Placeholders<{ n: number }>) =>
     .values({ n: p.n })
     .onConflict((conflict) => conflict.doNothing()),
 );
+
+const anyQueued = lookup((db) => db.selectFrom("unindexed").select("n").limit(sql.lit(1)));
 
 const nextQueued = statement((db) =>
   db
@@ -30,6 +36,16 @@ const nextQueued = statement((db) =>
     ])
     .orderBy("n", "desc")
     .limit(sql.lit(STEP)),
+);
+
+const findUser = lookup((db, p: Placeholders<{ id: string }>) =>
+  db.selectFrom("users").select("name").where("id", "=", p.id),
+);
+
+const enqueueNamed = statementFamily(
+  (column: "assigneeId" | "projectId") => (_db, p: Placeholders<{ id: string }>, dialect) =>
+    sql`insert into unindexed (n) select n from records where ${hasId(column, [p.id], dialect)}
+      and status is not null on conflict do nothing`,
 );
 
 const dropTerms = statement(
@@ -62,18 +78,46 @@ export async function isCommon(session: Session, pass: string): Promise<boolean>
   return Boolean((await sampleMatches(session, { pass }))!.many);
 }
 
-export async function indexQueued(tx: Session): Promise<void> {
-  for (let rows = await nextQueued(tx); rows.length > 0; rows = await nextQueued(tx)) {
-    await dropTerms(tx, rows.at(-1)!);
-    for (const { n, json } of rows) {
-      if (json !== null) await insertTerms(tx, { rowid: -n, terms: termsOf(JSON.parse(json)) });
+/** Indexes as many tasks as hold nobody up, and says whether there may be more. */
+export async function indexSome(tx: Session): Promise<boolean> {
+  const rows = await nextQueued(tx);
+  if (rows.length === 0) return false;
+  const names = new Map<string | null, string | undefined>([[null, undefined]]);
+  await dropTerms(tx, rows.at(-1)!);
+  for (const { n, json } of rows) {
+    if (json === null) continue;
+    const task: Task = JSON.parse(json);
+    const { assigneeId, projectId } = task;
+    if (!names.has(assigneeId))
+      names.set(assigneeId, (await findUser(tx, { id: assigneeId }))?.name);
+    if (!names.has(projectId)) {
+      const project = await findEntry(tx, "projects", projectId!);
+      names.set(projectId, project?.record.name as string | undefined);
     }
-    await dequeue(tx, rows.at(-1)!);
+    const terms = termsOf(task, [names.get(assigneeId), names.get(projectId)]);
+    await insertTerms(tx, { rowid: -n, terms });
   }
+  await dequeue(tx, rows.at(-1)!);
+  return rows.length === STEP;
+}
+
+/** Empties the queue, and lets other writes through on the way. */
+export async function indexBacklog(db: Database, signal?: AbortSignal): Promise<void> {
+  if (!(await anyQueued(db))) return;
+  while (!signal?.aborted && (await db.write(indexSome)));
+}
+
+/** Call it when the person or project that tasks name in this column gets another name. */
+export async function reindexNamed(
+  tx: Session,
+  column: "assigneeId" | "projectId",
+  id: string,
+): Promise<void> {
+  await enqueueNamed(column)(tx, { id });
 }
 
 /** Call it once the row is saved, if the task is new, deleted, or has other words or readers. */
 export async function reindexLater(tx: Session, row: RecordRow): Promise<void> {
   await enqueue(tx, row);
-  if (row.seq % CHANGES_BETWEEN_RUNS === 0) await indexQueued(tx);
+  if (row.seq % CHANGES_BETWEEN_RUNS === 0) await indexSome(tx);
 }

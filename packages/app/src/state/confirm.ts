@@ -2,14 +2,19 @@ import { observable, ObservableHint } from "@legendapp/state";
 import { Keyboard } from "react-native";
 import { common } from "../strings/common";
 
+interface Alternative {
+  label: string;
+  onPress(): void;
+}
+
 export interface Question {
   title: string;
   message?: string;
-  confirmLabel: string;
+  confirmLabel?: string;
   cancelLabel?: string;
   destructive?: boolean;
   /** Another way to go on. Choosing it answers no. */
-  alternative?: { label: string; onPress(): void };
+  alternative?: Alternative | Alternative[];
 }
 
 export const question$ = observable<Question | undefined>();
@@ -27,6 +32,20 @@ export function confirm(question: Question): Promise<boolean> {
   Keyboard.dismiss();
   question$.set(ObservableHint.opaque(question));
   return new Promise((resolve) => (resolveQuestion = resolve));
+}
+
+/** Asks which of several things to do. Undefined if the user backs out. */
+export async function choose<T>(
+  question: Pick<Question, "title" | "message" | "cancelLabel">,
+  options: { value: T; label: string }[],
+): Promise<T | undefined> {
+  let chosen: T | undefined;
+  const alternative = options.map(({ value, label }) => ({
+    label,
+    onPress: () => (chosen = value),
+  }));
+  await confirm({ ...question, alternative });
+  return chosen;
 }
 
 export function confirmDelete(name: string, message = common("deleteMessage")): Promise<boolean> {

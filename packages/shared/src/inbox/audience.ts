@@ -41,12 +41,20 @@ function newsOfChange(task: Task, before: Task): News[] {
     [isOpen(task) && !isOpen(before), "reopened", everyone],
     [task.blockedReason && differs("blockedReason"), "blocked", parties],
     [task.requestedDue && differs("requestedDue"), "time_requested", [task.assignedById]],
+    [isOpen(task) && isEndedSooner(task, before), "ended", everyone],
     [isOpen(task) && isMoved, "rescheduled", everyone],
     [isOpen(task) && skips.length > 0, skips.includes(true) ? "skipped" : "rescheduled", everyone],
     [isOpen(task) && isEvent(task) && differs("location"), "relocated", everyone],
     [goesOn && became("requestedDue", null), "time_refused", [task.assigneeId]],
     [goesOn && became("blockedReason", null), "unblocked", parties],
   ];
+}
+
+function isEndedSooner(task: Task, before: Task): boolean {
+  const [until, old] = [task.repeat?.until, before.repeat];
+  if (!until || !old || (old.until && old.until <= until)) return false;
+  const ended = { ...before, repeat: { ...old, until } };
+  return task.start === before.start && task.due === before.due && ruleOf(task) === ruleOf(ended);
 }
 
 function ruleOf({ repeat }: Task): string {

@@ -66,6 +66,8 @@ export interface Description<F extends Shape, D extends keyof F, X extends Shape
   derived?: X;
   /** What only a patch holds: maps in which each key wins or loses by itself, for `settle` to apply. */
   keyed?: Shape;
+  /** What only a patch holds, and the server carries out in place of merging. */
+  orders?: Shape;
   /** What a draft or patch may say about the edit itself. The record does not keep it. */
   remarks?: Shape;
   /** Puts a patch in the form in which it is sent and merged. */
@@ -123,7 +125,17 @@ export function defineResource<
 >(
   description: Description<F, D, X, NoInfer<RecordFrom<F, X>>>,
 ): Resource<F, D, X, RecordFrom<F, X>> {
-  const { fields, derived, keyed, tied, remarks, defaults, fixed = [], groupWide } = description;
+  const {
+    fields,
+    derived,
+    keyed,
+    orders,
+    tied,
+    remarks,
+    defaults,
+    fixed = [],
+    groupWide,
+  } = description;
   const optional = Object.keys(defaults?.({ userId: "", stamp: "" }) ?? {});
   const entries = Object.entries(fields);
   const companyId = groupWide ? id.nullable() : id;
@@ -142,6 +154,7 @@ export function defineResource<
       .object({
         ...Object.fromEntries(entries.filter(([key]) => !fixed.includes(key))),
         ...keyed,
+        ...orders,
         ...(tied && {
           alongside: z
             .object(Object.fromEntries(entries.filter(([key]) => tied.includes(key))))

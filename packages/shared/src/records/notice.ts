@@ -15,6 +15,7 @@ export const NOTICE_KINDS = [
   "rescheduled",
   "relocated",
   "skipped",
+  "ended",
   "blocked",
   "unblocked",
   "time_requested",

@@ -3,15 +3,18 @@ import { LIMITS } from "../api/limits";
 import { day, id, instant, omissible, optionalText, text } from "../fields";
 import { changeNoteOf, withHoldUps } from "../work/holdUps";
 import { mustHandIn, REVIEW_STATES, reviewObjection, withReview } from "../work/review";
+import { isEvent } from "../work/rules";
 import { boundedInstant, endOf, startOf, when } from "../work/when";
 import { type AnyRecord, defineResource, type Edit, type TypesOf } from "./define";
 import {
+  cut,
   postponed,
   type Repeat,
   repeat,
   type Skips,
   skips,
   skipsBetween,
+  without,
   withoutSkipped,
   withSkips,
 } from "./repeat";
@@ -22,7 +25,7 @@ export const CALENDAR_KINDS = ["task", "work", "meeting", "trip"] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type CalendarKind = (typeof CALENDAR_KINDS)[number];
 
-type Remarks = Pick<Edit, "reason" | "bulkId">;
+type Remarks = Pick<Edit, "reason" | "bulkId"> & { split?: Split };
 type SeriesChanges = { repeat?: Repeat | null; skips?: Skips; postponed?: Repeat["postponed"] };
 
 /** A whole list of skipped days would undo the skips of others, so its changes go in its place. */
@@ -50,6 +53,15 @@ function settledRepeat(changes: SeriesChanges, stored?: Repeat | null): Repeat |
   return skips ? withSkips(series, skips) : series;
 }
 
+const DUE_TOO_SOON = {
+  en: "The due date cannot be before the start",
+  vi: "Hạn không được trước thời điểm bắt đầu",
+};
+const ENDS_TOO_SOON = {
+  en: "The end cannot be before the start",
+  vi: "Thời điểm kết thúc không được trước thời điểm bắt đầu",
+};
+
 type AnyTask = { assigneeId?: unknown; creatorId?: unknown } | AnyRecord | undefined;
 
 export function managesTask(viewer: Viewer, task: AnyTask): boolean {
@@ -64,30 +76,47 @@ export function mayEditTask(viewer: Viewer, task: AnyTask): boolean {
   return managesTask(viewer, task) || [task?.assigneeId, task?.creatorId].includes(viewer.userId);
 }
 
+const fields = {
+  title: text(200),
+  description: optionalText(LIMITS.description),
+  projectId: id.nullable(),
+  assigneeId: id,
+  participantIds: z.array(id).max(LIMITS.participants),
+  type: optionalText(100),
+  calendarKind: z.enum(CALENDAR_KINDS),
+  start: when.nullable(),
+  due: when.nullable(),
+  location: optionalText(500),
+  important: z.boolean(),
+  repeat: repeat.nullable(),
+  status: z.enum(TASK_STATUSES),
+  completedAt: boundedInstant.nullable(),
+  /** The meeting whose minutes gave this task. Its readers may not be the meeting's. */
+  meetingId: id.nullable(),
+  needsReview: z.boolean(),
+  review: z.enum(REVIEW_STATES).nullable(),
+  blockedReason: optionalText(LIMITS.reason),
+  /** The later due date that the assignee asks for. */
+  requestedDue: day.nullable(),
+};
+
+/** An edit to a part of a series. `work/series.ts` explains it. */
+const split = cut.extend({ changes: z.object({ ...fields, skips }).partial() });
+export type Split = z.output<typeof split>;
+
+/** What a split makes of the record that it is sent to. */
+function afterSplit<T extends Pick<Split["changes"], "repeat"> & { calendarKind: CalendarKind }>(
+  task: T,
+  split?: Split,
+): T {
+  if (!split) return task;
+  if (isEvent(task)) return { ...task, repeat: task.repeat && without(task.repeat, split) };
+  const { skips: _, ...changes } = split.changes;
+  return { ...task, ...changes, ...(split.scope === "one" && { repeat: null }) };
+}
+
 export const tasks = defineResource({
-  fields: {
-    title: text(200),
-    description: optionalText(LIMITS.description),
-    projectId: id.nullable(),
-    assigneeId: id,
-    participantIds: z.array(id).max(LIMITS.participants),
-    type: optionalText(100),
-    calendarKind: z.enum(CALENDAR_KINDS),
-    start: when.nullable(),
-    due: when.nullable(),
-    location: optionalText(500),
-    important: z.boolean(),
-    repeat: repeat.nullable(),
-    status: z.enum(TASK_STATUSES),
-    completedAt: boundedInstant.nullable(),
-    /** The meeting whose minutes gave this task. Its readers may not be the meeting's. */
-    meetingId: id.nullable(),
-    needsReview: z.boolean(),
-    review: z.enum(REVIEW_STATES).nullable(),
-    blockedReason: optionalText(LIMITS.reason),
-    /** The later due date that the assignee asks for. */
-    requestedDue: day.nullable(),
-  },
+  fields,
   defaults: ({ userId }) => ({
     description: null,
     projectId: null,
@@ -119,6 +148,7 @@ export const tasks = defineResource({
   },
   remarks: { reason: optionalText(LIMITS.reason).optional(), bulkId: omissible(id) },
   keyed: { skips, postponed },
+  orders: { split },
   prepare: (changes, task) => {
     // A review is part of the status, so the later of two edits decides both.
     const status = changes.status ?? (changes.review && "doing");
@@ -130,15 +160,20 @@ export const tasks = defineResource({
     };
   },
   settle(given, before, stamped) {
-    const { reason = stamped.reason, bulkId: _bulkId, ...fields } = given as typeof given & Remarks;
+    const {
+      reason = stamped.reason,
+      bulkId: _bulkId,
+      split,
+      ...values
+    } = given as typeof given & Remarks;
     const edit = { ...stamped, reason };
-    const task = withHoldUps(withReview(fields, before, edit), before, edit);
+    const task = withHoldUps(withReview(afterSplit(values, split), before, edit), before, edit);
     // Whoever asks to review someone's own task takes the place of its assigner.
     const asksToReview =
       task.needsReview && before?.needsReview === false && task.assignedById === task.assigneeId;
     return {
       ...task,
-      repeat: settledRepeat(task, before?.repeat),
+      repeat: split ? task.repeat : settledRepeat(task, before?.repeat),
       participantIds: [...new Set(task.participantIds)],
       completedAt: task.status === "done" ? (task.completedAt ?? edit.stamp) : null,
       changeNote: changeNoteOf(task, before, edit),
@@ -152,15 +187,9 @@ export const tasks = defineResource({
   together: [["status", "completedAt"]],
   tied: ["start", "due"],
   references: { projectId: "projects", assigneeId: "members", participantIds: "members" },
-  rule: ({ start, due }, timeZone) =>
+  rule: ({ start, due, calendarKind }, timeZone) =>
     start && due && endOf(due, timeZone) <= startOf(start, timeZone)
-      ? {
-          field: "due",
-          message: {
-            en: "The due date cannot be before the start",
-            vi: "Hạn không được trước thời điểm bắt đầu",
-          },
-        }
+      ? { field: "due", message: isEvent({ calendarKind }) ? ENDS_TOO_SOON : DUE_TOO_SOON }
       : undefined,
   rights: {
     read: (task) => [task.assigneeId, task.creatorId, ...task.participantIds],

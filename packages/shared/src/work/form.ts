@@ -1,13 +1,14 @@
 import { z } from "zod";
 import { LIMITS } from "../api/limits";
-import { addDays } from "../days";
+import { addDays, daysBetween } from "../days";
 import { optionalText } from "../fields";
 import { problem } from "../problems";
 import { changedFields } from "../records/edits";
 import { skipsBetween, withoutSkipped } from "../records/repeat";
 import { tasks, type Task, type TaskChanges } from "../records/task";
-import { firstOccurrence, occurrences } from "./repeats";
+import { firstOccurrence, longestGap, occurrences } from "./repeats";
 import { isEvent } from "./rules";
+import { dayIn, isPlainDay, shiftDays, type When } from "./when";
 
 const fields = z.object(tasks.fields).omit({
   status: true,
@@ -35,6 +36,14 @@ export function formChanges(opened: TaskFormValues, saved: TaskFormValues): Task
   return { ...changedFields(withRule(opened), withRule(saved)), ...(skips && { skips }) };
 }
 
+/** The end that keeps a meeting's or trip's length when its start moves. */
+export function movedEnd(end: When, from: When, to: When, timeZone: string): When {
+  if ([end, from, to].some(isPlainDay)) {
+    return shiftDays(end, daysBetween(dayIn(from, timeZone), dayIn(to, timeZone)), timeZone);
+  }
+  return new Date(Date.parse(end) + Date.parse(to) - Date.parse(from)).toISOString();
+}
+
 export function blankTask(userId: string): TaskFormValues {
   return fields
     .extend({ title: z.string().default("") })
@@ -53,6 +62,8 @@ export function taskFormSchema(
   timeZone: string,
   projectIds: readonly unknown[],
   needsReason: (due: Task["due"]) => boolean = () => false,
+  /** The last day of the series being edited. One of its days may be moved past that. */
+  oldUntil?: string | null,
 ): z.ZodType<TaskFormValues, TypedTask> {
   return withReason
     .extend({ projectId: knownProject(projectIds) })
@@ -61,13 +72,16 @@ export function taskFormSchema(
       problem({ en: "Give a reason", vi: "Hãy ghi lý do" }, "reason"),
     )
     .refine(
-      (task) => !(isEvent(task) && task.repeat) || (task.start ?? task.due) !== null,
-      problem({ en: "Choose the day that it repeats from", vi: "Hãy chọn ngày đầu tiên" }, "start"),
+      (task) => !isEvent(task) || (task.start ?? task.due) !== null,
+      problem({ en: "Choose the day that it takes place", vi: "Hãy chọn ngày diễn ra" }, "start"),
     )
     .superRefine((task, context) => {
       // Zod runs this even after a date has failed its own check.
       if (context.issues.some(({ path }) => path?.[0] === "start" || path?.[0] === "due")) return;
-      const broken = tasks.rule?.(task as Task, timeZone) ?? endsTooSoon(task, timeZone);
+      const isOldEnd = isEvent(task) && task.repeat?.until === oldUntil;
+      const broken =
+        tasks.rule?.(task as Task, timeZone) ??
+        (isOldEnd ? undefined : endsTooSoon(task, timeZone));
       if (broken)
         context.addIssue({ code: "custom", params: broken.message, path: [broken.field] });
     });
@@ -80,8 +94,8 @@ function endsTooSoon(
   const first = firstOccurrence(task, timeZone);
   if (!task.repeat?.until || !first) return undefined;
   const series = { ...task, status: "todo" as const, repeat: withoutSkipped(task.repeat) };
-  const weekLater = addDays(first.firstDay, 7);
-  const [begins] = occurrences(series, first.firstDay, weekLater, timeZone);
+  const periodLater = addDays(first.firstDay, longestGap(task.repeat));
+  const [begins] = occurrences(series, first.firstDay, periodLater, timeZone);
   if (begins && begins.firstDay <= task.repeat.until) return undefined;
   const message = {
     en: "The last day cannot be before the first",

@@ -25,7 +25,7 @@ const repeating = (every, fields, until = null) =>
   testTask({ repeat: { every, weekdays: [], until }, ...fields });
 const postpone = (task, day) =>
   applyChanges("tasks", task, postponedTo(task, day, ZONE), { stamp: task.updatedAt });
-const next = (task) => nextDates({ ...task, completedAt: "2027-01-06T00:00:00Z" }, ZONE);
+const next = (task) => nextDates(task, "2027-01-06T00:00:00Z", ZONE);
 
 it("leaves the later repeats of a postponed task on their usual days", () => {
   const weekly = repeating("week", { start: "2027-01-06", due: "2027-01-08" });

@@ -50,10 +50,7 @@ test("a task, or a closed meeting, shows only on its own day", () => {
 
 test("the next task counts from the completed one's own date, else from its completion", () => {
   const next = (fields, repeat) =>
-    nextDates(
-      entry({ calendarKind: "task", completedAt: "2027-03-01T18:00:00Z", ...fields }, repeat),
-      VN,
-    );
+    nextDates(entry({ calendarKind: "task", ...fields }, repeat), "2027-03-01T18:00:00Z", VN);
   expect(next({ start: "2027-01-04", due: "2027-01-06" }, { every: "week" })).toMatchObject({
     start: "2027-01-11",
     due: "2027-01-13",

@@ -1,11 +1,32 @@
 import { v5 } from "uuid";
-import { addDays, addMonths, type Day, daysBetween, endOfMonth, weekdayOf } from "../days";
+import {
+  addDays,
+  addMonths,
+  type Day,
+  daysBetween,
+  endOfMonth,
+  monthsBetween,
+  startOfWeek,
+  weekdayOf,
+} from "../days";
 import type { Repeat } from "../records/repeat";
 import type { Task } from "../records/task";
 import { isEvent, isOpen } from "./rules";
 import { dayIn, endOf, shiftDays, startOf, type When } from "./when";
 
 type Dated = Pick<Task, "start" | "due" | "repeat" | "status" | "calendarKind">;
+
+const LAST_DAY = "2999-12-31";
+const MOST_DAYS = { day: 1, week: 7, month: 31, year: 366 };
+
+export function followsMonths({ every }: Repeat): boolean {
+  return every === "month" || every === "year";
+}
+
+/** No two occurrences are further apart than this, unless some are skipped. */
+export function longestGap({ every, interval = 1 }: Repeat): number {
+  return MOST_DAYS[every] * interval;
+}
 
 export interface Occurrence {
   firstDay: Day;
@@ -14,7 +35,7 @@ export interface Occurrence {
   due: When | null;
 }
 
-function dayOfMonth(repeat: Repeat, anchor: Day): number {
+export function dayOfMonth(repeat: Repeat, anchor: Day): number {
   const own = Number(anchor.slice(8));
   return anchor === endOfMonth(anchor) ? Math.max(own, repeat.monthDay ?? own) : own;
 }
@@ -28,20 +49,38 @@ export function isLeftOut(repeat: Repeat | null, day: Day): boolean {
   return isOtherWeekday || (skipped?.includes(day) ?? false);
 }
 
+function roundUp(count: number, step: number): number {
+  return Math.ceil(count / step) * step;
+}
+
+/** The first day from `from` on that the rule gives, were there no last day and no skips. */
+function plannedDay(repeat: Repeat, anchor: Day, from: Day): Day {
+  const { every, interval = 1 } = repeat;
+  if (every === "day") return addDays(anchor, roundUp(daysBetween(anchor, from), interval));
+  if (every === "week") {
+    const weekdays = repeat.weekdays.length > 0 ? repeat.weekdays : [weekdayOf(anchor)];
+    const monday = startOfWeek(anchor);
+    const passed = daysBetween(monday, from);
+    const week = roundUp(passed - (weekdayOf(from) - 1), 7 * interval);
+    const offsets = weekdays.map((weekday) => week + weekday - 1);
+    return addDays(
+      monday,
+      Math.min(...offsets.map((at) => (at < passed ? at + 7 * interval : at))),
+    );
+  }
+  const step = every === "year" ? 12 * interval : interval;
+  const inMonth = (count: number): Day => {
+    const last = endOfMonth(addMonths(anchor, count));
+    return addDays(last, Math.min(0, dayOfMonth(repeat, anchor) - Number(last.slice(8))));
+  };
+  const count = roundUp(monthsBetween(anchor, from), step);
+  return inMonth(count) >= from ? inMonth(count) : inMonth(count + step);
+}
+
 /** The first day after `after` in the series that begins on `anchor`, if the series lasts so long. */
 export function nextRepeatDay(repeat: Repeat, anchor: Day, after: Day): Day | undefined {
-  let day = addDays(after, 1);
-  if (repeat.every === "week") {
-    const weekdays = repeat.weekdays.length > 0 ? repeat.weekdays : [weekdayOf(anchor)];
-    while (!weekdays.includes(weekdayOf(day))) day = addDays(day, 1);
-  } else if (repeat.every === "month") {
-    const inMonthOf = (some: Day): Day => {
-      const last = endOfMonth(some);
-      return addDays(last, Math.min(0, dayOfMonth(repeat, anchor) - Number(last.slice(8))));
-    };
-    day = inMonthOf(day) > after ? inMonthOf(day) : inMonthOf(addMonths(day, 1));
-  }
-  if (day > (repeat.until ?? "2999-12-31")) return undefined;
+  const day = plannedDay(repeat, anchor, addDays(after, 1));
+  if (day > (repeat.until ?? LAST_DAY)) return undefined;
   return isLeftOut(repeat, day) ? nextRepeatDay(repeat, anchor, day) : day;
 }
 
@@ -55,7 +94,7 @@ export function firstOccurrence(
   return { firstDay: dayIn(first, timeZone), lastDay: dayIn(due ?? first, timeZone), start, due };
 }
 
-function shifted(occurrence: Occurrence, count: number, timeZone: string): Occurrence {
+export function shifted(occurrence: Occurrence, count: number, timeZone: string): Occurrence {
   return {
     firstDay: addDays(occurrence.firstDay, count),
     lastDay: addDays(occurrence.lastDay, count),
@@ -91,11 +130,16 @@ export function finalDay(task: Dated, timeZone: string): Day | null | undefined 
   if (!first || !repeat) return first?.lastDay;
   if (repeat.until === null) return null;
   const planned = { ...task, repeat: { ...repeat, skipped: [] } };
-  const lastOnes = occurrences(planned, addDays(repeat.until, -31), repeat.until, timeZone);
+  const lastOnes = occurrences(
+    planned,
+    addDays(repeat.until, -longestGap(repeat)),
+    repeat.until,
+    timeZone,
+  );
   return (lastOnes.at(-1) ?? first).lastDay;
 }
 
-/** The id of the record that follows this one, the same whoever completes the task. */
+/** The id of the record that follows this one, the same whoever closes the task. */
 export function successorId(id: string): string {
   return v5(id, "6e686970-7265-4065-a174-000000000000");
 }
@@ -106,19 +150,20 @@ export function scheduledDay({ postponed }: Repeat, lastDay: Day): Day {
 }
 
 /**
- * The dates of the task that follows a completed one. It counts from the task's own date, so that
- * finishing late skips no period; an undated task counts from the day it was done. After a
+ * The dates of the task that follows this one. It counts from the task's own date, so that
+ * finishing late skips no period; an undated task counts from `closedAt`. After a
  * postponed task, the series resumes on its next usual day.
  */
 export function nextDates(
-  task: Dated & Pick<Task, "completedAt">,
+  task: Dated,
+  closedAt: When,
   timeZone: string,
 ): Pick<Task, "start" | "due" | "repeat"> | undefined {
-  const { repeat, completedAt } = task;
-  if (!repeat || !completedAt) return undefined;
+  const { repeat } = task;
+  if (!repeat) return undefined;
   const current =
     firstOccurrence(task, timeZone) ??
-    firstOccurrence({ start: null, due: dayIn(completedAt, timeZone) }, timeZone)!;
+    firstOccurrence({ start: null, due: dayIn(closedAt, timeZone) }, timeZone)!;
   const own = isEvent(task) ? current.firstDay : current.lastDay;
   const anchor = scheduledDay(repeat, own);
   const day = nextRepeatDay(repeat, anchor, own > anchor ? own : anchor);
@@ -131,6 +176,6 @@ export function nextDates(
   return {
     start: fits ? usualStart : start,
     due,
-    repeat: repeat.every === "month" ? { ...usual, monthDay: dayOfMonth(repeat, anchor) } : usual,
+    repeat: followsMonths(repeat) ? { ...usual, monthDay: dayOfMonth(repeat, anchor) } : usual,
   };
 }

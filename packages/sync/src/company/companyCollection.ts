@@ -1,6 +1,8 @@
 import { checkChanges, checkDraft, checkRules, outgoingChanges } from "@nhip/shared/records/edits";
 import type { ChangesOf, DraftOf, RecordOf, ResourceName } from "@nhip/shared/records/resources";
+import type { Task, TaskChanges } from "@nhip/shared/records/task";
 import { withDefaults } from "@nhip/shared/records/withDefaults";
+import { expectedOf } from "@nhip/shared/work/series";
 import { LocalError } from "../errors";
 import type { Collection } from "../records/collection";
 import { isSame, Table } from "../records/table";
@@ -64,8 +66,10 @@ export class CompanyCollection<R extends ResourceName>
       const changes: ChangesOf<R> = valid(checkChanges(this.type, given, locale));
       const fields = outgoingChanges(this.type, before, changes);
       const { edit, record } = this.plan("update", id, fields, before);
-      if (isSame(before, { ...record, updatedAt: before.updatedAt })) return before;
-      await this.around.outbox.add([edit]);
+      const expected = await this.expecting(edit, before, record);
+      const isIdle = isSame(before, { ...record, updatedAt: before.updatedAt });
+      if (isIdle && !edit.fields.split) return before;
+      await this.around.outbox.add([edit, ...expected]);
       return record;
     });
   }
@@ -106,6 +110,18 @@ export class CompanyCollection<R extends ResourceName>
     const timeZone = this.around.profileStore.timeZoneOf(record.companyId);
     valid(checkRules(this.type, record, timeZone, this.disk.device.locale()));
     return { edit, record };
+  }
+
+  /** Shows the next task of a series, or its edited part, before the server has made it. */
+  private async expecting(edit: NewEdit, before: object, after: object): Promise<NewEdit[]> {
+    if (this.type !== "tasks") return [];
+    const { userId, profileStore } = this.around;
+    const timeZone = profileStore.timeZoneOf((before as Task).companyId);
+    const { split } = edit.fields as TaskChanges;
+    const by = { userId, stamp: edit.stamp };
+    const task = expectedOf(before as Task, after as Task, split, by, timeZone);
+    if (!task || (await this.find(task.id))) return [];
+    return [{ ...this.draft("create", task.id, task), isExpected: true }];
   }
 
   private draft(

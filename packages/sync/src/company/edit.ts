@@ -19,6 +19,8 @@ export interface Edit {
   mayResend?: boolean;
   /** The same for the task of a comment, checklist item or file. */
   taskTitle?: string;
+  /** A create that the server makes by itself, of the edit before. `fields` is the whole record. */
+  isExpected?: boolean;
 }
 
 export type NewEdit = Omit<Edit, "id" | "order">;
@@ -43,10 +45,11 @@ export function withEdits<R extends ResourceName>(
   edits: readonly NewEdit[],
   userId: string,
 ): RecordOf<R> | undefined {
-  return edits.reduce((record, { kind, type, recordId, fields, stamp }) => {
+  return edits.reduce((record, { kind, type, recordId, fields, stamp, isExpected }) => {
     const by = { userId, stamp };
     if (kind === "remove") return undefined;
     if (kind === "update") return record && applyChanges(type as R, record, fields as never, by);
+    if (isExpected) return record ?? (fields as RecordOf<R>);
     return record ?? newRecord(type as R, { ...fields, id: recordId } as never, by);
   }, confirmed);
 }

@@ -32,7 +32,8 @@ export async function sendEdit(store: CompanyStore, api: ApiClient, edit: Edit):
 }
 
 /** An edit is confirmed only by its own record, and a delete only by an empty reply. */
-function confirms({ kind, recordId }: Edit): typeof isEmpty {
+function confirms({ kind, recordId, isExpected }: Edit): typeof isEmpty {
+  if (isExpected) return (reply) => isEmpty(reply) || isRecord(recordId)(reply);
   return kind === "remove" ? isEmpty : isRecord(recordId);
 }
 
@@ -40,13 +41,16 @@ async function request(api: ApiClient, edit: Edit): Promise<RecordInCompany | un
   const { kind, type, recordId } = edit;
   const options = { idempotencyKey: edit.id };
   const body = { ...edit.fields, updatedAt: edit.stamp };
+  // If the server made another record or none, the pull tells.
+  if (edit.isExpected) return api.get<RecordInCompany>(`/${type}/${recordId}`).catch(unlessGone);
   if (kind === "create") return api.post(`/${type}`, { ...body, id: recordId }, options);
   if (kind === "update") return api.patch(`/${type}/${recordId}`, body, options);
-  return api.delete<undefined>(`/${type}/${recordId}`, options).catch((error: unknown) => {
-    // Gone already, which is what the user wanted.
-    if (error instanceof ApiError && error.code === "not_found") return undefined;
-    throw error;
-  });
+  // Gone already is what the user wanted.
+  return api.delete<undefined>(`/${type}/${recordId}`, options).catch(unlessGone);
+}
+
+function unlessGone(error: unknown): undefined {
+  if (!(error instanceof ApiError && error.code === "not_found")) throw error;
 }
 
 export function confirm(store: CompanyStore, edit: Edit, record?: RecordInCompany): Promise<void> {
@@ -55,7 +59,7 @@ export function confirm(store: CompanyStore, edit: Edit, record?: RecordInCompan
   const { companyId = null, revision } = (record ?? {}) as Partial<AnyRecord>;
   const sent = { ...edit, companyId, revision, sentAt: store.profileStore.now() };
   return store.cache.write([
-    store.sent.put(sent),
+    ...(edit.isExpected ? [] : [store.sent.put(sent)]),
     store.confirm({ type: edit.type, id: edit.recordId }, isFollowed ? record : null),
     ...[edit, ...filesLeftBy(store, edit)].map((done) => store.outbox.erase(done)),
   ]);

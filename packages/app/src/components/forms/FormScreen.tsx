@@ -13,6 +13,9 @@ import { useDiscardGuard } from "./useDiscardGuard";
 import { useKeptForm } from "./useKeptForm";
 import type { Form } from "./useRecordForm";
 
+/** What `onSave` gives when the user backed out of a question, so that the form stays. */
+export const NOT_SAVED = Symbol("not saved");
+
 interface Props<Typed extends FieldValues, Valid> {
   title: string;
   subtitle?: string;
@@ -45,7 +48,7 @@ export function FormScreen<Typed extends FieldValues, Valid>({
     setFailure(undefined);
     liftGuard(true);
     await onSave(values).then(
-      () => afterSave(),
+      (result) => (result === NOT_SAVED ? liftGuard(false) : afterSave()),
       (error: unknown) => {
         liftGuard(false);
         setFailure(messageOf(error));

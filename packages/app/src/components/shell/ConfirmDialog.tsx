@@ -11,7 +11,7 @@ import { Column, Row } from "../kit/Layout";
 export function ConfirmDialog(): ReactNode {
   const question = useValue(question$);
   if (!question) return null;
-  const { alternative } = question;
+  const alternatives = [question.alternative ?? []].flat();
   const cancel = (): void => answerQuestion(false);
   return (
     <Modal
@@ -29,8 +29,9 @@ export function ConfirmDialog(): ReactNode {
                 {question.title}
               </AppText>
               {question.message ? <AppText tone="muted">{question.message}</AppText> : null}
-              {alternative && (
+              {alternatives.map((alternative) => (
                 <Button
+                  key={alternative.label}
                   look="soft"
                   label={alternative.label}
                   onPress={() => {
@@ -38,7 +39,7 @@ export function ConfirmDialog(): ReactNode {
                     alternative.onPress();
                   }}
                 />
-              )}
+              ))}
             </Column>
           </ScrollView>
           <Row wrap>
@@ -48,12 +49,14 @@ export function ConfirmDialog(): ReactNode {
               label={question.cancelLabel ?? common("cancel")}
               onPress={cancel}
             />
-            <Button
-              grow
-              look={question.destructive ? "danger" : "primary"}
-              label={question.confirmLabel}
-              onPress={() => answerQuestion(true)}
-            />
+            {question.confirmLabel ? (
+              <Button
+                grow
+                look={question.destructive ? "danger" : "primary"}
+                label={question.confirmLabel}
+                onPress={() => answerQuestion(true)}
+              />
+            ) : null}
           </Row>
         </View>
       </View>

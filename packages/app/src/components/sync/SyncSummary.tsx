@@ -13,7 +13,7 @@ import { Icon } from "../kit/Icon";
 import { Column, Row } from "../kit/Layout";
 import { useLoadingText } from "./useLoadingText";
 
-export function SyncSummary(): ReactNode {
+export function SyncSummary({ hasRefused }: { hasRefused: boolean }): ReactNode {
   const count = useWaitingCount();
   const lastSyncedAt = useValue(syncStatus$.lastSyncedAt);
   const problem = useValue(syncStatus$.problem);
@@ -24,14 +24,18 @@ export function SyncSummary(): ReactNode {
     <Column>
       <Card>
         <Row gap={12}>
-          {count > 0 ? (
-            <Icon name="cloud-upload-outline" size={30} tone="warning" />
+          {count > 0 || hasRefused ? (
+            <Icon
+              name={count > 0 ? "cloud-upload-outline" : "alert-circle-outline"}
+              size={30}
+              tone="warning"
+            />
           ) : (
             <Icon name="cloud-done-outline" size={30} tone="success" />
           )}
           <Column gap={0} grow>
             <AppText variant="heading">
-              {count > 0 ? t("waiting", { count }) : t("allSent")}
+              {count > 0 ? t("waiting", { count }) : t(hasRefused ? "someRefused" : "allSent")}
             </AppText>
             <AppText variant="small" tone="muted">
               {lastSyncedAt

@@ -1,3 +1,4 @@
+import type { Split } from "@nhip/shared/records/task";
 import { isPlainDay } from "@nhip/shared/work/when";
 import type { Edit } from "@nhip/sync/company/edit";
 import { editWord, isEditWord } from "../../strings/editWords";
@@ -18,7 +19,8 @@ export function editLines(edit: Edit, today: string): string[] {
 }
 
 function fieldLines(edit: Edit, today: string): string[] {
-  return Object.entries(edit.fields).flatMap(([field, value]) => {
+  const { split, ...fields } = edit.fields as { split?: Split };
+  return Object.entries({ ...fields, ...split?.changes }).flatMap(([field, value]) => {
     if (!isEditWord(field)) {
       const isTyped = typeof value === "string" && !NOT_TYPED.test(field);
       return isTyped && value !== edit.label ? value : [];

@@ -34,7 +34,7 @@ export function Sync(): ReactNode {
   return (
     <Screen title={t("title")} guide="sync">
       <Page>
-        <SyncSummary />
+        <SyncSummary hasRefused={refused.length > 0} />
         <EarlierAccountCard />
         <UnreadableCard />
         {status === "failed" && <LoadFailure retry={retry} />}

@@ -59,7 +59,9 @@ function Detail({ task, isGone, hasCommentDraft, onHasCommentDraft }: Props): Re
   const mayEdit = !isGone && can(viewer, "edit", "tasks", task);
   const [hasItemDraft, setHasItemDraft] = useState(false);
   const liftGuard = useDiscardGuard(hasItemDraft || hasCommentDraft);
-  const edit = (): void => router.push({ pathname: "/work/[id]/edit", params: { id } });
+  const { day } = useLocalSearchParams<{ day?: string }>();
+  const edit = (): void =>
+    router.push({ pathname: "/work/[id]/edit", params: day ? { id, day } : { id } });
   const remove = (): Promise<void> => deleteTask(id).then(() => liftGuard(true));
   const page = useRef<ScrollView>(null);
   // The new message is drawn a moment after it is stored.

@@ -19,7 +19,7 @@ export interface QuickTask {
   due?: Day;
   /** `HH:mm` on the due day. */
   time?: string;
-  repeat?: Pick<Repeat, "every" | "weekdays">;
+  repeat?: { every: Exclude<Repeat["every"], "year">; weekdays: number[] };
   /** The other cells of a pasted row. */
   description?: string;
 }

@@ -21,9 +21,11 @@ interface Props {
 
 const MAX_DOTS = 3;
 
-/** A day with a dot for each entry. A trip is a bar that runs through its days. */
+/** A day with a dot for each entry. A trip that goes ahead is a bar that runs through its days. */
 export function DayCell({ day, entries, chosen, isToday, faint, onPress }: Props): ReactNode {
-  const trips = entries.filter(({ task }) => task.calendarKind === "trip");
+  const trips = entries.filter(
+    ({ task }) => task.calendarKind === "trip" && task.status !== "cancelled",
+  );
   const starts = trips.every(({ occurrence }) => occurrence.firstDay === day);
   const ends = trips.every(({ occurrence }) => occurrence.lastDay === day);
   const openCount = entries.filter(({ task }) => isOpen(task)).length;

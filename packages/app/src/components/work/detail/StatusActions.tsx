@@ -1,4 +1,10 @@
-import { type Task, TASK_STATUSES, type TaskStatus } from "@nhip/shared/records/task";
+import { changedFields } from "@nhip/shared/records/edits";
+import {
+  type Task,
+  TASK_STATUSES,
+  type TaskChanges,
+  type TaskStatus,
+} from "@nhip/shared/records/task";
 import { isLeader } from "@nhip/shared/records/viewer";
 import { recurrenceOf } from "@nhip/shared/work/repeats";
 import { mayComplete, mustHandIn, owesReason } from "@nhip/shared/work/review";
@@ -6,11 +12,12 @@ import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { confirm } from "../../../state/confirm";
 import { useViewer } from "../../../state/session";
 import { askAndComplete, changeTask } from "../../../state/work/actions";
 import { useAssigneeOptions } from "../../../state/work/choices";
 import { useNames } from "../../../state/work/names";
+import { askScope, editSeries } from "../../../state/work/series";
+import { useCompanyDay } from "../../../state/work/time";
 import { t as words } from "../../../strings/work";
 import { t as pages } from "../../../strings/workPages";
 import { t as review } from "../../../strings/workReview";
@@ -20,11 +27,12 @@ import { Chip } from "../../kit/Chip";
 import { Column, Row } from "../../kit/Layout";
 import { PickerSheet } from "../../kit/PickerSheet";
 import { PostponeSheet } from "../PostponeSheet";
+import { EndSeriesChip } from "./EndSeriesChip";
 import { HandInSheet } from "./HandInSheet";
 import { SkipChip } from "./SkipChip";
 import { WordsSheet } from "./WordsSheet";
 
-type SheetName = "status" | "postpone" | "assignee" | "handIn" | "cancel" | "block";
+type SheetName = "status" | "postpone" | "assignee" | "handIn" | "block";
 
 export function StatusActions({ task }: { task: Task }): ReactNode {
   const viewer = useViewer(task.companyId);
@@ -33,6 +41,8 @@ export function StatusActions({ task }: { task: Task }): ReactNode {
   const [sheet, setSheet] = useState<SheetName | undefined>(
     handIn && handsIn && isOpen(task) ? "handIn" : undefined,
   );
+  const [cancelling, setCancelling] = useState<TaskChanges>();
+  const { timeZone } = useCompanyDay(task.companyId);
   const assignees = useAssigneeOptions(task.companyId, task.assigneeId);
   const assigner = useNames().memberName(task.assignedById);
   const isSeries = recurrenceOf(task) !== null;
@@ -45,20 +55,33 @@ export function StatusActions({ task }: { task: Task }): ReactNode {
 
   function close(): void {
     setSheet(undefined);
+    setCancelling(undefined);
     if (handIn) router.setParams({ handIn: undefined });
   }
 
   async function setStatus(status: TaskStatus): Promise<void> {
     if (status === task.status) return;
     if (status === "done") await (handsIn ? setSheet("handIn") : askAndComplete(task));
-    else if (status === "cancelled" && toldWhy) setSheet("cancel");
+    else if (status === "cancelled") await cancel();
     else await changeTask(task.id, { status });
   }
 
-  async function cancelSeries(): Promise<void> {
-    const question = { title: t("cancelSeriesTitle"), message: t("cancelSeriesMessage") };
-    if (await confirm({ ...question, confirmLabel: t("cancelSeries") }))
-      await setStatus("cancelled");
+  async function cancel(): Promise<void> {
+    const asks = task.repeat && isOpen(task) && !isEvent(task);
+    const question = { title: t("cancelWhich"), message: t("cancelWhichMessage") };
+    const scope = asks ? await askScope(question, ["one", "following"]) : "one";
+    if (!scope) return;
+    const changes = {
+      status: "cancelled",
+      ...(scope === "following" && { repeat: null }),
+    } as const;
+    if (toldWhy) setCancelling(changes);
+    else await changeTask(task.id, changes);
+  }
+
+  function reassign(assigneeId: string): Promise<unknown> {
+    const changes = changedFields(task, { assigneeId });
+    return editSeries({ task, shown: undefined, changes, timeZone });
   }
 
   return (
@@ -100,9 +123,7 @@ export function StatusActions({ task }: { task: Task }): ReactNode {
             onPress={() => setSheet("assignee")}
           />
         )}
-        {isSeries && (
-          <Chip icon="close-circle-outline" label={t("cancelSeries")} onPress={cancelSeries} />
-        )}
+        <EndSeriesChip task={task} onAll={cancel} />
         {!isSeries && !handsIn && (
           <Chip icon="swap-vertical" label={t("status")} onPress={() => setSheet("status")} />
         )}
@@ -121,18 +142,18 @@ export function StatusActions({ task }: { task: Task }): ReactNode {
         title={pages("reassignTo")}
         options={assignees}
         chosen={[task.assigneeId]}
-        onPick={(assigneeId: string) => changeTask(task.id, { assigneeId })}
+        onPick={reassign}
       />
       <HandInSheet task={task} open={sheet === "handIn"} onClose={close} />
       {sheet === "postpone" && <PostponeSheet task={task} onClose={close} />}
-      {sheet === "cancel" && (
+      {cancelling && (
         <WordsSheet
           task={task}
           title={review("cancel")}
           label={review("reason")}
           hint={toldWhy}
           look="danger"
-          onSubmit={(reason) => changeTask(task.id, { status: "cancelled", reason })}
+          onSubmit={(reason) => changeTask(task.id, { ...cancelling, reason })}
           onClose={close}
         />
       )}

@@ -17,16 +17,20 @@ import { BlockedCard, TimeRequestCard } from "./HoldUpCards";
 import { LateCard } from "./LateCard";
 import { ReviewCard } from "./ReviewCard";
 import { StatusActions } from "./StatusActions";
+import { useShownOccurrence } from "./useShownOccurrence";
 
 /** Where the task stands and, for those who may edit it, the ways to change that. */
 export function TaskStatusBar({ task, mayEdit }: { task: Task; mayEdit: boolean }): ReactNode {
   const { timeZone } = useCompanyDay(task.companyId);
   const overdue = useValue(() => isOverdue(task, serverNow$.get(), timeZone));
   const isMine = useUser().id === task.assigneeId;
+  const shown = useShownOccurrence(task);
+  const isSkipped = shown && isEvent(task) && task.repeat?.skipped?.includes(shown.firstDay);
   return (
     <Column>
       <Row wrap>
         <StatusBadges task={task} showsTodo={!isEvent(task)} />
+        {isSkipped && <Badge tone="warning" label={t("dayOff")} />}
         {overdue && <Badge tone="danger" label={words("overdue")} />}
         {isDoneLate(task, timeZone) && <Badge tone="warning" label={t("doneLate")} />}
         {task.needsReview && !task.review && task.status !== "done" && (

@@ -1,3 +1,4 @@
+import { withoutSkipped } from "@nhip/shared/records/repeat";
 import type { Task } from "@nhip/shared/records/task";
 import { currentOccurrence } from "@nhip/shared/work/placement";
 import { type Occurrence, occurrences } from "@nhip/shared/work/repeats";
@@ -9,6 +10,8 @@ import { useCompanyDay } from "../../../state/work/time";
 export function useShownOccurrence(task: Task): Occurrence | undefined {
   const { today, timeZone } = useCompanyDay(task.companyId);
   const day = boundedDay.safeParse(useLocalSearchParams<{ day?: string }>().day).data;
-  const tapped = day ? occurrences(task, day, day, timeZone).at(-1) : undefined;
+  // A day that has just been skipped stays on the screen.
+  const planned = { ...task, repeat: task.repeat && withoutSkipped(task.repeat) };
+  const tapped = day ? occurrences(planned, day, day, timeZone).at(-1) : undefined;
   return tapped ?? currentOccurrence(task, today, timeZone);
 }

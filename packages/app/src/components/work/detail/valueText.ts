@@ -13,9 +13,14 @@ export interface Wording extends Names {
   timeZone: string;
 }
 
-function repeatText({ every, weekdays, until, skipped = [] }: Repeat, { today }: Wording): string {
+export function rhythmText({ every, interval }: Pick<Repeat, "every" | "interval">): string {
+  return interval > 1 ? t(`${every}s`, { interval }) : t(every);
+}
+
+function repeatText(rule: Repeat, { today }: Wording): string {
+  const { every, weekdays, until, skipped = [] } = rule;
   const days = every === "week" ? weekdays.map((day) => formatWeekday(day)).join(", ") : "";
-  const repeat = days ? `${t(every)} (${days})` : t(every);
+  const repeat = days ? `${rhythmText(rule)} (${days})` : rhythmText(rule);
   const series = until ? t("repeatUntil", { repeat, day: formatDay(until) }) : repeat;
   const ahead = skipped.filter((day) => day >= today).map((day) => formatDay(day));
   return ahead.length > 0 ? t("repeatExcept", { repeat: series, days: ahead.join(", ") }) : series;

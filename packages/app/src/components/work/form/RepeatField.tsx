@@ -1,3 +1,4 @@
+import { PERIODS } from "@nhip/shared/records/repeat";
 import type { TaskFormValues, TypedTask } from "@nhip/shared/work/form";
 import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
@@ -11,8 +12,8 @@ import type { Form } from "../../forms/useRecordForm";
 import { Chip } from "../../kit/Chip";
 import { Row } from "../../kit/Layout";
 import { RemovableChip } from "../RemovableChip";
+import { IntervalField } from "./IntervalField";
 
-const PERIODS = ["day", "week", "month"] as const;
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 interface Props {
@@ -40,12 +41,20 @@ export function RepeatField({ form, isEvent }: Props): ReactNode {
               label={t(every)}
               selected={repeat?.every === every}
               onPress={() =>
-                repeat?.every !== every && field.onChange({ every, weekdays: [], until })
+                repeat?.every !== every &&
+                field.onChange({ every, interval: 1, weekdays: [], until })
               }
             />
           ))}
         </Row>
       </Field>
+      {repeat && (
+        <IntervalField
+          every={repeat.every}
+          value={repeat.interval ?? 1}
+          onChange={(interval) => field.onChange({ ...repeat, interval })}
+        />
+      )}
       {repeat?.every === "week" && (
         <Field label={t("weekdays")}>
           <Row wrap gap={6} role="group" aria-label={t("weekdays")} style={styles.chips}>

@@ -1,11 +1,10 @@
-import { type Day, daysBetween } from "@nhip/shared/days";
 import { CALENDAR_KINDS, type Task } from "@nhip/shared/records/task";
 import { isLeader } from "@nhip/shared/records/viewer";
-import { taskFormSchema, type TaskFormValues } from "@nhip/shared/work/form";
+import { movedEnd, taskFormSchema, type TaskFormValues } from "@nhip/shared/work/form";
 import { isPostponed } from "@nhip/shared/work/postpone";
 import { mustHandIn, owesReason, SET_BY_REVIEWER } from "@nhip/shared/work/review";
 import { isEvent } from "@nhip/shared/work/rules";
-import { dayIn, shiftDays, when } from "@nhip/shared/work/when";
+import { dayIn, type When, when } from "@nhip/shared/work/when";
 import { Fragment, type ReactNode, useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useViewer } from "../../../state/session";
@@ -48,6 +47,7 @@ interface Props {
   /** The task, unless it is a new one. */
   edited?: Task;
   onSave: (values: TaskFormValues) => Promise<unknown>;
+  afterSave?: () => void;
   actions?: ReactNode;
 }
 
@@ -64,7 +64,10 @@ export function TaskForm({ companyId, initial, edited, ...screen }: Props): Reac
   const asksWhy = edited !== undefined && !isEvent(edited) && owesReason(edited, viewer.userId);
   const needsReason = (due: Task["due"]): boolean =>
     asksWhy && when.nullable().safeParse(due).success && isPostponed(initial.due, due, timeZone);
-  const form = useRecordForm(taskFormSchema(timeZone, projectIds, needsReason), initial);
+  const form = useRecordForm(
+    taskFormSchema(timeZone, projectIds, needsReason, edited?.repeat?.until),
+    initial,
+  );
   const { control } = form;
   const [calendarKind, start, due, assigneeId] = useWatch({
     control,
@@ -74,11 +77,9 @@ export function TaskForm({ companyId, initial, edited, ...screen }: Props): Reac
   const [wantsMore, setWantsMore] = useState(false);
 
   /** A meeting or trip that is moved keeps its length. */
-  function moveEndAlong(day: Day): void {
-    if (start && due && [start, due].every((one) => when.safeParse(one).success)) {
-      const moved = shiftDays(due, daysBetween(dayIn(start, timeZone), day), timeZone);
-      form.setValue("due", moved, { shouldDirty: true });
-    }
+  function moveEndAlong(from: When, to: When): void {
+    const end = when.safeParse(due).data;
+    if (end) form.setValue("due", movedEnd(end, from, to, timeZone), { shouldDirty: true });
   }
 
   const takesPlace = isEvent({ calendarKind });
@@ -95,14 +96,17 @@ export function TaskForm({ companyId, initial, edited, ...screen }: Props): Reac
     needsReview: mayAssign && isReviewable({ assigneeId, calendarKind }, viewer.userId) && (
       <SwitchField {...at("needsReview")} hint={t("needsReviewHint")} />
     ),
-    projectId: (projects.length > 1 || errors.projectId) && (
-      <PickerField {...at("projectId")} options={projects} />
+    projectId: (
+      <PickerField
+        {...at("projectId")}
+        options={projects}
+        hint={projects.length > 1 ? undefined : t("noProjects")}
+      />
     ),
     type: types.length > 1 && <PickerField {...at("type")} options={typeOptions} />,
-    start: <WhenField {...at("start")} {...dated} onDay={takesPlace ? moveEndAlong : undefined} />,
+    start: <WhenField {...at("start")} {...dated} onMove={takesPlace ? moveEndAlong : undefined} />,
     due: (
       <>
-        {" "}
         <WhenField
           {...at("due")}
           {...dated}

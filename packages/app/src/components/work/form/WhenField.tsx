@@ -1,7 +1,7 @@
 import { addDays, type Day } from "@nhip/shared/days";
 import { timeIn, whenAt } from "@nhip/shared/work/clock";
-import { boundedDay, dayIn, type When } from "@nhip/shared/work/when";
-import { type ReactNode, useState } from "react";
+import { boundedDay, dayIn, type When, when } from "@nhip/shared/work/when";
+import { type ReactNode, useRef, useState } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { StyleSheet } from "react-native-unistyles";
 import { useCompanyDay } from "../../../state/work/time";
@@ -20,8 +20,8 @@ interface Props<Typed extends FieldValues> extends FieldProps<Typed> {
   timed?: boolean;
   /** The day that a time belongs to when none has been chosen. The default is today. */
   usualDay?: Day;
-  /** Told of each real day that is chosen. */
-  onDay?: (day: Day) => void;
+  /** Told of each step from one real date or time to another. */
+  onMove?: (from: When, to: When) => void;
 }
 
 /** A day, and if wanted a time on the company's clocks. */
@@ -32,23 +32,29 @@ export function WhenField<Typed extends FieldValues>({
   companyId,
   timed,
   usualDay,
-  onDay,
+  onMove,
 }: Props<Typed>): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name });
   const { today, timeZone } = useCompanyDay(companyId);
   const value: When | null = field.value;
   const day = value && (value.includes("T") ? dayIn(value, timeZone) : value);
   // A browser reports a half-typed year, which must not cost the time.
-  const [time, setTime] = useState(value && timeIn(value, timeZone));
+  const [keptTime, setKeptTime] = useState(value && timeIn(value, timeZone));
+  const time = value?.includes("T") ? timeIn(value, timeZone) : keptTime;
+  const lastReal = useRef(value);
   const [wantsTime, setWantsTime] = useState(time !== null);
   const showsTime = timed || wantsTime;
   const isElsewhere = value?.includes("T") && formatTime(value) !== time;
 
   function change(newDay: Day | null, newTime: string | null): void {
-    setTime(newDay && newTime);
+    setKeptTime(newDay && newTime);
     const isReal = newDay !== null && boundedDay.safeParse(newDay).success;
-    field.onChange(isReal ? whenAt(newDay, newTime, timeZone) : newDay);
-    if (isReal) onDay?.(newDay);
+    if (!isReal) return field.onChange(newDay);
+    const moved = whenAt(newDay, newTime, timeZone);
+    field.onChange(moved);
+    const from = when.safeParse(value).data ?? lastReal.current;
+    if (from) onMove?.(from, moved);
+    lastReal.current = moved;
   }
 
   return (

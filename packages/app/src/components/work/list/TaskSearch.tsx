@@ -1,10 +1,11 @@
 import type { CalendarKind, Task } from "@nhip/shared/records/task";
 import { TASK_GROUPS } from "@nhip/shared/work/placement";
-import { searchTasks } from "@nhip/shared/work/search";
+import { createTaskSearch } from "@nhip/shared/work/search";
 import { type ReactNode, useState } from "react";
 import { useDebounce } from "use-debounce";
 import { SCREENFUL } from "../../../hooks/searchInParts";
 import { useSearch } from "../../../hooks/useSearch";
+import { useNames } from "../../../state/work/names";
 import { useScope } from "../../../state/work/scope";
 import { useBoard, useSetting } from "../../../state/work/useBoard";
 import { useOlderTasks } from "../../../state/work/useOlderTasks";
@@ -30,7 +31,12 @@ export function TaskSearch({ companyId, query, kinds }: Props): ReactNode {
   const setting = useSetting(scope);
   const { board, ...loaded } = useBoard(setting);
   const mostUrgentFirst = TASK_GROUPS.flatMap((group) => board.groups[group]);
-  const source = useSearch(loaded, mostUrgentFirst, searchTasks, query);
+  const { memberName, projectName } = useNames();
+  const search = createTaskSearch((task) => [
+    memberName(task.assigneeId),
+    projectName(task.projectId),
+  ]);
+  const source = useSearch(loaded, mostUrgentFirst, search, query);
   const { rows: found, isWhole } = source;
 
   const [reached, setReached] = useState({ query: "", wanted: 0 });
