@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createSearch } from "./search";
-import { foldedWords } from "./text";
+import { codeWords, foldedWords } from "./text";
 
 const search = createSearch((record) => [record.name]);
 const find = (names, query) =>
@@ -43,10 +43,14 @@ test("finds what comparing folded words finds, as the server's search does", () 
   const [text, typed] = [12, 3].map((maxLength) => fc.string({ unit, maxLength }));
   fc.assert(
     fc.property(fc.array(text), typed, (names, query) => {
-      const matches = (name) =>
-        foldedWords(query).every((start) =>
-          foldedWords(name).some((word) => word.startsWith(start)),
-        );
+      const matches = (name) => {
+        const words = [...foldedWords(name), ...codeWords(name)];
+        const has = (start) => words.some((word) => word.startsWith(start));
+        return query
+          .split(/\s/)
+          .map(foldedWords)
+          .every((parts) => parts.every(has) || has(parts.join("")));
+      };
       expect(find(names, query).sort()).toEqual(names.filter(matches).sort());
     }),
     { seed: 3, numRuns: 2000 },

@@ -79,7 +79,10 @@ export async function restore(
 }
 
 async function rebuildDerived(tx: Session): Promise<void> {
-  await execute(tx, "insert into unindexed select n from records where type = 'tasks'");
+  await execute(
+    tx,
+    "insert into unindexed select n from records where type = 'tasks' on conflict do nothing",
+  );
   while (await indexSome(tx));
   const companies = await runOnce(tx, (db) => db.selectFrom("companies").select("n"));
   const latest = await findOnce(tx, (db) =>

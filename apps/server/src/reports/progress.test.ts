@@ -33,6 +33,10 @@ function plainCounts(tasks, zones, query, now) {
     task.due !== null &&
     ["task", "work"].includes(task.calendarKind) &&
     (task.due.length === 10 ? dayOf(time, task) > task.due : new Date(time) > new Date(task.due));
+  const isHeld = (task) =>
+    ["meeting", "trip"].includes(task.calendarKind) &&
+    ["todo", "doing"].includes(task.status) &&
+    dayOf(task.due ?? task.start ?? "9999-12-31", task) < dayOf(now, task);
   const counted = tasks.filter((task) => {
     const day = dayOf(task.due ?? task.start ?? task.createdAt, task);
     return (
@@ -45,7 +49,7 @@ function plainCounts(tasks, zones, query, now) {
     );
   });
   const [todo, doing, done, cancelled] = ["todo", "doing", "done", "cancelled"].map((status) =>
-    counted.filter((task) => task.status === status),
+    counted.filter((task) => (isHeld(task) ? "done" : task.status) === status),
   );
   const live = counted.length - cancelled.length;
   return {

@@ -2,8 +2,9 @@ import { expect, test } from "bun:test";
 import { queryString } from "@nhip/shared/api/taskQuery";
 import { addDays } from "@nhip/shared/days";
 import { CALENDAR_KINDS, TASK_STATUSES } from "@nhip/shared/records/task";
+import { countedStatus } from "@nhip/shared/work/held";
 import { isOverdue, reportDay } from "@nhip/shared/work/rules";
-import { endOf } from "@nhip/shared/work/when";
+import { dayIn, endOf } from "@nhip/shared/work/when";
 import fc from "fast-check";
 import { START, startWorld } from "../testing/world";
 
@@ -54,7 +55,9 @@ test.each(["Pacific/Kiritimati", "Pacific/Pago_Pago"])(
         (task) =>
           (who === admin || task.assigneeId === staff.id) &&
           ["projectId", "assigneeId"].every((key) => !asked[key] || task[key] === asked[key]) &&
-          (asked.status ?? TASK_STATUSES).includes(task.status) &&
+          (asked.status ?? TASK_STATUSES).includes(
+            countedStatus(task, dayIn(START, timeZone), timeZone),
+          ) &&
           reportDay(task, timeZone) >= (asked.from ?? "0") &&
           reportDay(task, timeZone) <= (asked.to ?? "9") &&
           asked.overdue !== !isOverdue(task, START, timeZone) &&

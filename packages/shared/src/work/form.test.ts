@@ -18,7 +18,7 @@ it.each([
   [{ due: "2027-02-30" }, "due", "Enter a real date"],
   [{ start: "2027-01-06", due: "0202-01-01" }, "due", "Enter a real date"],
   [{ start: "2027-01-06", due: "2027-01-05" }, "due", "The due date cannot be before the start"],
-  [{ calendarKind: "meeting", repeat: daily }, "start", "Choose the day that it repeats from"],
+  [{ calendarKind: "meeting", repeat: daily }, "start", "Choose the day that it takes place"],
   [
     { due: "2027-01-06", repeat: { ...daily, until: "2027-01-05" } },
     "repeat",
