@@ -40,5 +40,5 @@ export function monthNumber(word: string): number {
 }
 
 export const PART_OF_DAY = "sáng|trưa|chiều|tối|đêm";
-export const NEXT = "sau(?! khi)|tới(?! giờ| nay| bây giờ)|kế tiếp";
+export const NEXT = "sau(?! khi)|tới(?! giờ| nay| bây giờ)|sắp tới|kế tiếp";
 export const LAST = "trước(?! khi)|vừa rồi|vừa qua|rồi|qua";

@@ -134,6 +134,8 @@ const NAMED = `(?:(?:${ANY_WEEKDAY})(?: tuần (?:này|${NEXT}))?(?:,? | ?[(-] ?
 const DAY = `(?:m[ùồ]ng |mung |mong )?(${DAY_NUMBER}|rằm)`;
 const ALONE = "(?<![\\d][/.,:-]|/)";
 const NO_MORE = "(?![/.,-]\\d|/|%)";
+/** "3 tháng tới" is three months; "ngày 3 tháng tới" and "25 tháng tới" are days. */
+const NO_LENGTH = "(?:(?<=ngày )|(?=m[ùồuo]ng |1[3-9]|[23]\\d))";
 const LUNAR = "\\(?(?:âm lịch|âm|âl)\\)?";
 const NEXT_WEEK = `tuần (?:${NEXT})|next week`;
 
@@ -200,8 +202,8 @@ const FORMS: [DateForm, string, Read][] = [
     `${NAMED}${DAY} (?:tháng |thg ?)(${MONTH_NUMBER})(?:(?: năm |/|, )(\\d{4}))?`,
     dayAndMonth,
   ],
-  ["calendar", `${NAMED}${DAY} tháng này`, inMonth(0)],
-  ["calendar", `${NAMED}${DAY} tháng (?:${NEXT})`, inMonth(1)],
+  ["calendar", `${NAMED}${NO_LENGTH}${DAY} tháng này`, inMonth(0)],
+  ["calendar", `${NAMED}${NO_LENGTH}${DAY} tháng (?:${NEXT})`, inMonth(1)],
   ["calendar", `ngày ${DAY} tháng (?:${LAST})`, inMonth(-1)],
   [
     "calendar",

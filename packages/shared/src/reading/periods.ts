@@ -81,7 +81,10 @@ const relative = UNIT_WORDS.flatMap(([unit, vi, en]): Form<When, Period>[] =>
       [`${vi} (?:này|nay|ni)|this ${en}`, 0],
       [`${vi} (?:${NEXT}) nữa|the ${en} after next`, 2],
       [`${vi} (?:${NEXT})|(?:the )?(?:next|coming) ${en}`, 1],
-      [`${vi} (?:${LAST}|ngoái)|(?:the )?(?:last|previous) ${en}`, -1],
+      [
+        `(?<!(?:mấy|\\d|nhiêu(?= năm)) )${vi} (?:${LAST}|ngoái)|(?:the )?(?:last|previous) ${en}`,
+        -1,
+      ],
     ] as const
   ).map(([source, count]) => [source, (_parts, { today }) => periodFrom(today, unit, count)]),
 );
@@ -166,7 +169,7 @@ function withPart(found: FoundPeriod, text: string): FoundPeriod {
 
 const FROM = ending("(?:kể từ|tính từ|từ|since|from|between) ");
 const FROM_NOW = ending(
-  "(?:từ (?:giờ|nay|đây|bây giờ) |from now |between now and )?(?:đến|tới|cho đến|cho tới|until|till|through|by)(?: hết)? |between now and ",
+  "(?:từ (?:giờ|nay|đây|bây giờ) |from now |between now and )?(?:đến|tới|cho đến|cho tới|trước|before|until|till|through|by)(?: hết)? |between now and ",
 );
 const TO = only(" ?(?:đến hết|đến|tới|cho đến|to|until|till|through|-|–) ?");
 const TO_NOW =
@@ -179,10 +182,16 @@ function asRanges(periods: FoundPeriod[], text: string, today: Day): FoundPeriod
     const from = FROM.exec(before);
     const last = periods[index + 1];
     if (last && TO.test(text.slice(first.end, last.start)) && last.to >= first.from) {
+      // "Từ ngày 20 đến 25 tháng 6": the first day is in the month of the last.
+      const inSameMonth = `${last.from.slice(0, 8)}${first.from.slice(8)}`;
+      const isDayAlone =
+        first.form === "calendar" &&
+        !/[/.-]|th.ng/.test(text.slice(first.start, first.end)) &&
+        inSameMonth <= last.from;
       return {
         start: from?.index ?? first.start,
         end: last.end,
-        from: first.from,
+        from: isDayAlone ? inSameMonth : first.from,
         to: last.to,
         unit: "days",
       };
@@ -194,7 +203,9 @@ function asRanges(periods: FoundPeriod[], text: string, today: Day): FoundPeriod
     }
     const fromNow = FROM_NOW.exec(before);
     const isFromNow =
-      fromNow && /^(?:t[ừu] |from|between|unt|till|thr|by)/i.test(fromNow[0]) && first.to >= today;
+      fromNow &&
+      /^(?:t[ừu] |from|between|unt|till|thr|by|tr..c|bef|[đd][ếe]n h)/i.test(fromNow[0]) &&
+      first.to >= today;
     return isFromNow
       ? { start: fromNow.index, end: first.end, from: today, to: first.to, unit: "days" }
       : first;

@@ -29,6 +29,8 @@ const SHORT_FORMS = new Map(
     "hợp đồng: hđ",
     "hội đồng quản trị: hđqt hdqt",
     "mấy giờ: mh",
+    "tôi: t",
+    "em: e",
   ].flatMap((line) => {
     const [full = "", shorts = ""] = line.split(": ");
     return shorts.split(" ").map((short) => [short, full] as const);
@@ -40,7 +42,7 @@ export function writtenOut(typed: string): string {
   return tidy(typed)
     .replace(/[’']s\b|[’'](?:ve|re|ll|m|d)\b/gi, "")
     .replace(/n[’']t\b/gi, " not")
-    .replace(/\b(m[ấa]y) h\b/giu, "$1 giờ")
+    .replace(/\b(m[ấa]y) h(?!\p{L})/giu, "$1 giờ")
     .replace(/(?<![\p{L}\p{N}]|\d (?=k\b))\p{L}\p{Ll}{0,7}(?![\p{L}\p{N}])/gu, (word) =>
       word.length === 1 && word !== word.toLowerCase()
         ? word

@@ -21,7 +21,7 @@ import { clock, facts, sentence, unique, Wording } from "./wording";
 const PLEASE = "(?:(?:em ơi|em|hãy|nhờ em|làm ơn|please|pls),? )*";
 const FOR_ME = "(?: (?:giúp|giùm|dùm|hộ|cho) (?:tôi|mình|anh|chị|tui)(?! \\p{Lu}))?";
 const ADDS = pattern(
-  `^${PLEASE}(?:thêm|tạo|ghi(?! chú)|nhập|lưu|đặt(?= lịch)|lên(?= lịch)|xếp(?= lịch)|nhắc(?= (?:tôi|mình|anh|chị|tui) )|add|create|log|record|schedule|remind me(?: to)?|book)(?: lại| thêm| vào sổ)?${FOR_ME}(?: (?:tôi|mình|tui))?:? `,
+  `^${PLEASE}(?:thêm(?! thông tin| chi tiết)|tạo|ghi(?! chú)|nhập|lưu|đặt(?= lịch)|lên(?= lịch)|xếp(?= lịch)|nhắc(?= (?:tôi|mình|anh|chị|tui) )|add|create|log|record|schedule|remind me(?: to)?|book)(?: lại| thêm| vào sổ)?${FOR_ME}(?: (?:tôi|mình|tui))?:? `,
 );
 const ASSIGNS = beginning(
   `${PLEASE}(?:giao(?: việc)?(?: cho)?(?! ban| hàng)|phân công|nhờ|assign|ask|tell(?! me))`,

@@ -1,12 +1,19 @@
+import { weekdayOf } from "../../days";
+import { hasLunarDate, toLunar } from "../../lunar/convert";
+import { pattern } from "../../reading/phrases";
 import { following, given, takeStep } from "./followUp";
 import { wordsOf } from "./matching";
 import type { Answer, AnsweringDomain, Query, Reading, Setting, Skill } from "./query";
 import { Question } from "./question";
-import { Wording } from "./wording";
+import { sentence, Wording } from "./wording";
 
 /** A follow-up reaches back this many questions. */
 const REMEMBERED = 3;
 export const LONGEST_QUESTION = 300;
+
+const ASKS_DATE = pattern(
+  "^(?:\\S+ ){1,4}(?:là )?(?:ngày|thứ|mùng) (?:mấy|bao nhiêu)(?: âm(?: lịch)?)?(?: \\S+)?\\W*$|^what (?:day|date) is (?:it )?(?:today|tomorrow)",
+);
 
 const CAN_DO: Record<AnsweringDomain, [en: string, vi: string]> = {
   work: [
@@ -33,7 +40,7 @@ export function readConversation(
     const question = new Question(text.length > LONGEST_QUESTION ? "" : text);
     const earlier = last.query;
     const step = takeStep(question, earlier);
-    const reading = skill.read(question);
+    const reading = skill.read(question, earlier.subject);
     const own = { ...reading, query: { ...given(reading.query), ...step } };
     const isFirst =
       Object.keys(earlier).length === 0 || question.words.length === 0 || own.cues.has("greets");
@@ -45,9 +52,24 @@ export function readConversation(
 }
 
 /** Whether showing the answer without these words would answer a different question. */
-function isMisleading({ subject, about }: Query, { unknown }: Reading): boolean {
+function isMisleading({ subject, about, who }: Query, { unknown }: Reading): boolean {
   const isMoney = subject === "spending" || subject === "income" || subject === "balance";
-  return !about && (isMoney || subject === "breaks" || unknown.some(({ isName }) => isName));
+  return (
+    !about && (isMoney || subject === "breaks" || (!who && unknown.some(({ isName }) => isName)))
+  );
+}
+
+/** A record that is named, but not in the period or state asked about, is shown all the same. */
+function withNearest(answer: Answer, query: Query, skill: Skill, words: Wording): Answer {
+  const { about, period, part, only, subject } = query;
+  const isMoney = subject === "spending" || subject === "income";
+  if (answer.items.length > 0 || !about || isMoney || !(period ?? part ?? only)) return answer;
+  const nearest = skill.answer({ ...query, period: undefined, part: undefined, only: undefined });
+  if (!nearest?.items.length || nearest.items.length > 2) return answer;
+  return {
+    ...nearest,
+    headline: `${answer.headline} ${words.say("The nearest is:", "Gần nhất là:")}`,
+  };
 }
 
 /** The built-in answer. Where a word was not understood it says so, and is marked unsure. */
@@ -71,7 +93,34 @@ export function answerConversation(
   ) {
     return { headline: `${words.say("At your service.", "Tôi đây.")} ${offer}`, items: [] };
   }
-  if (answer && unknown.length === 0 && !cues.has("beyond")) return answer;
+  if (
+    query.period?.unit === "day" &&
+    ASKS_DATE.test(questions.at(-1) ?? "") &&
+    !query.about &&
+    !query.subject &&
+    unknown.length === 0 &&
+    hasLunarDate(query.period.from)
+  ) {
+    const { day, month } = toLunar(query.period.from);
+    return {
+      headline: `${sentence(words.day(query.period.from))}: ${words.weekday(weekdayOf(query.period.from))}, ${day}/${month} ${words.say("lunar", "âm lịch")}.`,
+      items: [],
+    };
+  }
+  const isBeyondRules = cues.has("relates") || (cues.has("excludes") && !query.except);
+  if (
+    answer &&
+    unknown.length === 0 &&
+    (isBeyondRules || (answer.isUnsure && answer.items.length > 0))
+  ) {
+    const doubt = words.say(
+      "I may not have understood all of that, so this is the nearest I have.",
+      "Có thể tôi chưa hiểu hết ý nên đây chỉ là kết quả gần nhất.",
+    );
+    return { ...answer, headline: `${doubt}\n${answer.headline}`, isUnsure: true };
+  }
+  if (answer && unknown.length === 0 && !cues.has("beyond"))
+    return withNearest(answer, query, skill, words);
   const strange = `“${wordsOf(unknown)}”`;
   if (!answer || (cues.has("beyond") && unknown.length === 0)) {
     return {

@@ -65,9 +65,23 @@ export function following(
     (!subject && !only && question.words.length <= 3);
   const asksMore =
     namesNothing && isKindred && (!subject || (asksFact && !only && question.words.length <= 6));
-  if (!isMarked && !refers && !isFragment && !asksMore) return query;
+  if (
+    !isMarked &&
+    !refers &&
+    !isFragment &&
+    !asksMore &&
+    !(query.measure === "compare" && !subject)
+  ) {
+    // After "Tuần sau có việc gì?", "Có họp không?" is still about next week.
+    const keepsPeriod =
+      namesNothing && isKindred && !only && !query.tense && !query.measure && earlier.period;
+    return keepsPeriod ? { period: earlier.period, ...query } : query;
+  }
 
-  const base: Query = { ...earlier, ...((refers || asksMore) && focus()) };
+  const base: Query = {
+    ...earlier,
+    ...((refers || (asksMore && !(earlier.about && earlier.by))) && focus()),
+  };
   if (period) {
     base.versus = query.measure === "compare" ? earlier.period : undefined;
     base.part = undefined;

@@ -1,7 +1,7 @@
 import { vocabulary } from "./question";
 
 /** Other words for what records commonly say. Each key lists what the records might have. */
-export const GLOSSARY = vocabulary<string>({
+const OTHER_NAMES = {
   // Kin
   "bố,ba,cha": "bố,cha | dad,father,daddy",
   "mẹ,má": "mẹ,má | mom,mum,mother",
@@ -52,7 +52,7 @@ export const GLOSSARY = vocabulary<string>({
   điện: "| electricity,electric,power",
   nước: "| water",
   "internet,mạng,wifi": "internet,tiền mạng,wifi | internet",
-  "điện thoại": "| phone",
+  "điện thoại,iphone,samsung": "| phone",
   "tiền nhà,thuê nhà": "tiền nhà,thuê nhà | rent",
   "mua sắm,shopping": "mua sắm,sắm sửa | shopping",
   "quần áo,áo,váy": "quần áo | clothes,clothing",
@@ -94,11 +94,12 @@ export const GLOSSARY = vocabulary<string>({
   thuế: "| tax,taxes,tax return,tax filing",
   "bảng lương": "| payroll",
   "hóa đơn": "| invoice,invoices",
-  "công nợ": "| debt,debts,receivables",
-  "ngân hàng": "| bank",
+  "công nợ,nợ": "| debt,debts,receivables",
+  "ngân hàng,bank,acb,bidv,vcb,vietcombank,vietinbank,techcombank,agribank,vpbank,sacombank,tpbank,mbbank":
+    "| bank",
   "phỏng vấn": "| interview,interviews",
   tuyển: "tuyển dụng | hiring,recruitment",
-  "hội đồng quản trị,hđqt": "hội đồng quản trị | board",
+  "hội đồng quản trị,hđqt": "hội đồng quản trị,hđqt | board",
   "giao ban": "| briefing,standup,stand up",
   "tất niên": "| year end party,year end",
   tiệc: "| party",
@@ -124,5 +125,62 @@ export const GLOSSARY = vocabulary<string>({
   "xi măng": "| cement",
   gạch: "| tiles,bricks",
   "xây dựng": "| construction",
-  "nội thất": "| furniture",
-});
+  "nội thất": "| furniture,interior",
+  "cổ đông": "| shareholder,shareholders",
+  "giấy phép": "| license,licence,permit",
+  "attp,an toàn thực phẩm,vsattp": "an toàn thực phẩm,attp | food safety",
+  "bhxh,bảo hiểm xã hội": "bảo hiểm xã hội,bhxh | social insurance",
+  "ăn trưa": "| lunch",
+  "ăn tối": "| dinner",
+  "cửa hàng": "| store,shop",
+  "nhà máy,xưởng": "| factory,plant,workshop",
+  "văn phòng": "| office",
+  "hội chợ,triển lãm": "| fair,expo,exhibition,trade show",
+  "hội nghị,hội thảo": "| conference,seminar",
+  "kế hoạch": "| plan",
+  "quảng cáo": "| ad,ads,advertising",
+  "bảo trì,bảo dưỡng": "bảo trì,bảo dưỡng | maintenance,service,servicing",
+  "giao hàng": "| delivery",
+  "thanh toán": "| payment",
+  "hồ sơ thầu,thầu": "| bid,tender",
+  "quy chế,nội quy": "| policy,rules",
+  "kinh doanh,bán hàng": "| sales",
+  "khai trương": "| opening",
+  "tờ rơi": "| flyers,leaflets",
+  thiệp: "| card,cards",
+  "danh sách khách": "| guest list,customer list,client list",
+  "ván ép": "| plywood",
+  tôn: "| roofing,sheet metal",
+  "phòng cháy chữa cháy": "| fire inspection",
+  nhật: "| japanese",
+  hàn: "| korean",
+  thái: "| thai",
+  hoa: "| flowers",
+  trà: "| tea",
+  sữa: "| milk",
+  sách: "| book,books",
+  cá: "| fish",
+  "hồ bơi,bể bơi": "hồ bơi,bể bơi | pool",
+  "ăn ngoài,nhà hàng": "| eating out,restaurants",
+  "nhà cửa": "| housing,household",
+  "con cái,con": "| kids,children",
+  "làm đẹp": "| beauty",
+  tóc: "| haircut,hair",
+  "quà,quà tặng": "| gift,gifts,presents",
+  "khám,bác sĩ": "| doctor,checkup",
+  "răng,nha khoa": "| dentist,teeth",
+  "họp phụ huynh": "| parents meeting,parent teacher meeting",
+  "mẫu giáo,mầm non": "mẫu giáo,mầm non | kindergarten,preschool",
+};
+
+/** Each key's own longer phrases are kept whole too, so that "điện thoại" is not "điện". */
+const OWN = Object.keys(OTHER_NAMES).map((names) => [
+  names,
+  names
+    .split(",")
+    .slice(0, 1)
+    .filter((name) => name.includes(" "))
+    .join(),
+]);
+
+export const GLOSSARY = vocabulary<string>(OTHER_NAMES, Object.fromEntries(OWN));

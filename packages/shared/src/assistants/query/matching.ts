@@ -1,8 +1,9 @@
 /* Records are named by their own words. Typed accents count; without them any accents will do. */
 import { isAccented } from "../../reading/phrases";
-import { accentedWords, fold, foldedWords } from "../../text";
+import { beginsWithVerb } from "../../reading/verbs";
+import { accentedWords, fold, foldedWords, writtenWords } from "../../text";
 import { GLOSSARY } from "./glossary";
-import type { Question, Vocabulary, Word } from "./question";
+import { Question, type Vocabulary, type Word } from "./question";
 
 type Spelt = Pick<Word, "folded" | "accented">[];
 
@@ -16,6 +17,9 @@ export interface Term {
   /** "Toán và Văn" names two things, each with its own number. */
   thing: number;
   isName: boolean;
+  /** Where it stands among the question's words. */
+  from: number;
+  to: number;
 }
 
 /** Text to look for words in. It is prepared only when first searched. */
@@ -38,6 +42,17 @@ export class Searched {
       !isAccented(text) ||
       words.every(({ accented }) => !accented || text.includes(` ${accented} `))
     );
+  }
+
+  /** The words as the text spells them, at the first place where it has them. */
+  spelling(words: Spelt): string {
+    const phrase = ` ${words.map(({ folded }) => folded).join(" ")} `;
+    const part =
+      this.parts[this.folded?.split("|").findIndex((each) => each.includes(phrase)) ?? -1] ?? "";
+    const from = ` ${foldedWords(part).join(" ")} `.split(phrase)[0]!.split(" ").length - 1;
+    return writtenWords(part)
+      .slice(from, from + words.length)
+      .join(" ");
   }
 
   /** Whether one of its parts is exactly these words. */
@@ -81,7 +96,12 @@ export function runsIn(
       run.push(word);
     }
     if (run.length < 2) continue;
-    const own = run.filter((word) => !common.has(word));
+    let own = run.filter((word) => !common.has(word));
+    // "Noi that" is no everyday phrase once the record has given it its accents.
+    if (own.length === 0 && run.every(({ accented }) => !accented) && !question.isEnglish) {
+      const spelt = new Question(names.spelling(run));
+      if (spelt.scan(everyday).length === 0) own = run;
+    }
     const isWhole =
       names.is(run) && question.phrasesAt(from, everyday)[0]?.folded.length !== run.length;
     if (isWhole) runs.push(run);
@@ -100,15 +120,11 @@ const spell = (phrase: string): Spelt =>
   accentedWords(phrase).map((accented) => ({ folded: fold(accented), accented }));
 
 /** Keeps the cues from taking the words of a glossary phrase such as "đi lại" or "tiền nhà". */
-export function protectGlossary(question: Question, cues: Vocabulary<string>, all: Searched): void {
-  for (const { words, cues: names } of question.scan(GLOSSARY)) {
+export function protectGlossary(question: Question, cues: Vocabulary<string>): void {
+  for (const { words } of question.scan(GLOSSARY)) {
     const cueLength =
       question.phrasesAt(question.words.indexOf(words[0]!), cues)[0]?.folded.length ?? 0;
-    const isKnown = names
-      .join()
-      .split(",")
-      .some((name) => all.has(spell(name)));
-    if (words.length > 1 && isKnown && cueLength < words.length) markAll(words, "title");
+    if (words.length > 1 && cueLength < words.length) markAll(words, "title");
   }
 }
 
@@ -120,7 +136,7 @@ export function termsOf(question: Question): Term[] {
   for (let index = 0, thing = 0; index < words.length; index++) {
     const word = words[index]!;
     if (word.role) {
-      if (/^(?:va|hoac|and|or)$/.test(word.folded)) thing++;
+      if (/^(?:va|hoac|cong|and|or|plus)$/.test(word.folded)) thing++;
       continue;
     }
     const others = question.phrasesAt(index, GLOSSARY);
@@ -131,6 +147,8 @@ export function termsOf(question: Question): Term[] {
       spellings: [own, ...others.flatMap(({ cue }) => cue.split(",").map(spell))],
       pairs: [before && [before, word], after && [own.at(-1)!, after]].filter((pair) => !!pair),
       thing,
+      from: index,
+      to: index + own.length,
       isName:
         question.isCapitalised(word) ||
         (index === 0 && /^(?:co|dang|con|da|hoc|thi)$/.test(after?.folded ?? "")),
@@ -197,14 +215,33 @@ export function matching<Item>(
   return [...new Set(found)].map(({ item }) => item);
 }
 
-/** Parts the terms into those that name records and those that nothing explains. */
-export function settle(terms: Term[], held: Term[]): { about?: Term[]; unknown: Term[] } {
-  // One word in common with a record, among several strange ones, is chance.
-  const isChance = held.length === 1 && terms.length > 2 && !held[0]?.isName;
+const isVerb = ({ text, isName }: Term): boolean => !isName && beginsWithVerb(text);
+export const syllables = (terms: readonly Term[]): number =>
+  terms.reduce((sum, { from, to, isName }) => sum + to - from + Number(isName), 0);
+
+/**
+ * Parts the terms into those that name records and those that nothing explains. `isComplete` says
+ * that the question would make sense without any of them.
+ */
+export function settle(
+  terms: Term[],
+  held: Term[],
+  isComplete = false,
+): { about?: Term[]; unknown: Term[] } {
+  const others = terms.filter((term) => !held.includes(term));
+  const touches = (term: Term): boolean =>
+    held.some(({ from, to }) => term.from === to || term.to === from);
+  // One syllable in common with a record is chance beside strange ones, and so is a mere verb.
+  const isChance =
+    syllables(held) === 1 &&
+    (others.filter((term) => !isVerb(term)).length > 1 || (isComplete && held.every(isVerb)));
   const about = isChance ? [] : held;
+  // Once a record is clearly named, only a word that could change its name matters.
+  const matters = (term: Term): boolean =>
+    !isVerb(term) && (syllables(about) < 2 || term.isName || touches(term));
   return {
     about: about.length > 0 ? about : undefined,
-    unknown: terms.filter((term) => !about.includes(term)),
+    unknown: terms.filter((term) => !about.includes(term) && matters(term)),
   };
 }
 

@@ -86,8 +86,12 @@ export interface Query {
   /** The other period of a comparison. */
   versus?: Period;
   part?: PartOfDay;
-  /** With no period: what is to come, or what has been. */
-  tense?: "coming" | "past";
+  /** With no period: what is to come, or what has been, or all time. */
+  tense?: "coming" | "past" | "ever";
+  /** "Không tính tiền nhà". */
+  except?: Term[];
+  /** How many of the largest or smallest. */
+  limit?: number;
   /** Bounds in đồng. */
   above?: number;
   below?: number;
@@ -120,6 +124,7 @@ export interface Answer extends Finding {
 
 /** One domain's assistant, over one request's records. */
 export interface Skill {
-  read(question: Question): Reading;
+  /** `earlier` is the subject so far, which settles what a bare name means. */
+  read(question: Question, earlier?: Subject): Reading;
   answer(query: Query): Answer | undefined;
 }

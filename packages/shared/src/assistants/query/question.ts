@@ -119,7 +119,16 @@ export class Question {
           );
         }),
     );
-    return fitting.filter(({ folded }) => folded.length === fitting[0]?.folded.length);
+    const longest = fitting.filter(({ folded }) => folded.length === fitting[0]?.folded.length);
+    const word = this.words[index];
+    if (!word || word.accented || longest[0]?.folded.length !== 1) return longest;
+    // "Cho" is "cho" before it is "chờ", and "co" the everyday "có" before it is "cỗ".
+    const spelt = longest.some(({ accented }) => accented[0] === word.folded)
+      ? [word.folded]
+      : longest.filter(({ cue }) => cue === "filler").map(({ accented }) => accented[0]);
+    return spelt.length > 0
+      ? longest.filter(({ accented }) => spelt.includes(accented[0]))
+      : longest;
   }
 
   /** The words that a vocabulary would take, with their cues. Nothing is marked. */
@@ -133,7 +142,13 @@ export class Question {
         words: this.words.slice(index, index + length),
         cues: entries.map(({ cue }) => cue),
       });
-      index += length - 1;
+      // "Đi học" and "học thêm" share a word in "đi học thêm".
+      const last = index + length - 1;
+      const goesOn =
+        length > 1 &&
+        (this.phrasesAt(last, known)[0]?.folded.length ?? 0) > 1 &&
+        this.phrasesAt(last + 1, known).length === 0;
+      index = goesOn ? last - 1 : last;
     }
     return found;
   }

@@ -4,7 +4,7 @@ import { readFamily } from "./family/read";
 import { answerPersonal } from "./personal/answer";
 import { indexPersonal } from "./personal/personalIndex";
 import { readPersonal } from "./personal/read";
-import type { Answer, AnsweringDomain, Query, Reading, Setting, Skill } from "./query";
+import type { Answer, AnsweringDomain, Query, Reading, Setting, Skill, Subject } from "./query";
 import type { Question } from "./question";
 import { answerWork } from "./work/answer";
 import { readWork } from "./work/read";
@@ -12,12 +12,15 @@ import { indexWork } from "./work/workIndex";
 
 function skill<Index>(
   indexOf: (setting: Setting) => Index,
-  read: (question: Question, index: Index) => Reading,
+  read: (question: Question, index: Index, earlier?: Subject) => Reading,
   answer: (query: Query, index: Index) => Answer | undefined,
 ): (setting: Setting) => Skill {
   return (setting) => {
     const index = indexOf(setting);
-    return { read: (question) => read(question, index), answer: (query) => answer(query, index) };
+    return {
+      read: (question, earlier) => read(question, index, earlier),
+      answer: (query) => answer(query, index),
+    };
   };
 }
 

@@ -1,7 +1,9 @@
 import { addDays, type Day, daysBetween } from "../../days";
+import { nextOccurrence } from "../../events/nextOccurrence";
+import { hasLunarDate } from "../../lunar/convert";
 import type { Lean } from "../../reading/dates";
 import { findPeriods, type FoundPeriod, type Period, periodFrom } from "../../reading/periods";
-import { phrase, type Span } from "../../reading/phrases";
+import { ending, phrase, type Span } from "../../reading/phrases";
 import { clockTime, findTimes, HOURS, type PartOfDay, partOfDay } from "../../reading/times";
 import type { Query } from "./query";
 import type { Question, Word } from "./question";
@@ -11,6 +13,8 @@ const PART = phrase(
   "(?:buổi )?(?:sáng|trưa|chiều|đêm)|buổi tối|(?!toi)tối|toi(?= (?:nay|mai|qua|thu \\S+|chu nhat|t\\d|cn)\\b)|mornings?|afternoons?|evenings?|tonight|night|noon",
   "g",
 );
+const BEFORE_TET = phrase("(?:từ (?:giờ|nay|đây) (?:đến|tới)|trước|before|between now and) tết");
+const AFTER = ending("(?:sau|after) ");
 const ENGLISH_SHORT = /^(?:mon|tue|wed|sat|sun)$/i;
 const ORDINAL = /(?:l[ầa]n|[đd][ợo]t|con|[đd][ứu]a) $/i;
 
@@ -42,6 +46,17 @@ export function takeWhen(
   const found = findPeriods(question.text, today, lean).filter((each) =>
     isMeant(each, question, title),
   );
+  const beforeTet = BEFORE_TET.exec(question.text);
+  if (beforeTet && hasLunarDate(addDays(today, 400))) {
+    const to = nextOccurrence({ day: 1, month: 1, lunar: true }, today);
+    found.push({
+      start: beforeTet.index,
+      end: beforeTet.index + beforeTet[0].length,
+      from: today,
+      to,
+      unit: "days",
+    });
+  }
   const partWords = [...question.text.matchAll(PART)]
     .map(({ 0: words, index }): Span => ({ start: index, end: index + words.length }))
     .find(
@@ -50,15 +65,19 @@ export function takeWhen(
         !title.flat().includes(question.within(span)[0]!) &&
         !/(?:ăn|phở|bữa|đối) $/i.test(question.text.slice(0, span.start)),
     );
-  const time = findTimes(question.text).find(
-    (each) => question.isFree(each) && !/^\D/.test(question.text.slice(each.start)),
-  );
+  const time = findTimes(question.text).find((each) => question.isFree(each));
   for (const span of [...found, partWords, time]) if (span) question.mark(span, "time");
   const clock = time && (clockTime(time) ?? "13:00");
   const part = partWords
     ? partOfDay(question.text.slice(partWords.start, partWords.end).replace(/s$/, ""))
     : clock && partAt(clock);
-  const [period, versus] = found.map(({ from, to, unit }): Period => ({ from, to, unit }));
+  const [period, versus] = found.map(({ from, to, unit, start }, at): Period =>
+    at === 0 &&
+    AFTER.test(question.text.slice(0, start)) &&
+    question.isFree({ start: start - 2, end: start })
+      ? { from: addDays(to, 1), to: addDays(to, 90), unit: "days" }
+      : { from, to, unit },
+  );
   return { period, versus, part: part || undefined };
 }
 

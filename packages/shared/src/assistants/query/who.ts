@@ -14,6 +14,7 @@ const SPEAKER = phrase(
 function isTomorrow(word: Word, question: Question, people: readonly Named[], today: Day): boolean {
   const { text } = question;
   if (word.folded !== "mai" || question.isCapitalised(word)) return false;
+  if (/(?:s[áa]ng|tr[ưu]a|chi[ềe]u|t[ốo]i) $/i.test(text.slice(0, word.start))) return true;
   if (findDates(text, today).some(({ start, form }) => form !== "mai" && start === word.start))
     return true;
   if (findPeriods(text, today).some(({ form }) => form !== "mai")) return false;
@@ -61,7 +62,7 @@ export function takeWho(
       index === 0 &&
       /^\p{Lu}/u.test(word.text) &&
       phrase?.words.length === 1 &&
-      (question.isEnglish ? word.text !== "My" : !!given.accented);
+      (question.isEnglish ? word.text !== "My" : !!given.accented || words.length <= 3);
     if ((phrase && !isWrittenAsName && !opens) || isOtherSpelling) return [];
     question.mark(name, "name");
     return name.people.map((person) => person.name);

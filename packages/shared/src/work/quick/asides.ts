@@ -1,8 +1,8 @@
 /* The lines of minutes and chats that are no work: titles, attendance, greetings, remarks. */
 import { beginning, pattern, phrase } from "../../reading/phrases";
+import { beginsWithVerb } from "../../reading/verbs";
 import { type Line, ROMAN } from "./lines";
 import type { Reading } from "./types";
-import { beginsWithVerb } from "./verbs";
 
 const FORM_FIELD = pattern(
   "^(?:thời gian(?: họp| bắt đầu| kết thúc)?|địa điểm|chủ trì(?: cuộc họp)?|chủ tọa|thư ký|thành phần(?: \\p{L}+){0,3}|tham dự|tham gia|dự họp|có mặt|vắng(?: mặt)?(?: \\p{L}+){0,2}|người (?:ghi|lập|chủ trì|tham dự|dự)(?: \\p{L}+){0,2}|nơi nhận|số|ngày(?: họp)?|hình thức|chủ đề|mục đích|nội dung(?: \\p{L}+){0,2}|v/v|date|time|venue|location|attendees|present|absent|apologies|chair|subject|re|agenda|minutes by) ?:",

@@ -3,8 +3,8 @@ import { DEPARTMENT, HONORIFIC } from "../../reading/names";
 import { beginsCompound, type FoundName, namesAt, wordStarts } from "../../reading/namesInText";
 import { readNumber } from "../../reading/numbers";
 import { beginning, ending, pattern, type Span } from "../../reading/phrases";
+import { beginsWithVerb, canFollowPerson, HELPER } from "../../reading/verbs";
 import type { Colleague } from "./types";
-import { beginsWithVerb, canFollowPerson, HELPER } from "./verbs";
 
 /** The span includes the words that introduce the name, which leave the title with it. */
 export interface Candidate extends Span {

@@ -1,9 +1,9 @@
 import { beginning, hasWords, pattern } from "../../reading/phrases";
+import { beginsWithVerb } from "../../reading/verbs";
 import { DEADLINE_WORD, namesMeeting } from "./asides";
 import type { Line } from "./lines";
 import { readLine } from "./readLine";
 import type { Choices, QuickContext, QuickTask, Reading } from "./types";
-import { beginsWithVerb } from "./verbs";
 
 /** What a heading gives to the lines below it. `title` is its instruction, if it has one. */
 interface Open {

@@ -1,8 +1,8 @@
 import { readDate } from "../../reading/dates";
 import { peopleCalled } from "../../reading/names";
 import { only } from "../../reading/phrases";
+import { beginsWithVerb } from "../../reading/verbs";
 import type { QuickContext } from "./types";
-import { beginsWithVerb } from "./verbs";
 
 const COLUMN = only(
   "stt|tt|#|no\\.?|(?:tên |nội dung |đầu )?(?:công việc|việc)|nội dung|hạng mục|nhiệm vụ|(?:người )?(?:phụ trách|thực hiện)|người làm|pic|(?:thời )?hạn(?: chót| hoàn thành)?|deadline|trạng thái|ghi chú|task|owner|assignee|due(?: date)?|status",

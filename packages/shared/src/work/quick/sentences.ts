@@ -1,10 +1,10 @@
 import { namesAt, wordStarts } from "../../reading/namesInText";
 import { pattern } from "../../reading/phrases";
+import { beginsWithVerb, canFollowPerson } from "../../reading/verbs";
 import { DATE_MARK, findCandidates } from "./assignee";
 import { findDeadlines } from "./deadline";
 import { LONGEST_LINE, readLine } from "./readLine";
 import type { QuickContext } from "./types";
-import { beginsWithVerb, canFollowPerson } from "./verbs";
 
 const PAUSE = pattern(
   "(?<!(?:^|[ (])(?:\\p{L}|mr|ms|mrs|tp|ts|bs))[.;!] |, |(?= (?:còn|tiếp theo|ngoài ra|cuối cùng) )|(?<= (?:nhé|nha|nhá)) ",

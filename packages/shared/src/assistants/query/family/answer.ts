@@ -62,7 +62,13 @@ export function answerFamily(query: Query, index: FamilyIndex): Answer | undefin
   const { subject, period, who, tense, part } = query;
   if (subject === "classes") return answerClasses(query, index);
   if (subject === "pickups") return answerPickups(query, index);
-  if (subject === "breaks") return answerBreaks(query, index);
+  if (subject === "breaks") {
+    const breaks = answerBreaks(query, index);
+    // "Tuần sau có được nghỉ buổi nào không?" may mean a single lesson.
+    return breaks.items.length === 0 && period && !query.about
+      ? answerClasses({ ...query, only: "off" }, index)
+      : breaks;
+  }
   if (subject === "exams" || subject === "events" || subject === "appointments")
     return answerDated(subject, query, index);
   if (subject === "members") {

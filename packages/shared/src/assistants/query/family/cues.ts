@@ -9,7 +9,7 @@ const CUES = {
     "học thêm,lớp thêm,ngoại khóa,năng khiếu,học ngoài,phụ đạo | extra,extracurricular,after school,tutoring,activities",
   regular: "chính khóa,học chính,ở trường,trên trường,trên lớp | at school,regular",
   teacher:
-    "dạy,giáo viên,thầy giáo,cô giáo,thầy cô,gia sư,thầy nào,cô nào,cô dạy,thầy dạy | teach,teaches,teacher,teachers,tutor,coach,instructor",
+    "dạy,giáo viên,thầy giáo,cô giáo,thầy cô,gia sư,thầy nào,cô nào,cô dạy,thầy dạy,day | teach,teaches,teacher,teachers,tutor,coach,instructor",
   pickups:
     "đón,đi đón,đưa đón,rước,đi rước,tan,tan học,tan trường,tan lớp,ra về,học xong,giờ về,mấy giờ về,về lúc | pick up,picks up,picking up,pick,picks,picking,pickup,pickups,collect,collects,collecting,get out,gets out,get home,come home",
   ends: "xong,đến mấy giờ,tới mấy giờ | finish,finishes,finishing",
@@ -27,9 +27,9 @@ const CUES = {
   birthday:
     "sinh nhật,ngày sinh,sinh ngày,sinh năm,sinh tháng,tuổi,mừng thọ | birthday,birthdays,born,how old,turn,turns,turning,age",
   memorial:
-    "giỗ,đám giỗ,giỗ chạp,ngày giỗ,cúng giỗ,giỗ kỵ,cúng | death anniversary,death anniversaries,memorial,memorials",
+    "giỗ,đám giỗ,giỗ chạp,ngày giỗ,cúng giỗ,giỗ kỵ,cúng,gio | death anniversary,death anniversaries,memorial,memorials",
   anniversary:
-    "kỷ niệm,kỉ niệm,kỷ niệm ngày cưới,kỉ niệm ngày cưới,kỷ niệm cưới,kỉ niệm cưới,cưới nhau,lấy nhau,kỷ niệm đám cưới | anniversary,anniversaries,wedding anniversary,been married",
+    "kỷ niệm,kỉ niệm,kỷ niệm ngày cưới,kỉ niệm ngày cưới,kỷ niệm cưới,kỉ niệm cưới,cưới nhau,lấy nhau,kỷ niệm đám cưới,ngày cưới của tôi,ngày cưới của mình,ngày cưới của hai vợ chồng,ngày cưới vợ chồng,mình cưới,tôi cưới | anniversary,anniversaries,wedding anniversary,been married,our wedding,we get married,we got married",
   wedding:
     "cưới,đám cưới,ăn cưới,lễ cưới,tiệc cưới,cưới xin,cưới hỏi,lấy chồng,lấy vợ,hôn lễ | wedding,weddings,married,marry",
   funeral: "đám tang,đám ma,tang lễ,viếng | funeral,funerals",
@@ -37,9 +37,9 @@ const CUES = {
   day: "lịch,lịch trình,bận,rảnh,trống,kế hoạch,việc,hoạt động,làm gì | schedule,calendar,plans,plan,busy,free,agenda",
   members: "thành viên,mấy người,mấy con,mấy đứa con | members,family members",
   children:
-    "con,các con,mấy đứa,mấy đứa nhỏ,bọn trẻ,tụi nhỏ,sắp nhỏ,lũ trẻ,bọn nhỏ,hai đứa,2 đứa,hai con,hai anh em,hai chị em,đứa,bé,các bé,các cháu,thằng,nhóc,cu,trẻ con,con cái,cả hai | kids,kid,children,child,both",
+    "con,các con,mấy đứa,mấy đứa nhỏ,bọn trẻ,tụi nhỏ,sắp nhỏ,lũ trẻ,bọn nhỏ,hai đứa,2 đứa,hai con,hai anh em,hai chị em,đứa,bé,các bé,các cháu,thằng,nhóc,cu,trẻ con,con cái,cả hai,cháu,thằng nhỏ,con bé,con nhỏ,thằng bé,tụi nó,chúng nó,bọn nó,hai cháu,hai bé,mấy nhóc | kids,kid,children,child,both",
   filler:
-    "nhà,cả nhà,gia đình,nhà tôi,nhà ta,họ hàng,đưa,chở,đưa đi,trường,phòng,bài,dự,ăn,tròn,tuần,năm,hàng tuần,hằng tuần,mỗi tuần,một tuần,trong tuần,bao nhiêu năm,mấy năm,phân công,phụ trách | family,room,week,weekly,a week,each week,year,years,drop,drive,duty,back,last for",
+    "nhà,cả nhà,gia đình,nhà tôi,nhà ta,họ hàng,đưa,chở,đưa đi,trường,phòng,bài,dự,ăn,tròn,tuần,năm,hàng tuần,hằng tuần,mỗi tuần,một tuần,trong tuần,bao nhiêu năm,mấy năm,phân công,phụ trách,đãi,cỗ bàn,tới,đến nơi,hồ,lớp nào,đặc biệt,lớn,âm,dương,dậy | family,room,week,weekly,a week,each week,year,years,drop,drive,duty,back,last for,place,on duty",
 } as const;
 
 export type FamilyCue = CommonCue | keyof typeof CUES;

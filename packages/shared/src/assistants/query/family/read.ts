@@ -50,7 +50,11 @@ function subjectOf(cues: Set<FamilyCue>, terms: Term[]): Query["subject"] {
   );
 }
 
-export function readFamily(question: Question, index: FamilyIndex): Reading {
+export function readFamily(
+  question: Question,
+  index: FamilyIndex,
+  earlier?: Query["subject"],
+): Reading {
   const { titles, members, today } = index;
   const runs = runsIn(question, titles, FAMILY_WORDS);
   // "Tiếng Anh" and "cô Mai" are not the children Anh and Mai.
@@ -69,37 +73,52 @@ export function readFamily(question: Question, index: FamilyIndex): Reading {
   );
   const when = takeWhen(question, today, "recent", runs);
   markAll(runsIn(question, titles, FAMILY_WORDS).flat(), "title");
-  protectGlossary(question, FAMILY_WORDS, titles);
-  // After "môn", "thi" or "học", even "Anh" is a subject.
+  protectGlossary(question, FAMILY_WORDS);
+  // After "môn", "thi" or "học", even "Anh" or "ve" is a subject.
   question.words.forEach((word, at) => {
     if (
       !word.role &&
-      word.folded === "anh" &&
+      (word.folded === "anh" || (!word.accented && titles.is([word]))) &&
       /^(?:mon|thi|hoc|tra)$/.test(question.words[at - 1]?.folded ?? "")
     )
       word.role = "title";
   });
   const cues = question.takeCues(FAMILY_WORDS);
+  // Without accents, "thi" before a person is "thì".
+  if (
+    /\bthi (?:ai|con|cac|\p{Lu})/u.test(question.text) ||
+    question.words.some(
+      ({ folded, accented }, at) =>
+        folded === "thi" && !accented && question.words[at + 1]?.role === "name",
+    )
+  ) {
+    if (firstOf(cues, ["classes", "pickups", "extra"])) cues.delete("exams");
+  }
   const terms = termsOf(question);
 
   const cued = subjectOf(cues, terms);
   const own = cued === "pickups" ? "classes" : cued;
   const held = SEARCHED.map((kind) => ({ kind, terms: termsHeld(terms, index[kind]) }));
   // "Nghỉ piano" is about a class, and "học lại sau Tết" about a break.
+  const isInClassName = terms.some(({ pairs }) =>
+    index.classes.some(({ name }) => pairs.some((pair) => name.has(pair))),
+  );
   const mayStray =
+    isInClassName ||
     !cued ||
     cued === "breaks" ||
     cued === "classes" ||
     (cued === "events" && !firstOf(cues, EVENT_KINDS));
-  const preferred = own ?? (cues.has("brings") ? "events" : undefined);
+  const preferred = own ?? (cues.has("brings") ? "events" : earlier);
   const [best] = highest(
     held.filter(({ kind }) => mayStray || kind === own || kind === "appointments"),
     (one) => one.terms.length + Number(one.kind === preferred) / 2,
   );
-  const { about, unknown } = settle(terms, best?.terms ?? []);
+  const { about, unknown } = settle(terms, best?.terms ?? [], !!when.period);
   const period =
     joined(when) ??
-    (cues.has("now") || (when.part && !about && !cues.has("when") && !cues.has("follows"))
+    ((cues.has("now") && !about) ||
+    (when.part && !about && cued !== "exams" && !earlier && !cues.has("when") && !cues.has("follows"))
       ? periodFrom(today, "day")
       : undefined);
   let subject = about && best && best.kind !== own ? best.kind : cued;
@@ -113,7 +132,10 @@ export function readFamily(question: Question, index: FamilyIndex): Reading {
   const isOff = cues.has("off") || (cues.has("breaks") && subject === "classes");
   const only =
     subject === "events"
-      ? firstOf(cues, EVENT_KINDS)
+      ? EVENT_KINDS.filter((kind) => cues.has(kind)).length > 1 &&
+        /\b(?:hay|v[àa]|ho[ặa]c|or|and) |,/.test(question.text)
+        ? undefined
+        : firstOf(cues, EVENT_KINDS)
       : subject === "exams"
         ? firstOf(cues, ["transfer", "term"])
         : isOff

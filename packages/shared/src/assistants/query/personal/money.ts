@@ -46,6 +46,7 @@ function named(
 class Ledger {
   readonly words: Wording;
   readonly label?: string;
+  readonly without?: string;
   private readonly entries: Entry[];
   private readonly isIncome: boolean;
 
@@ -55,12 +56,18 @@ class Ledger {
     this.words = new Wording(index);
     this.label = label;
     this.isIncome = subject === "income";
-    this.entries = entries.filter(
-      ({ kind, amountMinor }) =>
-        (subject === "balance" || (kind === "income") === this.isIncome) &&
-        amountMinor >= above &&
-        amountMinor <= below,
-    );
+    const left = query.except && named(query.except, index);
+    this.without =
+      left?.label && this.words.say(`apart from ${left.label}`, `không tính ${left.label}`);
+    const leftOut = new Set(left?.entries);
+    this.entries = entries
+      .filter((entry) => !leftOut.has(entry))
+      .filter(
+        ({ kind, amountMinor }) =>
+          (subject === "balance" || (kind === "income") === this.isIncome) &&
+          amountMinor >= above &&
+          amountMinor <= below,
+      );
   }
 
   within(period: Period | undefined): Entry[] {
@@ -167,7 +174,7 @@ function comparison(query: Query, ledger: Ledger, thisMonth: Period, index: Pers
 }
 
 function extreme(
-  { measure, by, about }: Query,
+  { measure, by, about, limit = 1 }: Query,
   entries: Entry[],
   ledger: Ledger,
   period: Period | undefined,
@@ -176,12 +183,14 @@ function extreme(
   const sign = measure === "least" ? -1 : 1;
   const [top] = highest(ledger.groups(entries, by), ({ sum }) => sign * sum);
   const largest = (some: Entry[]): Item[] =>
-    highest(some, ({ amountMinor }) => sign * amountMinor).map((entry) => ledger.line(entry));
+    sortedBy(some, ({ amountMinor }) => -sign * amountMinor)
+      .slice(0, limit)
+      .map((entry) => ledger.line(entry));
   const single =
     sign > 0
       ? words.say("the largest single entry", "khoản lớn nhất")
       : words.say("the smallest single entry", "khoản nhỏ nhất");
-  if (!top || by === "entry" || (about && !by))
+  if (!top || by === "entry" || limit > 1 || (about && !by))
     return {
       headline: `${sentence(single, ledger.label && `(${ledger.label})`, ledger.when(period))}:`,
       items: largest(entries),
@@ -202,7 +211,7 @@ export function answerMoney(query: Query, index: PersonalIndex): Answer {
   const { words } = ledger;
   const thisMonth = periodFrom(index.today, "month");
   if (measure === "compare") return comparison(query, ledger, thisMonth, index);
-  const isAllTime = about || above || below || by === "month" || measure === "last";
+  const isAllTime = query.tense === "ever" || about || above || below || by === "month" || measure === "last";
   const period = query.period ?? (isAllTime ? undefined : thisMonth);
   if (subject === "balance")
     return { headline: `${balance(ledger, period ?? thisMonth)}.`, items: [] };
@@ -217,13 +226,17 @@ export function answerMoney(query: Query, index: PersonalIndex): Answer {
       items: [ledger.line(latest)],
     };
   }
-  const bound =
-    (above || below) &&
-    `${above ? words.say("from", "từ") : words.say("up to", "không quá")} ${ledger.vnd(above ?? below ?? 0)}`;
+  const edge =
+    above === below
+      ? words.say("of", "đúng")
+      : above
+        ? words.say("from", "từ")
+        : words.say("up to", "không quá");
+  const bound = (above || below) && `${edge} ${ledger.vnd(above ?? below ?? 0)}`;
   const count = entries.length
     ? words.say(counted(entries.length, "entry", "entries"), `${entries.length} khoản`)
     : words.say("no entries", "chưa ghi khoản nào");
-  const total = `${ledger.total(sumOf(entries), period)} (${[count, bound].filter(Boolean).join(" ")})`;
+  const total = `${ledger.total(sumOf(entries), period)} (${[count, bound, ledger.without].filter(Boolean).join(" ")})`;
   if (latest && measure === "average") {
     const from = period?.from ?? entries.at(-1)!.date;
     const to = period && period.to < index.today ? period.to : index.today;

@@ -1,6 +1,8 @@
+import { findPeople } from "../../../finder/findPeople";
 import { findAmounts } from "../../../reading/amounts";
 import { namesAt } from "../../../reading/namesInText";
-import { GLOSSARY } from "../glossary";
+import { NUMBER, readNumber } from "../../../reading/numbers";
+import { phrase } from "../../../reading/phrases";
 import {
   highest,
   markAll,
@@ -8,6 +10,7 @@ import {
   protectGlossary,
   runsIn,
   settle,
+  syllables,
   type Term,
   termsHeld,
   termsOf,
@@ -21,6 +24,7 @@ import { PERSONAL_WORDS, type PersonalCue } from "./cues";
 import type { PersonalIndex } from "./personalIndex";
 
 const PLACE_KINDS = ["lodging", "restaurant", "gift"] as const;
+const TOP = phrase(`(?:${NUMBER})(?= (?:khoản|món|mục|biggest|largest))|(?<=top )(?:${NUMBER})`);
 type Shelf = "money" | "places" | "people";
 
 /** How strongly the cues alone speak for each kind of record. */
@@ -67,12 +71,18 @@ function moneyQuery(
   };
 }
 
-export function readPersonal(question: Question, index: PersonalIndex): Reading {
+export function readPersonal(
+  question: Question,
+  index: PersonalIndex,
+  earlier?: Query["subject"],
+): Reading {
   const { titles, today } = index;
   const persons = index.records.persons ?? [];
   const [amount] = findAmounts(question.text);
   if (amount) question.mark(amount, "time");
   const when = takeWhen(question, today, "past");
+  const top = TOP.exec(question.text);
+  if (top) question.mark({ start: top.index, end: top.index + top[0].length }, "time");
   const runs = runsIn(question, titles, PERSONAL_WORDS);
   const isPerson = (run: (typeof runs)[number]): boolean =>
     namesAt(question.text, run[0]!.start, persons).some(({ end }) => end >= run.at(-1)!.end);
@@ -80,10 +90,14 @@ export function readPersonal(question: Question, index: PersonalIndex): Reading 
   const free = question.words.filter(({ role }) => !role);
   const who = takeWho(question, persons, PERSONAL_WORDS, today);
   const nameWords = free.filter(({ role }) => role === "name");
-  protectGlossary(question, PERSONAL_WORDS, titles);
+  protectGlossary(question, PERSONAL_WORDS);
   const cueWords = question.scan(PERSONAL_WORDS);
   const cues = question.takeCues(PERSONAL_WORDS);
   const leaning = leanings(cues, !!when.period, !!who);
+  if (earlier)
+    leaning[
+      earlier === "places" ? earlier : /^(?:people|contact)/.test(earlier) ? "people" : "money"
+    ] += 0.5;
 
   // A name or a kind of place is one more word to look for in the ledger: "mừng cưới Tuấn", "quà".
   const placeWords = cueWords
@@ -102,14 +116,27 @@ export function readPersonal(question: Question, index: PersonalIndex): Reading 
     held: termsHeld(terms[shelf], index[shelf]),
   }));
   const share = (shelf: Shelf, held: Term[]): number =>
-    held.length / Math.max(1, terms[shelf].length);
+    syllables(held) / Math.max(1, syllables(terms[shelf]));
   const [best] = highest(shelves, ({ shelf, held }) => leaning[shelf] + 1.4 * share(shelf, held));
   const { shelf, held } = best!;
   const measured = measureOf(cues);
-  if (leaning[shelf] + held.length < 0.9)
-    return { query: { ...measured, ...when, part: undefined }, unknown: plain, cues };
+  if (leaning[shelf] + held.length < (earlier ? 1.4 : 0.9)) {
+    // A trade or a trouble is the finder's to know.
+    const isForFinder =
+      plain.length > 0 &&
+      !earlier &&
+      findPeople({ people: persons, questions: [question.text], today }).matches.length > 0;
+    if (isForFinder)
+      return { query: { subject: "people", words: question.text }, unknown: [], cues };
+    const measure = cues.has("compare") ? "compare" : measured.measure;
+    return { query: { ...measured, ...when, measure, part: undefined }, unknown: plain, cues };
+  }
 
-  const { about, unknown } = settle(terms[shelf], held);
+  const settled = settle(terms[shelf], held);
+  // In the ledger even a verb may be all that names an expense.
+  const { about } = settled;
+  const unknown = shelf === "money" && !about ? terms.money : settled.unknown;
+  const isLeftOut = cues.has("excludes") && shelf === "money" && !!about;
   if (shelf === "places")
     return { query: { subject: "places", only: firstOf(cues, PLACE_KINDS), about }, unknown, cues };
   if (shelf === "people") {
@@ -141,7 +168,8 @@ export function readPersonal(question: Question, index: PersonalIndex): Reading 
         who,
         about: unknown.length === 0 && !who ? about : undefined,
         period: when.period,
-        words: who || cues.has("refers") ? undefined : question.text,
+        words:
+          who || cues.has("refers") ? undefined : question.text,
       },
       unknown: [],
       cues,
@@ -151,9 +179,6 @@ export function readPersonal(question: Question, index: PersonalIndex): Reading 
     !!when.versus ||
     (cues.has("compare") && !amount && !(cues.has("income") && cues.has("spending")));
   const money = moneyQuery(cues, about, index);
-  // An English word that the glossary knows may simply not be in this ledger.
-  const isGlossed = (term: Term): boolean =>
-    term.spellings.length > 1 && question.scan(GLOSSARY).length > 0;
   return {
     query: {
       ...measured,
@@ -162,13 +187,19 @@ export function readPersonal(question: Question, index: PersonalIndex): Reading 
         money.subject ??
         (cues.has("follows") || question.words.length < 4 ? undefined : "spending"),
       measure: isCompared ? "compare" : measured.measure === "next" ? "last" : measured.measure,
-      about: about ?? (unknown.length > 0 && unknown.every(isGlossed) ? unknown : undefined),
+      except: isLeftOut ? about : undefined,
+      limit: top ? readNumber(top[0]) : undefined,
+      about: isLeftOut ? undefined : about,
       period: when.period,
+      tense: cues.has("ever") ? "ever" : measured.tense,
       versus: when.versus,
       above: cues.has("below") ? undefined : amount?.amount,
-      below: cues.has("below") ? amount?.amount : undefined,
+      below:
+        cues.has("below") || !(cues.has("above") || cues.has("compare"))
+          ? amount?.amount
+          : undefined,
     },
-    unknown: !about && unknown.every(isGlossed) ? [] : unknown,
+    unknown,
     cues,
   };
 }

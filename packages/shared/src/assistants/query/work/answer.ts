@@ -302,12 +302,18 @@ export function answerWork(query: Query, index: WorkIndex): Answer | undefined {
   const shares = sortedBy(groups, ([, group]) => -group.length)
     .slice(0, MOST_ITEMS)
     .map(([name, group]) => `${name} (${group.length})`);
+  // "Minh Phát thế nào?" is about the customer as well as the work for it.
+  const customers = about && !subject && !only && (!measure || measure === "progress") && !by ? answerProspects({ about }, index).items : [];
+  const lines = linesOf(all, query, index);
   const opening = headline(query, all, words);
   const owner = all.length === 1 ? all[0]?.task.assignee : undefined;
   return {
     headline:
       shares.length > 0 && !about ? `${opening.slice(0, -1)}: ${shares.join(", ")}.` : opening,
-    ...linesOf(all, query, index),
+    items: [...lines.items, ...customers],
+    total: all.length + customers.length,
+    isUnsure:
+      (subject === "meetings" || subject === "trips") && all.some(({ task }) => !isEvent(task)),
     // After "Ai phụ trách…?", "anh ấy" is that person.
     focus: owner && by === "person" ? { who: [owner], about: undefined, by: undefined } : undefined,
   };

@@ -5,27 +5,29 @@ const CUES = {
   tasks:
     "việc,công việc,đầu việc,nhiệm vụ,hạng mục,phần việc,task,làm gì,làm những gì | task,tasks,work,job,jobs,todo,todos,to do,to dos,item,items,workload,working on,assignments",
   agenda:
-    "lịch,lịch trình,lịch làm việc,kế hoạch,chương trình,sự kiện,bận,rảnh,trống,kín lịch,vướng lịch,kẹt lịch,hẹn,lịch hẹn,cuộc hẹn,gặp | schedule,scheduled,calendar,agenda,plate,plans,plan,busy,free,available,event,events,appointment,appointments,booked",
+    "lịch,lịch trình,lịch làm việc,kế hoạch,chương trình,sự kiện,bận,rảnh,trống,kín lịch,vướng lịch,kẹt lịch,hẹn,lịch hẹn,cuộc hẹn,gặp,lời nhắc,lời nhắc nhở,thời gian biểu,kín | schedule,scheduled,calendar,agenda,plate,plans,plan,busy,free,available,event,events,appointment,appointments,booked,reminder,reminders",
   meetings: "họp,cuộc họp,buổi họp,lịch họp,họp hành,cuộc | meeting,meetings,meet",
   trips:
-    "công tác,chuyến,chuyến đi,đi xa,đi tỉnh,lịch công tác,bay | trip,trips,business trip,business trips,travel,traveling,travelling,away,out of town,fly,flying",
+    "công tác,chuyến,chuyến đi,đi xa,đi tỉnh,lịch công tác,bay,vắng mặt,đi vắng,nước ngoài,đi đâu | trip,trips,business trip,business trips,travel,traveling,travelling,away,out of town,fly,flying,abroad,out of office,going anywhere",
   projects: "dự án,công trình | project,projects",
   prospects:
-    "khách,khách hàng,khách tiềm năng,tiềm năng,nhu cầu,cơ hội,deal,đối tác,bên nào,công ty nào,ngành,lĩnh vực,chức vụ,chức danh,cần mua,muốn mua,hỏi mua,quan tâm,đầu mối,thương vụ | customer,customers,client,clients,prospect,prospects,lead,leads,deal,deals,opportunity,opportunities,pipeline,industry,open needs,interested,buy",
+    "khách,khách hàng,khách tiềm năng,tiềm năng,nhu cầu,cơ hội,deal,đối tác,bên nào,công ty nào,ngành,lĩnh vực,chức vụ,chức danh,cần mua,muốn mua,hỏi mua,quan tâm,đầu mối,thương vụ,mối,khách mới | customer,customers,client,clients,prospect,prospects,lead,leads,deal,deals,opportunity,opportunities,pipeline,industry,open needs,interested,buy",
+  where: "khách sạn nào,nhà hàng nào,quán nào",
+  free: "rảnh,nhàn,rảnh tay | free,available,capacity",
   wants: "cần,cần gì,muốn gì | need,needs,want,wants,looking for",
   won: "chốt được,đã chốt,chốt đơn,thắng,trúng,ký được,thành công,bán được,đã mua | won,win,closed",
   lost: "mất,thua,trượt,rớt,tạch,thất bại,bị mất,để mất,không thành,tuột | lost,lose",
   overdue:
-    "quá hạn,trễ,trễ hạn,chậm,muộn,chậm tiến độ,trễ tiến độ,chậm trễ,lố hạn,trễ deadline,quá deadline,lỡ hạn,trễ hẹn,chậm deadline,cháy deadline,hết hạn rồi,nợ việc | overdue,late,behind,behind schedule,past due,delayed,missed,slipping,slipped",
+    "quá hạn,trễ,trễ hạn,chậm,muộn,chậm tiến độ,trễ tiến độ,chậm trễ,lố hạn,trễ deadline,quá deadline,lỡ hạn,trễ hẹn,chậm deadline,cháy deadline,hết hạn rồi,nợ việc,bỏ sót,sót,ì ạch,lụt,tre,cham | overdue,late,behind,behind schedule,past due,delayed,missed,slipping,slipped,slip,slipped through,through the cracks",
   onTime:
     "chưa quá hạn,không quá hạn,chưa trễ,không trễ,còn hạn,trong hạn,chưa đến hạn,chưa tới hạn | not overdue,not late,not due",
   due: "hạn,đến hạn,tới hạn,hết hạn,hạn chót,thời hạn,deadline,phải xong,cần xong,phải nộp,cần nộp,cần hoàn thành,phải hoàn thành,phải làm xong,cần làm xong | due,deadline,deadlines,need to finish,have to finish,must finish",
-  open: "chưa xong,chưa hoàn thành,chưa làm xong,chưa hoàn tất,tồn,tồn đọng,còn tồn,dang dở,đang mở,còn mở,chưa chốt,đang theo | open,unfinished,outstanding,pending,incomplete,not done,not finished,not completed,not been done",
+  open: "chưa xong,chưa hoàn thành,chưa làm xong,chưa hoàn tất,tồn,tồn đọng,còn tồn,dang dở,đang mở,còn mở,chưa chốt,đang theo,chờ xử lý,đang chờ xử lý,chưa xử lý,chưa giải quyết | open,unfinished,outstanding,pending,incomplete,not done,not finished,not completed,not been done",
   todo: "chưa làm,chưa bắt đầu,chưa động,chưa đụng,chưa triển khai,chưa ai làm,chưa khởi động | not started,not been started,not yet started",
   doing:
     "đang làm,đang làm dở,làm dở,dở,dở dang,đang thực hiện,đang triển khai,đang chạy,đang xử lý,đang tiến hành | in progress,ongoing,underway,under way,being worked on,started",
   done: "xong,hoàn thành,hoàn tất,làm xong,đã làm,làm được,xong xuôi | done,finished,completed,finish,complete,get done,got done,accomplished",
-  cancelled: "hủy,bị hủy,hủy bỏ,bỏ | cancelled,canceled,dropped,called off",
+  cancelled: "hủy,bị hủy,hủy bỏ | cancelled,canceled,dropped,called off",
   unassigned:
     "chưa giao,chưa được giao,chưa phân công,chưa có người,chưa có ai,chưa ai nhận,không ai,chưa ai,không có người,chưa gán,bỏ trống,vô chủ | unassigned,not assigned,not been assigned,no assignee,nobody,no one,no owner,without an owner,without an assignee",
   undated:
@@ -47,7 +49,7 @@ const CUES = {
   everyone:
     "mọi người,cả team,team,nhóm,đội,công ty,cả công ty,anh em,nhân viên,cả phòng,phòng mình,phòng tôi,team mình,team tôi,nhóm mình,nhóm tôi,công ty mình,bên mình,nhân viên của tôi,tôi giao,tôi đã giao,anh giao,chị giao,từng người,mỗi người | team,my team,everyone,everybody,staff,company,people,i assigned",
   filler:
-    "phụ trách,giữ,ôm,lo,nhận,đảm nhận,đảm nhiệm,thực hiện,xử lý,giải quyết,giao,được giao,phân công,chịu trách nhiệm,theo dõi,gánh,cầm,nắm,dự,tham dự,tham gia,chủ trì,chuẩn bị,làm việc,làm ăn,nộp,gửi,đơn,mua,hàng,nằm,trên tay,mô tả,lý do,ngân sách,sắp xếp,dí,đốc thúc,nhắc nhở,để ý,cập nhật,mấy giờ xong,bao giờ xong,khi nào xong,chừng nào xong,ngày nào xong | assigned,assignee,responsible,charge,handling,handles,handle,owns,own,owner,working,attend,attending,lined,running,full,description,reason,worry,attention",
+    "phụ trách,giữ,ôm,lo,nhận,đảm nhận,đảm nhiệm,thực hiện,xử lý,giải quyết,giao,được giao,phân công,chịu trách nhiệm,theo dõi,gánh,cầm,nắm,dự,tham dự,tham gia,chủ trì,chuẩn bị,làm việc,làm ăn,nộp,gửi,đơn,mua,hàng,tiền,tốn,chi phí,thiếu,đặt,lấy,ông,bà,nằm,trên tay,mô tả,lý do,ngân sách,sắp xếp,dí,đốc thúc,nhắc nhở,để ý,cập nhật,mấy giờ xong,bao giờ xong,khi nào xong,chừng nào xong,ngày nào xong,đụng,chi nhánh | assigned,assignee,responsible,charge,handling,handles,handle,owns,own,owner,working,attend,attending,lined,running,full,description,reason,worry,attention,approved,approve",
 } as const;
 
 export type WorkCue = CommonCue | keyof typeof CUES;

@@ -18,14 +18,13 @@ function eventTime(
   { task, occurrence, times }: Entry,
   { timeZone }: Setting,
   words: Wording,
+  isNamed: boolean,
 ): string | undefined {
   if (!occurrence) return undefined;
   const { start, due, firstDay, lastDay } = occurrence;
   const hours = [start, due].flatMap((when) => (when && timeIn(when, timeZone)) ?? []).map(clock);
-  const days =
-    firstDay === lastDay
-      ? words.day(firstDay)
-      : `${words.day(firstDay)} ${words.say("to", "đến")} ${words.day(lastDay)}`;
+  const first = isNamed ? words.countdown(firstDay) : words.day(firstDay);
+  const days = firstDay === lastDay ? first : `${first} ${words.say("to", "đến")} ${words.day(lastDay)}`;
   const again =
     times === 1
       ? task.repeat && words.say("repeats", "có lặp lại")
@@ -67,7 +66,7 @@ export function lineOf(entry: Entry, query: Query, setting: Setting, isAlone: bo
     : (isNamed || task.status !== "todo") && query.only !== task.status;
   const text = facts(
     occurrence
-      ? eventTime(entry, setting, words)
+      ? eventTime(entry, setting, words, isNamed)
       : task.due
         ? deadline(entry, task.due, setting, words, isNamed)
         : words.say("no due date", "chưa có hạn"),

@@ -12,8 +12,14 @@ const OUTCOMES = {
 
 export function answerProspects({ about, only, measure }: Query, index: WorkIndex): Answer {
   const words = new Wording(index);
-  const status = only === "won" || only === "lost" || only === "open" ? only : undefined;
-  const all = matching(about, index.prospects).flatMap((prospect) => {
+  const matched = matching(about, index.prospects);
+  const asked = only === "won" || only === "lost" || only === "open" ? only : undefined;
+  // A prospect that is named is shown however its needs ended.
+  const status =
+    about && !matched.some(({ needs }) => needs.some((need) => need.status === asked))
+      ? undefined
+      : asked;
+  const all = matched.flatMap((prospect) => {
     const named = prospect.needs.filter(({ description }) =>
       about?.some((term) => isIn(new Searched([description]), term)),
     );

@@ -1,5 +1,6 @@
 import { periodFrom } from "../../../reading/periods";
 import {
+  isIn,
   markAll,
   protectGlossary,
   runsIn,
@@ -10,7 +11,7 @@ import {
 } from "../matching";
 import { firstOf, measureOf } from "../measure";
 import type { Query, Reading } from "../query";
-import type { Question, Word } from "../question";
+import { Question, type Word } from "../question";
 import { joined, takeWhen } from "../when";
 import { takeWho } from "../who";
 import { WORK_WORDS, type WorkCue } from "./cues";
@@ -86,7 +87,7 @@ function subjectOf(cues: Set<WorkCue>, namesProject: boolean): Query["subject"] 
 export function readWork(question: Question, index: WorkIndex): Reading {
   const { titles, today } = index;
   const firstRuns = runsIn(question, titles, WORK_WORDS);
-  const projects = takeProjects(question, index, firstRuns);
+  let projects = takeProjects(question, index, firstRuns);
   const isColleague = (run: Word[]): boolean =>
     new Searched(index.assignees.map(({ name }) => name)).has(run);
   // "Minh Phát" is a customer before "Minh" is a colleague.
@@ -94,13 +95,24 @@ export function readWork(question: Question, index: WorkIndex): Reading {
     (run) => run.length > 1 && !isColleague(run) && run.every(({ role }) => !role),
   );
   markAll(longRuns.flat(), "title");
-  const named = takeWho(question, index.assignees, WORK_WORDS, today);
+  let named = takeWho(question, index.assignees, WORK_WORDS, today);
   markAll(longRuns.flat(), undefined);
   const when = takeWhen(question, today, "recent", firstRuns);
   markAll(runsIn(question, titles, WORK_WORDS).flat(), "title");
-  protectGlossary(question, WORK_WORDS, titles);
+  protectGlossary(question, WORK_WORDS);
   const cues = question.takeCues(WORK_WORDS);
-  const terms = termsOf(question);
+  if (named && cues.delete("excludes"))
+    named = index.assignees.map(({ name }) => name).filter((name) => !named?.includes(name));
+  if (cues.has("who") && cues.has("free") && !cues.has("me")) cues.add("least");
+  const all = termsOf(question);
+  const fitting =
+    all.length > 0
+      ? index.projects.filter((name) => all.every((term) => isIn(new Searched([name]), term)))
+      : [];
+  const isInOneTitle = index.tasks.some(({ name }) => all.every((term) => isIn(name, term)));
+  if (fitting.length > 0 && (cues.has("projects") || !isInOneTitle)) projects ??= fitting;
+  // "The Long Biên warehouse" only repeats the project's name.
+  const terms = all.filter((term) => !isIn(new Searched(projects ?? []), term));
 
   const [inTasks, inProspects] = [termsHeld(terms, index.tasks), termsHeld(terms, index.prospects)];
   const ofTasks = subjectOf(cues, !!projects);
@@ -114,7 +126,11 @@ export function readWork(question: Question, index: WorkIndex): Reading {
     inProspects.length === inTasks.length
       ? leansToSales && !(ofTasks && inTasks.length > 0)
       : inProspects.length > inTasks.length;
-  const { about, unknown } = settle(terms, isProspects ? inProspects : inTasks);
+  const { about, unknown } = settle(
+    terms,
+    isProspects ? inProspects : inTasks,
+    !!(when.period ?? firstOf(cues, STATES)),
+  );
   const measured = measureOf(cues);
   if (isProspects) {
     const isOpen =
@@ -131,6 +147,9 @@ export function readWork(question: Question, index: WorkIndex): Reading {
     };
   }
 
+  // Where nobody stars anything, "quan trọng" is only a manner of speaking.
+  if (!index.tasks.some(({ item }) => item.important)) cues.delete("important");
+  if (ofTasks === "projects") cues.delete("doing");
   const state = firstOf(cues, STATES);
   const isMine =
     cues.has("me") &&
@@ -160,11 +179,22 @@ export function readWork(question: Question, index: WorkIndex): Reading {
     ? "oldest"
     : cues.has("progress") && (!state || state === "done" || state === "doing")
       ? "progress"
-      : (measured.measure ?? (asksHow ? "progress" : undefined));
+      : (measured.measure ??
+        (cues.has("compare") && (named?.length ?? 0) > 1
+          ? "most"
+          : asksHow
+            ? "progress"
+            : undefined));
   const query: Query = {
     ...measured,
     measure,
-    subject: ofTasks,
+    subject:
+      ofTasks === "agenda" &&
+      cues.has("who") &&
+      (measure === "most" || measure === "least") &&
+      !period
+        ? "tasks"
+        : ofTasks,
     // "Loan đang làm gì" asks for all that she holds.
     only:
       measure === "progress" ||
@@ -193,5 +223,11 @@ export function readWork(question: Question, index: WorkIndex): Reading {
     question.words.length > 4
   )
     query.subject = state || !period ? "tasks" : undefined;
-  return { query, unknown, cues };
+  // Without accents, "minh" may be me or the colleague Minh.
+  const twoWays = question.words.find(
+    ({ folded, accented, role }) => folded === "minh" && !accented && role === "cue",
+  );
+  const mayBeColleague =
+    isMine && !named && twoWays && index.assignees.some(({ name }) => name.endsWith(" Minh"));
+  return { query, unknown: mayBeColleague ? termsOf(new Question("minh")) : unknown, cues };
 }

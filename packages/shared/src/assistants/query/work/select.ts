@@ -94,12 +94,12 @@ function eventEntries(
 
 function isDueThen(
   task: Task,
-  { period, part, only, tense, about, measure, who }: Query,
+  { period, part, only, tense, about, measure, who, subject }: Query,
   index: WorkIndex,
 ): boolean {
   const { today, now, timeZone } = index;
   const time = task.due && timeIn(task.due, timeZone);
-  if (part && (time ? !isInPart(part, time) : !only)) return false;
+  if (part && (time ? !isInPart(part, time) : subject === "agenda")) return false;
   if (!period) {
     if (about || !(tense === "coming" || measure === "next")) return true;
     const day = task.due && dayIn(task.due, timeZone);

@@ -29,7 +29,7 @@ export function indexWork(setting: Setting): WorkIndex {
     titles: new Searched(
       unique([
         ...tasks.flatMap(({ title, location }) => [title, location]),
-        ...prospects.flatMap((one) => [one.name, ...needsOf(one)]),
+        ...prospects.flatMap((one) => [one.name, one.industry, one.title, ...needsOf(one)]),
       ]),
     ),
     assignees: unique(tasks.map(({ assignee }) => assignee)).map((name) => ({ name })),

@@ -1,4 +1,4 @@
-import { beginning } from "../../reading/phrases";
+import { beginning } from "./phrases";
 
 const VERBS = `gửi gởi gọi làm lập lên nộp mua bán đặt in ký chốt soạn viết sửa thay lắp tháo dọn đi đến qua ra vào về xuống sang ghé
   kiểm xem coi rà đối báo trình xin hỏi nhắc nhắn liên gặp họp tiếp đón đưa chở giao nhận lấy trả thu chi chuyển nhập xuất
