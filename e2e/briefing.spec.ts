@@ -3,7 +3,10 @@ import { expect, test } from "./support/fixtures";
 import { decide, sendMessage, watchQuestions } from "./support/people";
 import { add, day, openWork, tasksOf } from "./support/work";
 
-test("a meeting's minutes become its tasks, with a doubt settled by one tap", async ({ page, admin }) => {
+test("a meeting's minutes become its tasks, with a doubt settled by one tap", async ({
+  page,
+  admin,
+}) => {
   const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
   await admin.invite("Trần Văn Hùng", "hung@example.com", "staff");
   const manh = await admin.invite("Bùi Mạnh Hùng", "manh@example.com", "staff");
@@ -12,25 +15,38 @@ test("a meeting's minutes become its tasks, with a doubt settled by one tap", as
   await button(page, "Quick mode").click();
   await field(page, "Meetings, one per line").fill("Giao ban 8h sáng mai");
   await button(page, "Save").click();
-  await expect.poll(() => tasksOf(admin)).toMatchObject([{ calendarKind: "meeting", start: `${day(1)}T01:00:00.000Z` }]);
+  await expect
+    .poll(() => tasksOf(admin))
+    .toMatchObject([{ calendarKind: "meeting", start: `${day(1)}T01:00:00.000Z` }]);
   const [meeting] = await tasksOf(admin);
 
   await page.goto(`/work/${meeting.id}`);
   await button(page, "Turn minutes into tasks").click();
-  await field(page, "Minutes").fill("KẾT LUẬN GIAO BAN\nCó mặt: Lan, Hùng\n1. Chị Lan gửi báo giá trong 3 ngày\n2. Anh Hùng dọn kho");
+  await field(page, "Minutes").fill(
+    "KẾT LUẬN GIAO BAN\nCó mặt: Lan, Hùng\n1. Chị Lan gửi báo giá trong 3 ngày\n2. Anh Hùng dọn kho",
+  );
   await expect(text(page, "2 tasks will be added · 1 to check")).toBeVisible();
   await button(page, "Bùi Mạnh Hùng").click();
   await button(page, "Save").click();
   await expect(text(page, "Tasks from this meeting")).toBeVisible();
-  await expect.poll(async () => (await tasksOf(admin)).filter(({ meetingId }) => meetingId === meeting.id).sort((a, b) => a.id.localeCompare(b.id))).toMatchObject([
-    { title: "Gửi báo giá", assigneeId: lan.userId, due: day(3) },
-    { title: "Dọn kho", assigneeId: manh.userId },
-  ]);
+  await expect
+    .poll(async () =>
+      (await tasksOf(admin))
+        .filter(({ meetingId }) => meetingId === meeting.id)
+        .sort((a, b) => a.id.localeCompare(b.id)),
+    )
+    .toMatchObject([
+      { title: "Gửi báo giá", assigneeId: lan.userId, due: day(3) },
+      { title: "Dọn kho", assigneeId: manh.userId },
+    ]);
   await button(page, /^Dọn kho/).click();
   await expect(button(page, /From the meeting/)).toBeVisible();
 });
 
-test("a command fills in a form, and Private keeps notes without sending them", async ({ page, admin }) => {
+test("a command fills in a form, and Private keeps notes without sending them", async ({
+  page,
+  admin,
+}) => {
   const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
   await add(admin, "Nộp tờ khai", { assigneeId: lan.userId });
   const sent = watchQuestions(page);
@@ -49,7 +65,11 @@ test("a command fills in a form, and Private keeps notes without sending them", 
   await button(page, "Open the form").click();
   expect(await tasksOf(admin)).toHaveLength(1);
   await button(page, "Save").click();
-  await expect.poll(() => tasksOf(admin)).toContainEqual(expect.objectContaining({ title: "Làm báo cáo thuế", assigneeId: lan.userId, due: day(1) }));
+  await expect
+    .poll(() => tasksOf(admin))
+    .toContainEqual(
+      expect.objectContaining({ title: "Làm báo cáo thuế", assigneeId: lan.userId, due: day(1) }),
+    );
 
   await page.goto("/assistant/personal");
   await sendMessage(page, "Ghi 500 nghìn tiền xăng");

@@ -70,11 +70,13 @@ Khi bạn cho phép, câu hỏi và danh sách người quen được gửi tớ
 Four assistants, each with its own chat and its own data.
 
 - **Work** sees tasks and prospects.
-- **Family** sees members, classes, exams and events.
+- **Family** sees members, classes, exams, appointments and events.
 - **Personal** sees income and expenses, places and your network.
 - **Private** sees only what you write to it.
 
-The suggested questions are answered straight from your records. Other questions, and all of Private, need a language model, which your admin can connect.
+Ask as you would ask a person, and follow up: “Who is late this week?”, then “And Lan?”. An answer says how it read you and links to its records.
+
+A command such as “Log 500k for petrol” only fills in a form, which you save. Private is a notebook: tell it something and ask for it later. That stays on your device.
 
 ## Your permission
 Before the first send you see what goes and where, and can read every record. **Cancel** sends nothing and keeps your text. In **AI settings** you can be asked before every send, withdraw permission, and change each assistant's name, avatar and reply style.`,
@@ -82,11 +84,13 @@ Before the first send you see what goes and where, and can read every record. **
 Bốn trợ lý, mỗi trợ lý có cuộc trò chuyện và dữ liệu riêng.
 
 - **Công việc** xem được công việc và khách hàng tiềm năng.
-- **Gia đình** xem được thành viên, lịch học, lịch thi và sự kiện.
+- **Gia đình** xem được thành viên, lịch học, lịch thi, lịch hẹn và sự kiện.
 - **Cá nhân** xem được thu chi, địa điểm và người quen.
 - **Riêng tư** chỉ thấy những gì bạn viết.
 
-Các câu hỏi gợi ý được trả lời ngay từ dữ liệu của bạn. Những câu khác, và trợ lý Riêng tư, cần có mô hình ngôn ngữ do quản trị viên kết nối.
+Cứ hỏi như hỏi một người, rồi hỏi tiếp: “Tuần này ai đang trễ việc?”, “Còn Lan?”. Câu trả lời cho biết trợ lý đã hiểu thế nào và dẫn tới từng mục.
+
+Câu lệnh như “Ghi 500 nghìn tiền xăng” chỉ điền sẵn biểu mẫu, bạn bấm Lưu thì mới ghi. Trợ lý Riêng tư là cuốn sổ tay: kể cho nó nghe rồi hỏi lại khi cần, tất cả chỉ nằm trên máy bạn.
 
 ## Quyền của bạn
 Trước lần gửi đầu, bạn được xem những gì sẽ gửi, gửi tới đâu, và đọc được từng mục. Bấm **Hủy** thì không gửi gì và vẫn giữ nội dung đã nhập. Trong **Cài đặt AI**, bạn có thể bật hỏi trước mỗi lần gửi, thu hồi quyền, đổi tên, ảnh và cách trả lời của từng trợ lý.`,

@@ -27,6 +27,7 @@ import { Banner } from "../../components/kit/Banner";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { useToday } from "../../state/clock";
 import { lifeEvents } from "../../state/events/records";
+import { useFormPreset } from "../../state/formPreset";
 import { useOpenedRecord } from "../../state/records";
 import { t } from "../../strings/events";
 import { formatLunarOf } from "../../ui/countdown";
@@ -43,7 +44,13 @@ export function EventForm(): ReactNode {
 
 function Fields({ event }: { event?: LifeEvent }): ReactNode {
   const today = useToday();
-  const form = useRecordForm(eventFormSchema, typedEvent(event));
+  const { lunarDay: day = "", lunarMonth: month = "", ...preset } = useFormPreset();
+  const lunarPreset = day && { lunar: true, lunarDate: { day, month, year: "", leap: false } };
+  const form = useRecordForm(eventFormSchema, {
+    ...typedEvent(event),
+    ...(preset as object),
+    ...lunarPreset,
+  });
   const typed = useWatch({ control: form.control }) as TypedEvent;
   const { kind } = typed;
   const next = nextEventDate(readEventDate(typed), today);

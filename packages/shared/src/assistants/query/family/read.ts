@@ -118,7 +118,12 @@ export function readFamily(
   const period =
     joined(when) ??
     ((cues.has("now") && !about) ||
-    (when.part && !about && cued !== "exams" && !earlier && !cues.has("when") && !cues.has("follows"))
+    (when.part &&
+      !about &&
+      cued !== "exams" &&
+      !earlier &&
+      !cues.has("when") &&
+      !cues.has("follows"))
       ? periodFrom(today, "day")
       : undefined);
   let subject = about && best && best.kind !== own ? best.kind : cued;

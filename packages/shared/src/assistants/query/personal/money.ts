@@ -211,7 +211,8 @@ export function answerMoney(query: Query, index: PersonalIndex): Answer {
   const { words } = ledger;
   const thisMonth = periodFrom(index.today, "month");
   if (measure === "compare") return comparison(query, ledger, thisMonth, index);
-  const isAllTime = query.tense === "ever" || about || above || below || by === "month" || measure === "last";
+  const isAllTime =
+    query.tense === "ever" || about || above || below || by === "month" || measure === "last";
   const period = query.period ?? (isAllTime ? undefined : thisMonth);
   if (subject === "balance")
     return { headline: `${balance(ledger, period ?? thisMonth)}.`, items: [] };

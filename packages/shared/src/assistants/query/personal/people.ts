@@ -89,8 +89,15 @@ function answerFinder(
       })),
     };
   }
-  const close = /th[âa]n|close/i.test(asked) && result.understood.trades.length === 0 ? sortedBy(persons.filter(({ closeness }) => closeness >= CLOSE), ({ closeness }) => -closeness) : [];
-  if (close.length > 0 && result.ruledOut === 0) return listed(words.say("Close to you:", "Những người thân với bạn:"), close, words);
+  const close =
+    /th[âa]n|close/i.test(asked) && result.understood.trades.length === 0
+      ? sortedBy(
+          persons.filter(({ closeness }) => closeness >= CLOSE),
+          ({ closeness }) => -closeness,
+        )
+      : [];
+  if (close.length > 0 && result.ruledOut === 0)
+    return listed(words.say("Close to you:", "Những người thân với bạn:"), close, words);
   const worded = about && result.ruledOut === 0 ? matching(about, index.people) : [];
   if (about && worded.length > 0)
     return listed(

@@ -168,8 +168,7 @@ export function readPersonal(
         who,
         about: unknown.length === 0 && !who ? about : undefined,
         period: when.period,
-        words:
-          who || cues.has("refers") ? undefined : question.text,
+        words: who || cues.has("refers") ? undefined : question.text,
       },
       unknown: [],
       cues,

@@ -303,7 +303,10 @@ export function answerWork(query: Query, index: WorkIndex): Answer | undefined {
     .slice(0, MOST_ITEMS)
     .map(([name, group]) => `${name} (${group.length})`);
   // "Minh Phát thế nào?" is about the customer as well as the work for it.
-  const customers = about && !subject && !only && (!measure || measure === "progress") && !by ? answerProspects({ about }, index).items : [];
+  const customers =
+    about && !subject && !only && (!measure || measure === "progress") && !by
+      ? answerProspects({ about }, index).items
+      : [];
   const lines = linesOf(all, query, index);
   const opening = headline(query, all, words);
   const owner = all.length === 1 ? all[0]?.task.assignee : undefined;

@@ -24,7 +24,8 @@ function eventTime(
   const { start, due, firstDay, lastDay } = occurrence;
   const hours = [start, due].flatMap((when) => (when && timeIn(when, timeZone)) ?? []).map(clock);
   const first = isNamed ? words.countdown(firstDay) : words.day(firstDay);
-  const days = firstDay === lastDay ? first : `${first} ${words.say("to", "đến")} ${words.day(lastDay)}`;
+  const days =
+    firstDay === lastDay ? first : `${first} ${words.say("to", "đến")} ${words.day(lastDay)}`;
   const again =
     times === 1
       ? task.repeat && words.say("repeats", "có lặp lại")
