@@ -210,6 +210,7 @@ const FORMS: [DateForm, string, Read][] = [
     `(?:ngày |(?=m[ùồuo]ng ))${DAY}${NO_MORE}(?! (?:lần|bữa|ca|tiếng|giờ|buổi))`,
     dayAlone,
   ],
+  ["calendar", "(?<=từ )(\\d\\d?)(?= ?(?:đến|tới|-) ?(?:ngày )?\\d\\d?(?:/| tháng))", dayAlone],
   ["calendar", "the (\\d\\d?)(?:st|nd|rd|th)", dayAlone],
   [
     "calendar",

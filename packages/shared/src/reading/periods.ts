@@ -181,7 +181,11 @@ function asRanges(periods: FoundPeriod[], text: string, today: Day): FoundPeriod
     const before = text.slice(0, first.start);
     const from = FROM.exec(before);
     const last = periods[index + 1];
-    if (last && TO.test(text.slice(first.end, last.start)) && last.to >= first.from) {
+    if (
+      last &&
+      TO.test(text.slice(first.end, last.start)) &&
+      (last.to >= first.from || last.from.slice(8) >= first.from.slice(8))
+    ) {
       // "Từ ngày 20 đến 25 tháng 6": the first day is in the month of the last.
       const inSameMonth = `${last.from.slice(0, 8)}${first.from.slice(8)}`;
       const isDayAlone =
@@ -191,7 +195,7 @@ function asRanges(periods: FoundPeriod[], text: string, today: Day): FoundPeriod
       return {
         start: from?.index ?? first.start,
         end: last.end,
-        from: isDayAlone ? inSameMonth : first.from,
+        from: isDayAlone ? inSameMonth : first.from < last.to ? first.from : last.from,
         to: last.to,
         unit: "days",
       };

@@ -1,7 +1,7 @@
 import { beginning } from "./phrases";
 
 const VERBS = `gửi gởi gọi làm lập lên nộp mua bán đặt in ký chốt soạn viết sửa thay lắp tháo dọn đi đến qua ra vào về xuống sang ghé
-  kiểm xem coi rà đối báo trình xin hỏi nhắc nhắn liên gặp họp tiếp đón đưa chở giao nhận lấy trả thu chi chuyển nhập xuất
+  kiểm xem coi rà đối báo trình xin hỏi nhắc nhắn liên gặp họp tiếp đón đưa chở lái giao nhận lấy trả thu chi chuyển nhập xuất
   tìm kiếm chọn thuê tuyển mời phỏng đào hướng theo giám đôn thúc giục hối đòi xử giải khắc hoàn chuẩn tổ tổng thống cập bổ điều
   chỉnh đo vẽ thiết dựng quay chụp đăng chạy khảo nghiệm bàn thanh tạm quyết tính cân đếm đóng mở dán treo sơn quét lau rửa vệ bảo
   xây đổ cắt hàn khoan ép may nấu pha trồng tưới phun sắp xếp bố phân phối hỗ giúp phụ lo trực triển thực tiến đề nghiên đánh

@@ -4,7 +4,7 @@ export const COMMON_CUES = {
   follows:
     "thì sao,thế còn,vậy còn,còn lại thì sao,riêng,chỉ,thôi,trong đó,trong số đó,cụ thể,chi tiết,chiếm | what about,how about,only,just,instead,of those,of these,among them,details",
   refers:
-    "đó,đấy,ấy,nó,họ,kia,anh ấy,chị ấy,cô ấy,bạn ấy,cậu ấy,ông ấy,bà ấy,em ấy,ảnh,cổ,ổng,bả,việc này,vụ này,cái này,người này,khoản này,môn này,quán này,chỗ này,khách này,cuộc này,hôm đó,hôm ấy,ngày đó,cậu ta,anh ta,cô ta,chị ta,ông ta,bà ta,hắn,tụi nó,chúng nó,bên đó,bên ấy,cái nào,trong đấy | he,she,him,her,his,it,its,that,they,them,their,those,that one,that day,which one,which ones,which of,the one,the first one",
+    "đó,đấy,ấy,nó,họ,kia,anh ấy,chị ấy,cô ấy,bạn ấy,cậu ấy,ông ấy,bà ấy,em ấy,ảnh,cổ,việc này,vụ này,cái này,người này,khoản này,môn này,quán này,chỗ này,khách này,cuộc này,hôm đó,hôm ấy,ngày đó,cậu ta,anh ta,cô ta,chị ta,ông ta,bà ta,hắn,tụi nó,chúng nó,bên đó,bên ấy,cái nào,trong đấy | he,she,him,her,his,it,its,that,they,them,their,those,that one,that day,which one,which ones,which of,the one,the first one",
   count: "bao nhiêu,mấy,nhiêu,số lượng,đếm,may | how many,number of,count",
   who: "ai,người nào,những ai,nhân viên nào,bạn nào,đứa nào,bé nào,của ai | who,whom,whose,anyone,anybody,someone,which person",
   where:
@@ -26,7 +26,7 @@ export const COMMON_CUES = {
   excludes:
     "không tính,không kể,trừ,ngoại trừ,trừ ra,bỏ,bỏ qua,ngoài | except,excluding,without,apart from,other than,besides,not counting",
   relates:
-    "sau khi,trước khi,trùng,đụng nhau | clash,clashes,conflict,conflicts,overlap,nothing,none,right after,right before",
+    "sau khi,trước khi,trùng,đụng nhau | clash,clashes,conflict,conflicts,overlap,nothing,none,right after,right before,after the,before the,after my,before my",
   or: "và,hoặc,hay,lẫn | and,or",
   beyond:
     "viết,soạn giúp,soạn cho,dịch giúp,làm sao,làm thế nào,làm cách nào,lời khuyên,tư vấn giúp,thời tiết,kể chuyện,xóa,đánh dấu | write,draft,translate,advice,advise,how can,how do i,how to,how should,weather,joke,delete,mark",

@@ -215,7 +215,8 @@ export function matching<Item>(
   return [...new Set(found)].map(({ item }) => item);
 }
 
-const isVerb = ({ text, isName }: Term): boolean => !isName && beginsWithVerb(text);
+const isVerb = ({ text, isName, from, to }: Term): boolean =>
+  !isName && to - from === 1 && beginsWithVerb(text);
 export const syllables = (terms: readonly Term[]): number =>
   terms.reduce((sum, { from, to, isName }) => sum + to - from + Number(isName), 0);
 

@@ -6,8 +6,9 @@ import { findPeriods } from "../../reading/periods";
 import { phrase } from "../../reading/phrases";
 import type { Question, Vocabulary, Word } from "./question";
 
+const AFTER_A_NAME = /^(?:co|con|dang|da|lam|hoc|thi|tre|xong|phai|duoc|di|may|o|thich)$/;
 const SPEAKER = phrase(
-  "tôi|tui|tớ|(?!minh)mình|(?<=^mai )(?:anh|chị|em|con|các|có ai|ai|có đứa|mấy đứa|bọn|tụi|nhà)",
+  "tôi|tui|tớ|(?!minh)mình|(?<=^mai )(?:anh|chị|em|con|các|có ai|ai|có (?:họp|lịch|hẹn|gì)(?!.* (?:hôm|ngày|khi|lúc) nào)|có đứa|mấy đứa|bọn|tụi|nhà)",
 );
 
 /** "Mai" is tomorrow beside another person, and a person beside another day. */
@@ -63,7 +64,14 @@ export function takeWho(
       /^\p{Lu}/u.test(word.text) &&
       phrase?.words.length === 1 &&
       (question.isEnglish ? word.text !== "My" : !!given.accented || words.length <= 3);
-    if ((phrase && !isWrittenAsName && !opens) || isOtherSpelling) return [];
+    // Without accents, "nam con viec gi" has Nam where a person stands.
+    const standsAsName =
+      !given.accented &&
+      phrase?.words.length === 1 &&
+      phrase.cues.every((cue) => cue === "filler") &&
+      !question.isEnglish &&
+      AFTER_A_NAME.test(words[index + 1]?.folded ?? "");
+    if ((phrase && !isWrittenAsName && !opens && !standsAsName) || isOtherSpelling) return [];
     question.mark(name, "name");
     return name.people.map((person) => person.name);
   });

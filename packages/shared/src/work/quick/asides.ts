@@ -25,7 +25,7 @@ const REMARK = phrase(
   "đã|vừa|đạt|tăng|giảm|vượt|tốt|ổn|biểu dương|khen|nhận xét|đánh giá chung|tình hình|nghỉ phép|nghỉ ốm|was|were",
 );
 
-const NOTE = pattern("^(?:lưu ý|ghi chú|chú ý|note|p/?s) ?:");
+const NOTE = pattern("^(?:(?:lưu ý|ghi chú|chú ý|note|p/?s) ?:|(?:thống nhất|nhất trí|đồng ý) )");
 const REPORTED = pattern("^(?:\\S+ ){1,4}(?:đã|vừa|xin nghỉ|nghỉ (?:phép|ốm)) ");
 const LIST_OF_PEOPLE = pattern(
   "^(?:nơi nhận|thành phần|tham dự|có mặt|vắng|kính gửi|attendees|present)[^:]*:$",
@@ -72,7 +72,13 @@ export function isAside(line: Line, { task, doubts }: Reading, lines: readonly L
     !lines
       .slice(0, lines.indexOf(line))
       .some((other) => other.level === next.level && !level && !line.followsGap);
-  if (line === lines[0] && MEETING.test(text) && (opensList || /giao ban|^(?!h.p)/i.test(text)))
+  const isAhead = !!task.time && !opensList;
+  if (
+    line === lines[0] &&
+    MEETING.test(text) &&
+    !isAhead &&
+    (opensList || /giao ban|^(?!h.p)/i.test(text))
+  )
     return true;
   if (NOTE.test(text) && !task.due) return true;
   if (task.due && DEADLINE_WORD.test(text)) return false;

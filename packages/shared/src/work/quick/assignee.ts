@@ -52,6 +52,9 @@ const STRANGER = new RegExp(
   `^(?:@\\p{L}[\\p{L}\\p{N}]*|(?:${HONORIFIC}|${HONORIFIC.replace(/\b\p{L}|(?<=\|)đ/gu, (first) => first.toUpperCase())})\\.? \\p{Lu}\\p{Ll}+)(?: \\p{Lu}\\p{Ll}+)*`,
   "u",
 );
+const SECOND_STEP = beginning(
+  " (?:sẽ )?(?:duyệt|phê duyệt|ký duyệt|kiểm tra lại|xem lại|phối hợp|hỗ trợ|giám sát|nhận)",
+);
 const EVERYONE = beginning("@(?:all|everyone|mọi người|cả nhà|team)");
 
 type Name = FoundName<Colleague>;
@@ -154,8 +157,7 @@ function placed(name: Name, text: string): Omit<Candidate, "name" | "userIds"> |
     asSubject(name, text, false) === "sure" &&
     (canFollowPerson(after(text, name)) || AND.test(rest));
   // After an instruction, "…, anh Minh duyệt" is a second step.
-  const isSecondStep =
-    beginsWithVerb(text) && !/[:–—→>-] ?$/.test(before) && !rest.startsWith(" ơi");
+  const isSecondStep = beginsWithVerb(text) && /[,;] ?$/.test(before) && SECOND_STEP.test(rest);
   return isDoer
     ? { start: name.start, end, strength: isSecondStep ? "doubtful" : "sure" }
     : undefined;

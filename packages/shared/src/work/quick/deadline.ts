@@ -116,7 +116,8 @@ function ofLongerPeriod(
 ): Deadline["strength"] | undefined {
   const isNamed = /\d|th.ng (?:m.t|hai|ba)/i.test(words) && unit !== "days";
   if (isMarked) return isNamed && !part && /tr..c $/i.test(lead) ? "doubtful" : "marked";
-  if (unit === "year" || (unit === "quarter" && !AT_START.test(head))) return undefined;
+  if (unit === "year" || (unit === "quarter" && !AT_START.test(head) && !/trong $/i.test(lead)))
+    return undefined;
   const isWithin = /^(?:trong|n.i trong|within|in) /i.test(lead + words);
   if (OF_A_THING.test(head)) return undefined;
   if (isWithin || (AT_START.test(head) && (part || !isNamed))) return "likely";

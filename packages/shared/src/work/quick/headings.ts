@@ -1,4 +1,6 @@
-import { beginning, hasWords, pattern } from "../../reading/phrases";
+import { addDays, type Day, startOfWeek } from "../../days";
+import { ANY_WEEKDAY } from "../../reading/calendarWords";
+import { beginning, hasWords, pattern, phrase } from "../../reading/phrases";
 import { beginsWithVerb } from "../../reading/verbs";
 import { DEADLINE_WORD, namesMeeting } from "./asides";
 import type { Line } from "./lines";
@@ -11,6 +13,8 @@ interface Open {
   namesSomeone: boolean;
   level: string;
   childLevel?: string;
+  /** Under "Tuần sau:", a weekday is next week's. */
+  isNextWeek: boolean;
 }
 
 const WHOSE = pattern(
@@ -19,6 +23,8 @@ const WHOSE = pattern(
 const NO_INSTRUCTION = beginning(
   "(?:làm|thực hiện|triển khai|xử lý|lo|hoàn thành|phụ trách|nhận|giao)(?: giúp \\S+| ngay| gấp)?(?: (?:các|những|mấy|một số|\\d+))?(?: đầu| công)?(?: việc| nội dung| nhiệm vụ| mục|$)|đề nghị|phân công",
 );
+const NEXT_WEEK = phrase("tuần (?:sau|tới)|next week");
+const BARE_WEEKDAY = phrase(`(?:${ANY_WEEKDAY})(?! (?:này|tuần)|,? \\(?(?:ngày )?\\d)`);
 const FOLLOWING = pattern(" (?:như )?(?:sau đây|dưới đây|sau)(?= |$)");
 
 export function readHeading(text: string, context: QuickContext, choices: Choices): Reading {
@@ -49,6 +55,8 @@ export function isBare({ task, doubts }: Reading): boolean {
 export class Outline {
   private open: Open[] = [];
 
+  constructor(private readonly today: Day) {}
+
   private closeFor({ level, followsGap }: Line, isHeading: boolean): void {
     const sibling = this.open
       .map(
@@ -73,7 +81,12 @@ export class Outline {
   addHeading(line: Line, { task, doubts }: Reading): void {
     this.closeFor(line, true);
     const namesSomeone = !!task.assigneeId || doubts.some(({ reason }) => reason !== "maybeDate");
-    this.open.push({ gives: task, namesSomeone, level: line.level });
+    this.open.push({
+      gives: task,
+      namesSomeone,
+      level: line.level,
+      isNextWeek: NEXT_WEEK.test(line.text),
+    });
   }
 
   /** The task, with what its headings give and it does not say itself. */
@@ -89,8 +102,14 @@ export class Outline {
       FOLLOWING.test(instruction) ||
       !beginsWithVerb(task.title) ||
       /^\S+ \p{Lu}\p{Ll}/u.test(task.title);
+    const isWeekEarly =
+      above.some(({ isNextWeek }) => isNextWeek) &&
+      BARE_WEEKDAY.test(line.text) &&
+      task.due &&
+      startOfWeek(task.due) === startOfWeek(this.today);
     return {
       ...task,
+      ...(isWeekEarly && task.due && { due: addDays(task.due, 7) }),
       ...(instruction &&
         isItem && { title: `${instruction.replace(FOLLOWING, "")}: ${task.title}` }),
       ...(assigneeId && namesNobody && choices.assigneeId !== null && { assigneeId }),

@@ -30,10 +30,11 @@ const SENDER = /^\[[\d/:., APM-]{4,25}\] ?[^:]{1,40}: ?/;
 /** A spreadsheet quotes a cell that holds a line break. */
 const QUOTED_CELL = /(?<=^|\t)"((?:[^"\t]|"")*)"(?=\t|\r?$)/gm;
 
+/** The level of "II." and "B.", which number a document's sections. */
 export const ROMAN = "I";
 
 function levelOf(bullet: string): string {
-  if (/^[IVX]+\W/.test(bullet)) return ROMAN;
+  if (/^(?:[IVX]+\W|[A-H][./])/.test(bullet)) return ROMAN;
   if (/\d|[\u2460-\u24ff]/.test(bullet)) return bullet.replace(/\d+|[\u2460-\u24ff]/g, "1").trim();
   return /^\p{L}\W/u.test(bullet) ? "a" : bullet.replace(/[^\x20-\x7e]+/, "•").trim();
 }
@@ -48,7 +49,10 @@ export function listLines(pasted: string): Line[] {
     : pasted;
   let followsGap = false;
   return unquoted.split(/\r\n|[\n\r\u2028\u2029]/).flatMap((raw) => {
-    const whole = tidy(raw).replace(SENDER, "").replace(/\*\*/g, "");
+    const whole = tidy(raw)
+      .replace(SENDER, "")
+      .replace(/\*\*/g, "")
+      .replace(/^[*_]([^*_]+)[*_](:?)$/, "$1$2");
     const bullet =
       (hasLetters ? LETTER.exec(whole)?.[0] : undefined) ?? BULLET.exec(whole)?.[0] ?? "";
     const text = whole.slice(bullet.length);

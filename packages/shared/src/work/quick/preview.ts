@@ -1,5 +1,13 @@
+import { namesAt } from "../../reading/namesInText";
 import { pattern } from "../../reading/phrases";
-import { DEADLINE_WORD, isAside, isFormality, listsPeople, SALUTATION } from "./asides";
+import {
+  DEADLINE_WORD,
+  isAside,
+  isFormality,
+  listsPeople,
+  namesMeeting,
+  SALUTATION,
+} from "./asides";
 import { isBare, Outline, readHeading } from "./headings";
 import type { Line } from "./lines";
 import { readLine } from "./readLine";
@@ -60,6 +68,27 @@ function entriesOf(lines: Line[], context: QuickContext): Entry[] {
 const isBareHeading = ({ text }: Line, context: QuickContext): boolean =>
   !readHeading(text, context, {}).task.title;
 
+/** In a list whose other lines begin with a name, a line that begins with "Mai" does too. */
+function amongOthers(
+  entry: Entry,
+  entries: Entry[],
+  context: QuickContext,
+  choices: Choices,
+): Reading {
+  const reading = readLine(entry.text, context, choices);
+  const [assigneeId] =
+    reading.doubts.find(({ words, reason }) => words === "Mai" && reason === "maybePerson")
+      ?.userIds ?? [];
+  const beginsWithName = (other: Entry): boolean =>
+    other !== entry &&
+    other.level === entry.level &&
+    !other.text.startsWith("Mai") &&
+    namesAt(other.text, 0, context.members).length > 0;
+  return assigneeId && entries.some(beginsWithName)
+    ? readLine(entry.text, context, { ...choices, assigneeId })
+    : reading;
+}
+
 /** Reads a pasted or dictated text whole. */
 export function previewLines(
   lines: Line[],
@@ -67,11 +96,11 @@ export function previewLines(
   choicesFor: (line: string) => Choices = () => ({}),
 ): PreviewLine[] {
   const entries = entriesOf(lines, context);
-  const outline = new Outline();
+  const outline = new Outline(context.today);
   return entries.map((entry, index): PreviewLine => {
     const { text: line, description } = entry;
     const choices = choicesFor(line);
-    const reading = readLine(line, context, choices);
+    const reading = amongOthers(entry, entries, context, choices);
     const aside: PreviewLine = { line, role: "aside", task: { title: line }, doubts: [] };
     if (choices.isTask === false) return aside;
     const next = entries[index + 1];
@@ -94,7 +123,12 @@ export function previewLines(
       }
       if (isBare(reading) && !reading.task.due) return aside;
       if (!outline.takes(entry) && isAside(entry, reading, entries)) {
-        outline.addHeading(entry, { task: { title: "" }, doubts: [] });
+        // "Các việc gấp hôm nay" still dates the lines below it.
+        const due =
+          index === 0 && !namesMeeting(line) && /^(?:c.c |c.ng )?vi.c/i.test(line)
+            ? reading.task.due
+            : undefined;
+        outline.addHeading(entry, { task: { title: "", due }, doubts: [] });
         return aside;
       }
     }

@@ -2,6 +2,7 @@ import { namesAt } from "../../reading/namesInText";
 import { blanked, overlap, type Span } from "../../reading/phrases";
 import { type Candidate, DATE_MARK, findCandidates } from "./assignee";
 import { type Deadline, findDeadlines } from "./deadline";
+import { remembered } from "./remembered";
 import { readRepeat } from "./repeat";
 import { type Cut, titleWithout } from "./title";
 import type { Choices, Doubt, QuickContext, QuickTask, Reading } from "./types";
@@ -13,7 +14,9 @@ const marked = (line: string, spans: Span[]): string =>
   spans.reduce((text, span) => blanked(text, span, DATE_MARK), line);
 
 /** Everything in a line that may be its assignee or its deadline. */
-export function findParts(
+const findParts = remembered(partsOf);
+
+function partsOf(
   line: string,
   { today, members }: QuickContext,
 ): { people: Candidate[]; dates: Deadline[] } {

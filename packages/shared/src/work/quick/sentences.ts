@@ -4,6 +4,7 @@ import { beginsWithVerb, canFollowPerson } from "../../reading/verbs";
 import { DATE_MARK, findCandidates } from "./assignee";
 import { findDeadlines } from "./deadline";
 import { LONGEST_LINE, readLine } from "./readLine";
+import { remembered } from "./remembered";
 import type { QuickContext } from "./types";
 
 const PAUSE = pattern(
@@ -15,10 +16,11 @@ const SECOND_ROLE = pattern(
   "^(?:phối hợp|hỗ trợ|giám sát|phụ|duyệt|kiểm tra lại|ký)(?: \\S+)?$|^(?:phối hợp|hỗ trợ)",
 );
 const OBJECT_NEXT = pattern(
-  "(?:^| )(?:cho|với|của|để|và|gặp|gọi|hỏi|báo|mời|nhờ|cùng|khi|nếu|vì)[ ,]*$",
+  "(?:^| )(?:cho|với|của|để|và|gặp|gọi|hỏi|báo|mời|nhờ|giao|cầu|nghị|phiền|nhắc|bảo|gửi|cùng|khi|nếu|vì)[ ,]*$",
 );
 /** A paragraph is read in this many characters. */
-const LONGEST_PARAGRAPH = 4000;
+const LONGEST_PARAGRAPH = 2000;
+const MOST_BREAKS = 60;
 
 /** Whether these words give someone work of their own. */
 function beginsTask(words: string, context: QuickContext): boolean {
@@ -57,25 +59,33 @@ function breaksIn(
   const afterDates = findDeadlines(line, context.today)
     .filter(({ end }) => starts.has(end + 1))
     .map(({ end }) => ({ end, start: end + 1, isFullStop: false }));
-  const beforeNames = /[.,;]/.test(line)
-    ? []
-    : [...starts]
-        .filter(
-          (start) =>
-            /^(?:anh|chị|em|cô|chú|bác) /i.test(line.slice(start)) &&
-            namesAt(line, start, context.members).length > 0 &&
-            /(?:^| )(?:xong|rồi|và) $/.test(line.slice(0, start)),
-        )
-        .map((start) => ({ end: start - 1, start, isFullStop: false }));
+  let nameEnd = 0;
+  const doers = [...starts].filter((start) => {
+    const [name] = start >= nameEnd ? namesAt(line, start, context.members) : [];
+    if (!name) return false;
+    nameEnd = name.end;
+    const isName = name.isMarked || /^\p{Lu}/u.test(name.words);
+    return start > 0 && isName && canFollowPerson(line.slice(name.end + 1));
+  });
+  // One more name may be whom the work is for; a string of them is a briefing in one breath.
+  const isOneBreath = !/[.,;]/.test(line) && doers.length > 1;
+  const beforeNames = doers.flatMap((start) => {
+    const link = /(?: (?:xong|rồi|và))+ $/.exec(line.slice(0, start))?.[0];
+    return link || isOneBreath
+      ? [{ end: start - (link?.length ?? 1), start, isFullStop: false }]
+      : [];
+  });
   return [...pauses, ...afterDates, ...beforeNames].sort((a, b) => a.end - b.end);
 }
 
 /** Splits a line that gives work to several people, or several dated sentences. */
-export function tasksIn(line: string, context: QuickContext): string[] {
+export const tasksIn = remembered(split);
+
+function split(line: string, context: QuickContext): string[] {
   if (line.length > LONGEST_PARAGRAPH || line.split(" ").length < 7) return [line];
   const parts: string[] = [];
   let from = 0;
-  for (const { end, start, isFullStop } of breaksIn(line, context)) {
+  for (const { end, start, isFullStop } of breaksIn(line, context).slice(0, MOST_BREAKS)) {
     const done = line.slice(from, end);
     const next = line.slice(start).replace(LINK, "");
     if (end <= from || OBJECT_NEXT.test(done) || done.lastIndexOf("(") > done.lastIndexOf(")"))

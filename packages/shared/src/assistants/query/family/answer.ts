@@ -65,9 +65,12 @@ export function answerFamily(query: Query, index: FamilyIndex): Answer | undefin
   if (subject === "breaks") {
     const breaks = answerBreaks(query, index);
     // "Tuần sau có được nghỉ buổi nào không?" may mean a single lesson.
-    return breaks.items.length === 0 && period && !query.about
-      ? answerClasses({ ...query, only: "off" }, index)
-      : breaks;
+    if (query.about || query.measure) return breaks;
+    const lessons = answerClasses({ ...query, only: "off" }, index);
+    if (breaks.items.length === 0) return period || lessons.items.length > 0 ? lessons : breaks;
+    return period
+      ? breaks
+      : { ...breaks, items: [...lessons.items.filter(({ ref }) => ref), ...breaks.items] };
   }
   if (subject === "exams" || subject === "events" || subject === "appointments")
     return answerDated(subject, query, index);

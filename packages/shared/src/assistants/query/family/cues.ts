@@ -25,7 +25,7 @@ const CUES = {
   events:
     "sự kiện,đám,tiệc,đám tiệc,hiếu hỉ,hiếu hỷ,ngày lễ,ngày quan trọng,ngày đặc biệt,dịp gì,dịp nào,cỗ,lễ | event,events,occasion,occasions,celebration,celebrations,important dates,special days",
   birthday:
-    "sinh nhật,ngày sinh,sinh ngày,sinh năm,sinh tháng,tuổi,mừng thọ | birthday,birthdays,born,how old,turn,turns,turning,age",
+    "sinh nhật,ngày sinh,sinh ngày,sinh năm,sinh tháng,tuổi,mừng thọ,ai sinh,sinh vào | birthday,birthdays,born,how old,turn,turns,turning,age",
   memorial:
     "giỗ,đám giỗ,giỗ chạp,ngày giỗ,cúng giỗ,giỗ kỵ,cúng,gio | death anniversary,death anniversaries,memorial,memorials",
   anniversary:

@@ -36,7 +36,12 @@ function takeRelations(question: Question, { members }: FamilyIndex): string[] |
 
 function subjectOf(cues: Set<FamilyCue>, terms: Term[]): Query["subject"] {
   if (firstOf(cues, EVENT_KINDS)) return "events";
-  if (cues.has("exams") || cues.has("transfer")) return "exams";
+  if (
+    cues.has("exams") ||
+    cues.has("transfer") ||
+    (cues.has("term") && !cues.has("classes") && !cues.has("breaks"))
+  )
+    return "exams";
   if (cues.has("breaks")) return "breaks";
   if (
     cues.has("pickups") ||

@@ -6,7 +6,7 @@ const CUES = {
     "chi,tiêu,xài,chi tiêu,tiêu xài,chi phí,chi ra,tiêu pha,tốn,tốn kém,ngốn,tiền ra,khoản chi,đã trả,trả tiền,đóng tiền,vung tay,phung phí,hao | spend,spent,spending,expense,expenses,expenditure,cost,costs,paid for,pay for,outgoings,purchase,purchases,splurge,splurged,blow,blew",
   pays: "trả,đóng,mua,sắm,nộp,thanh toán,mừng,biếu,đổ,giá,bỏ ra | pay,paid,buy,bought,price,bill,bills,gave",
   income:
-    "thu,thu nhập,kiếm được,thu về,thu vào,tiền vào,tiền về,khoản thu,nguồn thu,nhận được,lãnh,lĩnh | income,earn,earned,earnings,make,made,received,receive,came in,get paid,got paid",
+    "thu,thu nhập,kiếm được,thu về,thu vào,tiền vào,tiền về,khoản thu,nguồn thu,nhận được,lãnh,lĩnh | income,earn,earned,earnings,make,made,received,receive,came in,get paid,got paid,collect",
   balance:
     "thu chi,số dư,dư,còn dư,dư ra,để dành,tiết kiệm,để ra,cân đối,âm,thâm hụt,bội chi,tài chính,tiền nong,thu trừ chi,còn bao nhiêu,còn lại bao nhiêu,còn được,đủ bù,đủ tiêu,đủ chi,đủ xài,lố,vượt thu,du | balance,save,savings,net,left over,surplus,finances,cash flow,in the red",
   saved: "lưu,đã lưu,lưu lại | saved",
@@ -34,7 +34,7 @@ const CUES = {
   places:
     "địa điểm,chỗ,nơi,cửa hàng,tiệm,chỗ nào,nơi nào,địa chỉ | place,places,spot,spots,shop,shops,address",
   contact:
-    "liên hệ,liên lạc,hỏi thăm,gọi,gọi điện,gặp,gặp mặt,nói chuyện,trò chuyện,nhắn tin,thăm,trao đổi,bàn,giữ liên lạc,kết nối,bỏ bê,bỏ quên,rủ,tâm sự | contact,contacted,call,called,talk,talked,speak,spoke,spoken,meet,met,seen,saw,in touch,catch up,caught up,reach out,reconnect,discuss,discussed,chat,check in,neglected,neglecting,ping,text",
+    "liên hệ,liên lạc,hỏi thăm,gọi,gọi điện,gặp,gặp mặt,nói chuyện,trò chuyện,nhắn tin,thăm,trao đổi,bàn chuyện,bàn gì,bàn với,bàn về,giữ liên lạc,kết nối,bỏ bê,bỏ quên,rủ,tâm sự | contact,contacted,call,called,talk,talked,speak,spoke,spoken,meet,met,seen,saw,in touch,catch up,caught up,reach out,reconnect,discuss,discussed,chat,check in,neglected,neglecting,ping,text",
   neglected:
     "lâu rồi,lâu quá,lâu ngày,lâu lắm,lâu chưa,lâu không,đến hạn,quá hạn,tới hạn,đến lúc,tới lúc,đến lịch,bỏ bê,bỏ quên,nên,cần,phải,chưa | a while,a long time,ages,overdue,due,should,need to,neglected,neglecting,lost touch,not",
   oldest: "lâu nhất | longest",

@@ -214,6 +214,13 @@ export function answerMoney(query: Query, index: PersonalIndex): Answer {
   const isAllTime =
     query.tense === "ever" || about || above || below || by === "month" || measure === "last";
   const period = query.period ?? (isAllTime ? undefined : thisMonth);
+  if (subject === "balance" && by === "month") {
+    const months = unique(ledger.within(period).map(({ date }) => `${monthOf(date)}-01`))
+      .sort()
+      .reverse();
+    const items = months.map((month) => ({ text: balance(ledger, periodFrom(month, "month")) }));
+    return { headline: words.say("Month by month:", "Thu chi từng tháng:"), items };
+  }
   if (subject === "balance")
     return { headline: `${balance(ledger, period ?? thisMonth)}.`, items: [] };
 

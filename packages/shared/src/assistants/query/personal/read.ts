@@ -117,7 +117,10 @@ export function readPersonal(
   }));
   const share = (shelf: Shelf, held: Term[]): number =>
     syllables(held) / Math.max(1, syllables(terms[shelf]));
-  const [best] = highest(shelves, ({ shelf, held }) => leaning[shelf] + 1.4 * share(shelf, held));
+  const [best] = highest(
+    shelves,
+    ({ shelf, held }) => leaning[shelf] + (syllables(held) > 2 ? 2 : 1.4) * share(shelf, held),
+  );
   const { shelf, held } = best!;
   const measured = measureOf(cues);
   if (leaning[shelf] + held.length < (earlier ? 1.4 : 0.9)) {

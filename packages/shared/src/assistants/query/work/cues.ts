@@ -21,7 +21,7 @@ const CUES = {
     "quá hạn,trễ,trễ hạn,chậm,muộn,chậm tiến độ,trễ tiến độ,chậm trễ,lố hạn,trễ deadline,quá deadline,lỡ hạn,trễ hẹn,chậm deadline,cháy deadline,hết hạn rồi,nợ việc,bỏ sót,sót,ì ạch,lụt,tre,cham | overdue,late,behind,behind schedule,past due,delayed,missed,slipping,slipped,slip,slipped through,through the cracks",
   onTime:
     "chưa quá hạn,không quá hạn,chưa trễ,không trễ,còn hạn,trong hạn,chưa đến hạn,chưa tới hạn | not overdue,not late,not due",
-  due: "hạn,đến hạn,tới hạn,hết hạn,hạn chót,thời hạn,deadline,phải xong,cần xong,phải nộp,cần nộp,cần hoàn thành,phải hoàn thành,phải làm xong,cần làm xong | due,deadline,deadlines,need to finish,have to finish,must finish",
+  due: "hạn,đến hạn,tới hạn,hết hạn,hạn chót,thời hạn,deadline,phải xong,cần xong,phải nộp,cần nộp,cần hoàn thành,phải hoàn thành,phải làm xong,cần làm xong,gần hạn | due,deadline,deadlines,need to finish,have to finish,must finish",
   open: "chưa xong,chưa hoàn thành,chưa làm xong,chưa hoàn tất,tồn,tồn đọng,còn tồn,dang dở,đang mở,còn mở,chưa chốt,đang theo,chờ xử lý,đang chờ xử lý,chưa xử lý,chưa giải quyết | open,unfinished,outstanding,pending,incomplete,not done,not finished,not completed,not been done",
   todo: "chưa làm,chưa bắt đầu,chưa động,chưa đụng,chưa triển khai,chưa ai làm,chưa khởi động | not started,not been started,not yet started",
   doing:

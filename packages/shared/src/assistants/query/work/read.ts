@@ -1,4 +1,6 @@
 import { periodFrom } from "../../../reading/periods";
+import { phrase } from "../../../reading/phrases";
+import { beginsWithVerb } from "../../../reading/verbs";
 import {
   isIn,
   markAll,
@@ -17,6 +19,10 @@ import { takeWho } from "../who";
 import { WORK_WORDS, type WorkCue } from "./cues";
 import type { WorkIndex } from "./workIndex";
 
+/** A "chưa" or "not" that is part of no known phrase, as in "ai chưa có việc nào xong". */
+const NEGATED = phrase(
+  "(?:chưa|không|chẳng|not|no)(?: (?:có|bị|từng|hề|been|have|any|việc|nào|gì|tasks?))+ (?:xong|hoàn thành|trễ|quá hạn|chậm|overdue|late|done|finished)",
+);
 const STATES = [
   "unassigned",
   "undated",
@@ -122,14 +128,15 @@ export function readWork(question: Question, index: WorkIndex): Reading {
   const leansToSales =
     (isSales && !named && (!ofTasks || !when.period)) ||
     (cues.has("wants") && !ofTasks && inProspects.length > 0);
+  const isOnlyVerb = isSales && inTasks.length === 1 && beginsWithVerb(inTasks[0]?.text ?? "");
   const isProspects =
-    inProspects.length === inTasks.length
+    inProspects.length === inTasks.length || isOnlyVerb
       ? leansToSales && !(ofTasks && inTasks.length > 0)
       : inProspects.length > inTasks.length;
   const { about, unknown } = settle(
     terms,
     isProspects ? inProspects : inTasks,
-    !!(when.period ?? firstOf(cues, STATES)),
+    isSales || !!(when.period ?? firstOf(cues, STATES)),
   );
   const measured = measureOf(cues);
   if (isProspects) {
@@ -150,7 +157,9 @@ export function readWork(question: Question, index: WorkIndex): Reading {
   // Where nobody stars anything, "quan trọng" is only a manner of speaking.
   if (!index.tasks.some(({ item }) => item.important)) cues.delete("important");
   if (ofTasks === "projects") cues.delete("doing");
+  if (ofTasks === "meetings" || ofTasks === "trips") cues.delete("done");
   const state = firstOf(cues, STATES);
+  if (state && !about && NEGATED.test(question.text)) cues.add("relates");
   const isMine =
     cues.has("me") &&
     !cues.has("everyone") &&
