@@ -1,5 +1,8 @@
 import { expect, it } from "vitest";
 import { findPeople } from "./findPeople";
+import { meaningOf } from "./reading/meaning";
+import { profileOf } from "./reading/profile";
+import { createSpeller } from "./reading/words";
 
 const people =
   `Bs Khôi RHM Hải Dương, Nha khoa Thuỳ Hải Phòng, Khách cần vay NH - Tùng, Tuấn Anh VCB Ba Đình,
@@ -8,6 +11,22 @@ const people =
   Bác Ngân hàng xóm, Spam bảo hiểm đừng nghe, Thầy Nghĩa Lý 11, Cô Lý, Bs Toản xương khớp, Thu Sở LĐ`
     .split(/,\s+/)
     .map((name) => ({ id: name, name, closeness: 2, reminderDays: 0, tags: [] }));
+
+it.each([
+  "co nhung",
+  "a Dung moi",
+  "Ông Mai",
+  "Do Thi Lan",
+  "C An",
+  "Lý Kim Cương",
+  "a my lop 12a3",
+])("%s is only a name", (name) => {
+  const profile = profileOf(
+    { id: name, name, closeness: 2, reminderDays: 0, tags: [] },
+    createSpeller(),
+  );
+  expect(meaningOf(profile).skills).toEqual([]);
+});
 
 it.each([
   [["nha sĩ ở Hải Phòng"], ["Nha khoa Thuỳ Hải Phòng", "Bs Khôi RHM Hải Dương"]],

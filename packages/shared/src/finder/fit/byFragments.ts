@@ -3,7 +3,7 @@ import { lineageOf } from "../reading/hierarchy";
 import { lexicon, type Phrase } from "../reading/lexicon";
 import { meaningOf } from "../reading/meaning";
 import type { Profile } from "../reading/profile";
-import { isWithin, type Range } from "../reading/spans";
+import { covers, isWithin, type Range } from "../reading/spans";
 import { usageOf } from "../reading/usage";
 import type { Spelling } from "../reading/words";
 import type { Fit } from "./fit";
@@ -31,7 +31,7 @@ export function fragmentFits(trade: string, profiles: readonly Profile[]): Fit[]
       return telling.has(word.spelling.exact) ? [{ from, to: from + 1 }] : [];
     });
     if (ranges.length === 0) return [];
-    const { isAside, isName, skills } = meaningOf(profile);
+    const { isAside, isName, skills, places } = meaningOf(profile);
     // "Hùng cầu lông" was read, as a player.
     if (
       skills.some(
@@ -43,7 +43,11 @@ export function fragmentFits(trade: string, profiles: readonly Profile[]): Fit[]
       return [];
     const own = ranges.filter(
       // Without its accents, a part of a phrase could be anything.
-      ({ from }) => !isAside[from] && !isName[from] && !words[from]!.isBare,
+      ({ from }) =>
+        !isAside[from] &&
+        !isName[from] &&
+        !places.some((place) => covers(place, from)) &&
+        !words[from]!.isBare,
     );
     return own.length > 0 && isUnread(profile, trade) ? { profile, score: SCORE, ranges: own } : [];
   });

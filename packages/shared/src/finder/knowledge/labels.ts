@@ -24,7 +24,7 @@ export const LABEL_WORDS: Record<string, string> = {
     đừng bắt máy, chặn, block, làm phiền, số rác, nhầm số, mạo danh, giả danh, đa cấp, chào mời, telesale, gọi nhầm, tự xưng`,
   /** Says nothing of who: "Mẹ yêu", "Bố Viettel", "Vợ số 2". */
   endearment: `yêu, iu, yêu dấu, thân yêu, yêu quý, ơi, tôi, mình, nhà, số, mới, cũ, 1, 2, 3, sim, viettel,
-    vina, mobi, vt, zalo, dđ, bàn, dear, my, love, đẻ, ruột`,
+    vina, mobi, vt, zalo, dđ, bàn, dear, my, love, đẻ, ruột, già, cưng`,
   givenName: `an, anh, ánh, ân, ba, bá, bách, bảo, bảy, bắc, băng, bằng, bích, biên, bình, cảnh, cát, cẩm,
     châu, chi, chí, chiến, chín, chinh, chính, chung, chương, công, cúc, cương, cường, danh, diễm,
     diệp, diệu, dịu, doanh, du, dung, dũng, duy, duyên, dương, đại, đan, đào, đạo, đạt, đăng, điệp,
@@ -89,8 +89,7 @@ export const SHORTHAND = {
     sửa xm=sửa xe máy, sửa tl=sửa tủ lạnh, sửa mg=sửa máy giặt, thợ đn/sửa đn=thợ điện nước,
     đ nước/đnước=điện nước, đlạnh=điện lạnh, bhnt=bảo hiểm nhân thọ, bh xh=bảo hiểm xã hội,
     bảo hiểm xh=bảo hiểm xã hội, cq=cơ quan, vs=vệ sinh`,
-  label: `pd hàn=phiên dịch tiếng hàn, pd nhật=phiên dịch tiếng nhật, pd trung=phiên dịch tiếng trung,
-    ship/shiper/síp/spx=shipper, gdv=giao dịch viên, nhcsxh/nhcs/nhnn=ngân hàng, bqp=quân đội,
+  label: `ship/shiper/síp/spx=shipper, gdv=giao dịch viên, nhcsxh/nhcs/nhnn=ngân hàng, bqp=quân đội,
     c06/c03/113/cs khu vực/cs hình sự/cs kinh tế/an ninh=cảnh sát, UB=ủy ban, một cửa=bộ phận một cửa,
     tổ trưởng=tổ trưởng dân phố, NB=nhà báo, MG=môi giới nhà đất, mobile=bán điện thoại,
     kt mạng=lắp mạng, lắp cam=lắp camera, vệ sinh đh/bảo dưỡng đh/bảo trì đh/đh daikin/đh panasonic/đh casper=sửa điều hòa, garo=gara, kt điện=thợ điện, kt tòa nhà=kỹ thuật tòa nhà, báo=nhà báo, trông=trông trẻ,

@@ -95,7 +95,7 @@ function misheardVerb(
 ): Word | undefined {
   const word = words[at]!;
   if (word.isBare || (at > 0 && isCapitalised(word))) return undefined;
-  if (!spans.some((span) => span.to === at && isA(span, "@beforeVerb"))) return undefined;
+  if (at > 0 && !spans.some((span) => span.to === at && isA(span, "@beforeVerb"))) return undefined;
   const spelling = VERBS.map(speller).find(({ sound }) => sound === word.spelling.sound);
   const isVerbsPlace =
     spelling &&

@@ -1,8 +1,10 @@
 // A phone's label holds a name and whatever told its bearer apart, in any order: "A Hùng điện nước",
 // "Sửa tủ lạnh Hưng", "Vợ bs Tuấn". Many given names are also things (Sơn, Hoa, Ngân), so the name is
 // found first, and only the rest is read for a trade.
+import { isNuisance, labelAsidesOf } from "./labelAsides";
+import { endsAt, isTelling, type LabelText } from "./labelText";
 import { isAddress, isGivenName, isSurname } from "./nameWords";
-import { covers, isA, lengthOf, overlaps, type Range, type Span } from "./spans";
+import { covers, isA, lengthOf, type Range, type Span } from "./spans";
 import { isCapitalised, type Word } from "./words";
 
 export interface Label {
@@ -11,13 +13,6 @@ export interface Label {
   /** The words about someone or something else. */
   asides: Range[];
   isNuisance: boolean;
-}
-
-interface Text {
-  words: readonly Word[];
-  spans: readonly Span[];
-  /** Capitals tell names apart only where some words lack them. */
-  hasCapitals: boolean;
 }
 
 const LONGEST_NAME = 4;
@@ -33,17 +28,13 @@ export function readLabel(words: readonly Word[], all: readonly Span[]): Label {
   }
   return {
     isName,
-    asides: spans.flatMap((span) => asideAfter(span, text, isName) ?? []),
-    isNuisance: spans.some((span) => isA(span, "@nuisance") && isWhole(span, spans)),
+    asides: labelAsidesOf(text, isName),
+    isNuisance: isNuisance(spans),
   };
 }
 
-function endsAt({ spans }: Text, at: number, group: string): boolean {
-  return spans.some((span) => span.to === at && isA(span, group));
-}
-
 /** "Nguyễn Công An" and "Phan Văn Luật", but not "Lâm Long Biên". */
-function fullNameLength(text: Text): number {
+function fullNameLength(text: LabelText): number {
   const { words, spans, hasCapitals } = text;
   if (!isSurname(text.words[0])) return 0;
   const isOnlySurname = !spans.some(
@@ -67,16 +58,12 @@ function fullNameLength(text: Text): number {
 }
 
 /** The "Kim Cương" of "Lý Kim Cương". */
-function isMadeOfNames(text: Text, { from, to, phrase }: Span): boolean {
+function isMadeOfNames(text: LabelText, { from, to, phrase }: Span): boolean {
   const isEnd = to === text.words.length && to - from === 2;
   const isAlike = isCapitalised(text.words[from]!) === isCapitalised(text.words[to - 1]!);
   const isThing =
     !(phrase.place ?? phrase.employer) && phrase.cues.every(({ kind }) => kind !== "names");
   return isEnd && isAlike && isThing && [from, from + 1].every((at) => isGivenName(text.words[at]));
-}
-
-function isTelling({ phrase }: Span): boolean {
-  return phrase.isContent && phrase.isCompound;
 }
 
 /** The "xe Công" of "Lái xe Công" takes one word from a trade and one from a name. */
@@ -95,7 +82,7 @@ function straddlesName(span: Span, words: readonly Word[], spans: readonly Span[
   );
 }
 
-function isInPhrase(text: Text, at: number, isName: readonly boolean[]): boolean {
+function isInPhrase(text: LabelText, at: number, isName: readonly boolean[]): boolean {
   return text.spans.some((span) => {
     if (!covers(span, at) || lengthOf(span) < 2 || !isTelling(span) || isName[span.from])
       return false;
@@ -107,7 +94,7 @@ function isInPhrase(text: Text, at: number, isName: readonly boolean[]): boolean
 }
 
 /** What follows has the better claim to its second word: "Bác Ngân hàng xóm", "Cháu Nam học luật". */
-function isContested({ words, spans }: Text, span: Span): boolean {
+function isContested({ words, spans }: LabelText, span: Span): boolean {
   return spans.some(
     (next) =>
       next.from === span.from + 1 &&
@@ -118,7 +105,7 @@ function isContested({ words, spans }: Text, span: Span): boolean {
 }
 
 /** Without accents, "a Dung moi" sells no solvent. "Hai san Tu" has a name to spare. */
-function isOnlyName({ words }: Text, { from, to, likeness }: Span): boolean {
+function isOnlyName({ words }: LabelText, { from, to, likeness }: Span): boolean {
   if (likeness === "exact") return false;
   return from === 0
     ? !words.slice(to).some(({ spelling }) => spelling.isSyllable)
@@ -126,7 +113,7 @@ function isOnlyName({ words }: Text, { from, to, likeness }: Span): boolean {
 }
 
 /** "Ông Mai" is no matchmaker, and "Cau Long" may be Uncle Long. */
-function isAddressedName({ words, hasCapitals }: Text, span: Span): boolean {
+function isAddressedName({ words, hasCapitals }: LabelText, span: Span): boolean {
   const name = words[1]!;
   const looksLikeName = isCapitalised(name) || (!hasCapitals && name.isBare);
   const isTitle = isA(span, "@titleOfName") && words[2]?.clause === name.clause;
@@ -141,7 +128,7 @@ function isAddressedName({ words, hasCapitals }: Text, span: Span): boolean {
 }
 
 /** "Thu Ngân" is no cashier, and "Cô Thanh Xuân" may live anywhere. */
-function isDoubleName(text: Text, span: Span, isName: readonly boolean[]): boolean {
+function isDoubleName(text: LabelText, span: Span, isName: readonly boolean[]): boolean {
   const hasName = text.words.some(
     (_, at) => at < span.from && isName[at] && !isAddress(text.words[at]),
   );
@@ -155,17 +142,17 @@ function isDoubleName(text: Text, span: Span, isName: readonly boolean[]): boole
   );
 }
 
-function followsTitle(text: Text, at: number): boolean {
+function followsTitle(text: LabelText, at: number): boolean {
   return endsAt(text, at, "@titleOfName") || (at === 1 && endsAt(text, at, "@parent"));
 }
 
-function opensName(text: Text, at: number): boolean {
+function opensName(text: LabelText, at: number): boolean {
   const next = text.words[at + 1];
   if (!next || !isAddress(text.words[at])) return false;
   return at === 0 || isCapitalised(next) || isGivenName(text.words[at + 1]);
 }
 
-function isNameWord(text: Text, at: number, isName: readonly boolean[]): boolean {
+function isNameWord(text: LabelText, at: number, isName: readonly boolean[]): boolean {
   const word = text.words[at]!;
   const isGiven = isGivenName(text.words[at]);
   const hasMeaning = text.spans.some((span) => span.from === at && span.phrase.cues.length > 0);
@@ -180,6 +167,9 @@ function isNameWord(text: Text, at: number, isName: readonly boolean[]): boolean
   if (hasMeaning && !isGiven && isGivenName(text.words[at + 1]) && followsTitle(text, at))
     return false;
   if (isIntroduced) return isGiven || (text.hasCapitals && word.spelling.isSyllable) || !hasMeaning;
+  // Once the name is over, capitals belong to a place or a firm: "Bs Nghị tim mạch Việt Tiệp".
+  if (!isName[at - 1] && isName.some((is, before) => is && !isAddress(text.words[before])))
+    return false;
   // A trade has been given already in "tho dien dao", so the guess at "đào" is not needed.
   const followsTrade =
     word.isBare &&
@@ -190,54 +180,8 @@ function isNameWord(text: Text, at: number, isName: readonly boolean[]): boolean
   return at === 0 && !text.spans.some((span) => span.from === 0);
 }
 
-function isAbbreviation({ written, spelling }: Word, { words }: Text): boolean {
+function isAbbreviation({ written, spelling }: Word, { words }: LabelText): boolean {
   const isShouted = words.every((word) => word.written === word.written.toUpperCase());
   if (!/[aeiouy]/.test(spelling.plain)) return true;
   return !isShouted && written.length > 1 && written === written.toUpperCase();
-}
-
-/** No longer phrase holds it, as "khách sạn" and "xe khách" hold "khách". */
-function isWhole(span: Span, spans: readonly Span[]): boolean {
-  return !spans.some(
-    (other) => overlaps(other, span) && lengthOf(other) > lengthOf(span) && isTelling(other),
-  );
-}
-
-function asideAfter(span: Span, text: Text, isName: readonly boolean[]): Range | undefined {
-  const { words, spans } = text;
-  const phrases = spans.filter(({ from }) => !isName[from]);
-  if (span.to === words.length || !isWhole(span, phrases)) return undefined;
-  // Without accents these are too many other words: "cong" is "công" more often than "cổng".
-  const isSure =
-    span.likeness === "exact" ||
-    lengthOf(span) > 1 ||
-    span.phrase.text.length > 4 ||
-    span.from === 0;
-  const opensAside = isA(span, "@relativeOf")
-    ? !endsAt(text, span.from, "@linkTo") && !isAddress(words[span.from - 1])
-    : isA(span, "@linkTo")
-      ? isOtherPerson(span, text, isName)
-      : isA(span, "@labelAside") || isA(span, "@aside");
-  if (!opensAside || !isSure || (isName[span.from] && !isA(span, "@linkTo"))) return undefined;
-  if (span.from === 0 && isA(span, "@customerMark")) return { from: 1, to: words.length };
-  let to = span.to + 1;
-  while (words[to]?.clause === words[span.to]!.clause) to++;
-  return words[span.to]!.clause === words[span.from]!.clause
-    ? { from: span.from + 1, to }
-    : undefined;
-}
-
-/** "Bố cô Nga" and "Hoa bạn bs Thảo", but not "Anh bs Tuấn" or "Mẹ bé Na". */
-function isOtherPerson(link: Span, text: Text, isName: readonly boolean[]): boolean {
-  if (text.words[link.to]!.written.normalize() === "của") return true;
-  if (isName[link.from] && isA(link, "@givenName")) return false;
-  if (text.words[link.from - 1] && isA(link, "@parent") && isName[link.from]) return false;
-  return text.spans.some(
-    (lead) =>
-      lead.from === link.to &&
-      lead.phrase.text !== "bé" &&
-      (isA(lead, "@address") ||
-        (isA(lead, "@titleOfName") && !(link.from === 0 && isA(link, "@address")))) &&
-      isName[lead.to] === true,
-  );
 }

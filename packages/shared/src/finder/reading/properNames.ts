@@ -15,7 +15,9 @@ export function isProperName(span: Span, profile: Profile, spans: readonly Span[
   return !spans.some(
     (other) =>
       covers(other, span.from - 1) &&
-      ["@business", "@teach", "@doctor", "@fix", "@sell"].some((group) => isA(other, group)),
+      ["@business", "@teach", "@doctor", "@translate", "@fix", "@sell"].some((group) =>
+        isA(other, group),
+      ),
   );
 }
 

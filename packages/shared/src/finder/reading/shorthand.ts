@@ -42,17 +42,17 @@ export function writtenOut(
       ?.find(
         (known) => (source === "record" || known.bearer === "anyone") && holds(known, words, from),
       );
-    const spellings = form?.long.map(speller) ?? completionOf(result, word);
-    if (!spellings) result.push(word);
-    for (const spelling of spellings ?? (isUnlistedBank(word) ? [speller("bank")] : []))
-      result.push({ ...word, written: spelling.exact, spelling, isBare: false });
+    const long = form?.long ?? completionOf(result, word);
+    if (!long) result.push(word);
+    for (const written of long ?? (isUnlistedBank(word) ? ["bank"] : []))
+      result.push({ ...word, written, spelling: speller(written), isBare: false });
     from += form?.short.length ?? 1;
   }
   return result;
 }
 
 /** Initials that finish a known phrase: the LĐ of "Sở LĐ", the SK of "tổ chức SK". */
-function completionOf(before: readonly Word[], word: Word): Spelling[] | undefined {
+function completionOf(before: readonly Word[], word: Word): string[] | undefined {
   const previous = before.at(-1);
   if (!previous || !/^\p{Lu}{2,4}$/u.test(word.written) || word.spelling.isSyllable)
     return undefined;
@@ -67,13 +67,13 @@ function completionOf(before: readonly Word[], word: Word): Spelling[] | undefin
     );
   if (isKnown) return undefined;
   const initials = Array.from(word.spelling.plain);
-  for (const { spellings, cues } of vocabulary.get(previous.spelling.plain) ?? []) {
+  for (const { text, spellings, cues } of vocabulary.get(previous.spelling.plain) ?? []) {
     const cut = spellings.length - initials.length;
     if (cut < 1 || !cues.some(({ kind, parts }) => kind !== "needs" && parts.length === 1))
       continue;
     const isFinished = initials.every((letter, at) => spellings[cut + at]!.plain[0] === letter);
     if (isFinished && opensWith(before.slice(-cut), spellings.slice(0, cut)))
-      return spellings.slice(cut);
+      return text.split(" ").slice(-initials.length);
   }
   return undefined;
 }

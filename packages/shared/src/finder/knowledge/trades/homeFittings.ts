@@ -54,7 +54,7 @@ export const HOME_FITTINGS: Trades = {
     topics: `thạch cao, trần thạch cao, vách ngăn, la phông, drywall, gypsum, plasterboard,
       false ceiling, suspended ceiling, trần giả, laphong, đóng trần, trần nhựa`,
     needs: `võng/sệ/sập/sagging + trần/la phông/ceiling,
-      ngăn/chia/ngăn thêm/partition/divide/split + @room, làm trần, đóng trần`,
+      ngăn/chia/ngăn thêm/partition/divide/split + @room, làm trần, đóng trần, trần + võng/sập/xệ`,
     clues: "trần, ngăn phòng, vách, partition",
   },
   flooring: {
@@ -97,7 +97,8 @@ export const HOME_FITTINGS: Trades = {
       burglar alarm, turnstile, cổng từ, metal detector, máy dò kim loại`,
     needs: `ngồi nhà/ở nhà/từ xa/đi vắng/remotely + xem/coi/quan sát/nhìn/watch/see,
       xem/coi/see/watch/check + from my phone/on my phone/qua điện thoại/trên điện thoại,
-      muốn biết/xem/giám sát/theo dõi + ở nhà làm gì/khi đi vắng/lúc vắng nhà`,
+      muốn biết/xem/giám sát/theo dõi + ở nhà làm gì/khi đi vắng/lúc vắng nhà,
+      gắn/lắp + theo dõi/giám sát`,
     clues: `trộm, mất trộm, mất đồ, mất cắp, quan sát, theo dõi, giám sát, từ xa, ghi hình,
       xem lại, qua điện thoại, monitor, footage, keep an eye, theft, stealing, kẻ gian, đầu ghi,
       mắt cam, góc khuất, coi lại, recording, blind spot, @stolen`,

@@ -113,7 +113,7 @@ export const HOME_REPAIRS: Trades = {
     en: "waterproofing contractor",
     or: "builder",
     topics: `chống thấm, chống dột, waterproofing, sika, xử lý thấm, bơm keo, khò màng,
-      damp proofing, sealing, chống ẩm, trị thấm, trị dột`,
+      damp proofing, sealing, chống ẩm, trị thấm, trị dột, dột thấm, thấm dột`,
     needs: `thấm, dột, thấm nước, ẩm mốc,
       @broken/@fix + mái/mái nhà/trần nhà/sân thượng/roof/ceiling, damp, mould, mold,
       nhỏ nước/nhỏ giọt/ố/loang/rỉ nước/ngấm/dripping/stain + trần/trần nhà/tường/mái/ceiling/wall,
