@@ -77,7 +77,12 @@ test.describe("with records of every kind", () => {
     await expect(button(page, /^Keep in touch: /)).toBeVisible();
     for (const [domain, question, kinds, reply] of [
       ["work", "What is overdue?", ["tasks", "prospects"], /tasks overdue/],
-      ["family", "When is the next exam?", ["members", "classes", "exams", "events"], /days? left/],
+      [
+        "family",
+        "When is the next exam?",
+        ["members", "classes", "exams", "events"],
+        /exams? next/,
+      ],
       ["personal", "How much did I spend this month?", ["transactions", "places", "persons"], /₫/],
     ]) {
       await page.goto(`/assistant/${domain}`);

@@ -11,7 +11,7 @@ test("a meeting's minutes become its tasks, with a doubt settled by one tap", as
   await admin.invite("Trần Văn Hùng", "hung@example.com", "staff");
   const manh = await admin.invite("Bùi Mạnh Hùng", "manh@example.com", "staff");
   await openWork(page, admin);
-  await page.getByRole("tab", { name: "Meetings" }).click();
+  await button(page, "Meetings").click();
   await button(page, "Quick mode").click();
   await field(page, "Meetings, one per line").fill("Giao ban 8h sáng mai");
   await button(page, "Save").click();

@@ -15,7 +15,7 @@ test("a list pasted from a chat keeps its people and times, and drops its headin
     .getByRole("textbox")
     .first()
     .fill("Việc nhé cả nhà:\n@Lan:\n- Gửi báo giá trước 17h 15/1/2099 nhé");
-  await expect(text(page, "Nguyễn Thị Lan")).toBeVisible();
+  await expect(text(page, "Nguyễn Thị Lan").last()).toBeVisible();
   await button(page, "Save").click();
   await expect
     .poll(() => tasksOf(admin))

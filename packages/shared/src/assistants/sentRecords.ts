@@ -41,7 +41,7 @@ export const SENT = {
     project: line.nullish(),
     assignee: line.nullish(),
     mine: z.boolean().default(true),
-    completedAt: when.nullish(),
+    completedAt: tasks.fields.completedAt.optional(),
     important: z.boolean().optional(),
     review: tasks.fields.review.optional(),
     blockedReason: words(10_000).nullish(),

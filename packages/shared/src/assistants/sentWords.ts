@@ -19,6 +19,7 @@ export const FIELD_WORDS: Record<string, Bilingual> = {
   due: { en: "Due", vi: "Hạn" },
   repeat: { en: "Repeats", vi: "Lặp lại" },
   every: { en: "Every", vi: "Mỗi" },
+  interval: { en: "Interval", vi: "Khoảng lặp" },
   weekdays: { en: "Days of the week", vi: "Các ngày trong tuần" },
   until: { en: "Until", vi: "Đến" },
   monthDay: { en: "Day of the month", vi: "Ngày trong tháng" },

@@ -5,7 +5,7 @@ import type { QuickTask } from "./types";
 
 /** "Hàng" is also goods: "giao hàng tuần sau", "khách hàng ngày mai". */
 const EVERY =
-  "(?:hằng|mỗi|(?<!(?:giao|khách|đơn|nhập|xuất|cửa|ngân|nhà|bán|mua|lô|kho|nhận|lấy|chở|đặt|kiểm|gửi|trả|đóng) )hàng)";
+  "(?:hằng|mỗi|(?<!(?:giao|khách|đơn|nhập|xuất|cửa|ngân|nhà|bán|mua|lô|nhận|lấy|chở|đặt|kiểm|gửi|trả|đóng) )hàng)";
 const NO_MORE = "(?! (?:này|nay|sau|tới|trước|mai|mốt|kia|rồi|qua|\\d+(?![\\dh:]| lần| giờ)))";
 const ON_WEEKDAY = phrase(`(?:mỗi|every|each) (?:(?:${PART_OF_DAY}) )?(${ANY_WEEKDAY})`);
 const WEEKDAYS = phrase(ANY_WEEKDAY, "g");

@@ -24,7 +24,11 @@ function TasksOfMeeting({ meetingId }: { meetingId: string }): ReactNode {
   const { memberName } = useNames();
   // A weekly meeting gathers tasks for years, so only the latest are listed.
   const shown = [...records]
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt) || a.id.localeCompare(b.id))
+    .sort(
+      (a, b) =>
+        b.createdAt.slice(0, 10).localeCompare(a.createdAt.slice(0, 10)) ||
+        a.id.localeCompare(b.id),
+    )
     .slice(0, 30);
   return (
     <Column>

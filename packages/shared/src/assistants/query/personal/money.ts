@@ -267,11 +267,7 @@ export function answerMoney(query: Query, index: PersonalIndex): Answer {
   }
   const isItemised = by
     ? by === "entry"
-    : about ||
-      bound ||
-      period?.unit === "day" ||
-      subject === "income" ||
-      (measure !== "count" && entries.length <= 12);
+    : about || bound || period?.unit === "day" || subject === "income" || entries.length <= 12;
   const items = isItemised
     ? entries.slice(0, MOST_ITEMS).map((entry) => ledger.line(entry))
     : ledger.groups(entries, by).map(({ name, sum }) => ({ text: `${name}: ${ledger.vnd(sum)}` }));

@@ -2,8 +2,8 @@ import { daysBetween } from "../../../days";
 import { timeIn } from "../../../work/clock";
 import { isOverdue } from "../../../work/rules";
 import { dayIn, type When } from "../../../work/when";
-import { counted, type Item } from "../../replyStyles";
-import type { Query, Setting } from "../query";
+import { counted, type Item, MOST_ITEMS } from "../../replyStyles";
+import type { Answer, Query, Setting } from "../query";
 import { clock, facts, note, refTo, Wording } from "../wording";
 import type { Entry } from "./select";
 
@@ -54,7 +54,7 @@ function deadline(
 }
 
 /** One task with the facts that the headline has not given. Alone, it gets them all. */
-export function lineOf(entry: Entry, query: Query, setting: Setting, isAlone: boolean): Item {
+function lineOf(entry: Entry, query: Query, setting: Setting, isAlone: boolean): Item {
   const { task, occurrence } = entry;
   const words = new Wording(setting);
   const isNamed = isAlone || !!query.about;
@@ -87,5 +87,18 @@ export function lineOf(entry: Entry, query: Query, setting: Setting, isAlone: bo
     text: `${task.title}: ${text}`,
     detail: [!isNamed && !query.projects && task.project, !isNamed && note(task.description)],
     ref: refTo("tasks", task.id, "title", task.title),
+  };
+}
+
+export function linesOf(
+  entries: Entry[],
+  query: Query,
+  index: Setting,
+): Pick<Answer, "items" | "total"> {
+  return {
+    items: entries
+      .slice(0, MOST_ITEMS)
+      .map((entry) => lineOf(entry, query, index, entries.length === 1)),
+    total: entries.length,
   };
 }

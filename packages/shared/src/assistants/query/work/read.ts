@@ -17,6 +17,7 @@ import { Question, type Word } from "../question";
 import { joined, takeWhen } from "../when";
 import { takeWho } from "../who";
 import { WORK_WORDS, type WorkCue } from "./cues";
+import { takeProjects } from "./projects";
 import type { WorkIndex } from "./workIndex";
 
 /** A "chưa" or "not" that is part of no known phrase, as in "ai chưa có việc nào xong". */
@@ -39,47 +40,6 @@ const STATES = [
   "repeating",
   "due",
 ] as const;
-
-/** A project is named by two of its words, its whole name, or one word after "dự án". */
-function takeProjects(
-  question: Question,
-  { projects }: WorkIndex,
-  titleRuns: Word[][],
-): string[] | undefined {
-  const names = new Searched(projects);
-  const common = new Set(question.scan(WORK_WORDS).flatMap(({ words }) => words));
-  const singles = question.words
-    .filter(
-      (word, index) =>
-        !word.role &&
-        !common.has(word) &&
-        (names.is([word]) ||
-          ((/^(?:an|project)$/.test(question.words[index - 1]?.folded ?? "") ||
-            question.words[index + 1]?.folded === "project") &&
-            names.has([word]))),
-    )
-    .map((word) => [word]);
-  const isInLongerTitle = (run: Word[]): boolean =>
-    titleRuns.some(
-      (title) => title.length > run.length && run.every((word) => title.includes(word)),
-    );
-  const [run] = [...runsIn(question, names, WORK_WORDS), ...singles].filter(
-    (each) => !isInLongerTitle(each),
-  );
-  const isWhole = run && names.is(run);
-  const saysProject = /d[ựu] [áa]n|project/i.test(question.text);
-  // Part of a project's name may as well be part of a task's.
-  if (
-    !run ||
-    (!isWhole &&
-      !saysProject &&
-      titleRuns.some((title) => title.includes(run[0]!)) &&
-      !run.some((word) => question.isCapitalised(word)))
-  )
-    return undefined;
-  markAll(run, "name");
-  return projects.filter((project) => new Searched([project])[isWhole ? "is" : "has"](run));
-}
 
 function subjectOf(cues: Set<WorkCue>, namesProject: boolean): Query["subject"] {
   if (cues.has("meetings") && cues.has("trips")) return "agenda";
