@@ -1,7 +1,8 @@
 import type { SentRecords } from "./sentRecords";
 
 const EMAIL = /[^\s@]{1,64}@[^\s@]{1,190}\.\p{L}{2,}/gu;
-const DIGITS = /\d{4}-\d\d-\d\d\b|\d\d?[.-]\d\d?[.-]20\d\d\b|(\+?\(?\d(?:[\s.()-]{0,2}\d){7,})/g;
+const DIGITS =
+  /\d{4}-\d\d-\d\d(?:T[\d:.]+|\b)|\d\d?[.-]\d\d?[.-]20\d\d\b|(\+?\(?\d(?:[\s.()-]{0,2}\d){7,})/g;
 
 /** What has the digits of a phone number and is none: "15.000.000", "PO20260915", "120000000đ". */
 const AMOUNT = /^(?!84|1[89]00)[1-9]\d{0,2}(?:[. ]?\d{3})*[. ]?000$/;

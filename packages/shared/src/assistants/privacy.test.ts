@@ -39,3 +39,7 @@ test("consent covers only its own kinds and destination", () => {
   expect(elsewhere.kinds).toEqual(["transactions"]);
   expect(covers(elsewhere, money)).toBe(false);
 });
+
+test("an instant is no phone number", () => {
+  expect(withoutContactDetails("2026-10-09T09:00:00.000Z")).toBe("2026-10-09T09:00:00.000Z");
+});
