@@ -7,7 +7,7 @@ import { taskColumns } from "./columns";
 import { forgetHistory, recordHistory } from "./history";
 import { hasSameTerms } from "./search";
 import { reindexLater } from "./searchIndex";
-import { splitSeries } from "./split";
+import { mindRest, splitSeries } from "./split";
 import { makeSuccessor } from "./successor";
 
 export const taskEffects: Effects = {
@@ -22,6 +22,7 @@ export const taskEffects: Effects = {
   async edited(writing, entry, edit, before) {
     if (before) await recordHistory(writing.tx, entry, before, edit);
     const task = entry.record as Task;
+    if (before) await mindRest(writing, task, before as Task, edit);
     await tell(writing, task, audienceOf(task, before as Task | undefined), edit);
     if (passesOn(task, before as Task | undefined)) await makeSuccessor(writing, entry, edit);
   },

@@ -1,3 +1,4 @@
+import { withoutSkipped } from "@nhip/shared/records/repeat";
 import type { Task } from "@nhip/shared/records/task";
 import { currentOccurrence } from "@nhip/shared/work/placement";
 import { recurrenceOf } from "@nhip/shared/work/repeats";
@@ -24,7 +25,9 @@ export interface Handover {
 function handingOver(task: Task, assigneeId: string, { caller, now }: Writing): Input {
   const timeZone = timeZoneOf(caller, task.companyId);
   const today = dayIn(now, timeZone);
-  const next = recurrenceOf(task) && currentOccurrence(task, today, timeZone);
+  const series = recurrenceOf(task);
+  const next =
+    series && currentOccurrence({ ...task, repeat: withoutSkipped(series) }, today, timeZone);
   if (!next || next.lastDay < today || !beginsBefore(task, next.firstDay, timeZone)) {
     return { assigneeId };
   }

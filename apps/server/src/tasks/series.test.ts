@@ -120,6 +120,22 @@ test("one day of a meeting moves by itself, and is told once", async () => {
   expect((await news(guest)).at(-1)).toBe("ended");
 });
 
+test("edits from someone who has not seen the series cut in two reach its rest, or are refused", async () => {
+  const { admin, join, addTask, list, set, news } = await start();
+  const guest = await join("staff");
+  const series = await addTask(admin, { ...WEEKLY, participantIds: [guest.id] });
+  await set(series, {
+    split: { day: "2027-01-11", scope: "following", changes: { title: "Mới" } },
+  });
+  await set(series, { skips: { "2027-01-18": true } });
+  await expect(set(series, { repeat: { every: "day" } })).rejects.toThrow(/edited apart/);
+  expect(await list()).toMatchObject([
+    { repeat: { every: "week", until: "2027-01-10" } },
+    { title: "Mới", repeat: { skipped: ["2027-01-18"] } },
+  ]);
+  expect(await news(guest)).toEqual(["added", "skipped"]);
+});
+
 test("a meeting or trip that is over counts as done, and stays its leaver's", async () => {
   const { admin, companyId, clock, join, memberId, addTask, list, news } = await start();
   const [leaver, heir] = [await join("staff"), await join("staff")];

@@ -1,12 +1,13 @@
-import { addDays } from "@nhip/shared/days";
+import { addDays, type Day, daysBetween } from "@nhip/shared/days";
 import type { Edit } from "@nhip/shared/records/define";
-import { type Cut, without } from "@nhip/shared/records/repeat";
+import { type Cut, skipsBetween, without } from "@nhip/shared/records/repeat";
 import type { Split, Task } from "@nhip/shared/records/task";
 import { firstOccurrence, successorId } from "@nhip/shared/work/repeats";
 import { mustHandIn } from "@nhip/shared/work/review";
 import { isEvent } from "@nhip/shared/work/rules";
 import { partId, partOf } from "@nhip/shared/work/series";
 import { timeZoneOf } from "../accounts/caller";
+import type { Session } from "../db/driver";
 import { forbidden, invalid } from "../http/refusal";
 import { reach, type Writing } from "../records/access";
 import { patchRecord } from "../records/edit";
@@ -68,13 +69,54 @@ async function eventPart(
   // Someone else was first: with this very part, or with the rest from an earlier day.
   const made = await findEntry(tx, "tasks", partId(series.id, cut));
   if (made) return made;
-  const until = series.repeat?.until;
-  const restId = until && partId(series.id, { day: addDays(until, 1), scope: "following" });
-  if (restId && cut.day && cut.day > until && (await findEntry(tx, "tasks", restId))) {
-    return eventPart(writing, await reach(tx, caller, "edit", "tasks", restId), cut, id, edit);
+  const rest = cut.day && isAfterEnd(series, cut.day) && (await restOf(tx, series));
+  if (rest) {
+    return eventPart(writing, await reach(tx, caller, "edit", "tasks", rest.row.id), cut, id, edit);
   }
   throw invalid("split.day", {
     en: "The series does not fall on this day. Someone may have moved or ended it",
     vi: "Lịch lặp không có ngày này. Có thể ai đó đã dời hoặc kết thúc lịch",
+  });
+}
+
+function isAfterEnd({ repeat }: Task, day: Day): boolean {
+  return Boolean(repeat?.until && day > repeat.until);
+}
+
+/** The record that took over a series' later days, if any did. */
+async function restOf(tx: Session, { id, repeat }: Task): Promise<Entry | undefined> {
+  if (!repeat?.until) return undefined;
+  return findEntry(tx, "tasks", partId(id, { day: addDays(repeat.until, 1), scope: "following" }));
+}
+
+/**
+ * An edit may come from someone who has not seen that the series was cut in two. The days that they
+ * skip reach its rest, and a rule that would double the rest's days is refused.
+ */
+export async function mindRest(
+  writing: Writing,
+  task: Task,
+  before: Task,
+  edit: Edit,
+): Promise<void> {
+  const rest = isEvent(before) && (await restOf(writing.tx, before));
+  if (!rest || !task.repeat) return;
+  const timeZone = timeZoneOf(writing.caller, task.companyId);
+  const [from, to] = [before, task].map((one) => firstOccurrence(one, timeZone)?.firstDay);
+  const moved = from && to ? Math.max(daysBetween(from, to), 0) : 0;
+  if (!task.repeat.until || isAfterEnd(before, addDays(task.repeat.until, -moved))) {
+    throw invalid("repeat", {
+      en: "The later days of this series were edited apart. Open one of those to change them",
+      vi: "Các lần sau của lịch này đã được sửa riêng. Hãy mở một trong các lần đó để thay đổi",
+    });
+  }
+  const changed = Object.entries(skipsBetween(before.repeat?.skipped, task.repeat.skipped) ?? {});
+  const later = changed.filter(([day]) => isAfterEnd(task, day));
+  if (later.length === 0) return;
+  const { stamp: updatedAt, bulkId } = edit;
+  await patchRecord(writing, "tasks", rest.row.id, {
+    skips: Object.fromEntries(later),
+    updatedAt,
+    bulkId,
   });
 }

@@ -10,7 +10,7 @@ Tasks are grouped by when they are due. Tap a group's name to fold it.
 - **Complete** a task with its circle. Nhịp always asks first.
 - **Swipe left** to postpone or complete.
 - **Mine, I assigned, Overdue** and **Important** narrow the list. Tap again to see everything.
-- **Search** needs no accents. With a connection it also finds tasks that ended over 90 days ago.
+- **Search** needs no accents, and also finds an assignee or project. With a connection it also finds tasks that ended over 90 days ago.
 - If you belong to several companies, tap the title to switch.
 
 A task with no time is overdue only once its day has ended.
@@ -26,7 +26,7 @@ Việc được xếp nhóm theo hạn. Chạm vào tên nhóm để thu gọn.
 - **Hoàn thành** một việc bằng vòng tròn bên trái. Nhịp luôn hỏi lại trước.
 - **Vuốt sang trái** để dời hạn hoặc hoàn thành.
 - **Của tôi, Tôi giao, Quá hạn** và **Quan trọng** giúp lọc danh sách. Chạm lần nữa để xem tất cả.
-- **Tìm kiếm** không cần gõ dấu. Khi có mạng, bạn tìm được cả việc đã kết thúc hơn 90 ngày.
+- **Tìm kiếm** không cần gõ dấu, và tìm được theo người thực hiện hay dự án. Khi có mạng, bạn tìm được cả việc đã kết thúc hơn 90 ngày.
 - Nếu bạn thuộc nhiều công ty, chạm vào tiêu đề để chuyển.
 
 Việc không ghi giờ chỉ tính là quá hạn khi đã hết ngày.
@@ -43,7 +43,7 @@ Tap a day to see its agenda, and the month's name to open the whole month. A dot
 - **Work calendar** shows tasks that have a date. **Meetings** and **Trips** show their own.
 - The plus adds an entry on the chosen day.
 - **Participants** see the meeting or trip in their own calendar and can comment on it.
-- For a regular meeting, choose **Repeat** under More. It shows on each of its days. To call off one day, open it and tap **Skip this one**. To end the series, give it a last day.
+- For a regular meeting, choose **Repeat** under More. It shows on each of its days. To call off one day, open it and tap **Skip this one**. An edit asks whether it is for this one, the following ones too, or all. **Call off the series** ends it.
 
 Times follow the company's time zone. Months over 90 days ago need a connection.`,
     vi: `# Lịch làm việc, lịch họp và công tác
@@ -53,7 +53,7 @@ Chạm vào một ngày để xem lịch ngày đó, chạm vào tên tháng đ�
 - **Lịch làm việc** gồm các việc đã có ngày. **Lịch họp** và **Công tác** có trang riêng.
 - Dấu cộng thêm một mục vào ngày đang chọn.
 - Người trong **Thành phần** sẽ thấy cuộc họp hoặc chuyến đi trên lịch của mình và có thể bình luận.
-- Với cuộc họp định kỳ, chọn **Lặp lại** trong Thêm chi tiết. Nghỉ một buổi thì mở buổi đó rồi chọn **Nghỉ lần này**. Muốn dừng hẳn, hãy điền Lặp đến ngày.
+- Với cuộc họp định kỳ, chọn **Lặp lại** trong Thêm chi tiết. Nghỉ một buổi thì mở buổi đó rồi chọn **Nghỉ lần này**. Khi sửa, bạn chọn áp dụng cho lần này, các lần sau hay tất cả. Muốn dừng hẳn, chọn **Hủy cả lịch lặp**.
 
 Giờ được tính theo múi giờ của công ty. Cần có mạng để xem các tháng cách đây hơn 90 ngày.`,
   },
@@ -65,7 +65,7 @@ Giờ được tính theo múi giờ của công ty. Cần có mạng để xem 
 - The **checklist** breaks it into steps. Two people can tick different steps at once, even offline.
 - Everyone who sees the task can **comment**, and add **photos and files** of up to 25 MB, even offline. Photos are reduced and lose their location. Type @ to name a colleague.
 - **Activity** lists comments, files, ticked steps and who changed what. The changes need a connection.
-- Completing a repeating task adds the next one. **Postpone** moves only this one.
+- Completing a repeating task adds the next one, and so does cancelling only this one. **Postpone** moves only this one.
 
 The assignee, the creator and managers can edit. Only the creator and managers can delete. A small cloud means that your change is saved on this phone and waiting to be sent.
 
@@ -81,7 +81,7 @@ Turn on **Needs review** when you assign. The assignee then presses **Hand in**,
 - **Các bước** giúp chia nhỏ việc. Hai người có thể cùng đánh dấu các bước khác nhau, kể cả khi mất mạng.
 - Ai xem được việc đều có thể **bình luận**, gửi **ảnh và tệp** (tối đa 25 MB), kể cả khi mất mạng. Ảnh được thu nhỏ và xóa thông tin vị trí. Gõ @ để nhắc tên đồng nghiệp.
 - **Hoạt động** gồm bình luận, tệp, các bước đã xong và ai đã sửa gì. Lịch sử thay đổi cần có mạng.
-- Xong một việc lặp lại, lần kế tiếp sẽ tự được tạo. **Dời hạn** chỉ dời lần này.
+- Xong một việc lặp lại, hoặc chỉ hủy lần này, thì lần kế tiếp sẽ tự được tạo. **Dời hạn** chỉ dời lần này.
 
 Người thực hiện, người tạo và quản lý được sửa. Chỉ người tạo và quản lý được xóa. Hình đám mây nhỏ nghĩa là thay đổi đã lưu trên máy và đang chờ gửi.
 

@@ -30,7 +30,9 @@ function newsOfChange(task: Task, before: Task): News[] {
     task[field] === value && differs(field);
   const everyone = peopleOn(task);
   const parties = [task.assigneeId, task.assignedById, task.creatorId];
-  const skips = Object.values(skipsBetween(before.repeat?.skipped, task.repeat?.skipped) ?? {});
+  const skips = Object.entries(skipsBetween(before.repeat?.skipped, task.repeat?.skipped) ?? {})
+    .filter(([day]) => day <= (task.repeat?.until ?? day))
+    .map(([, isSkipped]) => isSkipped);
   const isMoved = differs("due") || differs("start") || ruleOf(task) !== ruleOf(before);
   const goesOn = isOpen(task) && !differs("assigneeId") && task.review !== "waiting";
   return [

@@ -32,25 +32,33 @@ export async function sendEdit(store: CompanyStore, api: ApiClient, edit: Edit):
 }
 
 /** An edit is confirmed only by its own record, and a delete only by an empty reply. */
-function confirms({ kind, recordId, isExpected }: Edit): typeof isEmpty {
-  if (isExpected) return (reply) => isEmpty(reply) || isRecord(recordId)(reply);
+function confirms(edit: Edit): typeof isEmpty {
+  const { kind, recordId } = edit;
+  if (mayBeGone(edit)) return (reply) => isEmpty(reply) || isRecord(recordId)(reply);
   return kind === "remove" ? isEmpty : isRecord(recordId);
 }
 
-async function request(api: ApiClient, edit: Edit): Promise<RecordInCompany | undefined> {
+/** Then nothing is lost if the server has no such record. The pull tells what it has instead. */
+function mayBeGone({ kind, type, isExpected }: Edit): boolean {
+  return Boolean(isExpected) || (kind === "update" && type === "notices");
+}
+
+function request(api: ApiClient, edit: Edit): Promise<RecordInCompany | undefined> {
+  return call(api, edit).catch((error: unknown) => {
+    const isGone = error instanceof ApiError && error.code === "not_found";
+    if (isGone && (edit.kind === "remove" || mayBeGone(edit))) return undefined;
+    throw error;
+  });
+}
+
+function call(api: ApiClient, edit: Edit): Promise<RecordInCompany | undefined> {
   const { kind, type, recordId } = edit;
   const options = { idempotencyKey: edit.id };
   const body = { ...edit.fields, updatedAt: edit.stamp };
-  // If the server made another record or none, the pull tells.
-  if (edit.isExpected) return api.get<RecordInCompany>(`/${type}/${recordId}`).catch(unlessGone);
+  if (edit.isExpected) return api.get(`/${type}/${recordId}`);
   if (kind === "create") return api.post(`/${type}`, { ...body, id: recordId }, options);
   if (kind === "update") return api.patch(`/${type}/${recordId}`, body, options);
-  // Gone already is what the user wanted.
-  return api.delete<undefined>(`/${type}/${recordId}`, options).catch(unlessGone);
-}
-
-function unlessGone(error: unknown): undefined {
-  if (!(error instanceof ApiError && error.code === "not_found")) throw error;
+  return api.delete<undefined>(`/${type}/${recordId}`, options);
 }
 
 export function confirm(store: CompanyStore, edit: Edit, record?: RecordInCompany): Promise<void> {
