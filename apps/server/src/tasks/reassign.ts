@@ -11,7 +11,7 @@ import type { Writing } from "../records/access";
 import { type Input, patchRecord } from "../records/edit";
 import { isOver } from "./filters";
 
-const STEP = 50;
+const STEP = 20;
 
 export interface Handover {
   companyId: string;
