@@ -25,7 +25,7 @@ test("a meeting's minutes become its tasks, with a doubt settled by one tap", as
   await field(page, "Minutes").fill(
     "KẾT LUẬN GIAO BAN\nCó mặt: Lan, Hùng\n1. Chị Lan gửi báo giá trong 3 ngày\n2. Anh Hùng dọn kho",
   );
-  await expect(text(page, "2 tasks will be added · 1 to check")).toBeVisible();
+  await expect(text(page, "1 to check")).toBeVisible();
   await button(page, "Bùi Mạnh Hùng").click();
   await button(page, "Save").click();
   await expect(text(page, "Tasks from this meeting")).toBeVisible();

@@ -17,6 +17,7 @@ import { PickerField } from "../../components/forms/PickerField";
 import { SwitchField } from "../../components/forms/SwitchField";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
+import { AppText } from "../../components/kit/AppText";
 import { IconButton } from "../../components/kit/IconButton";
 import { Column } from "../../components/kit/Layout";
 import { SectionLabel } from "../../components/kit/SectionLabel";
@@ -151,9 +152,12 @@ function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: 
       />
       {previews.length > 0 && (
         <Column>
-          <SectionLabel>
-            {t(kind, { count }) + (doubtful > 0 ? ` · ${t("toCheck", { count: doubtful })}` : "")}
-          </SectionLabel>
+          <SectionLabel>{t(kind, { count })}</SectionLabel>
+          {doubtful > 0 && (
+            <AppText variant="small" tone="warning">
+              {t("toCheck", { count: doubtful })}
+            </AppText>
+          )}
           {previews.map((preview, index) => (
             <PreviewCard
               key={index}
