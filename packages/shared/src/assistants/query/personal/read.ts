@@ -25,14 +25,14 @@ import type { PersonalIndex } from "./personalIndex";
 
 const PLACE_KINDS = ["lodging", "restaurant", "gift"] as const;
 const TOP = phrase(`(?:${NUMBER})(?= (?:khoản|món|mục|biggest|largest))|(?<=top )(?:${NUMBER})`);
-type Shelf = "money" | "places" | "people";
+type Source = "money" | "places" | "people";
 
 /** How strongly the cues alone speak for each kind of record. */
 function leanings(
   cues: ReadonlySet<PersonalCue>,
   hasPeriod: boolean,
   namesPerson: boolean,
-): Record<Shelf, number> {
+): Record<Source, number> {
   const any = (...names: PersonalCue[]): number => Number(names.some((name) => cues.has(name)));
   return {
     money:
@@ -111,19 +111,19 @@ export function readPersonal(
   markAll(inLedger, undefined);
   const terms = { money: termsOf(question), places: plain, people: plain };
   markAll(inLedger, "cue");
-  const shelves = (["money", "places", "people"] as const).map((shelf) => ({
-    shelf,
-    held: termsHeld(terms[shelf], index[shelf]),
+  const sources = (["money", "places", "people"] as const).map((source) => ({
+    source,
+    held: termsHeld(terms[source], index[source]),
   }));
-  const share = (shelf: Shelf, held: Term[]): number =>
-    syllables(held) / Math.max(1, syllables(terms[shelf]));
+  const share = (source: Source, held: Term[]): number =>
+    syllables(held) / Math.max(1, syllables(terms[source]));
   const [best] = highest(
-    shelves,
-    ({ shelf, held }) => leaning[shelf] + (syllables(held) > 2 ? 2 : 1.4) * share(shelf, held),
+    sources,
+    ({ source, held }) => leaning[source] + (syllables(held) > 2 ? 2 : 1.4) * share(source, held),
   );
-  const { shelf, held } = best!;
+  const { source, held } = best!;
   const measured = measureOf(cues);
-  if (leaning[shelf] + held.length < (earlier ? 1.4 : 0.9)) {
+  if (leaning[source] + held.length < (earlier ? 1.4 : 0.9)) {
     // A trade or a trouble is the finder's to know.
     const isForFinder =
       plain.length > 0 &&
@@ -135,14 +135,14 @@ export function readPersonal(
     return { query: { ...measured, ...when, measure, part: undefined }, unknown: plain, cues };
   }
 
-  const settled = settle(terms[shelf], held);
+  const settled = settle(terms[source], held);
   // In the ledger even a verb may be all that names an expense.
   const { about } = settled;
-  const unknown = shelf === "money" && !about ? terms.money : settled.unknown;
-  const isLeftOut = cues.has("excludes") && shelf === "money" && !!about;
-  if (shelf === "places")
+  const unknown = source === "money" && !about ? terms.money : settled.unknown;
+  const isLeftOut = cues.has("excludes") && source === "money" && !!about;
+  if (source === "places")
     return { query: { subject: "places", only: firstOf(cues, PLACE_KINDS), about }, unknown, cues };
-  if (shelf === "people") {
+  if (source === "people") {
     const isContact = cues.has("contact") || cues.has("oldest");
     const isNeglect =
       isContact &&
