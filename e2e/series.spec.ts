@@ -59,7 +59,7 @@ test("a quarterly task goes on when one is cancelled, and is found by its projec
   const project = await admin.post("/projects", { companyId: admin.companyId, name: "Kế toán" });
   await add(admin, "Nộp thuế", { due: "2099-01-30", projectId: project.id });
   await openWork(page, admin);
-  await page.getByRole("searchbox").fill("ke toan");
+  await page.getByRole("textbox").first().fill("ke toan");
   await card(page, "Nộp thuế").click();
   await button(page, "Edit").click();
   await page.getByRole("button", { name: /^More/ }).click();
