@@ -16,13 +16,13 @@ export const newPassword = z
   .min(LIMITS.passwordMin)
   .max(LIMITS.passwordMax);
 
-const loginPhone = optionalText(60)
+export const loginPhone = optionalText(60)
   .refine(
     (value) => value === null || normalizePhone(value) !== undefined,
     problem({ en: "Enter a number like 0912 345 678", vi: "Hãy nhập số dạng 0912 345 678" }),
   )
   .transform((value) => value && (normalizePhone(value) ?? value));
-const loginEmail = optionalEmail.transform((value) => value && value.toLowerCase());
+export const loginEmail = optionalEmail.transform((value) => value && value.toLowerCase());
 
 function isTimeZone(timeZone: string): boolean {
   try {
