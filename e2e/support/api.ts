@@ -30,7 +30,13 @@ async function account(url, login, token) {
     patch: send("PATCH"),
     delete: send("DELETE"),
     async invite(name, email, role, companyId = me.memberships[0].companyId) {
-      const { code } = await send("POST")("/invitations", { companyId, name, email, role });
+      const { code } = await send("POST")("/invitations", {
+        companyId,
+        name,
+        email,
+        role,
+        inDirectory: false,
+      });
       const accepted = await call(url, "POST", "/auth/accept", { code, password: PASSWORD });
       return account(url, email, accepted.token);
     },

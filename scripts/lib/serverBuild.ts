@@ -10,6 +10,7 @@ export async function buildServer(): Promise<void> {
   const bundles = [
     [join(source, "cli.ts"), SERVER_BUNDLE],
     [join(source, "ai", "aiWorker.ts"), join(ROOT, "dist", "aiWorker.js")],
+    [join(source, "imports", "sheetWorker.ts"), join(ROOT, "dist", "sheetWorker.js")],
   ];
   for (const [entry, bundle] of bundles) {
     await $`${process.execPath} build ${entry} --target=bun --outfile=${bundle}`.quiet();

@@ -87,7 +87,7 @@ export class Office {
   }
 
   async hire(login: string, role: Role, companyId = this.companyIds[0]): Promise<Person> {
-    const invitation = { companyId, name: login, email: login, role };
+    const invitation = { companyId, name: login, email: login, role, inDirectory: false };
     const { code } = await this.ask<LinkReply>(this.admin, "POST", "/invitations", invitation);
     return this.enter("/auth/accept", login, { code });
   }

@@ -4,6 +4,7 @@ import { authRoutes } from "./accounts/authRoutes";
 import { avatarRoute } from "./accounts/avatars";
 import { companyRoutes } from "./accounts/companyRoutes";
 import { invitationRoutes } from "./accounts/invitationRoutes";
+import { adoptOldInvitations } from "./accounts/invitees";
 import { memberRoutes } from "./accounts/memberRoutes";
 import { profileRoutes } from "./accounts/profileRoutes";
 import { setupRoutes } from "./accounts/setupRoutes";
@@ -19,6 +20,7 @@ import { type App, type Bindings, mountRoutes } from "./http/mount";
 import { openApiRoute } from "./http/openapi";
 import { Refusal } from "./http/refusal";
 import { errorReply } from "./http/replies";
+import { importRoutes } from "./imports/routes";
 import { noticeRoutes } from "./notices/routes";
 import { fillDefaults } from "./records/defaults";
 import { resourceRoutes } from "./records/routes";
@@ -45,6 +47,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     await refreshFacts(db, services.facts);
     if (db.dialect === "sqlite") await execute(db, "pragma wal_checkpoint(truncate)");
   }
+  await db.write((tx) => adoptOldInvitations(tx, services.now()));
   const routes = [
     ...setupRoutes,
     ...authRoutes,
@@ -57,6 +60,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     ...invitationRoutes,
     ...memberRoutes,
     ...taskRoutes,
+    ...importRoutes,
     ...noticeRoutes,
     ...resourceRoutes,
     syncRoute,

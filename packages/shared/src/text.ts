@@ -41,3 +41,8 @@ export function codeWords(text: string): string[] {
 export function accentedWords(text: string): string[] {
   return text.toLowerCase().normalize("NFD").replace(TONE_AND_REST, "$2$1").match(WORD) ?? [];
 }
+
+/** Whatever the case, spacing or place of the tone. Other accents make another name. */
+export function isSameName(a: string, b: string): boolean {
+  return (accentedWords(a).join() || a) === (accentedWords(b).join() || b);
+}

@@ -7,29 +7,34 @@ import {
 } from "@nhip/shared/api/accounts";
 import type { Session } from "../db/driver";
 import { findOnce, runOnce } from "../db/statement";
-import type { CodeRow, UserRow } from "../db/tables";
-import type { Transaction } from "../db/writer";
+import type { CodeRow, MembershipRow, UserRow } from "../db/tables";
 import { publicRoute } from "../http/route";
 import { loadAccount } from "./caller";
 import { findUsableCode, invalidCode } from "./codes";
 import { limitGuess, requirePassword, trustAddress } from "./guesses";
-import { setMembership } from "./memberships";
+import { adoptProfile, voidInvitationLinks } from "./invitees";
+import { findMembership, setMembership } from "./memberships";
 import { hashPassword } from "./secrets";
 import { setPassword, startSession } from "./sessions";
-import { createUser, findByLogin } from "./users";
 
-/** The account that a code is for, if there is one yet. */
-async function userOf(session: Session, code: CodeRow): Promise<UserRow | undefined> {
-  if (code.userId) return (await loadAccount(session, code.userId)).user;
-  return findByLogin(session, code.email, code.phone);
+interface Link {
+  code: CodeRow;
+  user: UserRow;
+  /** The membership that the link accepts, if it does. */
+  invited: MembershipRow | undefined;
+  /** It is an invitation to an account that has a password already. */
+  needsCurrentPassword: boolean;
 }
 
-/** Someone who is already a member keeps the role that they have. */
-async function join(tx: Transaction, userId: string, invitation: CodeRow): Promise<void> {
-  const { memberships } = await loadAccount(tx, userId);
-  const companyId = invitation.companyId!;
-  if (memberships.some((membership) => membership.companyId === companyId)) return;
-  await setMembership(tx, { userId, companyId }, invitation);
+async function findLink(session: Session, secret: string, now: number): Promise<Link> {
+  const code = await findUsableCode(session, secret, now);
+  const { inviteeId, companyId } = code;
+  const invited = inviteeId
+    ? await findMembership(session, { userId: inviteeId, companyId: companyId! })
+    : undefined;
+  if (companyId && !invited?.invitedRole) throw invalidCode();
+  const { user } = await loadAccount(session, (code.userId ?? inviteeId)!);
+  return { code, user, invited, needsCurrentPassword: !code.userId && user.passwordHash !== null };
 }
 
 export const acceptRoutes = [
@@ -40,23 +45,24 @@ export const acceptRoutes = [
     body: codeBody,
     reply: codeInfo,
     async handle(call): Promise<CodeInfo> {
-      const code = await limitGuess(call, () => findUsableCode(call.db, call.body.code, call.now));
-      const user = await userOf(call.db, code);
+      const { code, user, invited, needsCurrentPassword } = await limitGuess(call, () =>
+        findLink(call.db, call.body.code, call.now),
+      );
       const company = await findOnce(call.db, (db) =>
         db
           .selectFrom("companies")
           .select("name")
           .where("id", "=", code.companyId ?? ""),
       );
-      const logins = [code.email, code.phone].filter(
-        (login) => !user || login === user.email || login === user.phone,
+      const logins = [invited?.invitedEmail, invited?.invitedPhone].filter(
+        (login) => login === user.email || login === user.phone,
       );
       return {
         kind: code.userId ? "reset" : "invitation",
-        name: code.name ?? user!.name,
-        login: [...logins, user?.email, user?.phone].find(Boolean)!,
+        name: invited?.invitedName ?? user.name,
+        login: [...logins, user.email, user.phone].find(Boolean)!,
         companyName: company?.name ?? null,
-        needsCurrentPassword: !code.userId && user !== undefined,
+        needsCurrentPassword,
       };
     },
   }),
@@ -68,31 +74,26 @@ export const acceptRoutes = [
     body: acceptBody,
     reply: tokenReply,
     async handle(call) {
-      const { db, body, locale, now } = call;
-      const seen = await limitGuess(call, () => findUsableCode(db, body.code, now));
-      const expected = await userOf(db, seen);
-      if (expected && !seen.userId)
-        await requirePassword(call, expected, body.password, "password");
+      const { db, body, now } = call;
+      const seen = await limitGuess(call, () => findLink(db, body.code, now));
+      if (seen.needsCurrentPassword)
+        await requirePassword(call, seen.user, body.password, "password");
       const passwordHash = await hashPassword(body.password, call.services.options.fastPasswords);
 
       return db.write(async (tx) => {
-        const code = await findUsableCode(tx, body.code, now);
-        const user = await userOf(tx, code);
-        // The account was made, or its password changed, while the password was being checked.
-        if (user?.passwordHash !== expected?.passwordHash) throw invalidCode();
+        const { code, user, invited, needsCurrentPassword } = await findLink(tx, body.code, now);
+        // The password was set or changed while it was being checked.
+        if (user.passwordHash !== seen.user.passwordHash) throw invalidCode();
         await runOnce(tx, (db) => db.deleteFrom("codes").where("id", "=", code.id));
-        const { name, email, phone } = code;
-        const userId =
-          user?.id ?? (await createUser(tx, { name: name!, email, phone, locale, passwordHash }));
-        if (code.userId) {
-          await setPassword(tx, userId, passwordHash);
-        } else {
-          await join(tx, userId, code);
+        if (!needsCurrentPassword) await setPassword(tx, user.id, passwordHash);
+        if (invited) {
+          if (!user.passwordHash) await adoptProfile(tx, invited);
+          await voidInvitationLinks(tx, invited);
+          await setMembership(tx, invited, { ...invited, role: invited.invitedRole });
         }
-        for (const login of user ? [user.email, user.phone] : [email, phone]) {
-          if (login) await trustAddress(tx, call, login);
-        }
-        return startSession(tx, userId, call);
+        const { email, phone } = (await loadAccount(tx, user.id)).user;
+        for (const login of [email, phone]) if (login) await trustAddress(tx, call, login);
+        return startSession(tx, user.id, call);
       });
     },
   }),

@@ -3,7 +3,7 @@ import { LIMITS } from "@nhip/shared/api/limits";
 import { DAY_MS } from "@nhip/shared/days";
 import type { Session } from "../db/driver";
 import { findOnce, runOnce } from "../db/statement";
-import type { CodeRow } from "../db/tables";
+import type { CodeRow, MembershipRow } from "../db/tables";
 import { Refusal } from "../http/refusal";
 import type { PublicCall } from "../http/route";
 import { type Account, administers, loadAccount } from "./caller";
@@ -40,7 +40,6 @@ export async function issueCode(
   await runOnce(tx, (db) =>
     db.insertInto("codes").values({
       ...purpose,
-      scope: purpose.scope ?? "company",
       id: crypto.randomUUID(),
       codeHash: digest(code),
       expiresAt,
@@ -53,11 +52,24 @@ export async function issueCode(
   };
 }
 
-/** A reset hands over the whole account, so the issuer must administer all of its companies. */
-export function mayReset(issuer: Account, { memberships }: Account): boolean {
-  return (
-    memberships.length > 0 && memberships.every(({ companyId }) => administers(issuer, companyId))
+/**
+ * A reset hands over the whole account, so the issuer must administer all of its companies. For a
+ * leaver who is invited back, those are all that they have ever been in.
+ */
+export async function mayReset(
+  session: Session,
+  issuer: Account,
+  userId: string,
+): Promise<boolean> {
+  const all = await runOnce(session, (db) =>
+    db.selectFrom("memberships").selectAll().where("userId", "=", userId),
   );
+  const isOurs = ({ companyId }: MembershipRow): boolean => administers(issuer, companyId);
+  const present = all.filter(({ role }) => role);
+  const isRehired = all.some((each) => each.invitedRole && isOurs(each));
+  const held =
+    present.length === 0 && isRehired ? all.filter(({ hasJoined }) => hasJoined) : present;
+  return held.length > 0 && held.every(isOurs);
 }
 
 /** The code's row, if it is unused, unexpired, and its issuer could still issue it. */
@@ -76,9 +88,7 @@ export async function findUsableCode(
   if (!row) throw invalidCode();
   if (row.issuerId === null) return row;
   const issuer = await loadAccount(session, row.issuerId);
-  const isAllowed = row.userId
-    ? mayReset(issuer, await loadAccount(session, row.userId))
-    : administers(issuer, row.companyId!);
-  if (!isAllowed) throw invalidCode();
+  if (row.userId && !(await mayReset(session, issuer, row.userId))) throw invalidCode();
+  if (row.companyId && !administers(issuer, row.companyId)) throw invalidCode();
   return row;
 }

@@ -1,12 +1,16 @@
 import { company, type Company, companyBody, companyChanges } from "@nhip/shared/api/accounts";
+import { RESOURCE_NAMES } from "@nhip/shared/records/resources";
 import { isAdmin } from "@nhip/shared/records/viewer";
-import { runOnce } from "../db/statement";
+import { isSameName } from "@nhip/shared/text";
+import { recordsBy } from "../db/plans";
+import { findOnce, runOnce } from "../db/statement";
 import type { Transaction } from "../db/writer";
 import { pageOf } from "../http/params";
-import { invalid, notFound } from "../http/refusal";
+import { invalid, notFound, Refusal } from "../http/refusal";
 import { route } from "../http/route";
 import { markStale, recomputeStale } from "../tasks/recompute";
 import { type Account, accountsChanged, requireRole, timeZoneOf } from "./caller";
+import { contactsIn } from "./contacts";
 import { publishMember } from "./memberships";
 
 export async function createCompany(
@@ -25,6 +29,45 @@ export async function createCompany(
 /** The group's companies, for anyone who still belongs to one. */
 export function visibleCompanies({ memberships, companies }: Account): Company[] {
   return memberships.length > 0 ? companies : [];
+}
+
+function requireFreeName({ companies }: Account, name: string, ownId?: string): void {
+  if (!companies.some((other) => other.id !== ownId && isSameName(other.name, name))) return;
+  const words = {
+    en: "The group already has a company of this name",
+    vi: "Đã có công ty mang tên này",
+  };
+  throw new Refusal("conflict", words, "name");
+}
+
+/** Refuses unless the company has no members of its own and no records. */
+async function deleteCompany(tx: Transaction, id: string): Promise<void> {
+  const record = await findOnce(tx, (db) =>
+    db
+      .selectFrom(recordsBy({ index: "records_list" }, tx.dialect))
+      .select("n")
+      .where("companyId", "=", id)
+      .where(
+        "type",
+        "in",
+        RESOURCE_NAMES.filter((type) => type !== "notices"),
+      )
+      .where("json", "is not", null)
+      .limit(1),
+  );
+  if (record ?? (await contactsIn(tx, id, "own"))[0]) {
+    throw new Refusal("in_use", {
+      en: "This company has members or records. Only an empty one can be deleted",
+      vi: "Công ty này đang có thành viên hoặc dữ liệu. Chỉ xóa được công ty trống",
+    });
+  }
+  const members = await runOnce(tx, (db) =>
+    db.deleteFrom("memberships").where("companyId", "=", id).returning("id"),
+  );
+  for (const member of members)
+    await runOnce(tx, (db) => db.deleteFrom("records").where("id", "=", member.id));
+  await runOnce(tx, (db) => db.deleteFrom("companies").where("id", "=", id));
+  accountsChanged(tx);
 }
 
 export const companyRoutes = [
@@ -52,6 +95,7 @@ export const companyRoutes = [
             vi: "Công ty thành viên không thể có công ty con",
           });
         }
+        requireFreeName(caller, name);
         const zone = timeZone ?? timeZoneOf(caller, parentGroupId);
         const created = await createCompany(tx, name, parentGroupId, zone);
         const leaders = await runOnce(tx, (db) =>
@@ -78,6 +122,7 @@ export const companyRoutes = [
         if (!before) throw notFound();
         requireRole(caller, before.id, isAdmin);
         const after = { ...before, ...body };
+        if (after.name !== before.name) requireFreeName(caller, after.name, after.id);
         await runOnce(tx, (db) =>
           db.updateTable("companies").set(after).where("id", "=", after.id),
         );
@@ -88,5 +133,22 @@ export const companyRoutes = [
       await recomputeStale(db);
       return changed;
     },
+  }),
+
+  route({
+    method: "DELETE",
+    path: "/companies/:id",
+    summary: "Delete a member company that has no members or records",
+    handle: ({ write, params }) =>
+      write(async (tx, caller) => {
+        const found = visibleCompanies(caller).find(({ id }) => id === params.id);
+        if (!found) throw notFound();
+        requireRole(
+          caller,
+          found.id,
+          (viewer) => viewer.isGroupAdmin && found.parentGroupId !== null,
+        );
+        await deleteCompany(tx, found.id);
+      }),
   }),
 ];

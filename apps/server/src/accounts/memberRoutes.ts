@@ -1,4 +1,4 @@
-import { linkReply, member, memberChanges } from "@nhip/shared/api/accounts";
+import { linkReply, member, memberChanges, memberLogin } from "@nhip/shared/api/accounts";
 import { id } from "@nhip/shared/fields";
 import { isAdmin, viewerOf } from "@nhip/shared/records/viewer";
 import { z } from "zod";
@@ -14,8 +14,9 @@ import { findRow } from "../records/rows";
 import { reassignSome } from "../tasks/reassign";
 import { type Account, loadAccount, requireRole } from "./caller";
 import { issueCode, mayReset, publicUrlOf } from "./codes";
+import { contactsIn } from "./contacts";
 import { requireAnotherAdmin, setMembership } from "./memberships";
-import { voidResetLinks } from "./sessions";
+import { endMembership } from "./removal";
 
 /** The membership with this id, for an admin of its company. */
 export async function administered(
@@ -26,7 +27,8 @@ export async function administered(
   const row = await findOnce(tx, (db) =>
     db.selectFrom("memberships").selectAll().where("id", "=", id),
   );
-  if (!row?.role || viewerOf(caller, row.companyId).role === null) throw notFound();
+  if (!row || !(row.role ?? row.invitedRole) || viewerOf(caller, row.companyId).role === null)
+    throw notFound();
   requireRole(caller, row.companyId, isAdmin);
   return row;
 }
@@ -57,17 +59,7 @@ async function removalStep(
     const handover = { companyId, fromUserId: userId, assigneeId: reassignTo, bulkId };
     if (await reassignSome(writing, handover)) return true;
   }
-  await setMembership(tx, row, { role: null, teamId: null });
-
-  // A spare invitation would let them back in, and a reset link would wake if they rejoined.
-  await voidResetLinks(tx, userId);
-  const { email, phone } = (await loadAccount(tx, userId)).user;
-  await runOnce(tx, (db) =>
-    db
-      .deleteFrom("codes")
-      .where("companyId", "=", companyId)
-      .where((eb) => eb("email", "=", email ?? "").or("phone", "=", phone ?? "")),
-  );
+  await endMembership(writing, row);
   return false;
 }
 
@@ -86,10 +78,26 @@ export const memberRoutes = [
           .innerJoin("records", "records.id", "memberships.id")
           .select("json")
           .where("memberships.companyId", "=", query.companyId)
-          .where("role", "is not", null)
+          .where((eb) => eb("role", "is not", null).or("invitedRole", "is not", null))
           .orderBy("n"),
       );
       return `{"items":[${rows.map((row) => row.json).join()}],"nextCursor":null}`;
+    },
+  }),
+
+  route({
+    method: "GET",
+    path: "/member-logins",
+    summary: "For an admin, the email and phone of each member, by the member's id",
+    query: companyQuery,
+    reply: pageOf(memberLogin),
+    async handle({ db, caller, query }) {
+      requireRole(caller, query.companyId, isAdmin);
+      const contacts = await contactsIn(db, query.companyId, "own");
+      return {
+        items: contacts.map(({ id, email, phone }) => ({ id, email, phone })),
+        nextCursor: null,
+      };
     },
   }),
 
@@ -109,7 +117,11 @@ export const memberRoutes = [
             id: body.teamId,
           });
         }
-        await setMembership(tx, row, { ...row, ...body });
+        const offered = row.invitedRole && {
+          role: null,
+          invitedRole: body.role ?? row.invitedRole,
+        };
+        await setMembership(tx, row, { ...row, ...body, ...offered });
         return (await findRow(tx, row))!.json!;
       }),
   }),
@@ -135,14 +147,26 @@ export const memberRoutes = [
     status: 201,
     handle: (call) =>
       call.write(async (tx, caller) => {
-        const { userId } = await administered(tx, caller, call.params.id!);
-        if (!mayReset(caller, await loadAccount(tx, userId))) {
-          throw new Refusal("forbidden", {
-            en: "This person also belongs to a company that you do not administer",
-            vi: "Người này còn thuộc một công ty mà bạn không quản trị",
+        const { userId, companyId, invitedRole } = await administered(tx, caller, call.params.id!);
+        if (!(await loadAccount(tx, userId)).user.passwordHash) {
+          throw new Refusal("conflict", {
+            en: "This person has no password yet. They choose one from their invitation link",
+            vi: "Người này chưa có mật khẩu. Họ sẽ tự đặt khi mở link mời",
           });
         }
-        return issueCode(tx, { userId, issuerId: caller.user.id }, publicUrlOf(call), call.now);
+        if (!(await mayReset(tx, caller, userId))) {
+          throw new Refusal("forbidden", {
+            en: "This person's account also belongs somewhere that you do not administer",
+            vi: "Tài khoản này còn thuộc một nơi mà bạn không quản trị",
+          });
+        }
+        // For someone who is invited back, the one link also lets them in.
+        const purpose = {
+          userId,
+          issuerId: caller.user.id,
+          ...(invitedRole && { inviteeId: userId, companyId }),
+        };
+        return issueCode(tx, purpose, publicUrlOf(call), call.now);
       }),
   }),
 ];

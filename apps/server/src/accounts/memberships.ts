@@ -8,14 +8,15 @@ import { Refusal } from "../http/refusal";
 import { findRow, insertRow, updateRow } from "../records/rows";
 import { reindexNamed } from "../tasks/searchIndex";
 import { accountsChanged, loadAccount } from "./caller";
+import { contactOf, loginHintOf } from "./contacts";
 import { avatarUrl } from "./users";
 
-interface MembershipKey {
+export interface MembershipKey {
   userId: string;
   companyId: string;
 }
 
-const findMembership = lookup((db, p: Placeholders<MembershipKey>) =>
+export const findMembership = lookup((db, p: Placeholders<MembershipKey>) =>
   db
     .selectFrom("memberships")
     .selectAll()
@@ -23,27 +24,43 @@ const findMembership = lookup((db, p: Placeholders<MembershipKey>) =>
     .where("companyId", "=", p.companyId),
 );
 
-/** Whether the user holds a role in the company, directly or through its parent. */
+/** Whether the user holds a role in the company, directly or through its parent, or is invited to. */
 export async function holdsRole(session: Session, key: MembershipKey): Promise<boolean> {
   return (await findMembership(session, key))?.hasLeft === 0;
 }
 
-/** Adds, changes or (with a null role) ends a membership. */
+type Offer = Pick<MembershipRow, "invitedRole" | "invitedName" | "invitedEmail" | "invitedPhone">;
+
+/** Adds, changes or (with a null role) ends a membership. A null role with an offer is an invitation. */
 export async function setMembership(
   tx: Transaction,
   key: MembershipKey,
-  {
-    role,
-    teamId,
-    scope = "company",
-  }: Pick<MembershipRow, "role" | "teamId"> & { scope?: ManagerScope },
+  post: Pick<MembershipRow, "role" | "teamId"> & { scope?: ManagerScope } & Partial<Offer>,
 ): Promise<void> {
+  const { role, teamId, scope = "company" } = post;
+  const {
+    invitedRole = null,
+    invitedName = null,
+    invitedEmail = null,
+    invitedPhone = null,
+  }: Partial<Offer> = role ? {} : post;
   const before = await findMembership(tx, key);
   if (before?.role === "admin" && role !== "admin") await requireAnotherAdmin(tx, key);
-  await saveMembership(tx, key, { role, teamId, scope, hasLeft: role ? 0 : 1 });
+  await saveMembership(tx, key, {
+    role,
+    teamId,
+    scope,
+    invitedRole,
+    invitedName,
+    invitedEmail,
+    invitedPhone,
+    hasLeft: (role ?? invitedRole) ? 0 : 1,
+    hasJoined: role ? 1 : (before?.hasJoined ?? 0),
+  });
   await publishMember(tx, key.userId);
   const wasHead = before !== undefined && isHead(before);
-  if (before?.role !== role || wasHead !== isHead({ role, scope })) await reload(tx, key.userId);
+  const isOtherRole = before?.role !== role || before.invitedRole !== invitedRole;
+  if (isOtherRole || wasHead !== isHead({ role, scope })) await reload(tx, key.userId);
   if ((before?.teamId ?? null) === teamId) return;
   if (wasHead) await reload(tx, key.userId);
   for (const id of [before?.teamId, teamId]) if (id) await reloadHeads(tx, id);
@@ -72,23 +89,28 @@ export async function publishMember(tx: Transaction, userId: string): Promise<vo
   const account = await loadAccount(tx, userId);
   for (const { id: companyId } of account.companies) {
     const key = { userId, companyId };
-    const { role } = viewerOf(account, companyId);
-    if (!role && !(await findMembership(tx, key))) continue;
+    const before = await findMembership(tx, key);
+    const role = before?.invitedRole ?? viewerOf(account, companyId).role;
+    if (!role && !before) continue;
     const own = await saveMembership(tx, key, { hasLeft: role ? 0 : 1 });
+    const contact = contactOf(own, account.user);
+    const joined = own.invitedRole === null;
     const member: Member | null = role && {
       id: own.id,
       ...key,
-      name: account.user.name,
-      avatarUrl: avatarUrl(account.user),
+      name: contact.name,
+      avatarUrl: joined ? avatarUrl(account.user) : null,
       role: own.role ?? role,
       teamId: own.teamId,
       scope: own.scope,
-      inherited: own.role === null,
+      inherited: joined && own.role === null,
+      joined,
+      loginHint: loginHintOf(contact),
     };
     const json = member && JSON.stringify(member);
     const row = await findRow(tx, own);
     if (row?.json === json) continue;
-    const isRenamed = row?.json && JSON.parse(row.json).name !== account.user.name;
+    const isRenamed = row?.json && JSON.parse(row.json).name !== contact.name;
     if (isRenamed) await reindexNamed(tx, "assigneeId", userId);
     const seq = tx.nextSeq();
     if (row) await updateRow(tx, { ...row, seq, json });
@@ -107,9 +129,6 @@ export async function publishMember(tx: Transaction, userId: string): Promise<vo
 
 export async function leaveTeam(tx: Transaction, teamId: string): Promise<void> {
   await reloadHeads(tx, teamId);
-  await runOnce(tx, (db) =>
-    db.updateTable("codes").set({ teamId: null }).where("teamId", "=", teamId),
-  );
   const members = await runOnce(tx, (db) =>
     db
       .updateTable("memberships")
@@ -128,7 +147,14 @@ async function saveMembership(
   const saved = await findOnce(tx, (db) =>
     db
       .insertInto("memberships")
-      .values({ id: crypto.randomUUID(), userId, companyId, scope: "company", ...values })
+      .values({
+        id: crypto.randomUUID(),
+        userId,
+        companyId,
+        scope: "company",
+        hasJoined: 1,
+        ...values,
+      })
       .onConflict((conflict) => conflict.columns(["userId", "companyId"]).doUpdateSet(values))
       .returningAll(),
   );

@@ -16,9 +16,10 @@ import { cleanAvatar, replaceAvatar } from "./avatars";
 import { type Account, loadAccount } from "./caller";
 import { visibleCompanies } from "./companyRoutes";
 import { requirePassword } from "./guesses";
-import { publishMember, setMembership } from "./memberships";
+import { publishMember } from "./memberships";
+import { endMembership } from "./removal";
 import { setPassword } from "./sessions";
-import { avatarUrl, findByLogin } from "./users";
+import { avatarUrl, findByLogin, saveUser } from "./users";
 
 async function describe({ db, now, services }: Call, account: Account): Promise<Me> {
   const { id, name, email, phone, locale } = account.user;
@@ -29,7 +30,9 @@ async function describe({ db, now, services }: Call, account: Account): Promise<
       .innerJoin("users", "users.id", "userId")
       .select(["companyId", "userId", "name"])
       .where("hasLeft", "=", 1)
-      .where("passwordHash", "is not", null),
+      .where("name", "!=", "")
+      // A withdrawn invitation must not tell whose account a login is.
+      .where((eb) => eb("hasJoined", "=", 1).or("passwordHash", "is", null)),
   );
   const { epoch, restoredFrom } = (await findOnce(db, (db) =>
     db.selectFrom("meta").select(["epoch", "restoredFrom"]),
@@ -55,8 +58,7 @@ function changeProfile(
 ): Promise<Account> {
   return call.write(async (tx, caller) => {
     const { id } = caller.user;
-    const changes = { id, ...(await change(tx, caller)) };
-    await runOnce(tx, (db) => db.updateTable("users").set(changes).where("id", "=", id));
+    await saveUser(tx, id, { id, ...(await change(tx, caller)) });
     await publishMember(tx, id);
     return loadAccount(tx, id);
   });
@@ -119,10 +121,14 @@ export const profileRoutes = [
     path: "/me",
     summary: "Delete the account. Its company records stay, without its name",
     async handle(call) {
-      await changeProfile(call, async (tx, { user, memberships }) => {
-        for (const { companyId } of memberships) {
-          await setMembership(tx, { userId: user.id, companyId }, { role: null, teamId: null });
-        }
+      const { now, locale, services } = call;
+      await changeProfile(call, async (tx, caller) => {
+        const { user } = caller;
+        const memberships = await runOnce(tx, (db) =>
+          db.selectFrom("memberships").selectAll().where("userId", "=", user.id),
+        );
+        for (const membership of memberships.filter(({ role, invitedRole }) => role ?? invitedRole))
+          await endMembership({ tx, caller, now, locale, effects: services.effects }, membership);
         await setPassword(tx, user.id, null);
         return { name: "", email: null, phone: null, ...(await replaceAvatar(tx, user, null)) };
       });

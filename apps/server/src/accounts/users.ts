@@ -39,6 +39,10 @@ export async function createUser(
   return id;
 }
 
+export async function saveUser(tx: Session, id: string, changes: Partial<UserRow>): Promise<void> {
+  await runOnce(tx, (db) => db.updateTable("users").set(changes).where("id", "=", id));
+}
+
 export function avatarUrl({ avatarId }: Pick<UserRow, "avatarId">): string | null {
   return avatarId && `/api/avatars/${avatarId}`;
 }

@@ -1,4 +1,3 @@
-import { replaceAvatar } from "../accounts/avatars";
 /**
  * A restore must not let back in someone who was removed, or a password that leaked. So what has
  * happened to accounts since the backup is read from the database being replaced, and applied again.
@@ -6,7 +5,10 @@ import { replaceAvatar } from "../accounts/avatars";
  * That database may also be the older of the two, as after a move and a move back. Each user's
  * counts of changes, and the list of ended sign-ins, tell which side is later.
  */
+import { replaceAvatar } from "../accounts/avatars";
+import { releaseLogins } from "../accounts/invitees";
 import { setMembership, publishMember } from "../accounts/memberships";
+import { findByLogin, saveUser } from "../accounts/users";
 import type { Session } from "../db/driver";
 import { runOnce } from "../db/statement";
 import type { Tables, UserRow } from "../db/tables";
@@ -29,10 +31,6 @@ export async function readAccounts(session: Session, isDamaged = false): Promise
   return accounts as Accounts;
 }
 
-function saveUser(tx: Session, id: string, changes: Partial<UserRow>): Promise<unknown> {
-  return runOnce(tx, (db) => db.updateTable("users").set(changes).where("id", "=", id));
-}
-
 export async function applyLaterAccounts(tx: Transaction, replaced: Accounts): Promise<void> {
   const restored = await readAccounts(tx);
   const pairs = restored.users.flatMap((old) => {
@@ -52,7 +50,9 @@ export async function applyLaterAccounts(tx: Transaction, replaced: Accounts): P
         outdated.add(tokenHash);
   };
   for (const { old, user } of pairs.filter(
-    (pair) => pair.old.passwordHash !== pair.user.passwordHash,
+    (pair) =>
+      pair.old.passwordHash !== pair.user.passwordHash ||
+      pair.user.passwordVersion > pair.old.passwordVersion,
   )) {
     // Format 1 did not count them.
     const lead = (user.passwordVersion ?? 0) - old.passwordVersion;
@@ -80,7 +80,13 @@ export async function applyLaterAccounts(tx: Transaction, replaced: Accounts): P
 async function keepPassword(tx: Transaction, old: UserRow, user: UserRow): Promise<void> {
   const { id, passwordHash, passwordVersion = 0 } = user;
   await saveUser(tx, id, { passwordHash, passwordVersion });
-  if (passwordHash !== null) return;
+  if (passwordHash !== null) {
+    // They joined after the backup, perhaps by another login than the invitation's.
+    for (const login of old.passwordHash ? [] : (["email", "phone"] as const))
+      if (user[login] && !(await findByLogin(tx, user[login])))
+        await saveUser(tx, id, { [login]: user[login] });
+    return;
+  }
   // The account was deleted, and its name goes again too.
   await saveUser(tx, id, {
     name: "",
@@ -134,6 +140,7 @@ async function keepRoles(
     const teamId = team?.row.id ?? null;
     if (old ?? membership.role)
       await setMembership(tx, { userId, companyId }, { ...membership, teamId });
+    await releaseLogins(tx, userId);
   }
   for (const { id, rightsVersion } of kept) await saveUser(tx, id, { rightsVersion });
 }

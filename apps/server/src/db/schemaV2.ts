@@ -10,7 +10,11 @@ export function schemaV2(dialect: Dialect): string[] {
     `alter table history add column reason text`,
     `create index records_notices on records (feed, n) where type = 'notices'`,
     `alter table memberships add column scope text not null default 'company'`,
-    `alter table codes add column scope text not null default 'company'`,
+    ...["invitedRole", "invitedName", "invitedEmail", "invitedPhone", "directoryId"].map(
+      (column) => `alter table memberships add column "${column}" text`,
+    ),
+    `alter table memberships add column "hasJoined" ${int} not null default 1`,
+    `alter table codes add column "inviteeId" text`,
     `create index memberships_team on memberships ("teamId")`,
     // The holders of tasks, and of prospects, whose one reader is their holder.
     `insert into readers ("userId", n, "isPast")

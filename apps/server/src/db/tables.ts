@@ -75,7 +75,7 @@ export interface UserRow {
   phone: string | null;
   locale: Locale;
   avatarId: string | null;
-  /** Null once the account is deleted. */
+  /** Null until an invitation is accepted, and once the account is deleted. */
   passwordHash: string | null;
   /** Counts the changes of password, by which a restore tells the later one. */
   passwordVersion: number;
@@ -86,11 +86,20 @@ export interface MembershipRow {
   id: string;
   companyId: string;
   userId: string;
-  /** Null for someone who has left, or whose role comes from the parent company. */
+  /** Null for someone who has left, has not joined, or whose role comes from the parent company. */
   role: Role | null;
   teamId: string | null;
   scope: ManagerScope;
   hasLeft: number;
+  /** Whether they have ever held a role here. */
+  hasJoined: number;
+  /** What an open invitation offers, and to whom: see `accounts/invitees.ts`. */
+  invitedRole: Role | null;
+  invitedName: string | null;
+  invitedEmail: string | null;
+  invitedPhone: string | null;
+  /** The directory entry that the invitation made. */
+  directoryId: string | null;
 }
 
 export interface CodeRow {
@@ -99,15 +108,17 @@ export interface CodeRow {
   /** Null for the command line. */
   issuerId: string | null;
   expiresAt: number;
-  /** Set for a password reset. The remaining columns describe an invitation. */
+  /** Set if the link sets a password. */
   userId: string | null;
+  /** Both are set if it accepts an invitation. */
+  inviteeId: string | null;
   companyId: string | null;
+  /** Only format 1's invitations have the rest. */
   name: string | null;
   email: string | null;
   phone: string | null;
   role: Role | null;
   teamId: string | null;
-  scope: ManagerScope;
 }
 
 export interface RecordRow {

@@ -8,7 +8,7 @@ import type { Route } from "./route";
 export async function readBytes(c: Context, route: Route): Promise<ArrayBuffer> {
   const maxSize = route.maxBytes ?? LIMITS.bodyBytes;
   const onError = (): never => {
-    throw tooLarge(maxSize);
+    throw route.tooLarge?.() ?? tooLarge(maxSize);
   };
   // Reading the stream is slow, so it is counted only when the length is not declared.
   const declared = c.req.header("content-length");

@@ -45,6 +45,8 @@ interface Description<B, Q> {
   /** These default to `LIMITS.bodyBytes` and, for any array, `LIMITS.batchItems`. */
   maxBytes?: number;
   maxItems?: number;
+  /** Says what to do about a body over `maxBytes`. */
+  tooLarge?(): Error;
 }
 
 export interface Route extends Description<unknown, unknown> {

@@ -27,7 +27,9 @@ export function dayFirst(cell: string): string {
 
 const RANGE =
   /^(?:từ |from )?(?:ngày )?(\d\d?(?:[/.]\d\d?(?:[/.]\d{2,4})?)?) ?(?:[-–—~→]|[-=]>|đến|tới|to) ?(?:hết )?(?:ngày )?(\d\d?[/.]\d\d?(?:[/.]\d{2,4})?)$/i;
-const ONGOING = phrase("h[àằ]ng (?:ngày|tuần|tháng|quý)|mỗi|thường xuyên|daily|weekly|monthly|every");
+const ONGOING = phrase(
+  "h[àằ]ng (?:ngày|tuần|tháng|quý)|mỗi|thường xuyên|daily|weekly|monthly|every",
+);
 const MOVED = phrase("dời|lùi|gia hạn|chuyển sang|đổi");
 const OPEN_ENDED = beginning("sau|từ|after|from");
 
@@ -54,7 +56,11 @@ export function readDays(cell: string, today: Day): { start?: Day; due?: Day } {
     return { start: first.day, due: second.day };
   // A date that cannot be, such as 31/2/2027, is not its month.
   if (/\d[/.-]\d\d?[/.-]\d/.test(text)) return {};
-  const [period, other] = findPeriods(text.replace(/^T(?=\d\d?\/\d{4}$)/i, "tháng "), today, "recent");
+  const [period, other] = findPeriods(
+    text.replace(/^T(?=\d\d?\/\d{4}$)/i, "tháng "),
+    today,
+    "recent",
+  );
   return period && !other && !OPEN_ENDED.test(text) ? { due: dueDayOf(period) } : {};
 }
 
@@ -66,20 +72,56 @@ export function isNearDate(cell: string, today: Day): boolean {
 
 /** The first that fits decides: "chưa xong" and "đang làm, sắp xong" are not done. */
 const STATUSES: [TaskStatus, RegExp][] = [
-  ["doing", phrase("(?:chưa|sắp|gần|cơ bản) (?:xong|hoàn thành|hoàn tất|ht|đạt)|một phần|partly|partial(?:ly)?|incomplete")],
-  ["cancelled", phrase("hủy|^(?:đã )?bỏ|không (?:làm|thực hiện|triển khai|cần)|^(?:đã )?(?:dừng|ngừng|ngưng)|cancel(?:l?ed)?|dropped|won.?t do|aborted")],
+  [
+    "doing",
+    phrase(
+      "(?:chưa|sắp|gần|cơ bản) (?:xong|hoàn thành|hoàn tất|ht|đạt)|một phần|partly|partial(?:ly)?|incomplete",
+    ),
+  ],
+  [
+    "cancelled",
+    phrase(
+      "hủy|^(?:đã )?bỏ|không (?:làm|thực hiện|triển khai|cần)|^(?:đã )?(?:dừng|ngừng|ngưng)|cancel(?:l?ed)?|dropped|won.?t do|aborted",
+    ),
+  ],
   ["doing", phrase("(?:chờ|đợi) (?:\\S+ ){0,2}(?:duyệt|nghiệm thu|ký|phản hồi|xác nhận)|review")],
-  ["todo", phrase("^chưa|not (?:yet )?(?:started|done)|not yet|^(?:đang )?(?:chờ|đợi)|hoãn|tạm (?:dừng|ngưng|ngừng)|on hold|postponed")],
-  ["doing", phrase("đang|dở|in.?progress|on.?going|doing|wip|processing|working|on track|started|active")],
-  ["done", phrase("xong|hoàn thành|hoàn tất|^(?:đã )?ht|^đã (?!giao(?: việc)?$|nhận|lên|bắt đầu|phân công)\\S+|^đạt|done|completed?|finished|closed|resolved|^ok|kết thúc")],
+  [
+    "todo",
+    phrase(
+      "^chưa|not (?:yet )?(?:started|done)|not yet|^(?:đang )?(?:chờ|đợi)|hoãn|tạm (?:dừng|ngưng|ngừng)|on hold|postponed",
+    ),
+  ],
+  [
+    "doing",
+    phrase(
+      "đang|(?<!to.)dở|in.?progress|on.?going|doing|wip|processing|working|on track|started|active",
+    ),
+  ],
+  [
+    "done",
+    phrase(
+      "xong|hoàn thành|hoàn tất|^(?:đã )?ht|^đã (?!giao(?: việc)?$|nhận|lên|bắt đầu|phân công)\\S+|^đạt|done|completed?|finished|closed|resolved|^ok|kết thúc",
+    ),
+  ],
   ["done", only("x|v|[✓✔☑✅]\ufe0f?|true|yes|rồi|có")],
-  ["doing", phrase("trễ|chậm|quá hạn|đúng tiến độ|vướng|late|overdue|delayed|blocked|^(?:thực hiện|triển khai|tiến hành|đã bắt đầu)")],
-  ["todo", phrase("mới|cần làm|sẽ|sắp|dự kiến|kế hoạch|chuẩn bị|đã (?:giao|nhận|lên|phân công)|to.?do|new|open|pending|planned|backlog|waiting|^(?:false|no|☐)$")],
+  [
+    "doing",
+    phrase(
+      "trễ|chậm|quá hạn|đúng tiến độ|vướng|late|overdue|delayed|blocked|^(?:thực hiện|triển khai|tiến hành|đã bắt đầu)",
+    ),
+  ],
+  [
+    "todo",
+    phrase(
+      "mới|cần làm|sẽ|sắp|dự kiến|kế hoạch|chuẩn bị|đã (?:giao|nhận|lên|phân công)|to.?do|new|open|pending|planned|backlog|waiting|^(?:false|no|☐)$",
+    ),
+  ],
 ];
 
 /** `full` is what a bare number counts up to in its column: 1 or 100. */
 export function readStatus(cell: string, full = 100): TaskStatus | undefined {
-  const [, figure, sign] = /^(\d{1,3}(?:[.,]\d+)?) ?(%?)$/.exec(cell) ?? /(\d{1,3}) ?(%)/.exec(cell) ?? [];
+  const [, figure, sign] =
+    /^(\d{1,3}(?:[.,]\d+)?) ?(%?)$/.exec(cell) ?? /(\d{1,3}) ?(%)/.exec(cell) ?? [];
   const named = STATUSES.find(([, words]) => words.test(cell))?.[0];
   if (!figure || named === "cancelled") return named;
   const share = Number(figure.replace(",", ".")) / (sign ? 100 : full);
@@ -96,7 +138,10 @@ const VIETNAMESE = new RegExp(
 
 /** The numbers in a cell in E.164, whether or not Excel has eaten their zero. */
 export function readPhones(cell: string): string[] {
-  const text = cell.replace(/^[oO](?=\d)/, "0").replace(/[.,]0+$(?<=^\d{9,}[.,]0+)/, "").replace(/,(?=\d{3}\b)/g, "");
+  const text = cell
+    .replace(/^[oO](?=\d)/, "0")
+    .replace(/[.,]0+$(?<=^\d{9,}[.,]0+)/, "")
+    .replace(/,(?=\d{3}\b)/g, "");
   if (/\dE\+?\d/i.test(text)) return [];
   if (/^\W*\+(?! ?84)/.test(text)) return [normalizePhone(dialable(text)) ?? []].flat();
   return [...text.matchAll(VIETNAMESE)]
@@ -109,6 +154,8 @@ export function isMobile(phone: string): boolean {
 }
 
 export function readEmail(cell: string): string | undefined {
-  const address = /[^\s<>(),;:/"']+@[^\s<>(),;:/"']*[^\s<>(),;:/"'.]/.exec(cell.slice(0, 300).replace(/ ?@ ?/, "@"));
+  const address = /[^\s<>(),;:/"']+@[^\s<>(),;:/"']*[^\s<>(),;:/"'.]/.exec(
+    cell.slice(0, 300).replace(/ ?@ ?/, "@"),
+  );
   return email.safeParse(address?.[0]).data;
 }

@@ -19,7 +19,16 @@ export interface Shape {
 }
 
 /** Fields that several columns may feed. */
-const POOLED: Meaning[] = ["status", "note", "helpers", "phone", "email", "family", "employment", "other"];
+const POOLED: Meaning[] = [
+  "status",
+  "note",
+  "helpers",
+  "phone",
+  "email",
+  "family",
+  "employment",
+  "other",
+];
 const MAIN: Meaning[] = ["title", "name", "given"];
 
 /** How many kinds of heading a row holds, or 0 if it is no row of headings. */
@@ -38,11 +47,17 @@ export function headingCount({ cells }: Line, kind: SheetKind): number {
 export function isLowerHeading(line: Line, upper: Line, kind: SheetKind): boolean {
   const isUnder = (index: number): boolean =>
     MAIN.includes(readHeading(upper.cells[index]?.text ?? "", kind)?.meaning ?? "other");
-  const own = line.cells.flatMap(({ text, merged }, index) => (text && !merged ? { text, index } : []));
+  const own = line.cells.flatMap(({ text, merged }, index) =>
+    text && !merged ? { text, index } : [],
+  );
   if (line.number !== upper.number + 1) return false;
   if (line.cells.some(({ merged }, index) => merged === "down" && isUnder(index))) return true;
   const known = own.filter(({ text }) => text.length < 25 && readHeading(text, kind));
-  return known.length >= 2 && known.length >= own.length * 0.6 && !own.some(({ text }) => /^(\d+|[IVX]+)\.?$/.test(text));
+  return (
+    known.length >= 2 &&
+    known.length >= own.length * 0.6 &&
+    !own.some(({ text }) => /^(\d+|[IVX]+)\.?$/.test(text))
+  );
 }
 
 function headed(headings: Line[], width: number, kind: SheetKind): Column[] {
@@ -55,12 +70,16 @@ function headed(headings: Line[], width: number, kind: SheetKind): Column[] {
     over = above?.text || (below ? over : "");
     let reading: Reading | undefined = below ? readHeading(below, kind) : undefined;
     const joined = readHeading(`${over} ${below}`.trim(), kind);
-    if (!reading || reading.strength < 2 || /người thân|khẩn cấp|thực tế|actual/i.test(over)) reading = joined ?? reading;
+    if (!reading || reading.strength < 2 || /người thân|khẩn cấp|thực tế|actual/i.test(over))
+      reading = joined ?? reading;
     // One "Họ và tên" often spans the family name and the given name.
     if (!below && reading?.meaning !== "name" && above?.merged === "across") reading = undefined;
     const text = [over, below].filter(Boolean).join(" · ").slice(0, 60);
-    const letter = (index < 26 ? "" : "AB"[Math.floor(index / 26) - 1]) + String.fromCharCode(65 + (index % 26));
-    const label = columns.some((column) => column.label === text) ? `${text} (${letter})` : text || letter;
+    const letter =
+      (index < 26 ? "" : "AB"[Math.floor(index / 26) - 1]) + String.fromCharCode(65 + (index % 26));
+    const label = columns.some((column) => column.label === text)
+      ? `${text} (${letter})`
+      : text || letter;
     columns.push({ index, label, meaning: reading?.meaning, strength: reading?.strength ?? 0 });
   }
   return columns;
@@ -70,7 +89,9 @@ function headed(headings: Line[], width: number, kind: SheetKind): Column[] {
 export function guessColumns(headings: Line[], body: Line[], shape: Shape): Column[] {
   const width = Math.max(...[...headings, ...body].map(({ cells }) => cells.length));
   const columns = headed(headings, width, shape.kind);
-  const full = body.filter(({ cells }) => cells.filter(({ text, merged }) => text && merged !== "across").length > 1);
+  const full = body.filter(
+    ({ cells }) => cells.filter(({ text, merged }) => text && merged !== "across").length > 1,
+  );
   const sample = (full.length > 0 ? full : body).slice(0, 60);
   const valuesOf = ({ index }: Column): string[] =>
     sample.flatMap(({ cells }) => (cells[index]?.merged !== "across" && cells[index]?.text) || []);
@@ -78,8 +99,10 @@ export function guessColumns(headings: Line[], body: Line[], shape: Shape): Colu
     const values = valuesOf(column);
     return test && values.length > 0 ? values.filter(test).length / values.length : 0;
   };
-  const fit = (column: Column, field: Meaning): number => share(column, shape.looks[field as SheetField]);
-  const having = (meaning: Meaning): Column[] => columns.filter((column) => column.meaning === meaning);
+  const fit = (column: Column, field: Meaning): number =>
+    share(column, shape.looks[field as SheetField]);
+  const having = (meaning: Meaning): Column[] =>
+    columns.filter((column) => column.meaning === meaning);
   const set = (column: Column, meaning: Meaning | undefined, strength = 1): unknown =>
     Object.assign(column, { meaning, strength });
 
@@ -87,15 +110,25 @@ export function guessColumns(headings: Line[], body: Line[], shape: Shape): Colu
     const { meaning, strength } = column;
     // "Tiến độ" and "Hoàn thành" head dates as often as statuses.
     if (meaning === "status" && strength < 3 && fit(column, "due") > 0.6) set(column, "due", 2);
-    else if (meaning === "title" && strength === 1 && fit(column, "assignee") > 0.5) set(column, "assignee", 3);
-    else if (meaning === "status" && strength === 1 && fit(column, meaning) < 0.6) set(column, "note");
+    else if (meaning === "title" && strength === 1 && fit(column, "assignee") > 0.5)
+      set(column, "assignee", 3);
+    else if (meaning === "status" && strength === 1 && fit(column, meaning) < 0.6)
+      set(column, "note");
     else if (valuesOf(column).length === 0) column.strength = 0;
-    else if (meaning === "assignee" || meaning === "due") column.strength += 1.5 * fit(column, meaning);
+    else if (meaning === "assignee" || meaning === "due")
+      column.strength += 1.5 * fit(column, meaning);
   }
 
   const [name] = having("name");
   const beside = name && columns[name.index + 1];
-  if (name && beside && (beside.meaning ?? "name") === "name" && share(beside, (cell) => /^\p{L}+$/u.test(cell)) > 0.8 && headings.length > 0 && (beside.meaning || beside.label.length < 3)) {
+  if (
+    name &&
+    beside &&
+    (beside.meaning ?? "name") === "name" &&
+    share(beside, (cell) => /^\p{L}+$/u.test(cell)) > 0.8 &&
+    headings.length > 0 &&
+    (beside.meaning || beside.label.length < 3)
+  ) {
     set(name, "family", 3);
     set(beside, "given", 3);
   } else if (name) for (const part of [...having("family"), ...having("given")]) set(part, "other");
@@ -107,20 +140,28 @@ export function guessColumns(headings: Line[], body: Line[], shape: Shape): Colu
 
   const unnamed = (): Column[] => columns.filter(({ meaning }) => !meaning);
   const numbering = unnamed().find((column) => valuesOf(column).length > 0);
-  if (numbering && having("number").length === 0 && numbering.index < 2 && share(numbering, (cell) => /^(\d{1,3}(\.\d)*|[IVX]+)\.?$/.test(cell)) > 0.8)
+  if (
+    numbering &&
+    having("number").length === 0 &&
+    numbering.index < 2 &&
+    share(numbering, (cell) => /^(\d{1,3}(\.\d)*|[IVX]+)\.?$/.test(cell)) > 0.8
+  )
     set(numbering, "number");
   for (const field of Object.keys(shape.looks) as SheetField[]) {
     if (having(field).length > 0 || (field === "name" && having("given").length > 0)) continue;
     if (headings.length > 0 && ["project", "team", "position", "start"].includes(field)) continue;
     const fitting = unnamed().filter((column) => fit(column, field) >= 0.5);
-    const variety = (column: Column): number => new Set(valuesOf(column)).values().reduce((sum, cell) => sum + cell.length, 0);
+    const variety = (column: Column): number =>
+      new Set(valuesOf(column)).values().reduce((sum, cell) => sum + cell.length, 0);
     if (field === "title") fitting.sort((a, b) => variety(b) - variety(a));
     const best = field === "due" ? fitting.at(-1) : fitting[0];
     if (best) set(best, field);
   }
 
   settleRivals(columns, (column) => new Set(valuesOf(column)).size / sample.length);
-  return columns.filter((column) => body.some(({ cells }) => cells[column.index]?.text && cells[column.index]?.merged !== "across"));
+  return columns.filter((column) =>
+    body.some(({ cells }) => cells[column.index]?.text && cells[column.index]?.merged !== "across"),
+  );
 }
 
 /** Leaves one column to each field. `variety` is the share of rows in which a column says something new. */
@@ -128,9 +169,12 @@ function settleRivals(columns: Column[], variety: (column: Column) => number): v
   const ranked = (meaning: Meaning): Column[] =>
     columns.filter((column) => column.meaning === meaning).sort((a, b) => b.strength - a.strength);
   // "Hạng mục" beside "Công việc" groups the tasks.
-  const titles = ranked("title").sort((a, b) => (a.strength > 9 || b.strength > 9 ? 0 : Number(variety(a) < 0.55) - Number(variety(b) < 0.55)));
+  const titles = ranked("title").sort((a, b) =>
+    a.strength > 9 || b.strength > 9 ? 0 : Number(variety(a) < 0.55) - Number(variety(b) < 0.55),
+  );
   for (const column of titles.slice(1)) {
-    const groups = column.index < titles[0]!.index && variety(column) < 0.7 && ranked("project").length === 0;
+    const groups =
+      column.index < titles[0]!.index && variety(column) < 0.7 && ranked("project").length === 0;
     column.meaning = groups ? "project" : "note";
   }
   for (const meaning of new Set(columns.flatMap((column) => column.meaning ?? []))) {

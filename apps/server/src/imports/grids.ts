@@ -47,7 +47,9 @@ function gridOf(name: string, lines: Line[]): Grid {
 /** Excel counts days from 1900, or in old Mac files from 1904. */
 export function dayOfSerial(serial: number, date1904 = false): string | undefined {
   const date = SSF.parse_date_code(serial, { date1904 });
-  return date ? new Date(Date.UTC(date.y, date.m - 1, date.d)).toISOString().slice(0, 10) : undefined;
+  return date
+    ? new Date(Date.UTC(date.y, date.m - 1, date.d)).toISOString().slice(0, 10)
+    : undefined;
 }
 
 /** A number is given whole, since Excel shows a long phone number as 8.49E+10. */

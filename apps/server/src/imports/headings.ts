@@ -13,7 +13,8 @@ export interface Reading {
 type Rule = [meaning: Meaning, strength: number, words: string];
 
 const NUMBER: Rule = ["number", 3, "^(stt|tt|so tt|so thu tu|thu tu|no|s t t|item no|id|so|muc)$"];
-const WHO = "(nguoi|can bo|cb|nhan vien|nv|nhan su|ca nhan|chuyen vien|cv|thanh vien|tho|ky su|ktv)";
+const WHO =
+  "(nguoi|can bo|cb|nhan vien|nv|nhan su|ca nhan|chuyen vien|cv|thanh vien|tho|ky su|ktv)";
 
 /** The first rule that fits decides. Headings are compared without accents. */
 const RULES: Record<SheetKind, Rule[]> = {
@@ -77,7 +78,11 @@ const RULES: Record<SheetKind, Rule[]> = {
     ["phone", 4, "di dong|dtdd|dd|mobile|cell|cellphone"],
     ["phone", 3, "dien thoai|s?dt|so may|phone|tel|telephone"],
     ["phone", 1, "lien he|lien lac|contact"],
-    ["family", 3, "^(ho|ho (va )?(ten |chu )?(dem|lot)|(ten|chu) (dem|lot))$|(last|family|middle) name|surname"],
+    [
+      "family",
+      3,
+      "^(ho|ho (va )?(ten |chu )?(dem|lot)|(ten|chu) (dem|lot))$|(last|family|middle) name|surname",
+    ],
     ["given", 3, "^ten( goi)?$|(first|given) name"],
     ["name", 4, "ho (va )?ten|hoten|full ?name"],
     ["position", 4, "chuc vu|chuc danh|position|title|designation"],
@@ -85,7 +90,11 @@ const RULES: Record<SheetKind, Rule[]> = {
     ["team", 4, "phong|bo phan|department|dept|^pb$|^bp$"],
     ["team", 3, "^(ten )?(to|doi|nhom|ban|khoa|xuong|phan xuong)( |$)|team"],
     ["team", 2, "don vi|khoi|chi nhanh|cua hang|co so|noi lam viec|division|unit|branch"],
-    ["name", 3, "^ten |name|^(nhan vien|nhan su|can bo|cb ?c?nv|nguoi lao dong|thanh vien|giao vien|employee|staff)$"],
+    [
+      "name",
+      3,
+      "^ten |name|^(nhan vien|nhan su|can bo|cb ?c?nv|nguoi lao dong|thanh vien|giao vien|employee|staff)$",
+    ],
   ],
 };
 

@@ -1,4 +1,9 @@
-import { type MembersPreview, SHEET_FIELDS, type SheetKind, type TasksPreview } from "@nhip/shared/api/imports";
+import {
+  type MembersPreview,
+  SHEET_FIELDS,
+  type SheetKind,
+  type TasksPreview,
+} from "@nhip/shared/api/imports";
 import type { Shape } from "./columns";
 import { MEMBER_LOOKS, memberRows } from "./memberRows";
 import { readSheet } from "./table";

@@ -52,7 +52,7 @@ export function refusalOf(cause: Unread): Refusal {
 }
 
 /** `%` stands for the cell. */
-const PROBLEMS: Record<RowProblemCode, Bilingual> = {
+export const PROBLEMS: Record<RowProblemCode, Bilingual> = {
   imported: { en: "Already imported", vi: "Đã nhập trước đó" },
   no_assignee: { en: "Nobody is named", vi: "Chưa ghi người làm" },
   unknown_assignee: { en: "No member is called “%”", vi: "Không có thành viên nào tên “%”" },

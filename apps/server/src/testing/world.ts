@@ -72,7 +72,13 @@ export async function setUpGroup(fetch: Fetch, origin?: string): Promise<Group> 
     admin,
     companyId: top,
     async join(role, companyId = top, email = `${role}${++joined}@example.test`) {
-      const { code } = await admin.post("/invitations", { companyId, name: role, email, role });
+      const { code } = await admin.post("/invitations", {
+        companyId,
+        name: role,
+        email,
+        role,
+        inDirectory: false,
+      });
       return enter("/auth/accept", { code, password: PASSWORD });
     },
     async addDepartment(companyId = top) {

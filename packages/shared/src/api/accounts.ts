@@ -79,6 +79,9 @@ export const invitationBody = z
     role: z.enum(ROLES),
     teamId: id.nullable().optional(),
     scope: omissible(scope),
+    /** True by default. `position` is for that entry. */
+    inDirectory: omissible(z.boolean()),
+    position: optionalText(LIMITS.name).optional(),
   })
   .refine(
     (body) => body.email || body.phone,
@@ -94,6 +97,7 @@ export const memberChanges = z
 
 export const tokenReply = z.object({ token: z.string() });
 export const linkReply = z.object({ code: z.string(), url: z.string(), expiresAt: instant });
+export const invitationLink = linkReply.extend({ userId: id });
 
 const user = z.object({
   id,
@@ -132,7 +136,13 @@ export const member = membership.extend({
   avatarUrl: z.string().nullable(),
   /** A manager or admin of the parent company, who is no member of this one. Pulls alone give them. */
   inherited: z.boolean(),
+  /** False until an invitation is accepted. Work can be assigned meanwhile. */
+  joined: z.boolean().default(true),
+  /** The end of a phone number or the start of an email, to tell namesakes apart. */
+  loginHint: z.string().nullable().default(null),
 });
+
+export const memberLogin = user.pick({ id: true, email: true, phone: true });
 
 export const me = z.object({
   user,
@@ -150,6 +160,7 @@ export const me = z.object({
 
 export const invitation = membership.extend({
   id,
+  userId: id,
   name: z.string(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
@@ -181,4 +192,6 @@ export type Invitation = z.output<typeof invitation>;
 export type CodeInfo = z.output<typeof codeInfo>;
 export type Health = z.output<typeof health>;
 export type TokenReply = z.output<typeof tokenReply>;
+export type InvitationLink = z.output<typeof invitationLink>;
+export type MemberLogin = z.output<typeof memberLogin>;
 export type LinkReply = z.output<typeof linkReply>;

@@ -103,7 +103,11 @@ const sheetPerson = z.object({
 export const tasksPreview = layout.extend({ rows: z.array(sheetTask.extend(row.shape)) });
 export const membersPreview = layout.extend({
   rows: z.array(
-    sheetPerson.extend({ ...row.shape, phone: z.string().nullable(), email: z.string().nullable() }),
+    sheetPerson.extend({
+      ...row.shape,
+      phone: z.string().nullable(),
+      email: z.string().nullable(),
+    }),
   ),
 });
 

@@ -4,7 +4,7 @@ import { normalizePhone } from "../phone";
 import { problem } from "../problems";
 import { invitationBody } from "./accounts";
 
-const { companyId, name, role, teamId, scope } = invitationBody.shape;
+const { companyId, name, role, teamId, scope, inDirectory } = invitationBody.shape;
 
 const login = text(254).refine(
   (value) => (value.includes("@") ? email.safeParse(value).success : normalizePhone(value)),
@@ -16,7 +16,7 @@ const login = text(254).refine(
 
 /** An invitation as it is typed, with one box for an email or a phone. */
 export const invitationForm = z
-  .object({ companyId, name, login, role, teamId, scope })
+  .object({ companyId, name, login, role, teamId, scope, inDirectory })
   .transform(({ login, ...rest }) => ({
     ...rest,
     [login.includes("@") ? "email" : "phone"]: login,
