@@ -37,7 +37,7 @@ export const t = defineStrings("inbox", {
     manyToday: "{{count}} things today",
   },
   vi: {
-    inbox: "Hộp thư",
+    inbox: "Thông báo",
     assigned: "{{name}} giao việc cho bạn",
     assignedMany: "{{name}} giao cho bạn {{count}} việc",
     changedMany: "{{name}} đã cập nhật {{count}} việc của bạn",

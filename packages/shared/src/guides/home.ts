@@ -22,7 +22,7 @@ Nhìn nhanh cả ngày của bạn.
 - **Hôm nay** gồm việc quá hạn, đến hạn hoặc bắt đầu hôm nay, cùng lịch họp và công tác trong ngày, ở mọi công ty của bạn. Chạm vào một việc để mở.
 - Các thẻ nhỏ đếm ngược tới kỳ thi gần nhất của từng con và các sự kiện sắp tới, gần nhất xếp trước.
 - **Ngày của tôi** hiện giờ đón con, lịch hẹn sắp tới và báo khi trùng lịch làm việc.
-- **Chuông** báo số người đã đến lúc liên lạc. **Hộp thư** chứa tin về việc của bạn và việc bạn giao.
+- **Chuông** báo số người đã đến lúc liên lạc. Mục **Thông báo** có tin về việc của bạn và việc bạn giao.
 - Sắp xếp hoặc ẩn bớt tiện ích trong **Cài đặt → Menu**.
 
 ## Ai thấy gì

@@ -14,7 +14,7 @@ Những người bạn quen, ai thân nhất xếp trước. Danh sách chỉ n�
 
 - Chọn **độ thân** từ 1 đến 5, thêm nhãn hoặc ghi chú về nghề của họ. **Tìm người** sẽ dựa vào những chữ đó.
 - Đặt **Nhắc liên hệ sau** để giữ liên lạc. Đủ số ngày kể từ lần liên hệ gần nhất (hoặc từ ngày thêm), người đó hiện trong **Nhắc nhở** và được đếm ở chuông Trang chủ.
-- Bấm **Ghi liên hệ** để ghi nhận hôm nay và tính lại từ đầu. Sau khi **Gọi**, bạn có thể đọc một ghi chú để sau này dễ tìm.
+- Bấm **Đã liên lạc** để ghi nhận hôm nay và tính lại từ đầu. Sau khi **Gọi**, bạn có thể đọc một ghi chú để sau này dễ tìm.
 - Muốn ghi cho ngày trước đó, hãy mở người ấy và chọn **Thêm vào nhật ký**.`,
   },
   "people-import": {

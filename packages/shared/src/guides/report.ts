@@ -51,9 +51,9 @@ Once a task is on your phone, its reminder comes even while the app is closed. I
 
 - With a date but no time: at 08:00 that day.
 - With a time: 1 hour before a deadline, 15 minutes before a meeting, 2 hours before a trip.`,
-    vi: `# Hộp thư
+    vi: `# Thông báo
 
-Hộp thư báo khi có người giao việc, mời bạn tham gia, bình luận, đổi thời gian, yêu cầu làm lại hoặc hủy việc. Với việc bạn giao, bạn được báo khi việc được gửi duyệt, hoàn thành, dời hạn, bị hủy hoặc gặp vướng. Bấm vào từng mục để mở công việc. Đã đọc trên một máy thì máy khác cũng tính là đã đọc.
+Bạn được báo khi có người giao việc, mời bạn tham gia, bình luận, đổi thời gian, yêu cầu làm lại hoặc hủy việc. Với việc bạn giao, bạn được báo khi việc được gửi duyệt, hoàn thành, dời hạn, bị hủy hoặc gặp vướng. Bấm vào từng mục để mở công việc. Đã đọc trên một máy thì máy khác cũng tính là đã đọc.
 
 **Khi ứng dụng đang tắt, Nhịp chỉ kiểm tra tin mới lúc điện thoại cho phép:** nhanh nhất 15 phút một lần, trên iPhone có khi chỉ vài lần mỗi ngày. Việc gấp thì nên gọi điện.
 

@@ -41,3 +41,12 @@ export function postponedTo(
   if (!task.repeat || !own) return { due };
   return { due, postponed: { from: scheduledDay(task.repeat, own), to: day } };
 }
+
+/** The changes that take back a postponement of the task as it stands now. */
+export function unpostponed(
+  task: Pick<Task, "start" | "due" | "repeat">,
+  timeZone: string,
+): TaskChanges {
+  const own = firstOccurrence(task, timeZone)?.lastDay;
+  return { ...(own && postponedTo(task, own, timeZone)), due: task.due };
+}

@@ -2,7 +2,7 @@ import type { Day } from "@nhip/shared/days";
 import type { ClassSession } from "@nhip/shared/family/records";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { saveLessonChange } from "../../state/family/edits";
+import { changeLessons } from "../../state/family/edits";
 import { t } from "../../strings/family";
 import { formatDay } from "../../ui/format";
 import { ListRow } from "../kit/ListRow";
@@ -22,14 +22,14 @@ export function LessonActions({ session, date }: { session: ClassSession; date: 
         <ListRow
           icon="arrow-undo-outline"
           title={t("restoreLesson")}
-          onPress={() => saveLessonChange(session, date, "usual")}
+          onPress={() => changeLessons([{ session, usualDate: date }], "usual")}
         />
       )}
       {!isCancelled && (
         <ListRow
           icon="close-circle-outline"
           title={t("cancelLesson")}
-          onPress={() => saveLessonChange(session, date, "cancelled")}
+          onPress={() => changeLessons([{ session, usualDate: date }], "cancelled")}
         />
       )}
       <ListRow

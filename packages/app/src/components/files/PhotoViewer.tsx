@@ -76,6 +76,7 @@ export function PhotoViewer({ photos, openId, onOpen, captionOf, mayRemove }: Pr
         />
         <Row style={styles.bar}>
           <IconButton
+            repeatable
             icon="chevron-back"
             label={t("previous")}
             disabled={index === 0}
@@ -85,6 +86,7 @@ export function PhotoViewer({ photos, openId, onOpen, captionOf, mayRemove }: Pr
             {t("position", { number: index + 1, total: photos.length })}
           </AppText>
           <IconButton
+            repeatable
             icon="chevron-forward"
             label={t("next")}
             disabled={index === photos.length - 1}

@@ -7,6 +7,7 @@ import { confirm } from "../../state/confirm";
 import { companyRecords, useRecord } from "../../state/records";
 import { serverToday, useServerToday } from "../../state/serverClock";
 import { useViewer } from "../../state/session";
+import { updateWithUndo } from "../../state/undoable";
 import { t } from "../../strings/company";
 import { formatDay, formatNearDay } from "../../ui/format";
 import type { FieldsProps, Kind, RecordProps } from "../company/kind";
@@ -79,14 +80,17 @@ function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
   );
 }
 
-async function askAndFinish({ id, title }: Item): Promise<void> {
-  if (await confirm({ title: t("markDoneTitle", { name: title }), confirmLabel: t("markDone") }))
-    await items.update(id, { status: "done" });
+async function askAndFinish(item: Item): Promise<void> {
+  if (
+    await confirm({ title: t("markDoneTitle", { name: item.title }), confirmLabel: t("markDone") })
+  )
+    await updateWithUndo(items, item, { status: "done" }, t("marked.done"));
 }
 
-function postpone({ id, dueDate }: Item): Promise<Item> {
+function postpone(item: Item): Promise<void> {
   const today = serverToday();
-  return items.update(id, { dueDate: addDays(dueDate > today ? dueDate : today, 7) });
+  const dueDate = addDays(item.dueDate > today ? item.dueDate : today, 7);
+  return updateWithUndo(items, item, { dueDate }, t("postponed", { date: formatDay(dueDate) }));
 }
 
 function actions(item: Item, { mayEdit }: Rights): SwipeAction[] {
@@ -97,7 +101,7 @@ function actions(item: Item, { mayEdit }: Rights): SwipeAction[] {
         label: t("reopen"),
         icon: "refresh",
         tone: "accent",
-        onPress: () => items.update(item.id, { status: "pending" }),
+        onPress: () => updateWithUndo(items, item, { status: "pending" }, t("marked.open")),
       },
     ];
   return [

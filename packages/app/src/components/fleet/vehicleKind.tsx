@@ -4,6 +4,7 @@ import { plateSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
 import { companyRecords } from "../../state/records";
 import { useViewer } from "../../state/session";
+import { updateWithUndo } from "../../state/undoable";
 import { useNames } from "../../state/work/names";
 import { t } from "../../strings/company";
 import { moduleName } from "../../strings/modules";
@@ -74,7 +75,7 @@ function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
 }
 
 function actions(vehicle: RecordOf<typeof type>, { viewer, mayEdit }: Rights): SwipeAction[] {
-  const { id, companyId } = vehicle;
+  const { id, companyId, plate } = vehicle;
   const schedule: SwipeAction = {
     label: t("schedule"),
     icon: "construct-outline",
@@ -85,7 +86,8 @@ function actions(vehicle: RecordOf<typeof type>, { viewer, mayEdit }: Rights): S
     label: t("release"),
     icon: "key-outline",
     tone: "warning",
-    onPress: () => companyRecords(type).update(id, { assignedTo: null }),
+    onPress: () =>
+      updateWithUndo(companyRecords(type), vehicle, { assignedTo: null }, t("released", { plate })),
   };
   return [
     ...(mayMaintain(viewer, vehicle) ? [schedule] : []),

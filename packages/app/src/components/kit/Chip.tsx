@@ -6,6 +6,7 @@ import { TOUCH_TARGET } from "../../ui/theme";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { type Action, Tap } from "./Tap";
+import { useBusy } from "./useBusy";
 
 interface Props {
   label: string;
@@ -18,13 +19,16 @@ interface Props {
 }
 
 export function Chip({ label, onPress, selected, count, icon, leading }: Props): ReactNode {
+  const [busy, press] = useBusy(onPress);
   const tone = selected ? "accent" : "text";
   return (
     <Tap
       role={selected === undefined ? "button" : "checkbox"}
       aria-checked={selected}
       aria-label={count === undefined ? label : `${label} ${count}`}
-      onPress={onPress}
+      aria-busy={busy}
+      repeatable
+      onPress={press}
       style={styles.target}
     >
       <View style={[styles.pill, selected && styles.selected]}>

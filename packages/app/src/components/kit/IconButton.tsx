@@ -14,16 +14,13 @@ interface Props {
   /** A count on the corner; zero shows none. */
   badge?: number;
   disabled?: boolean;
+  /** A stepper: each of several quick taps counts. */
+  repeatable?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, badge, disabled }: Props): ReactNode {
+export function IconButton({ icon, label, tone, badge, ...tap }: Props): ReactNode {
   return (
-    <Tap
-      aria-label={badge ? `${label}: ${badge}` : label}
-      onPress={onPress}
-      disabled={disabled}
-      style={styles.button}
-    >
+    <Tap aria-label={badge ? `${label}: ${badge}` : label} {...tap} style={styles.button}>
       <Icon name={icon} size={24} tone={tone} />
       {badge ? (
         <View style={styles.badge}>

@@ -4,6 +4,7 @@ import {
   type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import { useNavigation } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
@@ -16,6 +17,7 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
 import { InSheet } from "./sheetContext";
+import { Tap } from "./Tap";
 
 interface Props {
   open: boolean;
@@ -84,7 +86,9 @@ function OpenSheet({ onClose, title, ownsDrags, children }: Omit<Props, "open">)
 
 const ANIMATION = { duration: 200 };
 
+/** The library's own tap would let a double tap close the sheet that it has just opened. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { close } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...props}
@@ -93,7 +97,10 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
-    />
+      pressBehavior="none"
+    >
+      <Tap role="none" aria-hidden tabIndex={-1} onPress={() => close()} style={styles.backdrop} />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -106,6 +113,7 @@ function Grabber(): ReactNode {
 }
 
 const styles = StyleSheet.create((theme, rt) => ({
+  backdrop: { flex: 1 },
   background: {
     position: "absolute",
     top: 0,

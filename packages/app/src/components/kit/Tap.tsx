@@ -1,7 +1,13 @@
-import { createContext, type ReactNode, use } from "react";
-import { Pressable, type PressableProps, type ViewProps } from "react-native";
+import { createContext, type ReactNode, use, useId } from "react";
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type ViewProps,
+} from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { showError } from "../../services/toast";
+import { acceptPress, allowRepeat } from "./doubleTap";
 
 /** A press handler. If it returns a promise that fails, the user is shown why. */
 export type Action = () => unknown;
@@ -12,15 +18,26 @@ export const PressesIgnored = createContext(false);
 interface Props extends Omit<PressableProps, "style" | "onPress"> {
   style?: ViewProps["style"];
   onPress: Action;
+  /** Each of several quick taps counts, as on a stepper. A press that returns a promise never does. */
+  repeatable?: boolean;
 }
 
-export function Tap({ style, onPress, disabled, ...rest }: Props): ReactNode {
+export function Tap({ style, onPress, repeatable, disabled, ...rest }: Props): ReactNode {
   const isIgnored = use(PressesIgnored);
+  const id = useId();
+
+  function press(event: GestureResponderEvent): void {
+    if (isIgnored || !acceptPress(event, id)) return;
+    const result = onPress();
+    if (result instanceof Promise) result.catch(showError);
+    else if (repeatable) allowRepeat(id);
+  }
+
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => isIgnored || void Promise.resolve(onPress()).catch(showError)}
+      onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...rest}
     />

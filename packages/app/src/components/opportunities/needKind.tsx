@@ -4,6 +4,7 @@ import { NEED_OWNER_TYPES, NEED_STATUSES } from "@nhip/shared/records/sales";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { companyRecords, useRecord } from "../../state/records";
+import { updateWithUndo } from "../../state/undoable";
 import { t } from "../../strings/company";
 import type { FieldsProps, Kind, RecordProps, Rights } from "../company/kind";
 import { openRecord } from "../company/kind";
@@ -37,10 +38,11 @@ function ownerNames({ ownerType, ownerId }: RecordOf<typeof type>): (string | un
   return [contact?.name, company?.name];
 }
 
-function actions({ id, status }: RecordOf<typeof type>, { mayEdit }: Rights): SwipeAction[] {
+function actions(need: RecordOf<typeof type>, { mayEdit }: Rights): SwipeAction[] {
   if (!mayEdit) return [];
-  const mark = (next: typeof status) => () => companyRecords(type).update(id, { status: next });
-  if (status !== "open")
+  const mark = (status: typeof need.status) => () =>
+    updateWithUndo(companyRecords(type), need, { status }, t(`marked.${status}`));
+  if (need.status !== "open")
     return [{ label: t("reopen"), icon: "refresh", tone: "accent", onPress: mark("open") }];
   return [
     { label: t("won"), icon: "checkmark", tone: "success", onPress: mark("won") },

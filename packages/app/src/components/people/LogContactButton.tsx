@@ -1,8 +1,9 @@
+import { withContact } from "@nhip/shared/people/contactLog";
 import type { Person } from "@nhip/shared/people/records";
 import type { ReactNode } from "react";
-import { showToast } from "../../services/toast";
 import { useToday } from "../../state/clock";
-import { logContact } from "../../state/people/records";
+import { people } from "../../state/people/records";
+import { updateWithUndo } from "../../state/undoable";
 import { t } from "../../strings/people";
 import { Button } from "../kit/Button";
 
@@ -20,9 +21,9 @@ export function LogContactButton({
       <Button grow look="quiet" icon="create-outline" label={t("addNote")} onPress={onAddNote} />
     );
 
-  async function logToday(): Promise<void> {
-    await logContact(person, { date: today, note: null });
-    showToast(t("logged", { name: person.name }));
+  function logToday(): Promise<void> {
+    const logged = withContact(person, { date: today, note: null });
+    return updateWithUndo(people, person, logged, t("logged", { name: person.name }));
   }
   return (
     <Button

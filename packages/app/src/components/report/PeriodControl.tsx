@@ -38,6 +38,7 @@ export function PeriodControl({ period, today, onChange }: Props): ReactNode {
       {period && unit !== "custom" && unit !== "all" && (
         <Row>
           <IconButton
+            repeatable
             icon="chevron-back"
             label={t("earlier")}
             onPress={() => onChange(previousPeriod(period))}
@@ -46,6 +47,7 @@ export function PeriodControl({ period, today, onChange }: Props): ReactNode {
             {periodText(period)}
           </AppText>
           <IconButton
+            repeatable
             icon="chevron-forward"
             label={t("later")}
             onPress={() => onChange(periodAround(addDays(period.to, 1), unit))}

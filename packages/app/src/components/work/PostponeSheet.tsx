@@ -1,12 +1,11 @@
 import type { Day } from "@nhip/shared/days";
 import type { Task } from "@nhip/shared/records/task";
-import { postponeDays, postponedTo } from "@nhip/shared/work/postpone";
+import { postponeDays, postponedTo, unpostponed } from "@nhip/shared/work/postpone";
 import { mustHandIn, owesReason } from "@nhip/shared/work/review";
 import { dayIn } from "@nhip/shared/work/when";
 import { type ReactNode, useState } from "react";
-import { showToast } from "../../services/toast";
 import { useUser } from "../../state/session";
-import { changeTask } from "../../state/work/actions";
+import { changeTaskWithUndo } from "../../state/work/actions";
 import { useCompanyDay } from "../../state/work/time";
 import { common } from "../../strings/common";
 import { t } from "../../strings/workPages";
@@ -46,9 +45,15 @@ export function PostponeSheet({ task, onClose }: { task: Task; onClose: () => vo
   function postponeTo(day: Day): Promise<void> {
     return why.submit(async (reason) => {
       const changes = asks ? { requestedDue: day } : postponedTo(task, day, timeZone);
-      await changeTask(task.id, { ...changes, ...(reason && { reason }) });
+      await changeTaskWithUndo(
+        task.id,
+        { ...changes, ...(reason && { reason }) },
+        asks
+          ? { requestedDue: task.requestedDue, reason: task.requestNote }
+          : unpostponed(task, timeZone),
+        asks ? review("asked") : t("postponed", { when: formatNearDay(day, today) }),
+      );
       onClose();
-      showToast(asks ? review("asked") : t("postponed", { when: formatNearDay(day, today) }));
     });
   }
 

@@ -3,7 +3,7 @@ import type { Day } from "@nhip/shared/days";
 import type { CalendarKind, Task, TaskChanges } from "@nhip/shared/records/task";
 import { mustHandIn } from "@nhip/shared/work/review";
 import { router } from "expo-router";
-import { showToast } from "../../services/toast";
+import { showToast, showUndoable } from "../../services/toast";
 import { t } from "../../strings/work";
 import { confirm } from "../confirm";
 import { companyRecords } from "../records";
@@ -23,6 +23,17 @@ export function addTask(preset: { kind?: CalendarKind; day?: Day } = {}): void {
 export async function changeTask(id: string, changes: TaskChanges): Promise<void> {
   await adoptTask(id);
   await companyRecords("tasks").update(id, changes);
+}
+
+/** A one-tap change. It says what it did, and Undo sends `back`. */
+export async function changeTaskWithUndo(
+  id: string,
+  changes: TaskChanges,
+  back: TaskChanges,
+  said: string,
+): Promise<void> {
+  await changeTask(id, changes);
+  showUndoable(said, () => changeTask(id, back));
 }
 
 /** The one way to complete a task, so that every way asks first. */

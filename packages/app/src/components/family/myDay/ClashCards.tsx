@@ -3,12 +3,13 @@ import type { Family } from "@nhip/shared/family/memberDay";
 import type { Clash } from "@nhip/shared/family/myDay";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { showToast } from "../../../services/toast";
+import { showUndoable } from "../../../services/toast";
 import { useToday } from "../../../state/clock";
 import { handOver } from "../../../state/family/edits";
 import { appointments } from "../../../state/family/records";
 import { useMyRole } from "../../../state/family/useMyLife";
 import { currentLocale } from "../../../state/preferences";
+import { updateWithUndo } from "../../../state/undoable";
 import { dayText } from "../../../strings/myDay";
 import { itemMember, itemTitle } from "../../../ui/dayItems";
 import { formatNearDay } from "../../../ui/format";
@@ -51,10 +52,10 @@ function ClashCard({
   const text = dayText(isPickup ? "clashWithPickup" : "clash", { what, other, ...child });
 
   async function handTo(adult: string): Promise<void> {
-    await (second.kind === "pickup"
-      ? handOver(second.pickup, adult)
-      : appointments.update(second.key, { adult }));
-    showToast(dayText("handedOver", { adult, date, what: other }));
+    const said = dayText("handedOver", { adult, date, what: other });
+    if (second.kind === "pickup") return showUndoable(said, await handOver(second.pickup, adult));
+    const appointment = await appointments.find(second.key);
+    if (appointment) await updateWithUndo(appointments, appointment, { adult }, said);
   }
 
   return (

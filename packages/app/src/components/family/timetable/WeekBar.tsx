@@ -25,6 +25,7 @@ export function WeekBar({
   return (
     <Row gap={0} style={styles.bar}>
       <IconButton
+        repeatable
         icon="chevron-back"
         label={t("previousWeek")}
         onPress={() => onWeek(addDays(monday, -7))}
@@ -40,6 +41,7 @@ export function WeekBar({
         {isAway && <Icon name="arrow-undo-outline" size={18} tone="accent" />}
       </Tap>
       <IconButton
+        repeatable
         icon="chevron-forward"
         label={t("nextWeek")}
         onPress={() => onWeek(addDays(monday, 7))}

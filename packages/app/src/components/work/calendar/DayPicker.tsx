@@ -42,11 +42,13 @@ export function DayPicker({ day, today, agenda, onChoose }: Props): ReactNode {
           />
         )}
         <IconButton
+          repeatable
           icon="chevron-back"
           label={t(isMonth ? "previousMonth" : "previousWeek")}
           onPress={() => step(-1)}
         />
         <IconButton
+          repeatable
           icon="chevron-forward"
           label={t(isMonth ? "nextMonth" : "nextWeek")}
           onPress={() => step(1)}

@@ -1,11 +1,10 @@
 import type { Day } from "@nhip/shared/days";
 import type { Task } from "@nhip/shared/records/task";
-import { postponedTo } from "@nhip/shared/work/postpone";
+import { postponedTo, unpostponed } from "@nhip/shared/work/postpone";
 import { mayReview } from "@nhip/shared/work/review";
 import type { ReactNode } from "react";
-import { showToast } from "../../../services/toast";
 import { useViewer } from "../../../state/session";
-import { changeTask } from "../../../state/work/actions";
+import { changeTaskWithUndo } from "../../../state/work/actions";
 import { useCompanyDay } from "../../../state/work/time";
 import { t as pages } from "../../../strings/workPages";
 import { t } from "../../../strings/workReview";
@@ -15,14 +14,11 @@ import { Chip } from "../../kit/Chip";
 import { StateCard } from "./StateCard";
 
 export function BlockedCard({ task, mayEdit }: { task: Task; mayEdit: boolean }): ReactNode {
-  const unblock = (): Promise<void> => changeTask(task.id, { blockedReason: null });
+  const { id, blockedReason } = task;
+  const unblock = (): Promise<void> =>
+    changeTaskWithUndo(id, { blockedReason: null }, { blockedReason }, t("unblocked"));
   return (
-    <StateCard
-      icon="hand-left-outline"
-      tone="warning"
-      title={t("blockedBy")}
-      text={task.blockedReason}
-    >
+    <StateCard icon="hand-left-outline" tone="warning" title={t("blockedBy")} text={blockedReason}>
       {mayEdit && <Chip icon="play-outline" label={t("unblock")} onPress={unblock} />}
     </StateCard>
   );
@@ -32,17 +28,17 @@ export function TimeRequestCard({ task, day }: { task: Task; day: Day }): ReactN
   const viewer = useViewer(task.companyId);
   const { today, timeZone } = useCompanyDay(task.companyId);
   const until = formatNearDay(day, today);
+  const request = { requestedDue: day, reason: task.requestNote };
 
-  async function grant(): Promise<void> {
-    const reason = task.requestNote;
-    await changeTask(task.id, { ...postponedTo(task, day, timeZone), requestedDue: null, reason });
-    showToast(pages("postponed", { when: until }));
-  }
-
-  async function refuse(): Promise<void> {
-    await changeTask(task.id, { requestedDue: null });
-    showToast(t("refused"));
-  }
+  const grant = (): Promise<void> =>
+    changeTaskWithUndo(
+      task.id,
+      { ...postponedTo(task, day, timeZone), ...request, requestedDue: null },
+      { ...unpostponed(task, timeZone), ...request },
+      pages("postponed", { when: until }),
+    );
+  const refuse = (): Promise<void> =>
+    changeTaskWithUndo(task.id, { requestedDue: null }, request, t("refused"));
 
   return (
     <StateCard

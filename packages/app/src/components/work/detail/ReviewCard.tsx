@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { showToast } from "../../../services/toast";
 import { confirm } from "../../../state/confirm";
 import { useViewer } from "../../../state/session";
-import { changeTask, nudge } from "../../../state/work/actions";
+import { changeTask, changeTaskWithUndo, nudge } from "../../../state/work/actions";
 import { useNames } from "../../../state/work/names";
 import { useCompanyDay } from "../../../state/work/time";
 import { t } from "../../../strings/workReview";
@@ -36,6 +36,9 @@ export function ReviewCard({ task }: { task: Task }): ReactNode {
     await nudge(task.id);
     showToast(t("reminded", { name: memberName(task.assignedById) }));
   };
+  const handIn = { status: "done", completedAt: task.handedInAt, reason: task.reviewNote } as const;
+  const withdraw = (): Promise<void> =>
+    changeTaskWithUndo(task.id, { status: "doing" }, handIn, t("withdrawn"));
   return (
     <StateCard
       icon="hourglass-outline"
@@ -48,11 +51,7 @@ export function ReviewCard({ task }: { task: Task }): ReactNode {
       {isMine ? (
         <>
           <Chip icon="notifications-outline" label={t("remind")} onPress={remind} />
-          <Chip
-            icon="arrow-undo-outline"
-            label={t("withdraw")}
-            onPress={() => changeTask(task.id, { status: "doing" })}
-          />
+          <Chip icon="arrow-undo-outline" label={t("withdraw")} onPress={withdraw} />
         </>
       ) : (
         mayReview(viewer, task) && <Verdict task={task} />

@@ -13,7 +13,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { useViewer } from "../../../state/session";
-import { askAndComplete, changeTask } from "../../../state/work/actions";
+import { askAndComplete, changeTask, changeTaskWithUndo } from "../../../state/work/actions";
 import { useAssigneeOptions } from "../../../state/work/choices";
 import { useNames } from "../../../state/work/names";
 import { askScope, editSeries } from "../../../state/work/series";
@@ -63,7 +63,20 @@ export function StatusActions({ task }: { task: Task }): ReactNode {
     if (status === task.status) return;
     if (status === "done") await (handsIn ? setSheet("handIn") : askAndComplete(task));
     else if (status === "cancelled") await cancel();
-    else await changeTask(task.id, { status });
+    else await moveTo(status);
+  }
+
+  function moveTo(status: TaskStatus): Promise<void> {
+    // Undo could not bring back a review, which only the other side can give.
+    if (task.review === "waiting" || (handsIn && !isOpen(task)))
+      return changeTask(task.id, { status });
+    const back = { status: task.status, completedAt: task.completedAt };
+    return changeTaskWithUndo(
+      task.id,
+      { status },
+      back,
+      review("statusNow", { status: words(status) }),
+    );
   }
 
   async function cancel(): Promise<void> {

@@ -21,8 +21,13 @@ export function IntervalField({ every, value, onChange }: Props): ReactNode {
         <AppText grow aria-live="polite">
           {rhythmText({ every, interval: value })}
         </AppText>
-        <IconButton icon="remove-circle-outline" label={t("moreOften")} onPress={step(-1)} />
-        <IconButton icon="add-circle-outline" label={t("lessOften")} onPress={step(1)} />
+        <IconButton
+          repeatable
+          icon="remove-circle-outline"
+          label={t("moreOften")}
+          onPress={step(-1)}
+        />
+        <IconButton repeatable icon="add-circle-outline" label={t("lessOften")} onPress={step(1)} />
       </Row>
     </Field>
   );
