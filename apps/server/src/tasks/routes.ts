@@ -9,11 +9,14 @@ import { reach } from "../records/access";
 import { createRecord } from "../records/edit";
 import { writeOnce } from "../records/receipts";
 import type { Entry } from "../records/rows";
+import { busyRoute } from "./busy";
 import { taskQuery } from "./filters";
 import { historyOf } from "./history";
 import { listTasks } from "./list";
 
 export const taskRoutes = [
+  busyRoute,
+
   route({
     method: "GET",
     path: "/tasks",

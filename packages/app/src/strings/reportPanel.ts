@@ -20,6 +20,8 @@ export const t = defineStrings("reportPanel", {
     morePeople: "Find someone else",
     openCount: "{{open}} open",
     overdueCount: "{{overdue}} overdue",
+    whoIsFree: "Who is free",
+    oneCompanyOnly: "Choose one company in the title of Work to filter by project or department.",
   },
   vi: {
     panel: "Bảng quản lý",
@@ -40,5 +42,7 @@ export const t = defineStrings("reportPanel", {
     morePeople: "Tìm người khác",
     openCount: "{{open}} chưa xong",
     overdueCount: "{{overdue}} quá hạn",
+    whoIsFree: "Ai rảnh, ai bận",
+    oneCompanyOnly: "Chọn một công ty ở tiêu đề Công việc để lọc theo dự án hoặc phòng ban.",
   },
 });

@@ -57,6 +57,9 @@ export const t = defineStrings("workPages", {
     tripFree: "No trips on this day.",
     comingUp: "Coming up",
     tripDay: "Day {{day}} of {{days}}",
+    manage: "Manage",
+    allCompanies: "All companies",
+    addIn: "Add to which company?",
   },
   vi: {
     list: "Danh sách",
@@ -113,5 +116,8 @@ export const t = defineStrings("workPages", {
     tripFree: "Ngày này không có lịch công tác.",
     comingUp: "Sắp tới",
     tripDay: "Ngày {{day}}/{{days}}",
+    manage: "Quản lý",
+    allCompanies: "Tất cả công ty",
+    addIn: "Thêm vào công ty nào?",
   },
 });

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 import { workloads } from "./workload";
 
 const now = Date.parse("2027-01-06T15:00:00+07:00");
-const scope = { companyId: "c", projectId: null, timeZone: "Asia/Ho_Chi_Minh" };
+const scope = { companies: [{ id: "c", timeZone: "Asia/Ho_Chi_Minh" }] };
 const tasks = [
   { due: "2027-01-05", projectId: "p" },
   { due: "2027-01-06" },

@@ -8,9 +8,8 @@ export interface Workload {
 }
 
 interface WorkloadFilter {
-  companyId: string;
+  companies: readonly { id: string; timeZone: string }[];
   projectId: string | null;
-  timeZone: string;
 }
 
 /** Each assignee's open work. Like the report, it leaves out meetings and trips. */
@@ -20,12 +19,14 @@ export function workloads(
   now: number,
 ): Map<string, Workload> {
   const loads = new Map<string, Workload>();
+  const zones = new Map(filter.companies.map(({ id, timeZone }) => [id, timeZone]));
   for (const task of tasks) {
-    if (task.companyId !== filter.companyId || !isOpen(task) || isEvent(task)) continue;
+    const timeZone = zones.get(task.companyId);
+    if (!timeZone || !isOpen(task) || isEvent(task)) continue;
     if (filter.projectId && filter.projectId !== (task.projectId ?? NO_PROJECT)) continue;
     const load = loads.get(task.assigneeId) ?? { open: 0, overdue: 0 };
     load.open += 1;
-    if (isOverdue(task, now, filter.timeZone)) load.overdue += 1;
+    if (isOverdue(task, now, timeZone)) load.overdue += 1;
     loads.set(task.assigneeId, load);
   }
   return loads;
@@ -33,4 +34,8 @@ export function workloads(
 
 export function mostBehindFirst(a: Workload, b: Workload): number {
   return b.overdue - a.overdue || b.open - a.open;
+}
+
+export function heaviestFirst(a: Workload, b: Workload): number {
+  return b.open - a.open || b.overdue - a.overdue;
 }

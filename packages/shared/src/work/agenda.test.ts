@@ -21,7 +21,7 @@ it("fills a month out to whole weeks from Monday", () => {
 });
 
 it("shows a repeating meeting on each of its days, and a trip on all of its", () => {
-  const days = (task) => [...agendaOf([task], "2027-01-04", "2027-01-10", ZONE).keys()];
+  const days = (task) => [...agendaOf([task], "2027-01-04", "2027-01-10", () => ZONE).keys()];
   expect(days(briefing)).toEqual(["2027-01-04", "2027-01-07"]);
   expect(days(trip)).toEqual(["2027-01-04", "2027-01-05"]);
   expect(days(testTask())).toEqual([]);
@@ -29,7 +29,7 @@ it("shows a repeating meeting on each of its days, and a trip on all of its", ()
 
 it("orders a day: timed, then untimed, then finished", () => {
   const done = testTask({ title: "done", due: "2027-01-04T05:00:00+07:00", status: "done" });
-  const entries = agendaOf([done, trip, briefing], "2027-01-04", "2027-01-04", ZONE);
+  const entries = agendaOf([done, trip, briefing], "2027-01-04", "2027-01-04", () => ZONE);
   const ordered = inDayOrder(entries.get("2027-01-04"), ZONE);
   expect(ordered.map(({ task }) => task.title)).toEqual(["briefing", "trip", "done"]);
 });

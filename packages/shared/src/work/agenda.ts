@@ -1,5 +1,5 @@
 import { addDays, type Day, eachDay, endOfMonth, startOfMonth, startOfWeek } from "../days";
-import type { CalendarKind, Task } from "../records/task";
+import { CALENDAR_KINDS, type CalendarKind, type Task } from "../records/task";
 import { currentOccurrence } from "./placement";
 import { type Occurrence, occurrences } from "./repeats";
 import { isEvent, isOpen } from "./rules";
@@ -7,7 +7,7 @@ import { isPlainDay, startOf } from "./when";
 
 /** The kinds that each calendar shows. */
 export const CALENDARS = {
-  work: ["task", "work"],
+  work: CALENDAR_KINDS,
   meeting: ["meeting"],
   trip: ["trip"],
 } as const satisfies Record<string, readonly CalendarKind[]>;
@@ -37,12 +37,12 @@ export function agendaOf(
   tasks: readonly Task[],
   from: Day,
   to: Day,
-  timeZone: string,
+  zoneOf: (task: Task) => string,
 ): Map<Day, AgendaEntry[]> {
   const days = eachDay(from, to);
   const agenda = new Map<Day, AgendaEntry[]>();
   for (const task of tasks) {
-    for (const occurrence of occurrences(task, from, to, timeZone)) {
+    for (const occurrence of occurrences(task, from, to, zoneOf(task))) {
       const entry = entryOf(task, occurrence);
       for (const day of days) {
         if (day < occurrence.firstDay || day > occurrence.lastDay) continue;

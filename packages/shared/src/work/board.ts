@@ -14,13 +14,17 @@ export interface Setting {
   scope: TaskFilter;
   userId: string;
   moment: Moment;
+  /** Where the companies in scope may keep other time than `moment`. */
+  momentOf?: (task: Task) => Moment;
 }
 
 /** The tasks in scope, grouped, sorted and counted. */
-export function boardOf(tasks: readonly Task[], { scope, userId, moment }: Setting): Board {
+export function boardOf(tasks: readonly Task[], setting: Setting): Board {
+  const { scope, userId, momentOf = () => setting.moment } = setting;
   const groups = Object.fromEntries(TASK_GROUPS.map((group) => [group, [] as Task[]]));
   const counts = Object.fromEntries(TASK_VIEWS.map((view) => [view, 0])) as Board["counts"];
-  for (const task of inListOrder(filterTasks(tasks, scope), () => moment)) {
+  for (const task of inListOrder(filterTasks(tasks, scope), momentOf)) {
+    const moment = momentOf(task);
     const group = groupOf(task, moment);
     groups[group]?.push(task);
     if (group === "done") continue;

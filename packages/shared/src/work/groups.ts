@@ -1,5 +1,5 @@
 import type { Task } from "../records/task";
-import { groupOf, inListOrder, type Moment, momentIn, type TaskGroup } from "./placement";
+import { groupOf, inListOrder, type Moment, momentsIn, type TaskGroup } from "./placement";
 import { isEvent, isOpen } from "./rules";
 
 export const TASK_VIEWS = ["mine", "assigned", "overdue", "important"] as const;
@@ -31,11 +31,8 @@ export function todaysTasks(
   now: number,
   companies: readonly { id: string; timeZone: string }[],
 ): Record<"overdue" | "today", Task[]> {
-  const moments = new Map(companies.map(({ id, timeZone }) => [id, momentIn(now, timeZone)]));
-  const momentOf = (task: Task): Moment => moments.get(task.companyId) as Moment;
-  const mine = tasks.filter(
-    (task) => isOpen(task) && moments.has(task.companyId) && isMine(task, userId),
-  );
+  const momentOf = momentsIn(now, companies);
+  const mine = tasks.filter((task) => isOpen(task) && momentOf(task) && isMine(task, userId));
   const inGroup = (group: TaskGroup): Task[] =>
     inListOrder(
       mine.filter((task) => groupOf(task, momentOf(task)) === group),

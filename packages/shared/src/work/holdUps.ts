@@ -33,3 +33,8 @@ export function changeNoteOf(task: HeldUp, before: HeldUp | undefined, edit: Edi
     task.due !== before.due || (task.status === "cancelled") !== (before.status === "cancelled");
   return isChanged ? (edit.reason ?? null) : before.changeNote;
 }
+
+/** Why open work is held up, if anyone has said. */
+export function holdUpReason(task: HeldUp & { reviewNote: string | null }): string | null {
+  return task.blockedReason ?? task.requestNote ?? task.reviewNote ?? task.changeNote;
+}

@@ -33,6 +33,15 @@ export function momentIn(now: number, timeZone: string): Moment {
   return { now, today: dayIn(now, timeZone), timeZone };
 }
 
+/** The present for each task, by its own company's clocks. It must be in one of these. */
+export function momentsIn(
+  now: number,
+  companies: readonly { id: string; timeZone: string }[],
+): (task: Pick<Task, "companyId">) => Moment {
+  const moments = new Map(companies.map(({ id, timeZone }) => [id, momentIn(now, timeZone)]));
+  return ({ companyId }) => moments.get(companyId) as Moment;
+}
+
 /** A task's own dates; for a repeating meeting or trip, the ones under way or next. */
 export function currentOccurrence(
   task: Task,

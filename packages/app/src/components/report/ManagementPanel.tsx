@@ -1,9 +1,11 @@
-import { isLeader, isManager } from "@nhip/shared/records/viewer";
+import { isManager, viewerOf } from "@nhip/shared/records/viewer";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
-import { useCompany, useViewer } from "../../state/session";
+import { useMe } from "../../state/session";
+import { useManagedCompanies, useShowsAll } from "../../state/work/allCompanies";
 import { workFilter$ } from "../../state/work/filter";
 import { t } from "../../strings/reportPanel";
+import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Column } from "../kit/Layout";
 import { ListRow } from "../kit/ListRow";
@@ -20,9 +22,10 @@ export function ManagementPanel({
   open: boolean;
   onClose: () => void;
 }): ReactNode {
-  const company = useCompany();
-  const viewer = useViewer();
-  if (!company || !isLeader(viewer)) return null;
+  const me = useMe();
+  const companies = useManagedCompanies();
+  // Projects, departments and task types are each one company's.
+  const company = useShowsAll() ? undefined : companies[0];
 
   function leaveFor(href: Href): void {
     onClose();
@@ -45,21 +48,34 @@ export function ManagementPanel({
         <Button icon="stats-chart" label={t("report")} onPress={openReport} />
         <Button
           look="soft"
-          icon="checkmark-done-outline"
-          label={t("selectTasks")}
-          onPress={startSelecting}
+          icon="people-outline"
+          label={t("whoIsFree")}
+          onPress={() => leaveFor("/work/week")}
         />
       </Column>
-      <ProjectSwitch companyId={company.id} onEdit={(id) => leaveFor(`/admin/projects/${id}`)} />
-      {isManager(viewer) && <TeamFilter companyId={company.id} />}
-      <AssigneeFilter company={company} onPicked={onClose} />
-      <RowGroup>
-        <ListRow
-          icon="pricetags-outline"
-          title={t("taskTypes")}
-          onPress={() => leaveFor("/admin/task-types")}
-        />
-      </RowGroup>
+      {company && (
+        <ProjectSwitch companyId={company.id} onEdit={(id) => leaveFor(`/admin/projects/${id}`)} />
+      )}
+      {company && isManager(viewerOf(me, company.id)) && <TeamFilter companyId={company.id} />}
+      <AssigneeFilter companies={companies} onPicked={onClose} />
+      {company ? (
+        <RowGroup>
+          <ListRow
+            icon="checkmark-done-outline"
+            title={t("selectTasks")}
+            onPress={startSelecting}
+          />
+          <ListRow
+            icon="pricetags-outline"
+            title={t("taskTypes")}
+            onPress={() => leaveFor("/admin/task-types")}
+          />
+        </RowGroup>
+      ) : (
+        <AppText variant="caption" tone="muted">
+          {t("oneCompanyOnly")}
+        </AppText>
+      )}
     </Sheet>
   );
 }

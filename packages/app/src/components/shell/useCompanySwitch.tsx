@@ -4,7 +4,7 @@ import { t } from "../../strings/companySwitch";
 import { PickerSheet } from "../kit/PickerSheet";
 import type { LargeTitleProps } from "./LargeTitle";
 
-interface CompanySwitch {
+export interface CompanySwitch {
   /** Spread these on the screen, and render `sheet` inside it. */
   titleProps: Omit<LargeTitleProps, "title">;
   sheet: ReactNode;

@@ -63,16 +63,24 @@ function Leading({ task }: { task: Task }): ReactNode {
   );
 }
 
-const LEADING_WIDTH = 50;
+const LEADING_WIDTH = 44;
 
-const styles = StyleSheet.create((theme) => ({
-  card: { flexDirection: "row", paddingLeft: LEADING_WIDTH },
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: 7,
+    paddingRight: 10,
+    paddingLeft: LEADING_WIDTH,
+  },
   leading: {
     position: "absolute",
     width: LEADING_WIDTH,
-    height: theme.type.strong.lineHeight + 30,
+    top: 0,
+    bottom: 0,
     alignItems: "center",
     justifyContent: "center",
   },
   inert: { pointerEvents: "none" },
-}));
+});

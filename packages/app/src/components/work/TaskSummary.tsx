@@ -1,50 +1,73 @@
 import { useValue } from "@legendapp/state/react";
+import type { Day } from "@nhip/shared/days";
 import type { Task } from "@nhip/shared/records/task";
+import { holdUpReason } from "@nhip/shared/work/holdUps";
 import { currentOccurrence } from "@nhip/shared/work/placement";
 import type { Occurrence } from "@nhip/shared/work/repeats";
 import { isEvent, isOpen, isOverdue } from "@nhip/shared/work/rules";
-import type { ReactNode } from "react";
+import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 import { serverNow$ } from "../../state/serverClock";
 import { useUser } from "../../state/session";
 import { useNames } from "../../state/work/names";
 import { useCompanyDay } from "../../state/work/time";
 import { t } from "../../strings/work";
 import { AppText, type Tone } from "../kit/AppText";
-import { Badge } from "../kit/Badge";
 import { Icon, type IconName } from "../kit/Icon";
 import { Column, Row } from "../kit/Layout";
 import { UnsentMark } from "../sync/UnsentMark";
-import { StatusBadges } from "./StatusBadges";
+import { type StatusMark, useStatusMarks } from "./StatusBadges";
 import { datesText } from "./whenText";
 
 export interface TaskSummaryProps {
   task: Task;
   /** Which of a repeating meeting's dates to show. The default is the next. */
   occurrence?: Occurrence;
-  /** One more fact, such as the company. */
+  /** One more fact. */
   note?: string;
+  /** What the heading above says already: a state, "today", or whichever group of the list the task is in. */
+  under?: StatusMark["word"] | "group" | "today";
+  /** The day that the heading above names. */
+  day?: Day;
+  showsCompany?: boolean;
+  showsReason?: boolean;
 }
 
-/** What a task's card says. */
-export function TaskSummary({ task, occurrence, note }: TaskSummaryProps): ReactNode {
-  const { memberName, projectName } = useNames();
+const GROUP_WORDS: StatusMark["word"][] = ["overdue", "waiting", "done"];
+
+/** What a task's card says. Its facts flow as one text, so that large type wraps and loses nothing. */
+export function TaskSummary({ task, occurrence, under, ...shown }: TaskSummaryProps): ReactNode {
+  const { memberName, projectName, companyName } = useNames();
   const isMine = useUser().id === task.assigneeId;
   const { today, timeZone } = useCompanyDay(task.companyId);
   const overdue = useValue(() => isOverdue(task, serverNow$.get(), timeZone));
+  const statusMarks = useStatusMarks(task);
+  const marks: StatusMark[] = overdue ? [{ word: "overdue", tone: "danger" }] : [];
+  marks.push(...statusMarks);
+  const said = under === "group" ? GROUP_WORDS : [under];
+  const isUnderToday =
+    (under === "group" || under === "today") && isOpen(task) && !overdue && !task.handedInAt;
   const dates = occurrence ?? currentOccurrence(task, today, timeZone);
+  const when = dates && datesText(task, dates, today, timeZone, isUnderToday ? today : shown.day);
+  const reason = shown.showsReason && holdUpReason(task);
   const facts = [
-    !isMine && memberName(task.assigneeId),
-    isEvent(task) && task.location,
-    projectName(task.projectId),
-    note,
-  ].filter(Boolean);
+    ...marks
+      .filter(({ word }) => !said.includes(word))
+      .map(({ word, tone }) => ({ text: t(word), tone })),
+    { text: when, tone: overdue ? ("danger" as const) : undefined },
+    ...[
+      !isMine && memberName(task.assigneeId),
+      isEvent(task) && task.location,
+      projectName(task.projectId),
+      shown.showsCompany && companyName(task.companyId),
+      shown.note,
+    ].map((text) => ({ text, tone: undefined })),
+  ].filter(({ text }) => text);
 
   return (
-    <Column gap={3} grow>
+    <Column gap={0} grow>
       <Row gap={6}>
-        <AppText variant="strong" tone={isOpen(task) ? "text" : "muted"} numberOfLines={2} grow>
+        <AppText tone={isOpen(task) ? "text" : "muted"} grow>
           {task.title}
         </AppText>
         <UnsentMark id={task.id} />
@@ -52,21 +75,22 @@ export function TaskSummary({ task, occurrence, note }: TaskSummaryProps): React
         {task.important && <Mark icon="star" tone="warning" label={t("important")} />}
       </Row>
       {facts.length > 0 && (
-        <AppText variant="small" tone="muted" numberOfLines={1}>
-          {facts.join(" · ")}
+        <AppText variant="caption" tone="muted">
+          {facts.map(({ text, tone }, index) => (
+            <Fragment key={index}>
+              {index > 0 && " · "}
+              {tone ? (
+                <AppText variant="label" tone={tone}>
+                  {text}
+                </AppText>
+              ) : (
+                text
+              )}
+            </Fragment>
+          ))}
         </AppText>
       )}
-      {(dates || task.status !== "todo" || task.blockedReason || task.requestedDue) && (
-        <Row wrap gap={6} style={styles.footer}>
-          {overdue && <Badge tone="danger" label={t("overdue")} />}
-          <StatusBadges task={task} />
-          {dates && (
-            <AppText variant="small" tone={overdue ? "danger" : "muted"}>
-              {datesText(task, dates, today, timeZone)}
-            </AppText>
-          )}
-        </Row>
-      )}
+      {reason ? <AppText variant="small">“{reason}”</AppText> : null}
     </Column>
   );
 }
@@ -78,5 +102,3 @@ function Mark({ icon, tone, label }: { icon: IconName; tone: Tone; label: string
     </View>
   );
 }
-
-const styles = StyleSheet.create({ footer: { rowGap: 2 } });

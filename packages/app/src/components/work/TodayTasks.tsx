@@ -1,18 +1,15 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native-unistyles";
 import { useCompanies } from "../../state/session";
 import { useTodaysTasks } from "../../state/work/useTodaysTasks";
 import { t } from "../../strings/work";
-import { TOUCH_TARGET } from "../../ui/theme";
+import { SectionHead } from "../home/SectionHead";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Card } from "../kit/Card";
 import { Icon } from "../kit/Icon";
 import { Column, Row } from "../kit/Layout";
-import { SectionLabel } from "../kit/SectionLabel";
 import { Skeleton } from "../kit/Skeleton";
-import { Tap } from "../kit/Tap";
 import { LoadFailure } from "../records/LoadFailure";
 import { useLoadingText } from "../sync/useLoadingText";
 import { TaskCard } from "./TaskCard";
@@ -34,17 +31,7 @@ export function TodayTasks(): ReactNode {
 
   return (
     <Column>
-      <Row>
-        <Column grow>
-          <SectionLabel>{t("todayTitle")}</SectionLabel>
-        </Column>
-        <Tap onPress={() => router.push("/work")} style={styles.link}>
-          <AppText variant="small" tone="accent">
-            {t("allTasks")}
-          </AppText>
-          <Icon name="chevron-forward" size={16} tone="accent" />
-        </Tap>
-      </Row>
+      <SectionHead title={t("todayTitle")} link={t("allTasks")} href="/work" />
       {(status === "loading" || isFirstSync) && count === 0 && <Skeleton cards={1} />}
       {status === "failed" && <LoadFailure retry={retry} />}
       {status === "ready" && !isFirstSync && count === 0 && (
@@ -56,7 +43,7 @@ export function TodayTasks(): ReactNode {
         </Card>
       )}
       {shown.map((task) => (
-        <KeptCard key={task.id} task={task} note={companyOf(task)} />
+        <KeptCard key={task.id} task={task} under="today" note={companyOf(task)} />
       ))}
       {count > shown.length && (
         <Button
@@ -68,14 +55,3 @@ export function TodayTasks(): ReactNode {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  // A thumb's height, without pushing the cards down.
-  link: {
-    minHeight: TOUCH_TARGET,
-    marginVertical: -8,
-    gap: 2,
-    flexDirection: "row",
-    alignItems: "center",
-  },
-});

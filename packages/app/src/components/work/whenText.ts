@@ -12,12 +12,22 @@ export function whenText(when: When, today: Day, timeZone: string): string {
   return `${day} ${timeIn(when, timeZone) ?? ""}`.trimEnd();
 }
 
-/** A task's deadline, or the span of a meeting or trip. */
-export function datesText(task: Task, dates: Occurrence, today: Day, timeZone: string): string {
+/** A task's deadline, or the span of a meeting or trip. What falls on `knownDay` gives only its time. */
+export function datesText(
+  task: Task,
+  dates: Occurrence,
+  today: Day,
+  timeZone: string,
+  knownDay?: Day,
+): string {
   const { start, due, firstDay, lastDay } = dates;
-  const text = (when: When): string => whenText(when, today, timeZone);
-  if (!isEvent(task)) return due ? text(due) : t("from", { when: text(start ?? firstDay) });
+  const isKnown = lastDay === knownDay && (firstDay === lastDay || !isEvent(task));
+  const text = (when: When): string =>
+    isKnown ? (timeIn(when, timeZone) ?? "") : whenText(when, today, timeZone);
+  if (!isEvent(task)) {
+    return due ? text(due) : t("from", { when: whenText(start ?? firstDay, today, timeZone) });
+  }
   if (!start || !due) return text(start ?? due ?? firstDay);
   const end = firstDay === lastDay ? timeIn(due, timeZone) : text(due);
-  return end ? `${text(start)} – ${end}` : text(start);
+  return [text(start), end].filter(Boolean).join(" – ");
 }

@@ -3,6 +3,7 @@ import { InviteCard } from "../../components/admin/InviteCard";
 import { MyDayOnHome } from "../../components/family/myDay/MyDayOnHome";
 import { Countdowns } from "../../components/home/Countdowns";
 import { Greeting } from "../../components/home/Greeting";
+import { ManagerFigures } from "../../components/home/ManagerFigures";
 import { ModuleGrid } from "../../components/home/ModuleGrid";
 import { NoCompanyBanner } from "../../components/home/NoCompanyBanner";
 import { PersonalDataBanner } from "../../components/home/PersonalDataBanner";
@@ -36,6 +37,7 @@ export function Home(): ReactNode {
         <InviteCard />
         <Countdowns />
         <MyDayOnHome />
+        <ManagerFigures />
         <TodayTasks />
         <FindSomeoneButton />
         <ModuleGrid />

@@ -12,7 +12,7 @@ export function Today(): ReactNode {
       <RecordList
         source={source}
         items={[...source.overdue, ...source.today]}
-        renderRow={(task) => <TaskCard task={task} note={source.companyOf(task)} />}
+        renderRow={(task) => <TaskCard task={task} under="today" note={source.companyOf(task)} />}
         empty={{ icon: "checkmark-done", title: t("todayEmpty") }}
       />
     </Screen>

@@ -1,6 +1,5 @@
 import { useValue } from "@legendapp/state/react";
 import type { Day } from "@nhip/shared/days";
-import { isLeader } from "@nhip/shared/records/viewer";
 import { CALENDARS } from "@nhip/shared/work/agenda";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -8,17 +7,18 @@ import { IconButton } from "../../components/kit/IconButton";
 import { ManagementPanel } from "../../components/report/ManagementPanel";
 import { askAi } from "../../components/shell/askAi";
 import { ModuleScreen } from "../../components/shell/ModuleScreen";
-import { useCompanySwitch } from "../../components/shell/useCompanySwitch";
 import { TaskCalendar } from "../../components/work/calendar/TaskCalendar";
 import { InCompany } from "../../components/work/InCompany";
 import { FilterChips } from "../../components/work/list/FilterChips";
 import { SelectionBar } from "../../components/work/list/SelectionBar";
 import { TaskList } from "../../components/work/list/TaskList";
 import { TaskSearch } from "../../components/work/list/TaskSearch";
+import { PanelButton } from "../../components/work/PanelButton";
 import { KIND_ICONS } from "../../components/work/taskLook";
+import { useWorkCompanies } from "../../components/work/useWorkCompanies";
 import { usePage } from "../../hooks/usePage";
-import { useViewer } from "../../state/session";
 import { addTask } from "../../state/work/actions";
+import { inOneCompany, useManagedCompanies, useShowsAll } from "../../state/work/allCompanies";
 import { useFilterReset, workFilter$ } from "../../state/work/filter";
 import { useCompanyDay } from "../../state/work/time";
 import { moduleName } from "../../strings/modules";
@@ -33,13 +33,14 @@ const ADD_LABELS = {
 
 export function Work(): ReactNode {
   useFilterReset();
-  return <InCompany>{(id) => <WorkPages key={id} companyId={id} />}</InCompany>;
+  const isAll = useShowsAll();
+  return <InCompany>{(id) => <WorkPages key={isAll ? "all" : id} companyId={id} />}</InCompany>;
 }
 
 function WorkPages({ companyId }: { companyId: string }): ReactNode {
   const [page, setPage] = usePage(["list", "work", "meeting", "trip"]);
-  const { titleProps, sheet } = useCompanySwitch();
-  const manages = isLeader(useViewer(companyId));
+  const { titleProps, sheet } = useWorkCompanies();
+  const manages = useManagedCompanies().length > 0;
   const selecting = useValue(workFilter$.selecting);
   const { today } = useCompanyDay(companyId);
   const [chosenDay, setDay] = useState<Day>();
@@ -51,20 +52,20 @@ function WorkPages({ companyId }: { companyId: string }): ReactNode {
 
   const actions = (
     <>
-      {manages && (
-        <IconButton icon="options-outline" label={t("panel")} onPress={() => setPanelOpen(true)} />
-      )}
+      {manages && <PanelButton onPress={() => setPanelOpen(true)} />}
       <IconButton
         icon="flash-outline"
         label={t("quickMode")}
-        onPress={() => router.push({ pathname: "/work/quick", params: { kind: page } })}
+        onPress={() =>
+          inOneCompany(() => router.push({ pathname: "/work/quick", params: { kind: page } }))
+        }
       />
       {!listOffersAdd && (
         <IconButton
           icon="add-circle"
           tone="accent"
           label={t(ADD_LABELS[page])}
-          onPress={() => addTask(calendar && { kind: calendar, day })}
+          onPress={() => inOneCompany(() => addTask(calendar && { kind: calendar, day }))}
         />
       )}
     </>

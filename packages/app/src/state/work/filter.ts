@@ -1,6 +1,7 @@
 import { observable } from "@legendapp/state";
 import { useLayoutEffect } from "react";
 import { useCompany, useUser } from "../session";
+import { useShowsAll } from "./allCompanies";
 
 export interface WorkFilter {
   /** Null for every project, and `NO_PROJECT` for tasks that have none. */
@@ -24,7 +25,8 @@ let filterOwner = "";
 
 /** A filter names one company's projects and people, so it ends with that company or user. */
 export function useFilterReset(): void {
-  const owner = `${useUser().id}/${useCompany()?.id}`;
+  const companyId = useCompany()?.id;
+  const owner = `${useUser().id}/${useShowsAll() || companyId}`;
   useLayoutEffect(() => {
     if (owner !== filterOwner) workFilter$.set({ ...UNFILTERED });
     filterOwner = owner;

@@ -1,3 +1,4 @@
+import { workCompanies } from "@nhip/shared/records/viewer";
 import { t } from "../../strings/work";
 import { companyRecords, memberRecords, useRecords } from "../records";
 import { useMe } from "../session";
@@ -6,6 +7,8 @@ export interface Names {
   /** Also names people who have left. Empty while the members load. */
   memberName(userId: string): string;
   projectName(projectId: string | null): string | undefined;
+  /** Only for a user who has several. */
+  companyName(companyId: string): string | undefined;
 }
 
 const indexes = new WeakMap<object, Map<string, string>>();
@@ -22,7 +25,8 @@ function nameIn<Key extends string>(
 
 /** The names of people and projects, in all the user's companies. */
 export function useNames(): Names {
-  const { user, formerMembers } = useMe();
+  const me = useMe();
+  const { user, formerMembers } = me;
   const { records: members, status } = useRecords(memberRecords);
   const { records: projects } = useRecords(companyRecords("projects"));
   return {
@@ -32,6 +36,8 @@ export function useNames(): Names {
         : (nameIn(members, "userId", userId) ??
           nameIn(formerMembers, "userId", userId) ??
           (status === "ready" ? t("formerMember") : "")),
+    companyName: (companyId) =>
+      workCompanies(me).length > 1 ? nameIn(me.companies, "id", companyId) : undefined,
     projectName: (projectId) => (projectId ? nameIn(projects, "id", projectId) : undefined),
   };
 }

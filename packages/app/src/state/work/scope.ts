@@ -2,6 +2,8 @@ import { useValue } from "@legendapp/state/react";
 import type { CalendarKind } from "@nhip/shared/records/task";
 import type { TaskFilter } from "@nhip/shared/work/taskFilter";
 import { memberRecords, useRecords } from "../records";
+import { useCompanies } from "../session";
+import { useShowsAll } from "./allCompanies";
 import { workFilter$ } from "./filter";
 
 export function useScope(companyId: string, kinds?: readonly CalendarKind[]): TaskFilter {
@@ -12,5 +14,7 @@ export function useScope(companyId: string, kinds?: readonly CalendarKind[]): Ta
   const teamUserIds = teamId
     ? members.filter((member) => member.teamId === teamId).map(({ userId }) => userId)
     : undefined;
-  return { companyId: [companyId], projectId, teamId, teamUserIds, assigneeId, kinds };
+  const companies = useCompanies();
+  const companyIds = useShowsAll() ? companies.map(({ id }) => id) : [companyId];
+  return { companyId: companyIds, projectId, teamId, teamUserIds, assigneeId, kinds };
 }

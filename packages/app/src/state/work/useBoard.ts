@@ -1,14 +1,16 @@
 import { type Board, boardOf, type Setting } from "@nhip/shared/work/board";
+import { momentsIn } from "@nhip/shared/work/placement";
 import type { TaskFilter } from "@nhip/shared/work/taskFilter";
 import type { Loading } from "../../hooks/useRecords";
 import { companyRecords, useRecords } from "../records";
-import { useUser } from "../session";
+import { useMe, useUser } from "../session";
 import { useMoment } from "./time";
 
-export function useSetting(scope: TaskFilter): Setting {
+export function useSetting(scope: TaskFilter): Required<Setting> {
   const userId = useUser().id;
   const moment = useMoment(scope.companyId[0] as string);
-  return { scope, userId, moment };
+  const { companies } = useMe();
+  return { scope, userId, moment, momentOf: momentsIn(moment.now, companies) };
 }
 
 /** The board is empty until `status` is "ready". */

@@ -28,7 +28,8 @@ export function DayCell({ day, entries, chosen, isToday, faint, onPress }: Props
   );
   const starts = trips.every(({ occurrence }) => occurrence.firstDay === day);
   const ends = trips.every(({ occurrence }) => occurrence.lastDay === day);
-  const openCount = entries.filter(({ task }) => isOpen(task)).length;
+  const dotted = entries.filter((entry) => !trips.includes(entry));
+  const openCount = dotted.filter(({ task }) => isOpen(task)).length;
   return (
     <Tap
       role="radio"
@@ -47,14 +48,13 @@ export function DayCell({ day, entries, chosen, isToday, faint, onPress }: Props
         </AppText>
       </View>
       <View style={styles.marks}>
-        {trips.length > 0 ? (
+        {dotted.slice(0, MAX_DOTS).map(({ id }, index) => (
+          <View key={id} style={[styles.dot, index >= openCount && styles.closedDot]} />
+        ))}
+      </View>
+      <View style={styles.marks}>
+        {trips.length > 0 && (
           <View style={[styles.bar, starts && styles.barStart, ends && styles.barEnd]} />
-        ) : (
-          entries
-            .slice(0, MAX_DOTS)
-            .map(({ id }, index) => (
-              <View key={id} style={[styles.dot, index >= openCount && styles.closedDot]} />
-            ))
         )}
       </View>
     </Tap>
@@ -62,7 +62,7 @@ export function DayCell({ day, entries, chosen, isToday, faint, onPress }: Props
 }
 
 const styles = StyleSheet.create((theme) => ({
-  cell: { flex: 1, minHeight: 48, gap: 3, alignItems: "center", justifyContent: "center" },
+  cell: { flex: 1, minHeight: 48, gap: 2, alignItems: "center", justifyContent: "center" },
   number: {
     width: 36,
     height: 36,

@@ -7,8 +7,9 @@ import {
   monthAround,
 } from "@nhip/shared/work/agenda";
 import { WINDOW_DAYS } from "@nhip/shared/work/window";
+import { useMe } from "../../../state/session";
 import { useScope } from "../../../state/work/scope";
-import { useMoment } from "../../../state/work/time";
+import { timeZoneOf, useMoment } from "../../../state/work/time";
 import { useOlderTasks } from "../../../state/work/useOlderTasks";
 import { type PhoneTasks, usePhoneTasks } from "../../../state/work/usePhoneTasks";
 import type { TaskPages } from "../../../state/work/useTaskPages";
@@ -22,7 +23,8 @@ interface Agenda {
 /** A month's entries. One that reaches back past what the phone keeps is completed by the server. */
 export function useAgenda(companyId: string, calendar: Calendar, month: Day): Agenda {
   const moment = useMoment(companyId);
-  const { today, timeZone } = moment;
+  const { today } = moment;
+  const { companies } = useMe();
   const scope = useScope(companyId, CALENDARS[calendar]);
   const days = monthAround(month);
   const from = days[0] ?? month;
@@ -34,6 +36,8 @@ export function useAgenda(companyId: string, calendar: Calendar, month: Day): Ag
     held: source.held,
     moment,
   });
-  const agenda = agendaOf([...source.tasks, ...older.tasks], from, to, timeZone);
+  const agenda = agendaOf([...source.tasks, ...older.tasks], from, to, (task) =>
+    timeZoneOf(companies, task.companyId),
+  );
   return { agenda, source, older };
 }

@@ -13,7 +13,15 @@ interface Props {
 
 /** Holds a form back until its starting values are known. */
 export function NewTaskFrame({ children }: Props): ReactNode {
-  return <InCompany>{(id) => <WithDefaults companyId={id}>{children}</WithDefaults>}</InCompany>;
+  return (
+    <InCompany>
+      {(id) => (
+        <WithDefaults key={id} companyId={id}>
+          {children}
+        </WithDefaults>
+      )}
+    </InCompany>
+  );
 }
 
 function WithDefaults({ companyId, children }: Props & { companyId: string }): ReactNode {

@@ -30,6 +30,7 @@ import { useRecordForm } from "../../forms/useRecordForm";
 import { AppText } from "../../kit/AppText";
 import { GroupHeader } from "../../kit/GroupHeader";
 import { fieldLabel } from "../fieldLabel";
+import { PeopleClashes } from "./PeopleClashes";
 import { RepeatField } from "./RepeatField";
 import { WhenField } from "./WhenField";
 
@@ -131,6 +132,7 @@ export function TaskForm({ companyId, initial, edited, ...screen }: Props): Reac
   return (
     <FormScreen {...screen} form={form}>
       {first.map(show)}
+      <PeopleClashes form={form} companyId={companyId} editedId={edited?.id} />
       <TaskClashes form={form} timeZone={timeZone} creatorId={edited?.creatorId} />
       {isLocked && (
         <AppText variant="caption" tone="muted">

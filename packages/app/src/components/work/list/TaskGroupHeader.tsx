@@ -4,6 +4,7 @@ import type { Task } from "@nhip/shared/records/task";
 import type { TaskGroup } from "@nhip/shared/work/placement";
 import type { ReactNode } from "react";
 import { addTask } from "../../../state/work/actions";
+import { inOneCompany } from "../../../state/work/allCompanies";
 import { workFilter$ } from "../../../state/work/filter";
 import { toggleSelected } from "../../../state/work/selection";
 import { t } from "../../../strings/workPages";
@@ -40,7 +41,7 @@ export function TaskGroupHeader({ id, tasks, open, today, onToggle }: GroupHead)
       icon="add"
       tone="muted"
       label={t("newIn", { group })}
-      onPress={() => addTask({ day: dayIn(id, today) })}
+      onPress={() => inOneCompany(() => addTask({ day: dayIn(id, today) }))}
     />
   );
   return (

@@ -3,6 +3,7 @@ import type { Task } from "@nhip/shared/records/task";
 import { TASK_VIEWS, type TaskView } from "@nhip/shared/work/groups";
 import { type ReactNode, useLayoutEffect, useState } from "react";
 import { addTask } from "../../../state/work/actions";
+import { inOneCompany } from "../../../state/work/allCompanies";
 import { workFilter$ } from "../../../state/work/filter";
 import { selectedIds$ } from "../../../state/work/selection";
 import { t } from "../../../strings/workPages";
@@ -51,7 +52,7 @@ export function TaskList({ companyId, onOffersAdd }: Props): ReactNode {
         icon: "checkbox-outline",
         title: t(isNarrowed ? "filteredOut" : "empty"),
         hint: t("emptyHint"),
-        action: { label: t("addTask"), onPress: () => addTask() },
+        action: { label: t("addTask"), onPress: () => inOneCompany(addTask) },
       };
   const chips = (
     <Strip>
@@ -84,5 +85,5 @@ function kindOf(row: GroupHead | Task): string {
 }
 
 function renderRow(row: GroupHead | Task): ReactNode {
-  return "onToggle" in row ? <TaskGroupHeader {...row} /> : <TaskRow task={row} />;
+  return "onToggle" in row ? <TaskGroupHeader {...row} /> : <TaskRow task={row} under="group" />;
 }

@@ -7,6 +7,7 @@ import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { type ReactNode, useState } from "react";
 import { useViewer } from "../../../state/session";
 import { askAndComplete } from "../../../state/work/actions";
+import { useShowsAll } from "../../../state/work/allCompanies";
 import { workFilter$ } from "../../../state/work/filter";
 import { selectedIds$, startSelecting, toggleSelected } from "../../../state/work/selection";
 import { t as words } from "../../../strings/work";
@@ -21,10 +22,12 @@ import { TaskCard } from "../TaskCard";
 import { TaskSummary, type TaskSummaryProps } from "../TaskSummary";
 
 /** Of a typical card. Too low a guess makes the list draw rows that are out of sight. */
-export const TASK_ROW_HEIGHT = 108;
+export const TASK_ROW_HEIGHT = 72;
 
 /** A card on a Work page: it swipes, and a manager can select it. */
-export function TaskRow(props: TaskSummaryProps): ReactNode {
+export function TaskRow(given: TaskSummaryProps): ReactNode {
+  const isAll = useShowsAll();
+  const props = { ...given, showsCompany: isAll };
   const { task } = props;
   const viewer = useViewer(task.companyId);
   const selecting = useValue(workFilter$.selecting);
@@ -40,7 +43,7 @@ export function TaskRow(props: TaskSummaryProps): ReactNode {
       <SwipeRow actions={actions}>
         <TaskCard
           {...props}
-          onLongPress={isLeader(viewer) ? () => startSelecting(task.id) : undefined}
+          onLongPress={isLeader(viewer) && !isAll ? () => startSelecting(task.id) : undefined}
         />
       </SwipeRow>
       {postponing && <PostponeSheet task={task} onClose={() => setPostponing(false)} />}

@@ -26,7 +26,7 @@ function openCount({ groups }: Board): number {
 export function useTaskGroups(companyId: string, view: TaskView | undefined): TaskGroups {
   const scope = useScope(companyId);
   const setting = useSetting(scope);
-  const { userId, moment } = setting;
+  const { userId, moment, momentOf } = setting;
   const [toggled, setToggled] = useState<Partial<Record<TaskGroup, boolean>>>({});
   const { board, ...source } = useBoard(setting);
   if (source.status !== "ready") return { source, rows: [], counts: undefined };
@@ -34,7 +34,7 @@ export function useTaskGroups(companyId: string, view: TaskView | undefined): Ta
 
   const sections = TASK_GROUPS.map((id): Row[] => {
     const all = board.groups[id];
-    const tasks = view ? all.filter((task) => isInView(task, view, userId, moment)) : all;
+    const tasks = view ? all.filter((task) => isInView(task, view, userId, momentOf(task))) : all;
     if (tasks.length === 0) return [];
     const isOpen = toggled[id] ?? (id !== "done" || isShort);
     const head: GroupHead = {

@@ -1,0 +1,1 @@
+export { Attention as default } from "@nhip/app/screens/work/Attention";

@@ -1,0 +1,1 @@
+export { PeopleWeek as default } from "@nhip/app/screens/work/PeopleWeek";

@@ -1,0 +1,38 @@
+import { defineStrings } from "./define";
+
+export const t = defineStrings("busy", {
+  en: {
+    busy: "Busy",
+    free: "Free",
+    clash: "{{name}} is busy: {{what}}",
+    ownClash: "You are busy: {{what}}",
+    moreClashes: "…and {{count}} more",
+    unchecked: "Without the server, only the meetings and trips on this phone are counted.",
+    onTrip: "on a trip",
+    meetings: "{{count}} meetings",
+    meetings_one: "1 meeting",
+    due: "{{count}} tasks due",
+    due_one: "1 task due",
+    tripKey: "Trip",
+    meetingKey: "Meetings",
+    dueKey: "Tasks due",
+    nothing: "No meetings, trips or deadlines on this day.",
+    nobody: "Nobody is in this department",
+  },
+  vi: {
+    busy: "Bận",
+    free: "Rảnh",
+    clash: "{{name}} bị trùng lịch: {{what}}",
+    ownClash: "Bạn bị trùng lịch: {{what}}",
+    moreClashes: "…và {{count}} người khác",
+    unchecked: "Chưa kết nối được máy chủ nên chỉ tính lịch họp, công tác có trên máy này.",
+    onTrip: "đi công tác",
+    meetings: "{{count}} cuộc họp",
+    due: "{{count}} việc đến hạn",
+    tripKey: "Công tác",
+    meetingKey: "Họp",
+    dueKey: "Việc đến hạn",
+    nothing: "Ngày này không có lịch họp, công tác hay việc đến hạn.",
+    nobody: "Phòng này chưa có ai",
+  },
+});
