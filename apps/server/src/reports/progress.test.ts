@@ -2,6 +2,8 @@ import { expect, test } from "bun:test";
 import { countOf, figureQuery, MEASURE_NAMES } from "@nhip/shared/api/report";
 import { queryString } from "@nhip/shared/api/taskQuery";
 import { addDays } from "@nhip/shared/days";
+import { briefOf, briefRanges } from "@nhip/shared/report/brief";
+import { momentsIn } from "@nhip/shared/work/placement";
 import fc from "fast-check";
 import { outcome } from "../testing/client";
 import { START, startWorld } from "../testing/world";
@@ -98,6 +100,7 @@ const round = fc.record({
         status,
         calendarKind: kind,
         type: fc.constantFrom(null, "none", "Kế toán & thuế"),
+        blockedReason: fc.constantFrom(null, null, "Chờ hồ sơ"),
         completedAt: instant(-150, 0),
         updatedAt: instant(-150, 0),
       }),
@@ -115,6 +118,7 @@ const round = fc.record({
   }),
   kinds: maybe(fc.uniqueArray(kind, { minLength: 1 })),
   type: fc.constantFrom(undefined, undefined, undefined, "Kế toán & thuế"),
+  team: fc.constantFrom(undefined, undefined, undefined, "none", "first"),
   project: fc.constantFrom(undefined, undefined, undefined, "none", "first"),
 });
 
@@ -126,6 +130,12 @@ test("the report equals a plain count, and each figure the length of the list it
     companies.map((companyId) => admin.post("/projects", { companyId, name: "P" })),
   );
   const zones = { [companies[0]]: "Asia/Ho_Chi_Minh", [companies[1]]: "Asia/Ho_Chi_Minh" };
+  const team = await admin.post("/teams", { companyId, name: "Kho" });
+  const { items: members } = await admin.get(`/members?companyId=${companyId}`);
+  const { id: memberId } = members.find(({ userId }) => userId === manager.id);
+  await admin.patch(`/members/${memberId}`, { teamId: team.id });
+  const teamOf = (task) =>
+    task.companyId === companyId && task.assigneeId === manager.id ? team.id : null;
   const tasks = [];
 
   // The rounds share one server, so that each report also has to catch up with the edits before it.
@@ -155,12 +165,15 @@ test("the report equals a plain count, and each figure the length of the list it
     const query = {
       companyId: step.companies.map((company) => companies[company]),
       projectId: step.project === "first" ? projects[0].id : step.project,
+      teamId: step.team === "first" ? team.id : step.team,
       kinds: step.kinds,
       type: step.type,
       ...step.range,
     };
     const report = await manager.get(`/reports/progress?${queryString(query)}`);
-    const count = (some, scope = query) => plainCounts(some, zones, scope, clock.now);
+    const isInTeam = (task) => !query.teamId || query.teamId === (teamOf(task) ?? "none");
+    const count = (some, scope = query) =>
+      plainCounts(some.filter(isInTeam), zones, scope, clock.now);
     expect(report.total).toEqual(count(tasks));
 
     const figures = [[{ measure: "overdueBefore" }, report.overdueBefore]];
@@ -170,23 +183,34 @@ test("the report equals a plain count, and each figure the length of the list it
       );
     addFigures(report.total, {});
     const lists = {
-      byCompany: "companyId",
-      byProject: "projectId",
-      byPerson: "assigneeId",
-      byType: "type",
+      byCompany: ["companyId"],
+      byProject: ["projectId"],
+      byTeam: ["teamId"],
+      byPerson: ["assigneeId"],
+      byMember: ["companyId", "assigneeId"],
+      byType: ["type"],
     };
-    for (const [list, key] of Object.entries(lists)) {
+    const tasksOf = (row, keys) =>
+      tasks.filter((task) =>
+        keys.every((key) => (key === "teamId" ? teamOf(task) : task[key]) === row[key]),
+      );
+    for (const [list, keys] of Object.entries(lists)) {
       expect(report[list].reduce((sum, row) => sum + countOf(row, "all"), 0)).toBe(
         countOf(report.total, "all"),
       );
       for (const row of report[list]) {
         expect(row).toEqual({
-          ...count(tasks.filter((task) => task[key] === row[key])),
-          [key]: row[key],
+          ...count(tasksOf(row, keys)),
+          ...Object.fromEntries(keys.map((key) => [key, row[key]])),
         });
         addFigures(row, { row });
       }
     }
+    const allTime = { ...query, from: undefined, to: undefined };
+    expect(report.behind.reduce((sum, row) => sum + row.overdue, 0)).toBe(
+      count(tasks, allTime).overdue,
+    );
+    for (const row of report.behind) figures.push([{ measure: "overdueNow", row }, row.overdue]);
     if (report.previous) {
       const { total, ...range } = report.previous;
       expect(total).toEqual(count(tasks, { ...query, ...range }));
@@ -203,6 +227,30 @@ test("the report equals a plain count, and each figure the length of the list it
       const listed = await manager.all(`/tasks?${queryString(figureQuery(query, figure))}`);
       expect({ figure, value: listed.length }).toEqual({ figure, value });
     }
+
+    // The phone names the work, and the server must list the same.
+    const momentOf = momentsIn(
+      clock.now,
+      companies.map((id) => ({ id, timeZone: zones[id] })),
+    );
+    const ranges = briefRanges(report.previous ? step.range : null, momentOf({ companyId }).today);
+    const brief = briefOf(tasks, { query, ranges, momentOf, teamOf, isManaged: () => true });
+    const plain = { ...query, kinds: undefined, type: undefined };
+    const list = (figure, scope = plain) =>
+      manager.all(`/tasks?${queryString(figureQuery(scope, figure))}`);
+    const open = await list({ measure: "open" }, { ...plain, from: undefined, to: undefined });
+    const late = await list({ measure: "overdueNow" });
+    const soon = await list({ measure: "open" }, { ...plain, ...ranges.next });
+    const idsOf = (parts) => Object.values(parts).map((part) => part.map(({ id }) => id).sort());
+    expect(idsOf(brief)).toEqual(
+      idsOf({
+        finished: await list({ measure: "completed", ...ranges.finished }),
+        waiting: open.filter(({ review }) => review === "waiting"),
+        late,
+        blocked: open.filter(({ blockedReason }) => blockedReason),
+        next: soon.filter(({ id, due }) => due && !late.some((task) => task.id === id)),
+      }),
+    );
   }
 }, 120_000);
 

@@ -111,6 +111,8 @@ export function progressReport(
   const departments: Rows = new Map();
   const [total, previous] = [noSlots(), noSlots()];
   const trend = new Int32Array(TREND_DAYS);
+  const byMember: Report["byMember"] = [];
+  const behind: Report["behind"] = [];
   let overdueBefore = 0;
   const byCompany = sources.map(({ table, teams, isManaged }, index) => {
     const teamIds = table.people.values.map((userId) => teams.get(userId!) ?? null);
@@ -127,10 +129,18 @@ export function progressReport(
     addTo(previous, tallies.previous);
     tallies.trend.forEach((done, offset) => (trend[offset]! += done));
     overdueBefore += tallies.overdueBefore;
+    const companyId = query.companyId[index]!;
+    table.people.values.forEach((userId, person) => {
+      const [assigneeId, slots, overdue] = [userId!, noSlots(), tallies.overdueNow[person]!];
+      addTo(slots, tallies.byPerson, person * SLOTS);
+      if (slots.some(Boolean))
+        byMember.push(Object.assign(countsOf(slots), { companyId, assigneeId }));
+      if (overdue > 0) behind.push({ companyId, assigneeId, overdue });
+    });
     const own = noSlots();
     for (let at = 0; at < tallies.byType.length; at += SLOTS) addTo(own, tallies.byType, at);
     addTo(total, own);
-    return { ...countsOf(own), companyId: query.companyId[index]! };
+    return { ...countsOf(own), companyId };
   });
 
   return {
@@ -139,11 +149,13 @@ export function progressReport(
     byProject: listRows<"projectId", string | null>(projects, "projectId"),
     byTeam: listRows<"teamId", string | null>(departments, "teamId"),
     byPerson: listRows<"assigneeId", string>(people, "assigneeId"),
+    byMember,
     byType: listRows<"type", string | null>(types, "type"),
     trend: listTrend(trend, scope.trendFrom),
     trendRange,
     previous: before ? { ...before, total: countsOf(previous) } : null,
     overdueBefore,
+    behind,
     generatedAt: new Date(now).toISOString(),
   };
 }

@@ -29,6 +29,8 @@ export interface Tallies {
   byType: Int32Array;
   previous: Int32Array;
   overdueBefore: number;
+  /** For each person, whatever the range. */
+  overdueNow: Int32Array;
   trend: Int32Array;
 }
 
@@ -45,6 +47,7 @@ export function tally(table: FactTable, filter: TallyFilter, isCounted: Uint8Arr
   const byType = new Int32Array(table.types.values.length * SLOTS);
   const previous = new Int32Array(SLOTS);
   const trend = new Int32Array(Math.max(0, trendTo - trendFrom + 1));
+  const overdueNow = new Int32Array(table.people.values.length);
   let overdueBefore = 0;
 
   const { kind, slot, project, person, type, reportDay, doneDay, turnsAt } = table.columns;
@@ -58,6 +61,7 @@ export function tally(table: FactTable, filter: TallyFilter, isCounted: Uint8Arr
     const isHeld = hasTurned && (kind[i]! & EVENTS) !== 0;
     const isOverdue = hasTurned && !isHeld ? 1 : 0;
     const counted = isHeld ? DONE : slot[i]! + FLAGGED * isOverdue;
+    if (isOverdue) overdueNow[person[i]!]!++;
     const day = reportDay[i]!;
     if (day < from) {
       overdueBefore += isOverdue;
@@ -68,5 +72,5 @@ export function tally(table: FactTable, filter: TallyFilter, isCounted: Uint8Arr
       byType[type[i]! * SLOTS + counted]!++;
     }
   }
-  return { byProject, byPerson, byType, previous, overdueBefore, trend };
+  return { byProject, byPerson, byType, previous, overdueBefore, overdueNow, trend };
 }

@@ -22,6 +22,8 @@ export const report = z.object({
   byProject: z.array(counts.extend({ projectId: id.nullable() })),
   byTeam: z.array(counts.extend({ teamId: id.nullable() })),
   byPerson: z.array(counts.extend({ assigneeId: id })),
+  /** `byPerson`, with a row for each company in which the person has work. */
+  byMember: z.array(counts.extend({ companyId: id, assigneeId: id })),
   byType: z.array(counts.extend({ type: z.string().nullable() })),
   /** Tasks by the day on which they were completed, over `trendRange`. Empty days are left out. */
   trend: z.array(z.object({ day, done: z.int() })),
@@ -30,6 +32,8 @@ export const report = z.object({
   previous: z.object({ from: day, to: day, total: counts }).nullable(),
   /** Overdue work whose day lies before the range. */
   overdueBefore: z.int(),
+  /** Who has overdue work now, whenever it was due. */
+  behind: z.array(z.object({ companyId: id, assigneeId: id, overdue: z.int() })),
   generatedAt: instant,
 });
 
@@ -83,6 +87,7 @@ export interface RowKey {
 export type Figure =
   | { measure: Measure; row?: RowKey; period?: "previous" }
   | { measure: "overdueBefore" }
+  | { measure: "overdueNow"; row?: RowKey }
   /** One day of the trend, or several added up. */
   | { measure: "completed"; from: Day; to: Day };
 
@@ -95,6 +100,9 @@ export function figureQuery(query: ReportQuery, figure: Figure): TaskQuery {
   }
   if (figure.measure === "overdueBefore") {
     return { ...scope, overdue: true, to: from ? addDays(from, -1) : "0001-01-01" };
+  }
+  if (figure.measure === "overdueNow") {
+    return figureQuery(rest, { measure: "overdue", row: figure.row });
   }
   const { companyId, projectId, teamId, assigneeId, type } = figure.row ?? {};
   return {

@@ -1,10 +1,12 @@
 import { countOf, type Counts } from "../api/report";
-import { mostBehindFirst } from "./workload";
+import type { Workload } from "./workload";
 
-/** Most overdue first, then most open. */
-export function rankedByDelay<Row extends Counts>(rows: readonly Row[]): Row[] {
+export function ranked<Row extends Counts>(
+  rows: readonly Row[],
+  order: (a: Workload, b: Workload) => number,
+): Row[] {
   return rows
     .map((row) => ({ row, overdue: row.overdue, open: countOf(row, "open") }))
-    .sort(mostBehindFirst)
+    .sort(order)
     .map(({ row }) => row);
 }

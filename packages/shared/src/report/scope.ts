@@ -1,19 +1,33 @@
+import { z } from "zod";
 import type { ReportQuery } from "../api/taskQuery";
 import { CALENDAR_KINDS } from "../records/task";
-import type { Period } from "./periods";
+import { boundedDay } from "../work/when";
+import { PERIOD_UNITS } from "./periods";
 
 /** What a manager has chosen on the report. */
-export interface ReportScope {
-  companyIds: string[];
-  projectId: string | null;
-  period: Period;
-  withEvents: boolean;
-}
+export const reportScope = z.object({
+  companyIds: z.array(z.string()),
+  projectId: z.string().nullable(),
+  teamId: z.string().nullish(),
+  period: z
+    .object({ unit: z.enum([...PERIOD_UNITS, "custom"]), from: boundedDay, to: boundedDay })
+    .nullable(),
+  withEvents: z.boolean(),
+});
 
-export function queryOf({ companyIds, projectId, period, withEvents }: ReportScope): ReportQuery {
+export type ReportScope = z.output<typeof reportScope>;
+
+export function queryOf({
+  companyIds,
+  projectId,
+  teamId,
+  period,
+  withEvents,
+}: ReportScope): ReportQuery {
   return {
     companyId: companyIds,
     projectId: projectId ?? undefined,
+    teamId: teamId ?? undefined,
     from: period?.from,
     to: period?.to,
     kinds: withEvents ? CALENDAR_KINDS : undefined,

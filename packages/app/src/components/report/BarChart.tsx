@@ -13,6 +13,8 @@ export interface Bar {
   label: string;
   count: number;
   color: Part[0];
+  /** How much of the count is drawn as late. */
+  overdue?: number;
   onPress: () => void;
 }
 
@@ -22,15 +24,21 @@ export function BarChart({ title, bars }: { title: string; bars: Bar[] }): React
   return (
     <Card style={styles.card}>
       <SectionLabel>{title}</SectionLabel>
-      {bars.map(({ label, count, color, onPress }) => (
-        <Tap key={label} aria-label={`${label}: ${count}`} onPress={onPress} style={styles.bar}>
+      {bars.map(({ label, count, color, overdue = 0, onPress }, index) => (
+        <Tap key={index} aria-label={`${label}: ${count}`} onPress={onPress} style={styles.bar}>
           <Row>
             <AppText variant="small" grow>
               {label}
             </AppText>
             <AppText variant="strong">{formatCount(count)}</AppText>
           </Row>
-          <Meter parts={[[color, count]]} whole={longest} />
+          <Meter
+            parts={[
+              [color, count - overdue],
+              ["danger", overdue],
+            ]}
+            whole={longest}
+          />
         </Tap>
       ))}
     </Card>

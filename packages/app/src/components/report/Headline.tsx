@@ -11,7 +11,7 @@ import { doneOfText, percentText } from "./wording";
 export function Headline({ named }: { named: NamedReport }): ReactNode {
   const { scope, report, subject } = named;
   const { total, overdueBefore } = report;
-  const behind = named.people.filter(({ overdue }) => overdue > 0).length;
+  const behind = report.byPerson.filter(({ overdue }) => overdue > 0).length;
   return (
     <Row wrap>
       <Tile
@@ -28,7 +28,7 @@ export function Headline({ named }: { named: NamedReport }): ReactNode {
         hint={
           behind > 0
             ? t("peopleBehind", { count: behind })
-            : overdueBefore > 0
+            : named.behind.length > 0
               ? undefined
               : t("nobodyBehind")
         }

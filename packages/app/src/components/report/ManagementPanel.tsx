@@ -33,8 +33,12 @@ export function ManagementPanel({
   }
 
   function openReport(): void {
-    const projectId = workFilter$.projectId.peek();
-    leaveFor(projectId ? `/report?companyId=${company?.id}&projectId=${projectId}` : "/report");
+    const { projectId, teamId } = workFilter$.peek();
+    const narrowed = { ...(projectId && { projectId }), ...(teamId && { teamId }) };
+    leaveFor({
+      pathname: "/report",
+      params: (projectId ?? teamId) ? { companyId: company?.id, ...narrowed } : {},
+    });
   }
 
   function startSelecting(): void {

@@ -9,17 +9,16 @@ import { Card } from "../kit/Card";
 import { Column, Row } from "../kit/Layout";
 import { SectionLabel } from "../kit/SectionLabel";
 import { Tile } from "../kit/Tile";
-import { asOfText } from "./exports";
 import { ProgressMeter } from "./Meter";
-import type { NamedReport } from "./namedReport";
-import { doneOfText, percentText } from "./wording";
+import { fullName, type NamedReport } from "./namedReport";
+import { asOfText, doneOfText, percentText } from "./wording";
 
 const MAX_ROWS = 5;
 
 /** The report in brief, as it is shared. */
 export function ReportPicture({ named, ref }: { named: NamedReport; ref: Ref<View> }): ReactNode {
   const { total, overdueBefore } = named.report;
-  const behind = named.people.filter(({ overdue }) => overdue > 0);
+  const { behind } = named;
   const byCompany = named.companies.length > 1 && !named.scope.projectId;
   const rows = byCompany ? named.companies : named.projects;
   return (
@@ -46,7 +45,7 @@ export function ReportPicture({ named, ref }: { named: NamedReport; ref: Ref<Vie
           <SectionLabel>{t(byCompany ? "companies" : "byProject")}</SectionLabel>
           {rows.slice(0, MAX_ROWS).map((row) => (
             <Column key={row.companyId ?? row.projectId} gap={2}>
-              <Line name={row.name} figure={percentText(row)} />
+              <Line name={fullName(row)} figure={percentText(row)} />
               <ProgressMeter counts={row} />
             </Column>
           ))}
@@ -56,14 +55,19 @@ export function ReportPicture({ named, ref }: { named: NamedReport; ref: Ref<Vie
       {behind.length > 0 && (
         <Card>
           <SectionLabel>{t("behind")}</SectionLabel>
-          {behind.slice(0, MAX_ROWS).map(({ assigneeId, name, overdue }) => (
-            <Line key={assigneeId} name={name} figure={formatCount(overdue)} tone="danger" />
+          {behind.slice(0, MAX_ROWS).map((row) => (
+            <Line
+              key={row.companyId + row.assigneeId}
+              name={fullName(row)}
+              figure={formatCount(row.overdue)}
+              tone="danger"
+            />
           ))}
           <Rest count={behind.length - MAX_ROWS} />
         </Card>
       )}
       <AppText variant="caption" tone="muted">
-        Nhịp · {asOfText(named)}
+        Nhịp · {asOfText(named.report)}
       </AppText>
     </View>
   );

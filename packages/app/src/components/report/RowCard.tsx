@@ -11,7 +11,7 @@ import { Column, Row } from "../kit/Layout";
 import { Tap } from "../kit/Tap";
 import { FigureCell } from "./FigureCell";
 import { ProgressMeter } from "./Meter";
-import type { NamedReport, NamedRow } from "./namedReport";
+import { fullName, type NamedReport, type NamedRow } from "./namedReport";
 import { openMeasure } from "./openFigure";
 import { PersonMark } from "./PersonMark";
 import { percentText } from "./wording";
@@ -27,11 +27,11 @@ const TONES: Partial<Record<Measure, Tone>> = {
 interface Props {
   named: NamedReport;
   row: NamedRow;
-  /** Narrows the report to this company or project. */
+  /** Narrows the report to this company, department or project. */
   onFocus?: () => void;
 }
 
-/** One company, project or person. */
+/** One company, department, project or person. */
 export function RowCard({ named, row, onFocus }: Props): ReactNode {
   const isPerson = row.assigneeId !== undefined;
   const name = (
@@ -48,7 +48,11 @@ export function RowCard({ named, row, onFocus }: Props): ReactNode {
     <Card style={styles.card}>
       <Row>
         {onFocus ? (
-          <Tap aria-label={t("focusOn", { name: row.name })} onPress={onFocus} style={styles.name}>
+          <Tap
+            aria-label={t("focusOn", { name: fullName(row) })}
+            onPress={onFocus}
+            style={styles.name}
+          >
             {name}
             <Icon name="chevron-forward" size={16} tone="muted" />
           </Tap>
@@ -59,7 +63,7 @@ export function RowCard({ named, row, onFocus }: Props): ReactNode {
           </Row>
         )}
         <Tap
-          aria-label={`${row.name}, ${t("completion")}: ${percentText(row)}`}
+          aria-label={`${fullName(row)}, ${t("completion")}: ${percentText(row)}`}
           onPress={() => openMeasure(named, "counted", row)}
           style={styles.percent}
         >
@@ -76,7 +80,7 @@ export function RowCard({ named, row, onFocus }: Props): ReactNode {
         {[...MEASURES, ...(isPerson && row.done > 0 ? PUNCTUALITY : [])].map((measure) => (
           <FigureCell
             key={measure}
-            owner={row.name}
+            owner={fullName(row)}
             label={t(measure)}
             figure={formatCount(countOf(row, measure))}
             tone={countOf(row, measure) > 0 ? TONES[measure] : "muted"}

@@ -1,10 +1,13 @@
 import type { Company } from "@nhip/shared/api/accounts";
+import { NO_TEAM } from "@nhip/shared/api/taskQuery";
 import type { Day } from "@nhip/shared/days";
+import { isManager, viewerOf } from "@nhip/shared/records/viewer";
 import { rangeAround } from "@nhip/shared/report/periods";
 import type { ReportScope } from "@nhip/shared/report/scope";
 import { type ReactNode, useState } from "react";
 import { byName } from "../../state/admin/company";
 import { companyRecords, useRecords } from "../../state/records";
+import { useMe } from "../../state/session";
 import { t } from "../../strings/report";
 import { t as panel } from "../../strings/reportPanel";
 import { Chip } from "../kit/Chip";
@@ -26,17 +29,29 @@ interface Props {
   onChange: (changes: Partial<ReportScope>) => void;
 }
 
-/** The title, and the choice of company, period, project and kinds. */
+/** The title, and the choice of company, period, project, department and kinds. */
 export function ScopeControls({ companies, scope, today, onChange }: Props): ReactNode {
-  const { companyIds, projectId, period, withEvents } = scope;
-  const [sheet, setSheet] = useState<"company" | "project" | "dates">();
+  const { companyIds, projectId, teamId, period, withEvents } = scope;
+  const [sheet, setSheet] = useState<"company" | "team" | "project" | "dates">();
   const close = (): void => setSheet(undefined);
   const projects = useRecords(companyRecords("projects"))
     .records.filter(({ companyId }) => companyIds.includes(companyId))
     .sort(byName);
-  const options = projectOptions(projects, ({ companyId }) =>
-    companyIds.length > 1 ? companiesText([companyId], companies) : undefined,
-  );
+  const placeOf = ({ companyId }: { companyId: string }): string | undefined =>
+    companyIds.length > 1 ? companiesText([companyId], companies) : undefined;
+  const options = projectOptions(projects, placeOf);
+  const me = useMe();
+  const teams = useRecords(companyRecords("teams"))
+    .records.filter(
+      ({ companyId }) => companyIds.includes(companyId) && isManager(viewerOf(me, companyId)),
+    )
+    .sort(byName)
+    .map((team) => ({ value: team.id, label: team.name, hint: placeOf(team) }));
+  const teamOptions = [
+    { value: null, label: panel("allTeams") },
+    ...teams,
+    { value: NO_TEAM, label: t("noTeam") },
+  ];
   const isCustom = period?.unit === "custom";
 
   return (
@@ -58,6 +73,16 @@ export function ScopeControls({ companies, scope, today, onChange }: Props): Rea
           selected={projectId ? true : undefined}
           onPress={() => setSheet("project")}
         />
+        {(teams.length > 0 || !!teamId) && (
+          <Chip
+            icon="git-network-outline"
+            label={
+              (teamId && teamOptions.find(({ value }) => value === teamId)?.label) ?? panel("team")
+            }
+            selected={teamId ? true : undefined}
+            onPress={() => setSheet("team")}
+          />
+        )}
         <Chip
           icon="calendar-outline"
           label={isCustom ? periodText(period) : t("custom")}
@@ -80,7 +105,11 @@ export function ScopeControls({ companies, scope, today, onChange }: Props): Rea
         ]}
         chosen={companyIds.length > 1 ? [null] : companyIds}
         onPick={(id) =>
-          onChange({ companyIds: id ? [id] : companies.map((one) => one.id), projectId: null })
+          onChange({
+            companyIds: id ? [id] : companies.map((one) => one.id),
+            projectId: null,
+            teamId: null,
+          })
         }
       />
       <PickerSheet
@@ -90,6 +119,14 @@ export function ScopeControls({ companies, scope, today, onChange }: Props): Rea
         options={options}
         chosen={[projectId]}
         onPick={(id) => onChange({ projectId: id })}
+      />
+      <PickerSheet
+        open={sheet === "team"}
+        onClose={close}
+        title={panel("team")}
+        options={teamOptions}
+        chosen={[teamId ?? null]}
+        onPick={(id) => onChange({ teamId: id })}
       />
       {sheet === "dates" && (
         <DatesSheet

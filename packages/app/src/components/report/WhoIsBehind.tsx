@@ -8,8 +8,8 @@ import { Column } from "../kit/Layout";
 import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { Tap } from "../kit/Tap";
-import type { NamedReport } from "./namedReport";
-import { openMeasure } from "./openFigure";
+import { fullName, type NamedReport } from "./namedReport";
+import { openFigure } from "./openFigure";
 import { PersonMark } from "./PersonMark";
 
 const FIRST_ROWS = 3;
@@ -17,14 +17,16 @@ const MORE_ROWS = 20;
 
 export function WhoIsBehind({ named }: { named: NamedReport }): ReactNode {
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const behind = named.people.filter(({ overdue }) => overdue > 0);
+  const { scope, behind } = named;
   return (
-    <RowGroup title={t(named.scope.period ? "behindInPeriod" : "behind")}>
+    <RowGroup title={t("behind")}>
       {behind.slice(0, limit).map((person) => (
         <Tap
-          key={person.assigneeId}
-          aria-label={`${person.name}: ${person.overdue} ${t("overdue").toLowerCase()}`}
-          onPress={() => openMeasure(named, "overdue", person)}
+          key={person.companyId + person.assigneeId}
+          aria-label={`${fullName(person)}: ${person.overdue} ${t("overdue").toLowerCase()}`}
+          onPress={() =>
+            openFigure(scope, { measure: "overdueNow", row: person }, fullName(person))
+          }
           style={styles.person}
         >
           <PersonMark {...person} />

@@ -1,9 +1,11 @@
 import type { Company } from "@nhip/shared/api/accounts";
-import { countOf, type Counts, type RowKey } from "@nhip/shared/api/report";
+import { countOf, type Counts, type Report, type RowKey } from "@nhip/shared/api/report";
 import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
-import { rankedByDelay } from "@nhip/shared/report/ranking";
-import { companyRecords, memberRecords, useRecords } from "../../state/records";
+import { ranked } from "@nhip/shared/report/ranking";
+import { heaviestFirst, mostBehindFirst } from "@nhip/shared/report/workload";
+import { companyRecords, useRecords } from "../../state/records";
 import type { ScopedReport } from "../../state/report/lastReport";
+import { useTeams } from "../../state/report/useTeams";
 import { useMe } from "../../state/session";
 import { useNames } from "../../state/work/names";
 import { t } from "../../strings/report";
@@ -11,11 +13,13 @@ import { t as panel } from "../../strings/reportPanel";
 import { joinFacts } from "../../ui/joinFacts";
 import { periodText } from "./wording";
 
-export interface NamedRow extends Counts, RowKey {
+export interface Named {
   name: string;
   /** Its company, where the report covers several. */
   place?: string;
 }
+
+export interface NamedRow extends Named, Counts, RowKey {}
 
 /** A report ready to show or share: its rows named and ranked. */
 export interface NamedReport extends ScopedReport {
@@ -23,7 +27,10 @@ export interface NamedReport extends ScopedReport {
   subject: string;
   companies: NamedRow[];
   projects: NamedRow[];
+  /** Empty where nobody is in a department. */
+  teams: NamedRow[];
   people: NamedRow[];
+  behind: (Named & Report["behind"][number])[];
   types: NamedRow[];
 }
 
@@ -32,47 +39,64 @@ export function companiesText(companyIds: string[], companies: readonly Company[
   return companies.find(({ id }) => id === companyIds[0])?.name ?? "";
 }
 
+/** The name, with its company where the report covers several. */
+export function fullName({ name, place }: Named): string {
+  return place ? `${name} (${place})` : name;
+}
+
 export function useNamedReport(shown: ScopedReport | undefined): NamedReport | undefined {
   const { companies } = useMe();
   const { memberName, projectName } = useNames();
-  const members = useRecords(memberRecords).records;
+  const { teamName } = useTeams();
+  const teams = useRecords(companyRecords("teams")).records;
   const projects = useRecords(companyRecords("projects")).records;
   if (!shown) return undefined;
 
   const { scope, report } = shown;
   const placeOf = (companyId: string | undefined): string | undefined =>
     scope.companyIds.length > 1 && companyId ? companiesText([companyId], companies) : undefined;
-  const projectText = (id: string | null): string =>
-    id === null || id === NO_PROJECT ? panel("noProject") : (projectName(id) ?? panel("project"));
-  const homes = new Map([
-    ...members
-      .filter(({ inherited }) => !inherited)
-      .map(({ userId, companyId }) => [userId, companyId] as const),
-    ...projects.map(({ id, companyId }) => [id, companyId] as const),
-  ]);
+  const homes = new Map([...teams, ...projects].map(({ id, companyId }) => [id, companyId]));
+  const project = (id: string | null): Named => ({
+    name:
+      id === null || id === NO_PROJECT ? panel("noProject") : (projectName(id) ?? panel("project")),
+    place: placeOf(homes.get(id ?? "")),
+  });
+  const team = (id: string | null): Named => ({
+    name: teamName(id) ?? t("noTeam"),
+    place: placeOf(homes.get(id ?? "")),
+  });
+  const person = (row: { companyId: string; assigneeId: string }): Named => ({
+    name: memberName(row.assigneeId),
+    place: placeOf(row.companyId),
+  });
+  // A project or department is one company's, and the others have nothing to say of it.
+  const isNarrowed = Boolean(scope.projectId ?? scope.teamId);
+  const byCompany = report.byCompany.filter((row) => !isNarrowed || countOf(row, "all") > 0);
 
   return {
     ...shown,
     subject: joinFacts(
       companiesText(scope.companyIds, companies),
-      scope.projectId && projectText(scope.projectId),
+      scope.teamId && fullName(team(scope.teamId)),
+      scope.projectId && fullName(project(scope.projectId)),
       periodText(scope.period),
       scope.withEvents && t("withEvents"),
     ),
-    companies: rankedByDelay(report.byCompany).map((row) => ({
+    companies: ranked(byCompany, mostBehindFirst).map((row) => ({
       ...row,
       name: companiesText([row.companyId], companies),
     })),
-    projects: rankedByDelay(report.byProject).map((row) => ({
+    projects: ranked(report.byProject, mostBehindFirst).map((row) => ({
       ...row,
-      name: projectText(row.projectId),
-      place: placeOf(homes.get(row.projectId ?? "")),
+      ...project(row.projectId),
     })),
-    people: rankedByDelay(report.byPerson).map((row) => ({
-      ...row,
-      name: memberName(row.assigneeId),
-      place: placeOf(homes.get(row.assigneeId)),
-    })),
+    teams: report.byTeam.some(({ teamId }) => teamId)
+      ? ranked(report.byTeam, mostBehindFirst).map((row) => ({ ...row, ...team(row.teamId) }))
+      : [],
+    people: ranked(report.byMember, heaviestFirst).map((row) => ({ ...row, ...person(row) })),
+    behind: report.behind
+      .map((row) => ({ ...row, ...person(row) }))
+      .sort((a, b) => b.overdue - a.overdue),
     types: report.byType
       .map((row) => ({ ...row, name: row.type ?? t("noType") }))
       .sort((a, b) => countOf(b, "all") - countOf(a, "all")),

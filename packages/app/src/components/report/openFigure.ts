@@ -2,7 +2,7 @@ import { type Figure, figureQuery, type Measure } from "@nhip/shared/api/report"
 import { queryOf, type ReportScope } from "@nhip/shared/report/scope";
 import { router } from "expo-router";
 import { t } from "../../strings/report";
-import type { NamedReport, NamedRow } from "./namedReport";
+import { fullName, type NamedReport, type NamedRow } from "./namedReport";
 import { periodText } from "./wording";
 
 export function openFigure(scope: ReportScope, figure: Figure, subtitle: string): void {
@@ -16,5 +16,9 @@ export function openMeasure(
   measure: Measure,
   row?: NamedRow,
 ): void {
-  openFigure(scope, { measure, row }, row ? `${row.name} · ${periodText(scope.period)}` : subject);
+  openFigure(
+    scope,
+    { measure, row },
+    row ? `${fullName(row)} · ${periodText(scope.period)}` : subject,
+  );
 }

@@ -1,7 +1,8 @@
-import { countOf, type Counts } from "@nhip/shared/api/report";
+import { countOf, type Counts, type Report } from "@nhip/shared/api/report";
+import { deviceDay } from "@nhip/shared/days";
 import { type Period, quarterOf, type Range } from "@nhip/shared/report/periods";
 import { t } from "../../strings/report";
-import { formatCount, formatDay } from "../../ui/format";
+import { formatCount, formatDay, formatTime } from "../../ui/format";
 
 export function rangeText({ from, to }: Range): string {
   if (from === to) return formatDay(from);
@@ -27,11 +28,13 @@ export function doneOfText(counts: Counts): string {
   });
 }
 
-export function overdueOfOpenText(counts: Counts): string {
-  return t("overdueOfOpen", {
-    overdue: formatCount(counts.overdue),
-    open: formatCount(countOf(counts, "open")),
-  });
+/** With its full date, since it may be read on another day. */
+export function asOfText({ generatedAt }: Report): string {
+  return t("asOf", { time: `${formatTime(generatedAt)}, ${formatDay(deviceDay(generatedAt))}` });
+}
+
+export function progressText(counts: Counts): string {
+  return counts.percent === null ? t("noData") : `${percentText(counts)} (${doneOfText(counts)})`;
 }
 
 export function changeText(change: number, inPoints: boolean): string {

@@ -1,7 +1,7 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
 import type { Company } from "@nhip/shared/api/accounts";
-import { countOf } from "@nhip/shared/api/report";
-import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
+import { countOf, type RowKey } from "@nhip/shared/api/report";
+import { NO_PROJECT, NO_TEAM } from "@nhip/shared/api/taskQuery";
 import { isLeader, viewerOf } from "@nhip/shared/records/viewer";
 import type { ReportScope } from "@nhip/shared/report/scope";
 import { useLocalSearchParams } from "expo-router";
@@ -14,20 +14,22 @@ import { Column } from "../../components/kit/Layout";
 import { List } from "../../components/kit/List";
 import { Segmented } from "../../components/kit/Segmented";
 import { Breakdown } from "../../components/report/Breakdown";
-import { asOfText } from "../../components/report/exports";
 import { useNamedReport } from "../../components/report/namedReport";
 import { Overview } from "../../components/report/Overview";
 import { ReportNotices } from "../../components/report/ReportNotices";
 import { RowCard } from "../../components/report/RowCard";
 import { ScopeControls } from "../../components/report/ScopeControls";
-import { ShareSheet } from "../../components/report/ShareSheet";
+import { ShareSheet } from "../../components/report/share/ShareSheet";
+import { asOfText } from "../../components/report/wording";
 import { Screen } from "../../components/shell/Screen";
+import { useBrief } from "../../state/report/useBrief";
 import { useReport } from "../../state/report/useReport";
 import { useMe } from "../../state/session";
 import { useCompanyDay } from "../../state/work/time";
 import { t } from "../../strings/report";
 
-const VIEWS = ["byProject", "byPerson"] as const;
+const VIEWS = { byProject: "projects", byPerson: "people", byTeam: "teams" } as const;
+type View = keyof typeof VIEWS;
 
 export function ProgressReport(): ReactNode {
   const me = useMe();
@@ -37,15 +39,16 @@ export function ProgressReport(): ReactNode {
 }
 
 function ReportScreen({ companies }: { companies: Company[] }): ReactNode {
-  const link = useLocalSearchParams<{ companyId?: string; projectId?: string }>();
+  const link = useLocalSearchParams<{ companyId?: string; projectId?: string; teamId?: string }>();
   const linked = companies.find(({ id }) => id === link.companyId);
   const [asked, setAsked] = useState<ReportScope>({
     companyIds: linked ? [linked.id] : companies.map(({ id }) => id),
     projectId: (linked && link.projectId) ?? null,
+    teamId: (linked && link.teamId) ?? null,
     period: null,
     withEvents: false,
   });
-  const [view, setView] = useState<(typeof VIEWS)[number]>("byProject");
+  const [chosenView, setView] = useState<View>("byProject");
   const [sharing, setSharing] = useState(false);
   const list = useRef<LegendListRef>(null);
   const state = useReport(asked);
@@ -53,6 +56,7 @@ function ReportScreen({ companies }: { companies: Company[] }): ReactNode {
   // Offline, the controls describe the report that is shown.
   const scope = state.error && named ? named.scope : asked;
   const { today } = useCompanyDay(scope.companyIds[0] ?? "");
+  const brief = useBrief(named?.scope ?? asked);
   const isWaiting = state.isOther && !state.error;
 
   function change(changes: Partial<ReportScope>): void {
@@ -61,16 +65,15 @@ function ReportScreen({ companies }: { companies: Company[] }): ReactNode {
   }
 
   const hasTasks = named !== undefined && countOf(named.report.total, "all") > 0;
-  const cards = named
-    ? (view === "byPerson" ? named.people : named.projects).map((row) => ({
-        named,
-        row,
-        onFocus:
-          view === "byProject" && !scope.projectId
-            ? () => change({ projectId: row.projectId ?? NO_PROJECT })
-            : undefined,
-      }))
-    : [];
+  const views = (Object.keys(VIEWS) as View[]).filter((one) => named?.[VIEWS[one]].length);
+  const view = views.includes(chosenView) ? chosenView : "byProject";
+  function focusOn({ projectId, teamId }: RowKey): (() => void) | undefined {
+    if (view === "byProject" && !scope.projectId)
+      return () => change({ projectId: projectId ?? NO_PROJECT });
+    if (view === "byTeam" && !scope.teamId) return () => change({ teamId: teamId ?? NO_TEAM });
+    return undefined;
+  }
+  const cards = named?.[VIEWS[view]].map((row) => ({ named, row, onFocus: focusOn(row) })) ?? [];
 
   return (
     <Screen
@@ -79,7 +82,7 @@ function ReportScreen({ companies }: { companies: Company[] }): ReactNode {
         <IconButton
           icon="share-outline"
           label={t("shareReport")}
-          disabled={!named}
+          disabled={!named || isWaiting || brief.status !== "ready"}
           onPress={() => setSharing(true)}
         />
       }
@@ -87,7 +90,7 @@ function ReportScreen({ companies }: { companies: Company[] }): ReactNode {
       <List
         ref={list}
         items={cards}
-        keyOf={({ row }) => row.assigneeId ?? row.projectId ?? NO_PROJECT}
+        keyOf={({ row }) => [row.companyId, row.assigneeId, row.projectId, row.teamId].join()}
         renderRow={(card) => <RowCard {...card} />}
         rowHeight={136}
         header={
@@ -98,13 +101,14 @@ function ReportScreen({ companies }: { companies: Company[] }): ReactNode {
               <Column gap={16} aria-busy={isWaiting} style={isWaiting && styles.waiting}>
                 <Overview
                   named={named}
+                  brief={brief}
                   today={today}
                   onCompany={(id) => change({ companyIds: [id] })}
                 />
                 {hasTasks && (
                   <Segmented
                     label={t("view")}
-                    options={VIEWS.map((value) => ({ value, label: t(value) }))}
+                    options={views.map((value) => ({ value, label: t(value) }))}
                     value={view}
                     onChange={setView}
                   />
@@ -117,12 +121,14 @@ function ReportScreen({ companies }: { companies: Company[] }): ReactNode {
         footer={
           named && (
             <AppText variant="caption" tone="muted">
-              {t("method")} {asOfText(named)}.
+              {t("method")} {asOfText(named.report)}.
             </AppText>
           )
         }
       />
-      {sharing && named && <ShareSheet named={named} onClose={() => setSharing(false)} />}
+      {sharing && named && (
+        <ShareSheet named={named} brief={brief} onClose={() => setSharing(false)} />
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { showError } from "../../services/toast";
 import { useLocalValue } from "../records";
 import { api, onPulled, syncNow, UnreachableError, useMe } from "../session";
 import { useWaitingCount } from "../sync";
-import { lastReport, mayRead, type ScopedReport } from "./lastReport";
+import { lastReport, mayRead, type ScopedReport, withEveryList } from "./lastReport";
 
 export interface ReportState {
   /** While another is on its way, or the server is out of reach, the last one. */
@@ -73,7 +73,8 @@ export function useReport(scope: ReportScope): ReportState {
   const isOffline = error instanceof UnreachableError;
   const last =
     fetched ?? (saved && (isOffline || isSameQuery(saved.scope, scope)) ? saved : undefined);
-  const shown = last && mayRead(last, me) && (!error || isOffline) ? last : undefined;
+  const shown =
+    last && mayRead(last, me) && (!error || isOffline) ? withEveryList(last) : undefined;
   return {
     shown,
     isOther: shown !== undefined && !isSameQuery(shown.scope, scope),

@@ -1,0 +1,1 @@
+export { ReportedWork as default } from "@nhip/app/screens/report/ReportedWork";
