@@ -92,7 +92,7 @@ test("search and the calendars reach what only the server keeps", async ({ page,
   await button(page, "More").click();
   await choice(page, "Weekly").click();
   await button(page, "Save").click();
-  await expect(card(page, "Giao ban.*Today 08:30")).toBeVisible();
+  await expect(card(page, "Giao ban.*Repeats 08:30")).toBeVisible();
   await button(page, "Next week").click();
   await expect(page.getByRole("radio", { checked: true })).toHaveAccessibleName(/: 1$/);
 

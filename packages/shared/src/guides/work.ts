@@ -17,7 +17,7 @@ A task with no time is overdue only once its day has ended.
 
 ## For managers
 
-The sliders at the top open the management panel: choose a project, a department or a person, or open the progress report. Press and hold a task to select several, then reassign them or move them to another project. Work that was handed in waits at the top, under **Awaiting review**. A department head manages their own team's tasks only.`,
+**Manage**, at the top, opens the management panel: choose a project, a department or a person, open the progress report, or see **Who is free** this week. Press the company under the title to see **All companies** at once. Press and hold a task to select several, then reassign them or move them to another project. Work that was handed in waits at the top, under **Awaiting review**. A department head manages their own team's tasks only.`,
     vi: `# Công việc
 
 Việc được xếp nhóm theo hạn. Chạm vào tên nhóm để thu gọn.
@@ -33,16 +33,16 @@ Việc không ghi giờ chỉ tính là quá hạn khi đã hết ngày.
 
 ## Dành cho quản lý
 
-Nút thanh trượt ở trên cùng mở Bảng quản lý: chọn dự án, phòng ban, người thực hiện hoặc xem báo cáo tiến độ. Nhấn giữ một việc để chọn nhiều việc, rồi giao lại hoặc đổi dự án. Việc đã gửi duyệt nằm ở nhóm **Chờ duyệt** trên cùng. Trưởng phòng chỉ quản lý việc của phòng mình.`,
+Nút **Quản lý** ở trên cùng mở Bảng quản lý: chọn dự án, phòng ban, người thực hiện, xem báo cáo tiến độ hoặc **Ai rảnh, ai bận** trong tuần. Bấm tên công ty dưới tiêu đề để xem **Tất cả công ty** cùng lúc. Nhấn giữ một việc để chọn nhiều việc, rồi giao lại hoặc đổi dự án. Việc đã gửi duyệt nằm ở nhóm **Chờ duyệt** trên cùng. Trưởng phòng chỉ quản lý việc của phòng mình.`,
   },
   "work-calendar": {
     en: `# Work calendar, meetings and trips
 
 Tap a day to see its agenda, and the month's name to open the whole month. A dot is one entry; a bar is a trip.
 
-- **Work calendar** shows tasks that have a date. **Meetings** and **Trips** show their own.
+- **Work calendar** shows the whole day: dated tasks, meetings and trips. **Meetings** and **Trips** show their own.
 - The plus adds an entry on the chosen day.
-- **Participants** see the meeting or trip in their own calendar and can comment on it.
+- **Participants** see the meeting or trip in their own calendar and can comment on it. The form warns you if one of them is busy then.
 - For a regular meeting, choose **Repeat** under More. It shows on each of its days. To call off one day, open it and tap **Skip this one**. An edit asks whether it is for this one, the following ones too, or all. **Call off the series** ends it.
 
 Times follow the company's time zone. Months over 90 days ago need a connection.`,
@@ -50,9 +50,9 @@ Times follow the company's time zone. Months over 90 days ago need a connection.
 
 Chạm vào một ngày để xem lịch ngày đó, chạm vào tên tháng để mở cả tháng. Mỗi chấm là một mục, vạch ngang là chuyến công tác.
 
-- **Lịch làm việc** gồm các việc đã có ngày. **Lịch họp** và **Công tác** có trang riêng.
+- **Lịch làm việc** hiện cả ngày: việc đã có ngày, cuộc họp và chuyến công tác. **Lịch họp** và **Công tác** có trang riêng.
 - Dấu cộng thêm một mục vào ngày đang chọn.
-- Người trong **Thành phần** sẽ thấy cuộc họp hoặc chuyến đi trên lịch của mình và có thể bình luận.
+- Người trong **Thành phần** sẽ thấy cuộc họp hoặc chuyến đi trên lịch của mình và có thể bình luận. Ai bị trùng lịch sẽ được báo ngay khi bạn nhập.
 - Với cuộc họp định kỳ, chọn **Lặp lại** trong Thêm chi tiết. Nghỉ một buổi thì mở buổi đó rồi chọn **Nghỉ lần này**. Khi sửa, bạn chọn áp dụng cho lần này, các lần sau hay tất cả. Muốn dừng hẳn, chọn **Hủy cả lịch lặp**.
 
 Giờ được tính theo múi giờ của công ty. Cần có mạng để xem các tháng cách đây hơn 90 ngày.`,

@@ -47,5 +47,5 @@ export function BarChart({ title, bars }: { title: string; bars: Bar[] }): React
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
-  bar: { minHeight: TOUCH_TARGET, gap: 2, justifyContent: "flex-end" },
+  bar: { minHeight: TOUCH_TARGET, paddingTop: 8, gap: 2, justifyContent: "flex-end" },
 });

@@ -5,13 +5,16 @@ import { holdUpReason } from "@nhip/shared/work/holdUps";
 import { currentOccurrence } from "@nhip/shared/work/placement";
 import type { Occurrence } from "@nhip/shared/work/repeats";
 import { isEvent, isOpen, isOverdue } from "@nhip/shared/work/rules";
+import { dayIn } from "@nhip/shared/work/when";
 import { Fragment, type ReactNode } from "react";
-import { View } from "react-native";
+import { PixelRatio, View } from "react-native";
+import { preferences$ } from "../../state/preferences";
 import { serverNow$ } from "../../state/serverClock";
 import { useUser } from "../../state/session";
 import { useNames } from "../../state/work/names";
 import { useCompanyDay } from "../../state/work/time";
 import { t } from "../../strings/work";
+import { formatNearDay } from "../../ui/format";
 import { AppText, type Tone } from "../kit/AppText";
 import { Icon, type IconName } from "../kit/Icon";
 import { Column, Row } from "../kit/Layout";
@@ -35,12 +38,14 @@ export interface TaskSummaryProps {
 
 const GROUP_WORDS: StatusMark["word"][] = ["overdue", "waiting", "done"];
 
-/** What a task's card says. Its facts flow as one text, so that large type wraps and loses nothing. */
+/** What a task's card says. Its facts keep to one line only in Work's list, at the usual text size. */
 export function TaskSummary({ task, occurrence, under, ...shown }: TaskSummaryProps): ReactNode {
   const { memberName, projectName, companyName } = useNames();
   const isMine = useUser().id === task.assigneeId;
   const { today, timeZone } = useCompanyDay(task.companyId);
   const overdue = useValue(() => isOverdue(task, serverNow$.get(), timeZone));
+  const isUsualText =
+    useValue(preferences$.textSize) === "normal" && PixelRatio.getFontScale() <= 1;
   const statusMarks = useStatusMarks(task);
   const marks: StatusMark[] = overdue ? [{ word: "overdue", tone: "danger" }] : [];
   marks.push(...statusMarks);
@@ -48,8 +53,12 @@ export function TaskSummary({ task, occurrence, under, ...shown }: TaskSummaryPr
   const isUnderToday =
     (under === "group" || under === "today") && isOpen(task) && !overdue && !task.handedInAt;
   const dates = occurrence ?? currentOccurrence(task, today, timeZone);
-  const when = dates && datesText(task, dates, today, timeZone, isUnderToday ? today : shown.day);
+  const when =
+    under === "done" && task.completedAt
+      ? formatNearDay(dayIn(task.completedAt, timeZone), today)
+      : dates && datesText(task, dates, today, timeZone, isUnderToday ? today : shown.day);
   const reason = shown.showsReason && holdUpReason(task);
+  const isTerse = under === "group" && !shown.showsCompany && isUsualText;
   const facts = [
     ...marks
       .filter(({ word }) => !said.includes(word))
@@ -58,9 +67,9 @@ export function TaskSummary({ task, occurrence, under, ...shown }: TaskSummaryPr
     ...[
       !isMine && memberName(task.assigneeId),
       isEvent(task) && task.location,
-      projectName(task.projectId),
       shown.showsCompany && companyName(task.companyId),
       shown.note,
+      projectName(task.projectId),
     ].map((text) => ({ text, tone: undefined })),
   ].filter(({ text }) => text);
 
@@ -75,7 +84,7 @@ export function TaskSummary({ task, occurrence, under, ...shown }: TaskSummaryPr
         {task.important && <Mark icon="star" tone="warning" label={t("important")} />}
       </Row>
       {facts.length > 0 && (
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" numberOfLines={isTerse ? 1 : undefined}>
           {facts.map(({ text, tone }, index) => (
             <Fragment key={index}>
               {index > 0 && " · "}

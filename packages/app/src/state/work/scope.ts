@@ -11,10 +11,11 @@ export function useScope(companyId: string, kinds?: readonly CalendarKind[]): Ta
   const assigneeId = useValue(workFilter$.assigneeId) ?? undefined;
   const teamId = useValue(workFilter$.teamId) ?? undefined;
   const members = useRecords(memberRecords).records;
+  const companies = useCompanies();
+  const isAll = useShowsAll();
   const teamUserIds = teamId
     ? members.filter((member) => member.teamId === teamId).map(({ userId }) => userId)
     : undefined;
-  const companies = useCompanies();
-  const companyIds = useShowsAll() ? companies.map(({ id }) => id) : [companyId];
+  const companyIds = isAll ? companies.map(({ id }) => id) : [companyId];
   return { companyId: companyIds, projectId, teamId, teamUserIds, assigneeId, kinds };
 }

@@ -66,4 +66,4 @@ export function BriefTask({ task, part }: { task: Task; part: BriefPart }): Reac
   return <TaskCard task={task} under={STATES[part]} showsReason={part !== "finished"} />;
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { rowGap: 0, columnGap: 6 } });

@@ -22,7 +22,7 @@ import { TaskCard } from "../TaskCard";
 import { TaskSummary, type TaskSummaryProps } from "../TaskSummary";
 
 /** Of a typical card. Too low a guess makes the list draw rows that are out of sight. */
-export const TASK_ROW_HEIGHT = 72;
+export const TASK_ROW_HEIGHT = 66;
 
 /** A card on a Work page: it swipes, and a manager can select it. */
 export function TaskRow(given: TaskSummaryProps): ReactNode {
