@@ -3,3 +3,4 @@ import "./app/_layout";
 import "./app/(main)/_layout";
 import "./app/(main)/index";
 import "./app/sign-in";
+import "./commonChunk";

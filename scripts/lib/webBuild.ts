@@ -1,5 +1,6 @@
 import { join } from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { brotliCompressSync, gzipSync } from "node:zlib";
+import { writeIconFont } from "./iconFont";
 import { MOBILE, ROOT, run } from "./run";
 
 const DIST = join(MOBILE, "dist");
@@ -7,7 +8,7 @@ const STAMP = join(MOBILE, ".expo", "web-build-sources");
 const SOURCES = [
   "bun.lock",
   "patches/*",
-  "scripts/lib/{webBuild.ts,serviceWorker.mjs}",
+  "scripts/lib/{webBuild.ts,iconFont.ts,serviceWorker.mjs}",
   "packages/*/src/**",
   "apps/mobile/*.{ts,js}",
   "apps/mobile/{app,assets,public}/**",
@@ -22,6 +23,18 @@ async function hashSources(): Promise<string> {
   return hasher.digest("hex");
 }
 
+/** `apps/mobile/commonChunk.ts` fetches it when it is needed. */
+async function deferCommonChunk(): Promise<void> {
+  const page = Bun.file(join(DIST, "index.html"));
+  const rewriter = new HTMLRewriter().on('script[src*="/__common-"]', {
+    element(script) {
+      const tag = `<meta name="common-chunk" content="${script.getAttribute("src")}">`;
+      script.replace(tag, { html: true });
+    },
+  });
+  await Bun.write(page, rewriter.transform(await page.text()));
+}
+
 async function writeServiceWorker(): Promise<void> {
   await run(["node", join(ROOT, "scripts", "lib", "serviceWorker.mjs"), DIST]);
 }
@@ -33,10 +46,7 @@ async function precompress(): Promise<void> {
   })) {
     const bytes = await Bun.file(path).bytes();
     await Bun.write(`${path}.gz`, gzipSync(bytes));
-    await Bun.write(
-      `${path}.br`,
-      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-    );
+    await Bun.write(`${path}.br`, brotliCompressSync(bytes));
   }
 }
 
@@ -47,7 +57,9 @@ export async function buildWeb(): Promise<void> {
   const isBuilt = (await stamp.exists()) && (await Bun.file(join(DIST, "sw.js")).exists());
   if (isBuilt && (await stamp.text()) === hash) return;
   console.error("Building the web app. The first time takes a few minutes.");
-  await run(["expo", "export", "--platform", "web"], { cwd: MOBILE });
+  const env = { NHIP_ICON_FONT: await writeIconFont() };
+  await run(["expo", "export", "--platform", "web"], { cwd: MOBILE, env });
+  await deferCommonChunk();
   await writeServiceWorker();
   await precompress();
   await Bun.write(STAMP, hash);

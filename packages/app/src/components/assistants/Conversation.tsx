@@ -1,8 +1,8 @@
 import type { ReactNode, Ref } from "react";
 import { ScrollView, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { GUTTER } from "../../ui/theme";
+import { KeyboardAvoidingView } from "../kit/keyboardViews";
 
 interface Props {
   children: ReactNode;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { StyleSheet } from "react-native-unistyles";
 import { useBottomClearance } from "../../hooks/useBottomClearance";
 import { GUTTER } from "../../ui/theme";
+import { KeyboardAwareScrollView } from "./keyboardViews";
 
 /** Scrolling content of bounded length, clear of the keyboard and the bottom bar. */
 export function Page({ children }: { children: ReactNode }): ReactNode {

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { Animated, Pressable, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { StyleSheet } from "react-native-unistyles";
 import { AppText } from "./AppText";
 import { SOFT_GROUNDS, type StatusTone } from "./Badge";
 import { Icon, type IconName } from "./Icon";
+import { SidewaysDrag } from "./SidewaysDrag";
 import { type Action, PressesIgnored, Tap } from "./Tap";
 
 export interface SwipeAction {
@@ -43,57 +43,43 @@ function Swiping({ actions, children }: Props): ReactNode {
     Animated.timing(offset, slide).start(({ finished }) => finished && setUncovered(opens));
   }
 
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-DRAG_START, DRAG_START])
-    .onStart(() => setUncovered(true))
-    .onUpdate(({ translationX }) =>
-      offset.setValue(Math.max(-width, Math.min(0, rest + translationX))),
-    )
-    .onEnd(({ translationX, velocityX }) =>
-      settle(rest + translationX + velocityX * FLICK_SECONDS < -width / 2),
-    );
-
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={styles.row}>
-        {uncovered && (
-          <View style={styles.actions(width)}>
-            {actions.map(({ label, icon, tone, onPress }) => (
-              <Tap
-                key={label}
-                style={styles.action(tone)}
-                onPress={() => {
-                  settle(false);
-                  return onPress();
-                }}
-              >
-                <Icon name={icon} tone={tone} />
-                <AppText variant="label" tone={tone} center>
-                  {label}
-                </AppText>
-              </Tap>
-            ))}
-          </View>
+    <SidewaysDrag
+      threshold={DRAG_START}
+      onStart={() => setUncovered(true)}
+      onMove={(distance) => offset.setValue(Math.max(-width, Math.min(0, rest + distance)))}
+      onEnd={(distance, speed) => settle(rest + distance + speed * FLICK_SECONDS < -width / 2)}
+    >
+      {uncovered && (
+        <View style={styles.actions(width)}>
+          {actions.map(({ label, icon, tone, onPress }) => (
+            <Tap
+              key={label}
+              style={styles.action(tone)}
+              onPress={() => {
+                settle(false);
+                return onPress();
+              }}
+            >
+              <Icon name={icon} tone={tone} />
+              <AppText variant="label" tone={tone} center>
+                {label}
+              </AppText>
+            </Tap>
+          ))}
+        </View>
+      )}
+      <Animated.View style={{ transform: [{ translateX: offset }] }}>
+        <PressesIgnored value={uncovered}>{children}</PressesIgnored>
+        {isOpen && (
+          <Pressable aria-hidden tabIndex={-1} style={styles.cover} onPress={() => settle(false)} />
         )}
-        <Animated.View style={{ transform: [{ translateX: offset }] }}>
-          <PressesIgnored value={uncovered}>{children}</PressesIgnored>
-          {isOpen && (
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              style={styles.cover}
-              onPress={() => settle(false)}
-            />
-          )}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+      </Animated.View>
+    </SidewaysDrag>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { overflow: "hidden" },
   cover: { position: "absolute", top: 0, bottom: 0, left: 0, right: 0 },
   actions: (width: number) => ({
     position: "absolute",

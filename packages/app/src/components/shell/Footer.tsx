@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { GUTTER } from "../../ui/theme";
+import { KeyboardStickyView } from "../kit/keyboardViews";
 
 /** Holds a screen's main action at its foot, above the keyboard. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {

@@ -1,13 +1,12 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { COLUMN_WIDTH } from "../../ui/theme";
+import { SheetHost } from "../kit/SheetFrame";
 import { ConfirmDialog } from "./ConfirmDialog";
+import { PlatformRoots } from "./PlatformRoots";
 import { Toasts } from "./Toasts";
 
 export function Providers({ children }: { children: ReactNode }): ReactNode {
@@ -15,25 +14,23 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
   const isDark = theme.scheme === "dark";
   const navigation = isDark ? DarkTheme : DefaultTheme;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeProvider
-          value={{
-            ...navigation,
-            colors: { ...navigation.colors, background: theme.colors.canvas },
-          }}
-        >
-          <StatusBar style={isDark ? "light" : "dark"} />
-          <View style={styles.window}>
-            <View role="main" style={styles.column}>
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-              <ConfirmDialog />
-              <Toasts />
-            </View>
+    <PlatformRoots>
+      <ThemeProvider
+        value={{
+          ...navigation,
+          colors: { ...navigation.colors, background: theme.colors.canvas },
+        }}
+      >
+        <StatusBar style={isDark ? "light" : "dark"} />
+        <View style={styles.window}>
+          <View role="main" style={styles.column}>
+            <SheetHost>{children}</SheetHost>
+            <ConfirmDialog />
+            <Toasts />
           </View>
-        </ThemeProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+        </View>
+      </ThemeProvider>
+    </PlatformRoots>
   );
 }
 
