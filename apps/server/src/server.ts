@@ -12,7 +12,6 @@ import { signInRoutes } from "./accounts/signInRoutes";
 import { aiRoutes } from "./ai/routes";
 import { backupStatusRoute } from "./backup/routes";
 import { openDatabase } from "./db/database";
-import { execute } from "./db/migrations";
 import { IN_MEMORY } from "./db/sqlite";
 import { fileRoutes } from "./files/routes";
 import { guideRoutes } from "./guides/routes";
@@ -22,9 +21,8 @@ import { Refusal } from "./http/refusal";
 import { errorReply } from "./http/replies";
 import { importRoutes } from "./imports/routes";
 import { noticeRoutes } from "./notices/routes";
-import { fillDefaults } from "./records/defaults";
+import { markOutdated } from "./outdated";
 import { resourceRoutes } from "./records/routes";
-import { refreshFacts } from "./reports/facts";
 import { reportRoute } from "./reports/routes";
 import { createServices, type ServerOptions, type Services } from "./services";
 import { syncRoute } from "./sync/routes";
@@ -42,11 +40,7 @@ export interface Server {
 export async function createServer(options: ServerOptions = {}): Promise<Server> {
   const db = await openDatabase(options.database ?? IN_MEMORY);
   const services = createServices(db, options);
-  if (await db.write(fillDefaults)) {
-    // After an upgrade, the first report would wait for every task, and the first write for a huge log.
-    await refreshFacts(db, services.facts);
-    if (db.dialect === "sqlite") await execute(db, "pragma wal_checkpoint(truncate)");
-  }
+  await db.write(markOutdated);
   await db.write((tx) => adoptOldInvitations(tx, services.now()));
   const routes = [
     ...setupRoutes,

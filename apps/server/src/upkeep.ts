@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { dueBackup, saveNightly } from "./backup/nightly";
 import { sweepFiles } from "./files/sweep";
 import { forgetExpired } from "./housekeeping";
+import { renewOutdated } from "./outdated";
 import { markPastTasks } from "./records/past";
 import { refreshFacts } from "./reports/facts";
 import type { Services } from "./services";
@@ -46,7 +47,11 @@ export function startUpkeep(services: Services): () => Promise<unknown> {
   }
 
   const running = Promise.all([
-    repeat("Loading the reports", 0, 10 * SECOND, () => refreshFacts(db, facts, signal)),
+    // In this order, so that the first report after an upgrade does not share its time.
+    repeat("Loading the reports and renewing records", 0, 10 * SECOND, async () => {
+      await refreshFacts(db, facts, signal);
+      await renewOutdated(db, signal);
+    }),
     repeat("Changing the time zone", 0, 60 * SECOND, () => recomputeStale(db, signal)),
     repeat("Indexing tasks", 0, 10 * SECOND, () => indexBacklog(db, signal)),
     repeat("Checking the database", 0, 24 * HOUR, async () => db.inspect?.(signal)),

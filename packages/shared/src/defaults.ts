@@ -44,7 +44,9 @@ function insideFillerOf(schema: Schema): Filler {
       const stored = whole[fields[at] as string];
       if (stored === null || (stored !== undefined && typeof stored !== "object")) continue;
       const filled = (fills[at] as Filler)(stored);
-      if (filled !== stored) whole = { ...whole, [fields[at] as string]: filled };
+      if (filled === stored) continue;
+      if (whole === value) whole = { ...whole };
+      whole[fields[at] as string] = filled;
     }
     return whole;
   };

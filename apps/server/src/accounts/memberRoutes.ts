@@ -11,6 +11,7 @@ import { route } from "../http/route";
 import { writeRecords, type Writing } from "../records/access";
 import { requireReference } from "../records/references";
 import { findRow } from "../records/rows";
+import { parseRecord } from "../records/storedJson";
 import { reassignSome } from "../tasks/reassign";
 import { type Account, loadAccount, requireRole } from "./caller";
 import { issueCode, mayReset, publicUrlOf } from "./codes";
@@ -81,7 +82,7 @@ export const memberRoutes = [
           .where((eb) => eb("role", "is not", null).or("invitedRole", "is not", null))
           .orderBy("n"),
       );
-      return `{"items":[${rows.map((row) => row.json).join()}],"nextCursor":null}`;
+      return { items: rows.map(({ json }) => parseRecord("members", json!)), nextCursor: null };
     },
   }),
 

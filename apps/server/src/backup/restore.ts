@@ -5,8 +5,7 @@ import type { Driver, Session } from "../db/driver";
 import { execute, migrate, refuseNewer } from "../db/migrations";
 import { findOnce, runOnce } from "../db/statement";
 import { writeIn } from "../db/writer";
-import { fillDefaults } from "../records/defaults";
-import { indexSome } from "../tasks/searchIndex";
+import { markOutdated, renewSome } from "../outdated";
 import { type Accounts, applyLaterAccounts } from "./laterAccounts";
 import { ALL_TABLES, BACKUP_KIND, decodeRow, type Header, type Line } from "./tables";
 
@@ -70,7 +69,6 @@ export async function restore(
     }
     await migrate(tx);
     await runOnce(tx, (db) => db.updateTable("meta").set({ restoredFrom: Date.parse(createdAt) }));
-    await fillDefaults(tx);
     await rebuildDerived(tx);
     if (accounts) await writeIn(tx, (writing) => applyLaterAccounts(writing, accounts));
     // Without statistics PostgreSQL walks whole tables.
@@ -79,15 +77,13 @@ export async function restore(
 }
 
 async function rebuildDerived(tx: Session): Promise<void> {
-  await execute(
-    tx,
-    "insert into unindexed select n from records where type = 'tasks' on conflict do nothing",
-  );
-  while (await indexSome(tx));
   const companies = await runOnce(tx, (db) => db.selectFrom("companies").select("n"));
   const latest = await findOnce(tx, (db) =>
     db.selectFrom("records").select((eb) => eb.fn.max("seq").as("seq")),
   );
   const seq = Math.max(latest?.seq ?? 0, ...companies.map(({ n }) => n));
   await runOnce(tx, (db) => db.updateTable("meta").set({ seq }));
+  // This also fills the search index.
+  await markOutdated(tx);
+  while (await renewSome(tx));
 }

@@ -32,7 +32,7 @@ export async function migrate(tx: Session, target = FORMAT_VERSION): Promise<voi
   refuseNewer("database", version);
   if (version >= target) return;
   if (version > 0)
-    console.error(`Upgrading from format ${version}. With years of data this takes minutes.`);
+    console.error(`Upgrading from format ${version}. With years of data this takes a while.`);
 
   for (const migration of MIGRATIONS.slice(version, target)) {
     for (const text of migration(tx.dialect)) await execute(tx, text);

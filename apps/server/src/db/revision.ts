@@ -13,6 +13,7 @@ const readRevision = lookup((db) =>
     "seq",
     "epoch",
     "accountsVersion",
+    "outdatedBelow",
     eb
       .selectFrom("unindexed")
       .select((inner) => inner.fn.min("n").as("n"))

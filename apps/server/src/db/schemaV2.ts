@@ -6,6 +6,7 @@ export function schemaV2(dialect: Dialect): string[] {
 
   return [
     `alter table meta add column schemas text`,
+    `alter table meta add column "outdatedBelow" ${int}`,
     `alter table meta add column "restoredFrom" ${int}`,
     `alter table history add column reason text`,
     `create index records_notices on records (feed, n) where type = 'notices'`,
@@ -22,11 +23,9 @@ export function schemaV2(dialect: Dialect): string[] {
        union all
        select '@' || "userId", readers.n, readers."isPast"
          from readers join records on records.n = readers.n
-         where type != 'tasks' and "lostAt" is null`,
+         where type != 'tasks' and "lostAt" is null
+       order by 1, 2`,
     `alter table companies add column "staleAfter" ${int}`,
-    // Searches now also read the assignee's and project's names, and codes.
-    `insert into unindexed (n) select n from records where type = 'tasks' and json is not null
-       on conflict do nothing`,
     `alter table sessions add column device text`,
     `create table revocations ("tokenHash" text primary key)`,
     `alter table users add column "passwordVersion" ${int} not null default 0`,

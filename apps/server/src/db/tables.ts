@@ -62,8 +62,10 @@ export interface Meta {
   /** Renewed when a user, company or membership changes, or a sign-in ends. */
   accountsVersion: string;
   setupCode: string;
-  /** Tells which fields the stored records are known to have: see `records/defaults.ts`. */
+  /** Stands for the records' schemas in the release that last opened the database. */
   schemas: string | null;
+  /** Records with a lower `n` may lack newer fields: see `outdated.ts`. */
+  outdatedBelow: number | null;
   /** When the backup that was last restored had been made. */
   restoredFrom: number | null;
 }

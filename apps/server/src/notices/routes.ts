@@ -14,6 +14,7 @@ import { route } from "../http/route";
 import { reach, writeRecords } from "../records/access";
 import { type ListedRow, pageJson, positionOf } from "../records/list";
 import { findEntry } from "../records/rows";
+import { parseRecord, wholeRows } from "../records/storedJson";
 import { tell } from "./send";
 
 const NUDGE_EVERY_MS = 3_600_000;
@@ -54,11 +55,11 @@ export const noticeRoutes = [
       while (beforeN !== undefined && kept.length <= limit) {
         const rows = await newestFirst(db, { userId: caller.user.id, beforeN, limit: limit + 1 });
         for (const row of rows) {
-          if (await isStillTheirs(db, caller, JSON.parse(row.json))) kept.push(row);
+          if (await isStillTheirs(db, caller, parseRecord("notices", row.json))) kept.push(row);
         }
         beforeN = rows[limit]?.n as number | undefined;
       }
-      return pageJson(kept, limit, ({ n }) => [0, 0, n]);
+      return pageJson(wholeRows(caller.revision, "notices", kept), limit, ({ n }) => [0, 0, n]);
     },
   }),
 

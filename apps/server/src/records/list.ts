@@ -12,7 +12,7 @@ import { forbidden } from "../http/refusal";
 import type { Call } from "../http/route";
 import { reach } from "./access";
 import { readerKeys, isPrivate, type Reader, readerOf } from "./readers";
-import { joinJson, type StoredJson, storedJson } from "./storedJson";
+import { joinJson, type StoredJson, storedJson, wholeRows } from "./storedJson";
 
 export type Conditions = ExpressionBuilder<Tables, "records">;
 
@@ -104,5 +104,5 @@ export async function listRecords(
     after: positionOf(query.cursor)?.[2] ?? 0,
     limit: limit + 1,
   });
-  return pageJson(rows, limit, ({ n }) => [0, 0, n]);
+  return pageJson(wholeRows(caller.revision, type, rows), limit, ({ n }) => [0, 0, n]);
 }

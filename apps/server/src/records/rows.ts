@@ -3,6 +3,7 @@ import type { ResourceName } from "@nhip/shared/records/resources";
 import type { Session } from "../db/driver";
 import { lookup, pick, type Placeholders, statement, statementFamily } from "../db/statement";
 import type { RecordRow, Tables } from "../db/tables";
+import { wholeRecord } from "./storedJson";
 
 type FullRow = Tables["records"];
 
@@ -36,7 +37,10 @@ export interface Entry {
 }
 
 export function entryOf(row: RecordRow): Entry {
-  return { type: row.type as ResourceName, row, record: JSON.parse(row.json!) };
+  const stored = JSON.parse(row.json!);
+  const record = wholeRecord(row.type, stored);
+  const whole = record === stored ? row : { ...row, json: JSON.stringify(record) };
+  return { type: row.type as ResourceName, row: whole, record };
 }
 
 export const findRow = lookup((db, p: Placeholders<{ id: string }>) =>

@@ -2,6 +2,7 @@ import type { RecordOf, ResourceName } from "@nhip/shared/records/resources";
 import type { Session } from "../db/driver";
 import { recordsBy } from "../db/plans";
 import { runOnce } from "../db/statement";
+import { parseRecord } from "./storedJson";
 
 /** All of a company's records of a type that it has few of. */
 export async function recordsOf<
@@ -15,5 +16,5 @@ export async function recordsOf<
       .where("type", "=", type as ResourceName)
       .where("json", "is not", null),
   );
-  return rows.map(({ json }) => JSON.parse(json!));
+  return rows.map(({ json }) => parseRecord(type, json!));
 }

@@ -9,7 +9,7 @@ import { type Caller, requireRole } from "../accounts/caller";
 import { companyQuery, limitUpTo } from "../http/params";
 import { route } from "../http/route";
 import { readerOf } from "../records/readers";
-import { joinJson } from "../records/storedJson";
+import { joinJson, wholeRows } from "../records/storedJson";
 import { readChanges } from "./changes";
 
 /** The seal, the last change given, and during a full pull the change at which it began. */
@@ -66,7 +66,7 @@ export const syncRoute = route({
       },
       { isFullPull, seesAll: isManager(viewer) },
     );
-    const page = rows.slice(0, limit);
+    const page = wholeRows(caller.revision, "changes", rows.slice(0, limit));
     const isCut = rows.length > page.length;
     const position = isCut ? [page.at(-1)!.seq, ...(isFullPull ? [until] : [])] : [until];
     const rest = JSON.stringify({

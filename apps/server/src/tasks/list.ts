@@ -4,6 +4,7 @@ import { requireRole } from "../accounts/caller";
 import type { Session } from "../db/driver";
 import type { Call } from "../http/route";
 import { pageJson, type Position, positionOf } from "../records/list";
+import { wholeRows } from "../records/storedJson";
 import { NEVER, UNDATED } from "./columns";
 import { filtersOf, type FilterValues, type ParsedTaskQuery } from "./filters";
 import { seesOthers, selectTasks, type Shape, type Spans, type TaskRow } from "./listSql";
@@ -79,5 +80,9 @@ export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<B
     });
     rows = pass === 0 ? found : rows.concat(found.map((row) => ({ ...row, pass })));
   }
-  return pageJson(rows, query.limit, (row) => [row.pass ?? 0, row.dueOrder, row.n]);
+  return pageJson(wholeRows(caller.revision, "tasks", rows), query.limit, (row) => [
+    row.pass ?? 0,
+    row.dueOrder,
+    row.n,
+  ]);
 }

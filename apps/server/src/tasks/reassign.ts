@@ -9,6 +9,7 @@ import { hasId, recordsBy } from "../db/plans";
 import { runOnce } from "../db/statement";
 import type { Writing } from "../records/access";
 import { type Input, patchRecord } from "../records/edit";
+import { parseRecord } from "../records/storedJson";
 import { isOver } from "./filters";
 
 const STEP = 20;
@@ -51,7 +52,7 @@ export async function reassignSome(
       .limit(STEP),
   );
   for (const { id, json } of open) {
-    const changes = handingOver(JSON.parse(json!), assigneeId, writing);
+    const changes = handingOver(parseRecord("tasks", json!), assigneeId, writing);
     await patchRecord(writing, "tasks", id, { ...changes, bulkId });
   }
   return open.length === STEP;

@@ -8,6 +8,7 @@ import type { Session } from "../db/driver";
 import { pick, type Placeholders, statement } from "../db/statement";
 import type { TaskColumns } from "../db/tables";
 import { TASK_COLUMNS } from "../records/rows";
+import { parseRecord } from "../records/storedJson";
 import { taskColumns } from "./columns";
 
 const STEP = 100;
@@ -43,7 +44,7 @@ async function recomputeSome(tx: Session): Promise<void> {
   for (const { id, timeZone, staleAfter } of await staleCompanies(tx)) {
     const rows = await nextTasks(tx, { id, after: staleAfter! });
     for (const row of rows) {
-      const columns = taskColumns(JSON.parse(row.json!), timeZone);
+      const columns = taskColumns(parseRecord("tasks", row.json!), timeZone);
       if (TASK_COLUMNS.some((name) => columns[name] !== row[name])) {
         await saveColumns(tx, { n: row.n, ...columns });
       }

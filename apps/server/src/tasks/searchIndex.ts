@@ -6,6 +6,7 @@ import { hasId } from "../db/plans";
 import { lookup, type Placeholders, statement, statementFamily } from "../db/statement";
 import type { RecordRow } from "../db/tables";
 import { findEntry } from "../records/rows";
+import { parseRecord } from "../records/storedJson";
 import { matches, termsOf } from "./search";
 
 /**
@@ -18,7 +19,7 @@ import { matches, termsOf } from "./search";
 const CHANGES_BETWEEN_RUNS = 211;
 const STEP = 250;
 
-const enqueue = statement((db, p: Placeholders<{ n: number }>) =>
+export const enqueue = statement((db, p: Placeholders<{ n: number }>) =>
   db
     .insertInto("unindexed")
     .values({ n: p.n })
@@ -86,7 +87,7 @@ export async function indexSome(tx: Session): Promise<boolean> {
   await dropTerms(tx, rows.at(-1)!);
   for (const { n, json } of rows) {
     if (json === null) continue;
-    const task: Task = JSON.parse(json);
+    const task = parseRecord<Task>("tasks", json);
     const { assigneeId, projectId } = task;
     if (!names.has(assigneeId))
       names.set(assigneeId, (await findUser(tx, { id: assigneeId }))?.name);

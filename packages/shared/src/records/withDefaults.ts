@@ -11,7 +11,9 @@ export function withDefaults<T extends object>(type: ResourceName, stored: T): T
   let record = stored as AnyRecord;
   const initial = defaults?.({ userId: record.creatorId, stamp: record.createdAt });
   for (const field in initial) {
-    if (record[field] === undefined) record = { ...record, [field]: initial[field] };
+    if (record[field] !== undefined) continue;
+    if (record === stored) record = { ...record };
+    record[field] = initial[field];
   }
   return filledIn(schema, record) as T;
 }
