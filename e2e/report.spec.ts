@@ -161,7 +161,7 @@ test("the report names the work, and is shared in every form", async ({ page, co
   const copied = expect.poll(() => page.evaluate(() => navigator.clipboard.readText()));
   await copied.toMatch(/Who is behind\n- Lê Quang Minh \((?!Con).*\): 1 overdue/);
   await copied.toContain("=Dự án (Con)\n- =1+1 · Lê Quang Minh · due ");
-  await copied.toContain("due 1 Jan 2020 · Why: Chờ sở trả lời");
+  await copied.toContain("due 1 Jan 2020 · “Chờ sở trả lời”");
 
   const csv = (await download("As a spreadsheet (CSV)")).toString();
   expect(csv).toMatch(/^\uFEFFSection,Name,/);
@@ -172,7 +172,11 @@ test("the report names the work, and is shared in every form", async ({ page, co
   const { Sheets } = read(await download("As an Excel workbook"));
   const tasks = utils.sheet_to_json(Sheets.Tasks, { raw: false });
   expect(tasks.map(({ Task }) => Task)).toEqual(["<b>Xin phép</b>", "=Dự án 1", "=1+1"]);
-  expect(tasks[0]).toMatchObject({ Due: "01/01/2020", Status: "Blocked", Why: "Chờ sở trả lời" });
+  expect(tasks[0]).toMatchObject({
+    Due: "01/01/2020",
+    Status: "Blocked",
+    "Reason or note": "Chờ sở trả lời",
+  });
 
   expect((await download("As a picture")).subarray(1, 4).toString()).toBe("PNG");
   await button(page, "As a PDF to print").click();

@@ -16,7 +16,7 @@ import { invalid } from "../http/refusal";
 import { route } from "../http/route";
 import { dayNumber } from "./columns";
 
-const STEP = 100;
+const STEP = 25;
 
 interface Range {
   companyId: string;

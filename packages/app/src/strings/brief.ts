@@ -22,7 +22,7 @@ export const t = defineStrings("brief", {
     finishedOn: "Finished on",
     dueOn: "due {{day}}",
     doneOn: "done {{day}}",
-    reason: "Why",
+    reason: "Reason or note",
   },
   vi: {
     title: "Nội dung công việc",
@@ -45,6 +45,6 @@ export const t = defineStrings("brief", {
     finishedOn: "Ngày xong",
     dueOn: "hạn {{day}}",
     doneOn: "xong {{day}}",
-    reason: "Lý do",
+    reason: "Lý do, ghi chú",
   },
 });

@@ -29,6 +29,9 @@ export const t = defineStrings("work", {
     allTasks: "All tasks",
     todayEmpty: "Nothing is due today.",
     seeAll: "See all {{count}}",
+    noTasks: "No tasks here",
+    taskCount: "{{count}} tasks",
+    taskCount_one: "1 task",
   },
   vi: {
     todo: "Cần làm",
@@ -57,5 +60,7 @@ export const t = defineStrings("work", {
     allTasks: "Xem tất cả",
     todayEmpty: "Hôm nay không có việc đến hạn.",
     seeAll: "Xem cả {{count}} việc",
+    noTasks: "Không có việc nào",
+    taskCount: "{{count}} việc",
   },
 });

@@ -50,3 +50,8 @@ export function formatCount(count: number): string {
   const locale = currentLocale();
   return (countFormats[locale] ??= new Intl.NumberFormat(locale)).format(count);
 }
+
+export function formatRange({ from, to }: { from: Day; to: Day }): string {
+  if (from === to) return formatDay(from);
+  return `${formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? "short" : "full")} – ${formatDay(to)}`;
+}

@@ -6,6 +6,7 @@ export const homeGuides: Guides = {
 Your day at a glance.
 
 - **Today** lists your tasks that are overdue, due or starting today, and today's meetings and trips, from all your companies. Tap one to open it.
+- **My team**, for managers, counts what waits for your review, what is blocked and what is late.
 - The small cards count down to each child's next exam and to coming events, nearest first.
 - **My day** shows your next pick-up or appointment, and warns when work clashes with one.
 - The **bell** counts the people whom it is time to contact. The **inbox** holds news of your work, and of work that you assigned.
@@ -20,6 +21,7 @@ Keep working. Your edits wait on the device and are sent when the connection ret
 Nhìn nhanh cả ngày của bạn.
 
 - **Hôm nay** gồm việc quá hạn, đến hạn hoặc bắt đầu hôm nay, cùng lịch họp và công tác trong ngày, ở mọi công ty của bạn. Chạm vào một việc để mở.
+- **Việc tôi quản lý** cho quản lý biết số việc cần duyệt, đang vướng và trễ hạn.
 - Các thẻ nhỏ đếm ngược tới kỳ thi gần nhất của từng con và các sự kiện sắp tới, gần nhất xếp trước.
 - **Ngày của tôi** hiện giờ đón con, lịch hẹn sắp tới và báo khi trùng lịch làm việc.
 - **Chuông** báo số người đã đến lúc liên lạc. Mục **Thông báo** có tin về việc của bạn và việc bạn giao.

@@ -9,7 +9,7 @@ It opens on all time and on every company that you manage, with whoever is furth
 ## Choose what to count
 - Press the company under the title to see one alone.
 - Choose a week, month or quarter and step with the arrows, or press **Dates**.
-- Press a project's name to see its bars by status and by type.
+- Press the name of a project or department to see it alone.
 - Meetings and trips count only when their chip is on.
 
 ## How it counts
@@ -17,9 +17,16 @@ It opens on all time and on every company that you manage, with whoever is furth
 - Completion is done out of all that is not cancelled.
 - **Overdue from before** is late work that was due before the period.
 - The trend goes by the day on which each task was completed.
+- **Who is behind** counts all that is overdue now, whenever it was due.
+
+## The work itself
+Names what was finished in the period (on all time: this week), what awaits review, what is late or blocked and why, and what is due by the end of next week. **See all** groups it by department, project or person.
+
+## Who is free
+In Work's management panel. Each cell is one person's day; press it for the details. A lock is a meeting or trip that you may not read.
 
 ## Share
-The button at the top right sends a picture, text for a chat, or a file for Excel. Without a connection you see the last report, with its time.`,
+The button at the top right sends text for a chat, a PDF to print, an Excel workbook with every task, or a picture. Without a connection you see the last report, with its time.`,
     vi: `# Báo cáo tiến độ
 
 Báo cáo mở sẵn với toàn bộ thời gian và mọi công ty bạn quản lý, ai trễ nhiều nhất đứng đầu. **Bấm vào con số hay cột nào cũng xem được đúng những việc đó.**
@@ -27,7 +34,7 @@ Báo cáo mở sẵn với toàn bộ thời gian và mọi công ty bạn quả
 ## Chọn phạm vi
 - Bấm tên công ty dưới tiêu đề để xem riêng từng công ty.
 - Chọn tuần, tháng, quý rồi dùng mũi tên để đổi kỳ, hoặc bấm **Chọn ngày**.
-- Bấm tên dự án để xem biểu đồ theo trạng thái và loại việc của dự án đó.
+- Bấm tên dự án hoặc phòng ban để xem riêng.
 - Lịch họp, công tác chỉ được tính khi bật **Tính cả họp, công tác**.
 
 ## Cách tính
@@ -35,9 +42,16 @@ Báo cáo mở sẵn với toàn bộ thời gian và mọi công ty bạn quả
 - Tiến độ là số việc đã xong trên tổng số việc không bị hủy.
 - **Quá hạn từ kỳ trước** là việc đến hạn trước kỳ đang xem mà vẫn chưa xong.
 - Biểu đồ hoàn thành tính theo ngày làm xong của từng việc.
+- **Ai đang trễ việc** tính mọi việc đang quá hạn, bất kể hạn thuộc kỳ nào.
+
+## Nội dung công việc
+Liệt kê việc đã xong trong kỳ (nếu chọn Tất cả thì là tuần này), việc chờ duyệt, việc trễ hoặc vướng kèm lý do, và việc đến hạn từ nay đến hết tuần sau. Bấm **Xem tất cả** để nhóm theo phòng ban, dự án hoặc người làm.
+
+## Ai rảnh, ai bận
+Mở từ Bảng quản lý trong mục Công việc. Mỗi ô là một ngày của một người, bấm vào để xem chi tiết. Ổ khóa là cuộc họp hoặc chuyến công tác mà bạn không có quyền xem.
 
 ## Chia sẻ
-Nút ở góc trên bên phải gửi báo cáo dạng ảnh, tin nhắn hoặc tệp mở bằng Excel. Khi mất mạng, bạn vẫn xem được báo cáo gần nhất kèm thời điểm lấy số liệu.`,
+Nút ở góc trên bên phải gửi báo cáo dạng tin nhắn, PDF để in, tệp Excel có danh sách từng việc, hoặc ảnh. Khi mất mạng, bạn vẫn xem được báo cáo gần nhất kèm thời điểm lấy số liệu.`,
   },
   inbox: {
     en: `# Inbox

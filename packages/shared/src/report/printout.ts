@@ -12,7 +12,7 @@ export interface Printout {
   language: string;
   title: string;
   subtitle: string;
-  tiles: { label: string; figure: string }[];
+  tiles: { label: string; figure: string; hint?: string }[];
   tables: PrintedTable[];
   footer: string;
 }
@@ -59,7 +59,8 @@ export function printoutHtml({
   footer,
 }: Printout): string {
   const figures = tiles.map(
-    ({ label, figure }) => `<div><small>${escape(label)}</small><b>${escape(figure)}</b></div>`,
+    ({ label, figure, hint = "" }) =>
+      `<div><small>${escape(label)}</small><b>${escape(figure)}</b><small>${escape(hint)}</small></div>`,
   );
   return `<!doctype html><html lang="${escape(language)}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width"><title>${escape(title)}</title><style>${STYLE}</style></head>

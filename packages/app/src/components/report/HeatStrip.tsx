@@ -3,11 +3,12 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { t } from "../../strings/report";
+import { t as work } from "../../strings/work";
+import { formatRange } from "../../ui/format";
 import { TOUCH_TARGET } from "../../ui/theme";
 import { AppText } from "../kit/AppText";
 import { Row } from "../kit/Layout";
 import { Tap } from "../kit/Tap";
-import { rangeText } from "./wording";
 
 const SHADES = 4;
 
@@ -34,9 +35,9 @@ export function HeatStrip({
       </Row>
       <Row>
         <AppText variant="caption" tone="muted" grow>
-          {rangeText(whole)}
+          {formatRange(whole)}
         </AppText>
-        <AppText variant="label">{t("taskCount", { count: whole.done })}</AppText>
+        <AppText variant="label">{work("taskCount", { count: whole.done })}</AppText>
       </Row>
     </Tap>
   );

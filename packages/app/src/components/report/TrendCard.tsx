@@ -4,7 +4,7 @@ import { type ReactNode, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { t } from "../../strings/report";
-import { formatCount, formatDay } from "../../ui/format";
+import { formatCount, formatDay, formatRange } from "../../ui/format";
 import { TOUCH_TARGET } from "../../ui/theme";
 import { AppText } from "../kit/AppText";
 import { Card } from "../kit/Card";
@@ -13,7 +13,6 @@ import { Tap } from "../kit/Tap";
 import { HeatStrip } from "./HeatStrip";
 import type { NamedReport } from "./namedReport";
 import { openFigure } from "./openFigure";
-import { rangeText } from "./wording";
 
 const TALLEST = 72;
 const FILL = { flexGrow: 1 };
@@ -36,7 +35,7 @@ export function TrendCard({
   const { step, bars } = trendBars(report, today);
   const most = Math.max(1, ...bars.map(({ done }) => done));
   const open = ({ from, to }: TrendBar): void =>
-    openFigure(scope, { measure: "completed", from, to }, rangeText({ from, to }));
+    openFigure(scope, { measure: "completed", from, to }, formatRange({ from, to }));
 
   return (
     <Card>
@@ -54,7 +53,7 @@ export function TrendCard({
             return (
               <Tap
                 key={bar.from}
-                aria-label={`${t("completed")}, ${rangeText(bar)}: ${bar.done}`}
+                aria-label={`${t("completed")}, ${formatRange(bar)}: ${bar.done}`}
                 onPress={() => open(bar)}
                 style={styles.column}
               >

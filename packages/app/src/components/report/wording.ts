@@ -1,20 +1,15 @@
 import { countOf, type Counts, type Report } from "@nhip/shared/api/report";
 import { deviceDay } from "@nhip/shared/days";
-import { type Period, quarterOf, type Range } from "@nhip/shared/report/periods";
+import { type Period, quarterOf } from "@nhip/shared/report/periods";
 import { t } from "../../strings/report";
-import { formatCount, formatDay, formatTime } from "../../ui/format";
-
-export function rangeText({ from, to }: Range): string {
-  if (from === to) return formatDay(from);
-  return `${formatDay(from, from.slice(0, 4) === to.slice(0, 4) ? "short" : "full")} – ${formatDay(to)}`;
-}
+import { formatCount, formatDay, formatRange, formatTime } from "../../ui/format";
 
 export function periodText(period: Period): string {
   if (!period) return t("allTime");
   const { unit, from } = period;
   if (unit === "quarter")
     return t("quarterOf", { quarter: quarterOf(from), year: from.slice(0, 4) });
-  return unit === "month" ? formatDay(from, "month") : rangeText(period);
+  return unit === "month" ? formatDay(from, "month") : formatRange(period);
 }
 
 export function percentText({ percent }: Counts): string {

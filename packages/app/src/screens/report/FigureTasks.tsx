@@ -11,7 +11,7 @@ import { Screen } from "../../components/shell/Screen";
 import { TaskCard } from "../../components/work/TaskCard";
 import { companyRecords, useRecord } from "../../state/records";
 import { useTaskPages } from "../../state/work/useTaskPages";
-import { t } from "../../strings/report";
+import { t } from "../../strings/work";
 import { NotFound } from "../NotFound";
 
 /** The address may have been cut or typed. The server checks the rest. */

@@ -3,7 +3,7 @@ import type { Company } from "@nhip/shared/api/accounts";
 import { countOf, type RowKey } from "@nhip/shared/api/report";
 import { NO_PROJECT, NO_TEAM } from "@nhip/shared/api/taskQuery";
 import { isLeader, viewerOf } from "@nhip/shared/records/viewer";
-import type { ReportScope } from "@nhip/shared/report/scope";
+import { type ReportScope, reportScope } from "@nhip/shared/report/scope";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
@@ -14,6 +14,7 @@ import { Column } from "../../components/kit/Layout";
 import { List } from "../../components/kit/List";
 import { Segmented } from "../../components/kit/Segmented";
 import { Breakdown } from "../../components/report/Breakdown";
+import { ReportedWork } from "../../components/report/brief/ReportedWork";
 import { useNamedReport } from "../../components/report/namedReport";
 import { Overview } from "../../components/report/Overview";
 import { ReportNotices } from "../../components/report/ReportNotices";
@@ -31,10 +32,24 @@ import { t } from "../../strings/report";
 const VIEWS = { byProject: "projects", byPerson: "people", byTeam: "teams" } as const;
 type View = keyof typeof VIEWS;
 
+/** The address may have been cut or typed. */
+function readScope(json = ""): ReportScope | undefined {
+  try {
+    return reportScope.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
+}
+
+/** The named work is a page of this route, since what two routes share is in every first load. */
 export function ProgressReport(): ReactNode {
+  const workOf = readScope(useLocalSearchParams<{ workOf?: string }>().workOf);
   const me = useMe();
   const companies = me.companies.filter(({ id }) => isLeader(viewerOf(me, id)));
   if (companies.length === 0) return <Restricted to="managers" />;
+  if (workOf?.companyIds.every((id) => companies.some((company) => company.id === id))) {
+    return <ReportedWork scope={workOf} />;
+  }
   return <ReportScreen key={companies.map(({ id }) => id).join()} companies={companies} />;
 }
 

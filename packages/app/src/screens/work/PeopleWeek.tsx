@@ -13,8 +13,6 @@ import { Banner } from "../../components/kit/Banner";
 import { IconButton } from "../../components/kit/IconButton";
 import { Column, Row } from "../../components/kit/Layout";
 import { RecordList } from "../../components/records/RecordList";
-import { companiesText } from "../../components/report/namedReport";
-import { rangeText } from "../../components/report/wording";
 import { Screen } from "../../components/shell/Screen";
 import { PersonDaySheet } from "../../components/work/week/PersonDaySheet";
 import { DAYS_INSET, Mark, MARKS, PersonWeek } from "../../components/work/week/PersonWeek";
@@ -26,7 +24,7 @@ import { usePhoneTasks } from "../../state/work/usePhoneTasks";
 import { t } from "../../strings/busy";
 import { t as panel } from "../../strings/reportPanel";
 import { t as pages } from "../../strings/workPages";
-import { formatDay } from "../../ui/format";
+import { formatDay, formatRange } from "../../ui/format";
 
 /** Who is free: the user's people by the days of one week. */
 export function PeopleWeek(): ReactNode {
@@ -57,15 +55,17 @@ function Week({ companies }: { companies: Company[] }): ReactNode {
     <Column gap={0}>
       <Row>
         <IconButton
+          repeatable
           icon="chevron-back"
           label={pages("previousWeek")}
           disabled={addDays(range.from, -7) <= addDays(today, -WINDOW_DAYS)}
           onPress={() => setDay(addDays(range.from, -7))}
         />
         <AppText variant="strong" center grow>
-          {rangeText(range)}
+          {formatRange(range)}
         </AppText>
         <IconButton
+          repeatable
           icon="chevron-forward"
           label={pages("nextWeek")}
           onPress={() => setDay(addDays(range.from, 7))}
@@ -90,7 +90,7 @@ function Week({ companies }: { companies: Company[] }): ReactNode {
     <Screen
       compact
       title={panel("whoIsFree")}
-      subtitle={companiesText(companyIds, companies)}
+      subtitle={companies.length > 1 ? pages("allCompanies") : companies[0]?.name}
       guide="report"
       header={header}
     >

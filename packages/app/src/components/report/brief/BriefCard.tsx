@@ -19,7 +19,7 @@ const FIRST_TASKS = 3;
 export function BriefCard({ scope, brief }: { scope: ReportScope; brief: Brief }): ReactNode {
   const [part, setPart] = useState<BriefPart>("finished");
   const tasks = brief.parts[part];
-  const params = { page: part, scope: JSON.stringify(scope) };
+  const params = { page: part, workOf: JSON.stringify(scope) };
   return (
     <Column gap={6}>
       <SectionLabel>{t("title")}</SectionLabel>
@@ -39,7 +39,7 @@ export function BriefCard({ scope, brief }: { scope: ReportScope; brief: Brief }
         <Button
           look="quiet"
           label={t("seeAll", { count: tasks.length })}
-          onPress={() => router.push({ pathname: "/report/work", params })}
+          onPress={() => router.push({ pathname: "/report", params })}
         />
       )}
     </Column>

@@ -14,8 +14,8 @@ import { timeZoneOf } from "../../../state/work/time";
 import { t } from "../../../strings/brief";
 import { t as report } from "../../../strings/report";
 import { t as panel } from "../../../strings/reportPanel";
+import { formatRange } from "../../../ui/format";
 import { companiesText, fullName } from "../namedReport";
-import { rangeText } from "../wording";
 
 export const GROUPINGS = ["team", "project", "person"] as const;
 export type Grouping = (typeof GROUPINGS)[number];
@@ -87,5 +87,5 @@ export function useWorkNamer(companyIds: readonly string[]): WorkNamer {
 /** With its days, for the parts that have any. */
 export function partTitle(part: BriefPart, { ranges }: Brief): string {
   const isDated = part === "finished" || part === "next";
-  return isDated ? t(`${part}In`, { range: rangeText(ranges[part]) }) : t(part);
+  return isDated ? t(`${part}In`, { range: formatRange(ranges[part]) }) : t(part);
 }

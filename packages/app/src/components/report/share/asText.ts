@@ -35,7 +35,7 @@ function taskLine(
       words(finishedOn ? "doneOn" : "dueOn", {
         day: formatDay(day, day.startsWith(year) ? "short" : "full"),
       }),
-    reason && `${words("reason")}: ${reason}`,
+    reason && `“${reason}”`,
   );
   return `- ${facts.replace(/\s+/g, " ")}`;
 }
@@ -47,7 +47,7 @@ export function reportText(shared: SharedReport): string {
   return [
     `${panel("report")}\n${named.subject}`,
     mainFigures(named)
-      .map(({ label, figure }) => `${label}: ${figure}`)
+      .map(({ label, figure, hint }) => `${label}: ${figure}${hint ? ` (${hint})` : ""}`)
       .join("\n"),
     listText(t("behind"), named.behind, ({ overdue }) =>
       panel("overdueCount", { overdue: formatCount(overdue) }),

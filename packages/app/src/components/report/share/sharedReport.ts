@@ -6,7 +6,7 @@ import { t } from "../../../strings/report";
 import { formatCount } from "../../../ui/format";
 import { type Grouping, partTitle, type WorkGroup, type WorkNamer } from "../brief/namedWork";
 import type { NamedReport } from "../namedReport";
-import { progressText } from "../wording";
+import { doneOfText, percentText } from "../wording";
 
 /** All that the text, the PDF and the workbook are written from. */
 export interface SharedReport extends WorkNamer {
@@ -42,9 +42,13 @@ export function partsOf({ brief, grouping, groupsOf }: SharedReport, most: numbe
 
 export function mainFigures({
   report: { total, overdueBefore },
-}: NamedReport): { label: string; figure: string }[] {
+}: NamedReport): { label: string; figure: string; hint?: string }[] {
   return [
-    { label: t("completion"), figure: progressText(total) },
+    {
+      label: t("completion"),
+      figure: percentText(total),
+      hint: total.percent === null ? undefined : doneOfText(total),
+    },
     { label: t("open"), figure: formatCount(countOf(total, "open")) },
     { label: t("overdue"), figure: formatCount(total.overdue) },
     ...(overdueBefore > 0

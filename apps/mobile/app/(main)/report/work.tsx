@@ -1,1 +1,0 @@
-export { ReportedWork as default } from "@nhip/app/screens/report/ReportedWork";
