@@ -2,8 +2,7 @@ import type { TrendBar } from "@nhip/shared/report/trend";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
-import { t } from "../../strings/report";
-import { t as work } from "../../strings/work";
+import { t } from "../../strings/work";
 import { formatRange } from "../../ui/format";
 import { TOUCH_TARGET } from "../../ui/theme";
 import { AppText } from "../kit/AppText";
@@ -37,7 +36,7 @@ export function HeatStrip({
         <AppText variant="caption" tone="muted" grow>
           {formatRange(whole)}
         </AppText>
-        <AppText variant="label">{work("taskCount", { count: whole.done })}</AppText>
+        <AppText variant="label">{t("taskCount", { count: whole.done })}</AppText>
       </Row>
     </Tap>
   );

@@ -58,7 +58,8 @@ export function TaskSummary({ task, occurrence, under, ...shown }: TaskSummaryPr
       ? formatNearDay(dayIn(task.completedAt, timeZone), today)
       : dates && datesText(task, dates, today, timeZone, isUnderToday ? today : shown.day);
   const reason = shown.showsReason && holdUpReason(task);
-  const isTerse = under === "group" && !shown.showsCompany && isUsualText;
+  // Room is made for the company by leaving out the project, since half a name would mislead.
+  const isTerse = under === "group" && isUsualText;
   const facts = [
     ...marks
       .filter(({ word }) => !said.includes(word))
@@ -69,7 +70,7 @@ export function TaskSummary({ task, occurrence, under, ...shown }: TaskSummaryPr
       isEvent(task) && task.location,
       shown.showsCompany && companyName(task.companyId),
       shown.note,
-      projectName(task.projectId),
+      !(isTerse && shown.showsCompany) && projectName(task.projectId),
     ].map((text) => ({ text, tone: undefined })),
   ].filter(({ text }) => text);
 
@@ -84,7 +85,11 @@ export function TaskSummary({ task, occurrence, under, ...shown }: TaskSummaryPr
         {task.important && <Mark icon="star" tone="warning" label={t("important")} />}
       </Row>
       {facts.length > 0 && (
-        <AppText variant="caption" tone="muted" numberOfLines={isTerse ? 1 : undefined}>
+        <AppText
+          variant="caption"
+          tone="muted"
+          numberOfLines={isTerse && !shown.showsCompany ? 1 : undefined}
+        >
           {facts.map(({ text, tone }, index) => (
             <Fragment key={index}>
               {index > 0 && " · "}
