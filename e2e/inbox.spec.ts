@@ -17,7 +17,7 @@ function recordNotifications() {
 const returnToApp = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 
-test("new assignments and comments are told once, and leave with the task", async ({
+test("new assignments and comments are told once, and so is losing the task", async ({
   page,
   admin,
 }) => {
@@ -66,7 +66,8 @@ test("new assignments and comments are told once, and leave with the task", asyn
 
   await admin.patch(`/tasks/${fresh.id}`, { assigneeId: admin.userId });
   await returnToApp(page);
-  await expect(text(page, "Gửi báo giá")).toHaveCount(0);
+  await text(page, "Lê Quang Minh gave it to someone else").click();
+  await expect(text(page, "Gửi báo giá")).toHaveCount(1);
   await expect(text(page, "Unread")).toHaveCount(0);
   await expect(text(page, "Xong chưa em?")).toBeVisible();
 

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import type { Me, Member } from "@nhip/shared/api/accounts";
 import type { Page } from "@nhip/shared/api/sync";
 import type { AnyRecord } from "@nhip/shared/records/define";
-import type { Notice } from "@nhip/shared/records/notice";
+import { isParting, type Notice } from "@nhip/shared/records/notice";
 import type { Task } from "@nhip/shared/records/task";
 import { workCompanies } from "@nhip/shared/records/viewer";
 import { DEFAULT_TIME_ZONE } from "@nhip/shared/work/when";
@@ -78,7 +78,7 @@ export async function verifyNotices(
   const { items } = await office.ask<Page<Notice>>(person, "GET", "/notices?limit=5000");
   const held = await phone.store.records("notices").load();
   assert(held.every(({ toId, byId }) => toId === person.userId && byId !== toId));
-  const shown = held.filter(({ taskId }) => view.has(taskId));
+  const shown = held.filter(({ kind, taskId }) => isParting(kind) || view.has(taskId));
   assert.deepEqual(new Set(shown), new Set(items), `${phone.name}'s notices`);
 }
 

@@ -6,7 +6,11 @@ import type { Edit } from "@nhip/shared/records/define";
 import type { RecordOf } from "@nhip/shared/records/resources";
 import { mayEditTask, type Task } from "@nhip/shared/records/task";
 import { viewerOf } from "@nhip/shared/records/viewer";
+import { countedStatus } from "@nhip/shared/work/held";
+import { isOpen } from "@nhip/shared/work/rules";
+import { dayIn } from "@nhip/shared/work/when";
 import { sql } from "kysely";
+import { timeZoneOf } from "../accounts/caller";
 import type { Session } from "../db/driver";
 import { recordsBy } from "../db/plans";
 import { type Placeholders, statement } from "../db/statement";
@@ -66,6 +70,14 @@ export async function tellOfActivity(
   edit: Pick<Edit, "bulkId">,
 ): Promise<void> {
   await tell(writing, task.record as Task, commented(await followersOf(writing.tx, task)), edit);
+}
+
+/** Clearing away what is finished is news to nobody. */
+export async function tellOfDeletion(writing: Writing, task: Task): Promise<void> {
+  const timeZone = timeZoneOf(writing.caller, task.companyId);
+  const today = dayIn(new Date(writing.now).toISOString(), timeZone);
+  if (!isOpen({ status: countedStatus(task, today, timeZone) })) return;
+  await tell(writing, task, new Map(peopleOn(task).map((userId) => [userId, "deleted"] as const)));
 }
 
 /** A name brings a colleague in only if the author may add participants. They hear of that alone. */

@@ -55,7 +55,11 @@ test("each change tells the people that it concerns, once, and names who made it
       "doer: reopened by boss, helper: reopened by boss",
     ],
     [doer, { status: "cancelled" }, "boss: cancelled by doer, helper: cancelled by doer"],
-    [boss, { status: "todo", needsReview: true, participantIds: [] }, "doer: reopened by boss"],
+    [
+      boss,
+      { status: "todo", needsReview: true, participantIds: [] },
+      "doer: reopened by boss, helper: removed by boss",
+    ],
     [doer, { requestedDue: "2027-01-12" }, "boss: time_requested by doer"],
     [boss, { requestedDue: null }, "doer: time_refused by boss"],
     [doer, { status: "done" }, "boss: submitted by doer"],
@@ -90,7 +94,7 @@ test("a batch, a phone's bulk change and a leaver's handover are each one notice
   expect(await news()).toBe("helper: assigned ×3 by boss");
   const bulkId = crypto.randomUUID();
   for (const { id } of items) await boss.patch(`/tasks/${id}`, { assigneeId: doer.id, bulkId });
-  expect(await news()).toBe("doer: assigned ×3 by boss");
+  expect(await news()).toBe("doer: assigned ×3 by boss, helper: reassigned ×3 by boss");
   await boss.delete(`/members/${await memberId(doer)}?reassignTo=${helper.id}`);
   expect(await news()).toBe("helper: assigned ×3 by boss");
   expect(await doer.all("/notices")).toEqual([]);
@@ -107,7 +111,35 @@ test("a comment tells the task's people and earlier commenters, and its notice g
   await doer.delete(`/comments/${id}`);
   expect(await other.all("/notices")).toEqual([]);
   await boss.delete(`/tasks/${taskId}`);
-  expect(await doer.all("/notices")).toEqual([]);
+  expect(await doer.all("/notices")).toMatchObject([{ kind: "deleted" }]);
+});
+
+test("those who lose a task hear of it, under the title that they knew", async () => {
+  const { boss, doer, helper, other, companyId, news, assign } = await cast();
+  const { id } = await assign({ title: "Đặt thép" });
+  await news();
+  await other.patch(`/tasks/${id}`, { assigneeId: other.id, participantIds: [], title: "Mật" });
+  expect(await news()).toBe(
+    "boss: reassigned by other, doer: reassigned by other, helper: removed by other",
+  );
+  for (const who of [doer, helper]) {
+    expect(await who.all("/notices")).toMatchObject([{ titles: { [id]: "Đặt thép" } }]);
+    expect(JSON.stringify(await who.get(`/sync?companyId=${companyId}`))).not.toContain("Mật");
+  }
+
+  const [open, done, held] = [
+    await assign(),
+    await assign({ status: "done" }),
+    await assign({ calendarKind: "meeting", start: "2020-01-06" }),
+  ];
+  await news();
+  for (const task of [done, held]) await other.delete(`/tasks/${task.id}`);
+  expect(await news()).toBe("");
+  await other.delete(`/tasks/${open.id}`);
+  expect(await news()).toBe(
+    "boss: deleted by other, doer: deleted by other, helper: deleted by other",
+  );
+  expect((await boss.all("/notices"))[0].titles).toEqual({ [open.id]: open.title });
 });
 
 test("an @name brings a colleague in only when the author may add participants", async () => {

@@ -1,4 +1,4 @@
-import { notices, type Notice } from "@nhip/shared/records/notice";
+import { isParting, notices, type Notice } from "@nhip/shared/records/notice";
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
 import { viewerOf } from "@nhip/shared/records/viewer";
@@ -35,6 +35,7 @@ const newestFirst = statement(
 
 async function isStillTheirs(session: Session, caller: Account, notice: Notice): Promise<boolean> {
   const viewer = viewerOf(caller, notice.companyId);
+  if (isParting(notice.kind)) return viewer.role !== null;
   for (const id of notice.taskIds) {
     const task = await findEntry(session, "tasks", id);
     if (task && can(viewer, "read", "tasks", task.record)) return true;

@@ -1,5 +1,5 @@
 import type { Edit } from "@nhip/shared/records/define";
-import type { Notice, NoticeKind } from "@nhip/shared/records/notice";
+import { isParting, type Notice, type NoticeKind } from "@nhip/shared/records/notice";
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
 import { viewerOf } from "@nhip/shared/records/viewer";
@@ -17,26 +17,34 @@ async function mayRead(session: Session, userId: string, task: Task): Promise<bo
   return can(viewerOf(await loadAccount(session, userId), task.companyId), "read", "tasks", task);
 }
 
+interface Occasion extends Pick<Edit, "bulkId"> {
+  comment?: Entry;
+  /** The task as those knew it who part with it. */
+  before?: Task;
+}
+
 /** Tells each user, unless it was their own act or they cannot read the task. */
 export async function tell(
   writing: Writing,
   task: Task,
   audience: Iterable<[userId: string, kind: NoticeKind]>,
-  { bulkId, comment }: Pick<Edit, "bulkId"> & { comment?: Entry } = {},
+  { bulkId, comment, before = task }: Occasion = {},
 ): Promise<void> {
   const { tx, caller, now } = writing;
   const { id: taskId, companyId } = task;
   const byId = caller.user.id;
   const at = new Date(now).toISOString();
   for (const [toId, kind] of audience) {
-    if (toId === byId || !(await mayRead(tx, toId, task))) continue;
+    const parts = isParting(kind);
+    if (toId === byId || !(await mayRead(tx, toId, parts ? before : task))) continue;
+    const titles = parts ? { [taskId]: before.title } : {};
     // The edits of a bulk change may come in many requests, and all find the same notice.
     const id = bulkId
-      ? Bun.randomUUIDv5(`${companyId} ${byId} ${toId} ${bulkId}`, "oid")
+      ? Bun.randomUUIDv5(`${companyId} ${byId} ${toId} ${bulkId}${parts ? kind : ""}`, "oid")
       : Bun.randomUUIDv7();
     const earlier = bulkId && (await findEntry(tx, "notices", id));
     if (earlier) {
-      await addTask(writing, earlier, taskId);
+      await addTask(writing, earlier, taskId, titles);
       continue;
     }
     const notice: Notice = {
@@ -51,6 +59,7 @@ export async function tell(
       commentId: comment?.row.id ?? null,
       count: 1,
       taskIds: [taskId],
+      titles,
       creatorId: byId,
       createdAt: at,
       updatedAt: at,
@@ -60,10 +69,18 @@ export async function tell(
   }
 }
 
-async function addTask(writing: Writing, entry: Entry, taskId: string): Promise<void> {
+async function addTask(
+  writing: Writing,
+  entry: Entry,
+  taskId: string,
+  titles: Notice["titles"],
+): Promise<void> {
   const notice = entry.record as Notice;
   if (notice.taskIds.includes(taskId)) return;
-  const taskIds = [...notice.taskIds, taskId].slice(0, MAX_TASK_IDS);
-  const grown = { ...notice, taskIds, count: notice.count + 1, read: false };
+  const listed = notice.taskIds.length < MAX_TASK_IDS && {
+    taskIds: [...notice.taskIds, taskId],
+    titles: { ...notice.titles, ...titles },
+  };
+  const grown = { ...notice, ...listed, count: notice.count + 1, read: false };
   await storeChanged(writing, entry, grown, undefined);
 }

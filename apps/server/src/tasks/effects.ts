@@ -1,6 +1,7 @@
 import { audienceOf } from "@nhip/shared/inbox/audience";
 import type { Split, Task } from "@nhip/shared/records/task";
 import { passesOn } from "@nhip/shared/work/series";
+import { tellOfDeletion } from "../notices/activity";
 import { tell } from "../notices/send";
 import type { Effects } from "../records/effects";
 import { taskColumns } from "./columns";
@@ -19,16 +20,18 @@ export const taskEffects: Effects = {
 
   ordered: (writing, entry, { split }, edit) => splitSeries(writing, entry, split as Split, edit),
 
-  async edited(writing, entry, edit, before) {
+  async edited(writing, entry, edit, stored) {
+    const before = stored as Task | undefined;
     if (before) await recordHistory(writing.tx, entry, before, edit);
     const task = entry.record as Task;
-    if (before) await mindRest(writing, task, before as Task, edit);
-    await tell(writing, task, audienceOf(task, before as Task | undefined), edit);
-    if (passesOn(task, before as Task | undefined)) await makeSuccessor(writing, entry, edit);
+    if (before) await mindRest(writing, task, before, edit);
+    await tell(writing, task, audienceOf(task, before), { bulkId: edit.bulkId, before });
+    if (passesOn(task, before)) await makeSuccessor(writing, entry, edit);
   },
 
-  async deleted({ tx }, { row }) {
-    await reindexLater(tx, row);
-    await forgetHistory(tx, row);
+  async deleted(writing, { row, record }) {
+    await reindexLater(writing.tx, row);
+    await forgetHistory(writing.tx, row);
+    await tellOfDeletion(writing, record as Task);
   },
 };

@@ -35,7 +35,11 @@ function newsOfChange(task: Task, before: Task): News[] {
     .map(([, isSkipped]) => isSkipped);
   const isMoved = differs("due") || differs("start") || ruleOf(task) !== ruleOf(before);
   const goesOn = isOpen(task) && !differs("assigneeId") && task.review !== "waiting";
+  const wasAnswerable = [before.assigneeId, before.assignedById, before.creatorId];
+  const stays = [task.assigneeId, ...task.participantIds];
   return [
+    [isOpen(task) && differs("assigneeId"), "reassigned", wasAnswerable],
+    [isOpen(task), "removed", before.participantIds.filter((id) => !stays.includes(id))],
     [became("review", "waiting"), "submitted", [task.assignedById]],
     [became("review", "returned"), "returned", everyone],
     [became("status", "done"), before.review === "waiting" ? "accepted" : "completed", parties],

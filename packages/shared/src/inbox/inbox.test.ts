@@ -21,6 +21,7 @@ test("the inbox joins the server's notices with the first release's entries, eac
   const notices = [
     notice("bulk", "assigned", 2, ["gone", "a"]),
     notice("lost", "completed", 3, ["gone"]),
+    notice("parting", "deleted", 6, ["gone"]),
     notice("latest", "returned", 5, ["a"]),
   ];
   const entries = [
@@ -29,6 +30,7 @@ test("the inbox joins the server's notices with the first release's entries, eac
     entry("c1", "comment", 4, "a"),
   ];
   expect(inboxOf(notices, entries, (id) => id !== "gone")).toMatchObject([
+    { id: "parting" },
     { id: "latest" },
     { kind: "commented", commentId: "c1", byId: "lan", read: false },
     { id: "bulk" },

@@ -1,5 +1,4 @@
 import type { InboxItem } from "@nhip/shared/inbox/inbox";
-import type { Task } from "@nhip/shared/records/task";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { markRead } from "../../state/inbox/inboxStore";
@@ -28,13 +27,21 @@ function SingleNotice({ item }: { item: InboxItem }): ReactNode {
   const comment = useRecord(companyRecords("comments"), item.commentId);
   const note = comment?.text ?? noteOf(item, task);
   return (
-    <Summary item={item} title={task?.title} note={note} onPress={() => openTask(item.taskId)} />
+    <Summary
+      item={item}
+      title={task?.title ?? item.titles[item.taskId]}
+      note={note}
+      onPress={() => (task ? openTask(task.id) : markRead(({ id }) => id === item.id))}
+    />
   );
 }
 
 function BulkNotice({ item }: { item: InboxItem }): ReactNode {
   const { records } = useRecords(companyRecords("tasks"));
-  const tasks: Task[] = records.filter(({ id }) => item.taskIds.includes(id));
+  const held = new Map(
+    records.filter(({ id }) => item.taskIds.includes(id)).map(({ id, title }) => [id, title]),
+  );
+  const tasks = Object.entries({ ...item.titles, ...Object.fromEntries(held) });
   const { memberName } = useNames();
   const [isOpen, setOpen] = useState(false);
 
@@ -45,15 +52,19 @@ function BulkNotice({ item }: { item: InboxItem }): ReactNode {
 
   return (
     <>
-      <Summary item={item} title={tasks.map(({ title }) => title).join(" · ")} onPress={open} />
+      <Summary item={item} title={tasks.map(([, title]) => title).join(" · ")} onPress={open} />
       <Sheet
         open={isOpen}
         title={headlineOf(item, memberName(item.byId))}
         onClose={() => setOpen(false)}
       >
         <RowGroup>
-          {tasks.map(({ id, title }) => (
-            <ListRow key={id} title={title} onPress={() => openTask(id)} />
+          {tasks.map(([id, title]) => (
+            <ListRow
+              key={id}
+              title={title}
+              onPress={held.has(id) ? () => openTask(id) : undefined}
+            />
           ))}
         </RowGroup>
       </Sheet>

@@ -15,9 +15,10 @@ const arrived = new Set<string>();
 let announcing = Promise.resolve();
 
 async function show(notice: Notice): Promise<void> {
-  const { id, taskId, commentId, byId, count } = notice;
+  const { id, taskId, commentId, byId, count, titles } = notice;
   const task = await companyRecords("tasks").find(taskId);
-  if (!task) return;
+  const title = task?.title ?? titles[taskId];
+  if (!title) return;
   const members = await memberRecords.load();
   const name = members.find(({ userId }) => userId === byId)?.name ?? t("colleague");
   const comment = commentId ? await companyRecords("comments").find(commentId) : undefined;
@@ -25,8 +26,8 @@ async function show(notice: Notice): Promise<void> {
   await notifier.show({
     id: `inbox/${id}`,
     title: headlineOf(notice, name),
-    body: note ? `${task.title}\n${note.slice(0, 300)}` : task.title,
-    href: count > 1 ? "/inbox" : `/work/${taskId}`,
+    body: note ? `${title}\n${note.slice(0, 300)}` : title,
+    href: count > 1 || !task ? "/inbox" : `/work/${taskId}`,
   });
 }
 

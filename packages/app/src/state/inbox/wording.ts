@@ -13,9 +13,14 @@ const NOTES: Partial<Record<NoticeKind, (task: Task) => string | false | null>> 
   relocated: (task) => task.location,
 };
 
+const MANY = {
+  assigned: "assignedMany",
+  reassigned: "reassignedMany",
+} as const;
+
 export function headlineOf({ kind, count }: InboxItem, name: string): string {
   if (count === 1) return t(kind, { name });
-  return t(kind === "assigned" ? "assignedMany" : "changedMany", { name, count });
+  return t(MANY[kind as keyof typeof MANY] ?? "changedMany", { name, count });
 }
 
 /** The reason that was given, for as long as it stands on the task. */
