@@ -12,6 +12,7 @@ const DATA_URI = /^data:image\/(?:png|jpeg|webp);base64,(.+)$/s;
 const STORED_SIDE = 512;
 
 const isWebp = (bytes: Buffer): boolean => bytes.toString("latin1", 8, 12) === "WEBP";
+const isJpeg = (bytes: Buffer): boolean => bytes.toString("hex", 0, 2) === "ffd8";
 
 /** Decodes the upload and encodes it anew, so that only its pixels are kept. Gives base64. */
 export async function cleanAvatar(dataUri: string): Promise<string> {
@@ -24,8 +25,8 @@ export async function cleanAvatar(dataUri: string): Promise<string> {
       STORED_SIDE,
       { fit: "inside", withoutEnlargement: true },
     );
-    // Phones send a picture that may have clear parts as a WebP. In a JPEG they would turn black.
-    return await (isWebp(bytes) ? image.webp() : image.jpeg()).toBase64();
+    // Any other picture may have clear parts, which in a JPEG would turn black.
+    return await (isJpeg(bytes) ? image.jpeg() : image.webp()).toBase64();
   } catch {
     throw invalid("image", {
       en: `Choose a PNG, JPEG or WebP picture of at most ${side} × ${side} pixels`,

@@ -109,8 +109,13 @@ test("an avatar is a real image, stored as its pixels alone", async () => {
 
   const { avatarUrl } = (await upload(Buffer.concat([png, Buffer.from("<script>")]))).body.user;
   const served = await anonymous.send("GET", avatarUrl.slice(4));
-  expect(served.headers.get("content-type")).toBe("image/jpeg");
+  expect(served.headers.get("content-type")).toBe("image/webp");
+  expect(Buffer.from(served.body).includes("ALPH")).toBe(true);
   expect(Buffer.from(served.body).includes("<script>")).toBe(false);
+
+  const photo = (await upload(await new Bun.Image(png).jpeg().bytes())).body.user;
+  const opaque = await anonymous.send("GET", photo.avatarUrl.slice(4));
+  expect(opaque.headers.get("content-type")).toBe("image/jpeg");
 
   const clear = (await upload(await new Bun.Image(png).webp().bytes())).body.user;
   const kept = await anonymous.send("GET", clear.avatarUrl.slice(4));
