@@ -46,6 +46,9 @@ export const t = defineStrings("settings", {
       "Your personal data goes back to how it was before. Whatever you added or changed since the restore is lost.",
     undoConfirm: "Undo",
     undone: "The restore was undone",
+    eraseReplaced: "Delete the data from before restoring",
+    eraseReplacedMessage:
+      "This frees its space, and no restore can then be undone. Your present data stays.",
     account: "Account",
     changePassword: "Change password",
     currentPassword: "Current password",
@@ -121,6 +124,9 @@ export const t = defineStrings("settings", {
       "Dữ liệu cá nhân sẽ trở về như trước. Những gì bạn thêm hoặc sửa sau khi khôi phục sẽ mất.",
     undoConfirm: "Hoàn tác",
     undone: "Đã hoàn tác",
+    eraseReplaced: "Xóa dữ liệu có trước khi khôi phục",
+    eraseReplacedMessage:
+      "Máy sẽ có thêm chỗ trống, nhưng bạn không thể hoàn tác các lần khôi phục nữa. Dữ liệu hiện tại vẫn giữ nguyên.",
     account: "Tài khoản",
     changePassword: "Đổi mật khẩu",
     currentPassword: "Mật khẩu hiện tại",

@@ -164,3 +164,21 @@ test("a restore that is killed at any key leaves the old records or the new, nev
   }
   expect([...outcomes]).toEqual(["old,old", "new,new,new"]);
 });
+
+test("what was undone, and what restores replaced once it is erased, leaves the device", async () => {
+  const { keyValues, store, collection } = await launch();
+  await collection.createMany(many(1, "mine"));
+  for (const text of ["first", "kept", "undone"]) {
+    await store.replaceAll([notes], { notes: many(1, text) });
+  }
+  const stored = () => JSON.stringify([...keyValues.entries.values()]);
+  await store.undoReplace();
+  expect(stored()).toMatch(/mine/);
+  expect(stored()).not.toMatch(/undone/);
+  await store.eraseReplaced();
+  expect(stored()).not.toMatch(/mine|first/);
+
+  const again = await launch(keyValues);
+  expect(again.store.canUndoReplace()).toBe(false);
+  expect(await again.collection.load()).toMatchObject([{ text: "kept" }]);
+});

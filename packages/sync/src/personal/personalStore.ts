@@ -109,7 +109,23 @@ export class PersonalStore {
   undoReplace(): Promise<void> {
     return this.disk.exclusively(PERSONAL_LOCK, async () => {
       const { previous: current, earlier: [previous = null, ...earlier] = [] } = this.generations;
-      if (current !== null) await this.point({ current, previous, earlier });
+      if (current === null) return;
+      const undone = this.folder();
+      await this.point({ current, previous, earlier });
+      await this.disk.purge(undone);
+    });
+  }
+
+  /** Erases what restores replaced, so that none can be undone. */
+  eraseReplaced(): Promise<void> {
+    return this.disk.exclusively(PERSONAL_LOCK, async () => {
+      const { current } = this.generations;
+      await this.point({ current, previous: null });
+      const prefix = `${this.pointerTable}/`;
+      const keys = await this.disk.keys(prefix);
+      for (const stored of new Set(keys.map((key) => parseInt(key.slice(prefix.length))))) {
+        if (stored !== current) await this.disk.purge(this.folder(stored));
+      }
     });
   }
 

@@ -2,9 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { showToast } from "../../services/toast";
 import { lastBackup } from "../../state/backup/safety";
-import { undoRestore, useCanUndoRestore } from "../../state/backup/undo";
+import { eraseReplaced, undoRestore, useCanUndoRestore } from "../../state/backup/undo";
 import { confirm } from "../../state/confirm";
 import { useLocalValue } from "../../state/records";
+import { common } from "../../strings/common";
 import { t } from "../../strings/settings";
 import { formatDay } from "../../ui/format";
 import { ListRow } from "../kit/ListRow";
@@ -20,6 +21,16 @@ async function askAndUndo(): Promise<void> {
   if (!agreed) return;
   await undoRestore();
   showToast(t("undone"));
+}
+
+async function askAndErase(): Promise<void> {
+  const agreed = await confirm({
+    title: t("eraseReplaced"),
+    message: t("eraseReplacedMessage"),
+    confirmLabel: common("delete"),
+    destructive: true,
+  });
+  if (agreed) await eraseReplaced();
 }
 
 export function PersonalDataGroup(): ReactNode {
@@ -39,6 +50,7 @@ export function PersonalDataGroup(): ReactNode {
         onPress={() => router.push("/settings/restore")}
       />
       {canUndo && <ListRow icon="arrow-undo-outline" title={t("undo")} onPress={askAndUndo} />}
+      {canUndo && <ListRow icon="trash-outline" title={t("eraseReplaced")} onPress={askAndErase} />}
     </RowGroup>
   );
 }

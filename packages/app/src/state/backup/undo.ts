@@ -31,3 +31,8 @@ export async function undoRestore(): Promise<void> {
   await replacedSettings.set(earlier);
   if (settings) await changePreferences(backedUp.parse(settings));
 }
+
+export async function eraseReplaced(): Promise<void> {
+  await personalStore().eraseReplaced();
+  await replacedSettings.set([]);
+}
