@@ -1,6 +1,8 @@
+import type { BackupCrypto } from "@nhip/shared/backup/file";
 import type { CompanyStore } from "@nhip/sync/company/companyStore";
 import { ONLY_TAB } from "@nhip/sync/device";
 import { TaskFiles } from "@nhip/sync/files/taskFiles";
+import { Household } from "@nhip/sync/household/household";
 import { Session } from "@nhip/sync/session/session";
 import { PhoneStorage } from "@nhip/sync/storage/phoneStorage";
 import { MemoryKeyValues } from "@nhip/sync/testing/memoryKeyValues";
@@ -24,11 +26,19 @@ export interface Reply {
 /** Carries a call to the server and its reply back, or rejects. */
 export type Carrier = (call: Call) => Promise<Reply>;
 
+export const CRYPTO: BackupCrypto = {
+  subtle: () => crypto.subtle,
+  randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+  toBase64: (bytes) => Buffer.from(bytes).toString("base64"),
+  fromBase64: (text) => new Uint8Array(Buffer.from(text, "base64")),
+};
+
 /** The real sync package, over storage, a clock and a network that can be made to fail. */
 export class Phone {
   session!: Session;
   /** Those of whoever is signed in. */
   files!: TaskFiles;
+  household!: Household;
   clockSkew = 0;
   isStorageFull = false;
   /** The most rows that storage writes as one. */
@@ -96,6 +106,7 @@ export class Phone {
         remove: async (key) => void whileAlive(() => this.keychain.delete(key)),
       },
       hashPassword: async (password, salt) => String(Bun.hash(salt + password)),
+      syncHousehold: async () => (run.isKilled ? undefined : this.household.exchange()),
       adapter: async (config) => {
         const { status, text } = await carry({
           method: String(config.method).toUpperCase(),
@@ -110,6 +121,7 @@ export class Phone {
     session.switches.add(() => {
       if (!session.current || run.isKilled) return;
       const { company: store, syncer, userId } = session.current;
+      this.household = new Household(session.current, CRYPTO);
       const files = memoryFiles(this.fileContents, userId, carry, beforeWrite);
       this.files = new TaskFiles({
         store,

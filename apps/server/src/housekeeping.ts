@@ -15,6 +15,7 @@ export async function forgetExpired(database: Database, now: number): Promise<vo
   await database.write(async (tx) => {
     await runOnce(tx, (db) => db.deleteFrom("attempts").where("expiresAt", "<", now));
     await runOnce(tx, (db) => db.deleteFrom("codes").where("expiresAt", "<", now));
+    await runOnce(tx, (db) => db.deleteFrom("household_codes").where("expiresAt", "<", now));
     await runOnce(tx, (db) => db.deleteFrom("sessions").where("usedAt", "<", idleSince));
     await runOnce(tx, (db) => db.deleteFrom("receipts").where("at", "<", receiptsSince));
   });

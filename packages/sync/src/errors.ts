@@ -35,6 +35,18 @@ const MESSAGES = {
     en: "That is not the password that the earlier account last used on this device.",
     vi: "Mật khẩu không khớp với lần gần nhất tài khoản cũ đăng nhập trên máy này.",
   },
+  needsLink: {
+    en: "This device needs a new link. Ask someone in your family for one, under “Link another device”.",
+    vi: "Máy này cần liên kết mới. Hãy nhờ người nhà gửi liên kết ở mục “Kết nối thêm máy”.",
+  },
+  full: {
+    en: "The shared calendar is full, so your changes stay on this device. Delete old terms to make room.",
+    vi: "Lịch chung đã đầy nên thay đổi của bạn chỉ nằm trên máy này. Hãy xóa bớt các học kỳ cũ.",
+  },
+  newerCalendar: {
+    en: "Your family uses a newer version of Nhịp. Update the app to keep sharing.",
+    vi: "Người nhà đang dùng phiên bản Nhịp mới hơn. Hãy cập nhật ứng dụng để tiếp tục dùng chung.",
+  },
   signedOut: { en: "Sign in first.", vi: "Bạn cần đăng nhập trước." },
 } satisfies Record<string, Bilingual>;
 

@@ -10,6 +10,7 @@ import { workCompanies } from "@nhip/shared/records/viewer";
 import { findOnce, runOnce } from "../db/statement";
 import type { UserRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
+import { householdInBrief, leaveHousehold } from "../household/seats";
 import { invalid, Refusal } from "../http/refusal";
 import { type Call, route } from "../http/route";
 import { cleanAvatar, replaceAvatar } from "./avatars";
@@ -21,7 +22,7 @@ import { endMembership } from "./removal";
 import { setPassword } from "./sessions";
 import { avatarUrl, findByLogin, saveUser } from "./users";
 
-async function describe({ db, now, services }: Call, account: Account): Promise<Me> {
+async function describe({ db, now, services, caller }: Call, account: Account): Promise<Me> {
   const { id, name, email, phone, locale } = account.user;
   const mine = new Set(workCompanies(account).map((company) => company.id));
   const leavers = await runOnce(db, (db) =>
@@ -46,6 +47,7 @@ async function describe({ db, now, services }: Call, account: Account): Promise<
       restoredFrom === null
         ? undefined
         : { id: Bun.hash(epoch).toString(36), backupAt: new Date(restoredFrom).toISOString() },
+    ...(await householdInBrief(db, caller)),
     now: new Date(now).toISOString(),
     demo: services.options.demo || undefined,
   };
@@ -129,6 +131,7 @@ export const profileRoutes = [
         );
         for (const membership of memberships.filter(({ role, invitedRole }) => role ?? invitedRole))
           await endMembership({ tx, caller, now, locale, effects: services.effects }, membership);
+        await leaveHousehold(tx, user.id);
         await setPassword(tx, user.id, null);
         return { name: "", email: null, phone: null, ...(await replaceAvatar(tx, user, null)) };
       });

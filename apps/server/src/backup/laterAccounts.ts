@@ -14,11 +14,12 @@ import { runOnce } from "../db/statement";
 import type { Tables, UserRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
 import { findEntry } from "../records/rows";
+import { type Households, keepHouseholds, NO_HOUSEHOLDS, readHouseholds } from "./laterHouseholds";
 
 const VITAL = ["users", "memberships"] as const;
 const LESSER = ["meta", "companies", "sessions", "revocations", "codes"] as const;
 
-export type Accounts = { [T in (typeof VITAL)[number] | (typeof LESSER)[number]]: Tables[T][] };
+export type Accounts = Households & { [T in (typeof VITAL)[number] | (typeof LESSER)[number]]: Tables[T][] };
 
 /** With `isDamaged`, a lesser table that cannot be read counts as empty. */
 export async function readAccounts(session: Session, isDamaged = false): Promise<Accounts> {
@@ -28,7 +29,9 @@ export async function readAccounts(session: Session, isDamaged = false): Promise
     const isNeeded = !isDamaged || VITAL.some((vital) => vital === table);
     accounts[table] = await (isNeeded ? rows : rows.catch(() => []));
   }
-  return accounts as Accounts;
+  const households = readHouseholds(session);
+  const readable = await (isDamaged ? households.catch(() => NO_HOUSEHOLDS) : households);
+  return { ...accounts, ...readable } as Accounts;
 }
 
 export async function applyLaterAccounts(tx: Transaction, replaced: Accounts): Promise<void> {
@@ -69,6 +72,9 @@ export async function applyLaterAccounts(tx: Transaction, replaced: Accounts): P
     replaced,
     changed.map(({ user }) => user),
   );
+  const employed = new Set(replaced.memberships.map(({ userId }) => userId));
+  const partners = replaced.users.filter(({ id, passwordHash }) => passwordHash && !employed.has(id));
+  await keepHouseholds(tx, replaced, partners);
   await keepSignIns(tx, replaced, outdated);
 
   // A link that has been used or withdrawn stays so.

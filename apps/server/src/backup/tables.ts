@@ -33,6 +33,9 @@ export const SAVED_TABLES: { [T in SavedTable]: (keyof Tables[T] & string)[] } =
   receipts: ["userId", "key"],
   files: ["id"],
   chunks: ["fileId", "position"],
+  households: ["id"],
+  seats: ["id"],
+  household_codes: ["id"],
   guides: ["screenCode", "locale"],
 };
 

@@ -36,5 +36,12 @@ export function schemaV2(dialect: Dialect): string[] {
     `create index files_comment on files ("commentId")`,
     `create table chunks ("fileId" text not null, position ${int} not null,
        bytes ${dialect === "sqlite" ? "blob" : "bytea"} not null, primary key ("fileId", position))`,
+    `alter table companies add column "bansHouseholds" ${int} not null default 0`,
+    `create table households (id text primary key, revision ${int} not null,
+       "keyNumber" ${int} not null, calendar ${dialect === "sqlite" ? "blob" : "bytea"} not null)`,
+    `create table seats (id text primary key, "householdId" text not null,
+       "userId" text not null unique, position ${int} not null)`,
+    `create table household_codes (id text primary key, "codeHash" text not null unique,
+       "householdId" text not null, "issuerId" text not null, "expiresAt" ${int} not null)`,
   ];
 }

@@ -154,6 +154,10 @@ export const me = z.object({
   formerMembers: z.array(z.object({ companyId: id, userId: id, name: z.string() })),
   /** The latest restore from a backup, and when that backup was made. */
   restore: z.object({ id: z.string(), backupAt: instant }).optional(),
+  /** The user's place in a shared family calendar, and that calendar's version. */
+  household: z.object({ seatId: id, version: z.string() }).optional(),
+  /** An admin has turned family sharing off. */
+  householdsOff: z.literal(true).optional(),
   now: instant,
   demo: z.literal(true).optional(),
 });

@@ -7,6 +7,8 @@ export const LIMITS = {
   avatarSide: 2048,
   fileBytes: 25 * MB,
   fileQuotaMb: 10_240,
+  householdBytes: MB,
+  householdPeople: 6,
   nesting: 16,
   batchItems: 500,
   pageItems: 5000,

@@ -56,6 +56,7 @@ export class Syncer {
     private readonly store: CompanyStore,
     readonly api: ApiClient,
     private readonly reports: SyncReports,
+    private readonly syncHousehold: () => Promise<void>,
   ) {
     this.place = { table: `${store.userId}/times`, id: "sync" };
   }
@@ -107,6 +108,7 @@ export class Syncer {
       });
     }
     await listLostEdits(this.store);
+    await this.syncHousehold();
     if (stuck) throw stuck;
     await this.finish();
   }

@@ -1,4 +1,5 @@
 import { CompanyStore } from "../company/companyStore";
+import { HouseholdTables } from "../household/state";
 import { LocalValues } from "../personal/localValues";
 import { PersonalStore } from "../personal/personalStore";
 import { Table } from "../records/table";
@@ -9,6 +10,7 @@ export interface Account {
   userId: string;
   company: CompanyStore;
   personal: PersonalStore;
+  household: HouseholdTables;
   values: LocalValues;
   /** What was found damaged and set aside. */
   unreadable: Table<Unreadable>;
@@ -20,5 +22,6 @@ export async function openAccount(disk: Disk, userId: string): Promise<Account> 
     PersonalStore.open(disk, userId),
   ]);
   const unreadable = new Table<Unreadable>(disk, `${userId}/unreadable`);
-  return { userId, company, personal, values: new LocalValues(disk, userId), unreadable };
+  const household = new HouseholdTables(disk, userId);
+  return { userId, company, personal, household, values: new LocalValues(disk, userId), unreadable };
 }

@@ -23,6 +23,8 @@ export interface SessionOptions extends Pick<ClientOptions, "adapter" | "watch" 
   hashPassword: HashPassword;
   /** Reads what the first screen needs, before the status turns to "signedIn". */
   prepare?(account: Account): Promise<unknown>;
+  /** The family's part of each sync. */
+  syncHousehold?(user: SignedIn): Promise<void>;
 }
 
 export interface SessionState {
@@ -41,7 +43,7 @@ export interface SignedIn extends Account {
   syncer: Syncer;
 }
 
-type Entrance = "/auth/sign-in" | "/auth/accept" | "/setup";
+type Entrance = "/auth/sign-in" | "/auth/accept" | "/setup" | "/household/accounts";
 
 /** Who is using the app, and their data. */
 export class Session {
@@ -187,10 +189,11 @@ export class Session {
       api.isClosed = true;
       this.expire(account, credential, revoked).catch(() => this.switchTo(undefined));
     });
-    const syncer = new Syncer(account.company, api, this.reports);
+    const syncer = new Syncer(account.company, api, this.reports, async () => this.options.syncHousehold?.(user));
+    const user: SignedIn = { ...account, credential, syncer };
     await Promise.all([syncer.loadStatus(), this.options.prepare?.(account)]);
     this.state$.hasExpired.set(false);
-    this.switchTo({ ...account, credential, syncer });
+    this.switchTo(user);
   }
 
   /** The records go first: if the app is killed in between, its next call is refused again. */
