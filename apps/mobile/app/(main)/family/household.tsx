@@ -1,0 +1,1 @@
+export { Sharing as default } from "@nhip/app/screens/household/Sharing";
