@@ -23,6 +23,8 @@ export interface Tables {
     n: number;
     /** After a change of time zone: the tasks with a greater `n` may have the old zone's columns. */
     staleAfter: number | null;
+    /** The top company's counts for the whole server. */
+    bansHouseholds?: number;
   };
   memberships: MembershipRow;
   codes: CodeRow;

@@ -1,5 +1,6 @@
 import { CallMonitor } from "@nhip/sync/api/callMonitor";
-import { Session } from "@nhip/sync/session/session";
+import type { Household } from "@nhip/sync/household/household";
+import { Session, type SignedIn } from "@nhip/sync/session/session";
 import { newId } from "../services/ids";
 import { hashPassword } from "../services/passwordHash";
 import { secureStore } from "../services/secureStore";
@@ -14,6 +15,12 @@ export const CHOSEN_COMPANY = "chosenCompany";
 
 export const calls = new CallMonitor(() => showToast(t("slow")));
 
+/** Undefined unless this device shares a family calendar, and only then is its code loaded. */
+export async function sharedHousehold(user: SignedIn): Promise<Household | undefined> {
+  if ((await user.household.sharing.load()).length === 0) return undefined;
+  return (await import("./household/engine")).householdOf(user);
+}
+
 /** The sync package, joined to this device. Screens use `session.ts`, `records.ts` and `sync.ts`. */
 export const session = new Session({
   device: { storage, tabs, newId, now: () => Date.now(), locale: currentLocale },
@@ -23,4 +30,5 @@ export const session = new Session({
   // Android blocks plain HTTP without saying why, and iOS allows it on a local network.
   httpsOnly: !__DEV__ && !ownServer,
   prepare: (account) => account.values.find(CHOSEN_COMPANY),
+  syncHousehold: async (user) => (await sharedHousehold(user))?.exchange(),
 });

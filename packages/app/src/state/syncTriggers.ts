@@ -2,7 +2,7 @@ import { onConnectionChange, onReturnToApp } from "../services/network";
 import { notificationGateway } from "../services/notificationGateway";
 import { showError } from "../services/toast";
 import { t } from "../strings/sync";
-import { calls, session } from "./deviceSession";
+import { calls, session, sharedHousehold } from "./deviceSession";
 import { taskFiles } from "./files/taskFiles";
 
 /** After these, the gateway's timer keeps trying for as long as it takes. */
@@ -39,6 +39,8 @@ export function keepInSync(): void {
     if (former && session.state$.hasExpired.peek()) taskFiles(former).sweep().catch(console.warn);
     former = session.current;
     if (former) endSignOuts();
+    // Offline too, so that a family edit is stamped when it is made.
+    if (former) sharedHousehold(former).catch(console.warn);
     stopWatchingEdits?.();
     stopWatchingEdits = session.current?.company.outbox.additions.add(syncNow);
     void syncNow();

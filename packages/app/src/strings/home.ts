@@ -11,8 +11,10 @@ export const t = defineStrings("home", {
     erasable: "This browser may erase your personal data. Keep it safe.",
     neverBackedUp: "Your personal data has no backup yet. Back it up.",
     oldBackup: "Your last backup was {{count}} days ago. Back up again.",
+    sharedFamily: "Your family today",
+    sharedFamilyHint: "Who is where, and who collects",
     noCompany:
-      "You no longer belong to a company here. Your personal data is still yours, and Settings can back it up.",
+      "You do not belong to a company here. Your personal data is still yours, and Settings can back it up.",
   },
   vi: {
     morning: "Chào buổi sáng, {{name}}",
@@ -24,7 +26,9 @@ export const t = defineStrings("home", {
     erasable: "Trình duyệt có thể tự xóa dữ liệu cá nhân của bạn. Xem cách giữ an toàn.",
     neverBackedUp: "Dữ liệu cá nhân của bạn chưa được sao lưu. Sao lưu ngay.",
     oldBackup: "Đã {{count}} ngày bạn chưa sao lưu dữ liệu cá nhân. Sao lưu ngay.",
+    sharedFamily: "Nhà mình hôm nay",
+    sharedFamilyHint: "Con học ở đâu, mấy giờ ai đón",
     noCompany:
-      "Bạn không còn thuộc công ty nào. Dữ liệu cá nhân vẫn còn nguyên và có thể sao lưu trong Cài đặt.",
+      "Bạn hiện không thuộc công ty nào. Dữ liệu cá nhân vẫn còn nguyên và có thể sao lưu trong Cài đặt.",
   },
 });

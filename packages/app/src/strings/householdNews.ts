@@ -9,7 +9,6 @@ export const t = defineStrings("householdNews", {
     paused: "An admin has turned off family sharing. Your changes wait on this device.",
     locked: "This device is not getting your family's changes. Link it.",
     full: "The shared calendar is full, so your changes stay on this device. Delete old terms to make room.",
-    partnerHome: "See today in your family's shared calendar",
     restoreKeeps:
       "Your family calendar and events are shared, so they stay as they are, and gain only what they never had. To go back to the backup's, stop sharing first.",
   },
@@ -21,7 +20,6 @@ export const t = defineStrings("householdNews", {
     paused: "Quản trị viên đã tắt dùng chung lịch gia đình. Thay đổi của bạn tạm nằm trên máy này.",
     locked: "Máy này chưa nhận được thay đổi của người nhà. Kết nối ngay.",
     full: "Lịch chung đã đầy nên thay đổi của bạn chỉ nằm trên máy này. Hãy xóa bớt các học kỳ cũ.",
-    partnerHome: "Xem lịch chung của cả nhà hôm nay",
     restoreKeeps:
       "Lịch gia đình và sự kiện đang dùng chung nên được giữ nguyên, chỉ thêm những mục chưa từng có. Muốn quay về đúng bản sao lưu, hãy ngừng dùng chung trước.",
   },

@@ -3,6 +3,7 @@
  * by taking the later of each cell. The `id` cell says whether the record exists. Only creating and
  * deleting write it, so a delete beats any edit.
  */
+import { filledIn } from "@nhip/shared/defaults";
 import { lifeEventDefinition } from "@nhip/shared/events/records";
 import {
   appointmentDefinition,
@@ -89,6 +90,17 @@ export function edited(
     .filter((name) => !isSame(old[name], values[name]))
     .map((name): [string, Cell] => [name, [stamp, values[name] ?? null]]);
   return merged(cells, Object.fromEntries(changes));
+}
+
+/** Makes the change from `before` to `after` in a record that may have changed meanwhile. */
+export function reapplied<T extends Identified>(
+  { name }: PersonalDefinition<T>,
+  [before, after]: [T, T],
+  current: T,
+): T {
+  const kind = SHARED_KINDS.find((each) => each.name === name) as SharedKind;
+  const cells = edited(kind, edited(kind, {}, [null, current], 0), [before, after], 0);
+  return filledIn(kind.schema, recordOf(current.id, cells)) as T;
 }
 
 function isLater(one: Cell, other: Cell): boolean {

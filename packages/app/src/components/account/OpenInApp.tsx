@@ -15,9 +15,11 @@ import { useAnswer } from "./useAnswer";
 /** Comes before the form: a link works once, and joining in the browser would use it up. */
 export function OpenInApp({
   link,
+  href = appLink(link),
   system,
 }: {
   link: CodeLink;
+  href?: string;
   system: keyof PhoneApps;
 }): ReactNode {
   const apps = useAnswer(() => phoneAppsOf(link.server)).value;
@@ -29,7 +31,7 @@ export function OpenInApp({
           <Button
             icon="phone-portrait-outline"
             label={t("openInApp")}
-            onPress={() => Linking.openURL(appLink(link))}
+            onPress={() => Linking.openURL(href)}
           />
           {appUrl ? (
             <Button

@@ -1,7 +1,8 @@
 import { text } from "@nhip/shared/fields";
 import { problem } from "@nhip/shared/problems";
 import { readCodeLink } from "@nhip/sync/api/address";
-import { router } from "expo-router";
+import { linkTo, readHouseholdLink } from "@nhip/sync/household/link";
+import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { z } from "zod";
 import { t } from "../../strings/account";
@@ -13,7 +14,7 @@ import { useSubmit } from "./useSubmit";
 
 const schema = z.object({
   link: text(2000)
-    .transform(readCodeLink)
+    .transform((typed) => readHouseholdLink(typed) ?? readCodeLink(typed))
     .refine(
       Boolean,
       problem({
@@ -25,7 +26,11 @@ const schema = z.object({
 
 export function PasteLink(): ReactNode {
   const form = useRecordForm(schema, { link: "" });
-  const submission = useSubmit(form, async ({ link }) => router.setParams({ ...link }));
+  const submission = useSubmit(form, async ({ link }) => {
+    if (link && "key" in link) {
+      router.replace(linkTo(`/join?${new URLSearchParams({ server: link.server })}`, link) as Href);
+    } else router.replace({ pathname: "/accept", params: { ...link } });
+  });
   return (
     <EntranceScreen guide="accept" title={t("linkTitle")} hint={t("linkHint")}>
       <TextField

@@ -1,4 +1,3 @@
-import type { LinkReply } from "@nhip/shared/api/accounts";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
@@ -17,8 +16,13 @@ import { Column, Row } from "../kit/Layout";
 
 const LOOPBACK = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])[:/]/;
 
-/** An invitation or reset link, to scan, copy or send. */
-export function LinkCard({ link, message }: { link: LinkReply; message: string }): ReactNode {
+interface Props {
+  link: { url: string; expiresAt?: string };
+  message: string;
+}
+
+/** A link to scan, copy or send. */
+export function LinkCard({ link, message }: Props): ReactNode {
   const today = useToday();
   return (
     <Column gap={12}>
@@ -45,9 +49,9 @@ export function LinkCard({ link, message }: { link: LinkReply; message: string }
           onPress={() => copyText(link.url)}
         />
       </Row>
-      <AppText variant="small" tone="muted">
+      {link.expiresAt ? <AppText variant="small" tone="muted">
         {t("linkTerms", { time: formatInstant(link.expiresAt, today) })}
-      </AppText>
+      </AppText> : null}
       {LOOPBACK.test(link.url) && <Banner text={t("localLink")} />}
     </Column>
   );

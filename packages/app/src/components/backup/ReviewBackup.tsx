@@ -4,7 +4,9 @@ import { showToast } from "../../services/toast";
 import { useProgress } from "../../state/backup/progress";
 import { type OpenedBackup, replaceWith } from "../../state/backup/restore";
 import { confirm } from "../../state/confirm";
+import { useMe } from "../../state/session";
 import { t } from "../../strings/backup";
+import { t as household } from "../../strings/householdNews";
 import { formatCount } from "../../ui/format";
 import { Banner } from "../kit/Banner";
 import { Button } from "../kit/Button";
@@ -14,6 +16,7 @@ import { ProgressNote } from "./ProgressNote";
 
 export function ReviewBackup({ contents, counts }: OpenedBackup): ReactNode {
   const { progress, track } = useProgress();
+  const isShared = useMe().household !== undefined;
 
   async function askAndReplace(): Promise<void> {
     const agreed = await confirm({
@@ -31,6 +34,7 @@ export function ReviewBackup({ contents, counts }: OpenedBackup): ReactNode {
   return (
     <>
       {counts.every(({ inBackup }) => inBackup === 0) && <Banner text={t("nothing")} />}
+      {isShared && <Banner tone="accent" icon="people-outline" text={household("restoreKeeps")} />}
       <RowGroup title={t("holds")}>
         {counts.map(({ label, inBackup, onDevice }) => (
           <ListRow

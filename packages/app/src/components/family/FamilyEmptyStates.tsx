@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "../../strings/family";
+import { SharingRow } from "../household/SharingRow";
 import { EmptyState } from "../kit/EmptyState";
 import { Page } from "../kit/Page";
 
@@ -13,6 +14,7 @@ export function NoMembers(): ReactNode {
         hint={t("noMembersHint")}
         action={{ label: t("addMember"), onPress: () => router.push("/family/member/edit") }}
       />
+      <SharingRow />
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { t } from "../../strings/family";
 import { joinFacts } from "../../ui/joinFacts";
+import { SharingRow } from "../household/SharingRow";
 import { ListRow } from "../kit/ListRow";
 import { Page } from "../kit/Page";
 import { RowGroup } from "../kit/RowGroup";
@@ -33,6 +34,7 @@ export function MembersPage({ family }: { family: Family }): ReactNode {
         />
       </RowGroup>
       <MyRoleRow family={family} />
+      <SharingRow />
       <RowGroup title={t("breaks")}>
         {sharedBreaks(members).map(({ id, name, from, to, memberIds }) => (
           <ListRow

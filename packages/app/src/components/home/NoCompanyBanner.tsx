@@ -1,9 +1,19 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useCompanies } from "../../state/session";
+import { useCompanies, useMe } from "../../state/session";
 import { t } from "../../strings/home";
+import { ListRow } from "../kit/ListRow";
 import { Banner } from "../kit/Banner";
+import { RowGroup } from "../kit/RowGroup";
 
-/** Tells a removed member why the company's modules are gone. */
+/** Leads a partner to what they came for, and tells anyone else why the company's modules are gone. */
 export function NoCompanyBanner(): ReactNode {
-  return useCompanies().length === 0 ? <Banner tone="accent" text={t("noCompany")} /> : null;
+  const { household } = useMe();
+  if (useCompanies().length > 0) return null;
+  if (!household) return <Banner tone="accent" text={t("noCompany")} />;
+  return (
+    <RowGroup>
+      <ListRow icon="people-outline" title={t("sharedFamily")} subtitle={t("sharedFamilyHint")} onPress={() => router.push("/family")} />
+    </RowGroup>
+  );
 }

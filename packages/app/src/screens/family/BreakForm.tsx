@@ -5,8 +5,9 @@ import {
   withBreak,
 } from "@nhip/shared/family/breaks";
 import type { FamilyMember } from "@nhip/shared/family/records";
+import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { FieldPair } from "../../components/family/forms/FieldPair";
 import { MemberField } from "../../components/family/forms/MemberField";
@@ -44,6 +45,7 @@ function Fields({
   pause?: SharedBreak;
 }): ReactNode {
   const today = useToday();
+  const [opened] = useState(pause);
   const memberIds = members.map(({ id }) => id);
   const form = useRecordForm(
     breakFormSchema,
@@ -59,7 +61,7 @@ function Fields({
     <FormScreen
       title={pause ? formText("editBreak") : t("addBreak")}
       form={form}
-      onSave={(values) => save({ ...values, id: pause?.id ?? newId() })}
+      onSave={(values) => save(pause && opened ? { ...pause, ...changedFields(opened, values) } : { ...values, id: newId() })}
     >
       <SuggestField
         form={form}

@@ -28,7 +28,7 @@ import { useRecordForm } from "../../components/forms/useRecordForm";
 import { newId } from "../../services/ids";
 import { goBack } from "../../services/navigation";
 import { useToday } from "../../state/clock";
-import { saveClasses } from "../../state/family/edits";
+import { saveClassForm } from "../../state/family/formEdits";
 import { classes } from "../../state/family/records";
 import { likelyMemberId } from "../../state/family/view";
 import { t } from "../../strings/family";
@@ -87,8 +87,8 @@ interface Props {
 
 function Fields({ family, group, initial }: Props): ReactNode {
   const today = useToday();
-  const [opened] = useState(initial);
-  const open = { classes: family.classes, group, opened };
+  const [open] = useState({ classes: family.classes, group, opened: initial });
+  const { opened } = open;
   const form = useRecordForm(classFormSchema, { ...initial, changesFrom: today });
   const typed = useWatch({ control: form.control });
   const valid = classFormSchema.safeParse(typed).data;
@@ -106,7 +106,7 @@ function Fields({ family, group, initial }: Props): ReactNode {
       title={group.length > 0 ? formText("editClass") : t("addClass")}
       form={form}
       afterSave={leave}
-      onSave={(values) => saveClasses(classFormEdit(open, values, newId))}
+      onSave={(values) => saveClassForm(open.classes, classFormEdit(open, values, newId))}
     >
       <MemberField form={form} name="memberId" members={family.members} />
       <SuggestField

@@ -28,8 +28,7 @@ import { SwitchRow } from "../../components/kit/SwitchRow";
 import { linkedTerm } from "../../services/family/links";
 import { newId } from "../../services/ids";
 import { useToday } from "../../state/clock";
-import { saveClasses } from "../../state/family/edits";
-import { familyMembers } from "../../state/family/records";
+import { saveBells, saveClassForm } from "../../state/family/formEdits";
 import { likelyMemberId } from "../../state/family/view";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
@@ -53,7 +52,7 @@ export function PeriodsForm(): ReactNode {
 
 function Fields({
   family,
-  member,
+  member: current,
   linked,
 }: {
   family: Family;
@@ -61,7 +60,8 @@ function Fields({
   linked?: Term;
 }): ReactNode {
   const today = useToday();
-  const own = family.classes.filter(({ memberId }) => memberId === member.id);
+  const [member] = useState(current);
+  const [own] = useState(family.classes.filter(({ memberId }) => memberId === member.id));
   const [term] = useState(linked ?? termToFill(own, today));
   const [showsTimes, setShowsTimes] = useState(false);
   const saved = readGrid(member, own, term);
@@ -79,8 +79,8 @@ function Fields({
 
   async function save(grid: PeriodGrid): Promise<void> {
     const edit = termEdit(open, grid, newId);
-    await saveClasses(edit);
-    await familyMembers.update(member.id, { bells: edit.bells });
+    await saveClassForm(own, edit);
+    await saveBells(member, edit.bells);
   }
 
   return (

@@ -8,6 +8,7 @@ import { ModuleGrid } from "../../components/home/ModuleGrid";
 import { NoCompanyBanner } from "../../components/home/NoCompanyBanner";
 import { PersonalDataBanner } from "../../components/home/PersonalDataBanner";
 import { UpdateBanner } from "../../components/home/UpdateBanner";
+import { HouseholdBanners } from "../../components/household/HouseholdBanners";
 import { InboxButton } from "../../components/inbox/InboxButton";
 import { Page } from "../../components/kit/Page";
 import { FindSomeoneButton } from "../../components/people/FindSomeoneButton";
@@ -31,6 +32,7 @@ export function Home(): ReactNode {
       <Page>
         <Greeting />
         <SyncBanner />
+        <HouseholdBanners />
         <NoCompanyBanner />
         <PersonalDataBanner />
         <UpdateBanner />
