@@ -221,7 +221,7 @@ test("staff search the whole handbook, see only their modules, and are told of r
   await reconnect(page);
   await expect(button(page, "Opportunities")).toBeVisible();
 
-  const banner = text(page, /^You no longer belong to a company/);
+  const banner = text(page, /^You do not belong to a company/);
   await expect(banner).toBeHidden();
   const { items } = await admin.get(`/members?companyId=${companyId}`);
   await admin.delete(`/members/${items.find(({ userId }) => userId === lan.userId).id}`);
