@@ -34,12 +34,19 @@ test.each([1, 2, 3, 4, 5, 6])(
       const exam = random.pick((await sharedRecords(phone).catch(() => ({ exams: [] }))).exams);
       const change = { [["subject", "room", "note"][at]]: `v${step}` };
       const act = random.weighted([
-        [3, async () => {
-          const fields = { memberId, subject: "New", examKind: "test", date: "2027-03-01" };
-          const made = await exams.create(fields);
-          expected.set(made.id, { ...made });
-        }],
-        [8, async () => exam && Object.assign(expected.get((await exams.update(exam.id, change)).id), change)],
+        [
+          3,
+          async () => {
+            const fields = { memberId, subject: "New", examKind: "test", date: "2027-03-01" };
+            const made = await exams.create(fields);
+            expected.set(made.id, { ...made });
+          },
+        ],
+        [
+          8,
+          async () =>
+            exam && Object.assign(expected.get((await exams.update(exam.id, change)).id), change),
+        ],
         [1, async () => exam && exams.remove(exam.id).then(() => deleted.add(exam.id))],
         [6, async () => void phone.sync()],
         [1, async () => (phone.writesUntilKill = 2 + random.below(6))],

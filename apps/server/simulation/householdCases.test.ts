@@ -10,7 +10,14 @@ import { backUp } from "../src/backup/backup";
 import { readAccounts } from "../src/backup/laterAccounts";
 import { restore } from "../src/backup/restore";
 import { scratchPostgres } from "../src/testing/scratch";
-import { familyOf, invitationFrom, partnerOf, sharedRecords, signedInPhone, syncAll } from "./family";
+import {
+  familyOf,
+  invitationFrom,
+  partnerOf,
+  sharedRecords,
+  signedInPhone,
+  syncAll,
+} from "./family";
 import { Office } from "./office";
 import { CRYPTO } from "./phone";
 
@@ -22,7 +29,12 @@ const newsOf = (phone) => account(phone).household.news.readStored();
 const as = (phone, ...call) => office.attempt(account(phone).credential.token, ...call);
 const subjects = async (phone) => (await sharedRecords(phone)).exams.map((e) => e.subject).sort();
 const addExam = (phone, subject) =>
-  familyOf(phone).exams.create({ memberId: child.id, subject, examKind: "term", date: "2027-03-01" });
+  familyOf(phone).exams.create({
+    memberId: child.id,
+    subject,
+    examKind: "term",
+    date: "2027-03-01",
+  });
 const seatOf = async (phone) => (await sharingOf(phone)).seatId;
 
 async function offline(phone, edit) {
@@ -135,9 +147,15 @@ test("no request, table or backup holds a name, subject, id, kind or key", async
   const seen = [...traffic, backup, ...blobs, ...files].join();
   expect(blobs.join()).toContain("ciphertext");
 
-  const keys = [first, await sharingOf(dad)].flatMap(({ key, own }) => [key, ...Object.values(own)]);
+  const keys = [first, await sharingOf(dad)].flatMap(({ key, own }) => [
+    key,
+    ...Object.values(own),
+  ]);
   const words = ["Khuê", "Swimming", "Trigonometry", "classes", "exams", child.id, swimming.id];
-  for (const secret of [...words, ...keys.flatMap((key) => [key, key.replace(/[+/=].*/, "").padEnd(9, "~")])])
+  for (const secret of [
+    ...words,
+    ...keys.flatMap((key) => [key, key.replace(/[+/=].*/, "").padEnd(9, "~")]),
+  ])
     expect(seen.includes(secret), secret).toBe(false);
 });
 
@@ -177,7 +195,11 @@ test("leaving, or deleting the account, changes the key too", async () => {
 });
 
 test("a colleague with a family calendar of their own loses nothing, and keeps their role", async () => {
-  const aunt = await signedInPhone(office, "aunt", (await office.hire("aunt@x.test", "staff")).login);
+  const aunt = await signedInPhone(
+    office,
+    "aunt",
+    (await office.hire("aunt@x.test", "staff")).login,
+  );
   await familyOf(aunt).members.create({ name: "Bin", color: "#112233" });
   await account(aunt).personal.collection(myRoleDefinition).create({ id: "me", adult: "Dì" });
   await aunt.household.start();

@@ -19,7 +19,9 @@ import { type Households, keepHouseholds, NO_HOUSEHOLDS, readHouseholds } from "
 const VITAL = ["users", "memberships"] as const;
 const LESSER = ["meta", "companies", "sessions", "revocations", "codes"] as const;
 
-export type Accounts = Households & { [T in (typeof VITAL)[number] | (typeof LESSER)[number]]: Tables[T][] };
+export type Accounts = Households & {
+  [T in (typeof VITAL)[number] | (typeof LESSER)[number]]: Tables[T][];
+};
 
 /** With `isDamaged`, a lesser table that cannot be read counts as empty. */
 export async function readAccounts(session: Session, isDamaged = false): Promise<Accounts> {
@@ -73,7 +75,9 @@ export async function applyLaterAccounts(tx: Transaction, replaced: Accounts): P
     changed.map(({ user }) => user),
   );
   const employed = new Set(replaced.memberships.map(({ userId }) => userId));
-  const partners = replaced.users.filter(({ id, passwordHash }) => passwordHash && !employed.has(id));
+  const partners = replaced.users.filter(
+    ({ id, passwordHash }) => passwordHash && !employed.has(id),
+  );
   await keepHouseholds(tx, replaced, partners);
   await keepSignIns(tx, replaced, outdated);
 

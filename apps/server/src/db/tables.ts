@@ -54,7 +54,13 @@ export interface Tables {
   /** `calendar` is a `SealedCalendar` as JSON, or empty. `revision` counts changes of seats too. */
   households: { id: string; revision: number; keyNumber: number; calendar: Uint8Array };
   seats: { id: string; householdId: string; userId: string; position: number };
-  household_codes: { id: string; codeHash: string; householdId: string; issuerId: string; expiresAt: number };
+  household_codes: {
+    id: string;
+    codeHash: string;
+    householdId: string;
+    issuerId: string;
+    expiresAt: number;
+  };
   /** An empty locale serves every language. */
   guides: { screenCode: string; locale: string; bodyMarkdown: string; updatedAt: string };
 }

@@ -113,7 +113,9 @@ export async function addSeat(tx: Session, householdId: string, userId: string):
 
 /** An unused link carries the key that the leaver knows, so it stops working. */
 export async function voidLinks(tx: Session, householdId: string): Promise<void> {
-  await runOnce(tx, (db) => db.deleteFrom("household_codes").where("householdId", "=", householdId));
+  await runOnce(tx, (db) =>
+    db.deleteFrom("household_codes").where("householdId", "=", householdId),
+  );
 }
 
 /** The last to leave takes the calendar along. The empty row tells a restore that it has ended. */

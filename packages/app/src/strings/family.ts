@@ -33,7 +33,8 @@ export const t = defineStrings("family", {
     fillTimetableHint: "Copy the paper one, a tap per lesson",
     whose: "Whose timetable?",
     noMembers: "Who is in your family?",
-    noMembersHint: "Add a child, then their timetable and exams. It stays on this device unless you share it.",
+    noMembersHint:
+      "Add a child, then their timetable and exams. It stays on this device unless you share it.",
     noClasses: "No classes yet",
     noClassesHint:
       "Paste the teacher's message, or copy the paper timetable with a tap per lesson.",
@@ -142,7 +143,8 @@ export const t = defineStrings("family", {
     fillTimetableHint: "Chép từ bản giấy, mỗi tiết một lần chạm",
     whose: "Thời khóa biểu của ai?",
     noMembers: "Nhà mình có những ai?",
-    noMembersHint: "Thêm con, rồi nhập lịch học và lịch thi. Dữ liệu chỉ lưu trên máy này, trừ khi bạn bật dùng chung.",
+    noMembersHint:
+      "Thêm con, rồi nhập lịch học và lịch thi. Dữ liệu chỉ lưu trên máy này, trừ khi bạn bật dùng chung.",
     noClasses: "Chưa có lịch học",
     noClassesHint: "Dán tin nhắn của giáo viên, hoặc chép từ bản giấy, mỗi tiết một lần chạm.",
     noExams: "Chưa có lịch thi",

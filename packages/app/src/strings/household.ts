@@ -33,7 +33,8 @@ export const t = defineStrings("household", {
     withdraw: "Withdraw",
     remove: "Remove {{name}}",
     removeTitle: "Remove {{name}}?",
-    removeMessage: "They keep what they have now. The key changes, so they cannot read later changes.",
+    removeMessage:
+      "They keep what they have now. The key changes, so they cannot read later changes.",
     removeConfirm: "Remove",
     leave: "Stop sharing",
     leaveTitle: "Stop sharing?",
@@ -43,7 +44,8 @@ export const t = defineStrings("household", {
     joinTitle: "Share a family calendar with {{name}}",
     joinHint: "Any family calendar and events that you already have are added to the shared one.",
     linkTitle: "Link this device",
-    usedHint: "This link has expired or has been used. If you have already joined, it can still link this device; otherwise ask for a new one.",
+    usedHint:
+      "This link has expired or has been used. If you have already joined, it can still link this device; otherwise ask for a new one.",
     joinAs: "Continue as {{name}}",
     join: "Join",
     joined: "You now share the family calendar",
@@ -53,7 +55,8 @@ export const t = defineStrings("household", {
     name: "Your name",
     phone: "Phone",
     loginHint: "A phone number or an email is enough. You sign in with it.",
-    otherServer: "You are signed in to another server. Joining signs you out of it; its data stays on this device, under that account.",
+    otherServer:
+      "You are signed in to another server. Joining signs you out of it; its data stays on this device, under that account.",
     allow: "Family sharing",
     allowHint:
       "Members may share a family calendar among up to {{people}} people. Relatives get an account with no company. Each family takes at most {{mb}} MB, which you cannot read.",
@@ -90,7 +93,8 @@ export const t = defineStrings("household", {
     withdraw: "Thu hồi",
     remove: "Gỡ {{name}}",
     removeTitle: "Gỡ {{name}} khỏi lịch chung?",
-    removeMessage: "Người này vẫn giữ bản hiện có. Khóa sẽ đổi nên họ không đọc được thay đổi về sau.",
+    removeMessage:
+      "Người này vẫn giữ bản hiện có. Khóa sẽ đổi nên họ không đọc được thay đổi về sau.",
     removeConfirm: "Gỡ",
     leave: "Ngừng dùng chung",
     leaveTitle: "Ngừng dùng chung?",
@@ -100,7 +104,8 @@ export const t = defineStrings("household", {
     joinTitle: "Dùng chung lịch gia đình với {{name}}",
     joinHint: "Lịch gia đình và sự kiện bạn đang có, nếu có, sẽ được thêm vào lịch chung.",
     linkTitle: "Kết nối máy này",
-    usedHint: "Liên kết đã hết hạn hoặc đã được dùng. Nếu bạn đã tham gia, nó vẫn kết nối được máy này; nếu chưa, hãy xin liên kết mới.",
+    usedHint:
+      "Liên kết đã hết hạn hoặc đã được dùng. Nếu bạn đã tham gia, nó vẫn kết nối được máy này; nếu chưa, hãy xin liên kết mới.",
     joinAs: "Tiếp tục với tài khoản {{name}}",
     join: "Tham gia",
     joined: "Bạn đã dùng chung lịch gia đình",
@@ -110,7 +115,8 @@ export const t = defineStrings("household", {
     name: "Tên của bạn",
     phone: "Số điện thoại",
     loginHint: "Chỉ cần số điện thoại hoặc email, dùng để đăng nhập.",
-    otherServer: "Bạn đang đăng nhập ở máy chủ khác. Khi tham gia, bạn sẽ đăng xuất khỏi đó; dữ liệu của tài khoản ấy vẫn nằm trên máy.",
+    otherServer:
+      "Bạn đang đăng nhập ở máy chủ khác. Khi tham gia, bạn sẽ đăng xuất khỏi đó; dữ liệu của tài khoản ấy vẫn nằm trên máy.",
     allow: "Dùng chung lịch gia đình",
     allowHint:
       "Thành viên được dùng chung lịch gia đình trong nhóm tối đa {{people}} người; người nhà có tài khoản không thuộc công ty. Mỗi nhà chiếm tối đa {{mb}} MB, bạn không đọc được.",

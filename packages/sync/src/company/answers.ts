@@ -22,6 +22,8 @@ export function isEmpty(reply: Reply): boolean {
   return reply === undefined;
 }
 
-export function listing(field: "changes" | "items" | "memberships" | "seats"): (reply: Reply) => boolean {
+export function listing(
+  field: "changes" | "items" | "memberships" | "seats",
+): (reply: Reply) => boolean {
   return (reply) => Array.isArray(reply?.[field]);
 }

@@ -56,7 +56,10 @@ export class Cipher {
   private async agree(privateKey: string, publicKey: string, recipient: string): Promise<Bytes> {
     const subtle = this.crypto.subtle();
     const shared = await subtle.deriveBits(
-      { name: "ECDH", public: await subtle.importKey("raw", this.bytes(publicKey), CURVE, true, []) },
+      {
+        name: "ECDH",
+        public: await subtle.importKey("raw", this.bytes(publicKey), CURVE, true, []),
+      },
       await subtle.importKey("pkcs8", this.bytes(privateKey), CURVE, false, ["deriveBits"]),
       256,
     );

@@ -51,7 +51,8 @@ function valuesOf({ together = [], lists = {} }: SharedKind, record: Identified)
     const group = together.find((names) => names.includes(field));
     const key = lists[field];
     if (group) values[group.join("+")] = group.map((name) => fields[name]);
-    else if (key) for (const item of value as Fields[]) values[`${field}/${item[key] ?? ""}`] = item;
+    else if (key)
+      for (const item of value as Fields[]) values[`${field}/${item[key] ?? ""}`] = item;
     else values[field] = value;
   }
   return { ...values, id: true };

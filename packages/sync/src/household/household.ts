@@ -146,7 +146,8 @@ export class Household {
   private async freshKey(): Promise<Key> {
     await this.catchUp();
     const sharing = await this.read();
-    if (!sharing || sharing.hitch) throw this.failure(sharing?.hitch === "full" ? "full" : "needsLink");
+    if (!sharing || sharing.hitch)
+      throw this.failure(sharing?.hitch === "full" ? "full" : "needsLink");
     return sharing;
   }
 
@@ -200,14 +201,16 @@ export class Household {
 
     const mustChangeKey = isKeySpent || gone.some((id) => theirs.devices[id] !== null);
     const { keyNumber } = opened.key;
-    const key = mustChangeKey ? { key: this.cipher.newKey(), keyNumber: keyNumber + 1 } : opened.key;
+    const key = mustChangeKey
+      ? { key: this.cipher.newKey(), keyNumber: keyNumber + 1 }
+      : opened.key;
     const calendar = await this.seal(view, mine, key, mustChangeKey);
     const body = { version: view.version, calendar };
     if (JSON.stringify(body).length > LIMITS.householdBytes) {
       return this.update({ version: view.version, hitch: "full" });
     }
     const put = this.user.syncer.api.put<HouseholdVersion>("/household/calendar", body);
-    const { version } = await answer(this, put, (reply) => typeof reply.version === "string");
+    const { version } = await answer(this, put, (reply) => typeof reply?.version === "string");
     await this.update(key);
     await this.absorb(EMPTY_CALENDAR, version, mine);
   }
@@ -272,7 +275,8 @@ export class Household {
   private update(changes: Partial<Sharing>): Promise<void> {
     return this.disk.exclusively(PERSONAL_LOCK, async () => {
       const sharing = await this.read();
-      if (sharing) await this.disk.write([this.user.household.sharing.put({ ...sharing, ...changes })]);
+      if (sharing)
+        await this.disk.write([this.user.household.sharing.put({ ...sharing, ...changes })]);
     });
   }
 
@@ -282,7 +286,10 @@ export class Household {
       const seatId = (await this.read())?.seatId;
       if (!seatId) return;
       const { sharing, news } = this.user.household;
-      await this.disk.write([sharing.erase(SHARING_ID), ...(isNews ? [news.put({ id: seatId })] : [])]);
+      await this.disk.write([
+        sharing.erase(SHARING_ID),
+        ...(isNews ? [news.put({ id: seatId })] : []),
+      ]);
       await new Copy(this.disk, this.user, seatId).forget();
     });
   }

@@ -23,5 +23,12 @@ export async function openAccount(disk: Disk, userId: string): Promise<Account> 
   ]);
   const unreadable = new Table<Unreadable>(disk, `${userId}/unreadable`);
   const household = new HouseholdTables(disk, userId);
-  return { userId, company, personal, household, values: new LocalValues(disk, userId), unreadable };
+  return {
+    userId,
+    company,
+    personal,
+    household,
+    values: new LocalValues(disk, userId),
+    unreadable,
+  };
 }

@@ -189,7 +189,9 @@ export class Session {
       api.isClosed = true;
       this.expire(account, credential, revoked).catch(() => this.switchTo(undefined));
     });
-    const syncer = new Syncer(account.company, api, this.reports, async () => this.options.syncHousehold?.(user));
+    const syncer = new Syncer(account.company, api, this.reports, async () =>
+      this.options.syncHousehold?.(user),
+    );
     const user: SignedIn = { ...account, credential, syncer };
     await Promise.all([syncer.loadStatus(), this.options.prepare?.(account)]);
     this.state$.hasExpired.set(false);

@@ -49,9 +49,11 @@ export function LinkCard({ link, message }: Props): ReactNode {
           onPress={() => copyText(link.url)}
         />
       </Row>
-      {link.expiresAt ? <AppText variant="small" tone="muted">
-        {t("linkTerms", { time: formatInstant(link.expiresAt, today) })}
-      </AppText> : null}
+      {link.expiresAt ? (
+        <AppText variant="small" tone="muted">
+          {t("linkTerms", { time: formatInstant(link.expiresAt, today) })}
+        </AppText>
+      ) : null}
       {LOOPBACK.test(link.url) && <Banner text={t("localLink")} />}
     </Column>
   );

@@ -61,7 +61,13 @@ function Fields({
     <FormScreen
       title={pause ? formText("editBreak") : t("addBreak")}
       form={form}
-      onSave={(values) => save(pause && opened ? { ...pause, ...changedFields(opened, values) } : { ...values, id: newId() })}
+      onSave={(values) =>
+        save(
+          pause && opened
+            ? { ...pause, ...changedFields(opened, values) }
+            : { ...values, id: newId() },
+        )
+      }
     >
       <SuggestField
         form={form}

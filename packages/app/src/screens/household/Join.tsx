@@ -81,7 +81,9 @@ function OpenedLink({ link }: { link: HouseholdLink }): ReactNode {
           text={account("onServer", { address: link.server })}
         />
       )}
-      {phoneBrowser && <OpenInApp link={{ code: "", ...link }} href={appLinkTo(link)} system={phoneBrowser} />}
+      {phoneBrowser && (
+        <OpenInApp link={{ code: "", ...link }} href={appLinkTo(link)} system={phoneBrowser} />
+      )}
       {inviter ? (
         <Card>
           <WhatIsShared />

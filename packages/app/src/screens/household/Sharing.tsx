@@ -45,7 +45,8 @@ export function Sharing(): ReactNode {
     setSheet("link");
   }
   const invite = async (): Promise<void> => show(await (await household()).invite());
-  const linkDevice = async (): Promise<void> => show({ url: await (await household()).deviceLink() });
+  const linkDevice = async (): Promise<void> =>
+    show({ url: await (await household()).deviceLink() });
   const turnOn = async (): Promise<void> => (await household()).start().then(invite);
 
   return (
@@ -56,7 +57,9 @@ export function Sharing(): ReactNode {
             icon="people-outline"
             title={t("pitch")}
             hint={t(mayInvite ? "pitchHint" : householdsOff ? "notAllowed" : "needsCompany")}
-            action={mayInvite ? { label: t("setUp"), onPress: () => setSheet("consent") } : undefined}
+            action={
+              mayInvite ? { label: t("setUp"), onPress: () => setSheet("consent") } : undefined
+            }
           />
         )}
         {(state === "paused" || state === "full") && <Banner text={news(state)} />}
@@ -81,7 +84,9 @@ export function Sharing(): ReactNode {
             </Card>
           </>
         )}
-        {seat && <Button look="danger" label={t("leave")} onPress={() => askAndLeave(seat.seatId)} />}
+        {seat && (
+          <Button look="danger" label={t("leave")} onPress={() => askAndLeave(seat.seatId)} />
+        )}
       </Page>
       <Sheet
         open={sheet !== undefined}

@@ -16,6 +16,11 @@ export async function announceHandovers(handovers: Handover[]): Promise<void> {
     const child = await familyMembers.find(handover.memberId);
     if (!child) continue;
     const body = handoverText(handover, child.name);
-    await notifier.show({ id: `handover/${handover.id}`, title: t("changed"), body, href: "/family" });
+    await notifier.show({
+      id: `handover/${handover.id}`,
+      title: t("changed"),
+      body,
+      href: "/family",
+    });
   }
 }

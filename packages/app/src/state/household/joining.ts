@@ -9,7 +9,8 @@ export async function inviterOf({ server, code }: HouseholdLink): Promise<string
   // Where nothing can be decrypted, say so before the link is used up.
   backupCrypto.subtle();
   if (!code) return null;
-  return (await session.client(server).post<HouseholdCodeInfo>("/household/code", { code })).inviter;
+  return (await session.client(server).post<HouseholdCodeInfo>("/household/code", { code }))
+    .inviter;
 }
 
 export function signUp(server: string, body: z.output<typeof partnerBody>): Promise<void> {
