@@ -5,8 +5,14 @@ import { expect, test } from "./support/fixtures";
 
 const shown = (page, words) => page.getByText(words).filter({ visible: true });
 const row = (page, words) => page.getByRole("button", { name: words });
-const saved = (page) => page.waitForResponse((reply) => reply.url().endsWith("/calendar") && reply.ok());
-const shot = async (page, name) => process.env.SHOTS && (await page.waitForTimeout(600), await page.screenshot({ path: `${process.env.SHOTS}/${name}.png` })); // SHOT
+const saved = (page) =>
+  page.waitForResponse((reply) => reply.url().endsWith("/calendar") && reply.ok());
+const shot = async (page, name) =>
+  process.env.SHOTS &&
+  (
+    await page.waitForTimeout(600),
+    await page.screenshot({ path: `${process.env.SHOTS}/${name}.png` })
+  ); // SHOT
 
 test("a partner with no company joins, both edit online and offline, and is removed", async ({
   page: mum,

@@ -27,8 +27,8 @@ export interface Reconciled {
   hasEdits: boolean;
   /** Those whose collector someone else changed. */
   handovers: Handover[];
-  /** In an order that is safe to cut short. */
-  changes: Change[];
+  /** For each record: its entry, itself and how it was seen, which must be written as one. */
+  changes: Change[][];
 }
 
 /**
@@ -65,37 +65,41 @@ export class Copy {
     }
     const entries = mergedEntries({ ...stored, ...edits }, arrived);
 
-    const changes: Change[] = [];
+    const changes: Change[][] = [];
     const handovers: Handover[] = [];
     for (const [name, cells] of Object.entries(entries)) {
       const slot = slots.get(name);
-      if (!isSame(cells, stored[name])) {
-        // First, so that if what follows is lost, the record is behind its entry and not ahead.
-        changes.push({ table: this.table, id: name, value: { id: name, cells } });
+      const own = isSame(cells, stored[name]) ? [] : [this.put(name, cells)];
+      if (slot) {
+        const record = shown(slot, cells, entries);
+        own.push(...this.saving(slot, record));
+        if (isHandedOver(slot, record)) handovers.push(record);
       }
-      if (!slot) continue;
-      const record = shown(slot, cells, entries);
-      changes.push(...this.saving(slot, record));
-      if (isHandedOver(slot, record)) handovers.push(record);
+      if (own.length > 0) changes.push(own);
     }
     return { entries, hasEdits: Object.keys(edits).length > 0, handovers, changes };
   }
 
   /** For a device that joins: what the household knows overrules this device's older copy of it. */
   adopt(entries: Entries): Promise<void> {
-    return this.disk.write(
-      Object.entries(entries).map(([id, cells]) => ({
-        table: this.table,
-        id,
-        value: { id, cells },
-      })),
-    );
+    return this.disk.write(Object.entries(entries).map(([name, cells]) => this.put(name, cells)));
+  }
+
+  async save(changes: Reconciled["changes"]): Promise<void> {
+    const size = Math.max(1, Math.floor(this.disk.device.storage.maxEntries / 3));
+    for (let done = 0; done < changes.length; done += size) {
+      await this.disk.write(changes.slice(done, done + size).flat());
+    }
   }
 
   /** The personal records stay. */
   async forget(): Promise<void> {
     await this.disk.purge(`${this.table}:`);
     await this.disk.purge(`${this.seenTable()}:`);
+  }
+
+  private put(name: string, cells: Cells): Change {
+    return { table: this.table, id: name, value: { id: name, cells } };
   }
 
   private tableOf(name: string): string {
@@ -122,7 +126,6 @@ export class Copy {
     for (const kind of SHARED_KINDS) {
       const table = this.tableOf(kind.name);
       const records = new Map((await disk.values<Identified>(table)).map((one) => [one.id, one]));
-      // A row that was set aside as damaged has not been deleted.
       const damaged = new Set((await account.unreadable.readStored()).map(({ id }) => id));
       const whole = <T extends null | undefined>(one: Identified | T): Identified | T =>
         one && filledIn(kind.schema, one);
@@ -130,6 +133,7 @@ export class Copy {
       const known = names.filter((name) => name.startsWith(prefix));
       for (const id of [...records.keys(), ...known.map((name) => name.slice(prefix.length))]) {
         const record = whole(records.get(id) ?? null);
+        // A row that was set aside as damaged has not been deleted.
         const isLost = !record && damaged.has(keyOf({ table, id }));
         const last = isLost ? undefined : whole(seen.get(prefix + id));
         slots.set(prefix + id, { kind, id, record, seen: last });

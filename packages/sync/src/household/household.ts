@@ -263,9 +263,10 @@ export class Household {
       await this.disk.write([
         ...(hasEdits || version ? [table.put({ ...sharing, devices, version: null })] : []),
         ...heard.map((handover) => news.put({ id: handover.id, handover })),
-        ...changes,
-        ...(isLevel ? [table.put({ ...sharing, devices, version, hitch: null })] : []),
       ]);
+      await copy.save(changes);
+      if (isLevel)
+        await this.disk.write([table.put({ ...sharing, devices, version, hitch: null })]);
       this.mayHaveEdits = false;
       if (heard.length > 0) this.handovers.emit(heard);
       return mine;
