@@ -15,6 +15,7 @@ import { openDatabase } from "./db/database";
 import { IN_MEMORY } from "./db/sqlite";
 import { fileRoutes } from "./files/routes";
 import { guideRoutes } from "./guides/routes";
+import { householdRoutes } from "./household/routes";
 import { type App, type Bindings, mountRoutes } from "./http/mount";
 import { openApiRoute } from "./http/openapi";
 import { Refusal } from "./http/refusal";
@@ -62,6 +63,7 @@ export async function createServer(options: ServerOptions = {}): Promise<Server>
     reportRoute,
     ...guideRoutes,
     ...aiRoutes,
+    ...householdRoutes,
     backupStatusRoute,
   ];
 

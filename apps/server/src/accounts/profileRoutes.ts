@@ -10,7 +10,6 @@ import { workCompanies } from "@nhip/shared/records/viewer";
 import { findOnce, runOnce } from "../db/statement";
 import type { UserRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
-import { householdRoutes } from "../household/routes";
 import { householdInBrief, leaveHousehold } from "../household/seats";
 import { invalid, Refusal } from "../http/refusal";
 import { type Call, route } from "../http/route";
@@ -87,8 +86,6 @@ async function setAvatar(call: Call, jpeg: string | null): Promise<Me> {
 }
 
 export const profileRoutes = [
-  ...householdRoutes,
-
   route({
     method: "GET",
     path: "/me",
