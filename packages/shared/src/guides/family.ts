@@ -16,7 +16,7 @@ Say which adult you are, and **My day** lists your meetings, trips and timed tas
 
 Tap a block of lessons to choose who collects, on that date or every week, and whether the child has lunch at school.
 
-The family calendar stays on this device. Back it up in Settings.`,
+The family calendar stays on this device unless you choose **Share with family**, under Members. Back it up in Settings.`,
     vi: `# Lịch gia đình: Hôm nay
 
 Mục **Lúc này** cho biết từng con đang ở đâu, mấy giờ ai đón. Bên dưới là lịch hôm nay và ngày mai, kèm giờ tan học.
@@ -31,7 +31,7 @@ Chọn bạn là ai trong nhà, **Ngày của tôi** sẽ xếp lịch họp, c�
 
 Chạm vào một buổi học để chọn người đón, riêng hôm đó hoặc hằng tuần, và bật tắt bán trú.
 
-Lịch gia đình chỉ lưu trên máy này. Hãy sao lưu trong Cài đặt.`,
+Lịch gia đình chỉ lưu trên máy này, trừ khi bạn bật **Dùng chung với người nhà** ở trang Thành viên. Hãy sao lưu trong Cài đặt.`,
   },
   "family-timetable": {
     en: `# Timetable

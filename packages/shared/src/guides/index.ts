@@ -4,6 +4,7 @@ import { companyGuides } from "./company";
 import { familyGuides } from "./family";
 import type { Guides } from "./guide";
 import { homeGuides } from "./home";
+import { householdGuides } from "./household";
 import { peopleGuides } from "./people";
 import { personalGuides } from "./personal";
 import { reportGuides } from "./report";
@@ -15,6 +16,7 @@ export const bundledGuides: Guides = {
   ...workGuides,
   ...reportGuides,
   ...familyGuides,
+  ...householdGuides,
   ...peopleGuides,
   ...personalGuides,
   ...companyGuides,
