@@ -173,3 +173,29 @@ test("contacts and needs follow their prospect's owner, and its deletion unlinks
   await second.delete(`/prospect-contacts/${contact.id}`);
   expect(await admin.all(`/needs?companyId=${companyId}`)).toEqual([]);
 });
+
+test("a leaver's vehicle is freed, and a manager hands over their stand-alone contact", async () => {
+  const { admin, companyId, join } = await startWorld();
+  const [first, second] = [await join("sales"), await join("sales")];
+  const contact = await first.post("/prospect-contacts", { companyId, name: "C" });
+  const owner = { ownerType: "contact", ownerId: contact.id };
+  await first.post("/needs", { companyId, description: "N", ...owner });
+  const prospect = await first.post("/prospect-companies", { companyId, name: "P" });
+  for (const { id } of [first, second])
+    await admin.post("/vehicles", { companyId, plate: id, model: "Vios", assignedTo: id });
+  const giveTo = (who, { id }) =>
+    who.patch(`/prospect-contacts/${contact.id}`, { salesOwnerId: id });
+  await expect(giveTo(first, second)).rejects.toThrow("403");
+
+  const members = await admin.all(`/members?companyId=${companyId}`);
+  await admin.delete(`/members/${members.find(({ userId }) => userId === first.id).id}`);
+  expect(await admin.all(`/vehicles?companyId=${companyId}`)).toMatchObject([
+    { assignedTo: null },
+    { assignedTo: second.id },
+  ]);
+  await giveTo(admin, second);
+  expect(await second.all(`/needs?companyId=${companyId}`)).toHaveLength(1);
+  await expect(giveTo(admin, first)).rejects.toThrow("400");
+  const linked = { companyId, name: "D", prospectCompanyId: prospect.id, salesOwnerId: second.id };
+  expect(await admin.post("/prospect-contacts", linked)).toMatchObject({ salesOwnerId: first.id });
+});

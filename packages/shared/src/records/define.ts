@@ -84,7 +84,7 @@ export interface Description<F extends Shape, D extends keyof F, X extends Shape
    */
   tied?: (keyof F & string)[];
   /** Fields that hold ids, with the resource that they name. `members` are named by user id. */
-  references?: { [K in keyof F]?: string | ((record: T) => string) };
+  references?: { [K in keyof F]?: string | ((record: T) => string | undefined) };
   /** The reference that rights, `settle` and deletion follow. */
   parent?: keyof F & string;
   /** What becomes of the record when its parent is deleted. */

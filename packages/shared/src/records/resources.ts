@@ -62,6 +62,7 @@ export function referencesOf(type: ResourceName, record: object): Reference[] {
   const values = record as AnyRecord;
   return Object.entries(resourceOf(type).references ?? {}).flatMap(([field, target]) => {
     const type = (typeof target === "function" ? target(values) : target) as Reference["type"];
+    if (!type) return [];
     return ([values[field] ?? []].flat() as string[]).map((id) => ({ field, type, id }));
   });
 }

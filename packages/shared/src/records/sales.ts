@@ -19,15 +19,15 @@ function owns(viewer: Viewer, ownerId: string): boolean {
   return manages(viewer, ownerId) || (sells(viewer) && ownerId === viewer.userId);
 }
 
-/** The parent's owner, else the one the record already had, else its creator. */
+/** The parent's owner, else the one that the record has, else its creator. */
 function followOwner<T extends { salesOwnerId: string }>(
   record: T,
-  before: T | undefined,
+  _before: T | undefined,
   edit: Edit,
   parent?: AnyRecord,
 ): T {
   const inherited = parent?.salesOwnerId ?? parent?.ownerId;
-  return { ...record, salesOwnerId: inherited ?? before?.salesOwnerId ?? edit.userId };
+  return { ...record, salesOwnerId: inherited ?? record.salesOwnerId ?? edit.userId };
 }
 
 export const prospectCompanies = defineResource({
@@ -54,11 +54,21 @@ export const prospectContacts = defineResource({
     title: optionalText(LIMITS.name),
     phone: optionalPhone,
     email: optionalEmail,
+    /** Counts only for a contact without a company. */
+    salesOwnerId: id,
   },
-  defaults: () => ({ prospectCompanyId: null, title: null, phone: null, email: null }),
-  derived: { salesOwnerId: id },
+  defaults: ({ userId }) => ({
+    prospectCompanyId: null,
+    title: null,
+    phone: null,
+    email: null,
+    salesOwnerId: userId,
+  }),
   settle: followOwner,
-  references: { prospectCompanyId: "prospect-companies" },
+  references: {
+    prospectCompanyId: "prospect-companies",
+    salesOwnerId: (contact) => (contact.prospectCompanyId ? undefined : "members"),
+  },
   parent: "prospectCompanyId",
   orphan: "unlink",
   rights: {
