@@ -66,6 +66,12 @@ async function checkExamsInWords(consent) {
   await button(consent, "Back").click();
 }
 
+async function checkAmountsGrouped(consent) {
+  await button(consent, /^Transactions/).click();
+  await expect(consent).toContainText(/Amount \(₫\): \d+,\d{3}/);
+  await button(consent, "Back").click();
+}
+
 test.describe("with records of every kind", () => {
   test.use({ demo: true });
 
@@ -90,6 +96,7 @@ test.describe("with records of every kind", () => {
       await expect(page.getByRole("dialog")).toBeVisible();
       expect(sent).toEqual([]);
       if (domain === "family") await checkExamsInWords(page.getByRole("dialog"));
+      if (domain === "personal") await checkAmountsGrouped(page.getByRole("dialog"));
       await decide(page, "Allow");
       await expect(text(page, reply).first()).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { answer, button, field, signIn, text } from "./support/app";
+import { answer, button, field, fieldError, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { addEntry } from "./support/personal";
 
@@ -51,4 +51,36 @@ test("add, total, find, edit and delete income and spending", async ({ page, adm
   await button(page, "Delete").click();
   await answer(page, "Delete");
   await expect(total("April 2026: Expense")).toHaveText(/Expense\s*250,000/);
+});
+
+test("a search covers every page, and Save turns to the entry's own", async ({ page, admin }) => {
+  const search = page.getByRole("textbox", { name: "Search" });
+  const category = page.getByRole("textbox", { name: "Category" });
+  await signIn(page, admin.login);
+  await page.goto("/money?page=expense");
+  await addEntry(page, "năm trăm nghìn", "Ăn uống");
+  await addEntry(page, "2.500.000", "An ninh");
+
+  await button(page.getByRole("navigation"), "Add entry").click();
+  await field(page, "Amount").fill("hai trăm nghìn");
+  await page.getByRole("checkbox", { name: "Food" }).click();
+  await page.getByRole("checkbox", { name: "Income" }).click();
+  await expect(category).toHaveValue("");
+  await category.fill("Thưởng");
+  await field(page, "Date").fill("0027-01-05");
+  await button(page, "Save").click();
+  await expect(fieldError(page, "Date: Enter a real date")).toBeVisible();
+  await field(page, "Date").fill("2027-01-05");
+  await button(page, "Save").click();
+  await expect(text(page, "+200,000 ₫")).toBeVisible();
+  await expect(page).toHaveURL(/page=income/);
+
+  for (const query of ["ăn", "500.000", "500k"]) {
+    await search.fill("không có");
+    await expect(text(page, "Nothing matches")).toBeVisible();
+    await search.fill(query);
+    await expect(page.getByRole("group", { name: "1 entry found: Expense" })).toHaveText(
+      /Expense\s*500,000/,
+    );
+  }
 });

@@ -53,3 +53,25 @@ test("add a place with a photo, get directions, edit it and delete it", async ({
   await page.goto("/places?page=gift");
   await expect(text(page, "No places here yet")).toBeVisible();
 });
+
+test("Save waits for photos, and the place is shown and found from any page", async ({
+  page,
+  admin,
+}) => {
+  await signIn(page, admin.login);
+  await page.goto("/places");
+  await startPlace(page, "Trà sen", "");
+  await page.getByRole("checkbox", { name: "Gifts" }).click();
+  const photo = await cameraPhoto(page, 3000, 2000);
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Add photos").click();
+  await button(page, "Save").click();
+  await (await chooser).setFiles(Array.from({ length: 8 }, () => photo));
+  await expect(text(page, "Only the first 6 were added.")).toBeVisible();
+  await text(page, "Trà sen").click();
+  await expect(button(page, /^Photo \d$/)).toHaveCount(6);
+
+  await page.goto("/places?page=lodging");
+  await page.getByRole("textbox", { name: "Search" }).fill("tra");
+  await expect(button(page, /^Trà sen/)).toContainText("Gifts");
+});

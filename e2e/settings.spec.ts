@@ -24,6 +24,11 @@ test("profile, photo, password, display and sign-out", async ({ page, admin }) =
   await page.getByRole("button", { name: /Profile$/ }).click();
   await chooseFile(page, "Change photo", await cameraPhoto(page, 900, 600));
   await expect(button(page, "Remove photo")).toBeVisible();
+  await button(page, "Cancel").click();
+  await answer(page, "Discard");
+  expect((await admin.get("/me")).user.avatarUrl).toBeNull();
+  await page.getByRole("button", { name: /Profile$/ }).click();
+  await chooseFile(page, "Change photo", await cameraPhoto(page, 900, 600));
   await field(page, "Name").fill("Lê Minh");
   await field(page, "Phone").fill("0912 345 678");
   await expect(field(page, "Current password")).toBeHidden();

@@ -36,3 +36,8 @@ export function dialable(phone: string): string {
       prefix in OLD_PREFIXES ? lead + OLD_PREFIXES[prefix] + rest : whole,
     );
 }
+
+/** The shortest numbers are the emergency ones, such as 115. */
+export function isDialable(phone: string | null | undefined): phone is string {
+  return /\d{3}/.test(dialable(phone ?? ""));
+}

@@ -1,5 +1,3 @@
-import { createSearch } from "../search";
-import { groupDigits } from "./format";
 import type { Transaction, TransactionKind } from "./records";
 import { type Month, monthOf, type Totals, totalsOf } from "./totals";
 
@@ -39,13 +37,6 @@ export function underMonths(
   }
   return listed;
 }
-
-export const searchTransactions = createSearch(({ category, note, amountMinor }: Transaction) => [
-  category,
-  note,
-  String(amountMinor),
-  groupDigits(amountMinor, "vi"),
-]);
 
 function descending(a: string, b: string): number {
   return a === b ? 0 : a < b ? 1 : -1;

@@ -21,7 +21,7 @@ export const restoreForm = z.object({ password: passwordBody.shape.current });
 const profileFields = profileBody
   .pick({ name: true, email: true, phone: true })
   .required()
-  .extend({ password: z.string() });
+  .extend({ password: z.string(), photo: z.string().nullish() });
 
 /** Gives the body for `PATCH /me`. Only replacing an email or phone needs the password. */
 export function profileForm(

@@ -1,4 +1,5 @@
 import { CHOICE_WORDS, FIELD_WORDS, UNSHOWN_FIELDS } from "@nhip/shared/assistants/sentWords";
+import { groupDigits } from "@nhip/shared/money/format";
 import { currentLocale } from "../../state/preferences";
 import { formatDay, formatWeekday } from "../../ui/format";
 
@@ -13,6 +14,7 @@ function valueText(field: string, value: unknown): string {
       .join(", ");
   }
   if (field.startsWith("weekday")) return formatWeekday(Number(value));
+  if (field === "amountMinor") return groupDigits(Number(value), currentLocale());
   const text = String(value);
   if (/^\d{4}-\d\d-\d\d$/.test(text)) return formatDay(text);
   const isChoice = typeof value === "boolean" || CHOICES.test(field);

@@ -1,6 +1,7 @@
 import type { RecordOf } from "@nhip/shared/records/resources";
 import { can } from "@nhip/shared/records/rights";
 import { type ReactNode, useState } from "react";
+import { useSaved } from "../../hooks/useSaved";
 import type { ModuleKey } from "../../state/modules";
 import { companyRecords, useRecords } from "../../state/records";
 import { useCompany, useViewer } from "../../state/session";
@@ -15,17 +16,19 @@ import { type ModulePage, ModuleScreen } from "../shell/ModuleScreen";
 import { useCompanySwitch } from "../shell/useCompanySwitch";
 import { type Kind, openRecordForm, type PlainType } from "./kind";
 import { KindRow } from "./KindRow";
-import { inOrder } from "./ordering";
+import { foundIn, inReach, type Listing } from "./listing";
 
 interface Props<R extends PlainType, Key> {
   module: ModuleKey;
   kind: Kind<R>;
   /** One list, unless given. */
   tabs?: { pages: readonly ModulePage<Key>[]; page: Key; onPage: (key: Key) => void };
-  /** Which records belong on the page. */
+  /** The page on which a record belongs, where pages share a kind. A page of `"all"` has every one. */
+  pageOf?: (record: RecordOf<R>) => string;
+  /** What the search covers besides, where the module's pages are of several kinds. */
+  listings?: readonly Listing[];
+  /** Leaves records off every page. */
   where?: (record: RecordOf<R>) => boolean;
-  /** For readers who cannot know which page holds the answer. */
-  searchesEveryPage?: boolean;
   /** Filter chips, and what the chosen one lets through. */
   filter?: { chips: ReactNode; test: ((record: RecordOf<R>) => boolean) | undefined };
   /** Overrides the user's chosen company. A null `companyId` is the whole group. */
@@ -44,8 +47,9 @@ export function KindModule<R extends PlainType, Key>({
   module,
   kind,
   tabs,
+  pageOf,
+  listings = [],
   where,
-  searchesEveryPage,
   filter,
   scope,
   preset,
@@ -61,16 +65,20 @@ export function KindModule<R extends PlainType, Key>({
   const viewer = useViewer(companyId);
   const source = useRecords(companyRecords(kind.type));
   const [query, setQuery] = useState("");
+  const isOnPage = (record: RecordOf<R>): boolean =>
+    !pageOf || tabs?.page === "all" || pageOf(record) === tabs?.page;
+  useSaved(companyRecords(kind.type), (record) => {
+    const itsPage = tabs?.pages.find(({ key }) => key === pageOf?.(record));
+    if (itsPage && !isOnPage(record)) tabs?.onPage(itsPage.key);
+  });
 
-  const isWholeGroup = scope?.companyId === null;
-  const filterTasks = (record: RecordOf<R>): boolean =>
-    isWholeGroup || record.companyId === null || record.companyId === companyId;
-  const isEverywhere = !where || (searchesEveryPage && query.trim() !== "");
-  const onPage = inOrder(
-    kind,
-    source.records.filter((record) => filterTasks(record) && (isEverywhere || where(record))),
+  const reach = { companyId, isWide: scope ? scope.companyId === null : query !== "" };
+  const onPage = inReach({ kind, records: source.records }, reach).filter(
+    (record) => (where?.(record) ?? true) && (query || isOnPage(record)),
   );
   const items = kind.search(filter?.test ? onPage.filter(filter.test) : onPage, query);
+  const otherKinds = listings.filter((listing) => query && listing.kind.type !== kind.type);
+  const elsewhere = foundIn(otherKinds, reach, query);
   const add =
     (mayAdd ?? can(viewer, "create", kind.type))
       ? {
@@ -97,12 +105,17 @@ export function KindModule<R extends PlainType, Key>({
         </>
       }
     >
-      <RecordList
+      <RecordList<RecordOf<PlainType>>
         key={kind.type}
         source={source}
-        items={items}
-        filtered={onPage.length > 0}
-        renderRow={(record) => <KindRow kind={kind} record={record} />}
+        items={[...items, ...elsewhere.keys()]}
+        filtered={query !== "" || onPage.length > 0}
+        renderRow={(record) => (
+          <KindRow
+            kind={elsewhere.get(record) ?? (kind as unknown as Kind<PlainType>)}
+            record={record}
+          />
+        )}
         footer={footer ? <>{footer}</> : undefined}
         empty={{
           icon: kind.icon,

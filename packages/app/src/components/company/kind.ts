@@ -3,6 +3,7 @@ import type { FieldsOf, RecordOf } from "@nhip/shared/records/resources";
 import type { Viewer } from "@nhip/shared/records/viewer";
 import { router } from "expo-router";
 import type { ComponentType } from "react";
+import type { z } from "zod";
 import type { Form } from "../forms/useRecordForm";
 import type { IconName } from "../kit/Icon";
 import type { SwipeAction } from "../kit/SwipeRow";
@@ -41,6 +42,8 @@ export interface Kind<R extends PlainType> {
   /** By title, unless given. */
   compare?(first: RecordOf<R>, second: RecordOf<R>): number;
   blank(context: { userId: string; today: Day }): FieldsOf<R>;
+  /** Stricter schemas for fields whose value none of the company's other records may have. */
+  distinctFrom?(others: readonly RecordOf<R>[]): Record<string, z.ZodType>;
   /** Offered on a swipe and on the detail screen. */
   actions?(record: RecordOf<R>, rights: Rights): SwipeAction[];
   Card: ComponentType<RecordProps<R>>;

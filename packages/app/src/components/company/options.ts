@@ -1,5 +1,7 @@
+import type { Member } from "@nhip/shared/api/accounts";
 import type { RecordOf } from "@nhip/shared/records/resources";
 import { companyRecords, memberRecords, useRecords } from "../../state/records";
+import { useNames } from "../../state/work/names";
 import { common } from "../../strings/common";
 import type { Option } from "../kit/Segmented";
 import type { PlainType } from "./kind";
@@ -15,11 +17,19 @@ export function orNone(options: Options): Options {
   return [{ value: null, label: common("none") }, ...options];
 }
 
-export function useMemberOptions(companyId: string): Options {
-  const members = useRecords(memberRecords).records.filter(
-    (member) => member.companyId === companyId,
+/** Whoever is chosen now is among them, even if they have left. */
+export function useMemberOptions(
+  companyId: string,
+  chosenId: string | null,
+  test: (member: Member) => boolean = () => true,
+): Options {
+  const { memberName } = useNames();
+  const ids = useRecords(memberRecords)
+    .records.filter((member) => member.companyId === companyId && test(member))
+    .map(({ userId }) => userId);
+  return byLabel(
+    [...new Set(ids.concat(chosenId ?? []))].map((value) => ({ value, label: memberName(value) })),
   );
-  return byLabel(members.map(({ userId, name }) => ({ value: userId, label: name })));
 }
 
 /** A company's records as choices. One whose label is undefined is left out. */

@@ -1,7 +1,9 @@
-import type { RecordOf } from "@nhip/shared/records/resources";
+import { type RecordOf, RESOURCES } from "@nhip/shared/records/resources";
+import { uniquePlate } from "@nhip/shared/records/uniqueName";
 import { createSearch } from "@nhip/shared/search";
 import { plateSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { companyRecords } from "../../state/records";
 import { useViewer } from "../../state/session";
 import { updateWithUndo } from "../../state/undoable";
@@ -59,7 +61,10 @@ function Details({ record }: RecordProps<typeof type>): ReactNode {
 }
 
 function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
-  const members = useMemberOptions(companyId);
+  const members = useMemberOptions(
+    companyId,
+    useWatch({ control: form.control, name: "assignedTo" }),
+  );
   return (
     <>
       <TextField form={form} name="plate" autoCapitalize="characters" label={t("plate")} />
@@ -104,6 +109,7 @@ export const vehicleKind: Kind<typeof type> = {
   titleOf: ({ plate }) => plate,
   search: createSearch(({ plate, model }) => [...plateSpellings(plate), model]),
   blank: () => ({ plate: "", model: "", assignedTo: null }),
+  distinctFrom: (others) => ({ plate: uniquePlate(RESOURCES[type].fields.plate, others) }),
   actions,
   Card,
   Details,

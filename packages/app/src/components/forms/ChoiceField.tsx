@@ -12,6 +12,7 @@ interface Props<Typed extends FieldValues> extends FieldProps<Typed> {
   options: readonly PickerOption<unknown>[];
   /** The field holds a list. */
   multiple?: boolean;
+  onChange?: () => void;
 }
 
 /** A few choices, all in view as chips. */
@@ -22,8 +23,9 @@ export function ChoiceField<Typed extends FieldValues>({
   hint,
   options,
   multiple,
+  onChange,
 }: Props<Typed>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({ control: form.control, name, rules: { onChange } });
   const chosen: unknown[] = multiple ? field.value : [field.value];
   return (
     <Field label={label} hint={hint} error={fieldState.error}>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { DateInput } from "./DateInput";
 import { Field } from "./Field";
+import { dayCheck } from "./typedChecks";
 import type { FieldProps } from "./useRecordForm";
 
 interface Props<Typed extends FieldValues> extends FieldProps<Typed> {
@@ -17,7 +18,11 @@ export function DateField<Typed extends FieldValues>({
   mode = "date",
   optional,
 }: Props<Typed>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: { validate: mode === "date" ? dayCheck : undefined },
+  });
   return (
     <Field label={label} hint={hint} error={fieldState.error}>
       <DateInput

@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { type FieldValues, useFormState } from "react-hook-form";
+import { announceSaved } from "../../hooks/useSaved";
 import { goBack } from "../../services/navigation";
 import { messageOf } from "../../services/toast";
 import { common } from "../../strings/common";
 import { Banner } from "../kit/Banner";
 import { Button } from "../kit/Button";
 import { Page } from "../kit/Page";
+import { PendingWork, usePendingWork } from "../kit/pendingWork";
 import { Footer } from "../shell/Footer";
 import { Screen } from "../shell/Screen";
 import { firstMessage } from "./firstMessage";
@@ -48,7 +50,11 @@ export function FormScreen<Typed extends FieldValues, Valid>({
     setFailure(undefined);
     liftGuard(true);
     await onSave(values).then(
-      (result) => (result === NOT_SAVED ? liftGuard(false) : afterSave()),
+      (result) => {
+        if (result === NOT_SAVED) return liftGuard(false);
+        announceSaved(result);
+        afterSave();
+      },
       (error: unknown) => {
         liftGuard(false);
         setFailure(messageOf(error));
@@ -56,15 +62,19 @@ export function FormScreen<Typed extends FieldValues, Valid>({
     );
   }
 
+  const { hold, submit } = usePendingWork(() => form.handleSubmit(save)());
+
   // A field with a problem may be scrolled out of sight or folded away.
   const notice =
     failure ?? firstMessage(errors.form) ?? (firstMessage(errors) && common("checkFields"));
   return (
     <Screen title={title} subtitle={subtitle} leading="cancel" actions={actions} compact>
-      <Page>{children}</Page>
+      <Page>
+        <PendingWork value={hold}>{children}</PendingWork>
+      </Page>
       <Footer>
         {notice ? <Banner tone="danger" icon="alert-circle-outline" text={notice} /> : null}
-        <Button label={saveLabel ?? common("save")} onPress={() => form.handleSubmit(save)()} />
+        <Button label={saveLabel ?? common("save")} onPress={submit} />
       </Footer>
     </Screen>
   );

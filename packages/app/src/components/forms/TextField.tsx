@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { type FieldValues, useController } from "react-hook-form";
 import { Input, type InputProps } from "../kit/Input";
 import { Field } from "./Field";
+import { phoneCheck } from "./typedChecks";
 import { formsWithPasswords } from "./useKeptForm";
 import type { FieldProps } from "./useRecordForm";
 
@@ -17,7 +18,11 @@ export function TextField<Typed extends FieldValues>({
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control: form.control, name });
+  } = useController({
+    control: form.control,
+    name,
+    rules: { validate: rest.kind === "phone" ? phoneCheck : undefined },
+  });
   const isPassword = rest.kind === "password";
   useEffect(() => {
     if (isPassword) formsWithPasswords.add(form.control);

@@ -2,6 +2,7 @@ import { check } from "@nhip/shared/problems";
 import {
   type DefaultValues,
   type FieldValues,
+  get,
   type Path,
   set,
   useForm,
@@ -9,6 +10,7 @@ import {
 } from "react-hook-form";
 import type { z } from "zod";
 import { currentLocale } from "../../state/preferences";
+import type { TypedCheck } from "./typedChecks";
 
 /** `Typed` is what the fields hold, and `Valid` what the schema makes of it. */
 export type Form<Typed extends FieldValues, Valid = unknown> = UseFormReturn<Typed, unknown, Valid>;
@@ -29,12 +31,21 @@ export function useRecordForm<Typed extends FieldValues, Valid>(
 ): Form<Typed, Valid> {
   return useForm<Typed, unknown, Valid>({
     defaultValues: initial,
-    resolver(values) {
+    resolver(values, _context, { names = [], fields }) {
       const checked = check(schema, values, currentLocale());
-      if (checked.ok) return { values: checked.value, errors: {} };
+      const slips = names.flatMap((field) => {
+        const typed: string | null = get(values, field);
+        const typedCheck: TypedCheck | undefined = get(fields, `${field}.validate`);
+        const message = typed && typed !== get(initial, field) && typedCheck?.(typed);
+        return message ? [{ field, message }] : [];
+      });
+      if (checked.ok && slips.length === 0) return { values: checked.value, errors: {} };
       const errors = {};
       // Reversed, so that a field's first problem is the one that stays.
-      for (const { field, message } of [...checked.problems].reverse()) {
+      for (const { field, message } of [
+        ...(checked.ok ? [] : checked.problems),
+        ...slips,
+      ].reverse()) {
         set(errors, field || "form", { type: "validate", message });
       }
       return { values: {}, errors };

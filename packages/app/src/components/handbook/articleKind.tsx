@@ -8,12 +8,13 @@ import { formatDay } from "../../ui/format";
 import type { FieldsProps, Kind, RecordProps } from "../company/kind";
 import { KindCard } from "../company/KindCard";
 import { ChoiceField } from "../forms/ChoiceField";
+import { MarkdownPreview } from "../forms/MarkdownPreview";
 import { TextField } from "../forms/TextField";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
 import { Markdown } from "../kit/Markdown";
 import { askAi } from "../shell/askAi";
-import { SECTIONS } from "./sections";
+import { sectionOf, SECTIONS } from "./sections";
 
 const type = "handbook-articles";
 const QUOTE_LENGTH = 600;
@@ -28,7 +29,11 @@ function Card({ record }: RecordProps<typeof type>): ReactNode {
       type={type}
       id={record.id}
       title={record.title}
-      facts={[record.companyId === null && t("wholeGroup"), updated(record)]}
+      facts={[
+        t(`section.${sectionOf(record)}`),
+        record.companyId === null && t("wholeGroup"),
+        updated(record),
+      ]}
     />
   );
 }
@@ -51,7 +56,7 @@ function Details({ record }: RecordProps<typeof type>): ReactNode {
   );
 }
 
-function Fields({ form, companyId, isNew }: FieldsProps<typeof type>): ReactNode {
+function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
   const { isGroupAdmin } = useViewer(companyId);
   const isGroup = useMe().companies.length > 1;
   return (
@@ -63,7 +68,7 @@ function Fields({ form, companyId, isNew }: FieldsProps<typeof type>): ReactNode
         label={t("section")}
         options={SECTIONS.map((value) => ({ value, label: t(`section.${value}`) }))}
       />
-      {isNew && isGroup && isGroupAdmin && (
+      {isGroup && isGroupAdmin && (
         <ChoiceField
           form={form}
           name="companyId"
@@ -81,6 +86,7 @@ function Fields({ form, companyId, isNew }: FieldsProps<typeof type>): ReactNode
         label={t("content")}
         hint={t("markdownHint")}
       />
+      <MarkdownPreview form={form} name="bodyMarkdown" />
     </>
   );
 }

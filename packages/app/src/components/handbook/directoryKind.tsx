@@ -1,4 +1,6 @@
 import { DIRECTORY_GROUPS } from "@nhip/shared/records/office";
+import { can } from "@nhip/shared/records/rights";
+import { viewerOf } from "@nhip/shared/records/viewer";
 import { createSearch } from "@nhip/shared/search";
 import { phoneSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
@@ -9,6 +11,7 @@ import type { FieldsProps, Kind, RecordProps } from "../company/kind";
 import { KindCard } from "../company/KindCard";
 import { compareText } from "../company/ordering";
 import { ChoiceField } from "../forms/ChoiceField";
+import { PickerField } from "../forms/PickerField";
 import { TextField } from "../forms/TextField";
 import { Avatar, givenName } from "../kit/Avatar";
 import { ContactActions } from "../records/ContactActions";
@@ -54,9 +57,16 @@ function Details({ record }: RecordProps<typeof type>): ReactNode {
   );
 }
 
-function Fields({ form }: FieldsProps<typeof type>): ReactNode {
+function Fields({ form, isNew }: FieldsProps<typeof type>): ReactNode {
+  const me = useMe();
+  const companies = me.companies
+    .filter(({ id }) => can(viewerOf(me, id), "create", type))
+    .map(({ id, name }) => ({ value: id, label: name }));
   return (
     <>
+      {isNew && me.companies.length > 1 && (
+        <PickerField form={form} name="companyId" label={t("company")} options={companies} />
+      )}
       <TextField form={form} name="name" label={t("name")} />
       <TextField form={form} name="position" label={t("position")} />
       <ChoiceField

@@ -22,7 +22,7 @@ export function CountdownCard({ heading, countdown, caption, color, onPress }: P
       <AppText variant="heading" style={styles.countdown(color)}>
         {countdown}
       </AppText>
-      <AppText variant="small" tone="muted" numberOfLines={1}>
+      <AppText variant="small" tone="muted" numberOfLines={2}>
         {caption}
       </AppText>
     </Card>

@@ -8,6 +8,7 @@ import {
 import { StyleSheet } from "react-native-unistyles";
 import { showError } from "../../services/toast";
 import { acceptPress, allowRepeat } from "./doubleTap";
+import { PendingWork } from "./pendingWork";
 
 /** A press handler. If it returns a promise that fails, the user is shown why. */
 export type Action = () => unknown;
@@ -24,13 +25,16 @@ interface Props extends Omit<PressableProps, "style" | "onPress"> {
 
 export function Tap({ style, onPress, repeatable, disabled, ...rest }: Props): ReactNode {
   const isIgnored = use(PressesIgnored);
+  const hold = use(PendingWork);
   const id = useId();
 
   function press(event: GestureResponderEvent): void {
     if (isIgnored || !acceptPress(event, id)) return;
     const result = onPress();
-    if (result instanceof Promise) result.catch(showError);
-    else if (repeatable) allowRepeat(id);
+    if (result instanceof Promise) {
+      result.catch(showError);
+      hold?.(result);
+    } else if (repeatable) allowRepeat(id);
   }
 
   return (

@@ -1,4 +1,5 @@
-import { ledgerOf, ofKind, searchTransactions } from "@nhip/shared/money/ledger";
+import { ledgerOf } from "@nhip/shared/money/ledger";
+import { closestMatches, searchTransactions } from "@nhip/shared/money/search";
 import { totalsOf } from "@nhip/shared/money/totals";
 import type { ReactNode } from "react";
 import { useSearch } from "../../hooks/useSearch";
@@ -11,12 +12,15 @@ import type { LedgerProps } from "./MonthList";
 import { TotalsCard } from "./TotalsCard";
 import { TransactionCard } from "./TransactionCard";
 
-/** The matches from every month, under their own totals. The newest show first, and the totals last. */
-export function FoundList({ kind, query, empty }: LedgerProps & { query: string }): ReactNode {
+/** The matches from every month and page, under their own totals. The newest show first, and the totals last. */
+export function FoundList({
+  query,
+  empty,
+}: Pick<LedgerProps, "empty"> & { query: string }): ReactNode {
   const loaded = useRecords(transactions);
-  const entries = ledgerOf(ofKind(loaded.records, kind));
+  const entries = ledgerOf(loaded.records);
   const source = useSearch(loaded, entries, searchTransactions, query);
-  const found = source.rows;
+  const found = closestMatches(source.rows, source.query ?? "");
   const totals = source.isWhole ? (
     <TotalsCard title={t("found", { count: found.length })} totals={totalsOf(found)} />
   ) : (

@@ -24,7 +24,7 @@ export function TransactionCard({ entry }: { entry: Transaction }): ReactNode {
           {signedAmount(entry)}
         </AppText>
       </Row>
-      <AppText variant="small" tone="muted" numberOfLines={1}>
+      <AppText variant="small" tone="muted" numberOfLines={2}>
         {joinFacts(formatNearDay(entry.date, today), entry.note)}
       </AppText>
     </Card>

@@ -20,7 +20,7 @@ function Card({ record }: RecordProps<typeof type>): ReactNode {
       type={type}
       id={record.id}
       title={record.title}
-      facts={[record.contactName, record.description]}
+      facts={[t(record.side), record.contactName, record.description]}
     />
   );
 }

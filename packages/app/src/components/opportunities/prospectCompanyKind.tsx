@@ -1,20 +1,17 @@
-import { isLeader, manages } from "@nhip/shared/records/viewer";
 import { createSearch } from "@nhip/shared/search";
 import { phoneSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
-import { useViewer } from "../../state/session";
 import { useNames } from "../../state/work/names";
 import { t } from "../../strings/company";
 import { ContactFields } from "../company/ContactFields";
 import type { FieldsProps, Kind, RecordProps } from "../company/kind";
 import { KindCard } from "../company/KindCard";
-import { useMemberOptions } from "../company/options";
 import { Related } from "../company/Related";
 import { useRights } from "../company/useRights";
-import { PickerField } from "../forms/PickerField";
 import { TextField } from "../forms/TextField";
 import { ContactActions } from "../records/ContactActions";
 import { Facts } from "../records/Facts";
+import { HandlerField } from "./HandlerField";
 import { needKind } from "./needKind";
 import { prospectContactKind } from "./prospectContactKind";
 
@@ -64,18 +61,12 @@ function Details({ record }: RecordProps<typeof type>): ReactNode {
 }
 
 function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
-  const viewer = useViewer(companyId);
-  const members = useMemberOptions(companyId).filter(
-    ({ value }) => value === viewer.userId || manages(viewer, value),
-  );
   return (
     <>
       <TextField form={form} name="name" label={t("name")} />
       <TextField form={form} name="industry" label={t("industry")} />
       <ContactFields form={form} />
-      {isLeader(viewer) && (
-        <PickerField form={form} name="ownerId" label={t("owner")} options={members} />
-      )}
+      <HandlerField form={form} name="ownerId" companyId={companyId} />
     </>
   );
 }

@@ -1,7 +1,9 @@
 import { createLinkedSearch } from "@nhip/shared/linkedSearch";
 import { phoneSpellings } from "@nhip/shared/spellings";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { companyRecords, useRecord } from "../../state/records";
+import { useNames } from "../../state/work/names";
 import { t } from "../../strings/company";
 import { ContactFields } from "../company/ContactFields";
 import type { FieldsProps, Kind, RecordProps } from "../company/kind";
@@ -17,6 +19,7 @@ import { ListRow } from "../kit/ListRow";
 import { RowGroup } from "../kit/RowGroup";
 import { ContactActions } from "../records/ContactActions";
 import { Facts } from "../records/Facts";
+import { HandlerField } from "./HandlerField";
 import { needKind } from "./needKind";
 
 const type = "prospect-contacts";
@@ -38,6 +41,7 @@ function Card({ record }: RecordProps<typeof type>): ReactNode {
 function Details({ record }: RecordProps<typeof type>): ReactNode {
   const { id, companyId, phone, email } = record;
   const prospect = useRecord(prospects, record.prospectCompanyId);
+  const { memberName } = useNames();
   const { mayEdit } = useRights(type, record);
   return (
     <>
@@ -47,6 +51,7 @@ function Details({ record }: RecordProps<typeof type>): ReactNode {
           [t("jobTitle"), record.title],
           [t("phone"), phone],
           [t("email"), email],
+          [t("owner"), memberName(record.salesOwnerId)],
         ]}
       />
       <RowGroup title={t("company")}>
@@ -70,6 +75,7 @@ function Details({ record }: RecordProps<typeof type>): ReactNode {
 
 function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
   const companies = useRecordOptions("prospect-companies", companyId, ({ name }) => name);
+  const standsAlone = !useWatch({ control: form.control, name: "prospectCompanyId" });
   return (
     <>
       <TextField form={form} name="name" label={t("name")} />
@@ -81,6 +87,7 @@ function Fields({ form, companyId }: FieldsProps<typeof type>): ReactNode {
         options={orNone(companies)}
       />
       <ContactFields form={form} />
+      {standsAlone && <HandlerField form={form} name="salesOwnerId" companyId={companyId} />}
     </>
   );
 }
@@ -96,7 +103,14 @@ export const prospectContactKind: Kind<typeof type> = {
     ({ name, title, phone, email }) => [name, title, ...phoneSpellings(phone), email],
     ({ prospectCompanyId: id }) => [id && prospects.get(id)?.name],
   ),
-  blank: () => ({ name: "", title: null, prospectCompanyId: null, phone: null, email: null }),
+  blank: ({ userId }) => ({
+    name: "",
+    title: null,
+    prospectCompanyId: null,
+    phone: null,
+    email: null,
+    salesOwnerId: userId,
+  }),
   Card,
   Details,
   Fields,

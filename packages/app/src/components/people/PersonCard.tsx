@@ -1,4 +1,5 @@
 import type { Reference } from "@nhip/shared/assistants/records";
+import { isDialable } from "@nhip/shared/dialling";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { startCall, startEmail } from "../../services/links";
@@ -33,7 +34,7 @@ export function PersonCard({ id, evidence = [] }: Props): ReactNode {
       </Tap>
       {evidence.some(({ field }) => field !== "name") && <MatchReason evidence={evidence} />}
       <Row wrap role="group" aria-label={person.name}>
-        {phone ? (
+        {isDialable(phone) ? (
           <Button
             grow
             icon="call"

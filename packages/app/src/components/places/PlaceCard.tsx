@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useHere } from "../../state/places/whereabouts";
 import { currentLocale } from "../../state/preferences";
+import { t } from "../../strings/places";
 import { Badge } from "../kit/Badge";
 import { RecordCard } from "../records/RecordCard";
 
@@ -13,12 +14,13 @@ export function useDistance(place: Place | undefined): string | undefined {
   return metres === undefined ? undefined : formatDistance(metres, currentLocale());
 }
 
-export function PlaceCard({ place }: { place: Place }): ReactNode {
+/** A place that a search found on another page says which. */
+export function PlaceCard({ place, page }: { place: Place; page: Place["category"] }): ReactNode {
   const distance = useDistance(place);
   return (
     <RecordCard
       title={place.name}
-      facts={[place.address]}
+      facts={[place.category !== page && t(place.category), place.address]}
       trailing={distance ? <Badge tone="accent" label={distance} /> : null}
       onPress={() => router.push(`/places/${place.id}`)}
     />

@@ -1,3 +1,4 @@
+import { isDialable } from "@nhip/shared/dialling";
 import type { ReactNode } from "react";
 import { startCall, startEmail, startMessage } from "../../services/links";
 import { common } from "../../strings/common";
@@ -11,10 +12,10 @@ interface Props {
 }
 
 export function ContactActions({ phone, email, onCalled }: Props): ReactNode {
-  if (!phone && !email) return null;
+  if (!isDialable(phone) && !email) return null;
   return (
     <Row wrap>
-      {phone ? (
+      {isDialable(phone) ? (
         <Button
           grow
           icon="call"
@@ -22,7 +23,7 @@ export function ContactActions({ phone, email, onCalled }: Props): ReactNode {
           onPress={() => startCall(phone).then(onCalled)}
         />
       ) : null}
-      {phone ? (
+      {isDialable(phone) ? (
         <Button
           grow
           look="soft"

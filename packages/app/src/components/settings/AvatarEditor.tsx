@@ -1,34 +1,34 @@
 import type { ReactNode } from "react";
 import { pickSquarePhoto } from "../../services/photos";
-import { confirm } from "../../state/confirm";
-import { api, refreshMe, useUser } from "../../state/session";
+import { serverUrl, useUser } from "../../state/session";
 import { t } from "../../strings/settings";
+import { Avatar } from "../kit/Avatar";
 import { Button } from "../kit/Button";
 import { Column, Row } from "../kit/Layout";
-import { MyAvatar } from "./MyAvatar";
 
-async function change(): Promise<void> {
-  const image = await pickSquarePhoto();
-  if (!image) return;
-  await api().put("/me/avatar", { image });
-  await refreshMe();
+interface Props {
+  /** A new picture, null for none, or undefined for the stored one. */
+  photo: string | null | undefined;
+  onChange: (photo: string | null) => void;
 }
 
-async function remove(): Promise<void> {
-  const question = { title: t("removePhotoTitle"), confirmLabel: t("removePhoto") };
-  if (!(await confirm({ ...question, destructive: true }))) return;
-  await api().delete("/me/avatar");
-  await refreshMe();
-}
+export function AvatarEditor({ photo, onChange }: Props): ReactNode {
+  const { name, avatarUrl } = useUser();
+  const uri = photo === undefined ? avatarUrl && serverUrl(avatarUrl) : photo;
 
-export function AvatarEditor(): ReactNode {
-  const { avatarUrl } = useUser();
+  async function change(): Promise<void> {
+    const picked = await pickSquarePhoto();
+    if (picked) onChange(picked);
+  }
+
   return (
     <Row gap={16}>
-      <MyAvatar size={96} />
+      <Avatar name={name} uri={uri} size={96} />
       <Column grow>
         <Button look="soft" label={t("changePhoto")} onPress={change} />
-        {avatarUrl ? <Button look="quiet" label={t("removePhoto")} onPress={remove} /> : null}
+        {uri ? (
+          <Button look="quiet" label={t("removePhoto")} onPress={() => onChange(null)} />
+        ) : null}
       </Column>
     </Row>
   );

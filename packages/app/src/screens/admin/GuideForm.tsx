@@ -4,16 +4,13 @@ import { bundledGuide } from "@nhip/shared/guides/index";
 import { LANGUAGE_OPTIONS, type Locale, LOCALES } from "@nhip/shared/locale";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useWatch } from "react-hook-form";
 import { Restricted } from "../../components/admin/Restricted";
 import { FormScreen } from "../../components/forms/FormScreen";
+import { MarkdownPreview } from "../../components/forms/MarkdownPreview";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { Button } from "../../components/kit/Button";
-import { Card } from "../../components/kit/Card";
-import { Markdown } from "../../components/kit/Markdown";
 import { Page } from "../../components/kit/Page";
-import { SectionLabel } from "../../components/kit/SectionLabel";
 import { Segmented } from "../../components/kit/Segmented";
 import { Skeleton } from "../../components/kit/Skeleton";
 import { ServerFailure } from "../../components/records/ServerFailure";
@@ -48,7 +45,6 @@ function Fields({ code = "", guides }: { code?: string; guides: Guide[] }): Reac
     (writtenIn(locale) ?? writtenIn(null) ?? bundledGuide(code, locale) ?? "").trim();
   const form = useRecordForm(guideForm(others), { code, vi: shownIn("vi"), en: shownIn("en") });
   const [language, setLanguage] = useState(currentLocale());
-  const typed = useWatch({ control: form.control });
 
   async function save(values: GuideTexts): Promise<void> {
     const path = `/guides/${values.code}`;
@@ -91,10 +87,7 @@ function Fields({ code = "", guides }: { code?: string; guides: Guide[] }): Reac
       {written.length > 0 && (
         <Button look="danger" icon="trash-outline" label={t("restoreGuide")} onPress={remove} />
       )}
-      <SectionLabel>{t("preview")}</SectionLabel>
-      <Card>
-        <Markdown text={typed[language] ?? ""} />
-      </Card>
+      <MarkdownPreview form={form} name={language} />
     </FormScreen>
   );
 }

@@ -41,7 +41,7 @@ export function Directory(): ReactNode {
       module="directory"
       kind={directoryKind}
       tabs={{ pages, page, onPage }}
-      where={({ group }) => page === "all" || group === page}
+      pageOf={({ group }) => (group === "other" ? "all" : group)}
       preset={page === "all" ? undefined : { group: page }}
       scope={{
         companyId,

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { KindModule } from "../../components/company/KindModule";
+import { listingOf } from "../../components/company/listing";
 import { articleKind } from "../../components/handbook/articleKind";
 import { directoryKind } from "../../components/handbook/directoryKind";
 import { sectionOf } from "../../components/handbook/sections";
 import { askAi } from "../../components/shell/askAi";
 import { usePage } from "../../hooks/usePage";
+import { companyRecords, useRecords } from "../../state/records";
 import { t } from "../../strings/company";
 
 export function InternalHandbook(): ReactNode {
@@ -14,7 +16,11 @@ export function InternalHandbook(): ReactNode {
     { key: "team", label: t("section.team"), icon: "people-outline" },
     { key: "directory", label: t("directory"), icon: directoryKind.icon },
   ] as const;
-  const frame = { module: "handbook", tabs: { pages, page, onPage } } as const;
+  const listings = [
+    listingOf(articleKind, useRecords(companyRecords(articleKind.type)).records),
+    listingOf(directoryKind, useRecords(companyRecords(directoryKind.type)).records),
+  ];
+  const frame = { module: "handbook", listings, tabs: { pages, page, onPage } } as const;
   if (page === "directory")
     return (
       <KindModule
@@ -27,8 +33,7 @@ export function InternalHandbook(): ReactNode {
     <KindModule
       {...frame}
       kind={articleKind}
-      where={(article) => sectionOf(article) === page}
-      searchesEveryPage
+      pageOf={sectionOf}
       preset={{ section: page }}
       round={askAi({ domain: "work", lookup: "handbook" })}
     />

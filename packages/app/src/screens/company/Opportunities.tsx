@@ -3,6 +3,7 @@ import { NEED_STATUSES } from "@nhip/shared/records/sales";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { KindModule } from "../../components/company/KindModule";
+import { listingOf } from "../../components/company/listing";
 import { useChipFilter } from "../../components/company/useChipFilter";
 import { needKind } from "../../components/opportunities/needKind";
 import { PAGE_SWITCH_SIZE, PageSwitch } from "../../components/opportunities/PageSwitch";
@@ -31,21 +32,21 @@ export function Opportunities(): ReactNode {
   const contacts = useRecords(companyRecords("prospect-contacts")).records;
   // Offline, a deleted owner's needs stay on the phone until the server's answer comes.
   const owners = new Set([...companies, ...contacts].map(({ id }) => id));
+  const hasOwner = ({ ownerId }: RecordOf<"needs">): boolean => owners.has(ownerId);
+  const needs = useRecords(companyRecords("needs")).records.filter(hasOwner);
 
   const frame = {
     module: "opportunities",
     tabs,
+    listings: [
+      listingOf(prospectCompanyKind, companies),
+      listingOf(prospectContactKind, contacts),
+      listingOf(needKind, needs),
+    ],
     footer: <View style={{ height: PAGE_SWITCH_SIZE }} />,
     children: <PageSwitch {...tabs} />,
   } as const;
   if (page === "companies") return <KindModule {...frame} kind={prospectCompanyKind} />;
   if (page === "contacts") return <KindModule {...frame} kind={prospectContactKind} />;
-  return (
-    <KindModule
-      {...frame}
-      kind={needKind}
-      filter={filter}
-      where={({ ownerId }) => owners.has(ownerId)}
-    />
-  );
+  return <KindModule {...frame} kind={needKind} filter={filter} where={hasOwner} />;
 }

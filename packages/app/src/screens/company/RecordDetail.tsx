@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import {
   type Kind,
@@ -13,6 +13,7 @@ import { Row } from "../../components/kit/Layout";
 import { DetailScreen } from "../../components/records/DetailScreen";
 import { MissingRecord } from "../../components/records/MissingRecord";
 import { UnsentMark } from "../../components/sync/UnsentMark";
+import { useSaved } from "../../hooks/useSaved";
 import { companyRecords, useFoundRecord } from "../../state/records";
 import { t } from "../../strings/company";
 import { NotFound } from "../NotFound";
@@ -24,7 +25,11 @@ export function RecordDetail(): ReactNode {
 }
 
 function Finder({ kind, id }: { kind: Kind<PlainType>; id: string }): ReactNode {
-  const { record, ...source } = useFoundRecord(companyRecords(kind.type), id);
+  const records = companyRecords(kind.type);
+  const { record, ...source } = useFoundRecord(records, id);
+  const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
+  // The form may have replaced the record with a copy for other readers.
+  useSaved(records, (saved) => records.get(id) ?? navigation.setParams({ id: saved.id }));
   return record ? <Detail kind={kind} record={record} /> : <MissingRecord {...source} />;
 }
 

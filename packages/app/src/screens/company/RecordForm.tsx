@@ -9,7 +9,7 @@ import { kindNamed } from "../../components/company/kinds";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { MissingRecord } from "../../components/records/MissingRecord";
-import { companyRecords, useOpenedRecord } from "../../state/records";
+import { companyRecords, useOpenedRecord, useRecords } from "../../state/records";
 import { useServerToday } from "../../state/serverClock";
 import { useCompany, useUser } from "../../state/session";
 import { t } from "../../strings/company";
@@ -49,13 +49,28 @@ interface EditorProps {
 }
 
 function Editor({ kind, id, initial, companyId }: EditorProps): ReactNode {
-  const schema = z.object({ ...resourceOf(kind.type).fields, companyId: recordId.nullable() });
-  const form = useRecordForm(schema as unknown as z.ZodType<Values, Values>, initial);
   const records = companyRecords(kind.type);
-  const save = (values: Values): Promise<unknown> =>
-    id
-      ? records.update(id, changedFields(initial, values) as object)
-      : records.create(values as DraftOf<PlainType>);
+  const others = useRecords(records).records.filter(
+    (other) => other.companyId === companyId && other.id !== id,
+  );
+  const schema = z.object({
+    ...resourceOf(kind.type).fields,
+    ...kind.distinctFrom?.(others),
+    companyId: recordId.nullable(),
+  });
+  const form = useRecordForm(schema as unknown as z.ZodType<Values, Values>, initial);
+
+  async function save(values: Values): Promise<unknown> {
+    if (!id) return records.create(values as DraftOf<PlainType>);
+    const changes = changedFields(initial, values);
+    if (!("companyId" in changes)) return records.update(id, changes as object);
+    // A record never changes company, so an article with other readers is a new one.
+    const latest = schema.parse(records.get(id) ?? initial);
+    const copy = await records.create({ ...latest, ...changes } as DraftOf<PlainType>);
+    await records.remove(id);
+    return copy;
+  }
+
   return (
     <FormScreen title={t(`${id ? "edit" : "add"}.${kind.type}`)} form={form} onSave={save}>
       <kind.Fields form={form} companyId={companyId} isNew={!id} />

@@ -29,8 +29,7 @@ export function SpecialisedHandbook(): ReactNode {
       module="specialised"
       kind={articleKind}
       tabs={{ pages, page, onPage }}
-      where={(article) => sectionOf(article) === page}
-      searchesEveryPage
+      pageOf={sectionOf}
       preset={{ section: page }}
       round={askAi({ domain: "work", lookup: "handbook" })}
     />

@@ -16,7 +16,7 @@ export function Symbiosis(): ReactNode {
       module="symbiosis"
       kind={listingKind}
       tabs={{ pages, page, onPage }}
-      where={({ side }) => side === page}
+      pageOf={({ side }) => side}
       preset={{ side: page }}
     />
   );

@@ -5,6 +5,8 @@ import { FoundList } from "../../components/money/FoundList";
 import { MonthList } from "../../components/money/MonthList";
 import { ModuleScreen } from "../../components/shell/ModuleScreen";
 import { usePage } from "../../hooks/usePage";
+import { useSaved } from "../../hooks/useSaved";
+import { transactions } from "../../state/money/transactions";
 import { common } from "../../strings/common";
 import { moduleName } from "../../strings/modules";
 import { t } from "../../strings/money";
@@ -12,6 +14,7 @@ import { t } from "../../strings/money";
 export function Money(): ReactNode {
   const [page, setPage] = usePage(["all", "expense", "income"]);
   const [query, setQuery] = useState("");
+  useSaved(transactions, ({ kind }) => page === "all" || setPage(kind));
   const add = {
     label: t("add"),
     onPress: () => router.push({ pathname: "/money/form", params: { kind: page } }),
@@ -37,7 +40,7 @@ export function Money(): ReactNode {
       round={{ ...add, icon: "add" }}
     >
       {query ? (
-        <FoundList key={page} kind={page} query={query} empty={empty} />
+        <FoundList query={query} empty={empty} />
       ) : (
         <MonthList key={page} kind={page} empty={empty} />
       )}

@@ -1,6 +1,10 @@
 import { transactionForm } from "@nhip/shared/money/form";
 import { formatVnd, groupDigits } from "@nhip/shared/money/format";
-import { type Transaction, TRANSACTION_KINDS } from "@nhip/shared/money/records";
+import {
+  type Transaction,
+  TRANSACTION_KINDS,
+  type TransactionKind,
+} from "@nhip/shared/money/records";
 import { readVnd } from "@nhip/shared/reading/amounts";
 import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
@@ -30,6 +34,8 @@ export function TransactionForm(): ReactNode {
   return <Fields entry={record} isIncome={kind === "income"} />;
 }
 
+const categoriesOf = (kind: TransactionKind): string[] => t(`${kind}Categories`).split("|");
+
 function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean }): ReactNode {
   const today = useToday();
   const preset = useFormPreset();
@@ -47,6 +53,15 @@ function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean })
   });
   const amount = readVnd(typedAmount);
 
+  /** What the user typed themselves stays. */
+  function dropOtherKindsCategory(): void {
+    const fits = categoriesOf(form.getValues("kind")).includes(form.getValues("category"));
+    const isSuggested = TRANSACTION_KINDS.flatMap(categoriesOf).includes(
+      form.getValues("category"),
+    );
+    if (isSuggested && !fits) form.setValue("category", "", { shouldDirty: true });
+  }
+
   return (
     <FormScreen
       title={t(entry ? "edit" : "add")}
@@ -61,6 +76,7 @@ function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean })
         form={form}
         name="kind"
         label={t("kind")}
+        onChange={dropOtherKindsCategory}
         options={TRANSACTION_KINDS.map((value) => ({ value, label: t(value) }))}
       />
       <Column gap={4}>
@@ -83,18 +99,16 @@ function Fields({ entry, isIncome }: { entry?: Transaction; isIncome: boolean })
       <Column gap={4}>
         <TextField form={form} name="category" label={t("category")} />
         <ChipCloud label={t("category")}>
-          {t(`${kind}Categories`)
-            .split("|")
-            .map((label) => (
-              <Chip
-                key={label}
-                label={label}
-                selected={label === category}
-                onPress={() =>
-                  form.setValue("category", label, { shouldDirty: true, shouldValidate: true })
-                }
-              />
-            ))}
+          {categoriesOf(kind).map((label) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={label === category}
+              onPress={() =>
+                form.setValue("category", label, { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          ))}
         </ChipCloud>
       </Column>
       <DateField form={form} name="date" label={t("date")} />

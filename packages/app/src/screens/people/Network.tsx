@@ -21,6 +21,11 @@ const openImport = (): void => router.push("/people/import");
 export function Network(): ReactNode {
   const [page, setPage] = usePage(["people", "reminders"]);
   const [query, setQuery] = useState("");
+  function addPerson(): void {
+    // Someone new is not due yet.
+    setPage("people");
+    router.push("/people/form");
+  }
   return (
     <ModuleScreen
       title={page === "people" ? moduleName("people") : common("reminders")}
@@ -40,15 +45,11 @@ export function Network(): ReactNode {
       actions={
         <>
           <IconButton icon="download-outline" label={t("importContacts")} onPress={openImport} />
-          <IconButton
-            icon="add"
-            label={t("addPerson")}
-            onPress={() => router.push("/people/form")}
-          />
+          <IconButton icon="add" label={t("addPerson")} onPress={addPerson} />
         </>
       }
     >
-      {page === "people" ? <Everyone query={query} /> : <Due query={query} />}
+      {page === "people" || query ? <Everyone query={query} /> : <Due />}
     </ModuleScreen>
   );
 }
@@ -79,13 +80,12 @@ function Everyone({ query }: { query: string }): ReactNode {
   );
 }
 
-function Due({ query }: { query: string }): ReactNode {
+function Due(): ReactNode {
   const due = useDuePeople();
   return (
     <RecordList
       source={due}
-      items={searchPeople(due.records, query)}
-      filtered={query !== ""}
+      items={due.records}
       rowHeight={170}
       renderRow={({ id }) => <PersonCard id={id} />}
       empty={{ icon: "checkmark-done-outline", title: t("noneDue"), hint: t("noneDueHint") }}

@@ -9,9 +9,10 @@ import { RecordList } from "../../components/records/RecordList";
 import { askAi } from "../../components/shell/askAi";
 import { ModuleScreen } from "../../components/shell/ModuleScreen";
 import { usePage } from "../../hooks/usePage";
+import { useSaved } from "../../hooks/useSaved";
 import { places } from "../../state/places/places";
 import { askWhereabouts, useFreshWhereabouts, useHere } from "../../state/places/whereabouts";
-import { useRecordsWhere } from "../../state/records";
+import { useRecords } from "../../state/records";
 import { moduleName } from "../../strings/modules";
 import { t } from "../../strings/places";
 
@@ -24,9 +25,13 @@ const ICONS = {
 export function Places(): ReactNode {
   const [category, setCategory] = usePage(PLACE_CATEGORIES);
   const [query, setQuery] = useState("");
-  const source = useRecordsWhere(places, "category", category);
+  const source = useRecords(places);
+  useSaved(places, (place) => setCategory(place.category));
   const lacksLocation = typeof useFreshWhereabouts() === "string";
-  const sorted = sortPlaces(source.records, useHere());
+  const sorted = sortPlaces(
+    source.records.filter((place) => query || place.category === category),
+    useHere(),
+  );
   const add = {
     label: t("add"),
     onPress: () => router.push({ pathname: "/places/form", params: { category } }),
@@ -58,7 +63,7 @@ export function Places(): ReactNode {
         source={source}
         items={searchPlaces(sorted, query)}
         filtered={query !== ""}
-        renderRow={(place) => <PlaceCard place={place} />}
+        renderRow={(place) => <PlaceCard place={place} page={category} />}
         empty={{ icon: ICONS[category], title: t("empty"), hint: t("emptyHint"), action: add }}
       />
     </ModuleScreen>

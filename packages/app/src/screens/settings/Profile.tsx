@@ -1,6 +1,6 @@
 import { profileForm } from "@nhip/shared/settings/forms";
 import type { ReactNode } from "react";
-import { useFormState } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
@@ -17,13 +17,21 @@ export function Profile(): ReactNode {
     password: "",
   });
   const { dirtyFields } = useFormState({ control: form.control });
+  const photo = useWatch({ control: form.control, name: "photo" });
+
+  async function save(changes: object): Promise<void> {
+    await api().patch("/me", changes);
+    if (photo) await api().put("/me/avatar", { image: photo });
+    else if (photo === null) await api().delete("/me/avatar");
+    await refreshMe();
+  }
+
   return (
-    <FormScreen
-      title={t("profile")}
-      form={form}
-      onSave={(changes) => api().patch("/me", changes).then(refreshMe)}
-    >
-      <AvatarEditor />
+    <FormScreen title={t("profile")} form={form} onSave={save}>
+      <AvatarEditor
+        photo={photo}
+        onChange={(next) => form.setValue("photo", next, { shouldDirty: true })}
+      />
       <TextField
         form={form}
         name="name"

@@ -10,13 +10,14 @@ export const placePhotos = personalRecords(photoDefinition);
 export async function savePlace(
   { point, photos, ...rest }: PlaceValues,
   old?: Place,
-): Promise<void> {
+): Promise<Place> {
   const photoUris = photos.map(({ id }) => id);
   const fields = { ...rest, ...point, photoUris };
   await placePhotos.createMany(photos.flatMap(({ id, uri }) => (uri ? [{ id, uri }] : [])));
-  if (!old) return void (await places.create(fields));
-  await places.update(old.id, changedFields(old, fields));
+  if (!old) return places.create(fields);
+  const saved = await places.update(old.id, changedFields(old, fields));
   await placePhotos.removeMany(old.photoUris.filter((id) => !photoUris.includes(id)));
+  return saved;
 }
 
 export async function removePlace(place: Place): Promise<void> {

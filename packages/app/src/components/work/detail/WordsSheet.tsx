@@ -2,6 +2,7 @@ import type { Task } from "@nhip/shared/records/task";
 import type { ReactNode } from "react";
 import { AppText } from "../../kit/AppText";
 import { Button, type ButtonLook } from "../../kit/Button";
+import { PendingWork, usePendingWork } from "../../kit/pendingWork";
 import { Sheet } from "../../kit/Sheet";
 import { ReasonField } from "../ReasonField";
 import { useReason } from "../useReason";
@@ -33,18 +34,17 @@ export function WordsSheet({
   children,
 }: Props): ReactNode {
   const reason = useReason(`${task.id}/${title}`, !optional);
+  const { hold, submit } = usePendingWork(() =>
+    reason.submit((words) => onSubmit(words).then(onClose)),
+  );
   return (
     <Sheet open title={title} onClose={onClose}>
       <AppText tone="muted" numberOfLines={2}>
         {task.title}
       </AppText>
       <ReasonField reason={reason} label={label} hint={hint} />
-      {children}
-      <Button
-        look={look}
-        label={confirmLabel}
-        onPress={() => reason.submit((words) => onSubmit(words).then(onClose))}
-      />
+      <PendingWork value={hold}>{children}</PendingWork>
+      <Button look={look} label={confirmLabel} onPress={submit} />
     </Sheet>
   );
 }
