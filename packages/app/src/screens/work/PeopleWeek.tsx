@@ -71,7 +71,7 @@ function Week({ companies }: { companies: Company[] }): ReactNode {
           onPress={() => setDay(addDays(range.from, 7))}
         />
       </Row>
-      <Row gap={2} aria-hidden style={styles.dates}>
+      <Row gap={1} aria-hidden style={styles.dates}>
         {days.map((day) => (
           <AppText
             key={day}

@@ -37,7 +37,7 @@ export function PersonWeek({ person, days, onOpen }: PersonWeekProps): ReactNode
           {loadText(person)}
         </AppText>
       </Row>
-      <Row gap={2}>
+      <Row gap={1}>
         {days.map((day) => (
           <Cell key={day.day} name={person.name} day={day} onPress={() => onOpen(day)} />
         ))}
