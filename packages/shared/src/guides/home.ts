@@ -13,7 +13,7 @@ Your day at a glance.
 - Reorder or hide modules in **Settings → Menu**.
 
 ## Who sees what
-Work and the company modules are shared through your company's server. Family, events, network, money, places and chats stay on this device, so back them up in Settings.
+Work and the company modules are shared through your company's server. Family, events, network, money, places and chats stay on this device, unless you share the first two with your family, so back them up in Settings.
 
 ## Without a connection
 Keep working. Your edits wait on the device and are sent when the connection returns.`,
@@ -28,7 +28,7 @@ Nhìn nhanh cả ngày của bạn.
 - Sắp xếp hoặc ẩn bớt tiện ích trong **Cài đặt → Menu**.
 
 ## Ai thấy gì
-Công việc và các mục của công ty được dùng chung qua máy chủ công ty. Lịch gia đình, sự kiện, quan hệ, thu chi, địa điểm và trò chuyện chỉ nằm trên máy này, nên bạn nhớ sao lưu trong Cài đặt.
+Công việc và các mục của công ty được dùng chung qua máy chủ công ty. Lịch gia đình, sự kiện, quan hệ, thu chi, địa điểm và trò chuyện chỉ nằm trên máy này (trừ lịch bạn dùng chung với người nhà), nên bạn nhớ sao lưu trong Cài đặt.
 
 ## Khi mất mạng
 Bạn cứ làm việc bình thường. Thay đổi được giữ trên máy và tự gửi khi có mạng lại.`,

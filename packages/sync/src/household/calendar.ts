@@ -1,3 +1,4 @@
+import type { HouseholdView } from "@nhip/shared/api/household";
 import { isSame } from "../records/table";
 import { type Cells, merged } from "./entries";
 
@@ -23,6 +24,12 @@ export function mergedDevices(one: Devices, other: Devices): Devices {
       return [id, mine && theirs && [...new Set([...mine, ...theirs])].sort()];
     }),
   );
+}
+
+/** The known devices, with the seats that the server has added and without those that it has lost. */
+export function seatsOf({ seats }: HouseholdView, known: Devices): Devices {
+  const lost = Object.keys(known).map((id) => [id, null]);
+  return mergedDevices(known, Object.fromEntries([...lost, ...seats.map(({ id }) => [id, []])]));
 }
 
 export function mergedEntries(

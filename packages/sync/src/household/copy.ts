@@ -102,17 +102,13 @@ export class Copy {
     return { table: this.table, id: name, value: { id: name, cells } };
   }
 
-  private tableOf(name: string): string {
-    return this.account.personal["folder"]() + name;
-  }
-
   private seenTable(): string {
-    return this.tableOf(`seen-${this.seatId}`);
+    return this.account.personal.tableOf(`seen-${this.seatId}`);
   }
 
   private saving({ kind, id, record, seen }: Slot, next: Identified | null): Change[] {
     const name = `${kind.name}/${id}`;
-    const table = this.tableOf(kind.name);
+    const table = this.account.personal.tableOf(kind.name);
     const noted = { table: this.seenTable(), id: name, value: { id: name, record: next } };
     if (isSame(record, next)) return isSame(seen, next) ? [] : [noted];
     return [{ table, id, value: next }, noted];
@@ -124,7 +120,7 @@ export class Copy {
     const seen = new Map(seenRows.map(({ id, record }) => [id, record]));
     const slots = new Map<string, Slot>();
     for (const kind of SHARED_KINDS) {
-      const table = this.tableOf(kind.name);
+      const table = this.account.personal.tableOf(kind.name);
       const records = new Map((await disk.values<Identified>(table)).map((one) => [one.id, one]));
       const damaged = new Set((await account.unreadable.readStored()).map(({ id }) => id));
       const whole = <T extends null | undefined>(one: Identified | T): Identified | T =>

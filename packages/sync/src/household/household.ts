@@ -10,7 +10,7 @@
  * it for each device that stays. The server never sees those public keys, so it cannot forge a change.
  */
 import type { LinkReply } from "@nhip/shared/api/accounts";
-import type { HouseholdVersion, HouseholdView, SealedCalendar } from "@nhip/shared/api/household";
+import type { HouseholdVersion, HouseholdView } from "@nhip/shared/api/household";
 import { LIMITS } from "@nhip/shared/api/limits";
 import type { BackupCrypto } from "@nhip/shared/backup/file";
 import type { Handover } from "@nhip/shared/family/records";
@@ -25,25 +25,20 @@ import type { Disk } from "../storage/disk";
 import {
   type Calendar,
   CALENDAR_FORMAT,
-  type Devices,
   EMPTY_CALENDAR,
   isCovered,
   mergedDevices,
+  seatsOf,
 } from "./calendar";
 import { Cipher } from "./cipher";
 import { Copy } from "./copy";
 import { SHARED_KINDS } from "./entries";
+import { type Key, labelOf, openCalendar, sealCalendar } from "./keys";
 import { type HouseholdLink, linkTo } from "./link";
 import { type Sharing, SHARING_ID } from "./state";
 
-type Key = Pick<Sharing, "key" | "keyNumber">;
-
 /** Six people who all write at once each win a round. */
 const MAX_ROUNDS = 8;
-
-function labelOf(householdId: string, keyNumber: number): string {
-  return `nhip-household ${householdId} ${keyNumber}`;
-}
 
 export class Household {
   /** Told of pick-ups that someone else has handed over. */
@@ -183,9 +178,10 @@ export class Household {
   private async mergeWith(view: HouseholdView): Promise<void> {
     const sharing = (await this.read()) as Sharing;
     if (sharing.seatId !== this.seatIn(view)) return this.forget({ isNews: true });
-    const opened = await this.open(view, sharing);
+    const opened = await openCalendar(this.cipher, view, sharing);
     if (!opened) return this.update({ version: view.version, hitch: "locked" });
     const { calendar: theirs, isKeySpent } = opened;
+    this.requireKnownFormat(theirs);
     await this.update(opened.key);
 
     const seats = seatsOf(view, mergedDevices(sharing.devices, theirs.devices));
@@ -204,7 +200,7 @@ export class Household {
     const key = mustChangeKey
       ? { key: this.cipher.newKey(), keyNumber: keyNumber + 1 }
       : opened.key;
-    const calendar = await this.seal(view, mine, key, mustChangeKey);
+    const calendar = await sealCalendar(this.cipher, view, mine, key, mustChangeKey);
     const body = { version: view.version, calendar };
     if (JSON.stringify(body).length > LIMITS.householdBytes) {
       return this.update({ version: view.version, hitch: "full" });
@@ -213,39 +209,6 @@ export class Household {
     const { version } = await answer(this, put, (reply) => typeof reply?.version === "string");
     await this.update(key);
     await this.absorb(EMPTY_CALENDAR, version, mine);
-  }
-
-  /** A document under an earlier key, which a restore brought back, is written over unread. */
-  private async open(
-    { id, calendar: sealed }: HouseholdView,
-    { key, keyNumber, own }: Sharing,
-  ): Promise<{ key: Key; calendar: Calendar; isKeySpent?: boolean } | undefined> {
-    if (!sealed || sealed.keyNumber < keyNumber) {
-      return { key: { key, keyNumber }, calendar: EMPTY_CALENDAR, isKeySpent: keyNumber > 1 };
-    }
-    const label = labelOf(id, sealed.keyNumber);
-    for (const wrapped of [undefined, ...sealed.wrappedKeys]) {
-      const tried = wrapped ? await this.cipher.unwrap(wrapped, own, label) : key;
-      const calendar = tried && (await this.cipher.open(sealed.ciphertext, tried, label));
-      if (!calendar) continue;
-      this.requireKnownFormat(calendar);
-      return { key: { key: tried, keyNumber: sealed.keyNumber }, calendar };
-    }
-    return undefined;
-  }
-
-  private async seal(
-    view: HouseholdView,
-    calendar: Calendar,
-    { key, keyNumber }: Key,
-    isNewKey: boolean,
-  ): Promise<SealedCalendar> {
-    const label = labelOf(view.id, keyNumber);
-    const staying = Object.values(calendar.devices).flatMap((keys) => keys ?? []);
-    const wrappedKeys = isNewKey
-      ? await Promise.all(staying.map((device) => this.cipher.wrap(key, device, label)))
-      : (view.calendar?.wrappedKeys ?? []);
-    return { keyNumber, wrappedKeys, ciphertext: await this.cipher.seal(calendar, key, label) };
   }
 
   /** Merges into this device's copy, and notes whether the server's, at `version`, has all of it. */
@@ -314,12 +277,6 @@ export class Household {
   private failure(code: LocalError["code"]): LocalError {
     return new LocalError(code, this.disk.device.locale());
   }
-}
-
-/** The known devices, with the seats that the server has added and without those that it has lost. */
-function seatsOf({ seats }: HouseholdView, known: Devices): Devices {
-  const lost = Object.keys(known).map((id) => [id, null]);
-  return mergedDevices(known, Object.fromEntries([...lost, ...seats.map(({ id }) => [id, []])]));
 }
 
 function tolerate(code: ApiError["code"]): (error: unknown) => ApiError {

@@ -102,6 +102,11 @@ export class PersonalStore {
     });
   }
 
+  /** Where rows of this name lie in the current generation. */
+  tableOf(name: string): string {
+    return this.folder() + name;
+  }
+
   canUndoReplace(): boolean {
     return this.generations.previous !== null;
   }
