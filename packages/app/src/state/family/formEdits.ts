@@ -9,17 +9,25 @@ import {
   type FamilyMember,
   familyMemberDefinition,
 } from "@nhip/shared/family/records";
+import { changedFields } from "@nhip/shared/records/edits";
 import { reapplied } from "@nhip/sync/household/entries";
 import { saveClasses } from "./edits";
 import { classes, familyMembers } from "./records";
 
-export function saveClassForm(opened: readonly ClassSession[], edit: ClassEdit): Promise<void> {
-  const saved = edit.saved.flatMap((after) => {
-    const [before, current] = [opened.find(({ id }) => id === after.id), classes.get(after.id)];
-    if (!before) return [after];
-    return current ? [reapplied(classDefinition, [before, after], current)] : [];
+export async function saveClassForm(
+  opened: readonly ClassSession[],
+  edit: ClassEdit,
+): Promise<void> {
+  const olds = new Map(opened.map((session) => [session.id, session]));
+  const updates = edit.saved.flatMap((after) => {
+    const [before, current] = [olds.get(after.id), classes.get(after.id)];
+    if (!before || !current) return [];
+    const changes = changedFields(current, reapplied(classDefinition, [before, after], current));
+    // Not the whole record: a partner's edit may be on its way to the disk.
+    return [classes.update(after.id, changes)];
   });
-  return saveClasses({ ...edit, saved });
+  const added = edit.saved.filter(({ id }) => !olds.has(id));
+  await Promise.all([...updates, saveClasses({ ...edit, saved: added })]);
 }
 
 export async function saveBells(opened: FamilyMember, bells: FamilyMember["bells"]): Promise<void> {
