@@ -24,7 +24,7 @@ module.exports = {
           {
             configFile: join(__dirname, "babel.config.js"),
             plugins: ["@babel/plugin-transform-dynamic-import"],
-            caller: { name: "metro", bundler: "metro", platform },
+            caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true },
           },
         ],
       },

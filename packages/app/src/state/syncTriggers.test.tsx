@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 import { calls, session } from "./deviceSession";
 import { keepInSync } from "./syncTriggers";
 
+jest.mock("./files/taskFiles", () => ({ taskFiles: () => ({ catchUp: jest.fn() }) }));
 jest.useFakeTimers();
 
 test("a phone syncs on reconnecting, on return and on the timer, and soon after a failure", async () => {
