@@ -11,7 +11,8 @@ test("a phone syncs on reconnecting, on return and on the timer, and soon after 
   session.current = { syncer: { sync } };
   keepInSync();
   const [onNetwork] = addNetworkStateListener.mock.lastCall;
-  const [, onAppState] = AppState.addEventListener.mock.lastCall;
+  const onAppState = (state) =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state));
 
   onNetwork({ isConnected: true });
   onAppState("background");
