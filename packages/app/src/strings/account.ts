@@ -33,6 +33,10 @@ export const t = defineStrings("account", {
     linkFailed: "This link did not open",
     joinTitle: "Join {{company}}",
     joinHint: "Welcome, {{name}}. Choose a password for {{login}}.",
+    switchTitle: "Switch to the account of {{name}}?",
+    switchMessage:
+      "This link is for {{login}}. Using it signs {{current}} out here. Their personal data stays on this device.",
+    switchAccount: "Switch account",
     joinExistingHint: "{{login}} already has an account. Enter its password to join.",
     join: "Join",
     resetTitle: "Choose a new password",
@@ -79,6 +83,10 @@ export const t = defineStrings("account", {
     linkFailed: "Không mở được link này",
     joinTitle: "Tham gia {{company}}",
     joinHint: "Chào {{name}}. Hãy đặt mật khẩu cho tài khoản {{login}}.",
+    switchTitle: "Chuyển sang tài khoản của {{name}}?",
+    switchMessage:
+      "Link này dành cho {{login}}. Nếu tiếp tục, {{current}} sẽ bị đăng xuất trên máy này. Dữ liệu cá nhân vẫn được giữ.",
+    switchAccount: "Chuyển tài khoản",
     joinExistingHint: "{{login}} đã có tài khoản. Hãy nhập mật khẩu hiện tại để tham gia.",
     join: "Tham gia",
     resetTitle: "Đặt mật khẩu mới",

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { day, id, optionalText, text } from "../fields";
+import { problem } from "../problems";
 import { TASK_STATUSES } from "../records/task";
 import { loginEmail, loginPhone } from "./accounts";
 import { LIMITS, MB } from "./limits";
@@ -99,6 +100,22 @@ const sheetPerson = z.object({
   position: name.nullable(),
   team: name.nullable(),
 });
+
+const label = optionalText(LIMITS.name);
+
+/** What can be corrected in a row of a preview. */
+export const taskEdit = sheetTask
+  .pick({ title: true, assigneeId: true, due: true, status: true })
+  .extend({ project: label });
+export const personEdit = sheetPerson
+  .extend({ position: label, team: label })
+  .refine(
+    ({ email, phone }) => email || phone,
+    problem(
+      { en: "Enter a phone number or an email", vi: "Hãy nhập số điện thoại hoặc email" },
+      "phone",
+    ),
+  );
 
 export const tasksPreview = layout.extend({ rows: z.array(sheetTask.extend(row.shape)) });
 export const membersPreview = layout.extend({

@@ -61,6 +61,14 @@ test.each([200, 401, 403, 404, 502])("someone else's %d page is no answer", asyn
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
+test("a 500 is the server's fault, not a lost connection, and refuses nothing", async () => {
+  const { api } = clientAnswering(() => ({ status: 500, data: "<html>" }));
+  await expect(api.get("/r")).rejects.toMatchObject({
+    isRefusal: false,
+    message: expect.stringContaining("on the server"),
+  });
+});
+
 test("a slow call spins after a second, and warns once at 15 seconds", async () => {
   vi.useFakeTimers();
   const warn = vi.fn();

@@ -10,6 +10,11 @@ const TOO_LARGE: Bilingual = {
   vi: "Nội dung quá lớn, máy chủ không nhận.",
 };
 
+const FAULT: Bilingual = {
+  en: "Something went wrong on the server. Try again later.",
+  vi: "Máy chủ gặp lỗi. Hãy thử lại sau.",
+};
+
 /** Told of each call as it starts; what it returns is told whether the server answered. */
 export type CallWatcher = () => (wasAnswered: boolean) => void;
 
@@ -153,5 +158,7 @@ function bodyOf<T>({ status, data }: Reply, locale: Locale): T {
   const error = isJson ? (data as Partial<ErrorBody>).error : undefined;
   if (typeof error?.code === "string") throw new ApiError(status, error);
   if (status === 413) throw new ApiError(status, { code: "too_large", message: TOO_LARGE[locale] });
+  // Unlike a gateway's 502 to 504, this comes from a server that was reached.
+  if (status === 500) throw new ApiError(status, { code: "unavailable", message: FAULT[locale] });
   throw new UnreachableError(locale, `HTTP ${status}`);
 }

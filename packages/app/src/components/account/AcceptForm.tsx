@@ -6,7 +6,9 @@ import type { ReactNode } from "react";
 import { Linking } from "react-native";
 import { phoneBrowser } from "../../services/phoneBrowser";
 import { ownServer } from "../../services/serverAddress";
+import { confirm } from "../../state/confirm";
 import { accept } from "../../state/entrance";
+import { session$ } from "../../state/session";
 import { t } from "../../strings/account";
 import { TextField } from "../forms/TextField";
 import { useRecordForm } from "../forms/useRecordForm";
@@ -18,9 +20,26 @@ import { OpenInApp } from "./OpenInApp";
 import { SubmitButton } from "./SubmitButton";
 import { useSubmit } from "./useSubmit";
 
+/** Accepting signs in as the link's person, so anyone else who is signed in is asked first. */
+async function mayReplaceAccount(
+  { server }: CodeLink,
+  { name, login }: CodeInfo,
+): Promise<boolean> {
+  const { status, me, address } = session$.peek();
+  if (status !== "signedIn" || !me) return true;
+  if (address === server && [me.user.email, me.user.phone].includes(login)) return true;
+  return confirm({
+    title: t("switchTitle", { name }),
+    message: t("switchMessage", { current: me.user.name, login: loginText(login) }),
+    confirmLabel: t("switchAccount"),
+  });
+}
+
 export function AcceptForm({ link, info }: { link: CodeLink; info: CodeInfo }): ReactNode {
   const form = useRecordForm(acceptBody, { code: link.code, password: "" });
-  const submission = useSubmit(form, (body) => accept(link.server, body).then(leaveEntrance));
+  const submission = useSubmit(form, async (body) => {
+    if (await mayReplaceAccount(link, info)) await accept(link.server, body).then(leaveEntrance);
+  });
   const { name, login, companyName, needsCurrentPassword } = info;
   const isReset = info.kind === "reset";
   const hint = isReset ? "resetHint" : needsCurrentPassword ? "joinExistingHint" : "joinHint";

@@ -1,7 +1,7 @@
 import { type Href, router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { type AdminProps, forAdmins } from "../../components/admin/forAdmins";
-import { InviteButton, InviteCard } from "../../components/admin/InviteCard";
+import { InviteButton } from "../../components/admin/InviteButton";
 import { ServerBackups } from "../../components/admin/ServerBackups";
 import { ListRow } from "../../components/kit/ListRow";
 import { Page } from "../../components/kit/Page";
@@ -13,6 +13,7 @@ import { MODULES } from "../../state/modules";
 import { chooseCompany, useViewer } from "../../state/session";
 import { t } from "../../strings/admin";
 import { moduleName } from "../../strings/modules";
+import { t as moveIn } from "../../strings/moveIn";
 import { formatCount } from "../../ui/format";
 
 const CONTENT = MODULES.filter(({ key }) => ["handbook", "specialised", "directory"].includes(key));
@@ -38,7 +39,7 @@ function Menu({ company }: AdminProps): ReactNode {
       onTitlePress={companies.length > 1 ? () => setSwitching(true) : undefined}
     >
       <Page>
-        <InviteCard otherwise={<InviteButton />} />
+        <InviteButton />
         <RowGroup title={t("people")}>
           <ListRow
             icon="people-outline"
@@ -51,6 +52,11 @@ function Menu({ company }: AdminProps): ReactNode {
             title={t("teams")}
             onPress={() => openInCompany("/admin/teams")}
           />
+          <ListRow
+            icon="document-outline"
+            title={moveIn("importStaff")}
+            onPress={() => router.push("/admin/import-staff")}
+          />
         </RowGroup>
         <RowGroup title={t("organisation")}>
           <ListRow
@@ -62,6 +68,11 @@ function Menu({ company }: AdminProps): ReactNode {
             icon="pricetags-outline"
             title={t("task-types")}
             onPress={() => openInCompany("/admin/task-types")}
+          />
+          <ListRow
+            icon="grid-outline"
+            title={moveIn("importTasks")}
+            onPress={() => openInCompany("/admin/import-tasks")}
           />
         </RowGroup>
         <RowGroup title={t("content")}>

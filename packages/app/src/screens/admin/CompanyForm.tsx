@@ -8,9 +8,11 @@ import { FormScreen } from "../../components/forms/FormScreen";
 import { PickerField } from "../../components/forms/PickerField";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
+import { DeleteButton } from "../../components/records/DeleteButton";
 import { useAdminCompanies } from "../../state/admin/company";
-import { api, syncNow } from "../../state/session";
+import { api, syncNow, useViewer } from "../../state/session";
 import { t } from "../../strings/admin";
+import { t as moveIn } from "../../strings/moveIn";
 
 export function CompanyForm(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -21,6 +23,7 @@ export function CompanyForm(): ReactNode {
 
 /** For a new company, `company` is its parent. */
 function Fields({ company, isNew }: AdminProps & { isNew: boolean }): ReactNode {
+  const { isGroupAdmin } = useViewer(company.id);
   const form = useRecordForm(companyChanges, {
     name: isNew ? "" : company.name,
     timeZone: company.timeZone,
@@ -43,6 +46,13 @@ function Fields({ company, isNew }: AdminProps & { isNew: boolean }): ReactNode 
         label={t("timeZone")}
         hint={t("timeZoneHint")}
       />
+      {!isNew && company.parentGroupId && isGroupAdmin && (
+        <DeleteButton
+          name={company.name}
+          message={moveIn("deleteCompany")}
+          onDelete={() => api().delete(`/companies/${company.id}`).then(syncNow)}
+        />
+      )}
     </FormScreen>
   );
 }

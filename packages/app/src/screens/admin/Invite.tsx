@@ -8,6 +8,7 @@ import { LinkCard } from "../../components/admin/LinkCard";
 import { RoleChoice } from "../../components/admin/RoleChoice";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { PickerField } from "../../components/forms/PickerField";
+import { SwitchField } from "../../components/forms/SwitchField";
 import { TextField } from "../../components/forms/TextField";
 import { useRecordForm } from "../../components/forms/useRecordForm";
 import { Button } from "../../components/kit/Button";
@@ -17,6 +18,7 @@ import { useAdminCompanies } from "../../state/admin/company";
 import { useTeamOptions } from "../../state/admin/namedRecords";
 import { api, syncNow } from "../../state/session";
 import { t } from "../../strings/admin";
+import { t as moveIn } from "../../strings/moveIn";
 
 interface Invited {
   name: string;
@@ -35,6 +37,7 @@ function InviteForm({
     role: "staff",
     scope: "company",
     teamId: null,
+    inDirectory: true,
   });
   const { field: role } = useController({ control: form.control, name: "role" });
   const { field: scope } = useController({ control: form.control, name: "scope" });
@@ -56,6 +59,7 @@ function InviteForm({
           ...values,
           teamId,
         });
+        await syncNow();
         onInvited({ name: values.name, companyId: values.companyId, link });
       }}
       afterSave={() => {}}
@@ -80,6 +84,12 @@ function InviteForm({
           options={[{ value: null, label: t("noTeam") }, ...teams]}
         />
       )}
+      <SwitchField
+        form={form}
+        name="inDirectory"
+        label={moveIn("inDirectory")}
+        hint={moveIn("inDirectoryHint")}
+      />
     </FormScreen>
   );
 }

@@ -8,7 +8,7 @@ import { t } from "../../strings/workPages";
 import { companyRecords, memberRecords, useLocalValue, useRecords } from "../records";
 import { useViewer } from "../session";
 import { workFilter$ } from "./filter";
-import { useNames } from "./names";
+import { useMemberChoice } from "./memberChoices";
 import { lastReviewChoice } from "./reviewChoice";
 
 function sortedBy<T>(items: readonly T[], keyOf: (item: T) => string): T[] {
@@ -29,13 +29,10 @@ export function useMemberOptions(
   companyId: string,
   kept: readonly string[] = [],
 ): Option<string>[] {
-  const { memberName } = useNames();
+  const choiceOf = useMemberChoice(companyId);
   const { userId } = useViewer(companyId);
   const members = useMembers(companyId).map((member) => member.userId);
-  return [...new Set([userId, ...members, ...kept])].map((value) => ({
-    value,
-    label: memberName(value),
-  }));
+  return [...new Set([userId, ...members, ...kept])].map(choiceOf);
 }
 
 /** Those whom the user may give work to, and the one who has it now. */

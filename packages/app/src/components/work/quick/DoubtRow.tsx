@@ -1,7 +1,7 @@
 import type { Day } from "@nhip/shared/days";
 import type { Choices, Doubt } from "@nhip/shared/work/quick/types";
 import type { ReactNode } from "react";
-import { useNames } from "../../../state/work/names";
+import { useMemberChoice } from "../../../state/work/memberChoices";
 import { t } from "../../../strings/quick";
 import { formatNearDay } from "../../../ui/format";
 import { AppText } from "../../kit/AppText";
@@ -16,7 +16,7 @@ interface Props {
 
 /** A question about some words of a line, with a chip for each answer. */
 export function DoubtRow({ doubt, today, onChoose }: Props): ReactNode {
-  const { memberName } = useNames();
+  const choiceOf = useMemberChoice();
   const { words, reason, userIds = [], day } = doubt;
   return (
     <>
@@ -28,7 +28,7 @@ export function DoubtRow({ doubt, today, onChoose }: Props): ReactNode {
           <Chip
             key={assigneeId}
             icon="person-outline"
-            label={memberName(assigneeId)}
+            label={choiceOf(assigneeId).label}
             onPress={() => onChoose({ assigneeId })}
           />
         ))}

@@ -1,0 +1,1 @@
+export { ImportStaff as default } from "@nhip/app/screens/admin/ImportStaff";

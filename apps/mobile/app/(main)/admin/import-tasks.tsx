@@ -1,0 +1,1 @@
+export { ImportTasks as default } from "@nhip/app/screens/admin/ImportTasks";

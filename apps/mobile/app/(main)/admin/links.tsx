@@ -1,0 +1,1 @@
+export { HandOutLinks as default } from "@nhip/app/screens/admin/HandOutLinks";
