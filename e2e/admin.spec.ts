@@ -40,7 +40,10 @@ test("the first admin invites from Home, and withdraws an invitation", async ({
   const code = await shownCode(page, server);
   await page.goto("/admin/members");
   await expect(row(page, /Nguyễn Thị Lan Manager/)).toBeVisible();
-  await button(page, "Withdraw the invitation of Trần Văn Hùng").click();
+  await row(page, /Trần Văn Hùng.*hung@example.com Not yet joined/).click();
+  await page.getByRole("checkbox", { name: /^Admin/ }).click();
+  await answer(page, "Cancel");
+  await button(page, "Withdraw the invitation").click();
   await answer(page, "Withdraw");
   await expect(text(page, "Trần Văn Hùng")).toHaveCount(0);
   await expect(
@@ -112,7 +115,10 @@ test("an admin adds a member company, and rewrites and restores a guide", async 
   await page.getByRole("textbox", { name: "Search" }).fill("Laos");
   await page.getByRole("checkbox", { name: /Vientiane/ }).click();
   await button(page, "Save").click();
-  await expect(button(page, "An Phát Lào Asia/Vientiane")).toBeVisible();
+  await button(page, "An Phát Lào Asia/Vientiane").click();
+  await button(page, "Delete").click();
+  await answer(page, "Delete");
+  await expect(row(page, /^An Phát Lào/)).toHaveCount(0);
   await button(page, "Back").click();
 
   await button(page, "Guides").click();

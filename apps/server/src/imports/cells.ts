@@ -57,7 +57,7 @@ export function readDays(cell: string, today: Day): { start?: Day; due?: Day } {
   // A date that cannot be, such as 31/2/2027, is not its month.
   if (/\d[/.-]\d\d?[/.-]\d/.test(text)) return {};
   const [period, other] = findPeriods(
-    text.replace(/^T(?=\d\d?\/\d{4}$)/i, "tháng "),
+    text.replace(/^T?(?=\d\d?\/\d{4}$)/i, "tháng "),
     today,
     "recent",
   );
@@ -69,6 +69,8 @@ export function isNearDate(cell: string, today: Day): boolean {
   const { due } = readDays(cell, today);
   return due !== undefined && Math.abs(daysBetween(today, due)) < 1500;
 }
+
+export const TICK = only("x|v|[✓✔☑✅]\ufe0f?|true|yes|rồi|có");
 
 /** The first that fits decides: "chưa xong" and "đang làm, sắp xong" are not done. */
 const STATUSES: [TaskStatus, RegExp][] = [
@@ -103,7 +105,7 @@ const STATUSES: [TaskStatus, RegExp][] = [
       "xong|hoàn thành|hoàn tất|^(?:đã )?ht|^đã (?!giao(?: việc)?$|nhận|lên|bắt đầu|phân công)\\S+|^đạt|done|completed?|finished|closed|resolved|^ok|kết thúc",
     ),
   ],
-  ["done", only("x|v|[✓✔☑✅]\ufe0f?|true|yes|rồi|có")],
+  ["done", TICK],
   [
     "doing",
     phrase(

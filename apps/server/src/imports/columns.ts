@@ -1,10 +1,12 @@
 import { SHEET_FIELDS, type SheetField, type SheetKind } from "@nhip/shared/api/imports";
 import type { Line } from "./grids";
-import { type Meaning, readHeading, type Reading } from "./headings";
+import type { Meaning } from "./headings";
 
 export interface Column {
   index: number;
+  /** Unique in its table: the headings, or else the column's letter. */
   label: string;
+  heading: string;
   meaning: Meaning | undefined;
   strength: number;
 }
@@ -13,12 +15,14 @@ export interface Column {
 export interface Shape {
   kind: SheetKind;
   /** Whether a cell looks like its field, in the order in which unnamed columns are tried. */
-  looks: Partial<Record<SheetField, (cell: string) => boolean>>;
+  looks: Partial<Record<Meaning, (cell: string) => boolean>>;
   /** The user's corrections, by label. */
   corrections: Map<string, SheetField | "other">;
 }
 
-/** Fields that several columns may feed. */
+/** What names a row. */
+export const MAIN: Meaning[] = ["title", "name", "given"];
+/** Several columns may feed these. */
 const POOLED: Meaning[] = [
   "status",
   "note",
@@ -29,158 +33,119 @@ const POOLED: Meaning[] = [
   "employment",
   "other",
 ];
-const MAIN: Meaning[] = ["title", "name", "given"];
+/** Cells alone are too little to go by for these, where there are headings. */
+const NEEDS_HEADING: Meaning[] = ["project", "team", "position", "start"];
+const CORRECTED = 10;
+const SAMPLE_ROWS = 60;
 
-/** How many kinds of heading a row holds, or 0 if it is no row of headings. */
-export function headingCount({ cells }: Line, kind: SheetKind): number {
-  const own = cells.filter(({ text, merged }) => text && merged !== "across");
-  if (own.some(({ text }) => /^[\d/.-]{8,}$|@|: \S/.test(text)) && own.length < 6) return 0;
-  if (/^(\d+|[IVX]+)\.?$/.test(own[0]?.text ?? "")) return 0;
-  const meanings = own.flatMap(({ text }) => readHeading(text, kind)?.meaning ?? []);
-  const isShort = own.every(({ text }) => text.length < 80);
-  const namesRows = meanings.some((meaning) => MAIN.includes(meaning) || meaning === "number");
-  const count = new Set(meanings).size;
-  return isShort && meanings.length >= own.length / 3 && (namesRows || count > 2) ? count : 0;
+/** A column with some of its cells. */
+interface Sampled extends Column {
+  values: string[];
 }
 
-/** "Thời gian" above "Bắt đầu" and "Kết thúc". */
-export function isLowerHeading(line: Line, upper: Line, kind: SheetKind): boolean {
-  const isUnder = (index: number): boolean =>
-    MAIN.includes(readHeading(upper.cells[index]?.text ?? "", kind)?.meaning ?? "other");
-  const own = line.cells.flatMap(({ text, merged }, index) =>
-    text && !merged ? { text, index } : [],
-  );
-  if (line.number !== upper.number + 1) return false;
-  if (line.cells.some(({ merged }, index) => merged === "down" && isUnder(index))) return true;
-  const known = own.filter(({ text }) => text.length < 25 && readHeading(text, kind));
-  return (
-    known.length >= 2 &&
-    known.length >= own.length * 0.6 &&
-    !own.some(({ text }) => /^(\d+|[IVX]+)\.?$/.test(text))
-  );
+function share({ values }: Sampled, test?: (cell: string) => boolean): number {
+  return test && values.length > 0 ? values.filter(test).length / values.length : 0;
 }
 
-function headed(headings: Line[], width: number, kind: SheetKind): Column[] {
-  const [upper, lower] = headings;
-  const columns: Column[] = [];
-  let over = "";
-  for (let index = 0; index < width; index++) {
-    const below = lower?.cells[index]?.merged ? "" : (lower?.cells[index]?.text ?? "");
-    const above = upper?.cells[index];
-    over = above?.text || (below ? over : "");
-    let reading: Reading | undefined = below ? readHeading(below, kind) : undefined;
-    const joined = readHeading(`${over} ${below}`.trim(), kind);
-    if (!reading || reading.strength < 2 || /người thân|khẩn cấp|thực tế|actual/i.test(over))
-      reading = joined ?? reading;
-    // One "Họ và tên" often spans the family name and the given name.
-    if (!below && reading?.meaning !== "name" && above?.merged === "across") reading = undefined;
-    const text = [over, below].filter(Boolean).join(" · ").slice(0, 60);
-    const letter =
-      (index < 26 ? "" : "AB"[Math.floor(index / 26) - 1]) + String.fromCharCode(65 + (index % 26));
-    const label = columns.some((column) => column.label === text)
-      ? `${text} (${letter})`
-      : text || letter;
-    columns.push({ index, label, meaning: reading?.meaning, strength: reading?.strength ?? 0 });
-  }
-  return columns;
+function set(column: Column, meaning: Meaning, strength = 1): void {
+  Object.assign(column, { meaning, strength });
 }
 
-/** Names each column by its heading, checks that against its cells, and guesses the unnamed from theirs. */
-export function guessColumns(headings: Line[], body: Line[], shape: Shape): Column[] {
-  const width = Math.max(...[...headings, ...body].map(({ cells }) => cells.length));
-  const columns = headed(headings, width, shape.kind);
-  const full = body.filter(
-    ({ cells }) => cells.filter(({ text, merged }) => text && merged !== "across").length > 1,
-  );
-  const sample = (full.length > 0 ? full : body).slice(0, 60);
-  const valuesOf = ({ index }: Column): string[] =>
-    sample.flatMap(({ cells }) => (cells[index]?.merged !== "across" && cells[index]?.text) || []);
-  const share = (column: Column, test?: (cell: string) => boolean): number => {
-    const values = valuesOf(column);
-    return test && values.length > 0 ? values.filter(test).length / values.length : 0;
-  };
-  const fit = (column: Column, field: Meaning): number =>
-    share(column, shape.looks[field as SheetField]);
-  const having = (meaning: Meaning): Column[] =>
-    columns.filter((column) => column.meaning === meaning);
-  const set = (column: Column, meaning: Meaning | undefined, strength = 1): unknown =>
-    Object.assign(column, { meaning, strength });
+const having = (columns: Sampled[], meaning: Meaning | undefined): Sampled[] =>
+  columns.filter((column) => column.meaning === meaning);
 
-  for (const column of columns) {
-    const { meaning, strength } = column;
-    // "Tiến độ" and "Hoàn thành" head dates as often as statuses.
-    if (meaning === "status" && strength < 3 && fit(column, "due") > 0.6) set(column, "due", 2);
-    else if (meaning === "title" && strength === 1 && fit(column, "assignee") > 0.5)
-      set(column, "assignee", 3);
-    else if (meaning === "status" && strength === 1 && fit(column, meaning) < 0.6)
-      set(column, "note");
-    else if (valuesOf(column).length === 0) column.strength = 0;
-    else if (meaning === "assignee" || meaning === "due")
-      column.strength += 1.5 * fit(column, meaning);
-  }
+function checkAgainstCells(column: Sampled, { looks }: Shape): void {
+  const { meaning, strength } = column;
+  const fit = (field: Meaning): number => share(column, looks[field]);
+  // "Tiến độ" and "Hoàn thành" head dates as often as statuses.
+  if (meaning === "status" && strength < 3 && fit("due") > 0.6) set(column, "due", 2);
+  else if (meaning === "title" && strength === 1 && fit("assignee") > 0.5)
+    set(column, "assignee", 3);
+  else if (meaning === "status" && strength === 1 && fit(meaning) < 0.6) set(column, "note");
+  else if (column.values.length === 0) column.strength = 0;
+  else if (meaning === "assignee" || meaning === "due") column.strength += 1.5 * fit(meaning);
+}
 
-  const [name] = having("name");
-  const beside = name && columns[name.index + 1];
-  if (
-    name &&
+/** A full name wins over its parts, unless it is only the first of two columns. */
+function joinNames(columns: Sampled[]): void {
+  const [name] = having(columns, "name");
+  if (!name) return;
+  const beside = columns[name.index + 1];
+  const isGivenName =
     beside &&
-    (beside.meaning ?? "name") === "name" &&
-    share(beside, (cell) => /^\p{L}+$/u.test(cell)) > 0.8 &&
-    headings.length > 0 &&
-    (beside.meaning || beside.label.length < 3)
-  ) {
-    set(name, "family", 3);
-    set(beside, "given", 3);
-  } else if (name) for (const part of [...having("family"), ...having("given")]) set(part, "other");
+    ["", name.heading].includes(beside.heading) &&
+    share(beside, (cell) => /^\p{L}+$/u.test(cell)) > 0.8;
+  for (const part of [...having(columns, "family"), ...having(columns, "given")])
+    set(part, "other");
+  if (!isGivenName) return;
+  set(name, "family", 3);
+  set(beside, "given", 3);
+}
 
-  for (const column of columns) {
-    const corrected = shape.corrections.get(column.label);
-    if (corrected) set(column, corrected, 10);
-  }
+function guessUnnamed(columns: Sampled[], { looks }: Shape): void {
+  const hasHeadings = columns.some(({ heading }) => heading);
+  const first = columns.find(({ values }) => values.length > 0);
+  const isOrdinal = (cell: string): boolean => /^(\d{1,3}(\.\d)*|[IVX]+)\.?$/.test(cell);
+  if (first && !first.meaning && share(first, isOrdinal) > 0.8) set(first, "number");
 
-  const unnamed = (): Column[] => columns.filter(({ meaning }) => !meaning);
-  const numbering = unnamed().find((column) => valuesOf(column).length > 0);
-  if (
-    numbering &&
-    having("number").length === 0 &&
-    numbering.index < 2 &&
-    share(numbering, (cell) => /^(\d{1,3}(\.\d)*|[IVX]+)\.?$/.test(cell)) > 0.8
-  )
-    set(numbering, "number");
-  for (const field of Object.keys(shape.looks) as SheetField[]) {
-    if (having(field).length > 0 || (field === "name" && having("given").length > 0)) continue;
-    if (headings.length > 0 && ["project", "team", "position", "start"].includes(field)) continue;
-    const fitting = unnamed().filter((column) => fit(column, field) >= 0.5);
-    const variety = (column: Column): number =>
-      new Set(valuesOf(column)).values().reduce((sum, cell) => sum + cell.length, 0);
-    if (field === "title") fitting.sort((a, b) => variety(b) - variety(a));
-    const best = field === "due" ? fitting.at(-1) : fitting[0];
+  const richness = ({ values }: Sampled): number => [...new Set(values)].join("").length;
+  for (const field of Object.keys(looks) as Meaning[]) {
+    const isFound = columns.some(
+      ({ meaning }) => meaning === field || (field === "name" && meaning === "given"),
+    );
+    if (isFound || (hasHeadings && NEEDS_HEADING.includes(field))) continue;
+    const fitting = having(columns, undefined).filter(
+      (column) => share(column, looks[field]) >= 0.5,
+    );
+    if (field === "title") fitting.sort((a, b) => richness(b) - richness(a));
+    const best = fitting.at(field === "due" ? -1 : 0);
     if (best) set(best, field);
   }
-
-  settleRivals(columns, (column) => new Set(valuesOf(column)).size / sample.length);
-  return columns.filter((column) =>
-    body.some(({ cells }) => cells[column.index]?.text && cells[column.index]?.merged !== "across"),
-  );
 }
 
-/** Leaves one column to each field. `variety` is the share of rows in which a column says something new. */
-function settleRivals(columns: Column[], variety: (column: Column) => number): void {
-  const ranked = (meaning: Meaning): Column[] =>
-    columns.filter((column) => column.meaning === meaning).sort((a, b) => b.strength - a.strength);
+/** Leaves one column to each field. */
+function settleRivals(columns: Sampled[], rows: number): void {
+  const ranked = (meaning: Meaning): Sampled[] =>
+    having(columns, meaning).sort((a, b) => b.strength - a.strength);
+  const variety = ({ values, strength }: Sampled): number =>
+    strength === CORRECTED ? 1 : new Set(values).size / rows;
   // "Hạng mục" beside "Công việc" groups the tasks.
-  const titles = ranked("title").sort((a, b) =>
-    a.strength > 9 || b.strength > 9 ? 0 : Number(variety(a) < 0.55) - Number(variety(b) < 0.55),
+  const [title, ...others] = ranked("title").sort(
+    (a, b) => Number(variety(a) < 0.55) - Number(variety(b) < 0.55),
   );
-  for (const column of titles.slice(1)) {
+  for (const column of others) {
     const groups =
-      column.index < titles[0]!.index && variety(column) < 0.7 && ranked("project").length === 0;
-    column.meaning = groups ? "project" : "note";
+      column.index < title!.index && variety(column) < 0.7 && ranked("project").length === 0;
+    column.meaning = groups && title!.strength !== CORRECTED ? "project" : "note";
   }
-  for (const meaning of new Set(columns.flatMap((column) => column.meaning ?? []))) {
-    if (POOLED.includes(meaning)) continue;
-    for (const column of ranked(meaning).slice(1)) column.meaning = "other";
+  for (const { meaning } of columns) {
+    if (meaning && !POOLED.includes(meaning))
+      for (const column of ranked(meaning).slice(1)) column.meaning = "other";
   }
+}
+
+/** Checks each heading against its cells, and guesses the unnamed columns from theirs. Drops empty ones. */
+export function guessColumns(headed: Column[], body: Line[], shape: Shape): Column[] {
+  const textAt = ({ cells }: Line, index: number): string =>
+    cells[index]?.merged === "across" ? "" : (cells[index]?.text ?? "");
+  const full = body.filter((line) => headed.filter(({ index }) => textAt(line, index)).length > 1);
+  const sample = (full.length > 0 ? full : body).slice(0, SAMPLE_ROWS);
+  const columns = headed.map((column) => ({
+    ...column,
+    values: sample.flatMap((line) => textAt(line, column.index) || []),
+  }));
+
+  for (const column of columns) checkAgainstCells(column, shape);
+  joinNames(columns);
+  for (const column of columns) {
+    const corrected = shape.corrections.get(column.label);
+    if (corrected) set(column, corrected, CORRECTED);
+  }
+  guessUnnamed(columns, shape);
+  settleRivals(columns, sample.length);
+  return columns.filter(
+    ({ index, meaning }) => meaning || body.some((line) => textAt(line, index)),
+  );
 }
 
 export function fieldOf({ meaning }: Column, kind: SheetKind): SheetField | null {

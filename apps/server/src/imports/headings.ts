@@ -36,7 +36,11 @@ const RULES: Record<SheetKind, Rule[]> = {
       3,
       "ket thuc|den ngay|^den$|^to$|end|finish|eta|target date|(ngay|thoi gian|tg|thoi diem|moc|du kien|ke hoach)( du kien| phai| can| yeu cau)? (hoan thanh|hoan tat|ht|xong|kt|nop|ban giao|giao hang|tra)|hoan thanh (truoc|du kien)|xong truoc|khi nao|completion date",
     ],
-    ["status", 2, "tien do|progress|^(da )?(hoan thanh|xong|ht|done|complete|completed)( chua)?$"],
+    [
+      "status",
+      2,
+      "tien do|progress|^(da |chua |dang )?(hoan thanh|xong|ht|done|complete|completed|huy)( chua)?$|^(da|chua|dang) (lam|thuc hien)$",
+    ],
     ["due", 2, "thoi gian|thoi diem|^ngay|^tg|date|timeline|when|^time$|^lich"],
     ["status", 1, "ket qua|danh gia|result"],
     ["note", 3, "ghi chu|luu y|notes?|remarks?|comments?|vuong mac|kho khan"],
@@ -70,7 +74,7 @@ const RULES: Record<SheetKind, Rule[]> = {
     [
       "other",
       3,
-      "nguoi than|khan cap|emergency|bao lanh|nguoi (lien he|quan ly|gioi thieu|phu thuoc)|quan ly truc tiep|cap tren|line manager|reports to|^manager$|may le|noi bo|ext|extension|fax|^ma|code|id|cccd|cmnd|can cuoc|tai khoan|stk|ngan hang|bhxh|mst|thue|ngay|nam sinh|date|birth|dob|gioi tinh|gender|dia chi|address|que quan|luong|salary|trinh do|dan toc|thuong goi|nickname|dang nhap|user ?name|hop dong",
+      "nguoi than|khan cap|emergency|bao lanh|nguoi (lien he|quan ly|gioi thieu|phu thuoc)|quan ly truc tiep|cap tren|line manager|reports to|^manager$|may le|(?<!mail )noi bo|ext|extension|fax|^ma|code|id|cccd|cmnd|can cuoc|tai khoan|stk|ngan hang|bhxh|mst|thue|ngay|nam sinh|date|birth|dob|gioi tinh|gender|dia chi(?! e ?mail| g?mail| thu dien)|(?<!mail )address|que quan|luong|salary|trinh do|dan toc|thuong goi|nickname|ten dang nhap|user ?name|hop dong",
     ],
     ["employment", 2, "trang thai|tinh trang|status|ghi chu|notes?"],
     ["email", 3, "e ?mail|g?mail|thu dien tu|hop thu|hom thu"],

@@ -79,7 +79,10 @@ test.each([
 
 test.each([
   ["todo", "Chưa bắt đầu|chua lam|Mới giao|Chờ xử lý|Tạm hoãn|Pending|To do|0|0%|FALSE|Chưa"],
-  ["doing", "Đang xử lý|dang lam|Chưa xong|Chờ duyệt|Trễ hạn|Đã xong 80%|WIP|Đang chờ khách duyệt|50"],
+  [
+    "doing",
+    "Đang xử lý|dang lam|Chưa xong|Chờ duyệt|Trễ hạn|Đã xong 80%|WIP|Đang chờ khách duyệt|50",
+  ],
   ["done", "HOÀN THÀNH|Hoàn thành trễ hạn|Đã gửi|x|✓|TRUE|OK|100|Đã thực hiện|da xong|✅ Xong"],
   ["cancelled", "Huỷ|Đã hủy|huy|Hủy bỏ|Không làm nữa|Canceled|Dừng"],
 ])("statuses that mean %s", (status, cells) => {

@@ -6,7 +6,7 @@ import { loginText } from "@nhip/shared/spellings";
 import { isSameName } from "@nhip/shared/text";
 import { isMobile, readEmail, readPhones } from "./cells";
 import type { Shape } from "./columns";
-import { type Entry, textIn } from "./table";
+import { type Entry, textIn } from "./entry";
 import type { Colleague } from "./taskRows";
 import { type Found, worded } from "./wording";
 

@@ -6,10 +6,10 @@ import { type Named, peopleCalled } from "@nhip/shared/reading/names";
 import { isAccented, pattern } from "@nhip/shared/reading/phrases";
 import type { TaskStatus } from "@nhip/shared/records/task";
 import { accentedWords } from "@nhip/shared/text";
-import { dayFirst, isMonthFirst, isNearDate, readDays, readStatus } from "./cells";
+import { dayFirst, isMonthFirst, isNearDate, readDays, readStatus, TICK } from "./cells";
 import type { Shape } from "./columns";
+import { type Entry, textIn } from "./entry";
 import type { Meaning } from "./headings";
-import { type Entry, textIn } from "./table";
 import { type Found, worded } from "./wording";
 
 export interface Colleague extends Named {
@@ -74,7 +74,11 @@ function namesReader(
 
 function statusOf(entry: Entry, full: number, found: Found[]): TaskStatus {
   const cells = entry.cells.status ?? [];
-  const status = cells.map(({ text }) => readStatus(text, full)).find(Boolean);
+  // Some sheets have a column for each status, and tick one.
+  const read = ({ text, column }: (typeof cells)[number]): TaskStatus | undefined =>
+    (TICK.test(text) && readStatus(column.heading)) || readStatus(text, full);
+  const statuses = cells.map(read);
+  const status = statuses[cells.findIndex(({ text }) => TICK.test(text))] ?? statuses.find(Boolean);
   if (!status && cells[0]) found.push(["bad_status", cells[0].text]);
   return status ?? "todo";
 }

@@ -56,7 +56,7 @@ export function AssigneeFilter({
         title={t("assignee")}
         options={people.map((person) => ({
           value: person.userId,
-          label: person.name,
+          label: choiceOf(person.userId).label,
           hint: loadText(person),
         }))}
         chosen={[chosenId]}

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useMe } from "../../state/session";
 import { useManagedCompanies, useShowsAll } from "../../state/work/allCompanies";
 import { workFilter$ } from "../../state/work/filter";
+import { t as moveIn } from "../../strings/moveIn";
 import { t } from "../../strings/reportPanel";
 import { AppText } from "../kit/AppText";
 import { Button } from "../kit/Button";
@@ -73,6 +74,11 @@ export function ManagementPanel({
             icon="pricetags-outline"
             title={t("taskTypes")}
             onPress={() => leaveFor("/admin/task-types")}
+          />
+          <ListRow
+            icon="grid-outline"
+            title={moveIn("importTasks")}
+            onPress={() => leaveFor("/admin/import-tasks")}
           />
         </RowGroup>
       ) : (
