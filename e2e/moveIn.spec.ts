@@ -22,7 +22,10 @@ test("40 staff and 200 tasks move in, assigned, in under 25 taps", async ({ page
   const tap = (control) => (taps++, control.click());
   const type = (label, value) => (taps++, field(page, label).fill(value));
   async function choose(file) {
-    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(button(page, "Choose a file"))]);
+    const [chooser] = await Promise.all([
+      page.waitForEvent("filechooser"),
+      tap(button(page, "Choose a file")),
+    ]);
     taps++;
     await chooser.setFiles(file);
   }
@@ -46,7 +49,13 @@ test("40 staff and 200 tasks move in, assigned, in under 25 taps", async ({ page
   await choose(
     workbook("ke-hoach.xlsx", [
       ["STT", "Công việc", "Dự án", "Người thực hiện", "Hạn"],
-      ...Array.from({ length: 200 }, (_, at) => [at + 1, `Việc ${at + 1}`, `Gói ${at % 5}`, NAMES[at % 40], "15/3"]),
+      ...Array.from({ length: 200 }, (_, at) => [
+        at + 1,
+        `Việc ${at + 1}`,
+        `Gói ${at % 5}`,
+        NAMES[at % 40],
+        "15/3",
+      ]),
     ]),
   );
   await tap(button(page, "Add 200 tasks"));
@@ -54,10 +63,15 @@ test("40 staff and 200 tasks move in, assigned, in under 25 taps", async ({ page
   expect(taps).toBe(13);
 
   const admin = await signInByApi(server.url, "minh@example.com");
-  const list = async (type) => (await admin.get(`/${type}?companyId=${admin.companyId}&limit=500`)).items;
+  const list = async (type) =>
+    (await admin.get(`/${type}?companyId=${admin.companyId}&limit=500`)).items;
   const names = new Map((await list("members")).map(({ userId, name }) => [userId, name]));
   const tasks = await list("tasks");
-  expect(tasks.filter(({ title, assigneeId }) => names.get(assigneeId) === NAMES[(title.slice(5) - 1) % 40])).toHaveLength(200);
+  expect(
+    tasks.filter(
+      ({ title, assigneeId }) => names.get(assigneeId) === NAMES[(title.slice(5) - 1) % 40],
+    ),
+  ).toHaveLength(200);
   expect(await list("directory-entries")).toHaveLength(40);
 
   await row(page, /^Hand out links/).click();
@@ -75,14 +89,20 @@ test("40 staff and 200 tasks move in, assigned, in under 25 taps", async ({ page
   await expect(text(page, "Việc 22")).toBeVisible();
 });
 
-test("a column and a person are corrected, and a second import adds nothing", async ({ page, admin }) => {
+test("a column and a person are corrected, and a second import adds nothing", async ({
+  page,
+  admin,
+}) => {
   const { companyId } = admin;
-  const invite = (phone) => admin.post("/invitations", { companyId, name: "Vũ Thị Lan", phone, role: "staff" });
+  const invite = (phone) =>
+    admin.post("/invitations", { companyId, name: "Vũ Thị Lan", phone, role: "staff" });
   const [, lan] = [await invite("0905550101"), await invite("0905550102")];
   await signIn(page, admin.login);
   async function paste() {
     await row(page, /^Import tasks/).click();
-    await field(page, "Or paste the table").fill("Công việc\tNgười làm\tĐợt\nKhóa sổ\tLan\tTết\nKiểm kho\tLan\tTết");
+    await field(page, "Or paste the table").fill(
+      "Công việc\tNgười làm\tĐợt\nKhóa sổ\tLan\tTết\nKiểm kho\tLan\tTết",
+    );
     await button(page, "Read the table").click();
     await row(page, /^Columns/).click();
     await row(page, /^Đợt/).click();

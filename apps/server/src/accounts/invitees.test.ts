@@ -151,12 +151,17 @@ test("a company's name is used once, and only an empty company can be deleted", 
 });
 
 test("invitations that were open in format 1 still work", async () => {
-  const codes = {"lan":"HPSdfb9smmJcm1Uh3Jh_1hnvURovdHTS","hung":"uS19lONbvZdZJEtCyE45ZW7Hnqrg_ejF","member":"9fhuQdnQANB1aioO2TgepKSsPNyI2Cjk"};
+  const codes = {
+    lan: "HPSdfb9smmJcm1Uh3Jh_1hnvURovdHTS",
+    hung: "uS19lONbvZdZJEtCyE45ZW7Hnqrg_ejF",
+    member: "9fhuQdnQANB1aioO2TgepKSsPNyI2Cjk",
+  };
   const database = scratchSqlite();
   const fixture = Bun.file(`${import.meta.dir}/fixtures/v1-invitations.sqlite.gz`);
   await Bun.write(database, Bun.gunzipSync(await fixture.bytes()));
   const { fetch } = await startServer({ database, now: () => START });
-  const enter = async (path, body) => clientOf(fetch, (await clientOf(fetch).post(path, { password: PASSWORD, ...body })).token);
+  const enter = async (path, body) =>
+    clientOf(fetch, (await clientOf(fetch).post(path, { password: PASSWORD, ...body })).token);
   const admin = await enter("/auth/sign-in", { login: "admin@example.test" });
   const companyId = (await admin.get("/me")).companies[0].id;
   const open = await admin.all(`/invitations?companyId=${companyId}`);
@@ -165,7 +170,11 @@ test("invitations that were open in format 1 still work", async () => {
   const { user, memberships } = await (await enter("/auth/accept", { code: codes.lan })).get("/me");
   expect(user).toMatchObject({ name: "Lan", phone: "+84905550101" });
   expect(memberships).toEqual([{ companyId, role: "manager", teamId: expect.any(String) }]);
-  await expect(enter("/auth/accept", { code: codes.hung, password: "not his own" })).rejects.toThrow("wrong_password");
-  expect((await (await enter("/auth/accept", { code: codes.hung })).get("/me")).memberships).toHaveLength(2);
+  await expect(
+    enter("/auth/accept", { code: codes.hung, password: "not his own" }),
+  ).rejects.toThrow("wrong_password");
+  expect(
+    (await (await enter("/auth/accept", { code: codes.hung })).get("/me")).memberships,
+  ).toHaveLength(2);
   await expect(enter("/auth/accept", { code: codes.member })).rejects.toThrow("invalid_code");
 });

@@ -81,8 +81,13 @@ test("damaged pages fail the health check, and a restore sets the files aside", 
 test("a restore keeps who has joined, who was withdrawn and who is still invited", async () => {
   const database = await scratchDatabase();
   const { served, admin, anonymous, companyId, memberId, file } = await backedUp(database);
-  const invite = (name) => admin.post("/invitations", { companyId, name, email: `${name}@example.test`, role: "sales" });
-  const [joins, withdrawn, waits] = [await invite("joins"), await invite("out"), await invite("waits")];
+  const invite = (name) =>
+    admin.post("/invitations", { companyId, name, email: `${name}@example.test`, role: "sales" });
+  const [joins, withdrawn, waits] = [
+    await invite("joins"),
+    await invite("out"),
+    await invite("waits"),
+  ];
   const later = `${file}.later`;
   await runCli(database, "backup", later);
   await anonymous.post("/auth/accept", { code: joins.code, password: PASSWORD });
@@ -97,8 +102,11 @@ test("a restore keeps who has joined, who was withdrawn and who is still invited
     { name: "waits", role: "sales", joined: false },
   ]);
   expect(await signsIn(restored, { email: "joins@example.test" }, PASSWORD)).toBe(true);
-  const accept = async ({ code }) => (await client.send("POST", "/auth/accept", { code, password: PASSWORD })).status;
-  expect([await accept(joins), await accept(withdrawn), await accept(waits)]).toEqual([403, 403, 200]);
+  const accept = async ({ code }) =>
+    (await client.send("POST", "/auth/accept", { code, password: PASSWORD })).status;
+  expect([await accept(joins), await accept(withdrawn), await accept(waits)]).toEqual([
+    403, 403, 200,
+  ]);
 });
 
 test("a file that is no database at all names the cure, which works", async () => {

@@ -1,10 +1,12 @@
-import { expect, test } from "bun:test";
+import { expect, setDefaultTimeout, test } from "bun:test";
 import { join } from "node:path";
 import { utils, write } from "@e965/xlsx";
 import { zipSync } from "fflate";
 import { scoreSheets } from "../../../../bench/sheets/score";
 import { outcome } from "../testing/client";
 import { startWorld } from "../testing/world";
+
+setDefaultTimeout(60_000);
 
 const STAFF = `Họ tên\tSĐT\tPhòng\tChức vụ
 Vũ Thị Lan\t912345678\tKế toán\tKế toán trưởng

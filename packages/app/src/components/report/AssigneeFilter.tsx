@@ -3,6 +3,7 @@ import type { Company } from "@nhip/shared/api/accounts";
 import { mostBehindFirst } from "@nhip/shared/report/workload";
 import { type ReactNode, useState } from "react";
 import { workFilter$ } from "../../state/work/filter";
+import { useMemberChoice } from "../../state/work/memberChoices";
 import { useManagedPeople } from "../../state/work/useManagedPeople";
 import { t } from "../../strings/reportPanel";
 import { ListRow } from "../kit/ListRow";
@@ -24,6 +25,7 @@ export function AssigneeFilter({
   const chosenId = useValue(workFilter$.assigneeId);
   const [picking, setPicking] = useState(false);
   const managed = useManagedPeople(companies, projectId);
+  const choiceOf = useMemberChoice();
   const people = [...managed].sort(mostBehindFirst);
   const rows = people.filter(({ userId }, index) => index < MAX_ROWS || userId === chosenId);
 

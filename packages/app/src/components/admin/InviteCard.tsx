@@ -1,0 +1,1 @@
+export { FirstSteps as InviteCard } from "./FirstSteps";
