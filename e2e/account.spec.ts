@@ -1,5 +1,5 @@
 import { call, PASSWORD } from "./support/api";
-import { button, field, fieldError, signIn, text } from "./support/app";
+import { answer, button, field, fieldError, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { SETUP_CODE } from "./support/server";
 
@@ -75,6 +75,7 @@ test("a reset link, opened while someone else is signed in, signs its own user i
   await page.goto(url);
   await field(page, "New password").fill("a new password");
   await button(page, "Save password").click();
+  await answer(page, "Switch account");
   await expect(page.getByRole("heading", { name: /Lan/ })).toBeVisible();
 });
 

@@ -40,7 +40,7 @@ test("the first admin invites from Home, and withdraws an invitation", async ({
   const code = await shownCode(page, server);
   await page.goto("/admin/members");
   await expect(row(page, /Nguyễn Thị Lan Manager/)).toBeVisible();
-  await row(page, /Trần Văn Hùng.*hung@example.com Not yet joined/).click();
+  await row(page, /Trần Văn Hùng Not yet joined.*hung@example.com/).click();
   await page.getByRole("checkbox", { name: /^Admin/ }).click();
   await answer(page, "Cancel");
   await button(page, "Withdraw the invitation").click();

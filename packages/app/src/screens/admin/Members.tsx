@@ -31,15 +31,9 @@ function MemberCard({ member }: { member: Listed }): ReactNode {
   return (
     <RecordCard
       title={member.name}
-      facts={[rankText(member), team?.name, member.login]}
+      facts={[!member.joined && moveIn("notJoined"), rankText(member), team?.name, member.login]}
       leading={<Avatar name={member.name} uri={member.avatarUrl && serverUrl(member.avatarUrl)} />}
-      trailing={
-        isMe ? (
-          <Badge label={t("you")} tone="accent" />
-        ) : (
-          !member.joined && <Badge label={moveIn("notJoined")} />
-        )
-      }
+      trailing={isMe && <Badge label={t("you")} tone="accent" />}
       onPress={() => router.push(`/admin/members/${member.id}`)}
     />
   );
