@@ -1,5 +1,4 @@
 import type { Bilingual } from "@nhip/shared/locale";
-import { normalizePhone } from "@nhip/shared/phone";
 import { beginning } from "@nhip/shared/reading/phrases";
 import type { RecordOf } from "@nhip/shared/records/resources";
 import type { Role } from "@nhip/shared/records/viewer";
@@ -39,11 +38,11 @@ export async function listInDirectory(
     invitedEmail: email,
     invitedPhone: phone,
   } = membership;
+  const sharesLogin = (entry: Listed): boolean =>
+    entry.email?.toLowerCase() === email ||
+    (phone !== null && !!entry.phone?.replace(/\D/g, "").includes(phone.slice(-9)));
   const isTheirs = (entry: Listed): boolean =>
-    entry.id === membership.directoryId ||
-    (isSameName(entry.name, name!) &&
-      ((email !== null && entry.email?.toLowerCase() === email) ||
-        normalizePhone(entry.phone ?? "") === phone));
+    entry.id === membership.directoryId || (sharesLogin(entry) && isSameName(entry.name, name!));
   if (listed.some(isTheirs)) return;
   const { record } = await createRecord(writing, "directory-entries", {
     companyId,

@@ -23,7 +23,7 @@ import { recordsOf } from "../records/shortLists";
 import { PROBLEMS } from "./wording";
 
 /** Small enough that no other request waits long for one. */
-const SLICE = 10;
+const SLICE = 5;
 const NAMED_IN_SHEET = { en: "Named in the sheet", vi: "Người làm theo bảng" };
 
 /** Says whether the row was added, or was there already. */

@@ -49,7 +49,8 @@ export function findSections(
 
   return body.map((line, at) => {
     const [entry, next] = [entries[at]!, entries[at + 1]];
-    const own = ownTexts(line);
+    const number = textIn(entry, "number");
+    const own = ownTexts(line).sort((a, b) => Number(b === number) - Number(a === number));
     const [mark = "", numeral = ""] = NUMERAL.exec(own[0] ?? "") ?? [];
     const isApart = mark === own[0];
     const [label, ...others] = own.slice(isApart ? 1 : 0);

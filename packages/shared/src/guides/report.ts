@@ -80,8 +80,11 @@ Việc đã về điện thoại thì vẫn được nhắc dù ứng dụng đa
   admin: {
     en: `# Admin
 
+## Bring in your lists
+**Import staff**, then **Import tasks**, from an .xlsx, a CSV or a paste. Check **Columns** and the rows under **To check** before adding; press a row to correct it. Importing the same list again adds nothing twice. Then **Hand out links**, one by one or as printed QR codes.
+
 ## Invite a colleague
-Press **Invite a colleague**, enter their name and their email or phone, and choose a role. Send them the link, or let them scan the QR code. The link works once, for 7 days. If it gets lost, invite them again.
+Press **Invite a colleague**, enter their name and their email or phone, and choose a role. Send them the link, or let them scan the QR code. The link works once, for 7 days. You can assign them work at once. If the link gets lost, open them under Members and press **Invitation link**.
 
 A **Manager** runs the whole company. A **Department head** assigns and sees the work of their own team only, so choose their team too.
 
@@ -95,8 +98,11 @@ The parent company's admins add member companies. Its managers see the work of a
 Managers can also edit task types, from Work's management panel. Write articles and directory entries in their own modules. Under **Guides**, your own text replaces the built-in guide of any screen.`,
     vi: `# Quản trị
 
+## Nhập danh sách có sẵn
+Bấm **Nhập danh sách nhân viên**, rồi **Nhập bảng công việc**, từ tệp .xlsx, CSV hoặc dán bảng. Trước khi thêm, hãy xem **Các cột** và những dòng **Cần xem lại**; bấm vào một dòng để sửa. Nhập lại cùng một bảng sẽ không bị trùng. Sau đó bấm **Gửi link mời** để gửi lần lượt hoặc in mã QR.
+
 ## Mời đồng nghiệp
-Bấm **Mời đồng nghiệp**, nhập họ tên, email hoặc số điện thoại rồi chọn vai trò. Gửi link cho người đó hoặc cho họ quét mã QR. Link dùng được một lần, trong 7 ngày. Nếu thất lạc link, bạn chỉ cần mời lại.
+Bấm **Mời đồng nghiệp**, nhập họ tên, email hoặc số điện thoại rồi chọn vai trò. Gửi link cho người đó hoặc cho họ quét mã QR. Link dùng được một lần, trong 7 ngày. Bạn giao việc được ngay. Nếu thất lạc link, hãy mở người đó trong mục Thành viên và bấm **Link mời**.
 
 **Quản lý** phụ trách toàn công ty. **Trưởng phòng** chỉ giao và xem việc trong phòng mình, nên hãy chọn cả phòng ban cho họ.
 

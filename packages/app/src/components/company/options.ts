@@ -1,7 +1,7 @@
 import type { Member } from "@nhip/shared/api/accounts";
 import type { RecordOf } from "@nhip/shared/records/resources";
 import { companyRecords, memberRecords, useRecords } from "../../state/records";
-import { useNames } from "../../state/work/names";
+import { useMemberChoice } from "../../state/work/memberChoices";
 import { common } from "../../strings/common";
 import type { Option } from "../kit/Segmented";
 import type { PlainType } from "./kind";
@@ -23,13 +23,11 @@ export function useMemberOptions(
   chosenId: string | null,
   test: (member: Member) => boolean = () => true,
 ): Options {
-  const { memberName } = useNames();
+  const choiceOf = useMemberChoice(companyId);
   const ids = useRecords(memberRecords)
     .records.filter((member) => member.companyId === companyId && test(member))
     .map(({ userId }) => userId);
-  return byLabel(
-    [...new Set(ids.concat(chosenId ?? []))].map((value) => ({ value, label: memberName(value) })),
-  );
+  return byLabel([...new Set(ids.concat(chosenId ?? []))].map(choiceOf));
 }
 
 /** A company's records as choices. One whose label is undefined is left out. */

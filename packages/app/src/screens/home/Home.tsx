@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { InviteCard } from "../../components/admin/InviteCard";
+import { FirstSteps } from "../../components/admin/FirstSteps";
 import { MyDayOnHome } from "../../components/family/myDay/MyDayOnHome";
 import { Countdowns } from "../../components/home/Countdowns";
 import { Greeting } from "../../components/home/Greeting";
@@ -36,7 +36,7 @@ export function Home(): ReactNode {
         <NoCompanyBanner />
         <PersonalDataBanner />
         <UpdateBanner />
-        <InviteCard />
+        <FirstSteps />
         <Countdowns />
         <MyDayOnHome />
         <ManagerFigures />

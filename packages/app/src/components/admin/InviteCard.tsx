@@ -1,1 +1,0 @@
-export { FirstSteps as InviteCard } from "./FirstSteps";
