@@ -3,6 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { persons } from "@nhip/shared/people/records";
+import { pullCompany } from "@nhip/sync/company/pull";
 import { sendAgain } from "@nhip/sync/company/sentEdits";
 import { findEarlierAccount, takeOver } from "@nhip/sync/session/earlierAccounts";
 import { backUp } from "../src/backup/backup";
@@ -96,6 +97,44 @@ test("what a restore lost of the user's work is listed, and can be sent again", 
   expect(await listed()).toEqual([]);
   expect(typed(await onServer())).toEqual(before);
   expect(await onServer("comments")).toMatchObject([{ text: "Note" }]);
+});
+
+test("a lost file is sent again with the rest, even if the reload broke off", async () => {
+  await backUpAs("backup");
+  const task = await tasks().create({ companyId, title: "Móng" });
+  const photo = (name) => ({ name, type: "text/plain", size: name.length, uri: name });
+  const [, evicted] = await phone.files.attach(task, [photo("kept"), photo("evicted")]);
+  await phone.sync();
+  phone.fileContents.delete(`${phone.store.userId}/${evicted.id}`);
+
+  await restoreFrom("backup");
+  await phone.session.current.syncer.refreshMe();
+  await pullCompany(phone.store, phone.session.current.syncer.api, companyId, () => {});
+  await phone.files.catchUp();
+  await phone.sync();
+  await resendAll();
+  expect(await onServer("attachments")).toMatchObject([{ name: "kept" }]);
+  expect(await phone.store.refused.load()).toMatchObject([{ label: "evicted", mayResend: false }]);
+});
+
+test("reading a notice is never listed, as lost or as refused", async () => {
+  const lan = await office.hire("lan@example.com", "staff");
+  const { id: taskId } = await office.ask(lan, "POST", "/tasks", {
+    companyId,
+    title: "Báo giá",
+    participantIds: [office.admin.userId],
+  });
+  await backUpAs("backup");
+  const { id } = await office.ask(lan, "POST", "/comments", { companyId, taskId, text: "Nhầm" });
+  await phone.sync();
+  const notices = phone.store.records("notices");
+  expect(await notices.load()).toHaveLength(2);
+  for (const notice of notices.all()) await notices.update(notice.id, { read: true });
+  await office.ask(lan, "DELETE", `/comments/${id}`);
+  await phone.sync();
+  await restoreFrom("backup");
+  await phone.sync();
+  expect([await listed(), phone.store.outbox.list()]).toEqual([[], []]);
 });
 
 test("a restore that lost nothing, as in a move, lists nothing", async () => {

@@ -23,6 +23,10 @@ const MESSAGES = {
     en: "The file is no longer on this device. Attach it again.",
     vi: "Tệp không còn trên máy. Hãy đính kèm lại.",
   },
+  notFetched: {
+    en: "The download broke off. Check that this device has free space, and try again.",
+    vi: "Tải tệp bị gián đoạn. Hãy kiểm tra dung lượng trống của máy rồi thử lại.",
+  },
   otherServer: {
     en: "This account was used on this device with another server address. Open “Back up my personal data” with the password that you last used here, then sign in again.",
     vi: "Tài khoản này từng dùng trên máy với một địa chỉ máy chủ khác. Hãy mở “Sao lưu dữ liệu cá nhân” bằng mật khẩu dùng lần cuối trên máy này, rồi đăng nhập lại.",

@@ -60,9 +60,9 @@ export function fileStoreOf(userId: string): FileStore {
     },
     async download(key, transfer) {
       const { status, response } = await exchange(transfer);
-      // A Wi-Fi portal's page is no file, and the server sends none as a page.
-      if (status !== 200 || response.type.startsWith("text/html"))
-        return { status, body: await response.text() };
+      if (status !== 200) return { status, body: await response.text() };
+      // A portal's page or a proxy's message is no file, and the server sends none as either.
+      if (/^text\/|json/.test(response.type)) throw new Error("Not the server's reply");
       await write(key, response, "relaxed");
       return { status: 204, body: "" };
     },

@@ -1,4 +1,4 @@
-import type { Edit } from "@nhip/sync/company/edit";
+import { type Edit, isWork } from "@nhip/sync/company/edit";
 import { sendAgain } from "@nhip/sync/company/sentEdits";
 import { followedReadonly, followedSubscription } from "@nhip/sync/records/followed";
 import { useSyncExternalStore } from "react";
@@ -29,11 +29,15 @@ export function useUnsent(id: string): boolean {
 }
 
 export function useWaitingCount(): number {
-  return useSyncExternalStore(onOutboxChange, () => session.current?.company.outbox.size ?? 0);
+  return useSyncExternalStore(
+    onOutboxChange,
+    () => session.current?.company.outbox.list().filter(isWork).length ?? 0,
+  );
 }
 
 export function useWaitingEdits(): readonly Edit[] {
-  return useSyncExternalStore(onOutboxChange, () => session.current?.company.outbox.list()) ?? [];
+  const edits = useSyncExternalStore(onOutboxChange, () => session.current?.company.outbox.list());
+  return edits?.filter(isWork) ?? [];
 }
 
 export async function dismissRefused(ids: string[]): Promise<void> {

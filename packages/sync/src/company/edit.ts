@@ -29,6 +29,11 @@ export interface RefusedEdit extends Edit {
   reason: string;
 }
 
+/** Reading a notice is an edit too, but none that its user would miss, or want to hear about. */
+export function isWork({ type }: Pick<Edit, "type">): boolean {
+  return type !== "notices";
+}
+
 const LABEL_FIELDS = ["title", "name", "plate", "text", "description"];
 const LABEL_LENGTH = 200;
 

@@ -3,7 +3,7 @@ import type { ApiClient } from "../api/client";
 import { ApiError } from "../api/errors";
 import { answer, isEmpty, isRecord } from "./answers";
 import { type CompanyStore, type RecordInCompany, isPulledBy } from "./companyStore";
-import { type Edit, type RefusedEdit, withDependents } from "./edit";
+import { type Edit, isWork, type RefusedEdit, withDependents } from "./edit";
 
 /**
  * Sends the waiting edits in order, and stops at the first that must be tried again. An edit leaves
@@ -21,6 +21,10 @@ export async function sendOutbox(
       await sendEdit(store, api, edit);
     } catch (error) {
       if (!(error instanceof ApiError && error.isRefusal)) throw error;
+      if (!isWork(edit)) {
+        await store.disk.write([store.outbox.erase(edit)]);
+        continue;
+      }
       await refuse(store, edit, error.message);
       onRefused({ ...edit, reason: error.message });
     }
@@ -67,7 +71,7 @@ export function confirm(store: CompanyStore, edit: Edit, record?: RecordInCompan
   const { companyId = null, revision } = (record ?? {}) as Partial<AnyRecord>;
   const sent = { ...edit, companyId, revision, sentAt: store.profileStore.now() };
   return store.cache.write([
-    ...(edit.isExpected ? [] : [store.sent.put(sent)]),
+    ...(edit.isExpected || !isWork(edit) ? [] : [store.sent.put(sent)]),
     store.confirm({ type: edit.type, id: edit.recordId }, isFollowed ? record : null),
     ...[edit, ...filesLeftBy(store, edit)].map((done) => store.outbox.erase(done)),
   ]);

@@ -7,7 +7,7 @@ import { DAY_MS } from "@nhip/shared/days";
 import type { Bilingual } from "@nhip/shared/locale";
 import { obtain } from "../maps";
 import { isSame, Table } from "../records/table";
-import type { Change, Disk } from "../storage/disk";
+import type { Change, Disk, RowAddress } from "../storage/disk";
 import type { CompanyStore } from "./companyStore";
 import { type Edit, needs, type RefusedEdit, withEdits } from "./edit";
 import { byOrder } from "./outbox";
@@ -44,12 +44,22 @@ export class SentEdits extends Table<SentEdit> {
   }
 }
 
+function checkedRestore({ userId }: CompanyStore): RowAddress {
+  return { table: `${userId}/times`, id: "restore" };
+}
+
+/** Whether the server was restored, and what it lost is not listed yet. */
+export async function mayHaveLostEdits(store: CompanyStore): Promise<boolean> {
+  const restore = store.profileStore.profile?.restore;
+  const { table, id } = checkedRestore(store);
+  return Boolean(restore) && restore?.id !== (await store.disk.get(table, id));
+}
+
 /** Call it once every company has been pulled. */
 export async function listLostEdits(store: CompanyStore): Promise<void> {
-  const { disk, sent, refused, userId } = store;
+  const { disk, sent, refused } = store;
   const restore = store.profileStore.profile?.restore;
-  const checked = { table: `${userId}/times`, id: "restore" };
-  if (!restore || restore.id === (await disk.get(checked.table, checked.id))) return;
+  if (!restore || !(await mayHaveLostEdits(store))) return;
 
   const lost = await lostAmong(store, await sent.readStored(), Date.parse(restore.backupAt));
   const missing = new Set(lost.filter(({ kind }) => kind === "create").map((one) => one.recordId));
@@ -58,7 +68,7 @@ export async function listLostEdits(store: CompanyStore): Promise<void> {
   await disk.write([
     ...stranded.map((edit) => refused.put(asLost(store, edit))),
     ...lost.flatMap((edit) => [refused.put(asLost(store, edit)), sent.erase(edit.id)]),
-    { ...checked, value: restore.id },
+    { ...checkedRestore(store), value: restore.id },
   ]);
 }
 
@@ -101,9 +111,8 @@ function isAlike(one: object | undefined, other: object | undefined): boolean {
   return isSame(unstamped(one), unstamped(other));
 }
 
-/** A file's content is no longer on the phone, so it can only be attached anew. */
 export function asLost({ disk }: CompanyStore, edit: Edit): RefusedEdit {
-  return { ...edit, reason: LOST[disk.device.locale()], mayResend: edit.type !== "attachments" };
+  return { ...edit, reason: LOST[disk.device.locale()], mayResend: true };
 }
 
 /** They keep their stamps, so that they undo nothing which was done after them. */

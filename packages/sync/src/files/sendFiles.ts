@@ -35,7 +35,7 @@ export async function sendFiles(lane: FileLane): Promise<void> {
     } catch (error) {
       const isLost = error instanceof LocalError && error.code === "fileGone";
       if (isLost || (error instanceof ApiError && error.isRefusal)) {
-        await refuse(store, edit, error.message);
+        await refuse(store, isLost ? { ...edit, mayResend: false } : edit, error.message);
         lane.onRefused({ ...edit, reason: error.message });
       } else {
         // One file that a proxy keeps cutting off must not keep the others back.

@@ -1,7 +1,11 @@
 import { createQueue } from "@nhip/shared/queue";
 import type { Attachment } from "@nhip/shared/records/attachment";
 import type { Task } from "@nhip/shared/records/task";
+import { UnreachableError } from "../api/errors";
+import { answer, isRecord } from "../company/answers";
 import type { RefusedEdit } from "../company/edit";
+import { mayHaveLostEdits } from "../company/sentEdits";
+import { LocalError } from "../errors";
 import { obtain } from "../maps";
 import { type FileLane, sendFiles } from "./sendFiles";
 import { transfer } from "./transfers";
@@ -57,7 +61,10 @@ export class TaskFiles {
 
   /** Deletes what is no longer wanted and sends what waits. What fails is left for the next call. */
   async catchUp(): Promise<void> {
-    await this.sweep().catch(() => (this.mustSweep = true));
+    // The copy of a file that a restore lost may be the only one.
+    await mayHaveLostEdits(this.lane.store)
+      .then((mayHave) => (mayHave ? undefined : this.sweep()))
+      .catch(() => (this.mustSweep = true));
     if (!this.lane.store.outbox.list().some(({ type }) => type === "attachments")) return;
     // Calls share the run that has yet to start.
     this.nextSending ??= this.exclusively("uploads", () => {
@@ -71,9 +78,9 @@ export class TaskFiles {
   content(id: string): Promise<string> {
     const { onProgress } = this.lane;
     return this.copyOf(id, () =>
-      this.download(id, `/attachments/${id}/content`, (fraction) =>
-        onProgress(id, fraction),
-      ).finally(() => onProgress(id)),
+      this.download(id, `/attachments/${id}/content`, (fraction) => onProgress(id, fraction))
+        .catch((error) => this.explain(id, error))
+        .finally(() => onProgress(id)),
     );
   }
 
@@ -105,6 +112,14 @@ export class TaskFiles {
       for (const { id } of await store.records("attachments").readStored()) wanted.add(id);
       for (const key of keys) if (!wanted.has(key.split(".")[0]!)) await files.remove(key);
     });
+  }
+
+  /** A phone's downloader gives no reply of the server's, so the record is asked for instead. */
+  private async explain(id: string, error: unknown): Promise<never> {
+    if (!(error instanceof UnreachableError)) throw error;
+    const { api, store } = this.lane;
+    await answer(store, api.get(`/attachments/${id}`, { quiet: true }), isRecord(id));
+    throw new LocalError("notFetched", store.disk.device.locale(), error);
   }
 
   private copyOf(key: string, fetch: () => Promise<void>): Promise<string> {

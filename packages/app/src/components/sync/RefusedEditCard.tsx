@@ -57,15 +57,17 @@ export function RefusedEditCard({ edit }: { edit: RefusedEdit }): ReactNode {
         )}
         {edit.type === "attachments" && edit.kind === "create" ? (
           <>
+            {!edit.mayResend && (
+              <Button
+                grow
+                look="soft"
+                label={common("retry")}
+                onPress={() => taskFiles().retry(edit)}
+              />
+            )}
             <Button
               grow
-              look="soft"
-              label={common("retry")}
-              onPress={() => taskFiles().retry(edit)}
-            />
-            <Button
-              grow
-              look="soft"
+              look="quiet"
               label={t("saveFile")}
               onPress={() => saveFile({ ...(edit.fields as Attachment), id: edit.recordId })}
             />

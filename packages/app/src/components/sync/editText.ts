@@ -25,9 +25,9 @@ function fieldLines(edit: Edit, today: string): string[] {
       const isTyped = typeof value === "string" && !NOT_TYPED.test(field);
       return isTyped && value !== edit.label ? value : [];
     }
-    if (field === "status")
+    if (field === "status" || field === "review")
       return isEditWord(value) ? `${editWord(field)}: ${editWord(value)}` : [];
-    if (field === "start" || field === "due" || field === "dueDate") {
+    if (["start", "due", "dueDate", "requestedDue"].includes(field)) {
       if (typeof value !== "string") return [];
       const when = isPlainDay(value) ? formatDay(value) : formatInstant(value, today);
       return `${editWord(field)}: ${when}`;
