@@ -2,7 +2,9 @@ import { PASSWORD } from "./support/api";
 import { button, field, reconnect, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { addPerson } from "./support/people";
-import { add, day, openWork, saved, tasksOf } from "./support/work";
+import { chooseFile } from "./support/personal";
+import { drawPicture } from "./support/pictures";
+import { add, day, openWork, saved, sheet, tasksOf } from "./support/work";
 
 test("a form keeps its text through an ended sign-in, and through a colleague's delete", async ({
   page,
@@ -49,6 +51,48 @@ test("a form keeps its text through an ended sign-in, and through a colleague's 
   await reconnect(page);
   await expect(page.getByText("no longer").filter({ visible: true })).toBeVisible();
   await expect(comment).toHaveValue("Em gửi anh chiều nay");
+});
+
+test("a hand-in waits for its photos, and keeps them and its note on a bad day", async ({
+  page,
+  admin,
+}) => {
+  const lan = await admin.invite("Nguyễn Thị Lan", "lan@example.com", "staff");
+  const task = await add(admin, "Lắp điện", { assigneeId: lan.userId, needsReview: true });
+  await signIn(page, lan.login);
+  await page.goto(`/work/${task.id}`);
+  await button(page, "Hand in").click();
+  await field(page, "Note").fill("Đã lắp xong tầng 2");
+  const buffer = await drawPicture(page, "image/jpeg", 4000, 3000);
+  const addPhoto = (name) =>
+    chooseFile(page, "Choose photos", { name, mimeType: "image/jpeg", buffer }, sheet(page));
+  await addPhoto("a.jpg");
+  await expect(button(page, "Leave out a.jpg")).toBeVisible();
+
+  const { items } = await admin.get(`/members?companyId=${admin.companyId}`);
+  await admin.delete(`/members/${items.find(({ userId }) => userId === lan.userId).id}/sign-ins`);
+  await reconnect(page);
+  await page.getByRole("textbox", { name: /^Email/ }).fill(lan.login);
+  await field(page, "Password").fill(PASSWORD);
+  await button(page, "Sign in").click();
+  await expect(field(page, "Note")).toHaveValue("Đã lắp xong tầng 2");
+  await expect(button(page, "Leave out a.jpg")).toBeVisible();
+  // The click waits for as long as the button does.
+  await addPhoto("b.jpg");
+  await button(sheet(page), "Hand in").click();
+  await expect
+    .poll(async () => (await admin.get(`/attachments?companyId=${admin.companyId}`)).items)
+    .toHaveLength(2);
+
+  await button(page, "Take it back").click();
+  await expect(text(page, "Took the hand-in back")).toBeVisible();
+  await button(page, "I'm stuck").click();
+  await field(page, "What is in the way").fill("Thiếu dây 2,5");
+  await admin.delete(`/tasks/${task.id}`);
+  await reconnect(page);
+  await expect(page.getByText("no longer").filter({ visible: true })).toBeVisible();
+  await expect(sheet(page)).toHaveCount(0);
+  await expect(text(page, "Thiếu dây 2,5")).toBeVisible();
 });
 
 test("two tabs that edit different fields of one contact keep both", async ({

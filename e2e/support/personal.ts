@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
 import { button, field, text } from "./app";
 
-export async function chooseFile(page, opener, files) {
+export async function chooseFile(page, opener, files, scope = page) {
   const chooser = page.waitForEvent("filechooser");
-  await button(page, opener).click();
+  await button(scope, opener).click();
   await (await chooser).setFiles(files);
 }
 

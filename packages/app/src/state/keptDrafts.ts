@@ -2,6 +2,7 @@
  * When the server ends a sign-in, every screen closes at once. What was being typed is then stored
  * with that user's own values, and its screen opens again after their next sign-in.
  */
+import { createQueue } from "@nhip/shared/queue";
 import { type Href, router } from "expo-router";
 import { useRoute } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent } from "react";
@@ -38,6 +39,8 @@ export function resumeDrafts(): () => void {
   return session.state$.hasExpired.onChange(({ value }) => value && keepDrafts());
 }
 
+const inTurn = createQueue();
+
 async function take(key: string): Promise<unknown> {
   const { [key]: draft, ...drafts } = (await kept.read()).drafts;
   if (draft !== undefined) await kept.set({ drafts });
@@ -60,7 +63,10 @@ export function useKeptDraft<T>(
 
   useEffect(() => {
     mounted.set(key, { href: hrefNow(), read: () => latest() });
-    take(key).then((draft) => draft !== undefined && receive(draft as T), console.warn);
+    inTurn(() => take(key)).then(
+      (draft) => draft !== undefined && receive(draft as T),
+      console.warn,
+    );
     return () => void mounted.delete(key);
   }, [key]);
 }

@@ -76,6 +76,8 @@ export const t = defineStrings("workTask", {
     createdBy: "Created by",
     assignedBy: "Assigned by",
     completedAt: "Completed",
+    deleteRepeating:
+      "This ends the series too; to leave out only this one, cancel it instead. Its checklist, comments and files go with it. This cannot be undone.",
     deleteMessage: "Its checklist, comments and files go with it. This cannot be undone.",
     checklist: "Checklist",
     newItem: "New checklist item",
@@ -158,6 +160,8 @@ export const t = defineStrings("workTask", {
     createdBy: "Người tạo",
     assignedBy: "Người giao",
     completedAt: "Hoàn thành lúc",
+    deleteRepeating:
+      "Lịch lặp cũng sẽ dừng hẳn; muốn bỏ riêng lần này, hãy chọn Hủy trong Trạng thái. Các bước, bình luận và tệp của việc này cũng bị xóa. Không khôi phục được.",
     deleteMessage: "Các bước, bình luận và tệp của việc này cũng bị xóa. Không khôi phục được.",
     checklist: "Các bước",
     newItem: "Bước mới",

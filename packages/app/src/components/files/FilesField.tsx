@@ -3,11 +3,10 @@ import { t } from "../../strings/files";
 import { Chip } from "../kit/Chip";
 import { Column, Row } from "../kit/Layout";
 import { ChosenFiles } from "./ChosenFiles";
-import { type Choice, SOURCE_ICONS, useChoosing } from "./useChoosing";
+import { type Choice, type Choosing, SOURCE_ICONS } from "./useChoosing";
 
 /** Photos and files for a form or sheet to send with `attachFiles`. */
-export function FilesField(choice: Choice): ReactNode {
-  const { isPreparing, choose } = useChoosing(choice);
+export function FilesField({ isPreparing, choose, ...choice }: Choice & Choosing): ReactNode {
   return (
     <Column gap={4}>
       <ChosenFiles {...choice} isPreparing={isPreparing} />

@@ -6,11 +6,14 @@ export interface Choice {
   onChange: (files: ChosenFile[]) => void;
 }
 
-/** Adds to the files as they stand when the picker closes, which may be long after it opened. */
-export function useChoosing(choice: Choice): {
+export interface Choosing {
+  /** Nothing may be sent meanwhile, or it would go without them. */
   isPreparing: boolean;
   choose(source: FileSource): Promise<void>;
-} {
+}
+
+/** Adds to the files as they stand when the picker closes, which may be long after it opened. */
+export function useChoosing(choice: Choice): Choosing {
   const [isPreparing, setPreparing] = useState(false);
   const latest = useRef(choice);
   useEffect(() => void (latest.current = choice));

@@ -1,10 +1,23 @@
+import { observable } from "@legendapp/state";
+import { useValue } from "@legendapp/state/react";
 import { LIMITS } from "@nhip/shared/api/limits";
 import { useState } from "react";
+import { useKeptDraft } from "../../state/keptDrafts";
 import { useUser } from "../../state/session";
 import { t } from "../../strings/workReview";
 
 /** A sheet can be swiped away by accident, so its words wait here until it is opened again. */
-const drafts = new Map<string, string>();
+const drafts$ = observable<Record<string, string | undefined>>({});
+
+/** Whatever waits in the sheets of a task. */
+export function useUnsentWords(taskId: string | undefined): string {
+  const prefix = `${useUser().id}/${taskId}/`;
+  return useValue(() =>
+    Object.entries(drafts$.get())
+      .flatMap(([key, words]) => (key.startsWith(prefix) && words?.trim()) || [])
+      .join("\n\n"),
+  );
+}
 
 export interface Reason {
   input: {
@@ -21,15 +34,16 @@ export interface Reason {
 
 export function useReason(purpose: string, isNeeded: boolean): Reason {
   const key = `${useUser().id}/${purpose}`;
-  const [value, setValue] = useState(() => drafts.get(key) ?? "");
+  const [value, setValue] = useState(() => drafts$.peek()[key] ?? "");
   const [hasTried, setHasTried] = useState(false);
   const isMissing = isNeeded && value.trim() === "";
   const invalid = hasTried && isMissing;
 
   function onChange(typed: string): void {
-    drafts.set(key, typed);
+    drafts$[key]!.set(typed);
     setValue(typed);
   }
+  useKeptDraft(purpose, () => value || undefined, onChange);
 
   return {
     input: { kind: "multiline", value, onChange, maxLength: LIMITS.reason, invalid },
@@ -38,7 +52,7 @@ export function useReason(purpose: string, isNeeded: boolean): Reason {
       setHasTried(true);
       if (isMissing) return;
       await save(value.trim() || null);
-      drafts.delete(key);
+      drafts$[key]!.delete();
     },
   };
 }

@@ -1,6 +1,7 @@
 import { can } from "@nhip/shared/records/rights";
 import type { Task } from "@nhip/shared/records/task";
 import { recurrenceOf } from "@nhip/shared/work/repeats";
+import { isOpen } from "@nhip/shared/work/rules";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
@@ -12,16 +13,19 @@ import { LargeTitle } from "../../components/shell/LargeTitle";
 import { Screen } from "../../components/shell/Screen";
 import { Checklist } from "../../components/work/detail/Checklist";
 import { Minutes } from "../../components/work/detail/Minutes";
+import { StateCard } from "../../components/work/detail/StateCard";
 import { TaskFacts } from "../../components/work/detail/TaskFacts";
 import { TaskStatusBar } from "../../components/work/detail/TaskStatusBar";
 import { MissingTask } from "../../components/work/MissingTask";
 import { MessageComposer } from "../../components/work/timeline/MessageComposer";
 import { Timeline } from "../../components/work/timeline/Timeline";
+import { useUnsentWords } from "../../components/work/useReason";
 import { useTask } from "../../hooks/useTask";
 import { useMarkRead } from "../../state/inbox/inboxStore";
 import { useCompanies, useViewer } from "../../state/session";
 import { changeTask, deleteTask } from "../../state/work/actions";
 import { common } from "../../strings/common";
+import { t as syncWords } from "../../strings/sync";
 import { t as timelineWords } from "../../strings/timeline";
 import { t } from "../../strings/workTask";
 
@@ -30,28 +34,43 @@ export function TaskDetail(): ReactNode {
   const [hasCommentDraft, setHasCommentDraft] = useState(false);
   const [last, setLast] = useState(found.task);
   if (found.task && found.task !== last) setLast(found.task);
+  const words = useUnsentWords(last?.id);
   // A colleague's delete must not take away what the user is typing.
-  const task = found.task ?? (hasCommentDraft ? last : undefined);
+  const task = found.task ?? (hasCommentDraft || words ? last : undefined);
   if (!task) return <MissingTask {...found} />;
   return (
     <Detail
       key={task.id}
       task={task}
       isGone={!found.task}
+      strandedWords={found.task ? undefined : words}
       hasCommentDraft={hasCommentDraft}
       onHasCommentDraft={setHasCommentDraft}
     />
   );
 }
 
+function deletionWarning(task: Task): string {
+  if (recurrenceOf(task)) return t("deleteSeries");
+  return t(task.repeat && isOpen(task) ? "deleteRepeating" : "deleteMessage");
+}
+
 interface Props {
   task: Task;
   isGone: boolean;
+  /** What was being typed in one of its sheets when it went. */
+  strandedWords?: string;
   hasCommentDraft: boolean;
   onHasCommentDraft: (hasDraft: boolean) => void;
 }
 
-function Detail({ task, isGone, hasCommentDraft, onHasCommentDraft }: Props): ReactNode {
+function Detail({
+  task,
+  isGone,
+  strandedWords,
+  hasCommentDraft,
+  onHasCommentDraft,
+}: Props): ReactNode {
   const { id, companyId, important } = task;
   useMarkRead(id);
   const viewer = useViewer(companyId);
@@ -106,16 +125,20 @@ function Detail({ task, isGone, hasCommentDraft, onHasCommentDraft }: Props): Re
           title={task.title}
           subtitle={companies.length > 1 ? companies.find((one) => one.id === companyId)?.name : ""}
         />
-        <TaskStatusBar task={task} mayEdit={mayEdit} />
+        {!isGone && <TaskStatusBar task={task} mayEdit={mayEdit} />}
+        {strandedWords ? (
+          <StateCard
+            icon="create-outline"
+            tone="warning"
+            title={syncWords("unsent")}
+            text={strandedWords}
+          />
+        ) : null}
         <TaskFacts task={task} />
         <Minutes task={task} />
         <Checklist task={task} mayEdit={mayEdit} onHasDraft={setHasItemDraft} />
         {!isGone && can(viewer, "delete", "tasks", task) && (
-          <DeleteButton
-            name={task.title}
-            message={t(recurrenceOf(task) ? "deleteSeries" : "deleteMessage")}
-            onDelete={remove}
-          />
+          <DeleteButton name={task.title} message={deletionWarning(task)} onDelete={remove} />
         )}
         <Timeline task={task} />
       </Conversation>

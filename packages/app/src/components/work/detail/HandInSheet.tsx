@@ -3,13 +3,17 @@ import { type ReactNode, useState } from "react";
 import type { ChosenFile } from "../../../services/chooseFiles";
 import { showToast } from "../../../services/toast";
 import { attachFiles } from "../../../state/files/attach";
+import { useUser } from "../../../state/session";
 import { changeTask } from "../../../state/work/actions";
 import { useNames } from "../../../state/work/names";
 import { t } from "../../../strings/workReview";
 import { FilesField } from "../../files/FilesField";
+import { useChoosing } from "../../files/useChoosing";
 import { WordsSheet } from "./WordsSheet";
 
-/** It stays mounted while closed, so that the chosen photos outlast a stray swipe. */
+/** A photo from the camera is kept nowhere else, so it outlasts its sheet and its screen here. */
+const chosen = new Map<string, ChosenFile[]>();
+
 export function HandInSheet({
   task,
   open,
@@ -20,12 +24,19 @@ export function HandInSheet({
   onClose: () => void;
 }): ReactNode {
   const name = useNames().memberName(task.assignedById);
-  const [files, setFiles] = useState<ChosenFile[]>([]);
+  const key = `${useUser().id}/${task.id}`;
+  const [files, setFiles] = useState(() => chosen.get(key) ?? []);
+  function onChange(next: ChosenFile[]): void {
+    chosen.set(key, next);
+    setFiles(next);
+  }
+  const choosing = useChoosing({ files, onChange });
   if (!open) return null;
 
   async function handIn(reason: string | null): Promise<void> {
     await changeTask(task.id, { status: "done", reason });
     await attachFiles(task, files);
+    chosen.delete(key);
     showToast(t("handedIn"));
   }
 
@@ -36,10 +47,11 @@ export function HandInSheet({
       label={t("note")}
       hint={t("handInHint", { name })}
       optional
+      disabled={choosing.isPreparing}
       onSubmit={handIn}
       onClose={onClose}
     >
-      <FilesField files={files} onChange={setFiles} />
+      <FilesField files={files} onChange={onChange} {...choosing} />
     </WordsSheet>
   );
 }

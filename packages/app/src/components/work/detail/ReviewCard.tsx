@@ -3,6 +3,7 @@ import { mayReview, mustHandIn } from "@nhip/shared/work/review";
 import { type ReactNode, useState } from "react";
 import { showToast } from "../../../services/toast";
 import { confirm } from "../../../state/confirm";
+import { useKeptDraft } from "../../../state/keptDrafts";
 import { useViewer } from "../../../state/session";
 import { changeTask, changeTaskWithUndo, nudge } from "../../../state/work/actions";
 import { useNames } from "../../../state/work/names";
@@ -62,6 +63,7 @@ export function ReviewCard({ task }: { task: Task }): ReactNode {
 
 function Verdict({ task }: { task: Task }): ReactNode {
   const [isReturning, setReturning] = useState(false);
+  useKeptDraft("returning", () => isReturning || undefined, setReturning);
 
   async function accept(): Promise<void> {
     const question = { title: t("acceptTitle"), message: t("acceptMessage") };

@@ -5,6 +5,7 @@ import type { StatusTone } from "../../kit/Badge";
 import { Card } from "../../kit/Card";
 import { Icon, type IconName } from "../../kit/Icon";
 import { Row } from "../../kit/Layout";
+import { LinkedText } from "../../kit/LinkedText";
 
 interface Props {
   icon: IconName;
@@ -40,7 +41,7 @@ export function StateCard({
           {caption}
         </AppText>
       ) : null}
-      {text ? <AppText selectable>{text}</AppText> : null}
+      {text ? <LinkedText text={text} /> : null}
       {evidence}
       {children ? (
         <Row wrap style={styles.answers}>

@@ -12,6 +12,7 @@ import { isEvent, isOpen } from "@nhip/shared/work/rules";
 import { router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
+import { useKeptDraft } from "../../../state/keptDrafts";
 import { useViewer } from "../../../state/session";
 import { askAndComplete, changeTask, changeTaskWithUndo } from "../../../state/work/actions";
 import { useAssigneeOptions } from "../../../state/work/choices";
@@ -41,6 +42,7 @@ export function StatusActions({ task }: { task: Task }): ReactNode {
   const [sheet, setSheet] = useState<SheetName | undefined>(
     handIn && handsIn && isOpen(task) ? "handIn" : undefined,
   );
+  useKeptDraft("sheet", () => sheet, setSheet);
   const [cancelling, setCancelling] = useState<TaskChanges>();
   const { timeZone } = useCompanyDay(task.companyId);
   const assignees = useAssigneeOptions(task.companyId, task.assigneeId);

@@ -30,7 +30,8 @@ function reviewText(changes: Change[], after: Record<string, unknown>): string |
   if (after.review === "waiting") return t("handedIn");
   if (after.review === "returned") return t("returned");
   const wasWaiting = changes.some(({ field, from }) => field === "review" && from === "waiting");
-  return wasWaiting && after.status === "done" ? t("accepted") : undefined;
+  if (!wasWaiting || "assigneeId" in after || after.status === "cancelled") return undefined;
+  return t(after.status === "done" ? "accepted" : "withdrawn");
 }
 
 function lineOf(
