@@ -99,7 +99,7 @@ const NOT_TOMORROW = ending(
 const RANGE_START = pattern("(?:từ|from) .{3,22} (?:đến|tới|to|-)(?: hết)? (?:ngày )?$");
 const REPEATED = beginning(" (?:hàng|hằng|mỗi) (?:tuần|tháng)");
 
-interface Place {
+interface DateContext {
   words: string;
   /** What stands before the date itself, and before its lead-in. */
   before: string;
@@ -112,7 +112,7 @@ interface Place {
 
 function ofLongerPeriod(
   { unit, part }: FoundPeriod,
-  { words, head, lead, rest, isMarked }: Place,
+  { words, head, lead, rest, isMarked }: DateContext,
 ): Deadline["strength"] | undefined {
   const isNamed = /\d|th.ng (?:m.t|hai|ba)/i.test(words) && unit !== "days";
   if (isMarked) return isNamed && !part && /tr..c $/i.test(lead) ? "doubtful" : "marked";
@@ -126,7 +126,10 @@ function ofLongerPeriod(
   return part || unit === "weekend" ? "likely" : "doubtful";
 }
 
-function isLookalike({ form }: FoundPeriod, { words, before, rest, isMarked }: Place): boolean {
+function isLookalike(
+  { form }: FoundPeriod,
+  { words, before, rest, isMarked }: DateContext,
+): boolean {
   if (form === "figures") return !isMarked && (NO_FIGURES.test(before) || UNIT.test(rest));
   if (form === "mai") {
     const isName =
@@ -148,13 +151,13 @@ function isLookalike({ form }: FoundPeriod, { words, before, rest, isMarked }: P
 
 function strengthOf(
   found: FoundPeriod,
-  place: Place,
+  context: DateContext,
   today: Day,
 ): Deadline["strength"] | undefined {
-  const { words, before, head, lead, rest, isMarked, hasTime } = place;
+  const { words, before, head, lead, rest, isMarked, hasTime } = context;
   const { form } = found;
   const ahead = daysBetween(today, dueDayOf(found));
-  if (NO_DATE.test(before) || isLookalike(found, place)) return undefined;
+  if (NO_DATE.test(before) || isLookalike(found, context)) return undefined;
   if (ahead < 0 && !(form && isMarked))
     return form &&
       /\d{4}/.test(words) &&
@@ -163,7 +166,7 @@ function strengthOf(
       !/ng[àa]y/i.test(lead + words)
       ? "likely"
       : undefined;
-  if (!form) return ofLongerPeriod(found, place);
+  if (!form) return ofLongerPeriod(found, context);
   if (isMarked) return "marked";
   const [isFirst, isLast] = [AT_START.test(head), AT_END.test(rest)];
   if (RANGE_START.test(before) || (isFirst && isLast && !/\d ?[-–] ?$/.test(before)))
@@ -221,7 +224,7 @@ export function findDeadlines(text: string, today: Day): Deadline[] {
     const start = LEAD_IN.exec(text.slice(0, first))?.index ?? first;
     const end = last + (CLOSING.exec(text.slice(last))?.[0].length ?? 0);
     const around = `${text.slice(start, found.start)} ${text.slice(found.end, end)}`;
-    const place = {
+    const context = {
       words: text.slice(found.start, found.end),
       before: text.slice(0, found.start),
       head: text.slice(0, start),
@@ -231,7 +234,7 @@ export function findDeadlines(text: string, today: Day): Deadline[] {
       hasTime: time !== undefined,
     };
     const isRepeated = REPEATED.test(text.slice(found.end));
-    const strength = isRepeated ? "likely" : strengthOf(found, place, today);
+    const strength = isRepeated ? "likely" : strengthOf(found, context, today);
     if (!strength) return [];
     const timeWords =
       time &&
@@ -245,9 +248,9 @@ export function findDeadlines(text: string, today: Day): Deadline[] {
         end,
         day: dueDayOf(found),
         strength,
-        time: time && clockTime(time, partOfDay(`${around} ${place.words}`)),
+        time: time && clockTime(time, partOfDay(`${around} ${context.words}`)),
         timeWords: timeWords?.replace(pattern(`^(${PART_OF_DAY}) (.*)`), "$2 $1"),
-        staysInTitle: isRepeated || (!place.isMarked && RANGE_START.test(place.before)),
+        staysInTitle: isRepeated || (!context.isMarked && RANGE_START.test(context.before)),
       },
     ];
   });
