@@ -4,6 +4,7 @@ import { PASSWORD } from "./support/api";
 import { answer, button, field, reconnect, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { addPerson } from "./support/people";
+import { chooseFile } from "./support/personal";
 import { add, tasksOf } from "./support/work";
 
 test("after a restore, lost work is sent again, and a newcomer gets their earlier data", async ({
@@ -31,11 +32,18 @@ test("after a restore, lost work is sent again, and a newcomer gets their earlie
   await button(page, "Add task").first().click();
   await field(page, "Title").fill("Sau khi sao lưu");
   await button(page, "Save").click();
-  await page.getByRole("checkbox", { name: "Mark as done: Sau khi sao lưu" }).click();
+  await text(page, "Sau khi sao lưu").click();
+  await button(page, "Complete").click();
   await answer(page, "Complete");
   await expect.poll(titles).toContain("Sau khi sao lưu: done");
+  await page.route("**/api/attachments?*", (route) => route.abort());
+  const scan = { name: "scan.txt", mimeType: "text/plain", buffer: Buffer.from("Chưa gửi") };
+  await chooseFile(page, "Attach a file", scan);
+  await button(page, "Send").click();
+  await expect(page.getByRole("img", { name: "Not sent yet" })).toBeVisible();
 
   nhip("restore");
+  await page.unrouteAll();
   await reconnect(page);
   await expect(page.getByText("You were signed out.")).toBeVisible();
   await admin.invite("Trần Thị Lan", lan.login, "staff");
@@ -46,8 +54,11 @@ test("after a restore, lost work is sent again, and a newcomer gets their earlie
   await expect(page.getByText("That is not the password")).toBeVisible();
   await field(page, "Earlier password").fill(PASSWORD);
   await button(page, "Bring it over").click();
-  await button(page, "Send all 2 again").click();
+  await button(page, "Send all 3 again").click();
   await expect.poll(titles).toContain("Sau khi sao lưu: done");
+  await expect
+    .poll(async () => (await admin.get(`/attachments?companyId=${admin.companyId}`)).items)
+    .toMatchObject([{ name: "scan.txt" }]);
   await page.goto("/people");
   await expect(text(page, "Anh Tuấn")).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { useValue } from "@legendapp/state/react";
 import { findEarlierAccount, takeOver } from "@nhip/sync/session/earlierAccounts";
 import type { KnownUser } from "@nhip/sync/session/knownUsers";
 import { session } from "./deviceSession";
+import { takeFilesOf } from "./files/taskFiles";
 import { localValue, useLocalValue } from "./localValues";
 
 const found$ = observable<KnownUser | undefined>();
@@ -33,8 +34,10 @@ export function useEarlierAccount(): "none" | "offered" | "declined" {
 
 export async function takeEarlierAccount(password: string): Promise<void> {
   const known = found$.peek();
-  if (known) await takeOver(session, known, password);
+  if (!known) return;
+  await takeOver(session, known, password);
   found$.set(undefined);
+  await takeFilesOf(known.id);
 }
 
 export function declineEarlierAccount(): Promise<void> {

@@ -24,6 +24,15 @@ export function taskFiles(signedIn = session.signedIn()): TaskFiles {
   return files;
 }
 
+/** The files of an earlier account go with its work, to be sent again. */
+export async function takeFilesOf(earlierId: string): Promise<void> {
+  const [from, to] = [fileStoreOf(earlierId), fileStoreOf(session.signedIn().userId)];
+  for (const key of await from.keys()) {
+    await to.keep(key, (await from.uriOf(key))!);
+    await from.remove(key);
+  }
+}
+
 /** For a user whose data is erased from this device. */
 export async function forgetFiles(userId: string): Promise<void> {
   const files = fileStoreOf(userId);
