@@ -77,7 +77,6 @@ test("a hand-in waits for its photos, and keeps them and its note on a bad day",
   await button(page, "Sign in").click();
   await expect(field(page, "Note")).toHaveValue("Đã lắp xong tầng 2");
   await expect(button(page, "Leave out a.jpg")).toBeVisible();
-  // The click waits for as long as the button does.
   await addPhoto("b.jpg");
   await button(sheet(page), "Hand in").click();
   await expect

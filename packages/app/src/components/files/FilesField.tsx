@@ -6,10 +6,10 @@ import { ChosenFiles } from "./ChosenFiles";
 import { type Choice, type Choosing, SOURCE_ICONS } from "./useChoosing";
 
 /** Photos and files for a form or sheet to send with `attachFiles`. */
-export function FilesField({ isPreparing, choose, ...choice }: Choice & Choosing): ReactNode {
+export function FilesField({ isPreparing, choose, files, onChange }: Choice & Choosing): ReactNode {
   return (
     <Column gap={4}>
-      <ChosenFiles {...choice} isPreparing={isPreparing} />
+      <ChosenFiles files={files} onChange={onChange} isPreparing={isPreparing} />
       <Row wrap>
         {SOURCE_ICONS.map(([source, icon]) => (
           <Chip key={source} icon={icon} label={t(source)} onPress={() => choose(source)} />

@@ -7,8 +7,9 @@ export interface Choice {
 }
 
 export interface Choosing {
-  /** Nothing may be sent meanwhile, or it would go without them. */
   isPreparing: boolean;
+  /** Whatever is sent before this would go without the files just picked. */
+  whenPrepared(): Promise<void>;
   choose(source: FileSource): Promise<void>;
 }
 
@@ -17,13 +18,19 @@ export function useChoosing(choice: Choice): Choosing {
   const [isPreparing, setPreparing] = useState(false);
   const latest = useRef(choice);
   useEffect(() => void (latest.current = choice));
-  return {
-    isPreparing,
-    choose: (source) =>
-      chooseFiles(source, () => setPreparing(true))
-        .then((added) => latest.current.onChange([...latest.current.files, ...added]))
-        .finally(() => setPreparing(false)),
-  };
+  const preparing = useRef<Promise<void>>(undefined);
+
+  function choose(source: FileSource): Promise<void> {
+    const adding: Promise<void> = chooseFiles(source, () => {
+      preparing.current = adding.catch(() => {});
+      setPreparing(true);
+    })
+      .then((added) => latest.current.onChange([...latest.current.files, ...added]))
+      .finally(() => setPreparing(false));
+    return adding;
+  }
+
+  return { isPreparing, choose, whenPrepared: async () => preparing.current };
 }
 
 export const SOURCE_ICONS = [

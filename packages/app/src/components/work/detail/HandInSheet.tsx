@@ -34,8 +34,9 @@ export function HandInSheet({
   if (!open) return null;
 
   async function handIn(reason: string | null): Promise<void> {
+    await choosing.whenPrepared();
     await changeTask(task.id, { status: "done", reason });
-    await attachFiles(task, files);
+    await attachFiles(task, chosen.get(key) ?? []);
     chosen.delete(key);
     showToast(t("handedIn"));
   }
@@ -47,7 +48,6 @@ export function HandInSheet({
       label={t("note")}
       hint={t("handInHint", { name })}
       optional
-      disabled={choosing.isPreparing}
       onSubmit={handIn}
       onClose={onClose}
     >
