@@ -127,6 +127,8 @@ describe("conditions", () => {
     [["luật sư nào tôi thân"], ["saigon", "hanoi"]],
     [["luật sư không thân lắm"], ["danang", "added"]],
     [["luật sư sáu tháng chưa liên lạc"], ["hanoi"]],
+    [["luật sư nửa năm nay chưa gặp"], ["hanoi"]],
+    [["luat su tu thang 7 chua lien lac"], ["hanoi", "danang"]],
     [["lawyers I haven't talked to since July"], ["hanoi", "danang"]],
     [["luật sư mới gặp gần đây"], ["saigon"]],
     [["luật sư thân mà không phải ở Hà Nội"], ["saigon"]],

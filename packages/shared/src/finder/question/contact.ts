@@ -1,53 +1,15 @@
-import { addDays, addMonths, type Day, endOfMonth, startOfMonth, startOfWeek } from "../../days";
+import { addDays, type Day } from "../../days";
 import type { Bilingual } from "../../locale";
+import { findLengths, type Length, lengthBefore } from "../../reading/lengths";
+import { findSinglePeriods } from "../../reading/periods";
+import { apart } from "../../reading/phrases";
+import { fold } from "../../text";
 import type { Range } from "../reading/spans";
 import type { IsAsked } from "./asking";
 import { type Condition, holdsIf } from "./condition";
 import { type Draft, spansOf, take } from "./draft";
 
-const NUMBERS: Record<string, number> = {
-  mot: 1,
-  hai: 2,
-  ba: 3,
-  bon: 4,
-  nam: 5,
-  sau: 6,
-  bay: 7,
-  tam: 8,
-  chin: 9,
-  muoi: 10,
-  "muoi hai": 12,
-  "muoi tam": 18,
-  vai: 2,
-  may: 2,
-  ca: 1,
-  nua: 0.5,
-  a: 1,
-  one: 1,
-  two: 2,
-  three: 3,
-  four: 4,
-  five: 5,
-  six: 6,
-  seven: 7,
-  eight: 8,
-  nine: 9,
-  ten: 10,
-  eleven: 11,
-  twelve: 12,
-  eighteen: 18,
-  few: 2,
-  "couple of": 2,
-  several: 3,
-  "half a": 0.5,
-};
-
-const UNITS = [
-  { vi: "ngày", en: "day", words: ["ngay", "day"], days: 1 },
-  { vi: "tuần", en: "week", words: ["tuan", "week"], days: 7 },
-  { vi: "tháng", en: "month", words: ["thang", "month"], months: 1 },
-  { vi: "năm", en: "year", words: ["nam", "year"], months: 12 },
-];
+const UNITS = { day: "ngày", week: "tuần", month: "tháng", year: "năm" };
 
 // The patterns read the question's words without accents or plurals, one space apart.
 const pattern = (source: string): RegExp => new RegExp(`\\b(?:${source})\\b`);
@@ -69,23 +31,11 @@ const OLDER = pattern("hon|tren|qua|over|more than|at least");
 const DUE = pattern(
   "(?:den han|qua han|toi han) (?:lien lac|hoi tham|goi)|(?:overdue|due) for a (?:call|catch up)",
 );
-const AMOUNT = pattern(
-  `(\\d{1,3}|${Object.keys(NUMBERS)
-    .sort((a, b) => b.length - a.length)
-    .join("|")}|last|past|hon) (${UNITS.flatMap((unit) => unit.words).join("|")})( ruoi)?`,
-);
-
-const MONTHS =
-  "january february march april may june july august september october november december".split(
-    " ",
-  );
-const SINCE_MONTH = pattern(
-  `(?:tu|hoi) thang (1[0-2]|[1-9]|muoi hai|mot|hai|ba|tu|nam|sau|bay|tam|chin|muoi)|since (${MONTHS.join("|")})`,
-);
+const SINCE = /\b(?:tu|hoi|since) $/;
 
 interface Period {
   start: Day;
-  /** The last day of the month that it starts in: "not since May" allows a call in May. */
+  /** The last day of the period that it starts in: "not since May" allows a call in May. */
   end?: Day;
   label: Bilingual;
 }
@@ -101,7 +51,7 @@ export function takeContact(draft: Draft, today: Day, isAsked: IsAsked): Conditi
   const silence = SILENCE.exec(text);
   const contact = silence ?? CONTACT.exec(text);
   if (!contact || !(silence ?? isAsked(rangeOf(contact)))) return [];
-  const [found, period] = periodIn(text, today) ?? [];
+  const [found, period] = periodIn(draft, today) ?? [];
   const vague = (silence ? LONG_AGO.exec(text) : null) ?? LATELY.exec(text);
   const never = silence && NEVER.exec(text);
   // "Dạo này buồn, muốn có người nói chuyện" wishes for a talk and recalls none.
@@ -109,22 +59,22 @@ export function takeContact(draft: Draft, today: Day, isAsked: IsAsked): Conditi
   // "Sốt 3 ngày rồi, gọi ai" counts no days since a call.
   const isPast = silence !== null || vague !== null || spansOf(draft, "@past").length > 0;
   if (!isPast || !(found ?? vague ?? never)) return [];
-  for (const match of [contact, found, vague, never]) if (match) take(draft, rangeOf(match));
+  for (const match of [contact, vague, never]) if (match) take(draft, rangeOf(match));
+  if (found) take(draft, found);
   for (const span of spansOf(draft, "@timeWord")) take(draft, span);
 
-  if (period) {
+  if (found && period) {
+    const lead = draft.words.slice(Math.max(0, found.from - 2), found.from + 1);
     const isOlder =
-      silence !== null || OLDER.test(text.slice(Math.max(0, found!.index - 10), found!.index + 4));
+      silence !== null || OLDER.test(lead.map(({ spelling }) => spelling.plain).join(" "));
     return [isOlder ? silentSince(period) : contactedSince(period)];
   }
   if (never) {
     const label = { vi: "chưa từng liên lạc", en: "never contacted" };
     return [{ kind: "contact", label, check: holdsIf(({ person }) => !person.lastContactAt) }];
   }
-  const [oneMonth, threeMonths] = [1, 3].map((count) => periodOf(count, UNITS[2]!, today)) as [
-    Period,
-    Period,
-  ];
+  const oneMonth = lasting({ count: 1, unit: "month" }, today);
+  const threeMonths = lasting({ count: 3, unit: "month" }, today);
   return [
     silence
       ? silentSince(threeMonths)
@@ -132,34 +82,25 @@ export function takeContact(draft: Draft, today: Day, isAsked: IsAsked): Conditi
   ];
 }
 
-function periodIn(text: string, today: Day): [RegExpExecArray, Period] | undefined {
-  const starts: [string, Day][] = [
-    ["hom nay|today", today],
-    ["hom qua|yesterday", addDays(today, -1)],
-    ["tuan nay|this week", startOfWeek(today)],
-    ["tuan truoc|tuan roi|(?<!the )last week", addDays(startOfWeek(today), -7)],
-    ["thang nay|this month", startOfMonth(today)],
-    ["thang truoc|thang roi|(?<!the )last month", addMonths(startOfMonth(today), -1)],
-    ["nam nay|dau nam|this year", `${today.slice(0, 4)}-01-01`],
-    ["tuan qua|tuan vua roi", addDays(today, -7)],
-    ["thang qua|thang vua roi", addMonths(today, -1)],
-    ["nam ngoai|(?<!the )last year", addDays(`${today.slice(0, 4)}-01-01`, -1)],
-  ];
-  const month = SINCE_MONTH.exec(text);
-  if (month) {
-    const number =
-      Number(month[1]) || NUMBERS[month[1] ?? ""] || MONTHS.indexOf(month[2] ?? "") + 1 || 4;
-    const monthsAgo = (Number(today.slice(5, 7)) - number + 12) % 12;
-    const first = addMonths(startOfMonth(today), -monthsAgo);
-    return [month, { ...since(first), end: endOfMonth(first) }];
-  }
-  const amount = AMOUNT.exec(text);
-  if (amount && !amount[0].startsWith("last")) return [amount, countedPeriod(amount, today)];
-  for (const [source, start] of starts) {
-    const found = pattern(source).exec(text);
-    if (found) return [found, since(start)];
-  }
-  return amount ? [amount, countedPeriod(amount, today)] : undefined;
+/** The first length of time or past period in the question, with its words. */
+function periodIn(draft: Draft, today: Day): [Range, Period] | undefined {
+  const text = draft.words.map(({ written }) => written.normalize()).join(" ");
+  const lengths = findLengths(text).map((length) => ({
+    ...length,
+    period: lasting(length, today),
+  }));
+  const named = findSinglePeriods(text, today, "past")
+    .filter(
+      ({ from, unit, form }) =>
+        from <= today && unit !== "days" && (form ?? "relative") === "relative",
+    )
+    .map(({ start, end, from, to }) => {
+      const lead = SINCE.exec(fold(text.slice(0, start)))?.[0];
+      const period = { ...since(from), end: lead && to < today ? to : from };
+      return { start: start - (lead?.length ?? 0), end, period };
+    });
+  const [first] = apart([...lengths, ...named]);
+  return first && [wordsAt(text, first.start, first.end), first.period];
 }
 
 function since(start: Day): Period {
@@ -167,22 +108,13 @@ function since(start: Day): Period {
   return { start, label: { vi: `từ ${date}`, en: `since ${date}` } };
 }
 
-function countedPeriod([, number = "", word = "", half]: RegExpExecArray, today: Day): Period {
-  const count = (NUMBERS[number] ?? (Number(number) || 1)) + (half ? 0.5 : 0);
-  return periodOf(
-    count,
-    UNITS.find((unit) => unit.words.includes(word))!,
-    today,
-  );
-}
-
-function periodOf(count: number, unit: (typeof UNITS)[number], today: Day): Period {
-  const months = count * (unit.months ?? 0);
-  const days = Math.round(count * (unit.days ?? 0) + (months % 1) * 30);
-  const start = addDays(addMonths(today, -Math.floor(months)), -days);
-  if (unit.months === 12 && count % 1 !== 0) return periodOf(months, UNITS[2]!, today);
-  const en = `in ${count} ${unit.en}${count === 1 ? "" : "s"}`;
-  return { start, label: { vi: `trong ${count} ${unit.vi} qua`, en } };
+function lasting(length: Length, today: Day): Period {
+  const { count, unit } = length;
+  const en = `in ${count} ${unit}${count === 1 ? "" : "s"}`;
+  return {
+    start: lengthBefore(today, length),
+    label: { vi: `trong ${count} ${UNITS[unit]} qua`, en },
+  };
 }
 
 /** Someone never contacted counts from the day they were added. */
@@ -223,7 +155,10 @@ function dueCondition(today: Day): Condition {
   };
 }
 
-function rangeOf({ index, input, 0: found }: RegExpExecArray): Range {
-  const from = input.slice(0, index).split(" ").length - 1;
-  return { from, to: from + found.split(" ").length };
+function wordsAt(text: string, start: number, end: number): Range {
+  const from = text.slice(0, start).split(" ").length - 1;
+  return { from, to: from + text.slice(start, end).split(" ").length };
 }
+
+const rangeOf = ({ index, input, 0: found }: RegExpExecArray): Range =>
+  wordsAt(input, index, index + found.length);
