@@ -89,7 +89,7 @@ function QuickForm({ companyId, defaults, meeting }: NewTaskProps & { meeting?: 
   const [choicesByLine, setChoicesByLine] = useState(new Map<string, Choices>());
 
   const choicesFor = (line: string): Choices => choicesByLine.get(line) ?? {};
-  const context = { today, members, assignable: assignees.map(({ value }) => value) };
+  const context = { today, members, onlyAssignee: assignees.map(({ value }) => value) };
   const lines = listLines(useDeferredValue(text)).slice(0, MAX_QUICK_LINES);
   const previews = previewLines(lines, context, choicesFor);
   const count = previews.filter(({ role }) => role === "task").length;

@@ -99,7 +99,7 @@ export class Outline {
     const namesNobody =
       !task.assigneeId && doubts.every(({ reason }) => reason.startsWith("maybe"));
     const isItem =
-      FOLLOWING.test(instruction) ||
+      (FOLLOWING.test(instruction) && !task.assigneeId) ||
       !beginsWithVerb(task.title) ||
       /^\S+ \p{Lu}\p{Ll}/u.test(task.title);
     const isWeekEarly =

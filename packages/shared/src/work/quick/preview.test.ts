@@ -104,6 +104,11 @@ it("keeps a heading's instruction in each of its items", () => {
   ]);
 });
 
+it("does not put a heading's instruction before someone else's task", () => {
+  const text = "@Lan gửi báo giá cho các khách sau:\n- Hòa Phát\n- Hùng dọn kho";
+  expect(tasksOf(text)[1]).toEqual({ title: "Dọn kho", assigneeId: "hung" });
+});
+
 it("reads a pasted row by its cells, and leaves out a header and finished work", () => {
   const rows =
     'STT\tCông việc\tHạn\n1\t"Đặt bàn\ntiệc"\tTất niên\tChị Lan\t9/1\n2\tThuê loa\t4/1\tXong';

@@ -68,11 +68,11 @@ function strongest<Part extends { strength: string }>(parts: Part[]): Part[] {
 function chooseAssignee(
   line: string,
   people: Candidate[],
-  { assignable }: QuickContext,
+  { onlyAssignee }: QuickContext,
   choice: Choices["assigneeId"],
 ): { chosen?: Candidate; doubts: Doubt[] } {
   const allowed = (userIds: string[]): string[] =>
-    userIds.filter((id) => assignable?.includes(id) ?? true);
+    userIds.filter((id) => !onlyAssignee || [onlyAssignee].flat().includes(id));
   if (choice !== undefined) {
     return { chosen: people.find(({ userIds }) => choice && userIds.includes(choice)), doubts: [] };
   }

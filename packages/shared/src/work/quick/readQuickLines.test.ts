@@ -236,8 +236,8 @@ describe("names", () => {
   });
 
   it("flags someone whom the user may not assign, and a second person", () => {
-    expect(read("Gửi @Hùng", { assignable: ["lan"] })).toEqual({ title: "Gửi @Hùng" });
-    expect(flagsOf("Gửi @Hùng", { assignable: ["lan"] })[0].reason).toBe("forbidden");
+    expect(read("Gửi @Hùng", { onlyAssignee: "lan" })).toEqual({ title: "Gửi @Hùng" });
+    expect(flagsOf("Gửi @Hùng", { onlyAssignee: ["lan"] })[0].reason).toBe("forbidden");
     expect(read("Họp @Lan @Hùng")).toEqual({ title: "Họp @Hùng", assigneeId: "lan" });
     expect(flagsOf("Họp @John @Hùng")).toMatchObject([{ words: "@Hùng", reason: "extra" }]);
   });

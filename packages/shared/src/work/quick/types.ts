@@ -9,8 +9,8 @@ export interface Colleague extends Named {
 export interface QuickContext {
   today: Day;
   members: readonly Colleague[];
-  /** Whom the user may assign, if not everyone. */
-  assignable?: readonly string[];
+  /** The one person, or the few, whom the user may assign, if not everyone. */
+  onlyAssignee?: string | readonly string[];
 }
 
 export interface QuickTask {
