@@ -49,6 +49,9 @@ export function upcomingEvents<Event extends EventDate>(
 /** Stands for a year that an address book left out, as it does on an iPhone. It is a leap year. */
 export const UNKNOWN_YEAR = 1604;
 
+export const withoutYear = (date: Day): Day => `${UNKNOWN_YEAR}${date.slice(4)}`;
+export const lacksYear = (date: Day): boolean => date === withoutYear(date);
+
 /** How many years have passed on that date, where the first year is known. */
 export function yearsOn(event: EventDate, date: Day): number | undefined {
   const lunar = lunarDateOf(event);

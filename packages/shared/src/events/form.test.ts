@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { carriedOver, typedEvent } from "./form";
+import { withoutYear } from "./dates";
+import { carriedOver, eventFormSchema, typedEvent } from "./form";
 
 const blank = typedEvent(undefined);
 const tet = { day: "1", month: "1", year: "2027", leap: false };
@@ -20,4 +21,11 @@ test("a look at the other calendar changes nothing", () => {
   const yearless = { ...blank, lunarDate: { ...tet, year: "" } };
   const both = carriedOver(yearless, yearless);
   expect(carriedOver({ ...blank, ...both, lunar: true }, both).lunarDate.year).toBe("");
+});
+
+test("a date without a year is kept, but cannot happen once or be converted", () => {
+  const birthday = { ...blank, personName: "Hà", date: withoutYear("2028-02-29") };
+  expect(eventFormSchema.parse(birthday).date).toBe("1604-02-29");
+  expect(eventFormSchema.safeParse({ ...birthday, repeatYearly: false }).success).toBe(false);
+  expect(carriedOver({ ...birthday, lunar: true }, blank).lunarDate.day).toBe("");
 });

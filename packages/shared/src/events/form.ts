@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { hasLunarDate, toLunar } from "../lunar/convert";
 import { problem } from "../problems";
-import { firstDate } from "./dates";
+import { firstDate, lacksYear } from "./dates";
 import {
   checkEventDate,
   type EventDate,
@@ -9,6 +9,7 @@ import {
   type LifeEvent,
   lifeEventFields,
   lunarDateOf,
+  NEEDS_YEAR,
 } from "./records";
 
 export function defaultsOf(kind: EventKind): Pick<EventDate, "lunar" | "repeatYearly"> {
@@ -59,6 +60,10 @@ export const eventFormSchema = lifeEventFields
     ),
   )
   .transform((typed) => ({ ...typed, ...readEventDate(typed) }))
+  .refine(
+    ({ date, repeatYearly }) => repeatYearly || !date || !lacksYear(date),
+    problem(NEEDS_YEAR, "date"),
+  )
   .superRefine(checkEventDate);
 
 export type TypedEvent = z.input<typeof eventFormSchema>;

@@ -43,18 +43,18 @@ export function lunarDateOf({ date, lunar, lunarDate }: EventDate): EnteredLunar
   return { year, month, day, leap: false };
 }
 
+export const NEEDS_YEAR: Bilingual = {
+  en: "An event that happens once needs its year",
+  vi: "Sự kiện diễn ra một lần cần có năm",
+};
+
 /** Only an event that happens once needs converting, so a yearly one takes any year. */
 function eventDateProblem(event: EventDate): Bilingual | undefined {
   const entered = lunarDateOf(event);
   if (!entered) return event.date ? undefined : { en: "Choose a date", vi: "Hãy chọn ngày" };
   if (event.repeatYearly) return undefined;
   const { year, month, day, leap } = entered;
-  if (year === null) {
-    return {
-      en: "An event that happens once needs its year",
-      vi: "Sự kiện diễn ra một lần cần có năm",
-    };
-  }
+  if (year === null) return NEEDS_YEAR;
   if (year < FIRST_YEAR || year > LAST_YEAR) {
     return {
       en: `Lunar dates can be converted only for ${FIRST_YEAR} to ${LAST_YEAR}`,

@@ -10,16 +10,18 @@ import { SelectBox } from "./SelectBox";
 interface Props extends Omit<DatePickerProps, "children"> {
   optional?: boolean;
   invalid?: boolean;
+  /** Shown in place of the whole date. */
+  text?: string;
 }
 
-export function DateInput({ optional, invalid, ...picker }: Props): ReactNode {
+export function DateInput({ optional, invalid, text, ...picker }: Props): ReactNode {
   const { mode, label, value, onChange } = picker;
   return (
     <Row gap={0}>
       <Column grow>
         <DatePicker {...picker}>
           <SelectBox
-            text={value && mode === "date" ? formatDay(value) : value}
+            text={text ?? (value && mode === "date" ? formatDay(value) : value)}
             placeholder={common(mode === "date" ? "chooseDate" : "chooseTime")}
             icon={mode === "date" ? "calendar-outline" : "time-outline"}
             invalid={invalid}

@@ -1,4 +1,4 @@
-import { firstDate, nextEventDate, UNKNOWN_YEAR } from "@nhip/shared/events/dates";
+import { firstDate, lacksYear, nextEventDate } from "@nhip/shared/events/dates";
 import { lunarDateOf } from "@nhip/shared/events/records";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
@@ -44,7 +44,7 @@ export function EventDetail(): ReactNode {
       )}
       <Facts
         facts={[
-          [t("date"), first && !first.startsWith(`${UNKNOWN_YEAR}`) && formatDay(first)],
+          [t("date"), first && !lacksYear(first) && formatDay(first)],
           [t("lunarDate"), lunar ? formatLunar(lunar) : first && formatLunarOf(first)],
           [t("repeats"), event.repeatYearly && `${t("yearly")} · ${t(lunar ? "lunar" : "solar")}`],
           [t("reminder"), formatReminder(event.remindDays)],

@@ -1,4 +1,4 @@
-import { nextEventDate } from "@nhip/shared/events/dates";
+import { lacksYear, nextEventDate } from "@nhip/shared/events/dates";
 import {
   type BothDates,
   carriedOver,
@@ -16,9 +16,9 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { LunarDateField } from "../../components/events/LunarDateField";
+import { SolarDateField } from "../../components/events/SolarDateField";
 import { formatReminder } from "../../components/events/wording";
 import { ChoiceField } from "../../components/forms/ChoiceField";
-import { DateField } from "../../components/forms/DateField";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { SwitchField } from "../../components/forms/SwitchField";
 import { TextField } from "../../components/forms/TextField";
@@ -99,20 +99,20 @@ function Fields({ event }: { event?: LifeEvent }): ReactNode {
           { value: true, label: t("lunar") },
         ]}
       />
-      {typed.lunar ? (
-        <LunarDateField form={form} />
-      ) : (
-        <DateField form={form} name="date" label={t("date")} />
-      )}
-      {typed.lunar && typed.date && !hasLunarDate(typed.date) && !typed.lunarDate.day && (
-        <Banner
-          text={t("notConverted", {
-            date: formatDay(typed.date),
-            first: FIRST_YEAR,
-            last: LAST_YEAR,
-          })}
-        />
-      )}
+      {typed.lunar ? <LunarDateField form={form} /> : <SolarDateField form={form} />}
+      {typed.lunar &&
+        typed.date &&
+        !lacksYear(typed.date) &&
+        !hasLunarDate(typed.date) &&
+        !typed.lunarDate.day && (
+          <Banner
+            text={t("notConverted", {
+              date: formatDay(typed.date),
+              first: FIRST_YEAR,
+              last: LAST_YEAR,
+            })}
+          />
+        )}
       <SwitchField form={form} name="repeatYearly" label={t("repeatYearly")} />
       {next && (
         <Banner
