@@ -79,7 +79,7 @@ test("the old term's end follows the new term's start, and its deletion", () => 
 test("a pasted timetable starts on its stated day, or the coming Monday, and leaves earlier weeks", () => {
   const open = opening([maths], FIRST, false);
   const pasted = (text) => save(open, pastedGrid(open, readGrid(an, [maths], FIRST), text));
-  expect(on(pasted("Thứ 2: Văn, Sử")).slice(0, 2)).toEqual(["Toán", "Văn,Sử"]);
+  expect(on(pasted("Thứ 2: văn, Sử")).slice(0, 2)).toEqual(["Toán", "Văn,Sử"]);
   expect(on(pasted("Áp dụng từ 18/1\nThứ 2: Văn")).slice(0, 3)).toEqual(["Toán", "Toán", "Văn"]);
   expect(on(pasted("Chiều thứ 2: Tin")).slice(0, 2)).toEqual(["Toán", "Toán,Tin"]);
 });

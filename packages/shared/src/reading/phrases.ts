@@ -14,6 +14,9 @@ export interface Span {
 export const tidy = (text: string): string =>
   withoutInvisible(text).normalize("NFC").replace(/\s+/g, " ").trim();
 
+export const capitalised = (text: string): string =>
+  text.replace(/^./u, (first) => first.toUpperCase());
+
 export const isAccented = (text: string): boolean => fold(text) !== text.toLowerCase();
 
 export const hasWords = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);

@@ -1,4 +1,5 @@
 import { addDays, startOfWeek } from "../../days";
+import { capitalised } from "../../reading/phrases";
 import { CELL_COUNT, cellAt, type PeriodGrid } from "../periodGrid";
 import { hasBegun, isFresh, type OpenTerm } from "../termEdits";
 import { readTimetable } from "./readTimetable";
@@ -21,7 +22,8 @@ export function pastedGrid(open: OpenTerm, grid: Filled, pasted: string): Filled
     const lesson = lessons.find(
       (each) => each.weekday === weekday && each.part === part && each.period === period + 1,
     );
-    return lesson?.subject ?? null;
+    // Otherwise "văn" and "Văn" would be two subjects.
+    return lesson ? capitalised(lesson.subject) : null;
   });
 
   const { today, term } = open;

@@ -1,7 +1,7 @@
 import type { Day } from "../../days";
 import { PART_OF_DAY } from "../../reading/calendarWords";
 import { findDates } from "../../reading/dates";
-import { blanked, pattern, phrase, type Span, tidy } from "../../reading/phrases";
+import { capitalised, blanked, pattern, phrase, type Span, tidy } from "../../reading/phrases";
 import { clockTime, findTimes, partOfDay } from "../../reading/times";
 import type { Exam } from "../records";
 import { itemsIn } from "./lists";
@@ -61,7 +61,7 @@ function partsOf(
   const words = without(rest, [...matchesOf(rest, LENGTH), ...matchesOf(rest, FILLER)]);
   const subjects = matchesOf(words, PIECE).flatMap((piece) =>
     itemsIn(piece.value.replace(/^[^\p{L}]+/u, "")).flatMap(({ subject }) =>
-      subject ? { ...piece, value: subject } : [],
+      subject ? { ...piece, value: capitalised(subject) } : [],
     ),
   );
   const dates = (calendarDays.length > 0 ? calendarDays : days).map((each) => ({
