@@ -86,7 +86,7 @@ test.describe("with records of every kind", () => {
       [
         "family",
         "When is the next exam?",
-        ["members", "classes", "exams", "events"],
+        ["members", "classes", "exams", "events", "appointments"],
         /exams? next/,
       ],
       ["personal", "How much did I spend this month?", ["transactions", "places", "persons"], /₫/],

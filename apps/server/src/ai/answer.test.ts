@@ -41,6 +41,23 @@ const RECORDS = {
         assignee: "Đỗ Thị Mai",
         mine: false,
       },
+      { id: "held", title: "Họp thầu", calendarKind: "meeting", start: "2027-01-05", mine: false },
+      {
+        id: "yearly",
+        title: "Đại hội cổ đông",
+        calendarKind: "meeting",
+        start: "2023-04-20",
+        repeat: { every: "year" },
+        mine: false,
+      },
+      {
+        id: "fortnightly",
+        title: "Rà soát công nợ",
+        calendarKind: "meeting",
+        start: "2026-12-15",
+        repeat: { every: "week", interval: 2, skipped: ["2027-01-12"] },
+        mine: false,
+      },
       { id: "done", title: "Xong", due: "2027-01-01", status: "done" },
       {
         id: "weekly",
@@ -61,19 +78,17 @@ const RECORDS = {
           { id: crypto.randomUUID(), name: "Nghỉ Tết", from: "2027-02-01", to: "2027-02-14" },
         ],
       },
+      { id: "mai", name: "Mai" },
+    ],
+    appointments: [
       {
-        id: "mai",
-        name: "Mai",
-        appointments: [
-          {
-            id: "teeth",
-            title: "Khám răng",
-            date: "2027-01-09",
-            startTime: "09:00",
-            endTime: "10:00",
-            adult: "Mẹ",
-          },
-        ],
+        id: "teeth",
+        memberId: "mai",
+        title: "Khám răng",
+        date: "2027-01-09",
+        startTime: "09:00",
+        endTime: "10:00",
+        adult: "Mẹ",
       },
     ],
     classes: [
@@ -117,7 +132,7 @@ const RECORDS = {
         name: "Dũng",
         closeness: 3,
         reminderDays: 7,
-        tags: [],
+        tags: ["luật sư"],
         lastContactAt: "2026-12-29",
       },
     ],
@@ -152,6 +167,8 @@ test.each([
   ["work", "Mai có họp hôm nào?", ["hermeeting"]],
   ["work", "Tuần trước tôi đã làm bao nhiêu việc?", ["done"]],
   ["work", ["Lan có việc gì trễ hạn?", "Còn Minh?"], ["late"]],
+  ["work", "Hôm qua có cuộc họp nào?", ["held"]],
+  ["work", "Hôm qua có cuộc họp nào chưa xong?", []],
   ["family", "When is the next exam?", ["soon"]],
   ["family", "Khi nào Mai thi?", ["later"]],
   ["family", "Ngày mai Mai học gì?", ["art"]],
@@ -171,6 +188,9 @@ test.each([
 
 test.each([
   ["family", "Hôm nay các con học gì?", "Hôm nay An học Toán."],
+  ["work", "Khi nào họp rà soát công nợ?", "26/1 (còn 20 ngày), 2 tuần một lần"],
+  ["work", "Lần cuối họp đại hội cổ đông là khi nào?", "20/4/2026"],
+  ["personal", ["Có những nhà hàng nào?", "tìm luật sư"], "Dũng"],
   ["family", "Giỗ ông nội là ngày nào?", "18/7"],
   ["family", "Mấy giờ tan học?", "7:45, Bà đón"],
   ["family", "Ngày mai ai đón con?", "chưa ghi người đón"],
@@ -238,6 +258,42 @@ test.each([
     "bà nội",
     { kind: "memorial", personName: "Bà nội", lunarDay: "10", lunarMonth: "3" },
   ],
+  [
+    "family",
+    "Thêm sinh nhật chị Lan 8/3",
+    "event",
+    "Sinh nhật chị Lan, thứ Hai 8/3",
+    { personName: "Chị Lan", date: "1604-03-08" },
+  ],
+  ["family", "Thêm sinh nhật chị Lan 8/3/1990", "event", "1990", { date: "1990-03-08" }],
+  [
+    "family",
+    "thêm đám cưới em Hà ngày 20/2",
+    "event",
+    "20/2",
+    { personName: "Em Hà", date: "2027-02-20" },
+  ],
+  [
+    "family",
+    "Thêm lịch thi cuối kỳ tiếng Anh cho Mai 7h30 thứ 5 tuần sau",
+    "exam",
+    "14/1",
+    { memberId: "mai", subject: "Tiếng Anh", examKind: "term", time: "07:30" },
+  ],
+  [
+    "family",
+    "Thêm lịch khám răng cho An 3h chiều mai ở nha khoa Kim",
+    "appointment",
+    "Khám răng, An, 15:00",
+    { title: "Khám răng", place: "nha khoa Kim", date: "2027-01-07", startTime: "15:00" },
+  ],
+  [
+    "family",
+    "them lich tiem phong cho Mai tu 8h den 10h30 ngay 20/1",
+    "appointment",
+    "20/1",
+    { title: "Tiem phong", memberId: "mai", startTime: "08:00", endTime: "10:30" },
+  ],
 ])("%s: “%s” fills in a form", async (domain, command, form, summary, values) => {
   const { text, refs } = await ask(domain, command);
   expect(text).toContain(summary);
@@ -245,6 +301,11 @@ test.each([
   expect(Object.fromEntries(refs[0].evidence.map((one) => [one.field, one.text]))).toMatchObject(
     values,
   );
+});
+
+test.each(["0912345678", "0912.345.678", "+84912345678"])("%s is no expense", async (phone) => {
+  const { refs } = await ask("personal", `Ghi số anh Nam ${phone}`);
+  expect(refs.filter(({ type }) => type === "form")).toEqual([]);
 });
 
 test("Private keeps what it is told and finds it again", async () => {

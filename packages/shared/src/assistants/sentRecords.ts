@@ -59,11 +59,12 @@ export const SENT = {
   members: familyMemberSchema.pick({ name: true, relation: true, breaks: true }).extend({
     id,
     handovers: z.array(handoverSchema.pick({ date: true, stay: true, collector: true })).optional(),
-    appointments: z.array(appointmentFields.omit({ memberId: true }).extend({ id })).optional(),
   }),
   classes: classFields.extend({ id, memberId: id }),
   exams: examSchema.extend({ id, memberId: id }),
   events: lifeEventFields.extend({ id }),
+  /** Events too, but a kind of their own, so that consent names and counts them. */
+  appointments: appointmentFields.extend({ id, memberId: id }),
   transactions: transactionSchema.omit({ currency: true }).extend({ id }),
   places: placeSchema
     .pick({ category: true, name: true, address: true, note: true })
@@ -93,7 +94,7 @@ export type SentRecords = { [Kind in RecordKind]?: Sent<Kind>[] };
 
 export const DOMAIN_KINDS = {
   work: ["tasks", "prospects"],
-  family: ["members", "classes", "exams", "events"],
+  family: ["members", "classes", "exams", "events", "appointments"],
   personal: ["transactions", "places", "persons"],
   private: [],
 } as const satisfies Record<Domain, readonly RecordKind[]>;

@@ -32,7 +32,6 @@ export const FIELD_WORDS: Record<string, Bilingual> = {
   important: { en: "Important", vi: "Quan trọng" },
   review: { en: "Review", vi: "Duyệt" },
   blockedReason: { en: "Blocked by", vi: "Đang vướng" },
-  appointments: { en: "Appointments", vi: "Lịch hẹn" },
   adult: { en: "Who goes", vi: "Người đưa đi" },
   mine: { en: "Mine", vi: "Việc của tôi" },
   industry: { en: "Industry", vi: "Ngành" },

@@ -70,7 +70,7 @@ const DONG = " ?(?:đồng|vnđ|đ|₫)";
 
 const find = finder<undefined, { amount: number }>([
   [
-    `((?:(?:${FIGURES}) ?(?:${UNIT}) ?){0,2}(?:${FIGURES}) ?(?:${UNIT})(?:${REST})?|\\d{1,3}(?:[.,]\\d{3})+|\\d{5,12}|\\d{1,4}000|\\d+(?=${DONG}(?!\\p{L})))(?:${DONG})?`,
+    `((?:(?:${FIGURES}) ?(?:${UNIT}) ?){0,2}(?:${FIGURES}) ?(?:${UNIT})(?:${REST})?|(?<!\\d[.,])[1-9]\\d{0,2}(?:[.,]\\d{3})+|(?<!\\+)[1-9]\\d{4,11}|\\d{1,4}000|\\d+(?=${DONG}(?!\\p{L})))(?:${DONG})?`,
     ([words = ""]) => {
       const amount = readVnd(words);
       return amount ? { amount } : undefined;
@@ -78,7 +78,7 @@ const find = finder<undefined, { amount: number }>([
   ],
 ]);
 
-/** The amounts in a sentence. A small bare number is a count or a date, not money. */
+/** The amounts in a sentence. A small bare number is a count or a date, and "0912…" a phone. */
 export function findAmounts(text: string): (Span & { amount: number })[] {
   return find(text, undefined);
 }

@@ -1,5 +1,6 @@
 import { type Domain, DOMAINS } from "@nhip/shared/assistants/records";
 import { SUGGESTIONS } from "@nhip/shared/assistants/suggestions";
+import { findAmounts } from "@nhip/shared/reading/amounts";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import type { ScrollView } from "react-native";
@@ -23,6 +24,7 @@ import { nameOf, useAssistant } from "../../state/assistants/settings";
 import { useAsking } from "../../state/assistants/useAsking";
 import { useDraft } from "../../state/assistants/useDraft";
 import { useKeptDraft } from "../../state/keptDrafts";
+import { rememberFrom } from "../../state/people/spokenPerson";
 import { useLocale } from "../../state/preferences";
 import { useRecordsWhere } from "../../state/records";
 import { UnreachableError, useCompany } from "../../state/session";
@@ -56,6 +58,11 @@ function DomainChat({ domain, draft: initial, lookup }: AssistantLink): ReactNod
   const scroller = useRef<ScrollView>(null);
 
   async function send(text: string): Promise<void> {
+    // With an amount, "Thêm anh Nam 500k" is an expense.
+    if (domain === "personal" && findAmounts(text).length === 0 && rememberFrom(text)) {
+      draft.setText("");
+      return;
+    }
     draft.setText(text);
     setFailure(undefined);
     setLastAsked(text);

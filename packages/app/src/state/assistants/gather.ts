@@ -113,15 +113,12 @@ const withoutBlanks = (record: object): object =>
 
 async function family(): Promise<Gathered<"family">> {
   const { members, classes, exams, appointments = [] } = await loadFamily();
-  const withAppointments = members.map((member) => ({
-    ...member,
-    appointments: appointments.filter(({ memberId }) => memberId === member.id),
-  }));
   const records = {
-    members: SENT.members.array().parse(withAppointments),
+    members: SENT.members.array().parse(members),
     classes: SENT.classes.array().parse(classes),
     exams: SENT.exams.array().parse(exams),
     events: SENT.events.array().parse(await personalRecords(lifeEventDefinition).load()),
+    appointments: SENT.appointments.array().parse(appointments),
   };
   return { records };
 }

@@ -1,15 +1,12 @@
 /* A command only fills in a form. Its reply links to that form, and the user saves it. */
-import { addMinutes } from "../../family/clock";
-import { toLunar } from "../../lunar/convert";
 import { formatVnd } from "../../money/format";
 import { findAmounts } from "../../reading/amounts";
 import { findDates } from "../../reading/dates";
 import { beginning, blanked, pattern, phrase, tidy } from "../../reading/phrases";
 import { listLines } from "../../work/quick/lines";
 import { previewLines } from "../../work/quick/preview";
-import { type FormName, formRef } from "../formLinks";
-import { indexFamily } from "./family/familyIndex";
-import { readFamily } from "./family/read";
+import { newFamilyEntry } from "./family/command";
+import { filled } from "./filledForm";
 import { highest, isIn, termsOf } from "./matching";
 import { groupBy } from "./measure";
 import { PERSONAL_WORDS } from "./personal/cues";
@@ -32,21 +29,6 @@ const ASKS = pattern(
 const FORM_WORD = pattern(
   "^(?:(?:một|1|an?|new) )*(?:lịch hẹn|lịch(?! sử)|công việc|việc|task|nhiệm vụ|khoản(?: chi| thu)?|chi|thu(?! )|expense|income|appointment)(?: mới)?:? (?:to |for |of )?",
 );
-
-function filled(
-  form: FormName,
-  summary: string,
-  values: Record<string, string | undefined>,
-  words: Wording,
-): Answer {
-  return {
-    headline: words.say(
-      "I have filled in the form. Nothing is saved until you open it and save:",
-      "Tôi đã điền sẵn. Bạn mở ra xem rồi bấm Lưu thì mới được ghi:",
-    ),
-    items: [{ text: summary, ref: formRef(form, values) }],
-  };
-}
 
 function newTask(text: string, setting: Setting): Answer {
   const words = new Wording(setting);
@@ -125,56 +107,6 @@ function newTransaction(typed: string, setting: Setting): Answer | undefined {
     "transaction",
     summary,
     { kind, amount: String(amount.amount), note, category, date: day },
-    words,
-  );
-}
-
-function newFamilyEntry(text: string, setting: Setting): Answer {
-  const words = new Wording(setting);
-  const index = indexFamily(setting);
-  const question = new Question(text);
-  const { subject, only, who } = readFamily(question, index).query;
-  const member = index.members.find(
-    ({ name }) => Array.isArray(who) && who.length === 1 && who[0] === name,
-  );
-  const { title, due, time } = previewLines(listLines(sentence(text)), {
-    today: setting.today,
-    members: [],
-  })[0]?.task ?? { title: text };
-  const date = due ?? findDates(text, setting.today)[0]?.day;
-  const own = sentence(
-    question.words
-      .filter(
-        ({ role, folded }) =>
-          (!role ||
-            (subject === "events" && (role === "name" || /^(?:anh|chi|em)$/.test(folded)))) &&
-          !/^\d/.test(folded),
-      )
-      .map((word) => word.text)
-      .join(" "),
-  );
-  const summary = facts(title, time && clock(time), date && words.day(date));
-  if (subject === "exams")
-    return filled("exam", summary, { memberId: member?.id, subject: own, date, time }, words);
-  if (subject === "events" && only) {
-    const lunar = date && phrase("âm|âl|chạp|giêng|lunar").test(text) ? toLunar(date) : undefined;
-    const when = lunar
-      ? { lunarDay: String(lunar.day), lunarMonth: String(lunar.month) }
-      : { date };
-    return filled("event", summary, { kind: only, personName: own, ...when }, words);
-  }
-  const startTime =
-    time ??
-    (phrase("chiều|afternoon").test(text)
-      ? "14:00"
-      : phrase("tối|evening").test(text)
-        ? "19:00"
-        : undefined);
-  const endTime = startTime && addMinutes(startTime, 60);
-  return filled(
-    "appointment",
-    summary,
-    { memberId: member?.id, title, date, startTime, endTime },
     words,
   );
 }

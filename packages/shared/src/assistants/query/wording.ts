@@ -1,6 +1,7 @@
 import { type Day, daysBetween, weekdayOf } from "../../days";
 import type { Locale } from "../../locale";
 import { type Period, periodFrom } from "../../reading/periods";
+import { capitalised } from "../../reading/phrases";
 import type { PartOfDay } from "../../reading/times";
 import { quarterOf } from "../../report/periods";
 import type { Reference } from "../records";
@@ -9,11 +10,7 @@ import type { Setting } from "./query";
 
 type Maybe = string | number | null | undefined | false;
 
-export const sentence = (...parts: Maybe[]): string =>
-  parts
-    .filter(Boolean)
-    .join(" ")
-    .replace(/^./, (first) => first.toUpperCase());
+export const sentence = (...parts: Maybe[]): string => capitalised(parts.filter(Boolean).join(" "));
 export const facts = (...parts: Maybe[]): string => parts.filter(Boolean).join(", ");
 export const unique = (texts: Maybe[]): string[] =>
   [...new Set(texts)].filter((text) => !!text) as string[];

@@ -13,7 +13,8 @@ import {
   inTime,
 } from "./dates";
 import type { FamilyIndex } from "./familyIndex";
-import { answerClasses, answerPickups, runLines, runsWithin } from "./school";
+import { answerPickups } from "./pickups";
+import { answerClasses, runLines, runsWithin } from "./school";
 
 /** Everything in a period. The timetable is left out of a long one, where it would hide the rest. */
 function answerDay(query: Query, index: FamilyIndex): Answer {

@@ -8,7 +8,7 @@ import { matching, wordsOf } from "../matching";
 import { groupBy, sortedBy } from "../measure";
 import type { Answer, Only, Query } from "../query";
 import { isInPart, isWithin } from "../when";
-import { clock, facts, note, refTo, unique, Wording } from "../wording";
+import { clock, facts, note, refTo, sentence, unique, Wording } from "../wording";
 import { type FamilyIndex, theirs } from "./familyIndex";
 
 export interface Dated extends Item {
@@ -73,7 +73,7 @@ export function datedEvents(
       years &&
       !lunar &&
       `${words.say("since", "từ năm")} ${event.date?.slice(0, 4)}`;
-    const title = `${kindName(event.kind, words).replace(/^./, (first) => first.toUpperCase())}${words.say(",", "")} ${event.personName}`;
+    const title = `${sentence(kindName(event.kind, words))}${words.say(",", "")} ${event.personName}`;
     return [
       {
         day,

@@ -3,7 +3,6 @@ import { type Document, documentOf, Searched } from "../matching";
 import type { Query, Setting } from "../query";
 
 export type Member = Sent<"members">;
-type Owned<Item> = Item & { memberId: string };
 
 /** The Family assistant's records, ready to be looked through. */
 export interface FamilyIndex extends Setting {
@@ -11,20 +10,23 @@ export interface FamilyIndex extends Setting {
   classes: Document<Sent<"classes">>[];
   exams: Document<Sent<"exams">>[];
   events: Document<Sent<"events">>[];
-  breaks: Document<Owned<Member["breaks"][number]>>[];
-  appointments: Document<Owned<NonNullable<Member["appointments"]>[number]>>[];
+  breaks: Document<Member["breaks"][number] & { memberId: string }>[];
+  appointments: Document<Sent<"appointments">>[];
   titles: Searched;
   nameOf(record: { memberId: string }): string;
 }
 
 export function indexFamily(setting: Setting): FamilyIndex {
-  const { members = [], classes = [], exams = [], events = [] } = setting.records;
+  const {
+    members = [],
+    classes = [],
+    exams = [],
+    events = [],
+    appointments = [],
+  } = setting.records;
   const names = new Map(members.map(({ id, name }) => [id, name]));
   const breaks = members.flatMap(({ id, breaks: own }) =>
     own.map((pause) => ({ ...pause, memberId: id })),
-  );
-  const appointments = members.flatMap(({ id, appointments: own = [] }) =>
-    own.map((one) => ({ ...one, memberId: id })),
   );
   const handedTo = (memberId: string): (string | null)[] =>
     members.find(({ id }) => id === memberId)?.handovers?.map(({ collector }) => collector) ?? [];

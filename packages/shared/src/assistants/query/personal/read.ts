@@ -127,7 +127,7 @@ export function readPersonal(
     // A trade or a trouble is the finder's to know.
     const isForFinder =
       plain.length > 0 &&
-      !earlier &&
+      (!earlier || !cues.has("follows")) &&
       findPeople({ people: persons, questions: [question.text], today }).matches.length > 0;
     if (isForFinder)
       return { query: { subject: "people", words: question.text }, unknown: [], cues };

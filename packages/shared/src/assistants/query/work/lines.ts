@@ -1,4 +1,5 @@
 import { daysBetween } from "../../../days";
+import type { Repeat } from "../../../records/repeat";
 import { timeIn } from "../../../work/clock";
 import { isOverdue } from "../../../work/rules";
 import { dayIn, type When } from "../../../work/when";
@@ -14,6 +15,15 @@ const STATUSES = {
   cancelled: ["cancelled", "đã hủy"],
 } as const;
 
+const PERIODS = { day: "ngày", week: "tuần", month: "tháng", year: "năm" };
+
+/** "Hằng tuần", "2 tuần một lần". */
+function rhythm({ every, interval = 1 }: Repeat, words: Wording): string {
+  return interval === 1
+    ? words.say(`every ${every}`, `hằng ${PERIODS[every]}`)
+    : words.say(`every ${interval} ${every}s`, `${interval} ${PERIODS[every]} một lần`);
+}
+
 function eventTime(
   { task, occurrence, times }: Entry,
   { timeZone }: Setting,
@@ -28,7 +38,7 @@ function eventTime(
     firstDay === lastDay ? first : `${first} ${words.say("to", "đến")} ${words.day(lastDay)}`;
   const again =
     times === 1
-      ? task.repeat && words.say("repeats", "có lặp lại")
+      ? task.repeat && rhythm(task.repeat, words)
       : times
         ? words.say(`${times} times in all`, `tất cả ${times} lần`)
         : words.say("and its repeats", "và các lần lặp lại");
@@ -71,6 +81,10 @@ function lineOf(entry: Entry, query: Query, setting: Setting, isAlone: boolean):
       : task.due
         ? deadline(entry, task.due, setting, words, isNamed)
         : words.say("no due date", "chưa có hạn"),
+    !occurrence &&
+      task.repeat &&
+      (isNamed || query.only === "repeating") &&
+      rhythm(task.repeat, words),
     task.location && `${words.say("at", "tại")} ${task.location}`,
     !isOneOwner && !(occurrence && task.mine && !isNamed) && owner,
     task.review === "waiting"

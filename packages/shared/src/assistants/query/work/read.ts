@@ -1,5 +1,3 @@
-import { periodFrom } from "../../../reading/periods";
-import { phrase } from "../../../reading/phrases";
 import { beginsWithVerb } from "../../../reading/verbs";
 import {
   isIn,
@@ -13,41 +11,22 @@ import {
 } from "../matching";
 import { firstOf, measureOf } from "../measure";
 import type { Query, Reading } from "../query";
-import { Question, type Word } from "../question";
-import { joined, takeWhen } from "../when";
+import type { Question, Word } from "../question";
+import { takeWhen } from "../when";
 import { takeWho } from "../who";
 import { WORK_WORDS, type WorkCue } from "./cues";
 import { takeProjects } from "./projects";
+import { STATES, subjectOf, taskReading } from "./taskReading";
 import type { WorkIndex } from "./workIndex";
 
-/** A "chưa" or "not" that is part of no known phrase, as in "ai chưa có việc nào xong". */
-const NEGATED = phrase(
-  "(?:chưa|không|chẳng|not|no)(?: (?:có|bị|từng|hề|been|have|any|việc|nào|gì|tasks?))+ (?:xong|hoàn thành|trễ|quá hạn|chậm|overdue|late|done|finished)",
-);
-const STATES = [
-  "unassigned",
-  "undated",
-  "waiting",
-  "onTime",
-  "overdue",
-  "cancelled",
-  "todo",
-  "open",
-  "blocked",
-  "doing",
-  "done",
-  "important",
-  "repeating",
-  "due",
-] as const;
-
-function subjectOf(cues: Set<WorkCue>, namesProject: boolean): Query["subject"] {
-  if (cues.has("meetings") && cues.has("trips")) return "agenda";
-  if (cues.has("projects") && !namesProject) return "projects";
-  return (
-    firstOf(cues, ["trips", "meetings"]) ??
-    (cues.has("tasks") && cues.has("agenda") ? "agenda" : firstOf(cues, ["tasks", "agenda"]))
-  );
+function prospectQuery({ text }: Question, cues: Set<WorkCue>, about: Query["about"]): Query {
+  const isOpen =
+    cues.has("open") ||
+    cues.has("doing") ||
+    (/[đd]ang|nhu c[ầa]u|c[ơo] h[ộo]i|need|opportun/i.test(text) && !/nh[ấa]t|most/i.test(text)) ||
+    undefined;
+  const only = firstOf(cues, ["lost", "won"]) ?? (isOpen && "open");
+  return { subject: "prospects", only, about, measure: measureOf(cues).measure };
 }
 
 export function readWork(question: Question, index: WorkIndex): Reading {
@@ -98,105 +77,7 @@ export function readWork(question: Question, index: WorkIndex): Reading {
     isProspects ? inProspects : inTasks,
     isSales || !!(when.period ?? firstOf(cues, STATES)),
   );
-  const measured = measureOf(cues);
-  if (isProspects) {
-    const isOpen =
-      cues.has("open") ||
-      cues.has("doing") ||
-      (/[đd]ang|nhu c[ầa]u|c[ơo] h[ộo]i|need|opportun/i.test(question.text) &&
-        !/nh[ấa]t|most/i.test(question.text)) ||
-      undefined;
-    const only = firstOf(cues, ["lost", "won"]) ?? (isOpen && "open");
-    return {
-      query: { subject: "prospects", only, about, measure: measured.measure },
-      unknown,
-      cues,
-    };
-  }
-
-  // Where nobody stars anything, "quan trọng" is only a manner of speaking.
-  if (!index.tasks.some(({ item }) => item.important)) cues.delete("important");
-  if (ofTasks === "projects") cues.delete("doing");
-  if (ofTasks === "meetings" || ofTasks === "trips") cues.delete("done");
-  const state = firstOf(cues, STATES);
-  if (state && !about && NEGATED.test(question.text)) cues.add("relates");
-  const isMine =
-    cues.has("me") &&
-    !cues.has("everyone") &&
-    !about &&
-    state !== "unassigned" &&
-    state !== "waiting" &&
-    !(cues.has("who") && ofTasks !== "meetings" && ofTasks !== "agenda");
-  const asksHow =
-    /(?:th[ếe] n[àa]o|ra sao|^how (?:is|are)? ?(?!many|much|about))/i.test(question.text) &&
-    (projects || named) &&
-    !when.period;
-  const period =
-    joined(when) ??
-    (cues.has("now") && ofTasks && ofTasks !== "tasks" && !state
-      ? periodFrom(today, "day")
-      : undefined);
-  const isRestOf =
-    period &&
-    cues.has("remaining") &&
-    question.words[0]?.folded !== "con" &&
-    ofTasks &&
-    ofTasks !== "tasks" &&
-    period.from < today &&
-    today <= period.to;
-  const measure = cues.has("urgent")
-    ? "oldest"
-    : cues.has("progress") && (!state || state === "done" || state === "doing")
-      ? "progress"
-      : (measured.measure ??
-        (cues.has("compare") && (named?.length ?? 0) > 1
-          ? "most"
-          : asksHow
-            ? "progress"
-            : undefined));
-  const query: Query = {
-    ...measured,
-    measure,
-    subject:
-      ofTasks === "agenda" &&
-      cues.has("who") &&
-      (measure === "most" || measure === "least") &&
-      !period
-        ? "tasks"
-        : ofTasks,
-    // "Loan đang làm gì" asks for all that she holds.
-    only:
-      measure === "progress" ||
-      (state === "doing" && (named || isMine) && !/d[ởo]\b|dở|progress/i.test(question.text))
-        ? undefined
-        : state,
-    by:
-      ofTasks === "projects"
-        ? "project"
-        : cues.has("when") && measure === "most"
-          ? "day"
-          : cues.has("who") || (named?.length ?? 0) > 1
-            ? "person"
-            : undefined,
-    who: named ?? (isMine ? "me" : undefined),
-    projects,
-    about,
-    period: isRestOf ? { from: today, to: period.to, unit: "days" } : period,
-    part: when.part,
-  };
-  if (
-    !query.subject &&
-    (state || cues.has("remaining") || cues.has("urgent")) &&
-    !about &&
-    !cues.has("follows") &&
-    question.words.length > 4
-  )
-    query.subject = state || !period ? "tasks" : undefined;
-  // Without accents, "minh" may be me or the colleague Minh.
-  const twoWays = question.words.find(
-    ({ folded, accented, role }) => folded === "minh" && !accented && role === "cue",
-  );
-  const mayBeColleague =
-    isMine && !named && twoWays && index.assignees.some(({ name }) => name.endsWith(" Minh"));
-  return { query, unknown: mayBeColleague ? termsOf(new Question("minh")) : unknown, cues };
+  return isProspects
+    ? { query: prospectQuery(question, cues, about), unknown, cues }
+    : taskReading(question, { cues, named, when, projects, about, unknown }, index);
 }

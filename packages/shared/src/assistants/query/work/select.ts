@@ -1,7 +1,14 @@
 import { addDays, addMonths, type Day, daysBetween } from "../../../days";
 import type { Period } from "../../../reading/periods";
 import { timeIn } from "../../../work/clock";
-import { firstOccurrence, type Occurrence, occurrences, recurrenceOf } from "../../../work/repeats";
+import { countedStatus } from "../../../work/held";
+import {
+  firstOccurrence,
+  longestGap,
+  type Occurrence,
+  occurrences,
+  recurrenceOf,
+} from "../../../work/repeats";
 import { isEvent, isOpen, isOverdue } from "../../../work/rules";
 import { dayIn, endOf, startOf } from "../../../work/when";
 import { matching } from "../matching";
@@ -23,10 +30,16 @@ const SOON_DAYS = 7;
 /** Counting a series day by day takes time, so all the series together get this many days. */
 const COUNTED_DAYS = 4000;
 
-function isInState(task: Task, only: Only | undefined, { now, timeZone }: WorkIndex): boolean {
+/** A series asked for by name may next take place this far ahead. */
+const FAR_MONTHS = 120;
+/** How far back "lately" looks. */
+const LATELY_DAYS = 35;
+
+function isInState(task: Task, only: Only, { today, now, timeZone }: WorkIndex): boolean {
+  const status = countedStatus(task, today, timeZone);
   if (only === "todo" || only === "doing" || only === "done" || only === "cancelled")
-    return task.status === only;
-  if (!isOpen(task)) return false;
+    return status === only;
+  if (!isOpen({ status })) return false;
   if (only === "overdue" || only === "onTime")
     return isOverdue(task, now, timeZone) === (only === "overdue");
   if (only === "unassigned") return !task.assignee && !task.mine;
@@ -65,7 +78,9 @@ function eventEntries(
   const isPast = !period && (tense === "past" || measure === "last");
   const { from, to }: Omit<Period, "unit"> =
     period ??
-    (isPast ? { from: addDays(today, -35), to: today } : { from: today, to: addMonths(today, 24) });
+    (isPast
+      ? { from: addDays(today, -LATELY_DAYS), to: today }
+      : { from: today, to: addMonths(today, 24) });
   const series = events.filter(recurrenceOf).length;
   const isCounted = (period || isPast) && series * (daysBetween(from, to) + 1) <= COUNTED_DAYS;
   const isOver = ({ start, due, lastDay }: Occurrence): boolean =>
@@ -77,11 +92,19 @@ function eventEntries(
       : all
         ? all[0]
         : firstFrom(task, from, to, timeZone);
+    const repeat = isPast && about && !occurrence && recurrenceOf(task);
+    // "When was the last one?" of a yearly series lies further back than lately.
+    if (repeat)
+      occurrence = occurrences(task, addDays(from, -longestGap(repeat)), to, timeZone)
+        .filter(isOver)
+        .at(-1);
     if (!period && !isPast && occurrence && isOver(occurrence))
       occurrence = firstFrom(task, addDays(occurrence.lastDay, 1), to, timeZone);
     // One that is asked for by name is shown even when it is over.
-    if (!occurrence && about && !period)
-      return [{ task, occurrence: firstOccurrence(task, timeZone), times: 1 }];
+    if (!occurrence && about && !period) {
+      const later = firstFrom(task, to, addMonths(to, FAR_MONTHS), timeZone);
+      return [{ task, occurrence: later ?? firstOccurrence(task, timeZone), times: 1 }];
+    }
     const start = occurrence?.start && timeIn(occurrence.start, timeZone);
     if (
       !occurrence ||
@@ -157,6 +180,7 @@ export function selectEntries(query: Query, index: WorkIndex): Entry[] {
   return sortedBy(entries, ({ task, occurrence }: Entry) => {
     const when = occurrence ? (occurrence.start ?? occurrence.due) : (task.due ?? task.start);
     const time = when ? (occurrence ? startOf : endOf)(when, index.timeZone) : 8e15;
-    return about && !isOpen(task) ? time + 1e14 : time;
+    const status = countedStatus(task, index.today, index.timeZone);
+    return about && !isOpen({ status }) ? time + 1e14 : time;
   });
 }
