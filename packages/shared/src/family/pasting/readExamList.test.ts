@@ -21,7 +21,7 @@ test.each([
     "LỊCH KIỂM TRA\nThứ Hai, ngày 11 tháng 1\n7h30: Toán (90 phút)\n9h30: GDCD\nThứ Ba, ngày 12 tháng 1\nLý + Hóa\nLưu ý: 14/1 trả bài Toán",
     ["11 Toán 07:30", "11 GDCD 09:30", "12 Lý", "12 Hóa"],
   ],
-  ["thứ 6 các con kiểm tra toán và tiếng việt nhé", ["08 toán", "08 tiếng việt"]],
+  ["thứ 6 các con kiểm tra toán và tiếng việt nhé", ["08 Toán", "08 Tiếng việt"]],
   ["Toán 11/1, Văn 12/1, Anh 13/1", ["11 Toán", "12 Văn", "13 Anh"]],
   [
     "Maths exam on 11 Jan at 9am, room B2\nScience: Tue 12 Jan",
