@@ -66,20 +66,32 @@ function checkAgainstCells(column: Sampled, { looks }: Shape): void {
   else if (meaning === "assignee" || meaning === "due") column.strength += 1.5 * fit(meaning);
 }
 
-/** A full name wins over its parts, unless it is only the first of two columns. */
+/** The columns after this one that its heading spans, merged or just left empty, while their cells pass. */
+function spanned(columns: Sampled[], first: Sampled, test: (cell: string) => boolean): Sampled[] {
+  const after = columns.slice(first.index + 1);
+  const end = after.findIndex((column) => !["", first.heading].includes(column.heading) || share(column, test) < 0.5);
+  return first.heading ? after.slice(0, end < 0 ? undefined : end) : [];
+}
+
+/** A full name wins over its parts, unless its heading spans them. */
 function joinNames(columns: Sampled[]): void {
   const [name] = having(columns, "name");
   if (!name) return;
-  const beside = columns[name.index + 1];
-  const isGivenName =
-    beside &&
-    ["", name.heading].includes(beside.heading) &&
-    share(beside, (cell) => /^\p{L}+$/u.test(cell)) > 0.8;
-  for (const part of [...having(columns, "family"), ...having(columns, "given")])
-    set(part, "other");
-  if (!isGivenName) return;
-  set(name, "family", 3);
-  set(beside, "given", 3);
+  for (const part of [...having(columns, "family"), ...having(columns, "given")]) set(part, "other");
+  const isSex = ({ values }: Sampled): boolean => values.every((cell) => /^(nam|nữ|x)$/i.test(cell));
+  const rest = spanned(columns, name, (cell) => /^\p{L}+( \p{L}+){0,2}$/u.test(cell)).filter((column) => !isSex(column));
+  if (rest.length === 0) return;
+  for (const part of [name, ...rest]) set(part, part === rest.at(-1) ? "given" : "family", 3);
+}
+
+/** "Thời gian" over two columns of dates is a start and an end. */
+function splitPeriod(columns: Sampled[], { looks }: Shape): void {
+  for (const first of having(columns, "due")) {
+    const [second] = spanned(columns, first, looks.due!);
+    if (!second) continue;
+    set(second, "due", first.strength);
+    set(first, "start", 3);
+  }
 }
 
 function guessUnnamed(columns: Sampled[], { looks }: Shape): void {
@@ -137,6 +149,7 @@ export function guessColumns(headed: Column[], body: Line[], shape: Shape): Colu
 
   for (const column of columns) checkAgainstCells(column, shape);
   joinNames(columns);
+  splitPeriod(columns, shape);
   for (const column of columns) {
     const corrected = shape.corrections.get(column.label);
     if (corrected) set(column, corrected, CORRECTED);

@@ -59,8 +59,7 @@ export function headedColumns([upper, lower]: Line[], width: number, kind: Sheet
     const own = readHeading(below, kind);
     const isOwnEnough = own && own.strength > 1 && !NOT_THE_ROWS_OWN.test(over);
     let reading = isOwnEnough ? own : (readHeading(`${over} ${below}`.trim(), kind) ?? own);
-    // One "Họ và tên" often spans the family name and the given name.
-    if (!below && reading?.meaning !== "name" && above?.merged === "across") reading = undefined;
+    if (!below && above?.merged === "across") reading = undefined;
     const text = [over, below].filter(Boolean).join(" · ").slice(0, 60);
     const isTaken = columns.some(({ label }) => label === text);
     const label = isTaken ? `${text} (${letterOf(index)})` : text || letterOf(index);
