@@ -69,7 +69,9 @@ function checkAgainstCells(column: Sampled, { looks }: Shape): void {
 /** The columns after this one that its heading spans, merged or just left empty, while their cells pass. */
 function spanned(columns: Sampled[], first: Sampled, test: (cell: string) => boolean): Sampled[] {
   const after = columns.slice(first.index + 1);
-  const end = after.findIndex((column) => !["", first.heading].includes(column.heading) || share(column, test) < 0.5);
+  const end = after.findIndex(
+    (column) => !["", first.heading].includes(column.heading) || share(column, test) < 0.5,
+  );
   return first.heading ? after.slice(0, end < 0 ? undefined : end) : [];
 }
 
@@ -77,9 +79,13 @@ function spanned(columns: Sampled[], first: Sampled, test: (cell: string) => boo
 function joinNames(columns: Sampled[]): void {
   const [name] = having(columns, "name");
   if (!name) return;
-  for (const part of [...having(columns, "family"), ...having(columns, "given")]) set(part, "other");
-  const isSex = ({ values }: Sampled): boolean => values.every((cell) => /^(nam|nữ|x)$/i.test(cell));
-  const rest = spanned(columns, name, (cell) => /^\p{L}+( \p{L}+){0,2}$/u.test(cell)).filter((column) => !isSex(column));
+  for (const part of [...having(columns, "family"), ...having(columns, "given")])
+    set(part, "other");
+  const isSex = ({ values }: Sampled): boolean =>
+    values.every((cell) => /^(nam|nữ|x)$/i.test(cell));
+  const rest = spanned(columns, name, (cell) => /^\p{L}+( \p{L}+){0,2}$/u.test(cell)).filter(
+    (column) => !isSex(column),
+  );
   if (rest.length === 0) return;
   for (const part of [name, ...rest]) set(part, part === rest.at(-1) ? "given" : "family", 3);
 }
