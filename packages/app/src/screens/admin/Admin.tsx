@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 import { type AdminProps, forAdmins } from "../../components/admin/forAdmins";
 import { InviteButton } from "../../components/admin/InviteButton";
 import { ServerBackups } from "../../components/admin/ServerBackups";
+import { AllowSharing } from "../../components/household/AllowSharing";
 import { ListRow } from "../../components/kit/ListRow";
 import { Page } from "../../components/kit/Page";
 import { PickerSheet } from "../../components/kit/PickerSheet";
@@ -93,6 +94,7 @@ function Menu({ company }: AdminProps): ReactNode {
           )}
         </RowGroup>
         {isGroupAdmin && <ServerBackups />}
+        {isGroupAdmin && <AllowSharing />}
       </Page>
       <PickerSheet
         open={switching}
