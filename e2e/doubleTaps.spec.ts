@@ -198,7 +198,7 @@ test("quick taps that are meant all count", async ({ page, admin }) => {
   await page.touchscreen.tap(195, 250);
   await expect(sheet(page)).toHaveCount(0);
 
-  await page.goto("/work?page=calendar");
+  await page.goto("/work?page=work");
   const [next, previous] = [
     button(page, /^Next (week|month)/),
     button(page, /^Previous (week|month)/),

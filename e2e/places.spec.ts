@@ -1,6 +1,7 @@
 import { answer, button, field, signIn, text } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { cameraPhoto, chooseFile, shownImage, startPlace } from "./support/personal";
+import { cornerOf, drawPicture, vastPicture } from "./support/pictures";
 
 test("add a place with a photo, get directions, edit it and delete it", async ({
   page,
@@ -63,13 +64,21 @@ test("Save waits for photos, and the place is shown and found from any page", as
   await startPlace(page, "Trà sen", "");
   await page.getByRole("checkbox", { name: "Gifts" }).click();
   const photo = await cameraPhoto(page, 3000, 2000);
+  const png = (name, buffer) => ({ name, mimeType: "image/png", buffer });
+  const logo = png("logo.png", await drawPicture(page, "image/png", 400, 200));
+  const vast = png("vast.png", vastPicture());
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Add photos").click();
   await button(page, "Save").click();
-  await (await chooser).setFiles(Array.from({ length: 8 }, () => photo));
-  await expect(text(page, "Only the first 6 were added.")).toBeVisible();
+  await (await chooser).setFiles([logo, vast, ...Array.from({ length: 6 }, () => photo)]);
+  await expect(
+    text(page, /Only the first 6 were added.*vast.png: That picture is too large/s),
+  ).toBeVisible();
   await text(page, "Trà sen").click();
   await expect(button(page, /^Photo \d$/)).toHaveCount(6);
+  const { src } = await shownImage(button(page, "Photo 1"));
+  const { colour } = await cornerOf(page, Buffer.from(src.split(",")[1], "base64"));
+  expect(Math.min(...colour)).toBeGreaterThan(240);
 
   await page.goto("/places?page=lodging");
   await page.getByRole("textbox", { name: "Search" }).fill("tra");

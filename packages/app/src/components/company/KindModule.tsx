@@ -109,7 +109,7 @@ export function KindModule<R extends PlainType, Key>({
         key={kind.type}
         source={source}
         items={[...items, ...elsewhere.keys()]}
-        filtered={query !== "" || onPage.length > 0}
+        filtered={onPage.length > 0 || otherKinds.some(({ records }) => records.length > 0)}
         renderRow={(record) => (
           <KindRow
             kind={elsewhere.get(record) ?? (kind as unknown as Kind<PlainType>)}
