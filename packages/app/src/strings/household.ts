@@ -62,7 +62,7 @@ export const t = defineStrings("household", {
       "Members may share a family calendar among up to {{people}} people. Relatives get an account with no company. Each family takes at most {{mb}} MB, which you cannot read.",
   },
   vi: {
-    title: "Dùng chung với người nhà",
+    title: "Lịch chung cả nhà",
     isOff: "Chỉ lưu trên máy này",
     isOn: "Đang dùng chung, mã hóa đầu cuối",
     pitch: "Một lịch cho cả nhà",

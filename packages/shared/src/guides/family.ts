@@ -31,7 +31,7 @@ Chọn bạn là ai trong nhà, **Ngày của tôi** sẽ xếp lịch họp, c�
 
 Chạm vào một buổi học để chọn người đón, riêng hôm đó hoặc hằng tuần, và bật tắt bán trú.
 
-Lịch gia đình chỉ lưu trên máy này, trừ khi bạn bật **Dùng chung với người nhà** ở trang Thành viên. Hãy sao lưu trong Cài đặt.`,
+Lịch gia đình chỉ lưu trên máy này, trừ khi bạn bật **Lịch chung cả nhà** ở trang Thành viên. Hãy sao lưu trong Cài đặt.`,
   },
   "family-timetable": {
     en: `# Timetable

@@ -13,7 +13,7 @@ Everyone you invite sees and edits the same members, timetables, pick-ups, exams
 - Whoever has been in longest can remove someone. Those who leave keep their copy, and cannot read later changes.
 
 The server stores the calendar encrypted, and has no key to it.`,
-    vi: `# Dùng chung với người nhà
+    vi: `# Lịch chung cả nhà
 
 Người được mời cùng xem và sửa thành viên, lịch học, lịch đón, lịch thi, lịch hẹn và sự kiện. Công việc, thu chi, quan hệ và trò chuyện không bao giờ được chia sẻ.
 
