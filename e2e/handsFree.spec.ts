@@ -40,6 +40,24 @@ test("with one tap, a need becomes a dialled number", async ({ page, admin }) =>
   expect(sent).toHaveLength(1);
 });
 
+test("naming the person just offered calls them, and the chat saves a person unsent", async ({
+  page,
+  admin,
+}) => {
+  await fakeSpeech(page, ["chú Tư", "gọi cho chú Tư"]);
+  await signIn(page, admin.login);
+  await startNetwork(page, PHONE_BOOK);
+  const [sent, dialled] = [watchQuestions(page), await watchDialler(page)];
+  await page.goto("/assistant/personal");
+  await sendMessage(page, "Lưu anh Nam làm nhôm kính 0912345678");
+  await expect(field(page, "Phone")).toHaveValue("0912345678");
+  expect(sent).toEqual([]);
+
+  await page.goto("/");
+  await button(page, "Find someone by voice").click();
+  await expect.poll(() => dialled).toEqual(["tel:0903000222"]);
+});
+
 test("the shortcut still asks when set to, and Cancel keeps the words unsent", async ({
   page,
   admin,

@@ -294,6 +294,13 @@ test.each([
     "20/1",
     { title: "Tiem phong", memberId: "mai", startTime: "08:00", endTime: "10:30" },
   ],
+  [
+    "family",
+    "thêm lớp bơi cho An tối thứ 3 và thứ 5 hàng tuần 18h",
+    "class",
+    "thứ Ba, thứ Năm",
+    { subject: "Bơi", memberId: "an", weekdays: "24", startTime: "18:00" },
+  ],
 ])("%s: “%s” fills in a form", async (domain, command, form, summary, values) => {
   const { text, refs } = await ask(domain, command);
   expect(text).toContain(summary);

@@ -1,6 +1,6 @@
 import type { Reference } from "./records";
 
-export const FORM_NAMES = ["task", "transaction", "exam", "event", "appointment"] as const;
+export const FORM_NAMES = ["task", "transaction", "exam", "event", "appointment", "class"] as const;
 export type FormName = (typeof FORM_NAMES)[number];
 
 /** The `type` of a reference that is no record yet. Its `id` names a form, and its evidence fills it. */

@@ -30,6 +30,11 @@ export function readVoiceCommand(said: string): VoiceCommand | undefined {
   return COMMANDS.find(([, pattern]) => pattern.test(text))?.[0];
 }
 
+/** "Gọi cho chú Bảy", as against "thợ ống nước" or "đừng gọi chú Bảy". */
+export function opensWithCall(said: string): boolean {
+  return /^(?:gọi|goi|call|dial) /iu.test(said.normalize().trim());
+}
+
 const SHORT_TITLES: Record<string, string> = {
   a: "Anh",
   c: "Chị",

@@ -17,6 +17,7 @@ const FORMS: Record<FormName, string> = {
   transaction: "/money/form",
   exam: "/family/exam/edit",
   appointment: "/family/appointment/edit",
+  class: "/family/class/edit",
   event: "/events/edit",
 };
 

@@ -31,6 +31,7 @@ import { useToday } from "../../state/clock";
 import { saveClassForm } from "../../state/family/formEdits";
 import { classes } from "../../state/family/records";
 import { likelyMemberId } from "../../state/family/view";
+import { useFormPreset } from "../../state/formPreset";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
 import { formatWeekday } from "../../ui/format";
@@ -52,12 +53,18 @@ const BLANK: Omit<ClassValues, "memberId"> = {
 
 export function ClassForm(): ReactNode {
   const { id, makeUpFor, memberId } = useLocalSearchParams<Record<string, string>>();
+  const { weekdays = "", ...preset } = useFormPreset();
   return (
     <WithFamily>
       {(family) => {
         const session = family.classes.find((each) => each.id === (id ?? makeUpFor));
         if (!session) {
-          const initial = { ...BLANK, memberId: memberId ?? likelyMemberId(family) };
+          const initial = {
+            ...BLANK,
+            memberId: memberId ?? likelyMemberId(family),
+            ...(preset as object),
+            weekdays: Array.from(weekdays, Number),
+          };
           return !id && <Fields family={family} group={[]} initial={initial} />;
         }
         const group = id ? groupOf(family.classes, session) : [];

@@ -1,6 +1,6 @@
 // One tap starts a conversation: hear a question, say the best match, then hear "gọi", "người khác"
 // or another question. Silence, a call, a touch or leaving the screen ends it.
-import { readVoiceCommand, spokenName } from "@nhip/shared/people/voiceCommands";
+import { opensWithCall, readVoiceCommand, spokenName } from "@nhip/shared/people/voiceCommands";
 import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { startCall } from "../../services/links";
@@ -59,7 +59,11 @@ export function useHandsFree({ draft, finding, ask }: Options): HandsFree {
       if (!command) {
         const search = await ask(said);
         if (!search || signal.aborted) return;
+        const [heard] = waiting;
         waiting = candidatesOf(search);
+        // Naming the one who was just read aloud is a yes.
+        if (turn > 0 && heard?.phone && heard.id === waiting[0]?.id && opensWithCall(said))
+          return startCall(heard.phone);
       }
       misses = waiting.length > 0 ? 0 : misses + 1;
       setOffered(waiting[0]);

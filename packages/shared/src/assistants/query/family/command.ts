@@ -1,4 +1,4 @@
-import type { Day } from "../../../days";
+import { type Day, weekdayOf } from "../../../days";
 import { withoutYear } from "../../../events/dates";
 import { addMinutes, type ClockTime } from "../../../family/clock";
 import { toLunar } from "../../../lunar/convert";
@@ -9,7 +9,7 @@ import { clockTime, findTimes, partOfDay } from "../../../reading/times";
 import { filled } from "../filledForm";
 import type { Answer, Setting } from "../query";
 import { Question } from "../question";
-import { clock, facts, sentence, Wording } from "../wording";
+import { clock, facts, sentence, unique, Wording } from "../wording";
 import { indexFamily } from "./familyIndex";
 import { readFamily } from "./read";
 
@@ -28,6 +28,7 @@ const EXAM_WORDS = phrase(
   "(?:bài |kỳ )?(?:thi|kiểm tra)|môn|(?:giữa |cuối )?(?:học )?k[ỳì](?: [12]| ii?)?|hk[12]?|15 phút|1 tiết|chuyển cấp|(?:final |term )?(?:exam|test)",
   "g",
 );
+const CLASS_WORDS = pattern("^(?:(?:lớp|học thêm|học|môn) )+| class(?:es)?$");
 const USUAL_TIMES = { morning: "08:00", noon: "12:00", afternoon: "14:00", evening: "19:00" };
 
 interface Said {
@@ -81,7 +82,7 @@ function personIn({ words }: Question): string {
   );
 }
 
-/** Fills the form of an exam, an event or, failing those, an appointment. */
+/** Fills the form of an exam, an event, a weekly class or, failing those, an appointment. */
 export function newFamilyEntry(text: string, setting: Setting): Answer {
   const words = new Wording(setting);
   const index = indexFamily(setting);
@@ -115,5 +116,19 @@ export function newFamilyEntry(text: string, setting: Setting): Answer {
   const startTime = time ?? usualTime;
   const endTime = startTime && (times.find((one) => one > startTime) ?? addMinutes(startTime, 60));
   const shared = { memberId, startTime, endTime, place };
+  if (WEEKLY.test(text) || (subject === "classes" && CLASS_WORDS.test(title))) {
+    const weekdays = unique(days.map((day) => String(weekdayOf(day)))).sort();
+    const values = {
+      ...shared,
+      subject: sentence(title.replace(CLASS_WORDS, "")),
+      weekdays: weekdays.join(""),
+    };
+    return filled(
+      "class",
+      summary(facts(...weekdays.map((one) => words.weekday(Number(one))))),
+      values,
+      words,
+    );
+  }
   return filled("appointment", summary(), { ...shared, title, date }, words);
 }
