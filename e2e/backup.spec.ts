@@ -49,6 +49,9 @@ test("a person deleted after a backup comes back, once", async ({ page, admin })
   await expect(button(page, "Delete")).toBeHidden();
   await restore(page, file);
   await restore(page, file);
+  await button(page, "Delete the data from before restoring").click();
+  await answer(page, "Delete");
+  await expect(button(page, "Undo last restore")).toBeHidden();
   await page.goto("/people");
   await expect(text(page, "Đỗ Thị Hoà")).toHaveCount(1);
 });

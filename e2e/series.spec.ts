@@ -68,6 +68,9 @@ test("a quarterly task goes on when one is cancelled, and is found by its projec
   await button(page, "Save").click();
   await expect(button(page, "Save")).toHaveCount(0);
   await expect(text(page, "Every 3 months")).toBeVisible();
+  await button(page, "Delete").click();
+  await expect(page.getByRole("alertdialog")).toContainText("This ends the series too");
+  await answer(page, "Cancel");
 
   await button(page, "Status").click();
   await choice(sheet(page), "Cancelled").click();
