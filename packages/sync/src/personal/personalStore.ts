@@ -107,6 +107,11 @@ export class PersonalStore {
     return this.folder() + name;
   }
 
+  /** Calls back when `canUndoReplace` may have changed. */
+  watchReplaced(listener: () => void): () => void {
+    return this.disk.watch(this.pointerTable, listener);
+  }
+
   canUndoReplace(): boolean {
     return this.generations.previous !== null;
   }

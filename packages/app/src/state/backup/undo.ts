@@ -1,16 +1,18 @@
-import { menuDefinition } from "@nhip/shared/settings/menu";
+import { followedSubscription } from "@nhip/sync/records/followed";
 import { useSyncExternalStore } from "react";
 import { session } from "../deviceSession";
 import { changePreferences, preferences$, preferencesSchema } from "../preferences";
-import { localValue, personalRecords, personalStore } from "../records";
+import { localValue, personalStore } from "../records";
 
 const backedUp = preferencesSchema.pick({ theme: true, language: true, textSize: true });
 type Settings = Record<string, string>;
 /** What each restore replaced, latest first. Version 0.1.0 stored only one, with no list. */
 const replacedSettings = localValue<Settings | Settings[]>("settingsBeforeRestore", []);
 const readReplaced = async (): Promise<Settings[]> => [await replacedSettings.read()].flat();
-// Every personal collection reports a restore and its undo; this is the smallest.
-const { subscribe } = personalRecords(menuDefinition);
+const subscribe = followedSubscription(
+  (listener) => session.current?.personal.watchReplaced(() => listener()),
+  session.switches.add,
+);
 
 export function currentSettings(): Settings {
   return backedUp.parse(preferences$.peek());
