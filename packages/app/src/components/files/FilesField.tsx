@@ -3,13 +3,14 @@ import { t } from "../../strings/files";
 import { Chip } from "../kit/Chip";
 import { Column, Row } from "../kit/Layout";
 import { ChosenFiles } from "./ChosenFiles";
-import { type Choice, type Choosing, SOURCE_ICONS } from "./useChoosing";
+import { type Choice, SOURCE_ICONS, useChoosing } from "./useChoosing";
 
 /** Photos and files for a form or sheet to send with `attachFiles`. */
-export function FilesField({ isPreparing, choose, files, onChange }: Choice & Choosing): ReactNode {
+export function FilesField(choice: Choice): ReactNode {
+  const { isPreparing, choose } = useChoosing(choice);
   return (
     <Column gap={4}>
-      <ChosenFiles files={files} onChange={onChange} isPreparing={isPreparing} />
+      <ChosenFiles {...choice} isPreparing={isPreparing} />
       <Row wrap>
         {SOURCE_ICONS.map(([source, icon]) => (
           <Chip key={source} icon={icon} label={t(source)} onPress={() => choose(source)} />

@@ -6,31 +6,21 @@ export interface Choice {
   onChange: (files: ChosenFile[]) => void;
 }
 
-export interface Choosing {
-  isPreparing: boolean;
-  /** Whatever is sent before this would go without the files just picked. */
-  whenPrepared(): Promise<void>;
-  choose(source: FileSource): Promise<void>;
-}
-
 /** Adds to the files as they stand when the picker closes, which may be long after it opened. */
-export function useChoosing(choice: Choice): Choosing {
+export function useChoosing(choice: Choice): {
+  isPreparing: boolean;
+  choose(source: FileSource): Promise<void>;
+} {
   const [isPreparing, setPreparing] = useState(false);
   const latest = useRef(choice);
   useEffect(() => void (latest.current = choice));
-  const preparing = useRef<Promise<void>>(undefined);
-
-  function choose(source: FileSource): Promise<void> {
-    const adding: Promise<void> = chooseFiles(source, () => {
-      preparing.current = adding.catch(() => {});
-      setPreparing(true);
-    })
-      .then((added) => latest.current.onChange([...latest.current.files, ...added]))
-      .finally(() => setPreparing(false));
-    return adding;
-  }
-
-  return { isPreparing, choose, whenPrepared: async () => preparing.current };
+  return {
+    isPreparing,
+    choose: (source) =>
+      chooseFiles(source, () => setPreparing(true))
+        .then((added) => latest.current.onChange([...latest.current.files, ...added]))
+        .finally(() => setPreparing(false)),
+  };
 }
 
 export const SOURCE_ICONS = [

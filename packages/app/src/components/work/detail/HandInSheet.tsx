@@ -8,7 +8,6 @@ import { changeTask } from "../../../state/work/actions";
 import { useNames } from "../../../state/work/names";
 import { t } from "../../../strings/workReview";
 import { FilesField } from "../../files/FilesField";
-import { useChoosing } from "../../files/useChoosing";
 import { WordsSheet } from "./WordsSheet";
 
 /** A photo from the camera is kept nowhere else, so it outlasts its sheet and its screen here. */
@@ -30,13 +29,11 @@ export function HandInSheet({
     chosen.set(key, next);
     setFiles(next);
   }
-  const choosing = useChoosing({ files, onChange });
   if (!open) return null;
 
   async function handIn(reason: string | null): Promise<void> {
-    await choosing.whenPrepared();
     await changeTask(task.id, { status: "done", reason });
-    await attachFiles(task, chosen.get(key) ?? []);
+    await attachFiles(task, files);
     chosen.delete(key);
     showToast(t("handedIn"));
   }
@@ -51,7 +48,7 @@ export function HandInSheet({
       onSubmit={handIn}
       onClose={onClose}
     >
-      <FilesField files={files} onChange={onChange} {...choosing} />
+      <FilesField files={files} onChange={onChange} />
     </WordsSheet>
   );
 }
