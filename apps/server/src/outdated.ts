@@ -12,7 +12,7 @@ import { type Database, readMeta } from "./db/database";
 import type { Session } from "./db/driver";
 import { type Placeholders, runOnce, statement } from "./db/statement";
 import { wholeRecord } from "./records/storedJson";
-import { enqueue, indexSome } from "./tasks/searchIndex";
+import { indexSome, reindexLater } from "./tasks/searchIndex";
 
 const STEP = 50;
 
@@ -60,7 +60,7 @@ export async function renewSome(tx: Session): Promise<boolean> {
     const stored = JSON.parse(json);
     const whole = wholeRecord(type, stored);
     if (whole !== stored) await saveJson(tx, { n, json: JSON.stringify(whole) });
-    if (type === "tasks") await enqueue(tx, { n });
+    if (type === "tasks") await reindexLater(tx, { n });
   }
   await indexSome(tx);
   await moveMark(tx, { n: rows[STEP - 1]?.n ?? null });

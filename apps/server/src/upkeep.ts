@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { createQueue } from "@nhip/shared/queue";
 import { dueBackup, saveNightly } from "./backup/nightly";
 import { sweepFiles } from "./files/sweep";
 import { forgetExpired } from "./housekeeping";
@@ -18,6 +19,9 @@ export function startUpkeep(services: Services): () => Promise<unknown> {
   const stopping = new AbortController();
   const { signal } = stopping;
   const pause = (ms: number): Promise<void> => sleep(ms, undefined, { signal }).catch(() => {});
+
+  // SQLite's log cannot be emptied during a long read, so none runs while all records are rewritten.
+  const inTurn = createQueue();
 
   /** After a failure it waits at least ten minutes. */
   async function repeat(
@@ -50,12 +54,12 @@ export function startUpkeep(services: Services): () => Promise<unknown> {
     // In this order, so that the first report after an upgrade does not share its time.
     repeat("Loading the reports and renewing records", 0, 10 * SECOND, async () => {
       await refreshFacts(db, facts, signal);
-      await renewOutdated(db, signal);
+      await inTurn(() => renewOutdated(db, signal));
     }),
     repeat("Changing the time zone", 0, 60 * SECOND, () => recomputeStale(db, signal)),
-    repeat("Indexing tasks", 0, 10 * SECOND, () => indexBacklog(db, signal)),
-    repeat("Checking the database", 0, 24 * HOUR, async () => db.inspect?.(signal)),
-    repeat("The nightly backup", 5 * SECOND, 10 * SECOND, backUpIfDue),
+    repeat("Indexing tasks", 0, SECOND / 5, () => indexBacklog(db, signal)),
+    repeat("Checking the database", 0, 24 * HOUR, () => inTurn(async () => db.inspect?.(signal))),
+    repeat("The nightly backup", 5 * SECOND, 10 * SECOND, () => inTurn(backUpIfDue)),
   ]);
   // Each step of these is a write, which closing waits for.
   void repeat("Tidying", HOUR / 6, 6 * HOUR, () =>

@@ -6,7 +6,7 @@ import type { Tables, UserRow } from "../db/tables";
 import type { Transaction } from "../db/writer";
 import { Refusal, tooOften } from "../http/refusal";
 import type { PublicCall } from "../http/route";
-import { digest, hashPassword } from "./secrets";
+import { digest, hashPassword, isPassword } from "./secrets";
 
 type Row = Tables["attempts"];
 
@@ -39,7 +39,7 @@ export async function tryPassword(
     await hashPassword(password, call.services.options.fastPasswords);
     return false;
   }
-  if (!(await Bun.password.verify(password, user.passwordHash))) return false;
+  if (!(await isPassword(password, user.passwordHash))) return false;
   await call.db.write((tx) => trustAddress(tx, call, login));
   return true;
 }

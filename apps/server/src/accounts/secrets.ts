@@ -1,4 +1,8 @@
 import { randomBytes } from "node:crypto";
+import { createQueue } from "@nhip/shared/queue";
+
+/** Each hash takes 19 MB and a whole core, so a morning's sign-ins take turns. */
+const inTurn = createQueue();
 
 export function randomSecret(): string {
   return randomBytes(24).toString("base64url");
@@ -11,5 +15,9 @@ export function digest(secret: string): string {
 
 export function hashPassword(password: string, isFast = false): Promise<string> {
   const cost = isFast ? { memoryCost: 8, timeCost: 1 } : { memoryCost: 19_456, timeCost: 2 };
-  return Bun.password.hash(password, { algorithm: "argon2id", ...cost });
+  return inTurn(() => Bun.password.hash(password, { algorithm: "argon2id", ...cost }));
+}
+
+export function isPassword(password: string, hash: string): Promise<boolean> {
+  return inTurn(() => Bun.password.verify(password, hash));
 }

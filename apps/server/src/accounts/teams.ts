@@ -6,8 +6,7 @@ const membersOf = statement((db, p: Placeholders<{ companyId: string }>) =>
     .selectFrom("memberships")
     .select(["userId", "teamId"])
     .where("companyId", "=", p.companyId)
-    .where("teamId", "is not", null)
-    .orderBy("userId"),
+    .where("teamId", "is not", null),
 );
 
 /** The team of each member who has one, by user id. */

@@ -1,6 +1,6 @@
 import type { Driver } from "./driver";
 import { type Watched, watchHealth } from "./health";
-import { migrate } from "./migrations";
+import { execute, migrate } from "./migrations";
 import { createRevisionReader, type Revision } from "./revision";
 import { openSqlite } from "./sqlite";
 import { lookup } from "./statement";
@@ -25,6 +25,8 @@ export async function openDriver(location: string): Promise<Driver> {
 export async function openDatabase(location: string): Promise<Database> {
   const driver = await openDriver(location);
   try {
+    // 32 MB holds the pages that a day's lists and searches read again and again.
+    if (driver.dialect === "sqlite") await execute(driver, "pragma cache_size = -32000");
     await driver.transaction("write", migrate);
   } catch (error) {
     await driver.close();

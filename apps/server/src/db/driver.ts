@@ -19,8 +19,6 @@ export interface Session {
 export interface Driver extends Session {
   /** Commits if `work` resolves. A `read` transaction sees one moment of the database. */
   transaction<T>(mode: "read" | "write", work: (session: Session) => Promise<T>): Promise<T>;
-  /** Moves SQLite's log into the database now, while that is quick. It stops the process meanwhile. */
-  checkpoint?(): Promise<unknown>;
   /** Looks for damage that no query has met yet. PostgreSQL's files are its own server's concern. */
   inspect?(signal: AbortSignal): Promise<void>;
   /** Damage that has been met, or a full disk. */

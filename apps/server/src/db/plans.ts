@@ -17,7 +17,6 @@ export type RecordIndex =
   | "records_past"
   | "records_public_feed"
   | "records_children"
-  | "records_notices"
   | "tasks_project"
   | "tasks_assignee"
   | "tasks_company"

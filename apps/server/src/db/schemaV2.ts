@@ -9,7 +9,6 @@ export function schemaV2(dialect: Dialect): string[] {
     `alter table meta add column "outdatedBelow" ${int}`,
     `alter table meta add column "restoredFrom" ${int}`,
     `alter table history add column reason text`,
-    `create index records_notices on records (feed, n) where type = 'notices'`,
     `alter table memberships add column scope text not null default 'company'`,
     ...["invitedRole", "invitedName", "invitedEmail", "invitedPhone", "directoryId"].map(
       (column) => `alter table memberships add column "${column}" text`,

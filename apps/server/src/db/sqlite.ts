@@ -5,7 +5,6 @@ import { DAMAGE, isDamaged, makePrivateFile } from "./sqliteFile";
 
 export const IN_MEMORY = ":memory:";
 const PASSING_FAULT = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
-const CHECKPOINT: Sql = { text: "pragma wal_checkpoint(passive)", writes: true };
 const LOCK_WAIT_MS = 5000;
 /** Small writes still fit into the log's old pages on a disk that is full. */
 const MIN_FREE_BYTES = 1_000_000;
@@ -30,6 +29,7 @@ export function openSqlite(path: string): Driver {
 
   try {
     // A write logs and flushes a whole page of each index that it touches, so pages are small.
+    // Moving the log into the database stops the process, so it is done every 12 MB, while it is quick.
     // SQLite's own wait for a lock stops the whole process, so once open it is kept short.
     guard(() =>
       db.run(`
@@ -38,8 +38,7 @@ export function openSqlite(path: string): Driver {
         pragma journal_mode = wal;
         pragma synchronous = full;
         pragma fullfsync = on;
-        pragma cache_size = -6000;
-        pragma wal_autocheckpoint = 32000;
+        pragma wal_autocheckpoint = 6000;
         pragma journal_size_limit = 83886080;
         pragma busy_timeout = 10;
       `),
@@ -98,7 +97,6 @@ export function openSqlite(path: string): Driver {
         if (db.inTransaction) db.run("rollback");
       }
     },
-    checkpoint: () => run(CHECKPOINT, []),
     async inspect(signal) {
       if (isFile && (await isDamaged(path, signal)))
         throw (damage = new DamagedError(new Error("its pages failed a check")));

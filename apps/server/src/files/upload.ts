@@ -30,7 +30,6 @@ export const uploadQuery = z.object({
 
 type Upload = Call<unknown, z.output<typeof uploadQuery>>;
 
-const CHUNKS_A_CHECKPOINT = 8;
 /** However many files are arriving, another write shares its commit with one chunk at most. */
 const inTurn = createQueue();
 const MEDIA_TYPE = /^[\w.+-]{1,100}\/[\w.+-]{1,150}$/;
@@ -91,14 +90,12 @@ async function receiveBytes(call: Upload, fileId: string): Promise<number> {
   for await (const bytes of inChunks(piecesOf(call.request))) {
     requireFileSize((size += bytes.length));
     const chunk = { fileId, position: position++, bytes };
-    await inTurn(async () => {
-      await call.db.write(async (tx) => {
+    await inTurn(() =>
+      call.db.write(async (tx) => {
         await requireOpen(tx, call, fileId);
         await saveChunk(tx, chunk);
-      });
-      // Left to SQLite, the log would grow to 64 MB and then hold everyone up for a third of a second.
-      if (chunk.position % CHUNKS_A_CHECKPOINT === 0) await call.db.checkpoint?.();
-    });
+      }),
+    );
   }
   if (size === 0) throw invalid("body", { en: "The file is empty", vi: "Tệp không có nội dung" });
   return size;

@@ -6,7 +6,7 @@ import { isOpen } from "@nhip/shared/work/rules";
 import { sql } from "kysely";
 import type { Account } from "../accounts/caller";
 import type { Session } from "../db/driver";
-import { recordsBy } from "../db/plans";
+import { recordsBy, sharesKey } from "../db/plans";
 import { type Placeholders, statement } from "../db/statement";
 import { pageOf, pageQuery } from "../http/params";
 import { Refusal } from "../http/refusal";
@@ -19,11 +19,21 @@ import { tell } from "./send";
 
 const NUDGE_EVERY_MS = 3_600_000;
 
+/** A user's notices are their feed, whose index gives the numbers without reading a row. */
 const newestFirst = statement(
   (db, p: Placeholders<{ userId: string; beforeN: number; limit: number }>, dialect) =>
     db
-      .selectFrom(recordsBy({ index: "records_notices" }, dialect))
+      .selectFrom(recordsBy({ index: "n" }, dialect))
       .select(["n", "json"])
+      .where(
+        "n",
+        "in",
+        db
+          .selectFrom(recordsBy({ index: "records_public_feed" }, dialect))
+          .select("n")
+          .where(sharesKey("feed", [p.userId], dialect))
+          .where("accessN", "is", null),
+      )
       .where("type", "=", sql.lit("notices"))
       .where("feed", "=", p.userId)
       .where("n", "<", p.beforeN)
@@ -60,7 +70,11 @@ export const noticeRoutes = [
         }
         beforeN = rows[limit]?.n as number | undefined;
       }
-      return pageJson(wholeRows(caller.revision, "notices", kept), limit, ({ n }) => [0, 0, n]);
+      return pageJson(await wholeRows(caller.revision, "notices", kept), limit, ({ n }) => [
+        0,
+        0,
+        n,
+      ]);
     },
   }),
 

@@ -104,5 +104,5 @@ export async function listRecords(
     after: positionOf(query.cursor)?.[2] ?? 0,
     limit: limit + 1,
   });
-  return pageJson(wholeRows(caller.revision, type, rows), limit, ({ n }) => [0, 0, n]);
+  return pageJson(await wholeRows(caller.revision, type, rows), limit, ({ n }) => [0, 0, n]);
 }

@@ -10,6 +10,7 @@ import type { Revision } from "../db/revision";
 /** JSON on its way from the database to a reply, which nothing reads in between. */
 export type StoredJson = string | Uint8Array;
 
+const ROWS_A_TURN = 250;
 const COMMA = Buffer.from(",");
 const utf8 = new TextDecoder();
 
@@ -35,20 +36,23 @@ function textOf(json: StoredJson): string {
 }
 
 /** Rows of one type, or a pull's changes. They are read only after an upgrade: see `outdated.ts`. */
-export function wholeRows<R extends { json: StoredJson }>(
+export async function wholeRows<R extends { json: StoredJson }>(
   { outdatedBelow }: Revision,
   type: SyncType | "changes",
   rows: R[],
-): R[] {
+): Promise<R[]> {
   if (outdatedBelow === null) return rows;
-  return rows.map((row) => {
+  const filled: R[] = [];
+  for (const row of rows) {
     const stored = JSON.parse(textOf(row.json));
     const whole =
       type === "changes"
         ? { ...stored, record: stored.record && wholeRecord(stored.type, stored.record) }
         : wholeRecord(type, stored);
-    return { ...row, json: JSON.stringify(whole) };
-  });
+    filled.push({ ...row, json: JSON.stringify(whole) });
+    if (filled.length % ROWS_A_TURN === 0) await new Promise(setImmediate);
+  }
+  return filled;
 }
 
 /** The rows' JSON with commas between, inside the text around them. */

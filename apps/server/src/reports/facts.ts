@@ -98,6 +98,7 @@ function currentFacts(
   signal?: AbortSignal,
 ): Promise<Facts> {
   const updated = Promise.resolve(cache.get(companyId)).then(async (known) => {
+    if (known?.basis === basisOf(epoch, timeZone) && until <= known.seq) return known;
     // What is read while a change of zone is under way is good only until that ends.
     const isStale = (await staleCompanies(session)).some(({ id }) => id === companyId);
     const basis = basisOf(epoch, isStale ? "" : timeZone);

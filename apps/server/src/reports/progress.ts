@@ -40,12 +40,12 @@ function countsOf(slots: Slots): Counts {
   return counts;
 }
 
-function listRows<K extends string, V>(rows: Rows, field: K): (Counts & Record<K, V>)[] {
+function listRows<Name>(rows: Rows, nameOf: (key: string | null) => Name): (Counts & Name)[] {
   const listed = [];
   for (const [key, slots] of rows) {
-    if (slots.some(Boolean)) listed.push(Object.assign(countsOf(slots), { [field]: key }));
+    if (slots.some(Boolean)) listed.push(Object.assign(countsOf(slots), nameOf(key)));
   }
-  return listed as (Counts & Record<K, V>)[];
+  return listed;
 }
 
 const dayNames = new Map<number, Day>();
@@ -146,11 +146,11 @@ export function progressReport(
   return {
     total: countsOf(total),
     byCompany,
-    byProject: listRows<"projectId", string | null>(projects, "projectId"),
-    byTeam: listRows<"teamId", string | null>(departments, "teamId"),
-    byPerson: listRows<"assigneeId", string>(people, "assigneeId"),
+    byProject: listRows(projects, (projectId) => ({ projectId })),
+    byTeam: listRows(departments, (teamId) => ({ teamId })),
+    byPerson: listRows(people, (userId) => ({ assigneeId: userId! })),
     byMember,
-    byType: listRows<"type", string | null>(types, "type"),
+    byType: listRows(types, (type) => ({ type })),
     trend: listTrend(trend, scope.trendFrom),
     trendRange,
     previous: before ? { ...before, total: countsOf(previous) } : null,

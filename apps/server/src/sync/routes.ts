@@ -66,7 +66,7 @@ export const syncRoute = route({
       },
       { isFullPull, seesAll: isManager(viewer) },
     );
-    const page = wholeRows(caller.revision, "changes", rows.slice(0, limit));
+    const page = await wholeRows(caller.revision, "changes", rows.slice(0, limit));
     const isCut = rows.length > page.length;
     const position = isCut ? [page.at(-1)!.seq, ...(isFullPull ? [until] : [])] : [until];
     const rest = JSON.stringify({

@@ -14,6 +14,7 @@ import { type Placeholders, statement } from "../db/statement";
 import { companyQuery } from "../http/params";
 import { invalid } from "../http/refusal";
 import { route } from "../http/route";
+import { parseRecord } from "../records/storedJson";
 import { dayNumber } from "./columns";
 
 const STEP = 25;
@@ -38,7 +39,7 @@ const eventsIn = statement((db, p: Placeholders<Range>, dialect) =>
 async function* stepsOfEvents(session: Session, range: Range): AsyncGenerator<Task[]> {
   const rows = await eventsIn(session, range);
   for (let at = 0; at < rows.length; at += STEP, await new Promise(setImmediate)) {
-    yield rows.slice(at, at + STEP).map(({ json }) => JSON.parse(json!) as Task);
+    yield rows.slice(at, at + STEP).map(({ json }) => parseRecord<Task>("tasks", json!));
   }
 }
 

@@ -80,7 +80,7 @@ export async function listTasks(call: Call<unknown, ParsedTaskQuery>): Promise<B
     });
     rows = pass === 0 ? found : rows.concat(found.map((row) => ({ ...row, pass })));
   }
-  return pageJson(wholeRows(caller.revision, "tasks", rows), query.limit, (row) => [
+  return pageJson(await wholeRows(caller.revision, "tasks", rows), query.limit, (row) => [
     row.pass ?? 0,
     row.dueOrder,
     row.n,

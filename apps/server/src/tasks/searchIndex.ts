@@ -4,22 +4,20 @@ import type { Database } from "../db/database";
 import type { Session } from "../db/driver";
 import { hasId } from "../db/plans";
 import { lookup, type Placeholders, statement, statementFamily } from "../db/statement";
-import type { RecordRow } from "../db/tables";
 import { findEntry } from "../records/rows";
 import { parseRecord } from "../records/storedJson";
 import { matches, termsOf } from "./search";
 
 /**
  * Indexing a task by itself costs more than all the rest of saving it. So a write only queues it,
- * in the same transaction, and the queue is indexed in bulk: now and then, and before any search.
+ * in the same transaction, and the queue is indexed in bulk: by the upkeep, and before any search.
  * A task's `rowid` in the index is minus its `n`, because FTS5 reads forwards more quickly.
  */
 
-/** A prime, so that no regular pattern of writes steps around it. */
-const CHANGES_BETWEEN_RUNS = 211;
-const STEP = 250;
+const STEP = 100;
 
-export const enqueue = statement((db, p: Placeholders<{ n: number }>) =>
+/** Call it once the row is saved, if the task is new, deleted, or has other words or readers. */
+export const reindexLater = statement((db, p: Placeholders<{ n: number }>) =>
   db
     .insertInto("unindexed")
     .values({ n: p.n })
@@ -115,10 +113,4 @@ export async function reindexNamed(
   id: string,
 ): Promise<void> {
   await enqueueNamed(column)(tx, { id });
-}
-
-/** Call it once the row is saved, if the task is new, deleted, or has other words or readers. */
-export async function reindexLater(tx: Session, row: RecordRow): Promise<void> {
-  await enqueue(tx, row);
-  if (row.seq % CHANGES_BETWEEN_RUNS === 0) await indexSome(tx);
 }
