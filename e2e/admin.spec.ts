@@ -61,8 +61,8 @@ test("a member gets a team, a role and a reset link, and leaves their tasks to a
   const task = await admin.post("/tasks", { companyId, title: "Quote", assigneeId: lan.userId });
   await signIn(page, admin.login);
   await button(page, "Admin").click();
-  await button(page, "Teams").click();
-  await button(page, "Add team").first().click();
+  await button(page, "Departments").click();
+  await button(page, "Add department").first().click();
   await field(page, "Name").fill("Kế toán");
   await button(page, "Save").click();
   await expect(button(page, "Kế toán")).toBeVisible();
@@ -77,9 +77,9 @@ test("a member gets a team, a role and a reset link, and leaves their tasks to a
 
   await row(page, /Nguyễn Thị Lan/).click();
   await page.getByRole("checkbox", { name: /^Sales/ }).click();
-  await row(page, /^Team/).click();
+  await row(page, /^Department/).click();
   await page.getByRole("checkbox", { name: "Kế toán" }).click();
-  await expect(button(page, "Team Kế toán")).toBeVisible();
+  await expect(button(page, "Department Kế toán")).toBeVisible();
   expect((await lan.get("/me")).memberships).toEqual([
     { companyId, role: "sales", teamId: expect.any(String) },
   ]);

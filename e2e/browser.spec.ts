@@ -45,7 +45,7 @@ test("Home says when the browser may erase personal data, and when it has", asyn
   const storageTypes = "indexeddb,local_storage,service_workers,cache_storage";
   await browser.send("Storage.clearDataForOrigin", { origin: server.url, storageTypes });
   await page.goto("/");
-  await expect(page.getByText("This browser erased Nhịp’s data")).toBeVisible();
+  await expect(page.getByText("This browser erased Nhịp's data")).toBeVisible();
   await signIn(page, admin.login);
   await banner(page, /erased your personal data/).click();
   await expect(button(page, "I have no backup")).toBeVisible();

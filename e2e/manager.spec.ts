@@ -21,7 +21,7 @@ test("a director sees what needs them, and all work, across their companies", as
   for (let count = 1; count <= 7; count++) await add(admin, `Báo giá ${count}`, { due: day(-2) });
   await signIn(page, admin.login);
 
-  await expect(button(page, "Late: 7")).toBeVisible();
+  await expect(button(page, "Overdue: 7")).toBeVisible();
   await expect(button(page, "Blocked: 1")).toBeVisible();
   await button(page, "To review: 1").click();
   await expect(card(page, "Bản vẽ")).toContainText("Trần Văn Hùng · Xây dựng");

@@ -78,7 +78,7 @@ test("40 staff and 200 tasks move in, assigned, in under 25 taps", async ({ page
   await button(page, "Next: Lê Đức Bình").click();
   await expect(text(page, "2 of 40")).toBeVisible();
   const url = await text(page, /\/accept\?code=/).textContent();
-  await button(page, "Print everyone’s QR code").click();
+  await button(page, "Print everyone's QR code").click();
   await expect(page.frameLocator("iframe").locator("article svg")).toHaveCount(40);
 
   await page.goto(url);

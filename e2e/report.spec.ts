@@ -144,7 +144,7 @@ test("the report names the work, and is shared in every form", async ({ page, co
   await page.getByRole("radio", { name: "Week" }).click();
   await expect(figure(page, /^Overdue from before 1/i)).toBeVisible();
 
-  await choice(page, "Late 1").click();
+  await choice(page, "Overdue now 1").click();
   await button(page, "See all (1)").click();
   await page.getByRole("radio", { name: "Project", exact: true }).click();
   await expect(text(page, /^=Dự án \(.*\) · 1$/)).toBeVisible();

@@ -24,7 +24,7 @@ test.each([
   [{ title: "  " }, "title", "This is required", "Không được để trống"],
   [{ title: "\u200b \u200e" }, "title", "This is required", "Không được để trống"],
   [{ title: "a".repeat(201) }, "title", "At most 200 characters", "Tối đa 200 ký tự"],
-  [{ due: "2027-02-30" }, "due", "Enter a real date", "Hãy nhập một ngày có thật"],
+  [{ due: "2027-02-30" }, "due", "Enter a real date", "Ngày không hợp lệ"],
   [
     { email: "lan" },
     "email",

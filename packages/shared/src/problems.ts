@@ -11,7 +11,7 @@ export function problem(
 
 const REQUIRED: Bilingual = { en: "This is required", vi: "Không được để trống" };
 const INVALID: Bilingual = { en: "This value is not valid", vi: "Giá trị không hợp lệ" };
-export const REAL_DATE: Bilingual = { en: "Enter a real date", vi: "Hãy nhập một ngày có thật" };
+export const REAL_DATE: Bilingual = { en: "Enter a real date", vi: "Ngày không hợp lệ" };
 
 const FORMATS: Record<string, Bilingual> = {
   date: REAL_DATE,

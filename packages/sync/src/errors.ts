@@ -41,7 +41,7 @@ const MESSAGES = {
   },
   needsLink: {
     en: "This device needs a new link. Ask someone in your family for one, under “Link another device”.",
-    vi: "Máy này cần liên kết mới. Hãy nhờ người nhà gửi liên kết ở mục “Kết nối thêm máy”.",
+    vi: "Máy này cần link mới. Hãy nhờ người nhà gửi link ở mục “Kết nối thêm máy”.",
   },
   full: {
     en: "The shared calendar is full, so your changes stay on this device. Delete old terms to make room.",

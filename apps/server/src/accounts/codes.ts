@@ -13,7 +13,7 @@ import { voidResetLinks } from "./sessions";
 export function invalidCode(): Refusal {
   const words = {
     en: "This link has expired or has already been used. Ask for a new one",
-    vi: "Liên kết đã hết hạn hoặc đã được dùng. Hãy xin liên kết mới",
+    vi: "Link đã hết hạn hoặc đã được dùng. Hãy xin link mới",
   };
   return new Refusal("invalid_code", words, "code");
 }

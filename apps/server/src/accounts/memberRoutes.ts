@@ -158,7 +158,7 @@ export const memberRoutes = [
         if (!(await mayReset(tx, caller, userId))) {
           throw new Refusal("forbidden", {
             en: "This person's account also belongs somewhere that you do not administer",
-            vi: "Tài khoản này còn thuộc một nơi mà bạn không quản trị",
+            vi: "Tài khoản này còn được dùng ở nơi khác mà bạn không quản trị",
           });
         }
         // For someone who is invited back, the one link also lets them in.

@@ -29,7 +29,7 @@ const MODEL_FAILED: Bilingual = {
 };
 const BUILT_IN_INSTEAD: Bilingual = {
   en: "(The language model did not answer, so this is the built-in answer.)",
-  vi: "(Mô hình ngôn ngữ không trả lời nên đây là kết quả của bộ trả lời có sẵn.)",
+  vi: "(Mô hình ngôn ngữ không trả lời nên đây là câu trả lời của Nhịp.)",
 };
 const CUT_SHORT: Bilingual = {
   en: "… (The reply reached its length limit and is incomplete.)",
@@ -138,7 +138,7 @@ function aboutPeople(inquiry: Inquiry): Attempt {
     if (picks.length === 0) return { ...builtIn, source: "model" };
     const headline = {
       en: "Nobody is a sure match. The language model suggests these people.",
-      vi: "Không có ai khớp hẳn. Mô hình ngôn ngữ gợi ý những người sau.",
+      vi: "Không có ai thật sự phù hợp. Mô hình ngôn ngữ gợi ý những người sau.",
     }[locale];
     const reply = styled({ headline, items: [] }, inquiry, "model");
     return { ...reply, text: reply.text + trimNote(prompt, inquiry), refs: picks };

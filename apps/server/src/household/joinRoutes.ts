@@ -57,7 +57,7 @@ async function admit(tx: Session, { id, householdId }: Code, userId: string): Pr
   if (seat && (await seatsIn(tx, seat.householdId)).length > 1) {
     throw new Refusal("conflict", {
       en: "You already share a family calendar. Stop sharing it first, then open this link again",
-      vi: "Bạn đang dùng chung một lịch gia đình khác. Hãy ngừng dùng chung rồi mở lại liên kết này",
+      vi: "Bạn đang dùng chung một lịch gia đình khác. Hãy ngừng dùng chung rồi mở lại link này",
     });
   }
   await leaveHousehold(tx, userId);

@@ -24,7 +24,7 @@ import { PROBLEMS } from "./wording";
 
 /** Small enough that no other request waits long for one. */
 const SLICE = 5;
-const NAMED_IN_SHEET = { en: "Named in the sheet", vi: "Người làm theo bảng" };
+const NAMED_IN_SHEET = { en: "Named in the sheet", vi: "Tên ghi trong bảng" };
 
 /** Says whether the row was added, or was there already. */
 type AddRow<Row> = (row: Row) => Promise<boolean>;

@@ -54,11 +54,11 @@ export function refusalOf(cause: Unread): Refusal {
 /** `%` stands for the cell. */
 export const PROBLEMS: Record<RowProblemCode, Bilingual> = {
   imported: { en: "Already imported", vi: "Đã nhập trước đó" },
-  no_assignee: { en: "Nobody is named", vi: "Chưa ghi người làm" },
+  no_assignee: { en: "Nobody is named", vi: "Chưa ghi người thực hiện" },
   unknown_assignee: { en: "No member is called “%”", vi: "Không có thành viên nào tên “%”" },
   several_assignees: { en: "“%” fits several people", vi: "“%” khớp với nhiều người" },
-  not_in_team: { en: "“%” is not in your team", vi: "“%” không thuộc phòng của bạn" },
-  bad_due: { en: "“%” is not a clear date", vi: "“%” không phải một ngày rõ ràng" },
+  not_in_team: { en: "“%” is not in your department", vi: "“%” không thuộc phòng của bạn" },
+  bad_due: { en: "“%” is not a clear date", vi: "Không rõ “%” là ngày nào" },
   due_before_start: {
     en: "It starts after it is due, so the start is left out",
     vi: "Ngày bắt đầu sau hạn nên được bỏ qua",

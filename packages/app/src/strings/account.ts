@@ -2,18 +2,18 @@ import { defineStrings } from "./define";
 
 export const t = defineStrings("account", {
   en: {
-    tagline: "Your team’s work and your own life, in one place.",
+    tagline: "Your team's work and your own life, in one place.",
     server: "Server address",
     serverHint: "Such as nhip.example.com. It is in your invitation link.",
     login: "Email or phone",
     password: "Password",
     signIn: "Sign in",
-    forgot: "Forgot your password? Ask your company’s admin for a reset link.",
+    forgot: "Forgot your password? Ask your company's admin for a reset link.",
     haveLink: "I have an invitation link",
     rescue: "Back up my personal data",
     expired: "You were signed out. Sign in again: your data and unsent changes are kept.",
     erased:
-      "This browser erased Nhịp’s data. Sign in, then restore your personal data from a backup.",
+      "This browser erased Nhịp's data. Sign in, then restore your personal data from a backup.",
     needsSetup: "This server is new. Set up your company first.",
     setupTitle: "Set up your company",
     setupHint: "You will be its first admin, and can then invite everyone else.",
@@ -76,7 +76,7 @@ export const t = defineStrings("account", {
     createCompany: "Tạo công ty",
     alreadySetUp: "Máy chủ này đã được thiết lập",
     alreadySetUpHint: "Hãy đăng nhập, hoặc nhờ quản trị viên gửi lời mời.",
-    linkTitle: "Dùng link được gửi",
+    linkTitle: "Mở link đã nhận",
     linkHint: "Dán link mời hoặc link đặt lại mật khẩu mà quản trị viên đã gửi.",
     link: "Link",
     continue: "Tiếp tục",

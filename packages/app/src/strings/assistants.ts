@@ -96,7 +96,7 @@ export const t = defineStrings("assistants", {
     listening: "Đang nghe…",
     send: "Gửi",
     stopWaiting: "Dừng chờ",
-    thinking: "Đang xem…",
+    thinking: "Đang trả lời…",
     speechLanguage: "Ngôn ngữ nói: {{language}}",
     unsent: "Cần kết nối mạng. Chưa nhận được trả lời nên tin nhắn vẫn còn ở đây.",
     earlier: "Xem tin nhắn cũ hơn",

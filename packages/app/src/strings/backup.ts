@@ -28,7 +28,7 @@ export const t = defineStrings("backup", {
       "Browsers keep the data of an installed app. On an iPhone or Mac it starts empty: sign in there, and restore your backup.",
     install: "Install",
     installByHand:
-      "On an iPhone, tap Share, then Add to Home Screen. Elsewhere, open the browser’s menu and choose Install or Add to Home screen.",
+      "On an iPhone, tap Share, then Add to Home Screen. Elsewhere, open the browser's menu and choose Install or Add to Home screen.",
     tooLargeTitle: "Back up without photos?",
     tooLargeMessage: "With the photos of places, the file would be over {{limit}} MB.",
     withoutPhotos: "Leave photos out",

@@ -9,12 +9,12 @@ export const t = defineStrings("dictation", {
     switchFrom: "Listening in {{language}}. Switch language",
     noticeTitle: "Before you dictate",
     notice:
-      "Your device’s speech service turns your voice into text, and may send the audio to Apple or Google. Nhịp keeps no audio.",
+      "Your device's speech service turns your voice into text, and may send the audio to Apple or Google. Nhịp keeps no audio.",
     proceed: "Continue",
-    denied: "The microphone is not allowed. Type instead, or allow it in your device’s settings.",
+    denied: "The microphone is not allowed. Type instead, or allow it in your device's settings.",
     silence: "Nothing was heard. Try again, or type.",
     language:
-      "This device cannot recognise that language yet. Add it in the device’s voice settings, or type.",
+      "This device cannot recognise that language yet. Add it in the device's voice settings, or type.",
     network: "Dictation needs connection. Type instead.",
     unavailable: "Dictation is not available here. Type instead.",
   },

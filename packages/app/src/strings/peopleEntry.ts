@@ -15,7 +15,7 @@ export const entry = defineStrings("peopleEntry", {
     findByVoice: "Tìm người bằng giọng nói",
     findHint: "Hãy nói bạn đang cần ai",
     keepInTouch: "Giữ liên lạc",
-    timeToContact: "Đã đến lúc liên hệ {{names}}",
+    timeToContact: "Đã đến lúc liên lạc với {{names}}",
     andOthers: "{{names}} và {{count}} người khác",
   },
 });

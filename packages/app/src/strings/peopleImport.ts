@@ -2,7 +2,7 @@ import { defineStrings } from "./define";
 
 export const t = defineStrings("peopleImport", {
   en: {
-    fromPhone: "From this phone’s contacts",
+    fromPhone: "From this phone's contacts",
     fromFile: "From a vCard file",
     fromFileHint: "A .vcf file from an iPhone, Android, Google Contacts or Outlook",
     intro: "You choose who comes in. Contacts stay on this device, and no reminders are set.",
@@ -10,7 +10,7 @@ export const t = defineStrings("peopleImport", {
     limited: "Choose more now, or allow Full Access under Settings → Apps → Nhịp → Contacts.",
     shareMore: "Choose more",
     useShared: "Use these",
-    denied: "Contacts are not allowed. Allow them in your device’s settings, or use a vCard file.",
+    denied: "Contacts are not allowed. Allow them in your device's settings, or use a vCard file.",
     fileTooLarge: "This file is over {{megabytes}} MB. Export it without photos, or in parts.",
     tooMany: "At most {{count}} contacts can be imported at once. Export them in parts.",
     reading: "Reading contacts",
@@ -40,7 +40,7 @@ export const t = defineStrings("peopleImport", {
     fromPhone: "Từ danh bạ điện thoại",
     fromFile: "Từ tệp vCard",
     fromFileHint: "Tệp .vcf xuất từ iPhone, Android, Danh bạ Google hoặc Outlook",
-    intro: "Bạn tự chọn nhập những ai. Danh bạ chỉ nằm trên máy này và chưa đặt nhắc liên hệ.",
+    intro: "Bạn tự chọn nhập những ai. Danh bạ chỉ nằm trên máy này và chưa đặt nhắc liên lạc.",
     limitedTitle: "Nhịp chỉ xem được một phần danh bạ",
     limited:
       "Hãy chọn thêm, hoặc cho phép truy cập đầy đủ trong Cài đặt → Ứng dụng → Nhịp → Danh bạ.",

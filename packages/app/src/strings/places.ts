@@ -43,7 +43,7 @@ export const t = defineStrings("places", {
     coordinatesHint: "Dùng để tính khoảng cách và chỉ đường. Có thể dán từ ứng dụng bản đồ.",
     useLocation: "Lấy vị trí hiện tại",
     map: "Bản đồ",
-    pinHint: "Chạm vào bản đồ để đặt ghim.",
+    pinHint: "Bấm vào bản đồ để đặt ghim.",
     distance: "Khoảng cách đường chim bay",
     directions: "Chỉ đường",
     photos: "Ảnh",

@@ -56,7 +56,7 @@ export const t = defineStrings("report", {
     noType: "No type",
     focusOn: "Report on {{name}}",
     method:
-      "A task falls on its due date, else its start, else the day it was added, in the company’s time zone. Completion is done out of all that is not cancelled.",
+      "A task falls on its due date, else its start, else the day it was added, in the company's time zone. Completion is done out of all that is not cancelled.",
     asOf: "As of {{time}}",
     offline: "No connection. This is the last report, from {{time}}.",
     unsent: "{{count}} of your changes have not reached the server, so they are not counted yet.",
@@ -158,8 +158,8 @@ export const t = defineStrings("report", {
     percent: "Tiến độ (%)",
     overdueNow: "Đang quá hạn",
     heaviestLoads: "Ai đang nhiều việc nhất",
-    byTeam: "Theo phòng",
-    noTeam: "Chưa có phòng ban",
+    byTeam: "Theo phòng ban",
+    noTeam: "Chưa xếp phòng ban",
     asPdf: "Xuất PDF để in",
     asWorkbook: "Xuất tệp Excel",
     tooManyTasks:
@@ -171,6 +171,6 @@ export const t = defineStrings("report", {
     status: "Trạng thái",
     start: "Bắt đầu",
     dueTime: "Giờ đến hạn",
-    punctuality: "Tình trạng hạn",
+    punctuality: "Đúng hạn hay trễ",
   },
 });

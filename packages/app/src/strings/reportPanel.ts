@@ -27,7 +27,7 @@ export const t = defineStrings("reportPanel", {
     panel: "Bảng quản lý",
     report: "Báo cáo tiến độ",
     selectTasks: "Chọn nhiều việc",
-    taskTypes: "Loại công việc",
+    taskTypes: "Loại việc",
     project: "Dự án",
     allProjects: "Tất cả dự án",
     noProject: "Không thuộc dự án",

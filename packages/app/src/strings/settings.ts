@@ -107,7 +107,7 @@ export const t = defineStrings("settings", {
     notifications: "Thông báo",
     granted: "Đang bật",
     denied: "Bị chặn",
-    undetermined: "Chưa bật, chạm để bật",
+    undetermined: "Chưa bật, bấm để bật",
     allowInBrowser:
       "Hãy đổi quyền này trong cài đặt trang web, cạnh thanh địa chỉ của trình duyệt.",
     personalData: "Dữ liệu cá nhân",

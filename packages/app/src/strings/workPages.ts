@@ -104,7 +104,7 @@ export const t = defineStrings("workPages", {
     postponeRepeats: "Chỉ dời lần này, các lần sau vẫn theo lịch cũ.",
     otherDay: "Ngày khác",
     older: "Việc cũ hơn trên máy chủ",
-    olderOffline: "Cần kết nối để xem việc đã kết thúc hơn 90 ngày. Chạm để thử lại.",
+    olderOffline: "Cần kết nối để xem việc đã kết thúc hơn 90 ngày. Bấm để thử lại.",
     previousWeek: "Tuần trước",
     nextWeek: "Tuần sau",
     previousMonth: "Tháng trước",

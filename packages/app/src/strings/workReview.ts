@@ -78,7 +78,7 @@ export const t = defineStrings("workReview", {
     blockLabel: "Đang vướng gì",
     blockConfirm: "Báo đang vướng",
     blockedBy: "Vướng mắc",
-    unblocked: "Đã báo hết vướng mắc",
+    unblocked: "Đã báo hết vướng",
     statusNow: "Trạng thái: {{status}}",
     unblock: "Đã hết vướng",
     askTime: "Xin gia hạn",

@@ -23,7 +23,7 @@ export function findSomeone(input: FinderInput, style: ReplyStyle, locale: Local
     sentences.push(
       {
         en: `I read ${counted(input.people.length, "person", "people")}, and ordered by fit, then closeness and latest contact.`,
-        vi: `Đã xem ${input.people.length} người, xếp theo mức phù hợp, độ thân rồi lần liên hệ gần nhất.`,
+        vi: `Đã xem ${input.people.length} người, xếp theo mức phù hợp, độ thân rồi lần liên lạc gần nhất.`,
       }[locale],
     );
   }

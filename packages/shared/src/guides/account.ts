@@ -57,14 +57,14 @@ You can work without a connection. Each change is saved on this device first, ma
 - **Two people edit one item:** both changes are kept. If they changed the same field, the later one wins. A deletion always wins.
 - **Not saved:** the server turned the change down, for example because your role changed. It stays here with the reason until you dismiss it, so you can copy the text.
 - **Send again:** after the server is restored from a backup, what it lost of your work is listed here. Send it again with one tap. If it belongs to a colleague's task, they send theirs first.
-- **Personal data** (family, money, contacts, chats) is never synced. Keep a backup, from Settings.`,
+- **Personal data** (family, money, contacts, chats) is not synced, except for a family calendar that you share. Back it up in Settings.`,
     vi: `# Đồng bộ
 
 Bạn vẫn làm việc được khi mất mạng. Mỗi thay đổi được lưu vào máy trước, có biểu tượng đám mây nhỏ, và tự gửi đi khi kết nối lại. Tắt ứng dụng hay đăng xuất đều không làm mất dữ liệu.
 
-- **Hai người cùng sửa một mục:** cả hai thay đổi đều được giữ. Nếu sửa cùng một ô thì lấy lần sửa sau. Mục đã xóa thì không sửa được nữa.
+- **Hai người cùng sửa một mục:** cả hai thay đổi đều được giữ. Nếu sửa cùng một ô thì lấy lần sửa sau. Nếu một người đã xóa thì mục đó bị xóa.
 - **Không được lưu:** máy chủ từ chối thay đổi, chẳng hạn vì vai trò của bạn đã khác. Nội dung và lý do vẫn nằm ở đây cho đến khi bạn bỏ đi, nên bạn có thể chép lại.
 - **Gửi lại:** khi máy chủ được khôi phục từ bản sao lưu, những thay đổi bị mất của bạn sẽ hiện ở đây để gửi lại. Nếu thay đổi thuộc việc do đồng nghiệp tạo, hãy chờ họ gửi lại trước.
-- **Dữ liệu cá nhân** (gia đình, thu chi, quan hệ, trò chuyện) không bao giờ được đồng bộ. Hãy sao lưu trong phần Cài đặt.`,
+- **Dữ liệu cá nhân** (gia đình, thu chi, quan hệ, trò chuyện) không được đồng bộ, trừ lịch bạn dùng chung với người nhà. Hãy sao lưu trong phần Cài đặt.`,
   },
 };

@@ -6,7 +6,7 @@ export const companyGuides: Guides = {
 Keep potential **companies**, **contacts** and their **needs**. The floating round button switches between the three pages.
 
 - Tap **+** to add one, or open a company to add its contacts and needs.
-- Every need belongs to one company or one contact. Mark it won or lost by editing it.
+- Every need belongs to one company or one contact. Swipe it left or open it to mark it **Won** or **Lost**.
 - Open a card to call, email or delete.
 - Deleting a company deletes its own needs and keeps its contacts.
 
@@ -14,8 +14,8 @@ Sales staff see their own records. Managers see all of them, and can hand a comp
     vi: `# Cơ hội kinh doanh
 Nơi lưu **công ty**, **cá nhân** tiềm năng và **nhu cầu** của họ. Nút tròn nổi giúp chuyển nhanh giữa ba trang.
 
-- Chạm **+** để thêm, hoặc mở một công ty để thêm người liên hệ và nhu cầu.
-- Mỗi nhu cầu thuộc về một công ty hoặc một cá nhân. Khi đã chốt hoặc không thành, hãy sửa trạng thái.
+- Bấm **+** để thêm, hoặc mở một công ty để thêm người liên hệ và nhu cầu.
+- Mỗi nhu cầu thuộc về một công ty hoặc một cá nhân. Vuốt sang trái hoặc mở nhu cầu để chọn **Đã chốt** hay **Không thành**.
 - Mở thẻ chi tiết để gọi, gửi email hoặc xóa.
 - Xóa công ty sẽ xóa các nhu cầu của công ty đó, nhưng vẫn giữ người liên hệ.
 
@@ -71,7 +71,7 @@ Servicing, inspections and other upkeep, soonest first.
     vi: `# Bảo dưỡng
 Lịch bảo dưỡng, đăng kiểm, bảo trì; việc gần hạn nhất nằm trên cùng.
 
-- Vuốt sang trái để đánh dấu đã xong hoặc lùi một tuần.
+- Vuốt sang trái để đánh dấu đã xong hoặc dời hạn một tuần.
 - Qua ngày hạn mà chưa làm thì báo **Quá hạn**.
 - Quản lý sửa được mọi mục; người giữ xe sửa được các mục của xe mình.`,
   },
@@ -93,13 +93,13 @@ Quy định của công ty, của đội nhóm và danh bạ. Không có mạng 
     en: `# Specialised handbook
 The company's know-how in **bidding**, **accounting–tax** and **construction**.
 
-- Search looks in the titles and text of the open page.
+- Search looks in the titles and text of all three pages.
 - **Ask AI** shows matching articles above the chat.
-- Admins write articles with **+**. The top company's admins can publish to the whole group.`,
+- Admins write articles with **+**. The parent company's admins can publish to the whole group.`,
     vi: `# Sổ tay nghiệp vụ
 Kinh nghiệm của công ty về **đấu thầu**, **kế toán – thuế** và **xây dựng**.
 
-- Ô tìm kiếm tra theo tiêu đề và nội dung trong trang đang mở.
+- Ô tìm kiếm tra theo tiêu đề và nội dung của cả ba trang.
 - **Hỏi AI** hiện các bài liên quan phía trên cuộc trò chuyện.
 - Quản trị viên viết bài bằng nút **+**. Quản trị viên công ty mẹ có thể đăng cho toàn tập đoàn.`,
   },
@@ -109,12 +109,12 @@ People across the group, leadership first.
 
 - The round button picks a company.
 - Open a card to call, message or email.
-- Each company's admins keep its entries.`,
+- Each company's admins keep its entries, and can list someone when they invite them.`,
     vi: `# Danh bạ công ty
 Nhân sự trong toàn tập đoàn, ban lãnh đạo xếp trước.
 
-- Chạm nút tròn để chọn công ty.
+- Bấm nút tròn để chọn công ty.
 - Mở thẻ để gọi, nhắn tin hoặc gửi email.
-- Quản trị viên của mỗi công ty cập nhật danh bạ của công ty mình.`,
+- Quản trị viên của mỗi công ty cập nhật danh bạ của công ty mình, và có thể đưa người mới vào ngay khi mời.`,
   },
 };

@@ -21,15 +21,15 @@ The family calendar stays on this device unless you choose **Share with family**
 
 Mục **Lúc này** cho biết từng con đang ở đâu, mấy giờ ai đón. Bên dưới là lịch hôm nay và ngày mai, kèm giờ tan học.
 
-- Chạm vào tên một con để xem riêng. Bộ lọc này dùng chung cho Lịch học và Lịch thi.
-- Chạm vào buổi học để cho nghỉ hoặc dời buổi.
+- Bấm vào tên một con để xem riêng. Bộ lọc này dùng chung cho Lịch học và Lịch thi.
+- Bấm vào buổi học để cho nghỉ hoặc dời buổi.
 - Dòng màu vàng báo con bị trùng giờ, hoặc một người phải đón ở hai nơi cách nhau chưa tới 15 phút.
 
 ## Ngày của tôi
 
-Chọn bạn là ai trong nhà, **Ngày của tôi** sẽ xếp lịch họp, công tác và việc có giờ cùng với giờ đón con, lịch hẹn và sự kiện. Khi trùng giờ, chạm một lần để nhờ người khác đón hôm đó. Ứng dụng nhắc trước 30 phút. Công ty không thấy mục này.
+Chọn bạn là ai trong nhà, **Ngày của tôi** sẽ xếp lịch họp, công tác và việc có giờ cùng với giờ đón con, lịch hẹn và sự kiện. Khi trùng giờ, bấm một lần để nhờ người khác đón hôm đó. Ứng dụng nhắc trước 30 phút. Công ty không thấy mục này.
 
-Chạm vào một buổi học để chọn người đón, riêng hôm đó hoặc hằng tuần, và bật tắt bán trú.
+Bấm vào một buổi học để chọn người đón, riêng hôm đó hoặc hằng tuần, và bật tắt bán trú.
 
 Lịch gia đình chỉ lưu trên máy này, trừ khi bạn bật **Lịch chung cả nhà** ở trang Thành viên. Hãy sao lưu trong Cài đặt.`,
   },
@@ -50,7 +50,7 @@ From paper:
 2. Tap the subjects in the order of the paper one. **Next day** skips the rest of a day.
 3. Tap the times at the left to set the school's bells. If they change during the term, earlier weeks keep the old times.
 
-For an extra class choose **Add class**: it can take several days, every other week, or a single date.
+For an extra class choose **Add class**: it can take several days, every other week, or a single date. For a parents' meeting or the dentist, choose **Add appointment**.
 
 ## Changes
 
@@ -63,23 +63,23 @@ The share button sends the week as a picture, or a calendar file that other cale
 
 Mỗi con một cột. Chọn một con để xem các ngày cạnh nhau. Vuốt ngang để sang tuần khác.
 
-Giờ chính khóa có nền nhạt, lớp học thêm có viền nét đứt, lịch thi có nền đậm. Vạch đỏ là giờ hiện tại, số nhỏ dưới ngày là ngày âm lịch.
+Tiết chính khóa có nền nhạt, lớp học thêm có viền nét đứt, lịch thi có nền đậm. Vạch đỏ là giờ hiện tại, số nhỏ dưới ngày là ngày âm lịch.
 
 ## Nhập thời khóa biểu
 
-Chạm **+**, chọn **Dán thời khóa biểu** rồi dán tin nhắn của giáo viên, các ô từ Excel hoặc chữ chép từ ảnh. Kiểm tra lại rồi lưu. Các tuần trước vẫn giữ thời khóa biểu cũ.
+Bấm **+**, chọn **Dán thời khóa biểu** rồi dán tin nhắn của giáo viên, các ô từ Excel hoặc chữ chép từ ảnh. Kiểm tra lại rồi lưu. Các tuần trước vẫn giữ thời khóa biểu cũ.
 
 Nếu chép từ bản giấy:
 
-1. Chạm **+**, chọn **Nhập thời khóa biểu**.
-2. Chạm lần lượt từng môn theo bản giấy. **Hôm sau** bỏ qua các tiết còn lại của ngày đó.
-3. Chạm cột giờ bên trái để chỉnh giờ vào học của trường. Nếu trường đổi giờ giữa kỳ, các tuần trước vẫn giữ giờ cũ.
+1. Bấm **+**, chọn **Nhập thời khóa biểu**.
+2. Bấm lần lượt từng môn theo bản giấy. **Hôm sau** bỏ qua các tiết còn lại của ngày đó.
+3. Bấm cột giờ bên trái để chỉnh giờ vào học của trường. Nếu trường đổi giờ giữa kỳ, các tuần trước vẫn giữ giờ cũ.
 
-Với lớp học thêm, chọn **Thêm lớp học**: có thể học nhiều buổi trong tuần, cách tuần hoặc chỉ một buổi.
+Với lớp học thêm, chọn **Thêm lớp học**: có thể học nhiều buổi trong tuần, cách tuần hoặc chỉ một buổi. Với họp phụ huynh hay khám răng, chọn **Thêm lịch hẹn**.
 
 ## Khi có thay đổi
 
-Chạm vào buổi học để cho nghỉ, dời buổi hoặc thêm buổi học bù. Khi con ốm, chỉ cần chọn **Nghỉ cả buổi**. Các tuần khác giữ nguyên. Dịp Tết hay hè, hãy dùng **Thêm kỳ nghỉ**.
+Bấm vào buổi học để cho nghỉ, dời buổi hoặc thêm buổi học bù. Khi con ốm, chỉ cần chọn **Nghỉ cả buổi**. Các tuần khác giữ nguyên. Dịp Tết hay hè, hãy dùng **Thêm kỳ nghỉ**.
 
 ## Chia sẻ
 
@@ -98,8 +98,8 @@ The nearest exam is the large countdown. The rest follow by date, and past ones 
 
 Môn thi gần nhất được đếm ngược ở thẻ lớn. Các môn khác xếp theo ngày, môn đã thi có màu xám.
 
-- Chạm **+**, chọn **Thêm lịch thi**. Giờ, phòng thi và ghi chú có thể để trống.
-- **Thêm cả đợt thi** cho phép dán cả lịch thi, hoặc chạm lần lượt nhiều môn.
+- Bấm **+**, chọn **Thêm lịch thi**. Giờ, phòng thi và ghi chú có thể để trống.
+- **Thêm cả đợt thi** cho phép dán cả lịch thi, hoặc bấm lần lượt nhiều môn.
 - Lịch thi hiện cả trong Lịch học. Trang chủ hiện môn sắp thi của từng con.
 - Ứng dụng nhắc lúc 19:00, trước 7, 3 và 1 ngày.`,
   },
@@ -116,7 +116,7 @@ Each member has a colour and an initial, which follow them everywhere.
 
 Mỗi người có một màu và một chữ cái riêng, dùng ở mọi màn hình.
 
-- Chạm vào một người để xem thời khóa biểu, lớp học thêm, lịch hẹn và lịch thi.
+- Bấm vào một người để xem thời khóa biểu, lớp học thêm, lịch hẹn và lịch thi.
 - **Chép sang kỳ mới** kết thúc thời khóa biểu cũ và mở bản chép để bạn sửa.
 - **Kỳ nghỉ** tạm dừng lịch học của những người được chọn. Lịch thi và buổi học bù vẫn giữ nguyên.
 - Xóa một thành viên sẽ xóa cả lịch học, lịch hẹn và lịch thi của người đó.`,
@@ -132,9 +132,9 @@ Mỗi người có một màu và một chữ cái riêng, dùng ở mọi màn 
 - Reminders come at 08:00, as many days ahead as you choose and again on the day.`,
     vi: `# Sự kiện
 
-**Sắp tới** liệt kê sinh nhật, ngày kỷ niệm, ngày giỗ, việc hiếu hỉ theo thứ tự gần nhất. **Tìm kiếm** tìm được cả sự kiện đã qua.
+**Sắp tới** liệt kê sinh nhật, ngày kỷ niệm, ngày giỗ, việc hiếu hỷ, gần nhất xếp trước. **Tìm kiếm** tìm được cả sự kiện đã qua.
 
-- Chạm **+** để thêm, theo dương lịch hoặc âm lịch. Ứng dụng luôn hiện cả hai ngày.
+- Bấm **+** để thêm, theo dương lịch hoặc âm lịch. Ứng dụng luôn hiện cả hai ngày.
 - Sự kiện âm lịch hằng năm chỉ cần ngày và tháng.
 - Gặp tháng thiếu, ngày 30 tính vào ngày 29. Ngày thuộc tháng nhuận tính vào tháng chính. Năm không nhuận, ngày 29/2 tính vào 28/2.
 - Ứng dụng nhắc lúc 08:00, trước số ngày bạn chọn và nhắc lại vào đúng ngày.`,

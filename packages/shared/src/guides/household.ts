@@ -17,10 +17,10 @@ The server stores the calendar encrypted, and has no key to it.`,
 
 Người được mời cùng xem và sửa thành viên, lịch học, lịch đón, lịch thi, lịch hẹn và sự kiện. Công việc, thu chi, quan hệ và trò chuyện không bao giờ được chia sẻ.
 
-- **Mời người nhà** tạo liên kết và mã QR cho một người, không cần thuộc công ty. Liên kết chứa khóa của nhà bạn nên chỉ gửi riêng cho người đó.
-- Sửa lúc không có mạng sẽ được gửi sau. Hai người cùng sửa một chi tiết thì lần sửa sau được giữ.
-- Khi có người đổi người đón, cả nhà sẽ thấy ở Trang chủ.
-- Đổi điện thoại thì đăng nhập rồi mở liên kết từ mục **Kết nối thêm máy**.
+- **Mời người nhà** tạo link và mã QR cho một người, không cần thuộc công ty. Link chứa khóa của nhà bạn nên chỉ gửi riêng cho người đó.
+- Thay đổi lúc mất mạng sẽ được gửi sau. Hai người cùng sửa một chi tiết thì lần sửa sau được giữ.
+- Khi đổi người đón, cả nhà sẽ thấy ở Trang chủ.
+- Đổi điện thoại thì đăng nhập rồi mở link từ mục **Kết nối thêm máy**.
 - Người tham gia sớm nhất có quyền gỡ người khác. Ai rời đi vẫn giữ bản của mình nhưng không đọc được thay đổi về sau.
 
 Máy chủ chỉ lưu bản đã mã hóa và không có khóa để mở.`,

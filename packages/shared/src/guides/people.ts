@@ -13,7 +13,7 @@ The people you know, closest first. They stay on this device.
 Những người bạn quen, ai thân nhất xếp trước. Danh sách chỉ nằm trên máy này.
 
 - Chọn **độ thân** từ 1 đến 5, thêm nhãn hoặc ghi chú về nghề của họ. **Tìm người** sẽ dựa vào những chữ đó.
-- Đặt **Nhắc liên hệ sau** để giữ liên lạc. Đủ số ngày kể từ lần liên hệ gần nhất (hoặc từ ngày thêm), người đó hiện trong **Nhắc nhở** và được đếm ở chuông Trang chủ.
+- Đặt **Nhắc liên lạc sau** để giữ liên lạc. Đủ số ngày kể từ lần liên lạc gần nhất (hoặc từ ngày thêm), người đó hiện trong **Nhắc nhở** và được đếm ở chuông Trang chủ.
 - Bấm **Đã liên lạc** để ghi nhận hôm nay và tính lại từ đầu. Sau khi **Gọi**, bạn có thể đọc một ghi chú để sau này dễ tìm.
 - Muốn ghi cho ngày trước đó, hãy mở người ấy và chọn **Thêm vào nhật ký**.`,
   },
@@ -52,10 +52,10 @@ Tap the microphone, or hold the app's icon and choose **Find someone**, and say 
 ## What is sent
 With your permission, your question and your network go to your company's server, without phone numbers or emails. With no connection, the search runs on this device and says so.`,
     vi: `# Tìm người
-Chạm micro, hoặc nhấn giữ biểu tượng ứng dụng và chọn **Tìm người**, rồi nói bạn đang cần ai. Máy sẽ đọc tên người phù hợp nhất. Sau đó hãy nói "gọi", "người khác", "thôi" hoặc hỏi tiếp.
+Bấm micro, hoặc nhấn giữ biểu tượng ứng dụng và chọn **Tìm người**, rồi nói bạn đang cần ai. Máy sẽ đọc tên người phù hợp nhất. Sau đó hãy nói "gọi", "người khác", "thôi" hoặc hỏi tiếp.
 
 - Nói tên nghề ("kế toán thuế") hoặc việc đang gặp ("con tôi bị sốt").
-- Thêm điều kiện: tỉnh thành, "thân" (độ thân 4 hoặc 5), "3 tháng chưa liên hệ".
+- Thêm điều kiện: tỉnh thành, "thân" (độ thân 4 hoặc 5), "3 tháng chưa liên lạc".
 - Hỏi tiếp để lọc lại kết quả: "ở Hà Nội thôi".
 - Đồng nghiệp và khách hàng của bạn cũng được liệt kê. Họ được tìm ngay trên máy, không gửi đi đâu.
 - Nếu chưa ra đúng người, bấm **Chọn đúng người cần tìm**. Người đó được gắn nhãn để lần sau tìm ra ngay.
@@ -90,7 +90,7 @@ Bốn trợ lý, mỗi trợ lý có cuộc trò chuyện và dữ liệu riêng
 
 Cứ hỏi như hỏi một người, rồi hỏi tiếp: “Tuần này ai đang trễ việc?”, “Còn Lan?”. Câu trả lời cho biết trợ lý đã hiểu thế nào và dẫn tới từng mục.
 
-Câu lệnh như “Ghi 500 nghìn tiền xăng” chỉ điền sẵn biểu mẫu, bạn bấm Lưu thì mới ghi. Trợ lý Riêng tư là cuốn sổ tay: kể cho nó nghe rồi hỏi lại khi cần, tất cả chỉ nằm trên máy bạn.
+Câu lệnh như “Ghi 500 nghìn tiền xăng” chỉ điền sẵn biểu mẫu, bạn bấm Lưu thì mới ghi. Trợ lý Riêng tư là cuốn sổ tay: bạn cứ ghi vào rồi hỏi lại khi cần, tất cả chỉ nằm trên máy bạn.
 
 ## Quyền của bạn
 Trước lần gửi đầu, bạn được xem những gì sẽ gửi, gửi tới đâu, và đọc được từng mục. Bấm **Hủy** thì không gửi gì và vẫn giữ nội dung đã nhập. Trong **Cài đặt AI**, bạn có thể bật hỏi trước mỗi lần gửi, thu hồi quyền, đổi tên, ảnh và cách trả lời của từng trợ lý.`,

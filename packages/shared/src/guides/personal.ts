@@ -4,7 +4,7 @@ export const personalGuides: Guides = {
   money: {
     en: `# Income/expense
 
-Press the round **+** to note money that came in or went out. Each month shows its totals. Tap an entry to edit or delete it.
+Tap the round **+** to note money that came in or went out. Each month shows its totals. Tap an entry to edit or delete it.
 
 - **Type amounts your way:** 1,500,000 or 1.500.000, 1500k, 1.5tr, 1tr5, 2 tỷ. The form shows what it read.
 - **Category:** tap one, or type your own.
@@ -13,7 +13,7 @@ Press the round **+** to note money that came in or went out. Each month shows i
 Your company cannot see these entries. They are only on this device, so back them up in Settings.`,
     vi: `# Thu chi
 
-Bấm nút tròn **+** để ghi một khoản thu hoặc chi. Mỗi tháng có phần tổng riêng. Chạm vào một khoản để sửa hoặc xóa.
+Bấm nút tròn **+** để ghi một khoản thu hoặc chi. Mỗi tháng có phần tổng riêng. Bấm vào một khoản để sửa hoặc xóa.
 
 - **Gõ số tiền theo thói quen:** 1.500.000, 1500k, 1,5tr, 1tr5, 2 tỷ. Số tiền đọc được sẽ hiện ngay bên dưới.
 - **Hạng mục:** chọn sẵn hoặc tự gõ.
@@ -27,7 +27,7 @@ Công ty không xem được các khoản này. Dữ liệu chỉ nằm trên m�
 Keep the restaurants, lodging and gift shops that you use for guests. The nearest come first, in a straight line. Without your location they are sorted by name.
 
 - **Add a place** with **+** at the top, with up to 6 photos.
-- **Coordinates:** press **Use my location** while you are there, or paste them from a map app. If a map shows in the form on your phone, tap it to set the pin.
+- **Coordinates:** tap **Use my location** while you are there, or paste them from a map app. If a map shows in the form on your phone, tap it to set the pin.
 - **Directions** opens your map app. For a place without coordinates, it goes by the address.
 
 Places and photos are only on this device. Your own location is not sent anywhere.`,
@@ -36,7 +36,7 @@ Places and photos are only on this device. Your own location is not sent anywher
 Lưu nhà hàng, nơi lưu trú và cửa hàng quà tặng bạn hay dùng khi tiếp khách. Nơi gần nhất theo đường chim bay đứng đầu. Nếu chưa bật vị trí, danh sách xếp theo tên.
 
 - **Thêm địa điểm** bằng nút **+** phía trên, kèm tối đa 6 ảnh.
-- **Tọa độ:** bấm **Lấy vị trí hiện tại** khi đang ở đó, hoặc dán từ ứng dụng bản đồ. Trên điện thoại, nếu có bản đồ thì chạm vào để đặt ghim.
+- **Tọa độ:** bấm **Lấy vị trí hiện tại** khi đang ở đó, hoặc dán từ ứng dụng bản đồ. Trên điện thoại, nếu có bản đồ thì bấm vào để đặt ghim.
 - **Chỉ đường** mở ứng dụng bản đồ của máy. Địa điểm chưa có tọa độ sẽ được tìm theo địa chỉ.
 
 Địa điểm và ảnh chỉ lưu trên máy này. Vị trí của bạn không được gửi đi đâu.`,

@@ -4,29 +4,30 @@ export const reportGuides: Guides = {
   report: {
     en: `# Progress report
 
-It opens on all time and on every company that you manage, with whoever is furthest behind on top. **Press any figure or bar to see exactly the tasks that it counts.**
+It opens on all time and on every company that you manage, with whoever is furthest behind on top. **Tap any figure or bar to see exactly the tasks that it counts.**
 
 ## Choose what to count
-- Press the company under the title to see one alone.
-- Choose a week, month or quarter and step with the arrows, or press **Dates**.
-- Press the name of a project or department to see it alone.
+- Tap the company under the title to see one alone.
+- Choose a week, month or quarter and step with the arrows, or tap **Dates**.
+- Tap the name of a project or department to see it alone.
 - Meetings and trips count only when their chip is on.
 
 ## How it counts
 - A task falls on its due date, else its start, else the day it was added.
 - Completion is done out of all that is not cancelled.
-- **Overdue from before** is late work that was due before the period.
+- **Overdue from before** is open work that was due before the period.
 - The trend goes by the day on which each task was completed.
 - **Who is behind** counts all that is overdue now, whenever it was due.
 
 ## The work itself
-Names what was finished in the period (on all time: this week), what awaits review, what is late or blocked and why, and what is due by the end of next week. **See all** groups it by department, project or person.
+
+This part lists what was finished in the period (on all time: this week), what awaits review, what is overdue or blocked and why, and what is due by the end of next week. **See all** groups it by department, project or person.
 
 ## Who is free
-In Work's management panel. Each cell is one person's day; press it for the details. A lock is a meeting or trip that you may not read.
+In Work's management panel. Each cell is one person's day; tap it for the details. A lock is a meeting or trip that you may not read.
 
 ## Share
-The button at the top right sends text for a chat, a PDF to print, an Excel workbook with every task, or a picture. Without a connection you see the last report, with its time.`,
+The button at the top right sends text for a chat, a PDF to print, an Excel workbook with every task, a CSV or a picture. Without a connection you see the last report, with its time.`,
     vi: `# Báo cáo tiến độ
 
 Báo cáo mở sẵn với toàn bộ thời gian và mọi công ty bạn quản lý, ai trễ nhiều nhất đứng đầu. **Bấm vào con số hay cột nào cũng xem được đúng những việc đó.**
@@ -45,18 +46,18 @@ Báo cáo mở sẵn với toàn bộ thời gian và mọi công ty bạn quả
 - **Ai đang trễ việc** tính mọi việc đang quá hạn, bất kể hạn thuộc kỳ nào.
 
 ## Nội dung công việc
-Liệt kê việc đã xong trong kỳ (nếu chọn Tất cả thì là tuần này), việc chờ duyệt, việc trễ hoặc vướng kèm lý do, và việc đến hạn từ nay đến hết tuần sau. Bấm **Xem tất cả** để nhóm theo phòng ban, dự án hoặc người làm.
+Liệt kê việc đã xong trong kỳ (nếu chọn Tất cả thì là tuần này), việc chờ duyệt, việc quá hạn hoặc đang vướng kèm lý do, và việc đến hạn từ nay đến hết tuần sau. Bấm **Xem tất cả** để nhóm theo phòng ban, dự án hoặc người thực hiện.
 
 ## Ai rảnh, ai bận
 Mở từ Bảng quản lý trong mục Công việc. Mỗi ô là một ngày của một người, bấm vào để xem chi tiết. Ổ khóa là cuộc họp hoặc chuyến công tác mà bạn không có quyền xem.
 
 ## Chia sẻ
-Nút ở góc trên bên phải gửi báo cáo dạng tin nhắn, PDF để in, tệp Excel có danh sách từng việc, hoặc ảnh. Khi mất mạng, bạn vẫn xem được báo cáo gần nhất kèm thời điểm lấy số liệu.`,
+Nút ở góc trên bên phải gửi báo cáo dạng tin nhắn, PDF để in, tệp Excel có danh sách từng việc, tệp CSV hoặc ảnh. Khi mất mạng, bạn vẫn xem được báo cáo gần nhất kèm thời điểm lấy số liệu.`,
   },
   inbox: {
     en: `# Inbox
 
-You are told here when someone gives you a task, adds you to one, or comments on it, and when it is moved, sent back or cancelled. Of work that you assigned, you hear when it is handed in, completed, postponed, cancelled or blocked. Press an entry to open its task. What you read here is read on all your devices.
+You are told here when someone gives you a task, adds you to one, or comments on it, and when it is moved, sent back or cancelled. Of work that you assigned, you hear when it is handed in, completed, postponed, cancelled or blocked. Tap an entry to open its task. It is then marked as read on all your devices.
 
 **A closed app looks for news only when the phone lets it:** at best every 15 minutes, and on an iPhone often just a few times a day. For something urgent, call.
 
@@ -81,18 +82,22 @@ Việc đã về điện thoại thì vẫn được nhắc dù ứng dụng đa
     en: `# Admin
 
 ## Bring in your lists
-**Import staff**, then **Import tasks**, from an .xlsx, a CSV or a paste. Check **Columns** and the rows under **To check** before adding; press a row to correct it. Importing the same list again adds nothing twice. Then **Hand out links**, one by one or as printed QR codes.
+**Import staff**, then **Import tasks**, from an .xlsx, a CSV or a paste. Check **Columns** and the rows under **To check** before adding; tap a row to correct it. Importing the same list again adds nothing twice. Then **Hand out links**, one by one or as printed QR codes.
 
 ## Invite a colleague
-Press **Invite a colleague**, enter their name and their email or phone, and choose a role. Send them the link, or let them scan the QR code. The link works once, for 7 days. You can assign them work at once. If the link gets lost, open them under Members and press **Invitation link**.
+Tap **Invite a colleague**, enter their name and their email or phone, and choose a role. Send them the link, or let them scan the QR code. The link works once, for 7 days. You can assign them work at once. If the link gets lost, open them under **Members and roles** and tap **Invitation link**.
 
-A **Manager** runs the whole company. A **Department head** assigns and sees the work of their own team only, so choose their team too.
+A **Manager** runs the whole company. A **Department head** assigns and sees the work of their own department only, so choose that too.
 
 ## Members
-Open a member to change their role or team, to make a **password reset link**, or to remove them. Before removing someone you can hand their open tasks to a colleague. A company always keeps one admin. If someone loses a phone, press **Sign out everywhere**.
+Open a member to change their role or department, to make a **password reset link**, or to remove them. Before removing someone you can hand their open tasks to a colleague. A company always keeps one admin. If someone loses a phone, tap **Sign out everywhere**.
 
 ## Companies
 The parent company's admins add member companies. Its managers see the work of all of them; a member company sees only its own.
+
+## Server
+
+The parent company's admins see when the **Nightly backup** last ran, and can turn **Family sharing** off.
 
 ## Task types, content and guides
 Managers can also edit task types, from Work's management panel. Write articles and directory entries in their own modules. Under **Guides**, your own text replaces the built-in guide of any screen.`,
@@ -102,7 +107,7 @@ Managers can also edit task types, from Work's management panel. Write articles 
 Bấm **Nhập danh sách nhân viên**, rồi **Nhập bảng công việc**, từ tệp .xlsx, CSV hoặc dán bảng. Trước khi thêm, hãy xem **Các cột** và những dòng **Cần xem lại**; bấm vào một dòng để sửa. Nhập lại cùng một bảng sẽ không bị trùng. Sau đó bấm **Gửi link mời** để gửi lần lượt hoặc in mã QR.
 
 ## Mời đồng nghiệp
-Bấm **Mời đồng nghiệp**, nhập họ tên, email hoặc số điện thoại rồi chọn vai trò. Gửi link cho người đó hoặc cho họ quét mã QR. Link dùng được một lần, trong 7 ngày. Bạn giao việc được ngay. Nếu thất lạc link, hãy mở người đó trong mục Thành viên và bấm **Link mời**.
+Bấm **Mời đồng nghiệp**, nhập họ tên, email hoặc số điện thoại rồi chọn vai trò. Gửi link cho người đó hoặc cho họ quét mã QR. Link dùng được một lần, trong 7 ngày. Bạn giao việc được ngay. Nếu thất lạc link, hãy mở người đó trong mục **Thành viên và vai trò** rồi bấm **Link mời**.
 
 **Quản lý** phụ trách toàn công ty. **Trưởng phòng** chỉ giao và xem việc trong phòng mình, nên hãy chọn cả phòng ban cho họ.
 
@@ -112,7 +117,11 @@ Mở trang của thành viên để đổi vai trò, phòng ban, tạo **link đ
 ## Các công ty
 Quản trị viên công ty mẹ thêm được công ty thành viên. Quản lý công ty mẹ xem được công việc của cả tập đoàn; công ty thành viên chỉ xem được việc của mình.
 
-## Loại công việc, nội dung và hướng dẫn
-Quản lý cũng sửa được loại công việc từ Bảng quản lý trong mục Công việc. Bài viết sổ tay và danh bạ được soạn ngay trong từng mục. Ở **Hướng dẫn sử dụng**, bạn có thể viết nội dung riêng thay cho hướng dẫn có sẵn của từng màn hình.`,
+## Máy chủ
+
+Quản trị viên công ty mẹ xem được lần **Sao lưu hằng đêm** gần nhất và có thể tắt **Dùng chung lịch gia đình**.
+
+## Loại việc, nội dung và hướng dẫn
+Quản lý cũng sửa được loại việc từ Bảng quản lý trong mục Công việc. Bài viết sổ tay và danh bạ được soạn ngay trong từng mục. Ở **Hướng dẫn sử dụng**, bạn có thể viết nội dung riêng thay cho hướng dẫn có sẵn của từng màn hình.`,
   },
 };

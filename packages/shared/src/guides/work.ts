@@ -17,17 +17,17 @@ A task with no time is overdue only once its day has ended.
 
 ## For managers
 
-**Manage**, at the top, opens the management panel: choose a project, a department or a person, open the progress report, or see **Who is free** this week. Press the company under the title to see **All companies** at once. Press and hold a task to select several, then reassign them or move them to another project. Work that was handed in waits at the top, under **Awaiting review**. A department head manages their own team's tasks only.`,
+**Manage**, at the top, opens the management panel: choose a project, a department or a person, open the progress report, or see **Who is free** this week. Tap the company under the title to see **All companies** at once. Press and hold a task to select several, then reassign them or move them to another project. Work that was handed in waits at the top, under **Awaiting review**. A department head manages their own department's tasks only.`,
     vi: `# Công việc
 
-Việc được xếp nhóm theo hạn. Chạm vào tên nhóm để thu gọn.
+Việc được xếp nhóm theo hạn. Bấm vào tên nhóm để thu gọn.
 
 - **Thêm** một việc bằng dấu cộng, hoặc cả danh sách bằng hình tia sét (Nhập nhanh).
 - **Hoàn thành** một việc bằng vòng tròn bên trái. Nhịp luôn hỏi lại trước.
 - **Vuốt sang trái** để dời hạn hoặc hoàn thành.
-- **Của tôi, Tôi giao, Quá hạn** và **Quan trọng** giúp lọc danh sách. Chạm lần nữa để xem tất cả.
+- **Của tôi, Tôi giao, Quá hạn** và **Quan trọng** giúp lọc danh sách. Bấm lần nữa để xem tất cả.
 - **Tìm kiếm** không cần gõ dấu, và tìm được theo người thực hiện hay dự án. Khi có mạng, bạn tìm được cả việc đã kết thúc hơn 90 ngày.
-- Nếu bạn thuộc nhiều công ty, chạm vào tiêu đề để chuyển.
+- Nếu bạn thuộc nhiều công ty, bấm vào tiêu đề để chuyển.
 
 Việc không ghi giờ chỉ tính là quá hạn khi đã hết ngày.
 
@@ -48,11 +48,11 @@ Tap a day to see its agenda, and the month's name to open the whole month. A dot
 Times follow the company's time zone. Months over 90 days ago need a connection.`,
     vi: `# Lịch làm việc, lịch họp và công tác
 
-Chạm vào một ngày để xem lịch ngày đó, chạm vào tên tháng để mở cả tháng. Mỗi chấm là một mục, vạch ngang là chuyến công tác.
+Bấm vào một ngày để xem lịch ngày đó, bấm vào tên tháng để mở cả tháng. Mỗi chấm là một mục, vạch ngang là chuyến công tác.
 
 - **Lịch làm việc** hiện cả ngày: việc đã có ngày, cuộc họp và chuyến công tác. **Lịch họp** và **Công tác** có trang riêng.
 - Dấu cộng thêm một mục vào ngày đang chọn.
-- Người trong **Thành phần** sẽ thấy cuộc họp hoặc chuyến đi trên lịch của mình và có thể bình luận. Ai bị trùng lịch sẽ được báo ngay khi bạn nhập.
+- **Người tham gia** sẽ thấy cuộc họp hoặc chuyến đi trên lịch của mình và có thể bình luận. Ai bị trùng lịch sẽ được báo ngay khi bạn nhập.
 - Với cuộc họp định kỳ, chọn **Lặp lại** trong Thêm chi tiết. Nghỉ một buổi thì mở buổi đó rồi chọn **Nghỉ lần này**. Khi sửa, bạn chọn áp dụng cho lần này, các lần sau hay tất cả. Muốn dừng hẳn, chọn **Hủy cả lịch lặp**.
 
 Giờ được tính theo múi giờ của công ty. Cần có mạng để xem các tháng cách đây hơn 90 ngày.`,
@@ -70,10 +70,10 @@ Giờ được tính theo múi giờ của công ty. Cần có mạng để xem 
 The assignee, the creator and managers can edit. Only the creator and managers can delete. A small cloud means that your change is saved on this phone and waiting to be sent.
 
 ## Review
-Turn on **Needs review** when you assign. The assignee then presses **Hand in**, with a note and photos, and you answer **Accept** or **Redo**. Work is not late while it waits, and counts as done from when it was handed in. The assignee cannot cancel it or move its due date, and uses **Ask for more time** instead.
+Turn on **Needs review** when you assign. The assignee then taps **Hand in**, with a note and photos, and you answer **Accept** or **Redo**. Work is not overdue while it waits, and counts as done from when it was handed in. The assignee cannot cancel it or move its due date, and uses **Ask for more time** instead.
 
-## Stuck or late
-**I'm stuck** tells whoever assigned the task what is in the way. A colleague's late task offers **Remind**, **Call** (the number in the directory) and a ready **Message** for any chat app.`,
+## Stuck or overdue
+**I'm stuck** tells whoever assigned the task what is in the way. A colleague's overdue task offers **Remind**, **Call** (the number in the directory) and a ready **Message** for any chat app.`,
     vi: `# Chi tiết công việc
 
 - **Hoàn thành** luôn hỏi lại trước; bấm nhầm thì chọn **Mở lại**. Các lựa chọn khác nằm trong **Trạng thái**.
@@ -88,8 +88,8 @@ Người thực hiện, người tạo và quản lý được sửa. Chỉ ngư
 ## Duyệt việc
 Bật **Cần duyệt** khi giao việc. Người thực hiện bấm **Gửi duyệt** kèm ghi chú và ảnh, bạn trả lời **Đạt** hoặc **Làm lại**. Trong lúc chờ duyệt, việc không bị tính quá hạn; khi đạt, việc được tính là xong từ lúc gửi duyệt. Người thực hiện không tự hủy hay dời hạn được, mà dùng **Xin gia hạn**.
 
-## Việc vướng, việc trễ
-**Báo vướng** cho người giao việc biết bạn đang vướng gì. Với việc trễ của đồng nghiệp, bạn có thể **Nhắc việc**, **Gọi** (theo số trong danh bạ) hoặc **Nhắn tin** bằng lời nhắn soạn sẵn.`,
+## Việc vướng, việc quá hạn
+**Báo vướng** cho người giao việc biết bạn đang vướng gì. Với việc quá hạn của đồng nghiệp, bạn có thể **Nhắc việc**, **Gọi** (theo số trong danh bạ) hoặc **Nhắn tin** bằng lời nhắn soạn sẵn.`,
   },
   "work-quick": {
     en: `# Quick mode
@@ -107,10 +107,10 @@ Where Nhịp is unsure, the preview asks: answer with one tap. If a reading is w
 Dán tin nhắn, biên bản họp, các dòng Excel, hoặc đọc bằng giọng nói. Mỗi câu giao việc thành một việc; tiêu đề, thành phần và lời chào được bỏ qua.
 
 - **Giao cho ai:** viết như vẫn nói: \`Lan gửi báo giá\`, \`Sửa cửa kho (anh Hùng)\` hoặc \`@Lan\`.
-- **Hạn:** ghi ở đâu trong câu cũng được: \`trước 17h thứ 6\`, \`15/1\`, \`cuối tháng\`, \`trong 3 ngày\`, \`hàng tuần\`. Gõ không dấu cũng được.
+- **Hạn:** ghi ở đâu trong câu cũng được: \`trước 17h thứ 6\`, \`15/1\`, \`cuối tháng\`, \`trong 3 ngày\`, \`hằng tuần\`. Gõ không dấu cũng được.
 - **Đề mục:** dòng như \`Chị Lan:\` hay \`Trước thứ 6:\` áp dụng cho các dòng bên dưới.
 - **Họp xong:** mở cuộc họp rồi bấm **Giao việc từ biên bản**.
 
-Chỗ nào chưa chắc, Nhịp sẽ hỏi lại ở phần xem trước; chạm một lần để chọn. Nếu hiểu sai, chạm vào đó để giữ nguyên chữ trong tiêu đề. Dòng không ghi tên hay hạn sẽ dùng người thực hiện và hạn chung ở bên dưới.`,
+Chỗ nào chưa chắc, Nhịp sẽ hỏi lại ở phần xem trước; bấm một lần để chọn. Nếu hiểu sai, bấm vào đó để giữ nguyên chữ trong tiêu đề. Dòng không ghi tên hay hạn sẽ dùng người thực hiện và hạn chung ở bên dưới.`,
   },
 };

@@ -11,7 +11,7 @@ const PROBLEMS: Record<PointProblem, Bilingual> = {
   },
   linkWithoutPoint: {
     en: "This link holds no coordinates. Press and hold the place in your map app, and copy its two numbers",
-    vi: "Liên kết này không chứa tọa độ. Hãy nhấn giữ địa điểm trong ứng dụng bản đồ rồi sao chép hai số hiện ra",
+    vi: "Link này không chứa tọa độ. Hãy nhấn giữ địa điểm trong ứng dụng bản đồ rồi sao chép hai số hiện ra",
   },
   outOfRange: {
     en: "Latitude comes first and is at most 90; longitude is at most 180",

@@ -29,8 +29,8 @@ function lineOf(person: Person, words: Wording, isAlone: boolean): Item {
     isAlone && tags.join(", "),
     isAlone && note(person.note),
     last
-      ? `${words.say("last contact", "liên hệ lần cuối")} ${words.countdown(last)}`
-      : words.say("no contact noted", "chưa ghi lần liên hệ nào"),
+      ? `${words.say("last contact", "liên lạc lần cuối")} ${words.countdown(last)}`
+      : words.say("no contact noted", "chưa ghi lần liên lạc nào"),
     ...talks.map((talk) =>
       talk.date.slice(0, 10) === last
         ? note(talk.note)
@@ -132,7 +132,7 @@ export function answerPeople(query: Query, index: PersonalIndex): Answer {
       words.headline(
         oldest.length,
         [oldest.length ? "longest out of touch" : "no contact is noted yet"],
-        [oldest.length ? "lâu nhất chưa liên hệ" : "chưa ghi lần liên hệ nào"],
+        [oldest.length ? "lâu nhất chưa liên lạc" : "chưa ghi lần liên lạc nào"],
       ),
       oldest,
       words,
@@ -177,7 +177,7 @@ export function answerPeople(query: Query, index: PersonalIndex): Answer {
           : "no contact is noted",
         when,
       ],
-      [when, met.length ? `bạn đã liên hệ với ${met.length} người` : "chưa ghi lần liên hệ nào"],
+      [when, met.length ? `bạn đã liên lạc với ${met.length} người` : "chưa ghi lần liên lạc nào"],
     ),
     met,
     words,
