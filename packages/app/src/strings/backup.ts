@@ -4,7 +4,7 @@ export const t = defineStrings("backup", {
   en: {
     backUp: "Back up",
     intro:
-      "Your money, places, family, events, people, chats and settings are only on this device. A backup puts them in one encrypted file. Keep it somewhere else.",
+      "Your money, places, family, events, people, chats and settings are kept on this device, not by your company. A backup puts them in one encrypted file. Keep it somewhere else.",
     password: "Backup password",
     passwordHint: "At least 8 characters. If you forget it, nobody can open the backup.",
     again: "Type it again",
@@ -56,7 +56,7 @@ export const t = defineStrings("backup", {
   vi: {
     backUp: "Sao lưu",
     intro:
-      "Thu chi, địa điểm, gia đình, sự kiện, quan hệ, trò chuyện và cài đặt của bạn chỉ nằm trên máy này. Bản sao lưu gom tất cả vào một tệp đã mã hóa. Hãy cất tệp ở nơi khác.",
+      "Thu chi, địa điểm, gia đình, sự kiện, quan hệ, trò chuyện và cài đặt của bạn được lưu trên máy này, công ty không giữ hộ. Bản sao lưu gom tất cả vào một tệp đã mã hóa. Hãy cất tệp ở nơi khác.",
     password: "Mật khẩu sao lưu",
     passwordHint: "Tối thiểu 8 ký tự. Nếu quên, không ai mở được bản sao lưu.",
     again: "Nhập lại mật khẩu",

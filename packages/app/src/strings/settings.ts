@@ -34,7 +34,7 @@ export const t = defineStrings("settings", {
     undetermined: "Turn on",
     allowInBrowser: "Change this in the browser's site settings, beside the address.",
     personalData: "Personal data",
-    personalDataHint: "It is only on this device, so back it up now and then.",
+    personalDataHint: "Your company does not keep it for you, so back it up now and then.",
     backUp: "Back up",
     lastBackup: "Last on {{date}}",
     neverBackedUp: "None made on this device yet",
@@ -111,7 +111,7 @@ export const t = defineStrings("settings", {
     allowInBrowser:
       "Hãy đổi quyền này trong cài đặt trang web, cạnh thanh địa chỉ của trình duyệt.",
     personalData: "Dữ liệu cá nhân",
-    personalDataHint: "Dữ liệu này chỉ nằm trên máy, bạn nên sao lưu định kỳ.",
+    personalDataHint: "Công ty không giữ hộ dữ liệu này, bạn nên sao lưu định kỳ.",
     backUp: "Sao lưu",
     lastBackup: "Lần gần nhất: {{date}}",
     neverBackedUp: "Chưa sao lưu lần nào trên máy này",

@@ -62,7 +62,7 @@ Lưu nhà hàng, nơi lưu trú và cửa hàng quà tặng bạn hay dùng khi 
   backup: {
     en: `# Backup and restore
 
-Personal data is only on this device. A backup is one encrypted file that opens on any phone or browser, under any account.
+Personal data is only on this device, apart from a calendar that you share with family. A backup is one encrypted file that opens on any phone or browser, under any account.
 
 - **Back up:** choose a password of at least 8 characters, then keep the file away from this device. Nobody can recover a forgotten password.
 - **Restore:** choose the file and enter its password. You see what it holds before it replaces your personal data. It does not merge.
@@ -74,7 +74,7 @@ Personal data is only on this device. A backup is one encrypted file that opens 
 A backup holds no company records, AI permissions or your own photos for assistants.`,
     vi: `# Sao lưu và khôi phục
 
-Dữ liệu cá nhân chỉ nằm trên máy này. Bản sao lưu là một tệp đã mã hóa, mở được trên mọi điện thoại hay trình duyệt, bằng bất kỳ tài khoản nào.
+Dữ liệu cá nhân chỉ nằm trên máy này, trừ lịch bạn dùng chung với người nhà. Bản sao lưu là một tệp đã mã hóa, mở được trên mọi điện thoại hay trình duyệt, bằng bất kỳ tài khoản nào.
 
 - **Sao lưu:** đặt mật khẩu từ 8 ký tự, rồi cất tệp ở ngoài máy. Quên mật khẩu thì không ai lấy lại được.
 - **Khôi phục:** chọn tệp và nhập mật khẩu. Bạn được xem trước nội dung. Bản sao lưu sẽ thay toàn bộ dữ liệu cá nhân, không gộp thêm.
