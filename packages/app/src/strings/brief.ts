@@ -39,7 +39,7 @@ export const t = defineStrings("brief", {
     groupBy: "Nhóm công việc theo",
     team: "Phòng ban",
     project: "Dự án",
-    person: "Người thực hiện",
+    person: "Nhân sự",
     task: "Công việc",
     due: "Hạn",
     finishedOn: "Ngày xong",

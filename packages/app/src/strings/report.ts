@@ -158,7 +158,7 @@ export const t = defineStrings("report", {
     percent: "Tiến độ (%)",
     overdueNow: "Đang quá hạn",
     heaviestLoads: "Ai đang nhiều việc nhất",
-    byTeam: "Theo phòng ban",
+    byTeam: "Theo phòng",
     noTeam: "Chưa xếp phòng ban",
     asPdf: "Xuất PDF để in",
     asWorkbook: "Xuất tệp Excel",

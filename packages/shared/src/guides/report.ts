@@ -46,7 +46,7 @@ Báo cáo mở sẵn với toàn bộ thời gian và mọi công ty bạn quả
 - **Ai đang trễ việc** tính mọi việc đang quá hạn, bất kể hạn thuộc kỳ nào.
 
 ## Nội dung công việc
-Liệt kê việc đã xong trong kỳ (nếu chọn Tất cả thì là tuần này), việc chờ duyệt, việc quá hạn hoặc đang vướng kèm lý do, và việc đến hạn từ nay đến hết tuần sau. Bấm **Xem tất cả** để nhóm theo phòng ban, dự án hoặc người thực hiện.
+Liệt kê việc đã xong trong kỳ (nếu chọn Tất cả thì là tuần này), việc chờ duyệt, việc quá hạn hoặc đang vướng kèm lý do, và việc đến hạn từ nay đến hết tuần sau. Bấm **Xem tất cả** để nhóm theo phòng ban, dự án hoặc nhân sự.
 
 ## Ai rảnh, ai bận
 Mở từ Bảng quản lý trong mục Công việc. Mỗi ô là một ngày của một người, bấm vào để xem chi tiết. Ổ khóa là cuộc họp hoặc chuyến công tác mà bạn không có quyền xem.
