@@ -1,3 +1,4 @@
+import { LIMITS } from "@nhip/shared/api/limits";
 import { type ChatReply, chatRequest } from "@nhip/shared/assistants/chat";
 import { Question } from "@nhip/shared/assistants/query/question";
 import { MAX_SENT_RECORDS } from "@nhip/shared/assistants/sentRecords";
@@ -48,6 +49,8 @@ async function work(
     ({ role, text }) => role === "user" && new Question(text.slice(0, 300)).isEnglish,
   );
   let modelFailure: string | undefined;
+  // Parsing leaves ten times the body's size as garbage, and answering makes as much again.
+  if (body.byteLength > LIMITS.bodyBytes) Bun.gc(true);
   const reply = await answer(
     toInquiry(request, isLocaleAsked ? locale : isEnglish ? "en" : "vi", now, userId),
     {

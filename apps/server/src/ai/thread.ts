@@ -3,6 +3,7 @@
  * request. Large ones take turns, and an idle thread is ended, which gives its memory back.
  */
 import type { ChatReply } from "@nhip/shared/assistants/chat";
+import { createQueue } from "@nhip/shared/queue";
 import { Refusal } from "../http/refusal";
 import type { FromThread, Job, ToThread } from "./aiWorker";
 
@@ -12,14 +13,18 @@ const IDLE_MS = 300_000;
 const WORN_BYTES = 4 * 1024 * 1024;
 
 let worker: Bun.Worker | undefined;
+let closed: Promise<unknown> = Promise.resolve();
 let bytesRead = 0;
 let lastId = 0;
 let idle: Timer | undefined;
-let largeTurn: Promise<unknown> = Promise.resolve();
+const inLargeTurn = createQueue();
+/** The thread that was last ended has given its memory back. */
+let ended: Promise<unknown> = Promise.resolve();
 const waiting = new Map<number, (outcome: FromThread) => void>();
 
 function end(): void {
   worker?.terminate();
+  ended = closed;
   [worker, bytesRead] = [undefined, 0];
   for (const [id, settle] of waiting) settle({ id, crash: "The assistants' thread stopped" });
 }
@@ -33,6 +38,7 @@ function started(): Bun.Worker {
     waiting.get(outcome.id)?.(outcome);
   };
   thread.addEventListener("error", end);
+  closed = new Promise((resolve) => thread.addEventListener("close", resolve));
   thread.unref();
   return thread;
 }
@@ -64,9 +70,9 @@ export async function answerOnThread(
   onModelFailure: (cause: string) => void,
 ): Promise<ChatReply> {
   const isLarge = job.body.byteLength > LARGE_BYTES;
-  const running = isLarge ? largeTurn.then(() => run(job, signal)) : run(job, signal);
-  if (isLarge) largeTurn = running.catch(() => {});
-  const outcome = await running;
+  const outcome = await (isLarge
+    ? inLargeTurn(() => ended.then(() => run(job, signal)))
+    : run(job, signal));
   if ("crash" in outcome) throw new Error(outcome.crash);
   if ("refusal" in outcome)
     throw new Refusal(outcome.refusal.code, outcome.refusal.words, outcome.refusal.field);

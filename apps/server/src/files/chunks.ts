@@ -1,6 +1,7 @@
 import type { Session } from "../db/driver";
 import { lookup, pick, statement, type Placeholders } from "../db/statement";
 import type { Tables } from "../db/tables";
+import { countGarbage } from "../garbage";
 
 /**
  * A file is rows of one chunk each. Every chunk is a write or a read of its own, so a slow sender
@@ -40,6 +41,7 @@ export async function* inChunks(pieces: AsyncIterable<Uint8Array>): AsyncGenerat
       piece = piece.subarray(part.length);
       if (filled < CHUNK_BYTES) continue;
       yield chunk;
+      countGarbage(CHUNK_BYTES);
       filled = 0;
     }
   }

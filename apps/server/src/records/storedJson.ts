@@ -6,11 +6,12 @@ import { withDefaults } from "@nhip/shared/records/withDefaults";
 import { type AliasedRawBuilder, sql } from "kysely";
 import type { Dialect } from "../db/driver";
 import type { Revision } from "../db/revision";
+import { countGarbage } from "../garbage";
 
 /** JSON on its way from the database to a reply, which nothing reads in between. */
 export type StoredJson = string | Uint8Array;
 
-const ROWS_A_TURN = 250;
+const MANY_ROWS = 250;
 const COMMA = Buffer.from(",");
 const utf8 = new TextDecoder();
 
@@ -50,7 +51,7 @@ export async function wholeRows<R extends { json: StoredJson }>(
         ? { ...stored, record: stored.record && wholeRecord(stored.type, stored.record) }
         : wholeRecord(type, stored);
     filled.push({ ...row, json: JSON.stringify(whole) });
-    if (filled.length % ROWS_A_TURN === 0) await new Promise(setImmediate);
+    if (filled.length % MANY_ROWS === 0) await new Promise(setImmediate);
   }
   return filled;
 }
@@ -63,5 +64,7 @@ export function joinJson(before: string, rows: { json: StoredJson }[], after: st
     parts.push(typeof json === "string" ? Buffer.from(json) : json);
   }
   parts.push(Buffer.from(after));
-  return Buffer.concat(parts);
+  const joined = Buffer.concat(parts);
+  if (rows.length > MANY_ROWS) countGarbage(2 * joined.length);
+  return joined;
 }

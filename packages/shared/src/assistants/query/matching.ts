@@ -26,6 +26,7 @@ export interface Term {
 export class Searched {
   private folded?: string;
   private accented?: string;
+  private hasAccents?: boolean;
   constructor(private readonly parts: readonly (string | null | undefined)[]) {}
 
   private spaced(split: (text: string) => string[]): string {
@@ -38,9 +39,9 @@ export class Searched {
     if (words.every(({ accented }) => !accented)) return true;
     this.accented ??= this.spaced(accentedWords);
     const { accented: text } = this;
+    this.hasAccents ??= isAccented(text);
     return (
-      !isAccented(text) ||
-      words.every(({ accented }) => !accented || text.includes(` ${accented} `))
+      !this.hasAccents || words.every(({ accented }) => !accented || text.includes(` ${accented} `))
     );
   }
 
