@@ -108,13 +108,14 @@ const MAX_SHAPES = 300;
 /** Statements whose text depends on a shape, such as the set of filters in use. */
 export function statementFamily<S, R, P>(
   build: (shape: S) => Build<P, R>,
+  { samePlan = false } = {},
 ): (shape: S) => Statement<P, R> {
   const statements = new Map<string, Statement<P, R>>();
   return (shape) => {
     const key = JSON.stringify(shape);
     if (!statements.has(key)) {
       if (statements.size >= MAX_SHAPES) statements.clear();
-      statements.set(key, statement(build(shape), { samePlan: false }));
+      statements.set(key, statement(build(shape), { samePlan }));
     }
     return statements.get(key)!;
   };

@@ -76,6 +76,7 @@ const update = statementFamily(
         .updateTable("records")
         .set(pick(p, [...CHANGING, ...taskColumns]))
         .where("n", "=", p.n),
+  { samePlan: true },
 );
 
 /** Writes only the task columns that are given, since each one named costs its indexes. */

@@ -52,7 +52,8 @@ export function tally(table: FactTable, filter: TallyFilter, isCounted: Uint8Arr
 
   const { kind, slot, project, person, type, reportDay, doneDay, turnsAt } = table.columns;
   for (let i = 0, size = table.size; i < size; i++) {
-    if (onlyProject !== ANY && project[i] !== onlyProject) continue;
+    if (onlyProject !== ANY) i = project.indexOf(onlyProject, i);
+    if (i < 0 || i >= size) break;
     if (onlyType !== ANY && type[i] !== onlyType) continue;
     if (!(kind[i]! & kinds) || !isCounted[person[i]!]) continue;
     const doneOn = doneDay[i]!;
