@@ -77,4 +77,10 @@ test("renewing indexes the tasks again, and a search does not wait for it", asyn
   expect(await search()).toEqual([]);
   await renewOutdated(db);
   expect(await search()).toEqual([task]);
+
+  await execute(db, `update meta set "outdatedBelow" = seq + 1`);
+  await execute(db, `update records set json = replace(json, 'Sau đó', 'Về sau')`);
+  await renewOutdated(db);
+  const count = async (q) => (await client.all(`/tasks?companyId=${companyId}&q=${q}`)).length;
+  expect([await count("do"), await count("ve"), await count("cu")]).toEqual([0, 120, 1]);
 });

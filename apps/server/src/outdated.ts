@@ -6,23 +6,21 @@
  */
 import { member } from "@nhip/shared/api/accounts";
 import { RESOURCE_NAMES, resourceOf } from "@nhip/shared/records/resources";
-import { sql } from "kysely";
+import type { Task } from "@nhip/shared/records/task";
 import { z } from "zod";
 import { type Database, readMeta } from "./db/database";
 import type { Session } from "./db/driver";
 import { type Placeholders, runOnce, statement } from "./db/statement";
 import { wholeRecord } from "./records/storedJson";
-import { indexSome, reindexLater } from "./tasks/searchIndex";
+import { type Numbered, reindexRun } from "./tasks/searchIndex";
 
-const STEP = 50;
-
-const recordsBelow = statement((db, p: Placeholders<{ n: number }>) =>
+const recordsBelow = statement((db, p: Placeholders<{ n: number; step: number }>) =>
   db
     .selectFrom("records")
     .select(["n", "type", "json"])
     .where("n", "<", p.n)
     .orderBy("n", "desc")
-    .limit(sql.lit(STEP)),
+    .limit(p.step),
 );
 
 const saveJson = statement((db, p: Placeholders<{ n: number; json: string }>) =>
@@ -50,21 +48,22 @@ export async function markOutdated(tx: Session): Promise<void> {
   await runOnce(tx, (db) => db.updateTable("meta").set({ schemas, outdatedBelow }));
 }
 
-/** Says whether any may be left. */
-export async function renewSome(tx: Session): Promise<boolean> {
+/** Says whether any may be left. The usual step holds nobody up. */
+export async function renewSome(tx: Session, step = 50): Promise<boolean> {
   const { outdatedBelow } = (await readMeta(tx))!;
   if (outdatedBelow === null) return false;
-  const rows = await recordsBelow(tx, { n: outdatedBelow });
+  const rows = await recordsBelow(tx, { n: outdatedBelow, step });
+  const tasks: Numbered[] = [];
   for (const { n, type, json } of rows) {
     if (json === null) continue;
     const stored = JSON.parse(json);
     const whole = wholeRecord(type, stored);
     if (whole !== stored) await saveJson(tx, { n, json: JSON.stringify(whole) });
-    if (type === "tasks") await reindexLater(tx, { n });
+    if (type === "tasks") tasks.push([n, whole as Task]);
   }
-  await indexSome(tx);
-  await moveMark(tx, { n: rows[STEP - 1]?.n ?? null });
-  return rows.length === STEP;
+  await reindexRun(tx, tasks);
+  await moveMark(tx, { n: rows[step - 1]?.n ?? null });
+  return rows.length === step;
 }
 
 export async function renewOutdated(db: Database, signal?: AbortSignal): Promise<void> {

@@ -85,5 +85,5 @@ async function rebuildDerived(tx: Session): Promise<void> {
   await runOnce(tx, (db) => db.updateTable("meta").set({ seq }));
   // This also fills the search index.
   await markOutdated(tx);
-  while (await renewSome(tx));
+  while (await renewSome(tx, 2000));
 }

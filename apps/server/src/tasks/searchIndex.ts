@@ -16,6 +16,8 @@ import { matches, termsOf } from "./search";
 
 const STEP = 100;
 
+export type Numbered = [n: number, task: Task];
+
 /** Call it once the row is saved, if the task is new, deleted, or has other words or readers. */
 export const reindexLater = statement((db, p: Placeholders<{ n: number }>) =>
   db
@@ -52,6 +54,11 @@ const dropTerms = statement(
     sql`delete from search where rowid in (select -n from unindexed where n >= ${p.n})`,
 );
 
+const dropRun = statement(
+  (_db, p: Placeholders<{ first: number; last: number }>) =>
+    sql`delete from search where rowid >= ${p.first} and rowid <= ${p.last}`,
+);
+
 const insertTerms = statement((_db, p: Placeholders<{ rowid: number; terms: string }>, dialect) => {
   const words =
     dialect === "sqlite" ? p.terms : sql`array_to_tsvector(string_to_array(${p.terms}, ' '))`;
@@ -77,15 +84,9 @@ export async function isCommon(session: Session, pass: string): Promise<boolean>
   return Boolean((await sampleMatches(session, { pass }))!.many);
 }
 
-/** Indexes as many tasks as hold nobody up, and says whether there may be more. */
-export async function indexSome(tx: Session): Promise<boolean> {
-  const rows = await nextQueued(tx);
-  if (rows.length === 0) return false;
+async function addTerms(tx: Session, tasks: Numbered[]): Promise<void> {
   const names = new Map<string | null, string | undefined>([[null, undefined]]);
-  await dropTerms(tx, rows.at(-1)!);
-  for (const { n, json } of rows) {
-    if (json === null) continue;
-    const task = parseRecord<Task>("tasks", json);
+  for (const [n, task] of tasks) {
     const { assigneeId, projectId } = task;
     if (!names.has(assigneeId))
       names.set(assigneeId, (await findUser(tx, { id: assigneeId }))?.name);
@@ -96,8 +97,27 @@ export async function indexSome(tx: Session): Promise<boolean> {
     const terms = termsOf(task, [names.get(assigneeId), names.get(projectId)]);
     await insertTerms(tx, { rowid: -n, terms });
   }
+}
+
+/** Indexes as many tasks as hold nobody up, and says whether there may be more. */
+async function indexSome(tx: Session): Promise<boolean> {
+  const rows = await nextQueued(tx);
+  if (rows.length === 0) return false;
+  const live = rows.filter(({ json }) => json !== null);
+  await dropTerms(tx, rows.at(-1)!);
+  await addTerms(
+    tx,
+    live.map(({ n, json }) => [n, parseRecord("tasks", json!)]),
+  );
   await dequeue(tx, rows.at(-1)!);
   return rows.length === STEP;
+}
+
+/** Indexes these afresh. They are all the tasks between the first and the last, newest first. */
+export async function reindexRun(tx: Session, tasks: Numbered[]): Promise<void> {
+  if (tasks.length === 0) return;
+  await dropRun(tx, { first: -tasks[0]![0], last: -tasks.at(-1)![0] });
+  await addTerms(tx, tasks);
 }
 
 /** Empties the queue, and lets other writes through on the way. */
