@@ -2,6 +2,8 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const TONE_AND_REST = /([\u0300\u0301\u0303\u0309\u0323])([\p{L}\p{N}\p{M}]+)/gu;
 const RUN = /\d+|\p{L}+/gu;
+/** A digit beside something that is neither a digit nor a space. */
+const MIXED = /\d[^\d\s]|[^\d\s]\d/;
 const MAX_CODE = 40;
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 
@@ -28,9 +30,9 @@ export function foldedWords(text: string): string[] {
  * run of letters or digits on. "30A-123.45" gives "30a12345", "a12345", "12345" and "45".
  */
 export function codeWords(text: string): string[] {
-  if (!/\d/.test(text)) return [];
+  if (!MIXED.test(text)) return [];
   return text.split(/\s/).flatMap((token) => {
-    const runs = token.length <= MAX_CODE && /\d/.test(token) ? fold(token).match(RUN) : null;
+    const runs = token.length <= MAX_CODE && MIXED.test(token) ? fold(token).match(RUN) : null;
     return runs && runs.length > 1
       ? runs.map((_, at) => runs.slice(at).join("")).filter((code) => /\d/.test(code))
       : [];

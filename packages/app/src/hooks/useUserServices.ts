@@ -10,7 +10,6 @@ import { MODULES } from "../state/modules";
 import { startReminders } from "../state/reminders/scheduler";
 import { REMINDER_SOURCES } from "../state/reminders/sources";
 import { currentMe } from "../state/session";
-import { warmUp } from "../state/warmUp";
 import { whileSignedIn } from "../state/whileSignedIn";
 
 const remind = (): (() => void) => startReminders(REMINDER_SOURCES);
@@ -23,8 +22,6 @@ export function useUserServices(userId: string | undefined): void {
     if (currentMe().demo) fillDemo().catch(showError);
     else whileSignedIn(watchPersonalData);
     preloadScreens(MODULES.map(({ href }) => href)).catch(console.warn);
-    // Each screen reads again, and shows any failure.
-    warmUp().catch(() => {});
     whileSignedIn(remind);
     whileSignedIn(watchForEarlierAccount);
     const stops = [resumeDrafts(), notifier.onOpen((href) => router.push(href as Href))];

@@ -38,8 +38,12 @@ function startingWith(prefix: string): IDBKeyRange {
 }
 
 async function get(name: string, keys: string[]): Promise<(string | undefined)[]> {
-  const { store } = (await database()).transaction(name);
-  return Promise.all(keys.map((key) => store.get(key)));
+  const transaction = (await database()).transaction(name);
+  // A promise for each of thousands of requests would cost more than the requests.
+  const store = unwrap(transaction).objectStore(name);
+  const requests = keys.map((key) => store.get(key));
+  await transaction.done;
+  return requests.map(({ result }) => result);
 }
 
 export const storage: Storage = {

@@ -7,6 +7,7 @@ import { followAppearance } from "../ui/appearance";
 import { startClock } from "./clock";
 import { announceNotices } from "./inbox/announce";
 import { loadPreferences } from "./preferences";
+import { companyRecords } from "./records";
 import { guardLastReport } from "./report/lastReport";
 import { session$, startSession } from "./session";
 import { watchForUpdates } from "./update";
@@ -32,6 +33,10 @@ async function start(): Promise<void> {
   announceNotices();
   guardLastReport();
   await startSession();
+  // Home's slowest read, so it starts before Home is drawn. Home shows any failure.
+  companyRecords("tasks")
+    .load()
+    .catch(() => {});
   // The app may have been closed before a sign-out had removed that user's reminders.
   // Storage that failed to open is no sign-out.
   if (session$.status.peek() === "signedOut" && !session$.failure.peek()) await notifier.clear();

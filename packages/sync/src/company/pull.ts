@@ -24,9 +24,16 @@ export async function pullCompany(
   const stale = new Map<string, RecordKey>();
   if (isFull) for (const key of await cursors.stale(companyId)) stale.set(nameOf(key), key);
 
-  for (let more = true; more;) {
-    const params = { companyId, cursor };
-    const page = await answer(store, api.get<SyncPage>("/sync", { params }), listing("changes"));
+  function fetchPage(from: string | undefined): Promise<SyncPage> {
+    const call = api.get<SyncPage>("/sync", { params: { companyId, cursor: from } });
+    return answer(store, call, listing("changes"));
+  }
+
+  for (let next: Promise<SyncPage> | undefined = fetchPage(cursor); next;) {
+    const page: SyncPage = await next;
+    // It travels while this page is stored, and is never awaited if that fails.
+    next = page.more ? fetchPage(page.cursor) : undefined;
+    next?.catch(() => {});
     const writes: Change[] = [];
 
     if (cursor === undefined || page.reset) {
@@ -48,6 +55,6 @@ export async function pullCompany(
       await store.cache.write(writes);
     }
     if (page.changes.length > 0) onPage({ companyId, changes: page.changes, isFull });
-    ({ cursor, more } = page);
+    ({ cursor } = page);
   }
 }
