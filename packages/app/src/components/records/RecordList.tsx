@@ -39,11 +39,15 @@ export function RecordList<Item extends { id: string }>({
     if (!hasMore) onEndReached?.();
   }
 
-  // A new search starts at its best match.
+  // A new search starts at its best match, and a cleared one at the top.
   const scroller = useRef<LegendListRef>(null);
+  const query = source.query ?? "";
+  const shownQuery = useRef(query);
   useLayoutEffect(() => {
-    if (source.query) void scroller.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [source.query]);
+    if (shownQuery.current === query) return;
+    shownQuery.current = query;
+    void scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   const placeholders = {
     loading: <Skeleton />,

@@ -12,7 +12,6 @@ import { InCompany } from "../../components/work/InCompany";
 import { FilterChips } from "../../components/work/list/FilterChips";
 import { SelectionBar } from "../../components/work/list/SelectionBar";
 import { TaskList } from "../../components/work/list/TaskList";
-import { TaskSearch } from "../../components/work/list/TaskSearch";
 import { PanelButton } from "../../components/work/PanelButton";
 import { KIND_ICONS } from "../../components/work/taskLook";
 import { useWorkCompanies } from "../../components/work/useWorkCompanies";
@@ -95,12 +94,15 @@ function WorkPages({ companyId }: { companyId: string }): ReactNode {
         </>
       }
     >
-      {query ? (
-        <TaskSearch companyId={companyId} query={query} kinds={calendar && CALENDARS[calendar]} />
-      ) : calendar ? (
+      {calendar && !query ? (
         <TaskCalendar companyId={companyId} calendar={calendar} day={day} onDay={setDay} />
       ) : (
-        <TaskList companyId={companyId} onOffersAdd={setListOffersAdd} />
+        <TaskList
+          companyId={companyId}
+          query={query}
+          kinds={calendar && CALENDARS[calendar]}
+          onOffersAdd={setListOffersAdd}
+        />
       )}
       {manages && <ManagementPanel open={panelOpen} onClose={() => setPanelOpen(false)} />}
       {sheet}

@@ -1,37 +1,54 @@
 import { useValue } from "@legendapp/state/react";
-import type { Task } from "@nhip/shared/records/task";
+import type { CalendarKind, Task } from "@nhip/shared/records/task";
 import { TASK_VIEWS, type TaskView } from "@nhip/shared/work/groups";
-import { type ReactNode, useLayoutEffect, useState } from "react";
+import { createContext, type ReactNode, use, useLayoutEffect, useState } from "react";
 import { addTask } from "../../../state/work/actions";
 import { inOneCompany } from "../../../state/work/allCompanies";
 import { workFilter$ } from "../../../state/work/filter";
+import { useScope } from "../../../state/work/scope";
 import { selectedIds$ } from "../../../state/work/selection";
+import { useBoard, useSetting } from "../../../state/work/useBoard";
 import { t } from "../../../strings/workPages";
 import { Chip } from "../../kit/Chip";
 import type { EmptyStateProps } from "../../kit/EmptyState";
+import { SectionLabel } from "../../kit/SectionLabel";
 import { Strip } from "../../kit/Strip";
 import { RecordList } from "../../records/RecordList";
 import { useLoadingText } from "../../sync/useLoadingText";
+import { OlderTasksNotice } from "../OlderTasksNotice";
 import { type GroupHead, TaskGroupHeader } from "./TaskGroupHeader";
 import { TASK_ROW_HEIGHT, TaskRow } from "./TaskRow";
+import { useFoundTasks } from "./useFoundTasks";
 import { useTaskGroups } from "./useTaskGroups";
 
 interface Props {
   companyId: string;
+  query: string;
+  kinds?: readonly CalendarKind[];
   /** Told whether the list is showing its own "Add task". */
   onOffersAdd: (offers: boolean) => void;
 }
 
-export function TaskList({ companyId, onOffersAdd }: Props): ReactNode {
+const OLDER_HEAD = { id: "older" };
+type Row = GroupHead | Task | typeof OLDER_HEAD;
+
+const IsGrouped = createContext(true);
+
+/** Tasks in their groups, or those that match. One list shows both, since making a list is slow. */
+export function TaskList({ companyId, query, kinds, onOffersAdd }: Props): ReactNode {
   const [view, setView] = useState<TaskView>();
-  const { source, rows, counts } = useTaskGroups(companyId, view);
+  const setting = useSetting(useScope(companyId, kinds));
+  const source = useBoard(setting);
+  const rows = useTaskGroups(source.board, setting, view);
+  const { found, older, onEndReached } = useFoundTasks(source, setting, query);
+  const counts = source.status === "ready" ? source.board.counts : undefined;
   const isNarrowed = useValue(
     () => !!(workFilter$.projectId.get() ?? workFilter$.assigneeId.get()),
   );
   const isFirstSync = useLoadingText() !== undefined;
   const status = isFirstSync && source.status === "ready" ? "loading" : source.status;
   const isBlank = rows.length === 0 && !view;
-  const offersAdd = isBlank && status === "ready";
+  const offersAdd = isBlank && status === "ready" && !query;
   useLayoutEffect(() => {
     onOffersAdd(offersAdd);
     return () => onOffersAdd(false);
@@ -67,23 +84,45 @@ export function TaskList({ companyId, onOffersAdd }: Props): ReactNode {
       ))}
     </Strip>
   );
+  const groups = {
+    source: { status, retry: source.retry },
+    items: rows,
+    header: isBlank ? undefined : chips,
+    empty,
+  };
+  const matches = {
+    source: found,
+    items: older.tasks.length > 0 ? [...found.rows, OLDER_HEAD, ...older.tasks] : found.rows,
+    onEndReached,
+    footer: <OlderTasksNotice older={older} />,
+    filtered: true,
+    empty,
+  };
   return (
-    <RecordList
-      source={{ status, retry: source.retry }}
-      items={rows}
-      header={isBlank ? undefined : chips}
-      kindOf={kindOf}
-      rowHeight={TASK_ROW_HEIGHT}
-      renderRow={renderRow}
-      empty={empty}
-    />
+    <IsGrouped value={!query}>
+      <RecordList<Row>
+        {...(query ? matches : groups)}
+        kindOf={kindOf}
+        rowHeight={TASK_ROW_HEIGHT}
+        renderRow={renderRow}
+      />
+    </IsGrouped>
   );
 }
 
-function kindOf(row: GroupHead | Task): string {
-  return "onToggle" in row ? "head" : "task";
+function kindOf(row: Row): string {
+  return "title" in row ? "task" : "head";
 }
 
-function renderRow(row: GroupHead | Task): ReactNode {
-  return "onToggle" in row ? <TaskGroupHeader {...row} /> : <TaskRow task={row} under="group" />;
+function renderRow(row: Row): ReactNode {
+  if ("title" in row) return <ListedTask task={row} />;
+  return "onToggle" in row ? (
+    <TaskGroupHeader {...row} />
+  ) : (
+    <SectionLabel>{t("older")}</SectionLabel>
+  );
+}
+
+function ListedTask({ task }: { task: Task }): ReactNode {
+  return <TaskRow task={task} under={use(IsGrouped) ? "group" : undefined} />;
 }

@@ -1,11 +1,8 @@
 import type { Task } from "@nhip/shared/records/task";
-import type { Board } from "@nhip/shared/work/board";
+import type { Board, Setting } from "@nhip/shared/work/board";
 import { isInView, type TaskView } from "@nhip/shared/work/groups";
 import { TASK_GROUPS, type TaskGroup } from "@nhip/shared/work/placement";
 import { useState } from "react";
-import { useScope } from "../../../state/work/scope";
-import { useBoard, useSetting } from "../../../state/work/useBoard";
-import type { Loading } from "../../records/RecordList";
 import type { GroupHead } from "./TaskGroupHeader";
 
 /** With more open tasks than this, Done starts folded. */
@@ -13,23 +10,17 @@ const SHORT_LIST = 20;
 
 type Row = GroupHead | Task;
 
-interface TaskGroups {
-  source: Loading;
-  rows: Row[];
-  counts: Board["counts"] | undefined;
-}
-
 function openCount({ groups }: Board): number {
   return TASK_GROUPS.reduce((sum, id) => sum + (id === "done" ? 0 : groups[id].length), 0);
 }
 
-export function useTaskGroups(companyId: string, view: TaskView | undefined): TaskGroups {
-  const scope = useScope(companyId);
-  const setting = useSetting(scope);
+export function useTaskGroups(
+  board: Board,
+  setting: Required<Setting>,
+  view: TaskView | undefined,
+): Row[] {
   const { userId, moment, momentOf } = setting;
   const [toggled, setToggled] = useState<Partial<Record<TaskGroup, boolean>>>({});
-  const { board, ...source } = useBoard(setting);
-  if (source.status !== "ready") return { source, rows: [], counts: undefined };
   const isShort = openCount(board) <= SHORT_LIST;
 
   const sections = TASK_GROUPS.map((id): Row[] => {
@@ -46,5 +37,5 @@ export function useTaskGroups(companyId: string, view: TaskView | undefined): Ta
     };
     return isOpen ? ([head] as Row[]).concat(tasks) : [head];
   });
-  return { source, rows: ([] as Row[]).concat(...sections), counts: board.counts };
+  return ([] as Row[]).concat(...sections);
 }
