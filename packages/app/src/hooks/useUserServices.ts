@@ -7,11 +7,13 @@ import { watchPersonalData } from "../state/backup/safety";
 import { watchForEarlierAccount } from "../state/earlierAccount";
 import { resumeDrafts } from "../state/keptDrafts";
 import { MODULES } from "../state/modules";
+import { transactions } from "../state/money/transactions";
 import { startReminders } from "../state/reminders/scheduler";
 import { REMINDER_SOURCES } from "../state/reminders/sources";
 import { currentMe } from "../state/session";
 import { whileSignedIn } from "../state/whileSignedIn";
 
+const HOME_FIRST_MS = 1000;
 const remind = (): (() => void) => startReminders(REMINDER_SOURCES);
 
 /** What runs in the background for as long as this user is signed in. */
@@ -22,10 +24,15 @@ export function useUserServices(userId: string | undefined): void {
     if (currentMe().demo) fillDemo().catch(showError);
     else whileSignedIn(watchPersonalData);
     preloadScreens(MODULES.map(({ href }) => href)).catch(console.warn);
+    // Years of entries are slow to read. Their screen reads again, and shows any failure.
+    const reading = setTimeout(() => transactions.load().catch(() => {}), HOME_FIRST_MS);
     whileSignedIn(remind);
     whileSignedIn(watchForEarlierAccount);
     const stops = [resumeDrafts(), notifier.onOpen((href) => router.push(href as Href))];
-    return () => stops.forEach((stop) => stop());
+    return () => {
+      clearTimeout(reading);
+      stops.forEach((stop) => stop());
+    };
   }, [userId]);
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { boardOf } from "./board";
+import { boardOf, inShownOrder } from "./board";
 import { momentIn } from "./placement";
 import { ME, testTask, ZONE } from "./testTask";
 
@@ -28,4 +28,14 @@ test("a board groups, sorts and counts the tasks in scope", () => {
     late: 1,
   });
   expect(at("15:00")).toMatchObject({ overdue: ["late", "afternoon"], late: 2 });
+});
+
+test("finished work is put in order only when it is shown, newest first", () => {
+  const tasks = ["02", "04", "03"].map((day) =>
+    testTask({ id: day, status: "done", completedAt: `2027-01-${day}T03:00:00.000Z` }),
+  );
+  const moment = momentIn(Date.parse("2027-01-06T12:00+07:00"), ZONE);
+  const setting = { scope: { companyId: [tasks[0].companyId] }, userId: ME, moment };
+  const shown = inShownOrder("done", boardOf(tasks, setting).groups.done, setting);
+  expect(shown.map(({ id }) => id)).toEqual(["04", "03", "02"]);
 });

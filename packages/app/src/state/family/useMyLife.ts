@@ -5,9 +5,10 @@ import { isMine } from "@nhip/shared/work/groups";
 import { isOpen } from "@nhip/shared/work/rules";
 import { deviceTimeZone } from "../../services/timeZone";
 import { lifeEvents } from "../events/records";
-import { companyRecords, useFoundRecord, useRecords } from "../records";
+import { useFoundRecord, useRecords } from "../records";
 import { useCompanies, useUser } from "../session";
 import { timeZoneOf } from "../work/time";
+import { useShownTasks } from "../work/useShownTasks";
 import { myRole } from "./records";
 
 /** `isUnasked` until the user has answered which adult they are, if only with "none". */
@@ -18,7 +19,7 @@ export function useMyRole(): { role?: MyRole; isUnasked: boolean } {
 
 /** The one place where the user's work meets their family. Nothing of it is sent anywhere. */
 export function useMyLife(family: Family): MyLife {
-  const tasks = useRecords(companyRecords("tasks")).records;
+  const tasks = useShownTasks().records;
   const events = useRecords(lifeEvents).records;
   const companies = useCompanies();
   const userId = useUser().id;

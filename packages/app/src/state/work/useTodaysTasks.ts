@@ -1,8 +1,9 @@
 import type { Task } from "@nhip/shared/records/task";
 import { todaysTasks } from "@nhip/shared/work/groups";
-import { companyRecords, type LoadStatus, useRecords } from "../records";
+import type { LoadStatus } from "../records";
 import { useServerNow } from "../serverClock";
 import { useCompanies, useUser } from "../session";
+import { useShownTasks } from "./useShownTasks";
 
 interface TodaysTasks {
   overdue: Task[];
@@ -16,7 +17,7 @@ interface TodaysTasks {
 /** The user's own overdue and today's work, in all their companies. */
 export function useTodaysTasks(): TodaysTasks {
   const companies = useCompanies();
-  const { records, status, retry } = useRecords(companyRecords("tasks"));
+  const { records, status, retry } = useShownTasks();
   const userId = useUser().id;
   const now = useServerNow();
   const { overdue, today } = todaysTasks(records, userId, now, companies);

@@ -1,5 +1,5 @@
 import type { Task } from "@nhip/shared/records/task";
-import type { Board, Setting } from "@nhip/shared/work/board";
+import { type Board, inShownOrder, type Setting } from "@nhip/shared/work/board";
 import { TASK_GROUPS } from "@nhip/shared/work/placement";
 import { createTaskSearch } from "@nhip/shared/work/search";
 import { useState } from "react";
@@ -20,14 +20,14 @@ interface FoundTasks {
   onEndReached(): void;
 }
 
-function useMostUrgentFirst({ groups }: Board, isWanted: boolean): readonly Task[] {
-  return isWanted ? NONE.concat(...TASK_GROUPS.map((group) => groups[group])) : NONE;
+function mostUrgentFirst({ groups }: Board, setting: Setting): readonly Task[] {
+  return NONE.concat(...TASK_GROUPS.map((group) => inShownOrder(group, groups[group], setting)));
 }
 
 /** The phone's matches at once; the server's older ones once the end of those is in sight. */
 export function useFoundTasks(
   loaded: Loading & { board: Board },
-  { scope, moment }: Setting,
+  setting: Setting,
   query: string,
 ): FoundTasks {
   const { memberName, projectName } = useNames();
@@ -35,16 +35,18 @@ export function useFoundTasks(
     memberName(task.assigneeId),
     projectName(task.projectId),
   ]);
-  const found = useSearch(loaded, useMostUrgentFirst(loaded.board, query !== ""), search, query);
+  const isSearching = query !== "";
+  const tasks = isSearching ? mostUrgentFirst(loaded.board, setting) : NONE;
+  const found = useSearch(loaded, tasks, search, query);
   const { rows, isWhole } = found;
 
   const [reached, setReached] = useState({ query: "", wanted: 0 });
   const [settledQuery] = useDebounce(query, SERVER_PAUSE_MS);
   const wanted = reached.query === query ? reached.wanted : 0;
-  const needsServer = query !== "" && isWhole && (wanted > 0 || rows.length < SCREENFUL);
+  const needsServer = isSearching && isWhole && (wanted > 0 || rows.length < SCREENFUL);
   const older = useOlderTasks(
-    needsServer && settledQuery === query ? { ...scope, q: query } : undefined,
-    { wanted: wanted || SCREENFUL, held: rows, moment },
+    needsServer && settledQuery === query ? { ...setting.scope, q: query } : undefined,
+    { wanted: wanted || SCREENFUL, held: rows, moment: setting.moment },
   );
   const isWaiting = rows.length === 0 && (settledQuery !== query || older.status === "loading");
   return {

@@ -1,5 +1,5 @@
 import type { Task } from "@nhip/shared/records/task";
-import type { Board, Setting } from "@nhip/shared/work/board";
+import { type Board, inShownOrder, type Setting } from "@nhip/shared/work/board";
 import { isInView, type TaskView } from "@nhip/shared/work/groups";
 import { TASK_GROUPS, type TaskGroup } from "@nhip/shared/work/placement";
 import { useState } from "react";
@@ -35,7 +35,7 @@ export function useTaskGroups(
       today: moment.today,
       onToggle: () => setToggled((before) => ({ ...before, [id]: !isOpen })),
     };
-    return isOpen ? ([head] as Row[]).concat(tasks) : [head];
+    return isOpen ? ([head] as Row[]).concat(inShownOrder(id, tasks, setting)) : [head];
   });
   return ([] as Row[]).concat(...sections);
 }
