@@ -38,8 +38,10 @@ export function pattern(source: string, flags = ""): RegExp {
   return new RegExp(source.replace(/\p{L}+/gu, eitherWay), `iu${flags}`);
 }
 
-const WORD_START = "(?<![\\p{L}\\p{N}])";
-const WORD_END = "(?![\\p{L}\\p{N}])";
+/** Digits and Latin letters. With `\p{L}`, a pattern that ignores case is far slower to compile. */
+const IN_A_WORD = "[0-9a-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u1e00-\\u1eff]";
+const WORD_START = `(?<!${IN_A_WORD})`;
+const WORD_END = `(?!${IN_A_WORD})`;
 
 /** Whole words, anywhere. */
 export const phrase = (source: string, flags = ""): RegExp =>
