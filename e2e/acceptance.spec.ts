@@ -216,10 +216,6 @@ test.describe(() => {
   test("check 12", async ({ page, context, admin }) => {
     await admin.put("/guides/home", { bodyMarkdown: "Written by the admin" });
     await signIn(page, admin.login);
-    await button(page, "Guide").click();
-    await expect(text(page, "Written by the admin")).toBeVisible();
-    await button(page, "Close").click();
-
     await waitForOfflineCopy(page);
     await context.setOffline(true);
     await page.reload();
@@ -227,5 +223,9 @@ test.describe(() => {
     await expect(text(page, "Your day at a glance.")).toBeVisible();
     await page.goto("/guide/unknown");
     await expect(text(page, "Guide not available")).toBeVisible();
+
+    await context.setOffline(false);
+    await page.goto("/guide/home");
+    await expect(text(page, "Written by the admin")).toBeVisible();
   });
 });
