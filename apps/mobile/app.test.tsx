@@ -5,6 +5,7 @@ import { changePreferences } from "@nhip/app/state/preferences";
 import { signOut, syncNow } from "@nhip/app/state/session";
 import { common } from "@nhip/app/strings/common";
 import { appLink } from "@nhip/sync/api/address";
+import { appLinkTo } from "@nhip/sync/household/link";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { router } from "expo-router";
 import Toast from "react-native-toast-message";
@@ -66,6 +67,13 @@ test("an invitation link reaches its server", async () => {
   openLink(appLink({ server: server.url, code: "a-code-that-nobody-was-given" }));
   await expectContent("has expired");
   press("Continue");
+  await expectContent("Server address");
+});
+
+test("a family's link brings its key through the router", async () => {
+  openLink(appLinkTo({ server: server.url, key: `${"+/A".repeat(14)}w=` }));
+  await expectContent("Link this device");
+  press("Cancel");
   await expectContent("Server address");
 });
 

@@ -27,11 +27,12 @@ import { t } from "../../strings/household";
 
 /** A link into a household, or for another device of someone in it. */
 export function Join(): ReactNode {
-  const params = useLocalSearchParams<{ server?: string; "#"?: string }>();
+  const params = useLocalSearchParams<{ server?: string; secrets?: string; "#"?: string }>();
   const server = ownServer ?? readServerAddress(String(params.server ?? ""));
-  const secrets = readSecrets(params["#"] ?? "");
+  const written = params["#"] ?? params.secrets ?? "";
+  const secrets = readSecrets(written);
   if (!server || !secrets) return <PasteLink />;
-  return <OpenedLink key={server + params["#"]} link={{ server, ...secrets }} />;
+  return <OpenedLink key={server + written} link={{ server, ...secrets }} />;
 }
 
 async function join(link: HouseholdLink): Promise<void> {
