@@ -5,7 +5,8 @@ import { pickupAfter, weeklyStay, withCollector, withLunch } from "@nhip/shared/
 import type { ClassSession } from "@nhip/shared/family/records";
 import { handoverAfter, isRunHeld } from "@nhip/shared/family/runs";
 import { type ReactNode, useState } from "react";
-import { handOver, saveClasses } from "../../state/family/edits";
+import { handOver } from "../../state/family/edits";
+import { saveClassForm } from "../../state/family/formEdits";
 import { useFamily } from "../../state/family/useFamily";
 import { currentLocale } from "../../state/preferences";
 import { t } from "../../strings/family";
@@ -17,8 +18,6 @@ import { SectionLabel } from "../kit/SectionLabel";
 import { Segmented } from "../kit/Segmented";
 import { SwitchRow } from "../kit/SwitchRow";
 import { ChipCloud } from "./forms/ChipCloud";
-
-const save = (saved: ClassSession[]): Promise<void> => saveClasses({ saved, removed: [] });
 
 /** Who collects after the stay that a lesson is in: on its date, or on that weekday. */
 export function PickupChoice({ lesson }: { lesson: Lesson }): ReactNode {
@@ -32,6 +31,8 @@ export function PickupChoice({ lesson }: { lesson: Lesson }): ReactNode {
   const weekday = t("everyWeekday", { weekday: formatWeekday(session.weekday) });
   const label = t("collectorAt", { time: pickup.endTime });
 
+  const save = (saved: ClassSession[]): Promise<void> =>
+    saveClassForm(family.classes, { saved, removed: [] });
   const choose = async (adult: string | null): Promise<void> => {
     if (isWeekly) await save(withCollector(stay, adult));
     // A hand-over of the day in view would hide the weekly choice that was just made.

@@ -1,9 +1,4 @@
-import {
-  breakFormSchema,
-  type SharedBreak,
-  sharedBreaks,
-  withBreak,
-} from "@nhip/shared/family/breaks";
+import { breakFormSchema, type SharedBreak, sharedBreaks } from "@nhip/shared/family/breaks";
 import type { FamilyMember } from "@nhip/shared/family/records";
 import { changedFields } from "@nhip/shared/records/edits";
 import { useLocalSearchParams } from "expo-router";
@@ -21,7 +16,7 @@ import { useRecordForm } from "../../components/forms/useRecordForm";
 import { DeleteButton } from "../../components/records/DeleteButton";
 import { newId } from "../../services/ids";
 import { useToday } from "../../state/clock";
-import { familyMembers } from "../../state/family/records";
+import { saveBreak } from "../../state/family/formEdits";
 import { t } from "../../strings/family";
 import { formText } from "../../strings/familyForms";
 
@@ -55,14 +50,12 @@ function Fields({
   useEffect(() => {
     if (form.getValues("to") < from) form.setValue("to", from);
   }, [form, from]);
-  const save = (changed: SharedBreak): Promise<unknown> =>
-    familyMembers.createMany(withBreak(members, changed));
   return (
     <FormScreen
       title={pause ? formText("editBreak") : t("addBreak")}
       form={form}
       onSave={(values) =>
-        save(
+        saveBreak(
           pause && opened
             ? { ...pause, ...changedFields(opened, values) }
             : { ...values, id: newId() },
@@ -82,7 +75,7 @@ function Fields({
       </FieldPair>
       <SwitchField form={form} name="keepsExtra" label={formText("keepsExtra")} />
       {pause && (
-        <DeleteButton name={pause.name} onDelete={() => save({ ...pause, memberIds: [] })} />
+        <DeleteButton name={pause.name} onDelete={() => saveBreak({ ...pause, memberIds: [] })} />
       )}
     </FormScreen>
   );

@@ -2,6 +2,7 @@
  * A form works out its edit from the records as they were when it opened. These save that edit over
  * the records as they are now, so that what a partner changed meanwhile stays.
  */
+import { type SharedBreak, withBreak } from "@nhip/shared/family/breaks";
 import type { ClassEdit } from "@nhip/shared/family/classEdits";
 import {
   classDefinition,
@@ -34,4 +35,9 @@ export async function saveBells(opened: FamilyMember, bells: FamilyMember["bells
   const current = familyMembers.get(opened.id) ?? opened;
   const member = reapplied(familyMemberDefinition, [opened, { ...opened, bells }], current);
   await familyMembers.update(member.id, { bells: member.bells });
+}
+
+export async function saveBreak(pause: SharedBreak): Promise<void> {
+  const changed = withBreak(await familyMembers.load(), pause);
+  await Promise.all(changed.map(({ id, breaks }) => familyMembers.update(id, { breaks })));
 }
