@@ -139,9 +139,9 @@ const RECORDS = {
   },
 };
 
-function ask(domain, texts, locale = "vi", style = "brief") {
+function ask(domain, texts, locale = "vi", style = "brief", records = RECORDS[domain]) {
   const messages = [texts].flat().map((text) => ({ role: "user", text }));
-  const request = chatRequest.parse({ domain, style, messages, records: RECORDS[domain] });
+  const request = chatRequest.parse({ domain, style, messages, records });
   return answer(toInquiry(request, locale, START), {});
 }
 
@@ -308,6 +308,22 @@ test.each([
   expect(Object.fromEntries(refs[0].evidence.map((one) => [one.field, one.text]))).toMatchObject(
     values,
   );
+});
+
+test.each([
+  ["Thêm chi 15000000 tiền nhà", undefined],
+  ["Thêm chi 3 triệu sửa nhà", undefined],
+  ["Thêm chi 2 triệu mời nhà thầu", "Tiếp khách"],
+  ["Ghi 500 nghìn tiền xăng", "Đi lại"],
+  ["Log 200k taxi", "Đi lại"],
+])("“%s” takes the category %s from earlier notes", async (command, category) => {
+  const transactions = [
+    ["Tiếp khách", "Ăn trưa với nhà thầu"],
+    ["Đi lại", "Đổ xăng"],
+    ["Đi lại", "Taxi to the airport"],
+  ].map(([name, note]) => ({ ...spend(note, 1000, name, "2027-01-02"), note }));
+  const { refs } = await ask("personal", command, "vi", "brief", { transactions });
+  expect(refs[0].evidence.find(({ field }) => field === "category")?.text).toBe(category);
 });
 
 test.each(["0912345678", "0912.345.678", "+84912345678"])("%s is no expense", async (phone) => {

@@ -3,11 +3,12 @@ import { formatVnd } from "../../money/format";
 import { findAmounts } from "../../reading/amounts";
 import { findDates } from "../../reading/dates";
 import { beginning, blanked, pattern, phrase, tidy } from "../../reading/phrases";
+import { fold } from "../../text";
 import { listLines } from "../../work/quick/lines";
 import { previewLines } from "../../work/quick/preview";
 import { newFamilyEntry } from "./family/command";
 import { filled } from "./filledForm";
-import { highest, isIn, termsOf } from "./matching";
+import { highest, isIn, type Term, termsOf } from "./matching";
 import { groupBy } from "./measure";
 import { PERSONAL_WORDS } from "./personal/cues";
 import { indexPersonal } from "./personal/personalIndex";
@@ -53,6 +54,23 @@ function newTask(text: string, setting: Setting): Answer {
   );
 }
 
+type Indexed = ReturnType<typeof indexPersonal>["money"][number];
+
+function termsOfNote(note: string): Term[] {
+  const question = new Question(note);
+  question.takeCues(PERSONAL_WORDS);
+  return termsOf(question);
+}
+
+/** A syllable that only begins a longer word does not count: "tiền nhà" is no "nhà thầu". */
+function noteSays({ name, item }: Indexed, term: Term): boolean {
+  if (!isIn(name, term)) return false;
+  if (term.to - term.from > 1 || term.pairs.some((pair) => name.has(pair))) return true;
+  return !termsOfNote(item.note ?? "").some(
+    (own, index, all) => fold(own.text) === fold(term.text) && all[index + 1]?.from === own.to,
+  );
+}
+
 function newTransaction(typed: string, setting: Setting): Answer | undefined {
   const words = new Wording(setting);
   const [amount] = findAmounts(typed);
@@ -73,15 +91,10 @@ function newTransaction(typed: string, setting: Setting): Answer | undefined {
       "",
     ),
   );
-  const question = new Question(note);
-  question.takeCues(PERSONAL_WORDS);
-  const terms = termsOf(question);
+  const terms = termsOfNote(note);
   // The category is the one that entries with such words have had most often.
-  const fit = ({
-    name,
-    rest: category,
-  }: ReturnType<typeof indexPersonal>["money"][number]): number =>
-    terms.filter((term) => isIn(name, term) || isIn(category, term)).length;
+  const fit = (entry: Indexed): number =>
+    terms.filter((term) => isIn(entry.rest, term) || noteSays(entry, term)).length;
   const alike = highest(
     indexPersonal(setting).money.filter((one) => fit(one) * 2 >= Math.max(1, terms.length)),
     fit,
