@@ -1,6 +1,7 @@
 import { attachmentEffects, deleteFilesOfComment } from "./files/effects";
 import { tellOfComment } from "./notices/activity";
 import type { EffectsByType } from "./records/effects";
+import { vehicleEffects } from "./records/vehicles";
 import { taskEffects } from "./tasks/effects";
 import { reindexNamed } from "./tasks/searchIndex";
 
@@ -12,6 +13,7 @@ export const EFFECTS: EffectsByType = {
       if (before && before.name !== record.name) await reindexNamed(tx, "projectId", record.id);
     },
   },
+  vehicles: vehicleEffects,
   attachments: attachmentEffects,
   comments: {
     deleted: deleteFilesOfComment,

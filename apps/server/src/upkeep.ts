@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { createQueue } from "@nhip/shared/queue";
+import { releaseStrandedVehicles } from "./accounts/releaseVehicles";
 import { dueBackup, saveNightly } from "./backup/nightly";
 import { sweepFiles } from "./files/sweep";
 import { forgetExpired } from "./housekeeping";
@@ -57,6 +58,7 @@ export function startUpkeep(services: Services): () => Promise<unknown> {
       await inTurn(() => renewOutdated(db, signal));
     }),
     repeat("Changing the time zone", 0, 60 * SECOND, () => recomputeStale(db, signal)),
+    repeat("Freeing leavers' vehicles", 0, 24 * HOUR, () => releaseStrandedVehicles(services)),
     repeat("Indexing tasks", 0, SECOND / 5, () => indexBacklog(db, signal)),
     repeat("Checking the database", 0, 24 * HOUR, () => inTurn(async () => db.inspect?.(signal))),
     repeat("The nightly backup", 5 * SECOND, 10 * SECOND, () => inTurn(backUpIfDue)),

@@ -41,7 +41,13 @@ const RIGHTS = {
     () => ({ title: "L", side: "buy", description: "D", contactName: "N", contactPhone: "1" }),
   ],
   "sales-scripts": [MEMBERS, SALES, SALES, SALES, () => ({ title: "S", stage: "S", body: "B" })],
-  vehicles: [MEMBERS, MANAGERS, MANAGERS, MANAGERS, () => ({ plate: "V", model: "M" })],
+  vehicles: [
+    MEMBERS,
+    MANAGERS,
+    MANAGERS,
+    MANAGERS,
+    () => ({ model: "M", plate: crypto.randomUUID() }),
+  ],
   "maintenance-items": [
     MEMBERS,
     DRIVER,
@@ -93,16 +99,17 @@ test.each(RESOURCE_NAMES.filter((type) => type !== "notices" && type !== "attach
     const { owner, admin } = people;
     const vehicle = { companyId, plate: "V", model: "M", assignedTo: owner.id };
     const [readers, creators, editors, deleters, draftOf] = RIGHTS[type];
-    const fields = draftOf({
+    const parents = {
       taskId: (await owner.post("/tasks", { companyId, title: "T" })).id,
       ownerId: (await owner.post("/prospect-companies", { companyId, name: "P" })).id,
       vehicleId: (await admin.post("/vehicles", vehicle)).id,
-    });
-    const draft = { companyId, ...fields };
+    };
+    const fields = draftOf(parents);
+    const draft = () => ({ companyId, ...draftOf(parents) });
     const edit = { [Object.keys(fields)[0]]: "Edited" };
 
     for (const [role, who] of Object.entries({ ...people, anonymous: world.anonymous })) {
-      const { id } = await (creators.includes("owner") ? owner : admin).post(`/${type}`, draft);
+      const { id } = await (creators.includes("owner") ? owner : admin).post(`/${type}`, draft());
       const status = async (method, path, body) =>
         (await who.send(method, `/${type}${path}`, body)).status;
       const holds = async (path) => {
@@ -114,7 +121,7 @@ test.each(RESOURCE_NAMES.filter((type) => type !== "notices" && type !== "attach
         list: await holds(`/${type}`),
         sync: await holds("/sync"),
         read: await status("GET", `/${id}`),
-        create: await status("POST", "", draft),
+        create: await status("POST", "", draft()),
         edit: await status("PATCH", `/${id}`, edit),
         delete: await status("DELETE", `/${id}`),
       };

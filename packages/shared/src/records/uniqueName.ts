@@ -9,11 +9,21 @@ export function uniqueName(name: z.ZodString, others: readonly { name: string }[
   );
 }
 
+export const PLATE_TAKEN = {
+  en: "A vehicle already has this plate",
+  vi: "Đã có xe mang biển số này",
+};
+
+const bare = (plate: string): string => plate.replace(/[^\p{L}\p{N}]/gu, "").toLowerCase();
+
 /** "51A-123.45" and "51a 12345" are one plate. */
+export function isSamePlate(one: string, other: string): boolean {
+  return bare(one) === bare(other);
+}
+
 export function uniquePlate(plate: z.ZodString, others: readonly { plate: string }[]): z.ZodString {
-  const bare = (text: string): string => text.replace(/[^\p{L}\p{N}]/gu, "").toLowerCase();
   return plate.refine(
-    (typed) => others.every((other) => bare(other.plate) !== bare(typed)),
-    problem({ en: "A vehicle already has this plate", vi: "Đã có xe mang biển số này" }),
+    (typed) => !others.some((other) => isSamePlate(other.plate, typed)),
+    problem(PLATE_TAKEN),
   );
 }
