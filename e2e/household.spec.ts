@@ -102,3 +102,57 @@ test("a partner with no company joins, both edit online and offline, and is remo
   expect(sent.join()).not.toContain(link.split(".").at(-2));
   await context.close();
 });
+
+test("after joining again elsewhere, a device is linked, and the admin's switch pauses it", async ({
+  page: mum,
+  browser,
+  server,
+  admin,
+}) => {
+  test.slow();
+  const partner = await admin.invite("Hải", "hai@example.com", "staff");
+  const context = await browser.newContext({ ...PHONE, baseURL: server.url });
+  const dad = await context.newPage();
+  const takeLink = async (opener) => {
+    await opener.click();
+    const link = await shown(mum, /\/join#/).textContent();
+    await mum.reload();
+    return link;
+  };
+  const joinBy = async (link) => {
+    await dad.goto(link);
+    await button(dad, "Continue as Hải").click();
+    await expect(button(dad, "Work")).toBeVisible();
+  };
+  await Promise.all([signIn(mum, admin.login), signIn(dad, partner.login)]);
+  await dad.goto("/family?page=members");
+  await addMember(dad, "Gia Bảo");
+  await mum.goto("/family/household");
+  await button(mum, "Start sharing").click();
+  await joinBy(await takeLink(button(mum, "Turn on and invite")));
+
+  await mum.reload();
+  await button(mum, "Remove Hải").click();
+  await Promise.all([saved(mum), answer(mum, "Remove")]);
+  await reconnect(dad);
+  await expect(row(dad, /no longer shared/)).toBeVisible();
+  await partner.post("/household/seats", {
+    code: (await admin.post("/household/invitations")).code,
+  });
+  await reconnect(dad);
+  await expect(row(dad, /^This device is not getting/)).toBeVisible();
+  await expect(row(dad, /no longer shared/)).toBeHidden();
+  await joinBy(await takeLink(row(mum, /^Link another device/)));
+  await expect(row(dad, /^This device is not getting/)).toBeHidden();
+  await mum.goto("/family?page=members");
+  await expect(row(mum, /^Gia Bảo/)).toBeVisible();
+
+  await mum.goto("/admin");
+  await Promise.all([
+    mum.waitForResponse(/household-settings$/),
+    mum.getByRole("switch", { name: "Family sharing" }).click(),
+  ]);
+  await reconnect(dad);
+  await expect(row(dad, /^An admin has turned off/)).toBeVisible();
+  await context.close();
+});

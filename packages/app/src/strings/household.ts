@@ -38,7 +38,8 @@ export const t = defineStrings("household", {
     removeConfirm: "Remove",
     leave: "Stop sharing",
     leaveTitle: "Stop sharing?",
-    leaveMessage: "You keep your copy, and so do the others. To share again you need a new link.",
+    leaveMessage:
+      "It stops on all your devices. You keep your copy, and so do the others. To share again you need a new link.",
     lockedHint:
       "This device lacks your family's key. On a device that has it, yours or a relative's, choose “Link another device” and open that link here.",
     joinTitle: "Share a family calendar with {{name}}",
@@ -98,7 +99,8 @@ export const t = defineStrings("household", {
     removeConfirm: "Gỡ",
     leave: "Ngừng dùng chung",
     leaveTitle: "Ngừng dùng chung?",
-    leaveMessage: "Bạn và người nhà vẫn giữ bản của mình. Muốn dùng chung lại cần có link mới.",
+    leaveMessage:
+      "Mọi máy của bạn sẽ ngừng dùng chung. Bạn và người nhà vẫn giữ bản của mình. Muốn dùng chung lại cần có link mới.",
     lockedHint:
       "Máy này chưa có khóa của nhà bạn. Trên máy đang dùng chung (của bạn hoặc người nhà), chọn “Kết nối thêm máy” rồi mở link đó ở đây.",
     joinTitle: "Dùng chung lịch gia đình với {{name}}",

@@ -13,12 +13,14 @@ import { Banner } from "../kit/Banner";
 export function HouseholdBanners(): ReactNode {
   const state = useSharingState();
   const { records } = useRecords(householdNews);
+  // Someone who has joined again on another device shares after all.
+  const current = records.filter(({ handover }) => handover || state === "off");
   return (
     <>
       {(state === "paused" || state === "locked" || state === "full") && (
         <Banner text={t(state)} onPress={() => router.push("/family/household")} />
       )}
-      {records.map((news) => (
+      {current.map((news) => (
         <NewsBanner key={news.id} {...news} />
       ))}
     </>
