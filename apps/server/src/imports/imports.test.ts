@@ -71,6 +71,45 @@ test("staff and their tasks come in once, however often they are imported", asyn
   expect(wanted(await rowsOf("tasks", TASKS))).toEqual([]);
 });
 
+test("a newcomer with a member's phone is not passed off as that member", async () => {
+  const { rowsOf, save } = await importing();
+  await save("members", wanted(await rowsOf("members", STAFF)));
+  const rows = await rowsOf(
+    "members",
+    "Họ tên\tSĐT\nVŨ THỊ LAN\t0912345678\nLê Văn Ba\t0912345678",
+  );
+  expect(codes(rows)).toEqual(["member", "members_login"]);
+  expect(await save("members", rows)).toEqual({
+    added: 0,
+    existing: 1,
+    refused: [{ index: 1, message: expect.stringContaining("belongs to Vũ Thị Lan") }],
+  });
+});
+
+test("a row whose deadline has moved is left out until it is added", async () => {
+  const { rowsOf, save, addDepartment } = await importing();
+  const { head } = await addDepartment();
+  const sheet = (...rows) => ["Task,Project,PIC,Due", ...rows].join("\n");
+  await save("tasks", await rowsOf("tasks", sheet("Audit,Tết,Admin,8/1", "Pay,Tết,Admin,8/1")));
+  const updated = sheet(
+    "AUDIT,Dự án Tết,Admin,15/1",
+    "Audit,Hè,Admin,15/1",
+    "Pay,Tết,Admin,8/1",
+    "Pay,Tết,Admin,8/2",
+  );
+  const rows = await rowsOf("tasks", updated);
+  expect(codes(rows)).toEqual(["same_task", "", "imported", ""]);
+  expect(rows[0].skip).toBe(true);
+  expect(codes(await rowsOf("tasks", updated, "", head))[0]).toBe("not_in_team");
+  expect((await save("tasks", rows.slice(0, 1))).added).toBe(1);
+});
+
+test("“mai kia” is some day, and not tomorrow", async () => {
+  const { rowsOf } = await importing();
+  const rows = await rowsOf("tasks", "Task,PIC,Due\nOne,Admin,mai kia\nTwo,Admin,mai");
+  expect(codes(rows)).toEqual(["bad_due", ""]);
+});
+
 test("a column can be corrected", async () => {
   const { rowsOf } = await importing();
   const query = `&column=${encodeURIComponent("title:Dự án")}&column=${encodeURIComponent("none:Hạn")}`;

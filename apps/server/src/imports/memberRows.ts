@@ -90,7 +90,8 @@ export function memberRows(entries: Entry[], colleagues: Colleague[], locale: Lo
     const taken = logins.find((login) => holders.has(login));
     const holder = taken === undefined ? undefined : holders.get(taken);
     let doubt: Found | undefined;
-    if (holder?.line === undefined && holder) doubt = ["member"];
+    if (holder?.line === undefined && holder)
+      doubt = isSameName(holder.name, row.name) ? ["member"] : ["members_login", holder.name];
     else if (holder)
       doubt = isSameName(holder.name, row.name)
         ? ["repeated", String(holder.line)]

@@ -10,7 +10,7 @@ import {
   tasksPreview,
 } from "@nhip/shared/api/imports";
 import { mayAssignTo } from "@nhip/shared/records/task";
-import { isAdmin, isLeader, type Viewer } from "@nhip/shared/records/viewer";
+import { isAdmin, isLeader, type Viewer, viewerOf } from "@nhip/shared/records/viewer";
 import { dayIn } from "@nhip/shared/work/when";
 import type { z } from "zod";
 import { requireRole, timeZoneOf } from "../accounts/caller";
@@ -18,6 +18,7 @@ import { contactsIn } from "../accounts/contacts";
 import type { Session } from "../db/driver";
 import { type Call, route } from "../http/route";
 import { recordsOf } from "../records/shortLists";
+import { lookalikeIds } from "./lookalikes";
 import type { Preview } from "./preview";
 import { idsInUse, saveMembers, saveTasks } from "./save";
 import type { Colleague } from "./taskRows";
@@ -79,11 +80,17 @@ export const importRoutes = [
         call.db,
         read.rows.map(({ id }) => id),
       );
-      const imported = { skip: true, problems: worded([["imported"]], call.locale) };
-      return {
-        ...read,
-        rows: read.rows.map((row) => (saved.has(row.id) ? { ...row, ...imported } : row)),
-      };
+      const { companyId } = call.query;
+      const viewer = viewerOf(call.caller, companyId);
+      const alike = await lookalikeIds(call.db, companyId, viewer, read.rows);
+      const imported = worded([["imported"]], call.locale);
+      const sameTask = worded([["same_task"]], call.locale);
+      const rows = read.rows.map((row) => {
+        if (saved.has(row.id)) return { ...row, skip: true, problems: imported };
+        if (!alike.has(row.id)) return row;
+        return { ...row, skip: true, problems: [...sameTask, ...row.problems] };
+      });
+      return { ...read, rows };
     },
   }),
 

@@ -10,8 +10,10 @@ import { isSameName } from "@nhip/shared/text";
 import { startOf } from "@nhip/shared/work/when";
 import type { z } from "zod";
 import { requireRole, timeZoneOf } from "../accounts/caller";
+import { contactOf } from "../accounts/contacts";
 import { listInDirectory } from "../accounts/directoryListing";
 import { addInvitee, membershipOfLogin } from "../accounts/invitees";
+import { findByLogin } from "../accounts/users";
 import type { Session } from "../db/driver";
 import { runOnce } from "../db/statement";
 import { invalid, Refusal } from "../http/refusal";
@@ -20,7 +22,7 @@ import { writeRecords, type Writing } from "../records/access";
 import { createRecord } from "../records/edit";
 import { findRow } from "../records/rows";
 import { recordsOf } from "../records/shortLists";
-import { PROBLEMS } from "./wording";
+import { PROBLEMS, problemWords } from "./wording";
 
 /** Small enough that no other request waits long for one. */
 const SLICE = 5;
@@ -55,6 +57,10 @@ async function saveInSlices<Row>(
   return outcome;
 }
 
+export function bareName(type: "teams" | "projects", name: string): string {
+  return name.replace(type === "teams" ? /^(phòng|bộ phận) /i : /^dự án /i, "");
+}
+
 /** Gives the id of the team or project of a name, and makes it if there is none. */
 async function idsByName(
   writing: Writing,
@@ -62,11 +68,9 @@ async function idsByName(
   companyId: string,
 ): Promise<(name: string | null) => Promise<string | null>> {
   const known: { id: string; name: string }[] = await recordsOf(writing.tx, type, companyId);
-  const bare = (name: string): string =>
-    name.replace(type === "teams" ? /^(phòng|bộ phận) /i : /^dự án /i, "");
   return async (name) => {
     if (!name) return null;
-    const found = known.find((each) => isSameName(bare(each.name), bare(name)));
+    const found = known.find((each) => isSameName(bareName(type, each.name), bareName(type, name)));
     if (found) return found.id;
     const { id } = (await createRecord(writing, type, { companyId, name })).record;
     known.push({ id, name });
@@ -151,7 +155,11 @@ export function saveMembers(call: Call<z.output<typeof membersImport>>): Promise
     return async ({ team, position, ...person }) => {
       if (!person.email && !person.phone) throw invalid("phone", PROBLEMS.no_login);
       const before = await membershipOfLogin(tx, { ...person, companyId });
-      if (before?.role ?? before?.invitedRole) return false;
+      if (before && (before.role ?? before.invitedRole)) {
+        const { name } = contactOf(before, (await findByLogin(tx, person.email, person.phone))!);
+        if (isSameName(name, person.name)) return false;
+        throw invalid("phone", problemWords(["members_login", name]));
+      }
       const invitee = { ...person, companyId, role: "staff" as const, teamId: await teamId(team) };
       const membership = await addInvitee(tx, invitee, locale);
       if (inDirectory) await listInDirectory(writing, membership, listed, position);

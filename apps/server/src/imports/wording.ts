@@ -54,6 +54,10 @@ export function refusalOf(cause: Unread): Refusal {
 /** `%` stands for the cell. */
 export const PROBLEMS: Record<RowProblemCode, Bilingual> = {
   imported: { en: "Already imported", vi: "Đã nhập trước đó" },
+  same_task: {
+    en: "An open task has this title. Add it only if this is another one",
+    vi: "Đã có việc trùng tên chưa xong. Chỉ thêm nếu đây là việc khác",
+  },
   no_assignee: { en: "Nobody is named", vi: "Chưa ghi người thực hiện" },
   unknown_assignee: { en: "No member is called “%”", vi: "Không có thành viên nào tên “%”" },
   several_assignees: { en: "“%” fits several people", vi: "“%” khớp với nhiều người" },
@@ -83,6 +87,10 @@ export const PROBLEMS: Record<RowProblemCode, Bilingual> = {
   },
   bad_phone: { en: "“%” is not a whole phone number", vi: "“%” không phải số điện thoại đầy đủ" },
   bad_email: { en: "“%” is not an email address", vi: "“%” không phải địa chỉ email" },
+  members_login: {
+    en: "This phone or email belongs to %. Someone else needs their own",
+    vi: "Số hoặc email này là của %. Nếu đây là người khác thì cần số hoặc email riêng",
+  },
   shared_login: {
     en: "Someone else has “%” too. Each person needs their own",
     vi: "“%” trùng với người khác. Mỗi người cần số hoặc email riêng",
@@ -91,9 +99,11 @@ export const PROBLEMS: Record<RowProblemCode, Bilingual> = {
 
 export type Found = [code: RowProblemCode, cell?: string];
 
+export function problemWords([code, cell = ""]: Found): Bilingual {
+  const filled = (words: string): string => words.replace("%", () => cell.slice(0, 80));
+  return { en: filled(PROBLEMS[code].en), vi: filled(PROBLEMS[code].vi) };
+}
+
 export function worded(found: Found[], locale: Locale): SheetRow["problems"] {
-  return found.map(([code, cell = ""]) => ({
-    code,
-    message: PROBLEMS[code][locale].replace("%", () => cell.slice(0, 80)),
-  }));
+  return found.map((one) => ({ code: one[0], message: problemWords(one)[locale] }));
 }

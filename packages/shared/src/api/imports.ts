@@ -24,6 +24,7 @@ export type SheetField = (typeof SHEET_FIELDS)[SheetKind][number];
 
 export const ROW_PROBLEMS = [
   "imported",
+  "same_task",
   "no_assignee",
   "unknown_assignee",
   "several_assignees",
@@ -42,6 +43,7 @@ export const ROW_PROBLEMS = [
   "bad_phone",
   "bad_email",
   "shared_login",
+  "members_login",
 ] as const;
 
 export type RowProblemCode = (typeof ROW_PROBLEMS)[number];

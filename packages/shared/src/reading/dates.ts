@@ -144,7 +144,7 @@ const FORMS: [DateForm, string, Read][] = [
   ["relative", `(?<=(?:^| )(?:${PART_OF_DAY}) )(?:mốt|kia)`, inDays(2)],
   ["relative", "ngày kìa", inDays(3)],
   ["relative", "ngày mai|tomorrow|tmrw?", inDays(1)],
-  ["mai", "mai", inDays(1)],
+  ["mai", "mai(?! kia)", inDays(1)],
   ["mai", "(?!mot)mốt", inDays(2)],
   ["mai", "(?<=^|[,:] ?)nay", inDays(0)],
   ["relative", "(?:ngày )?(?:hôm nay|bữa nay)|hnay|today|tonight", inDays(0)],
