@@ -25,8 +25,8 @@ test("a download that fails without a reply, as on phones, still says why", asyn
     onProgress() {},
   });
 
-  await expect(files.content(id)).rejects.toMatchObject({ code: "notFetched" });
+  await expect(files.content({ id, size: 1 })).rejects.toMatchObject({ code: "notFetched" });
   await office.ask(office.admin, "DELETE", `/attachments/${id}`);
-  await expect(files.content(id)).rejects.toMatchObject({ code: "not_found" });
+  await expect(files.content({ id, size: 1 })).rejects.toMatchObject({ code: "not_found" });
   await office.close();
 });

@@ -15,6 +15,13 @@ function picked(content) {
   return file;
 }
 
+function answerWith(body) {
+  jest.spyOn(File, "downloadFileAsync").mockImplementationOnce(async (_url, target) => {
+    target.write(body);
+    return target;
+  });
+}
+
 test("a file outlasts the picker's copy, is its user's alone, and becomes cache once sent", async () => {
   const files = fileStoreOf("lan");
   const original = picked("Biên bản");
@@ -45,8 +52,21 @@ test("a download that breaks off leaves no file under its name", async () => {
   });
   await expect(files.download("two", transfer)).rejects.toThrow("lost");
   expect(await files.uriOf("two")).toBeUndefined();
-  await files.download("two", transfer);
+  answerWith("Whole");
+  await files.download("two", transfer, 5);
   expect(await files.keys()).toEqual(["two"]);
+});
+
+test("a portal's page is stored neither as a file nor as its thumbnail", async () => {
+  const files = fileStoreOf("mai");
+  for (const size of [5000, undefined]) {
+    answerWith("<html>Sign in to the Wi-Fi</html>");
+    await expect(files.download("three", transfer, size)).rejects.toThrow("Not the server's");
+  }
+  expect(await files.keys()).toEqual([]);
+  answerWith("RIFF....WEBPVP8 ");
+  await files.download("three.small", transfer);
+  expect(await files.keys()).toEqual(["three.small"]);
 });
 
 test("a file is shared under its own name, which cannot lead out of the cache", async () => {

@@ -1,6 +1,12 @@
 import type { FileStore } from "@nhip/sync/files/fileStore";
 import { Directory, File, Paths } from "expo-file-system";
 
+/** The downloader shows no headers, so a portal's page is told from the file by its bytes. */
+async function isAsExpected(file: File, size: number | undefined): Promise<boolean> {
+  if (size !== undefined) return file.size === size;
+  return String.fromCharCode(...(await file.bytes()).subarray(8, 12)) === "WEBP";
+}
+
 /** Unsent files are documents. Copies of what the server has are cache, which the system may empty. */
 export function fileStoreOf(userId: string): FileStore {
   const unsent = new Directory(Paths.document, "files", userId);
@@ -27,7 +33,7 @@ export function fileStoreOf(userId: string): FileStore {
       });
       return { status, body };
     },
-    async download(key, { url, headers, signal, onProgress }) {
+    async download(key, { url, headers, signal, onProgress }, size) {
       // Android leaves half a file behind when the connection drops.
       const partial = await File.downloadFileAsync(url, placeIn(copies, `${key}.partial`), {
         headers,
@@ -36,6 +42,10 @@ export function fileStoreOf(userId: string): FileStore {
         onProgress: ({ bytesWritten, totalBytes }) =>
           onProgress(Math.max(0, bytesWritten / totalBytes)),
       });
+      if (!(await isAsExpected(partial, size))) {
+        partial.delete();
+        throw new Error("Not the server's reply");
+      }
       await partial.move(new File(copies, key), { overwrite: true });
       return { status: 204, body: "" };
     },

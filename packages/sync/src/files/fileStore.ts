@@ -15,8 +15,8 @@ export interface FileStore {
   /** An address that an image can show, unless the file is not here. */
   uriOf(key: string): Promise<string | undefined>;
   upload(key: string, transfer: Transfer): Promise<RawReply>;
-  /** Stores the body of a success, and answers 204 for it. */
-  download(key: string, transfer: Transfer): Promise<RawReply>;
+  /** Stores the body of a success, and answers 204 for it. Only a thumbnail has no known `size`. */
+  download(key: string, transfer: Transfer, size?: number): Promise<RawReply>;
   keys(): Promise<string[]>;
   remove(key: string): Promise<void>;
 }

@@ -75,10 +75,10 @@ export class TaskFiles {
   }
 
   /** Where the whole file is on this device, fetching it if it is not here yet. */
-  content(id: string): Promise<string> {
+  content({ id, size }: Pick<Attachment, "id" | "size">): Promise<string> {
     const { onProgress } = this.lane;
     return this.copyOf(id, () =>
-      this.download(id, `/attachments/${id}/content`, (fraction) => onProgress(id, fraction))
+      this.download(id, `/attachments/${id}/content`, size, (fraction) => onProgress(id, fraction))
         .catch((error) => this.explain(id, error))
         .finally(() => onProgress(id)),
     );
@@ -132,10 +132,11 @@ export class TaskFiles {
   private download(
     key: string,
     path: string,
+    size?: number,
     onProgress?: (fraction: number) => void,
   ): Promise<void> {
     const { api, files } = this.lane;
-    return transfer(api, path, (call) => files.download(key, call), { onProgress });
+    return transfer(api, path, (call) => files.download(key, call, size), { onProgress });
   }
 
   private exclusively<T>(name: string, job: () => Promise<T>): Promise<T> {

@@ -60,7 +60,7 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactNode {
 }
 
 function Thumbnail({ photo }: { photo: Attachment }): ReactNode {
-  const { uri, error } = useFileUri(photo.id, "thumbnail");
+  const { uri, error } = useFileUri(photo, "thumbnail");
   const isUnsent = useUnsent(photo.id);
   return (
     <View style={styles.tile}>

@@ -106,8 +106,8 @@ interface PhotoProps {
 
 /** The thumbnail stands in until the whole photo is here. */
 function Photo({ photo, onSwipe, failure }: PhotoProps): ReactNode {
-  const small = useFileUri(photo.id, "thumbnail");
-  const whole = useFileUri(photo.id, "content");
+  const small = useFileUri(photo, "thumbnail");
+  const whole = useFileUri(photo, "content");
   const [isUndrawable, setUndrawable] = useState(false);
   const uri = whole.uri ?? small.uri;
   const problem = failure ?? whole.error?.message ?? (isUndrawable ? t("undrawable") : undefined);

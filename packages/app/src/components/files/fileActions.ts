@@ -8,8 +8,9 @@ export async function saveFile({
   id,
   name,
   type,
-}: Pick<Attachment, "id" | "name" | "type">): Promise<void> {
-  await openFile({ uri: await taskFiles().content(id), name, type });
+  size,
+}: Pick<Attachment, "id" | "name" | "type" | "size">): Promise<void> {
+  await openFile({ uri: await taskFiles().content({ id, size }), name, type });
 }
 
 export async function askAndRemove({ id, name }: Attachment): Promise<void> {

@@ -1,11 +1,12 @@
 import { useValue } from "@legendapp/state/react";
+import type { Attachment } from "@nhip/shared/records/attachment";
 import { useEffect, useState } from "react";
 import { syncStatus$ } from "../sync";
 import { taskFiles } from "./taskFiles";
 
 /** Where a photo or its thumbnail can be shown from. After a failure, each sync tries again. */
 export function useFileUri(
-  id: string,
+  { id, size }: Pick<Attachment, "id" | "size">,
   part: "thumbnail" | "content",
 ): { uri?: string; error?: Error } {
   const [found, setFound] = useState<{ id: string; uri?: string; error?: Error }>();
@@ -16,14 +17,13 @@ export function useFileUri(
   useEffect(() => {
     if (isFound) return;
     let isCurrent = true;
-    taskFiles()
-      [part](id)
-      .then(
-        (uri) => isCurrent && setFound({ id, uri }),
-        (error: Error) => isCurrent && setFound({ id, error }),
-      );
+    const files = taskFiles();
+    (part === "content" ? files.content({ id, size }) : files.thumbnail(id)).then(
+      (uri) => isCurrent && setFound({ id, uri }),
+      (error: Error) => isCurrent && setFound({ id, error }),
+    );
     return () => void (isCurrent = false);
-  }, [id, part, isFound, syncedAt]);
+  }, [id, size, part, isFound, syncedAt]);
 
   return own ?? {};
 }
