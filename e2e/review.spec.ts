@@ -185,5 +185,9 @@ test("a department head is made in Admin, and manages their team and no more", a
   await card(hers, "Việc của phòng").click();
   await button(hers, "Reassign").click();
   await expect(sheet(hers).getByRole("checkbox")).toHaveText([/^Lê Thu Hà/, /^Nguyễn Thị Lan/]);
+  await hers.goto("/report");
+  await expect(text(hers, "An Phát · Phòng Dự án")).toBeVisible();
+  await button(hers, "Share report").click();
+  await expect(text(hers, "An Phát · Phòng Dự án · All time")).toBeVisible();
   await hers.context().close();
 });

@@ -16,7 +16,7 @@ import { PickerSheet } from "../kit/PickerSheet";
 import { Strip } from "../kit/Strip";
 import { LargeTitle } from "../shell/LargeTitle";
 import { DatesSheet } from "./DatesSheet";
-import { companiesText } from "./namedReport";
+import { companiesText, useCoverageText } from "./namedReport";
 import { PeriodControl } from "./PeriodControl";
 import { projectOptions } from "./projectOptions";
 import { periodText } from "./wording";
@@ -41,6 +41,7 @@ export function ScopeControls({ companies, scope, today, onChange }: Props): Rea
     companyIds.length > 1 ? companiesText([companyId], companies) : undefined;
   const options = projectOptions(projects, placeOf);
   const me = useMe();
+  const coverageText = useCoverageText();
   const teams = useRecords(companyRecords("teams"))
     .records.filter(
       ({ companyId }) => companyIds.includes(companyId) && isManager(viewerOf(me, companyId)),
@@ -58,7 +59,7 @@ export function ScopeControls({ companies, scope, today, onChange }: Props): Rea
     <Column gap={6}>
       <LargeTitle
         title={panel("report")}
-        subtitle={companiesText(companyIds, companies)}
+        subtitle={coverageText(companyIds)}
         onTitlePress={companies.length > 1 ? () => setSheet("company") : undefined}
       />
       <PeriodControl

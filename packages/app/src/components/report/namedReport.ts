@@ -1,6 +1,7 @@
 import type { Company } from "@nhip/shared/api/accounts";
 import { countOf, type Counts, type Report, type RowKey } from "@nhip/shared/api/report";
 import { NO_PROJECT } from "@nhip/shared/api/taskQuery";
+import { viewerOf } from "@nhip/shared/records/viewer";
 import { ranked } from "@nhip/shared/report/ranking";
 import { heaviestFirst, mostBehindFirst } from "@nhip/shared/report/workload";
 import { companyRecords, useRecords } from "../../state/records";
@@ -39,15 +40,30 @@ export function companiesText(companyIds: string[], companies: readonly Company[
   return companies.find(({ id }) => id === companyIds[0])?.name ?? "";
 }
 
+/** Names what a report covers. A department head's figures must not pass for the company's. */
+export function useCoverageText(): (companyIds: string[]) => string {
+  const me = useMe();
+  const { teamName } = useTeams();
+  return (companyIds) => {
+    const department = companyIds.length === 1 && viewerOf(me, companyIds[0]!).department;
+    return joinFacts(
+      companiesText(companyIds, me.companies),
+      department && (teamName(department.teamId) ?? t("noTeam")),
+    );
+  };
+}
+
 /** The name, with its company where the report covers several. */
 export function fullName({ name, place }: Named): string {
   return place ? `${name} (${place})` : name;
 }
 
 export function useNamedReport(shown: ScopedReport | undefined): NamedReport | undefined {
-  const { companies } = useMe();
+  const me = useMe();
+  const { companies } = me;
   const { memberName, projectName } = useNames();
   const { teamName } = useTeams();
+  const coverageText = useCoverageText();
   const teams = useRecords(companyRecords("teams")).records;
   const projects = useRecords(companyRecords("projects")).records;
   if (!shown) return undefined;
@@ -69,6 +85,7 @@ export function useNamedReport(shown: ScopedReport | undefined): NamedReport | u
     name: memberName(row.assigneeId),
     place: placeOf(row.companyId),
   });
+  const isOwnTeam = scope.companyIds.length === 1 && viewerOf(me, scope.companyIds[0]!).department;
   // A project or department is one company's, and the others have nothing to say of it.
   const isNarrowed = Boolean(scope.projectId ?? scope.teamId);
   const byCompany = report.byCompany.filter((row) => !isNarrowed || countOf(row, "all") > 0);
@@ -76,15 +93,15 @@ export function useNamedReport(shown: ScopedReport | undefined): NamedReport | u
   return {
     ...shown,
     subject: joinFacts(
-      companiesText(scope.companyIds, companies),
-      scope.teamId && fullName(team(scope.teamId)),
+      coverageText(scope.companyIds),
+      scope.teamId && !isOwnTeam && fullName(team(scope.teamId)),
       scope.projectId && fullName(project(scope.projectId)),
       periodText(scope.period),
       scope.withEvents && t("withEvents"),
     ),
     companies: ranked(byCompany, mostBehindFirst).map((row) => ({
       ...row,
-      name: companiesText([row.companyId], companies),
+      name: coverageText([row.companyId]),
     })),
     projects: ranked(report.byProject, mostBehindFirst).map((row) => ({
       ...row,

@@ -4,19 +4,18 @@ import type { ReportScope } from "@nhip/shared/report/scope";
 import type { ReactNode } from "react";
 import { usePage } from "../../../hooks/usePage";
 import { useBrief } from "../../../state/report/useBrief";
-import { useMe } from "../../../state/session";
 import { t } from "../../../strings/brief";
 import { Column } from "../../kit/Layout";
 import { SectionLabel } from "../../kit/SectionLabel";
 import { RecordList } from "../../records/RecordList";
 import { Screen } from "../../shell/Screen";
-import { companiesText } from "../namedReport";
+import { useCoverageText } from "../namedReport";
 import { BriefTask, GroupingControl, PartChips } from "./BriefControls";
 import { grouping$, useWorkNamer } from "./namedWork";
 
 /** All the work that a report names, by department, project or person. */
 export function ReportedWork({ scope }: { scope: ReportScope }): ReactNode {
-  const { companies } = useMe();
+  const coverageText = useCoverageText();
   const [part, setPart] = usePage(BRIEF_PARTS);
   const grouping = useValue(grouping$);
   const brief = useBrief(scope);
@@ -26,12 +25,7 @@ export function ReportedWork({ scope }: { scope: ReportScope }): ReactNode {
     ...tasks.map(({ task }) => ({ id: task.id, task, part })),
   ]);
   return (
-    <Screen
-      compact
-      title={t("title")}
-      subtitle={companiesText(scope.companyIds, companies)}
-      guide="report"
-    >
+    <Screen compact title={t("title")} subtitle={coverageText(scope.companyIds)} guide="report">
       <RecordList
         source={brief}
         items={rows}
