@@ -158,3 +158,51 @@ test("a manager adds, renames and deletes a task type, but is no admin", async (
   await page.goto("/admin");
   await expect(text(page, "Only for admins")).toBeVisible();
 });
+
+test("old work, namesakes and the parent's managers are taken into account", async ({
+  page,
+  admin,
+}) => {
+  const { companyId: parentGroupId } = admin;
+  const { id: companyId } = await admin.post("/companies", { name: "Vận tải", parentGroupId });
+  const ha = await admin.invite("Lê Thu Hà", "ha@example.com", "manager");
+  const invite = (name, login) =>
+    admin.post("/invitations", { companyId, name, role: "staff", ...login });
+  await admin.invite("Lê Thu Hà", "ha@example.com", "staff", companyId);
+  const lan = await invite("Vũ Thị Lan", { phone: "0905550101" });
+  await invite("Vũ Thị Lan", { phone: "0905550102" });
+  const add = (fields) => admin.post("/tasks", { companyId, title: "Kiểm kho", ...fields });
+  const late = await add({ assigneeId: lan.userId, due: "2020-01-02" });
+  await add({ assigneeId: ha.userId });
+  const project = (name) => admin.post("/projects", { companyId: parentGroupId, name });
+  const [old, empty] = [await project("Cũ"), await project("Trống")];
+  await add({
+    companyId: parentGroupId,
+    projectId: old.id,
+    status: "done",
+    completedAt: "2020-01-02T03:00:00Z",
+  });
+  await signIn(page, admin.login);
+
+  await page.goto(`/admin/projects/${empty.id}`);
+  await expect(button(page, "Delete")).toBeVisible();
+  const counted = page.waitForResponse(new RegExp(`projectId=${old.id}`));
+  await page.goto(`/admin/projects/${old.id}`);
+  await (await counted).finished();
+  await expect(page.getByRole("switch")).toBeVisible();
+  await expect(button(page, "Delete")).toHaveCount(0);
+
+  await page.goto(`/work/${late.id}`);
+  await field(page, "Write a comment").fill("@lan");
+  await expect(button(page, "Vũ Thị Lan (…102)")).toBeVisible();
+  await expect(button(page, "Call")).toBeVisible();
+  // She has not joined, so no reminder would reach her.
+  await expect(button(page, "Remind")).toHaveCount(0);
+  await field(page, "Write a comment").fill("");
+
+  const { items } = await admin.get(`/members?companyId=${companyId}`);
+  await page.goto(`/admin/members/${items.find(({ userId }) => userId === ha.userId).id}`);
+  await button(page, "Remove from company").click();
+  await page.getByRole("checkbox", { name: /^Lê Quang Minh.*Parent company/ }).click();
+  await expect(page.getByRole("alertdialog")).toContainText("They keep their access to Vận tải");
+});

@@ -232,7 +232,7 @@ test("a nudge goes to whoever has the next move, once an hour", async () => {
   await news();
   expect([await nudge(boss), await nudge(boss), await nudge(helper)]).toEqual([
     "204",
-    "204",
+    "409 conflict",
     "403 forbidden",
   ]);
   expect(await news()).toBe("doer: nudged by boss");

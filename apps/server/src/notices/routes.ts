@@ -100,7 +100,13 @@ export const noticeRoutes = [
         }
         const toId = task.review === "waiting" ? task.assignedById : task.assigneeId;
         const bulkId = `${task.id} ${Math.floor(call.now / NUDGE_EVERY_MS)}`;
-        await tell(writing, task, [[toId, "nudged"]], { bulkId });
+        const { isRepeat } = await tell(writing, task, [[toId, "nudged"]], { bulkId });
+        if (isRepeat) {
+          throw new Refusal("conflict", {
+            en: "You have already sent a reminder this hour. Call or message them if it is urgent",
+            vi: "Bạn vừa nhắc việc này trong một giờ qua. Nếu gấp, hãy gọi điện hoặc nhắn tin",
+          });
+        }
       }),
   }),
 ];

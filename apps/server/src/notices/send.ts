@@ -23,17 +23,18 @@ interface Occasion extends Pick<Edit, "bulkId"> {
   before?: Task;
 }
 
-/** Tells each user, unless it was their own act or they cannot read the task. */
+/** Tells each user, unless it was their own act or they cannot read the task. Says if anyone had heard it already. */
 export async function tell(
   writing: Writing,
   task: Task,
   audience: Iterable<[userId: string, kind: NoticeKind]>,
   { bulkId, comment, before = task }: Occasion = {},
-): Promise<void> {
+): Promise<{ isRepeat: boolean }> {
   const { tx, caller, now } = writing;
   const { id: taskId, companyId } = task;
   const byId = caller.user.id;
   const at = new Date(now).toISOString();
+  let isRepeat = false;
   for (const [toId, kind] of audience) {
     const parts = isParting(kind);
     if (toId === byId || !(await mayRead(tx, toId, parts ? before : task))) continue;
@@ -44,7 +45,8 @@ export async function tell(
       : Bun.randomUUIDv7();
     const earlier = bulkId && (await findEntry(tx, "notices", id));
     if (earlier) {
-      await addTask(writing, earlier, taskId, titles);
+      if ((earlier.record as Notice).taskIds.includes(taskId)) isRepeat = true;
+      else await addTask(writing, earlier, taskId, titles);
       continue;
     }
     const notice: Notice = {
@@ -67,6 +69,7 @@ export async function tell(
     };
     await storeNew(writing, "notices", notice, comment);
   }
+  return { isRepeat };
 }
 
 async function addTask(
@@ -76,7 +79,6 @@ async function addTask(
   titles: Notice["titles"],
 ): Promise<void> {
   const notice = entry.record as Notice;
-  if (notice.taskIds.includes(taskId)) return;
   const listed = notice.taskIds.length < MAX_TASK_IDS && {
     taskIds: [...notice.taskIds, taskId],
     titles: { ...notice.titles, ...titles },

@@ -7,6 +7,7 @@ import { companyRecords, useRecord, useRecords } from "../../state/records";
 import { useServerToday } from "../../state/serverClock";
 import { openTask } from "../../state/work/actions";
 import { useNames } from "../../state/work/names";
+import { useCompanyDay } from "../../state/work/time";
 import { t } from "../../strings/inbox";
 import { formatInstant } from "../../ui/format";
 import { AppText } from "../kit/AppText";
@@ -25,7 +26,8 @@ export function NoticeCard({ item }: { item: InboxItem }): ReactNode {
 function SingleNotice({ item }: { item: InboxItem }): ReactNode {
   const task = useRecord(companyRecords("tasks"), item.taskId);
   const comment = useRecord(companyRecords("comments"), item.commentId);
-  const note = comment?.text ?? noteOf(item, task);
+  const { timeZone } = useCompanyDay(task?.companyId ?? "");
+  const note = comment?.text ?? noteOf(item, task, timeZone);
   return (
     <Summary
       item={item}

@@ -3,8 +3,9 @@ import { notifier } from "../../services/reminders/notifier";
 import { showError } from "../../services/toast";
 import { t } from "../../strings/inbox";
 import { companyRecords, memberRecords } from "../records";
-import { onPulled } from "../session";
+import { currentMe, onPulled } from "../session";
 import { syncStatus$ } from "../sync";
+import { timeZoneOf } from "../work/time";
 import { isOnScreen } from "./inboxStore";
 import { headlineOf, noteOf } from "./wording";
 
@@ -22,7 +23,8 @@ async function show(notice: Notice): Promise<void> {
   const members = await memberRecords.load();
   const name = members.find(({ userId }) => userId === byId)?.name ?? t("colleague");
   const comment = commentId ? await companyRecords("comments").find(commentId) : undefined;
-  const note = comment?.text ?? noteOf(notice, task);
+  const note =
+    comment?.text ?? noteOf(notice, task, timeZoneOf(currentMe().companies, notice.companyId));
   await notifier.show({
     id: `inbox/${id}`,
     title: headlineOf(notice, name),

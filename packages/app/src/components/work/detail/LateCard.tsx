@@ -8,6 +8,7 @@ import { showToast } from "../../../services/toast";
 import { companyRecords } from "../../../state/records";
 import { serverUrl } from "../../../state/session";
 import { nudge } from "../../../state/work/actions";
+import { useMembers } from "../../../state/work/choices";
 import { useNames } from "../../../state/work/names";
 import { useCompanyDay } from "../../../state/work/time";
 import { t } from "../../../strings/workReview";
@@ -28,6 +29,7 @@ async function phoneOf(name: string, companyId: string): Promise<string | null |
 /** The ways to chase a colleague's overdue task. */
 export function LateCard({ task }: { task: Task }): ReactNode {
   const name = useNames().memberName(task.assigneeId);
+  const assignee = useMembers(task.companyId).find(({ userId }) => userId === task.assigneeId);
   const { today, timeZone } = useCompanyDay(task.companyId);
 
   async function remind(): Promise<void> {
@@ -49,7 +51,9 @@ export function LateCard({ task }: { task: Task }): ReactNode {
 
   return (
     <StateCard icon="alert-circle-outline" tone="danger" title={t("lateWith", { name })}>
-      <Chip icon="notifications-outline" label={t("remind")} onPress={remind} />
+      {assignee?.joined && (
+        <Chip icon="notifications-outline" label={t("remind")} onPress={remind} />
+      )}
       <Chip icon="call-outline" label={t("call")} onPress={call} />
       <Chip icon="chatbubble-outline" label={t("message")} onPress={message} />
     </StateCard>

@@ -40,6 +40,7 @@ export function MessageComposer({ task, isGone, onHasDraft, onSent }: Props): Re
           {failure ? <Banner tone="danger" text={failure} /> : null}
           {choices && (
             <MentionChoices
+              companyId={task.companyId}
               choices={choices}
               onChoose={(member) => {
                 draft.mention(member);
