@@ -3,6 +3,7 @@ import { member, session } from "@nhip/shared/family/samples.fixture";
 import { saveBreak, saveClassForm } from "./formEdits";
 import { classes, familyMembers } from "./records";
 
+jest.mock("uuid", () => ({ v4: require("node:crypto").randomUUID }));
 jest.mock("./edits", () => ({ saveClasses: jest.fn() }));
 jest.mock("./records", () => ({
   classes: { get: jest.fn(), update: jest.fn() },
