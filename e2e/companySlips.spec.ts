@@ -1,4 +1,4 @@
-import { button, field, fieldError, signIn, text } from "./support/app";
+import { button, field, fieldError, signIn, text, usePreferences } from "./support/app";
 import { expect, test } from "./support/fixtures";
 import { card, choice, sheet } from "./support/work";
 
@@ -129,4 +129,17 @@ test("in a group: formulas and readers of an article, the directory's companies,
   await expectGuide(/Ask AI/);
   await context.setOffline(true);
   await expectGuide(/Ask AI/);
+});
+
+test("an article's code block grows with the text size", async ({ page, admin }) => {
+  const article = { section: "team", title: "Công thức", bodyMarkdown: "```\nSUM(A1)\n```" };
+  const { id } = await admin.post("/handbook-articles", { companyId: admin.companyId, ...article });
+  await signIn(page, admin.login);
+  const sizeAt = async (textSize) => {
+    await usePreferences(page, { textSize });
+    await page.goto(`/records/handbook-articles/${id}`);
+    return text(page, "SUM(A1)").evaluate((code) => parseFloat(getComputedStyle(code).fontSize));
+  };
+  const normal = await sizeAt("normal");
+  expect(await sizeAt("largest")).toBeGreaterThan(normal);
 });

@@ -33,7 +33,7 @@ export function Markdown({ text }: { text: string }): ReactNode {
         blockquote: { ...body, borderColor: colors.accentLine, backgroundColor: colors.surface },
         link: { color: colors.accent },
         code,
-        codeBlock: code,
+        codeBlock: { ...code, fontSize: type.small.fontSize, lineHeight: type.small.lineHeight },
         thematicBreak: { color: colors.border },
         table: {
           ...type.small,
