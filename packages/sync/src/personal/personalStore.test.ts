@@ -182,3 +182,16 @@ test("what was undone, and what restores replaced once it is erased, leaves the 
   expect(again.store.canUndoReplace()).toBe(false);
   expect(await again.collection.load()).toMatchObject([{ text: "kept" }]);
 });
+
+test("looking a record up, found or not, is not reported as a change", async () => {
+  const { keyValues, collection } = await launch();
+  await collection.createMany(many(1));
+
+  const again = (await launch(keyValues)).collection;
+  const causes = [];
+  again.subscribe((cause) => causes.push(cause ?? "change"));
+  expect(await again.find("n0")).toMatchObject({ text: "x" });
+  expect(await again.find("missing")).toBeUndefined();
+  await again.update("n0", { text: "y" });
+  expect(causes).toEqual(["load", "load", "change"]);
+});

@@ -27,7 +27,7 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
   }
 
   async find(id: string): Promise<T | undefined> {
-    if (!this.isKnown(id)) await this.reread([id]);
+    if (!this.isKnown(id)) await this.readOne(id);
     return this.get(id);
   }
 
@@ -119,6 +119,16 @@ export class Table<T extends Identified> implements ReadonlyCollection<T> {
       this.listeners.emit("load");
     };
     await this.disk.load(name, receive).finally(() => (this.loading = undefined));
+  }
+
+  private readOne(id: string): Promise<void> {
+    const { name } = this;
+    return this.disk.loadRow<T>({ table: name, id }, (record) => {
+      if (name !== this.name) return;
+      this.stored.set(id, record && this.complete(record));
+      this.show(id);
+      this.listeners.emit("load");
+    });
   }
 
   private watch(): () => void {

@@ -65,6 +65,14 @@ export class Disk {
     return this.reading(async () => receive(await this.readTable<T>(table)));
   }
 
+  /** As `load`, for one row. */
+  loadRow<T>(address: RowAddress, receive: (value: T | undefined) => void): Promise<void> {
+    return this.reading(async () => {
+      const [value] = await this.read([keyOf(address)]);
+      receive(value as T | undefined);
+    });
+  }
+
   async has(addresses: RowAddress[]): Promise<boolean[]> {
     const texts = await this.reading(() => this.device.storage.get(addresses.map(keyOf)));
     return texts.map((text) => text !== undefined);
