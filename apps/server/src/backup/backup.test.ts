@@ -90,21 +90,36 @@ test("a cut, altered, foreign, newer or missing backup changes nothing", async (
   await admin.get(`/tasks/${task.id}`);
 });
 
+const signIn = { login: "giamdoc@demo.test", password: "nhip-demo" };
+
 // The fixtures hold the demo group. They are never made again: a new format gets new ones.
-test.each(["database", "backup"])("a %s of format 1 opens whole", async (kind) => {
-  const fixture = (name) => join(import.meta.dir, "fixtures", name);
+async function openFixture(kind, format) {
+  const fixture = (ending) => join(import.meta.dir, "fixtures", `v${format}.${ending}`);
   const database = kind === "database" ? scratchSqlite() : undefined;
   if (database)
-    await Bun.write(database, Bun.gunzipSync(await Bun.file(fixture("v1.sqlite.gz")).bytes()));
+    await Bun.write(database, Bun.gunzipSync(await Bun.file(fixture("sqlite.gz")).bytes()));
   const server = await startServer({ database });
-  if (!database) await restore(server.services.db, fixture("v1.nhip"));
+  if (!database) await restore(server.services.db, fixture("nhip"));
 
-  const signIn = { login: "giamdoc@demo.test", password: "nhip-demo" };
   const director = clientOf(
     server.fetch,
     (await clientOf(server.fetch).post("/auth/sign-in", signIn)).token,
   );
-  const companyId = (await director.get("/me")).companies[0].id;
+  return { server, director, companyId: (await director.get("/me")).companies[0].id };
+}
+
+test.each(["database", "backup"])("a %s of format 2 opens whole", async (kind) => {
+  const { director, companyId } = await openFixture(kind, 2);
+  const { total } = await director.get(`/reports/progress?companyId=${companyId}`);
+  expect(total).toMatchObject({ todo: 15, doing: 9, done: 65, cancelled: 6 });
+  expect((await director.get("/notices")).items).toHaveLength(2);
+  const files = await director.all(`/attachments?companyId=${companyId}`);
+  const contents = files.map(({ id }) => director.get(`/attachments/${id}/content`));
+  expect((await Promise.all(contents)).map(({ length }) => length)).toEqual([28_775, 36_118]);
+});
+
+test.each(["database", "backup"])("a %s of format 1 opens whole", async (kind) => {
+  const { server, director, companyId } = await openFixture(kind, 1);
   for (const type of RESOURCE_NAMES.filter((type) => !["notices", "attachments"].includes(type)))
     expect(await director.all(`/${type}?companyId=${companyId}`)).not.toBeEmpty();
   const { total } = await director.get(`/reports/progress?companyId=${companyId}`);

@@ -6,6 +6,8 @@ import { Session } from "../../session/session";
 import { MemoryKeyValues } from "../../testing/memoryKeyValues";
 import { testDisk } from "../../testing/testDisk";
 import { FORMAT_VERSION } from "../format";
+// Stored by version 0.2.0, and never made again.
+import format2 from "../format2.json";
 import { PhoneStorage } from "../phoneStorage";
 // Both were stored by version 0.1.0, and are never made again.
 import midMerge from "./midMerge.json";
@@ -114,6 +116,12 @@ test("a missing log entry is reported, and hides none of the later ones", async 
     entries: 1,
     unreadable: 1,
   });
+});
+
+test("a phone of format 2 opens whole and offline", async () => {
+  const { store, launch } = phoneWith({});
+  for (const entry of Object.entries(format2)) store.entries.set(...entry);
+  expect(await contentsOf(await launch())).toEqual(WHOLE);
 });
 
 test("data from a newer app is refused and left as it is", async () => {
