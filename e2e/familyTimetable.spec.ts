@@ -12,8 +12,6 @@ const WEEK = {
   "Sat, 9 Jan": "PE, Geography, Physics, Biology, Homeroom",
 };
 
-test.use({ hasTouch: true });
-
 test.beforeEach(async ({ page, admin }) => {
   await page.clock.install({ time: new Date("2027-01-04T06:00+07:00") });
   await signIn(page, admin.login);
@@ -35,13 +33,16 @@ async function fillClass(page, member, subject, days, place) {
 }
 
 /** With a finger, since a browser has its own uses for a sideways touch. */
+/** Touch is on for the swipe alone: with it, two quick clicks on one spot count as a double tap. */
 async function swipeLeft(page) {
   const device = await page.context().newCDPSession(page);
+  await device.send("Emulation.setTouchEmulationEnabled", { enabled: true });
   for (let x = 340; x >= 80; x -= 20) {
     const type = x === 340 ? "touchStart" : "touchMove";
     await device.send("Input.dispatchTouchEvent", { type, touchPoints: [{ x, y: 320 }] });
   }
   await device.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await device.send("Emulation.setTouchEmulationEnabled", { enabled: false });
 }
 
 async function download(page, label) {
