@@ -9,6 +9,8 @@ import type { Disk } from "../storage/disk";
 
 export const PERSONAL_LOCK = "personal";
 
+export type Update<T> = readonly [id: string, changedFields: Partial<T>];
+
 /** Creating a record with an id that exists replaces that record. */
 export class PersonalCollection<T extends Identified, Input>
   extends Table<T>
@@ -35,14 +37,23 @@ export class PersonalCollection<T extends Identified, Input>
     return records;
   }
 
-  update(id: string, changedFields: Partial<T>): Promise<T> {
+  async update(id: string, changedFields: Partial<T>): Promise<T> {
+    const [record] = await this.updateMany([[id, changedFields]]);
+    return record as T;
+  }
+
+  /** All or none, as `createMany`. */
+  updateMany(updates: readonly Update<T>[]): Promise<T[]> {
     return this.editing(async () => {
-      // From the disk, since another tab may have changed other fields a moment ago.
-      const stored = await this.disk.get<T>(this.name, id);
-      if (!stored) throw new LocalError("gone", this.disk.device.locale());
-      const record = this.validate({ ...stored, ...givenFields(changedFields), id });
-      await this.disk.write([this.put(record)]);
-      return record;
+      const records: T[] = [];
+      for (const [id, changedFields] of updates) {
+        // From the disk, since another tab may have changed other fields a moment ago.
+        const stored = await this.disk.get<T>(this.name, id);
+        if (!stored) throw new LocalError("gone", this.disk.device.locale());
+        records.push(this.validate({ ...stored, ...givenFields(changedFields), id }));
+      }
+      await this.disk.write(records.map((record) => this.put(record)));
+      return records;
     });
   }
 

@@ -195,3 +195,19 @@ test("looking a record up, found or not, is not reported as a change", async () 
   await again.update("n0", { text: "y" });
   expect(causes).toEqual(["load", "load", "change"]);
 });
+
+test("several records are updated together, or not at all", async () => {
+  const { keyValues, collection } = await launch();
+  await collection.createMany(many(2));
+  const updates = ["n0", "n1"].map((id) => [id, { text: "y" }]);
+  const texts = async () =>
+    (await (await launch(keyValues)).collection.load()).map(({ text }) => text);
+
+  keyValues.beforeWrite = (key) => key.endsWith("n1") && fail();
+  await expect(collection.updateMany(updates)).rejects.toThrow();
+  expect(await texts()).toEqual(["x", "x"]);
+
+  keyValues.beforeWrite = () => {};
+  await collection.updateMany(updates);
+  expect(await texts()).toEqual(["y", "y"]);
+});

@@ -1,7 +1,7 @@
 import { filledIn } from "@nhip/shared/defaults";
-import type { PersonalDefinition, PersonalDraft } from "@nhip/shared/personal/define";
+import type { PersonalDefinition } from "@nhip/shared/personal/define";
 import { obtain } from "../maps";
-import type { Collection, Identified } from "../records/collection";
+import type { Identified } from "../records/collection";
 import type { Disk } from "../storage/disk";
 import { PERSONAL_LOCK, PersonalCollection } from "./personalCollection";
 
@@ -41,7 +41,7 @@ export class PersonalStore {
 
   collection<T extends Identified, Input>(
     definition: PersonalDefinition<T, Input>,
-  ): Collection<T, PersonalDraft<Input>> {
+  ): PersonalCollection<T, Input> {
     const make = () =>
       new PersonalCollection<Identified, unknown>(this.disk, this.folder(), definition);
     return obtain(this.collections, definition.name, make) as unknown as PersonalCollection<

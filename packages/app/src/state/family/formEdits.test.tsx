@@ -6,9 +6,14 @@ import { classes, familyMembers } from "./records";
 jest.mock("uuid", () => ({ v4: require("node:crypto").randomUUID }));
 jest.mock("./edits", () => ({ saveClasses: jest.fn() }));
 jest.mock("./records", () => ({
-  classes: { get: jest.fn(), update: jest.fn() },
-  familyMembers: { load: jest.fn(), update: jest.fn() },
+  classes: { get: jest.fn() },
+  familyMembers: { load: jest.fn() },
 }));
+const mockUpdateMany = jest.fn();
+jest.mock("../records", () => ({
+  personalStore: () => ({ collection: () => ({ updateMany: mockUpdateMany }) }),
+}));
+beforeEach(() => mockUpdateMany.mockClear());
 
 const an = member("An");
 
@@ -17,7 +22,7 @@ test("a weekly collector is saved alone, over a class that a partner has changed
   classes.get.mockReturnValue({ ...swimming, teacher: "Thầy Long" });
   const saved = withCollector(weeklyStay([swimming], swimming), "Bà");
   await saveClassForm([swimming], { saved, removed: [] });
-  expect(classes.update.mock.calls).toEqual([[swimming.id, { collector: "Bà" }]]);
+  expect(mockUpdateMany.mock.calls).toEqual([[[[swimming.id, { collector: "Bà" }]]]]);
 });
 
 test("a break is saved beside a partner's, and touches nothing else of the member", async () => {
@@ -25,5 +30,5 @@ test("a break is saved beside a partner's, and touches nothing else of the membe
   const mine = { id: "he", name: "Hè", from: "2027-06-01", to: "2027-08-31" };
   familyMembers.load.mockResolvedValue([{ ...an, breaks: [theirs] }]);
   await saveBreak({ ...mine, memberIds: [an.id] });
-  expect(familyMembers.update.mock.calls).toEqual([[an.id, { breaks: [theirs, mine] }]]);
+  expect(mockUpdateMany.mock.calls).toEqual([[[[an.id, { breaks: [theirs, mine] }]]]]);
 });

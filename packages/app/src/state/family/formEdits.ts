@@ -12,6 +12,7 @@ import {
 } from "@nhip/shared/family/records";
 import { changedFields } from "@nhip/shared/records/edits";
 import { reapplied } from "@nhip/sync/household/entries";
+import { personalStore } from "../records";
 import { saveClasses } from "./edits";
 import { classes, familyMembers } from "./records";
 
@@ -25,10 +26,13 @@ export async function saveClassForm(
     if (!before || !current) return [];
     const changes = changedFields(current, reapplied(classDefinition, [before, after], current));
     // Not the whole record: a partner's edit may be on its way to the disk.
-    return [classes.update(after.id, changes)];
+    return [[after.id, changes] as const];
   });
   const added = edit.saved.filter(({ id }) => !olds.has(id));
-  await Promise.all([...updates, saveClasses({ ...edit, saved: added })]);
+  await Promise.all([
+    personalStore().collection(classDefinition).updateMany(updates),
+    saveClasses({ ...edit, saved: added }),
+  ]);
 }
 
 export async function saveBells(opened: FamilyMember, bells: FamilyMember["bells"]): Promise<void> {
@@ -39,5 +43,7 @@ export async function saveBells(opened: FamilyMember, bells: FamilyMember["bells
 
 export async function saveBreak(pause: SharedBreak): Promise<void> {
   const changed = withBreak(await familyMembers.load(), pause);
-  await Promise.all(changed.map(({ id, breaks }) => familyMembers.update(id, { breaks })));
+  await personalStore()
+    .collection(familyMemberDefinition)
+    .updateMany(changed.map(({ id, breaks }) => [id, { breaks }]));
 }
