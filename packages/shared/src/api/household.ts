@@ -51,4 +51,3 @@ export type HouseholdView = z.output<typeof householdView>;
 export type HouseholdPeople = z.output<typeof householdPeople>;
 export type HouseholdVersion = z.output<typeof householdVersion>;
 export type HouseholdCodeInfo = z.output<typeof householdCodeInfo>;
-export type HouseholdSettings = z.output<typeof householdSettings>;
